@@ -1,0 +1,27 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** `YYYY-MM-DD`: a day on a calendar, with no zone. */
+export type CalendarDay = string;
+
+/** Epoch milliseconds. */
+export type Instant = number;
+
+/** Days since 1970-01-01. */
+export function toDayNumber(date: CalendarDay): number {
+  return Date.parse(date) / DAY;
+}
+
+export function fromDayNumber(dayNumber: number): CalendarDay {
+  return new Date(dayNumber * DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date: CalendarDay, days: number): CalendarDay {
+  return fromDayNumber(toDayNumber(date) + days);
+}
+
+export function daysBetween(from: CalendarDay, to: CalendarDay): number {
+  return toDayNumber(to) - toDayNumber(from);
+}

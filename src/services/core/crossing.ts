@@ -1,0 +1,42 @@
+import { DAY, SECOND } from './calendarDay';
+import type { Instant } from './calendarDay';
+import type { SolarDay } from './solarDay';
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const MORNING = -1;
+export const EVENING = 1;
+
+const TURN = 2 * Math.PI;
+const SETTLED = SECOND / DAY;
+const MAX_ROUNDS = 20;
+
+/**
+ * When the sun's centre passes `altitude` degrees, or undefined if it does not.
+ * Solves sin h = sin φ sin δ + cos φ cos δ cos H (Meeus, Astronomical Algorithms, 13.6) for the
+ * hour angle H, each round with the declination δ of the last round's answer.
+ */
+export function crossing(
+  day: SolarDay,
+  lat: number,
+  altitude: number,
+  side: typeof MORNING | typeof EVENING,
+): Instant | undefined {
+  const { sinDec, sinDecRate, sinDecCurve } = day;
+  const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);
+  const cosLat = Math.cos(lat * RADIANS_PER_DEGREE);
+  const sinAltitude = Math.sin(altitude * RADIANS_PER_DEGREE);
+
+  let turns = side / 4;
+  for (let round = 0; round < MAX_ROUNDS; round++) {
+    const sin = sinDec + turns * (sinDecRate + turns * sinDecCurve);
+    const cosHour = (sinAltitude - sinLat * sin) / (cosLat * Math.sqrt(1 - sin * sin));
+    const next = side * (cosHour >= 1 ? 0 : cosHour <= -1 ? 0.5 : Math.acos(cosHour) / TURN);
+    const step = next - turns;
+    turns = next;
+    if (step < SETTLED && step > -SETTLED) {
+      return cosHour > -1 && cosHour < 1 ? day.noon + turns * day.length : undefined;
+    }
+  }
+  // No answer settles when the sun only grazes the altitude.
+  return undefined;
+}

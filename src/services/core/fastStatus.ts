@@ -1,0 +1,41 @@
+import type { Almanac } from './almanac';
+import { addDays, daysBetween } from './calendarDay';
+import type { Instant } from './calendarDay';
+import { dayTimes } from './dayTimes';
+import { ramadanFor } from './ramadan';
+import type { Fast, Ramadan } from './ramadan';
+import { dateIn, instantIn } from './zones';
+
+/** While `waiting`, there is a `fast` only on the eve. */
+export type FastStatus = { ramadan: Ramadan } & (
+  | { phase: 'waiting'; startsAt: Instant; fast?: Fast }
+  | { phase: 'sehri' | 'fasting'; fast: Fast }
+  | { phase: 'eid'; fast?: undefined }
+);
+
+/** Where `now` stands in the year of fasting. After each iftar it looks to the next day. */
+export function fastStatus(now: Instant, { site, calculation, calendar }: Almanac): FastStatus {
+  const today = dateIn(site.timezone, now);
+  const ramadan = ramadanFor(today, calendar);
+
+  // Yesterday's Maghrib can fall after midnight.
+  let date = addDays(today, -1);
+  let times = dayTimes(site, date, calculation);
+  while (times.maghrib.at <= now) {
+    date = addDays(date, 1);
+    times = dayTimes(site, date, calculation);
+  }
+
+  if (date >= ramadan.eid) return { phase: 'eid', ramadan };
+
+  const fast = { number: daysBetween(ramadan.start, date) + 1, date, times };
+  const startsAt = instantIn(site.timezone, ramadan.start);
+  if (fast.number < 1) {
+    if (now < startsAt) return { phase: 'waiting', ramadan, startsAt };
+    const firstTimes = dayTimes(site, ramadan.start, calculation);
+    return { phase: 'sehri', ramadan, fast: { number: 1, date: ramadan.start, times: firstTimes } };
+  }
+  if (now >= times.fajr.at) return { phase: 'fasting', ramadan, fast };
+  if (now < startsAt) return { phase: 'waiting', ramadan, startsAt, fast };
+  return { phase: 'sehri', ramadan, fast };
+}

@@ -1,0 +1,38 @@
+import type { Almanac } from './almanac';
+import { addDays, daysBetween } from './calendarDay';
+import type { CalendarDay } from './calendarDay';
+import { dayTimes } from './dayTimes';
+import type { DayTimes } from './dayTimes';
+import { RAMADAN, SHAWWAL, firstOfMonth, toHijri } from './hijri';
+import type { HijriOptions } from './hijri';
+
+export type Ramadan = { year: number; start: CalendarDay; eid: CalendarDay };
+
+/** Sehri ends at `times.fajr`, and iftar is at `times.maghrib`. */
+export type Fast = { number: number; date: CalendarDay; times: DayTimes };
+
+function ramadanOf(year: number, calendar: HijriOptions): Ramadan {
+  return {
+    year,
+    start: firstOfMonth(year, RAMADAN, calendar),
+    eid: firstOfMonth(year, SHAWWAL, calendar),
+  };
+}
+
+/** The current or next Ramadan. It stays current on Eid, so that a wrong length can be undone. */
+export function ramadanFor(date: CalendarDay, calendar: HijriOptions): Ramadan {
+  const thisYears = ramadanOf(toHijri(date, calendar).year, calendar);
+  return date <= thisYears.eid ? thisYears : ramadanOf(thisYears.year + 1, calendar);
+}
+
+export function firstFastFrom(date: CalendarDay, calendar: HijriOptions): CalendarDay {
+  if (toHijri(date, calendar).month === RAMADAN) return date;
+  return ramadanFor(addDays(date, 1), calendar).start;
+}
+
+export function fastsOf({ start, eid }: Ramadan, { site, calculation }: Almanac): Fast[] {
+  return Array.from({ length: daysBetween(start, eid) }, (_, index) => {
+    const date = addDays(start, index);
+    return { number: index + 1, date, times: dayTimes(site, date, calculation) };
+  });
+}
