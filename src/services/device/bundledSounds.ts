@@ -1,0 +1,17 @@
+import { sources } from '../../../sounds';
+import type { AzanSound } from '../core/notices';
+import { SOUND_FILES } from './soundFiles';
+import type { AudibleSound } from './types';
+
+export function sourceOf(sound: AudibleSound): string | number | undefined {
+  return sources[SOUND_FILES[sound]];
+}
+
+/** A build made without the recording has only the chime. */
+export function hasAzanRecording(): boolean {
+  return sourceOf('short') !== undefined;
+}
+
+export function playableAzan(chosen: AzanSound): AzanSound {
+  return hasAzanRecording() ? chosen : 'chime';
+}

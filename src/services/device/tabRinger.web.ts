@@ -1,0 +1,44 @@
+// A browser has no alarm service, so the open tab rings by itself.
+import { createStore } from 'zustand/vanilla';
+import { playSound } from './playSound';
+import { SEHRI_RING_TIME } from './ringTime';
+import type { SystemNotice } from './types';
+
+export const ringing = createStore<{ notice?: SystemNotice }>(() => ({}));
+
+let silence: (() => void) | undefined;
+
+export function stopRinging(): void {
+  silence?.();
+  silence = undefined;
+  ringing.setState({ notice: undefined });
+}
+
+function showOutsideTab({ id, title, body }: SystemNotice): Notification | undefined {
+  try {
+    return Object.assign(new Notification(title, { body, tag: id, silent: true }), {
+      onclick: stopRinging,
+    });
+  } catch {
+    // Phones' browsers refuse this. The page's own banner and sound remain.
+    return undefined;
+  }
+}
+
+export function ring(notice: SystemNotice): void {
+  // Nothing cuts off the alarm that wakes the user.
+  if (silence && ringing.getState().notice?.sound === 'sehri' && notice.sound !== 'sehri') {
+    showOutsideTab(notice);
+    return;
+  }
+  stopRinging();
+  const shown = showOutsideTab(notice);
+  const stopSound = notice.sound === 'silent' ? undefined : playSound(notice.sound, () => {});
+  const limit = setTimeout(stopRinging, SEHRI_RING_TIME);
+  silence = () => {
+    clearTimeout(limit);
+    stopSound?.();
+    shown?.close();
+  };
+  ringing.setState({ notice });
+}

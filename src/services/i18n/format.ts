@@ -1,0 +1,123 @@
+// Written without Intl, which is unreliable in Hermes.
+import { DAY, HOUR, MINUTE, SECOND, daysBetween, toDayNumber } from '../core/calendarDay';
+import type { CalendarDay, Instant } from '../core/calendarDay';
+import type { DayTime } from '../core/dayTimes';
+import type { Point } from '../core/geography';
+import type { HijriDate } from '../core/hijri';
+import { dateIn, zoneOffset } from '../core/zones';
+import { t } from './en';
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatTime(at: Instant, zone: string, clock24: boolean): string {
+  const wallClock = new Date(at + zoneOffset(zone, at));
+  const hours = wallClock.getUTCHours();
+  const minutes = twoDigits(wallClock.getUTCMinutes());
+  if (clock24) return `${twoDigits(hours)}:${minutes}`;
+  return t.time12(`${hours % 12 || 12}:${minutes}`, hours < 12);
+}
+
+export function formatMarkedTime(
+  { at, estimated }: DayTime,
+  zone: string,
+  clock24: boolean,
+): string {
+  return (estimated ? t.estimateMark : '') + formatTime(at, zone, clock24);
+}
+
+function partsOf(date: CalendarDay): { weekday: string; day: number; month: string; year: number } {
+  const midnight = new Date(toDayNumber(date) * DAY);
+  return {
+    weekday: t.weekdays[midnight.getUTCDay()] ?? '',
+    day: midnight.getUTCDate(),
+    month: t.months[midnight.getUTCMonth()] ?? '',
+    year: midnight.getUTCFullYear(),
+  };
+}
+
+/** "Mon 8 Feb" */
+export function formatDay(date: CalendarDay): string {
+  const { weekday, day, month } = partsOf(date);
+  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
+}
+
+/** "Mon 8 Feb 2027" */
+export function formatDayAndYear(date: CalendarDay): string {
+  return `${formatDay(date)} ${partsOf(date).year}`;
+}
+
+/** "Monday 8 February 2027" */
+export function formatFullDate(date: CalendarDay): string {
+  const { weekday, day, month, year } = partsOf(date);
+  return `${weekday} ${day} ${month} ${year}`;
+}
+
+/** Beyond this, a date without its year could be taken for the wrong one. */
+const NEAR_DAYS = 180;
+
+/** "today", "tomorrow" or the date, for the day on which `at` falls in the zone. */
+export function formatRelativeDay(at: Instant, now: Instant, zone: string): string {
+  const date = dateIn(zone, at);
+  const daysAhead = daysBetween(dateIn(zone, now), date);
+  return (
+    t.nearDays[daysAhead] ?? (daysAhead > NEAR_DAYS ? formatDayAndYear(date) : formatDay(date))
+  );
+}
+
+export function formatHijri({ year, month, day }: HijriDate): string {
+  return `${day} ${t.hijriMonths[month - 1]} ${year}`;
+}
+
+export function formatSigned(value: number): string {
+  return value < 0 ? `−${-value}` : value > 0 ? `+${value}` : '0';
+}
+
+export function formatZoneName(zone: string): string {
+  return zone.replaceAll('_', ' ');
+}
+
+/** "UTC+5:30" */
+export function formatUtcOffset(zone: string, at: Instant): string {
+  const offset = Math.round(zoneOffset(zone, at) / MINUTE);
+  const minutes = Math.abs(offset) % 60;
+  const size = `${Math.floor(Math.abs(offset) / 60)}${minutes ? `:${twoDigits(minutes)}` : ''}`;
+  return offset === 0 ? 'UTC' : `UTC${offset < 0 ? '−' : '+'}${size}`;
+}
+
+/** "Asia/Kolkata (UTC+5:30)" */
+export function formatZone(zone: string, at: Instant): string {
+  return `${formatZoneName(zone)} (${formatUtcOffset(zone, at)})`;
+}
+
+export function formatPoint({ lat, lon }: Point): string {
+  return `${Number(lat.toFixed(4))}, ${Number(lon.toFixed(4))}`;
+}
+
+export type Duration = { days: number; hours: number; minutes: number; seconds: number };
+
+export function splitDuration(milliseconds: number): Duration {
+  const left = Math.max(0, milliseconds);
+  return {
+    days: Math.floor(left / DAY),
+    hours: Math.floor((left % DAY) / HOUR),
+    minutes: Math.floor((left % HOUR) / MINUTE),
+    seconds: Math.floor((left % MINUTE) / SECOND),
+  };
+}
+
+/** Keeps a right-to-left name from reordering the sentence around it. */
+export function isolate(text: string): string {
+  return /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufefc]/.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+/** "7:04:09" */
+export function formatCountdown({ days, hours, minutes, seconds }: Duration): string {
+  return `${days * 24 + hours}:${twoDigits(minutes)}:${twoDigits(seconds)}`;
+}
+
+/** "+5 min", or undefined for no offset. */
+export function formatOffset(minutes: number | undefined): string | undefined {
+  return minutes ? t.offset(formatSigned(minutes)) : undefined;
+}

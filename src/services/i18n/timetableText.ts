@@ -1,0 +1,41 @@
+import { PRAYERS } from '../core/prayers';
+import type { Fast, Ramadan } from '../core/ramadan';
+import type { PlaceAlmanac } from '../storage/selectors';
+import { t } from './en';
+import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } from './format';
+
+export function hasEstimate({ times }: Fast): boolean {
+  return times.fajr.estimated || times.maghrib.estimated;
+}
+
+/** One short line a fast and no columns, because chats wrap lines and use proportional type. */
+export function timetableText(
+  ramadan: Ramadan,
+  fasts: Fast[],
+  { site, calculation }: PlaceAlmanac,
+  clock24: boolean,
+): string {
+  const line = ({ number, date, times }: Fast): string => {
+    const [sehri, iftar] = [times.fajr, times.maghrib].map((time) =>
+      formatMarkedTime(time, site.timezone, clock24),
+    );
+    return `${number}. ${formatDay(date)}: ${sehri} – ${iftar}`;
+  };
+  const offsets = PRAYERS.flatMap((prayer) => {
+    const minutes = calculation.offsets?.[prayer];
+    return minutes ? [t.offsetOf(t.share.offsetNames[prayer], formatSigned(minutes))] : [];
+  });
+
+  return [
+    t.share.heading(ramadan.year, isolate(site.name)),
+    t.share.zone(formatZoneName(site.timezone)),
+    t.share.method(t.methods[calculation.method].name),
+    ...(offsets.length > 0 ? [t.share.offsets(offsets.join(', '))] : []),
+    '',
+    t.share.columns,
+    ...fasts.map(line),
+    '',
+    ...(fasts.some(hasEstimate) ? [t.timetable.estimated] : []),
+    t.timetable.moonSighting,
+  ].join('\n');
+}
