@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, themedStyles } from './theme';
+
+/** Drawn, because the browser's switch would be a second control inside the row. */
+export function SwitchMark({ on }: { on: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.track, on && styles.trackOn]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,48 @@
+export const lightColors = {
+  ground: '#F8F3F6',
+  surface: '#FFFFFF',
+  line: '#E7DCE3',
+  outline: '#8D7987',
+  text: '#26131F',
+  muted: '#6A5664',
+  accent: '#7D2260',
+  onAccent: '#FFFFFF',
+  accentWash: '#F6E3EE',
+  pressed: '#EEDFE8',
+  night: '#43173B',
+  nightGround: '#2E0F29',
+  onNight: '#FFFFFF',
+  onNightMuted: '#EBC6DF',
+  day: '#F7DDE6',
+  sun: '#C2477F',
+  warning: '#7A3E00',
+  warningWash: '#FFEFD6',
+  danger: '#B3261E',
+  scrim: '#1A0A16A6',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  ground: '#140D13',
+  surface: '#221821',
+  line: '#382A36',
+  outline: '#927E8D',
+  text: '#F5EAF1',
+  muted: '#BBA6B5',
+  accent: '#F0A6D0',
+  onAccent: '#3A0C2D',
+  accentWash: '#3A1F34',
+  pressed: '#40293B',
+  night: '#3E1637',
+  nightGround: '#2A0F26',
+  onNight: '#FBF0F7',
+  onNightMuted: '#E0BAD4',
+  day: '#33252F',
+  sun: '#F0A6D0',
+  warning: '#FFD39A',
+  warningWash: '#3A2710',
+  danger: '#FFB4AB',
+  scrim: '#000000B3',
+};

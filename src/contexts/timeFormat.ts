@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { Instant } from '../services/core/calendarDay';
+import type { DayTime } from '../services/core/dayTimes';
+import { clocksDiffer } from '../services/core/zones';
+import { t } from '../services/i18n/en';
+import { formatMarkedTime, formatTime } from '../services/i18n/format';
+import { phoneZone } from '../services/phoneZone';
+import { useSetting } from './records';
+
+export type TimeFormat = {
+  /** On the place's clock. */
+  time(at: Instant): string;
+  /** With a mark if it is an estimate. */
+  marked(time: DayTime): string;
+  spoken(time: DayTime): string;
+  /** The phone's reading, if its clock is not the place's. */
+  onPhone(at: Instant): string | undefined;
+};
+
+export function usePhoneZone(): string {
+  return useStore(phoneZone);
+}
+
+export function useTimeFormat(zone: string): TimeFormat {
+  const clock24 = useSetting('clock24');
+  const phone = usePhoneZone();
+  return useMemo(() => {
+    const time = (at: Instant): string => formatTime(at, zone, clock24);
+    return {
+      time,
+      marked: (dayTime) => formatMarkedTime(dayTime, zone, clock24),
+      spoken: ({ at, estimated }) => (estimated ? `${time(at)}, ${t.estimated}` : time(at)),
+      onPhone: (at) =>
+        clocksDiffer(zone, phone, at) ? t.onPhone(formatTime(at, phone, clock24)) : undefined,
+    };
+  }, [zone, phone, clock24]);
+}

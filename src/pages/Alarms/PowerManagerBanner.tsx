@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { notifications } from '../../services/device/notifications';
+import { t } from '../../services/i18n/en';
+
+/** A maker's battery manager does not reveal its state, so this is advice and stays. */
+export function PowerManagerBanner(): ReactElement | null {
+  const [manager, setManager] = useState<{ open?: () => Promise<void> }>({});
+  useEffect(() => {
+    notifications.findPowerManager().then(
+      (open) => setManager({ open }),
+      () => setManager({}),
+    );
+  }, []);
+  if (!manager.open) return null;
+  return (
+    <Banner
+      tone="info"
+      message={t.alarms.powerManager}
+      action={{ label: t.alarms.openSettings, onPress: manager.open }}
+      testID="power-manager"
+    />
+  );
+}

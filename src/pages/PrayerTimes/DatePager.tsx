@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { TOUCH_TARGET, radius, space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import type { CalendarDay } from '../../services/core/calendarDay';
+import { toHijri } from '../../services/core/hijri';
+import { t } from '../../services/i18n/en';
+import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/storage/selectors';
+
+type Props = {
+  date: CalendarDay;
+  almanac: PlaceAlmanac;
+  daysAhead: number;
+  onChange: (daysAhead: number) => void;
+};
+
+export function DatePager({ date, almanac, daysAhead, onChange }: Props): ReactElement {
+  return (
+    <View>
+      <View style={styles.top}>
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
+          {almanac.site.name}
+        </Text>
+        {daysAhead === 0 ? (
+          <Text variant="label" color="muted">
+            {t.today.title}
+          </Text>
+        ) : (
+          <Touchable onPress={() => onChange(0)} style={styles.backToToday} testID="back-to-today">
+            <Text variant="label" color="accent">
+              {t.prayerTimes.backToToday}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      <View style={styles.line}>
+        <IconButton
+          icon="chevron-back"
+          label={t.prayerTimes.previousDay}
+          onPress={() => onChange(daysAhead - 1)}
+          testID="previous-day"
+        />
+        <View accessible aria-live="polite" style={styles.fill} testID="pager-date">
+          <Text variant="title" centered>
+            {formatDayAndYear(date)}
+          </Text>
+          <Text variant="label" color="accent" centered>
+            {formatHijri(toHijri(date, almanac.calendar))}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-forward"
+          label={t.prayerTimes.nextDay}
+          onPress={() => onChange(daysAhead + 1)}
+          testID="next-day"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  backToToday: { justifyContent: 'center', borderRadius: radius.control },
+});

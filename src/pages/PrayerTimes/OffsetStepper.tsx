@@ -1,0 +1,51 @@
+import { memo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Stepper } from '../../components/Stepper';
+import { useField } from '../../contexts/records';
+import { MAX_OFFSET_MINUTES, shortensFast } from '../../services/core/prayers';
+import type { Prayer } from '../../services/core/prayers';
+import { t } from '../../services/i18n/en';
+import { formatSigned } from '../../services/i18n/format';
+import { updateRecord } from '../../services/storage/records';
+
+export const OffsetStepper = memo(function OffsetStepper({
+  prayer,
+}: {
+  prayer: Prayer;
+}): ReactElement {
+  const offset = useField('offsets', prayer);
+  const [unconfirmed, setUnconfirmed] = useState<number>();
+  const name = t.names[prayer];
+
+  const save = (minutes: number): void => updateRecord('offsets', { [prayer]: minutes });
+  const change = (minutes: number): void => {
+    if (shortensFast(prayer, minutes) && !shortensFast(prayer, offset)) setUnconfirmed(minutes);
+    else save(minutes);
+  };
+
+  return (
+    <>
+      <Stepper
+        label={t.prayerTimes.offsetLabel(name)}
+        lessLabel={t.prayerTimes.earlier(name)}
+        moreLabel={t.prayerTimes.later(name)}
+        value={offset}
+        min={-MAX_OFFSET_MINUTES}
+        max={MAX_OFFSET_MINUTES}
+        format={formatSigned}
+        onChange={change}
+        testID={`offset-${prayer}`}
+      />
+      {unconfirmed !== undefined && (
+        <ConfirmSheet
+          title={t.prayerTimes.shortenTitle}
+          message={prayer === 'fajr' ? t.prayerTimes.shortenFajr : t.prayerTimes.shortenMaghrib}
+          confirmLabel={t.prayerTimes.shortenConfirm}
+          onConfirm={() => save(unconfirmed)}
+          onClose={() => setUnconfirmed(undefined)}
+        />
+      )}
+    </>
+  );
+});

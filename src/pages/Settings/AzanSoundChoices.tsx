@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { Choices } from '../../components/Choices';
+import { IconButton } from '../../components/IconButton';
+import type { RowProps } from '../../components/Row';
+import { Note } from '../../components/Section';
+import { useSetting } from '../../contexts/records';
+import { AZAN_SOUNDS } from '../../services/core/notices';
+import type { AzanSound } from '../../services/core/notices';
+import { hasAzanRecording, playableAzan } from '../../services/device/bundledSounds';
+import { notifications } from '../../services/device/notifications';
+import { t } from '../../services/i18n/en';
+import { updateRecord } from '../../services/storage/records';
+import { usePreview } from './usePreview';
+
+export function AzanSoundChoices(): ReactElement {
+  const { playing, failed, toggle } = usePreview();
+
+  const describe = (sound: AzanSound): RowProps => {
+    const { title, detail } = t.settings.azanSounds[sound];
+    const isPlaying = playing === sound;
+    return {
+      title,
+      detail:
+        sound === 'full' && !notifications.playsLongSounds ? t.settings.fullAzanOnIos : detail,
+      action: (
+        <IconButton
+          icon={isPlaying ? 'stop-circle' : 'play-circle-outline'}
+          label={isPlaying ? t.settings.stopPreview(title) : t.settings.preview(title)}
+          onPress={() => toggle(sound)}
+          testID={`preview-${sound}`}
+        />
+      ),
+    };
+  };
+
+  return (
+    <Choices
+      title={t.settings.azanSound}
+      name="sound"
+      options={AZAN_SOUNDS.filter((sound) => playableAzan(sound) === sound)}
+      describe={describe}
+      value={playableAzan(useSetting('azanSound'))}
+      onChange={(azanSound) => hasAzanRecording() && updateRecord('settings', { azanSound })}
+    >
+      {!hasAzanRecording() && <Note testID="no-recording">{t.settings.noRecording}</Note>}
+      {failed && <Banner message={t.settings.previewFailed} />}
+    </Choices>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { version } from '../../../package.json';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Note, Section } from '../../components/Section';
+import { ZONE_DATA_VERSION } from '../../services/core/zones';
+import { t } from '../../services/i18n/en';
+
+const LINKS = [
+  [
+    'azan',
+    'https://commons.wikimedia.org/wiki/File:The_Adhan_-_Muslim_Call_to_Prayer_-_Aaqib_Azeez.mp3',
+  ],
+  ['azanLicence', 'https://creativecommons.org/licenses/by-sa/4.0/'],
+  ['places', 'https://www.openstreetmap.org/copyright'],
+  ['sun', 'https://github.com/cosinekitty/astronomy'],
+  ['zones', 'https://www.iana.org/time-zones'],
+  ['icons', 'https://ionic.io/ionicons'],
+] as const;
+
+export function Credits(): ReactElement {
+  return (
+    <Section title={t.settings.credits}>
+      <Card>
+        {LINKS.map(([name, url]) => (
+          <Row
+            key={name}
+            role="link"
+            onPress={() => Linking.openURL(url)}
+            end={<Icon name="open-outline" color="muted" size={18} />}
+            {...t.settings.creditList[name]}
+          />
+        ))}
+      </Card>
+      <Note>{t.settings.version(version, ZONE_DATA_VERSION)}</Note>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { AzanSound } from '../../services/core/notices';
+import { onVisibilityChange } from '../../services/device/appVisibility';
+import { playSound } from '../../services/device/playSound';
+
+type State = { playing?: AzanSound; failed?: boolean };
+
+/** Plays one sound at a time, and stops on leaving the page or the app. */
+export function usePreview(): State & { toggle(sound: AzanSound): void } {
+  const navigation = useNavigation();
+  const [state, setState] = useState<State>({});
+  const { playing } = state;
+
+  useEffect(() => {
+    if (!playing) return;
+    const stops = [
+      playSound(playing, (played) => setState({ failed: !played })),
+      navigation.addListener('blur', () => setState({})),
+      onVisibilityChange(() => setState({})),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [playing, navigation]);
+
+  return { ...state, toggle: (sound) => setState(sound === playing ? {} : { playing: sound }) };
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Note } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { OtherClockNote } from '../../components/TimeNotes';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import type { CalendarDay } from '../../services/core/calendarDay';
+import type { Fast } from '../../services/core/ramadan';
+import { t } from '../../services/i18n/en';
+import { formatZoneName, isolate } from '../../services/i18n/format';
+import { hasEstimate } from '../../services/i18n/timetableText';
+import type { PlaceAlmanac } from '../../services/storage/selectors';
+import { ColumnHeadings, FastRow } from './FastRow';
+
+type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
+
+export function FastList({ fasts, almanac, today }: Props): ReactElement {
+  const styles = useStyles();
+  const isLarge = useLargeText();
+  const { site, calculation } = almanac;
+  const format = useTimeFormat(site.timezone);
+  const todayIndex = fasts.findIndex(({ date }) => date === today);
+  const source = [
+    isolate(site.name),
+    formatZoneName(site.timezone),
+    t.methods[calculation.method].name,
+  ].join(' · ');
+
+  return (
+    <>
+      {!isLarge && (
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {source}
+        </Text>
+      )}
+      <View style={styles.table}>
+        {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
+        <FlashList
+          tabIndex={0}
+          data={fasts}
+          keyExtractor={({ date }) => date}
+          // Yesterday stays in view above today, where there is room for it.
+          initialScrollIndex={todayIndex > 1 ? todayIndex - (isLarge ? 0 : 1) : undefined}
+          renderItem={({ item }) => (
+            <FastRow
+              fast={item}
+              isToday={item.date === today}
+              format={format}
+              offsets={calculation.offsets}
+            />
+          )}
+          ListFooterComponent={
+            <View style={styles.notes}>
+              {isLarge && <Note>{source}</Note>}
+              {fasts.some(hasEstimate) && <Note>{t.timetable.estimated}</Note>}
+              {fasts[0] && <OtherClockNote zone={site.timezone} at={fasts[0].times.dhuhr.at} />}
+            </View>
+          }
+          testID="timetable"
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  table: {
+    flex: 1,
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  notes: { gap: space.sm, paddingVertical: space.sm },
+}));

@@ -1,0 +1,105 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { space, themedStyles, useLargeText } from '../../components/theme';
+import type { TimeFormat } from '../../contexts/timeFormat';
+import type { Offsets } from '../../services/core/prayers';
+import type { Fast } from '../../services/core/ramadan';
+import { t } from '../../services/i18n/en';
+import { formatDay, formatOffset } from '../../services/i18n/format';
+
+const COLUMNS = [
+  { prayer: 'fajr', label: t.names.sehri },
+  { prayer: 'maghrib', label: t.names.iftar },
+] as const;
+
+export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.columns, styles.headings]}>
+      <Text variant="tag" color="onNightMuted" style={styles.date}>
+        {t.timetable.fast}
+      </Text>
+      {COLUMNS.map(({ prayer, label }) => (
+        <Text key={prayer} variant="tag" color="onNight" style={styles.time}>
+          {[label, formatOffset(offsets?.[prayer])].filter(Boolean).join('\n')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+type Props = { fast: Fast; isToday: boolean; format: TimeFormat; offsets?: Offsets };
+
+export const FastRow = memo(function FastRow({
+  fast,
+  isToday,
+  format,
+  offsets,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const isLarge = useLargeText();
+  const { number, date, times } = fast;
+  const day = formatDay(date);
+  const spokenDay = isToday ? `${t.timetable.today}, ${day}` : day;
+  const shownDay = isToday ? `${t.timetable.today}\n${day}` : day;
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t.timetable.rowLabel(
+        number,
+        spokenDay,
+        format.spoken(times.fajr),
+        format.spoken(times.maghrib),
+      )}
+      style={[styles.row, !isLarge && styles.columns, isToday && styles.today]}
+      testID={isToday ? 'timetable-today' : 'timetable-row'}
+    >
+      {isLarge ? (
+        <>
+          <Text variant="label" color="accent">
+            {t.today.fastOn(number, spokenDay)}
+          </Text>
+          {COLUMNS.map(({ prayer, label }) => (
+            <Text key={prayer}>
+              {[label, format.marked(times[prayer]), formatOffset(offsets?.[prayer])]
+                .filter(Boolean)
+                .join(' ')}
+            </Text>
+          ))}
+        </>
+      ) : (
+        <>
+          <Text variant="strong" color="accent" style={styles.number}>
+            {number}
+          </Text>
+          <Text
+            variant={isToday ? 'label' : 'caption'}
+            color={isToday ? 'accent' : 'muted'}
+            style={styles.date}
+          >
+            {shownDay}
+          </Text>
+          {COLUMNS.map(({ prayer }) => (
+            <Text key={prayer} variant={isToday ? 'strong' : 'body'} style={styles.time}>
+              {format.marked(times[prayer])}
+            </Text>
+          ))}
+        </>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { padding: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  headings: { backgroundColor: colors.night, borderBottomWidth: 2, borderBottomColor: colors.sun },
+  today: { backgroundColor: colors.accentWash },
+  number: { minWidth: 26 },
+  date: { flex: 1 },
+  time: { width: '30%', textAlign: 'right' },
+}));

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Countdown } from '../../components/Countdown';
+import { Text } from '../../components/Text';
+import { radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import type { Instant } from '../../services/core/calendarDay';
+import type { NextPrayer } from '../../services/core/nextPrayer';
+import { TIME_NAMES } from '../../services/core/prayers';
+import { dateIn } from '../../services/core/zones';
+import { t } from '../../services/i18n/en';
+import { formatDay, formatOffset } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/storage/selectors';
+
+type Props = { next: NextPrayer; almanac: PlaceAlmanac; now: Instant };
+
+/** The next prayer, and the six times of its day. */
+export function PrayerCard({ next, almanac, now }: Props): ReactElement {
+  const styles = useStyles();
+  const isLarge = useLargeText();
+  const { site, calculation } = almanac;
+  const format = useTimeFormat(site.timezone);
+  const onPhone = format.onPhone(next.at);
+  const isToday = next.date === dateIn(site.timezone, now);
+
+  return (
+    <Card>
+      <View style={styles.next} testID="next-prayer">
+        <View accessible style={styles.nextName}>
+          <Text variant="caption" color="muted">
+            {t.today.nextPrayer}
+          </Text>
+          <Text variant="heading">
+            {t.today.prayerAt(t.names[next.prayer], format.marked(next.times[next.prayer]))}
+          </Text>
+          {onPhone && (
+            <Text variant="tag" color="muted">
+              {onPhone}
+            </Text>
+          )}
+        </View>
+        <Countdown to={next.at} variant="title" color="accent" testID="prayer-countdown" />
+      </View>
+      <View style={styles.grid}>
+        {!isToday && (
+          <Text variant="tag" color="muted" style={styles.day}>
+            {t.today.timesOf(formatDay(next.date))}
+          </Text>
+        )}
+        {TIME_NAMES.map((name) => {
+          const isNext = name === next.prayer;
+          const offset = name === 'sunrise' ? undefined : formatOffset(calculation.offsets?.[name]);
+          return (
+            <View
+              key={name}
+              accessible
+              style={[styles.cell, isLarge && styles.wideCell, isNext && styles.nextCell]}
+              testID={`today-${name}`}
+            >
+              <Text variant="caption" color={isNext ? 'accent' : 'muted'}>
+                {t.names[name]}
+              </Text>
+              <Text variant="strong">{format.marked(next.times[name])}</Text>
+              {offset && (
+                <Text variant="tag" color="muted">
+                  {offset}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  next: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  nextName: { flexShrink: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm },
+  day: { width: '100%', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  cell: {
+    width: '33.33%',
+    paddingStart: space.sm,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+  wideCell: { width: '100%' },
+  nextCell: { backgroundColor: colors.accentWash },
+}));

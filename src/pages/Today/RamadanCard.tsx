@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { Countdown } from '../../components/Countdown';
+import { Horizon } from '../../components/Horizon';
+import { Text } from '../../components/Text';
+import type { Instant } from '../../services/core/calendarDay';
+import type { FastStatus } from '../../services/core/fastStatus';
+import type { Fast } from '../../services/core/ramadan';
+import { t } from '../../services/i18n/en';
+import { formatDay, formatFullDate } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/storage/selectors';
+import { FastTimes } from './FastTimes';
+
+type Props = { status: FastStatus; almanac: PlaceAlmanac; now: Instant };
+
+function fastTitle({ number, date }: Fast): string {
+  return t.today.fastOn(number, formatDay(date));
+}
+
+export function RamadanCard({ status, almanac, now }: Props): ReactElement {
+  const { phase, ramadan, fast } = status;
+  const times = fast && (
+    <FastTimes fast={fast} almanac={almanac} sehriEnded={phase === 'fasting'} />
+  );
+
+  switch (status.phase) {
+    case 'waiting':
+      return (
+        <Horizon
+          testID={fast ? 'fast-card' : 'ramadan-card'}
+          ground={
+            <>
+              <Text variant="label" color="onNightMuted">
+                {fast ? fastTitle(fast) : t.today.expected(formatFullDate(ramadan.start))}
+              </Text>
+              {times}
+            </>
+          }
+        >
+          <Text variant="label" color="onNightMuted">
+            {t.today.ramadanOf(ramadan.year)}
+          </Text>
+          <Text role="heading" variant="heading" color="onNight">
+            {t.today.beginsIn}
+          </Text>
+          <Countdown
+            to={status.startsAt}
+            variant="figure"
+            color="onNight"
+            unitColor="onNightMuted"
+            testID="ramadan-countdown"
+          />
+        </Horizon>
+      );
+
+    case 'sehri':
+      return (
+        <Horizon ground={times} testID="fast-card">
+          <Text variant="label" color="onNightMuted">
+            {fastTitle(status.fast)}
+          </Text>
+          <Text role="heading" variant="heading" color="onNight">
+            {t.today.timeToEat}
+          </Text>
+          <Countdown
+            to={status.fast.times.fajr.at}
+            variant="countdown"
+            color="onNight"
+            testID="fast-countdown"
+          />
+        </Horizon>
+      );
+
+    case 'fasting': {
+      const { fajr, maghrib } = status.fast.times;
+      return (
+        <Horizon sunAt={(now - fajr.at) / (maghrib.at - fajr.at)} ground={times} testID="fast-card">
+          <Text variant="label" color="accent">
+            {fastTitle(status.fast)}
+          </Text>
+          <Text role="heading" variant="heading">
+            {t.today.sehriOver}
+          </Text>
+          <Countdown to={maghrib.at} variant="countdown" testID="fast-countdown" />
+        </Horizon>
+      );
+    }
+
+    case 'eid':
+      return (
+        <Horizon
+          ground={<Text color="onNightMuted">{t.today.eidOn(formatDay(ramadan.eid))}</Text>}
+          testID="eid-card"
+        >
+          <Text variant="label" color="onNightMuted">
+            {t.today.ramadanOver(ramadan.year)}
+          </Text>
+          <Text role="heading" variant="figure" color="onNight">
+            {t.today.eid}
+          </Text>
+        </Horizon>
+      );
+  }
+}

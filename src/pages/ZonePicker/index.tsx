@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { RadioRow } from '../../components/RadioRow';
+import { Screen } from '../../components/Screen';
+import { Note } from '../../components/Section';
+import { TextField } from '../../components/TextField';
+import { useMinute } from '../../contexts/clock';
+import { usePlace, useSetting } from '../../contexts/records';
+import { usePhoneZone } from '../../contexts/timeFormat';
+import type { PageProps } from '../../routes/types';
+import { t } from '../../services/i18n/en';
+import { formatTime, formatUtcOffset, formatZoneName } from '../../services/i18n/format';
+import { chooseZone } from '../../services/places/savedPlaces';
+import { searchZones } from '../../services/places/zoneSearch';
+
+const MAX_FILTER_LENGTH = 60;
+const STAY_AT_TOP = { disabled: true };
+
+export function ZonePickerPage({ navigation, route }: PageProps<'ZonePicker'>): ReactElement {
+  const { placeId } = route.params;
+  const current = usePlace(placeId)?.timezone;
+  const phoneZone = usePhoneZone();
+  const clock24 = useSetting('clock24');
+  const now = useMinute();
+  const [filter, setFilter] = useState('');
+  const zones = useMemo(
+    () => searchZones(filter, [current ?? phoneZone, phoneZone]),
+    [filter, current, phoneZone],
+  );
+
+  return (
+    <Screen title={t.location.zone} body="list">
+      <TextField
+        label={t.location.zoneSearchLabel}
+        value={filter}
+        onChangeText={setFilter}
+        maxLength={MAX_FILTER_LENGTH}
+        testID="zone-search"
+      />
+      <FlashList
+        data={zones}
+        keyExtractor={String}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        ListEmptyComponent={<Note>{t.location.noZone}</Note>}
+        renderItem={({ item: zone }) => (
+          <RadioRow
+            title={formatZoneName(zone)}
+            detail={`${formatTime(now, zone, clock24)} · ${formatUtcOffset(zone, now)}`}
+            checked={zone === current}
+            onPress={() => {
+              chooseZone(placeId, zone);
+              navigation.goBack();
+            }}
+            testID={`zone-${zone}`}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
