@@ -1,4 +1,8 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
+
+// Otherwise the hidden tab's controls can still take the keyboard's focus.
+enableScreens();
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);

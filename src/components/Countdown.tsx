@@ -52,5 +52,5 @@ export function Countdown({ to, variant, color, unitColor, testID }: Props): Rea
 
 const styles = StyleSheet.create({
   units: { flexDirection: 'row' },
-  unit: { flexGrow: 1, minWidth: 48 },
+  unit: { flex: 1 },
 });

@@ -8,22 +8,24 @@ const SUN_SIZE = 36;
 type Props = {
   /** How far the day has run, from 0 to 1. Without it, it is night. */
   sunAt?: number;
-  ground?: ReactNode;
+  /** The sky takes all the height that the page can spare. */
+  tall?: boolean;
+  ground: ReactNode;
   children: ReactNode;
   testID?: string;
 };
 
 /** The app's signature card: a sky over a line. Night and day look nothing alike. */
-export function Horizon({ sunAt, ground, children, testID }: Props): ReactElement {
+export function Horizon({ sunAt, tall, ground, children, testID }: Props): ReactElement {
   const styles = useStyles();
   const isLarge = useLargeText();
   const isDay = sunAt !== undefined;
   return (
-    <View style={[styles.card, isDay && styles.day]} testID={testID}>
-      <View style={styles.sky}>
+    <View style={[styles.card, isDay && styles.day, tall && styles.tall]} testID={testID}>
+      <View style={[styles.sky, tall && styles.tall]}>
         {!isDay && !isLarge && (
           <View style={styles.moon}>
-            <Icon name="moon" color="onNightMuted" size={28} />
+            <Icon name="moon" color="onNightMuted" size={tall ? 64 : 28} />
           </View>
         )}
         {children}
@@ -33,7 +35,7 @@ export function Horizon({ sunAt, ground, children, testID }: Props): ReactElemen
           <View style={[styles.sun, { start: `${sunAt * 100}%` }]} />
         </View>
       )}
-      {ground && <View style={[styles.ground, isDay && styles.dayGround]}>{ground}</View>}
+      <View style={[styles.ground, isDay && styles.dayGround]}>{ground}</View>
     </View>
   );
 }
@@ -41,6 +43,7 @@ export function Horizon({ sunAt, ground, children, testID }: Props): ReactElemen
 const useStyles = themedStyles((colors) => ({
   card: { backgroundColor: colors.night, borderRadius: radius.card, overflow: 'hidden' },
   day: { backgroundColor: colors.day },
+  tall: { flexGrow: 1, justifyContent: 'flex-end' },
   sky: { padding: space.lg, gap: 2 },
   moon: { position: 'absolute', top: space.lg, end: space.lg },
   sunPath: {

@@ -39,7 +39,7 @@ export const darkColors: Colors = {
   nightGround: '#2A0F26',
   onNight: '#FBF0F7',
   onNightMuted: '#E0BAD4',
-  day: '#33252F',
+  day: '#573845',
   sun: '#F0A6D0',
   warning: '#FFD39A',
   warningWash: '#3A2710',

@@ -9,7 +9,7 @@ export const typeScale = {
   countdown: { size: 54, line: 62, weight: '700', maxScale: 1.1 },
   figure: { size: 34, line: 40, weight: '700', maxScale: 1.2 },
   title: { size: 22, line: 28, weight: '700', maxScale: 1.5 },
-  heading: { size: 18, line: 24, weight: '700', maxScale: 2 },
+  heading: { size: 18, line: 24, weight: '700', maxScale: 1.75 },
   strong: { size: 16, line: 22, weight: '600', maxScale: 2 },
   body: { size: 16, line: 22, weight: '400', maxScale: 2 },
   label: { size: 14, line: 19, weight: '600', maxScale: 2 },

@@ -19,6 +19,7 @@ export function WelcomeStep(): ReactElement {
       <DamageBanner />
       <View style={styles.hero}>
         <Horizon
+          tall
           ground={
             <Text variant="caption" color="onNightMuted">
               {t.onboarding.privacy}
@@ -59,6 +60,6 @@ export function WelcomeStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.md },
-  name: { marginTop: space.xl, marginBottom: space.sm, maxWidth: 240 },
+  hero: { flexGrow: 1, paddingVertical: space.md },
+  name: { marginTop: 2 * space.xl, marginBottom: space.sm, maxWidth: 240 },
 });

@@ -22,11 +22,11 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const { site, calculation } = almanac;
   const format = useTimeFormat(site.timezone);
   const todayIndex = fasts.findIndex(({ date }) => date === today);
-  const source = [
+  const source = t.timetable.source(
     isolate(site.name),
     formatZoneName(site.timezone),
     t.methods[calculation.method].name,
-  ].join(' · ');
+  );
 
   return (
     <>

@@ -64,7 +64,7 @@ export const FastRow = memo(function FastRow({
             {t.today.fastOn(number, spokenDay)}
           </Text>
           {COLUMNS.map(({ prayer, label }) => (
-            <Text key={prayer}>
+            <Text key={prayer} variant="caption">
               {[label, format.marked(times[prayer]), formatOffset(offsets?.[prayer])]
                 .filter(Boolean)
                 .join(' ')}

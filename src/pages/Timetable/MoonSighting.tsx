@@ -7,7 +7,7 @@ import { HijriAdjustRow } from '../../components/HijriAdjustRow';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { radius, space } from '../../components/theme';
+import { radius, space, useLargeText } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../contexts/records';
 import type { Ramadan } from '../../services/core/ramadan';
@@ -18,11 +18,12 @@ import { setRamadanIsShort } from '../../services/settings';
 export function MoonSighting({ ramadan }: { ramadan: Ramadan }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const isShort = useSetting('shortRamadans').includes(ramadan.year);
+  const isLarge = useLargeText();
   const close = (): void => setIsOpen(false);
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.note} testID="moon-sighting">
-        <Text variant="caption" color="muted" style={styles.text}>
+        <Text variant={isLarge ? 'tag' : 'caption'} color="muted" style={styles.text}>
           {t.timetable.moonSighting}
         </Text>
         <Text variant="label" color="accent">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { radius, space } from '../../components/theme';
+import { radius, space, useLargeText } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import type { Instant } from '../../services/core/calendarDay';
 import { toHijri } from '../../services/core/hijri';
@@ -21,6 +21,7 @@ export function TodayHeader({
   now: Instant;
 }): ReactElement {
   const navigation = useNavigation();
+  const isLarge = useLargeText();
   const { site, calendar } = almanac;
   const today = dateIn(site.timezone, now);
   return (
@@ -32,7 +33,7 @@ export function TodayHeader({
           style={styles.place}
           testID="today-place"
         >
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
+          <Text variant="heading" numberOfLines={isLarge ? 1 : 2} style={styles.name}>
             {site.name}
           </Text>
           <Icon name="chevron-down" size={18} />

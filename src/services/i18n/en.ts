@@ -18,7 +18,7 @@ export const t = {
   offset: (signed: string) => `${signed} min`,
   offsetOf: (name: string, signed: string) => `${name} ${signed} min`,
   onPhone: (time: string) => `${time} on your phone`,
-  time12: (time: string, isMorning: boolean) => `${time} ${isMorning ? 'AM' : 'PM'}`,
+  time12: (time: string, isMorning: boolean) => `${time}\u00a0${isMorning ? 'AM' : 'PM'}`,
 
   weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
   // prettier-ignore
@@ -140,6 +140,8 @@ export const t = {
   timetable: {
     title: 'Ramadan Timetable',
     share: 'Share the timetable',
+    source: (place: string, zone: string, method: string) =>
+      `${place} · ${zone} · ${method} method`,
     fast: 'Fast',
     today: 'Today',
     rowLabel: (number: number, day: string, sehri: string, iftar: string) =>

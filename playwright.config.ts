@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: '75%',
+  forbidOnly: true,
+  reporter: 'dot',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    launchOptions: launchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Asia/Karachi',
+    permissions: ['notifications'],
+    baseURL: 'http://127.0.0.1:4719/',
+  },
+  webServer: { command: 'npx vite preview --host 127.0.0.1 --port 4719 --strictPort', port: 4719 },
+});

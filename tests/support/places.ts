@@ -1,0 +1,24 @@
+export const LAHORE = {
+  name: 'Lahore, Punjab, Pakistan',
+  lat: 31.5657,
+  lon: 74.3142,
+  timezone: 'Asia/Karachi',
+};
+export const MAKKAH = { name: 'Makkah', lat: 21.42, lon: 39.83, timezone: 'Asia/Riyadh' };
+export const LONDON = { name: 'London', lat: 51.5, lon: -0.13, timezone: 'Europe/London' };
+export const TORONTO = { name: 'Toronto', lat: 43.65, lon: -79.38, timezone: 'America/Toronto' };
+export const REYKJAVIK = {
+  name: 'Reykjavik',
+  lat: 64.15,
+  lon: -21.94,
+  timezone: 'Atlantic/Reykjavik',
+};
+export const LONGYEARBYEN = {
+  name: 'Longyearbyen',
+  lat: 78.22,
+  lon: 15.65,
+  timezone: 'Arctic/Longyearbyen',
+};
+
+/** An instant from Lahore's clock, such as "2027-02-08 04:00". */
+export const inLahore = (clock) => Date.parse(`${clock.replace(' ', 'T')}+05:00`);

@@ -1,0 +1,59 @@
+import { LAHORE } from './places';
+
+export const fivePrayers = (value) => ({
+  fajr: value,
+  dhuhr: value,
+  asr: value,
+  maghrib: value,
+  isha: value,
+});
+
+export const EVERY_ALARM = {
+  alarms: { sehriEnabled: true, iftarEnabled: true },
+  bells: fivePrayers('azan'),
+};
+
+/** What the device holds for someone who has finished onboarding. The first place is active. */
+export function storedRecords({
+  places = [LAHORE],
+  settings = {},
+  offsets = {},
+  bells = {},
+  alarms = {},
+} = {}) {
+  const records = {
+    places: places.map((place, index) => ({
+      id: `place-${index}`,
+      source: 'search',
+      zoneChosen: false,
+      isActive: index === 0,
+      createdAt: '2027-01-05T10:00:00.000Z',
+      ...place,
+    })),
+    settings: {
+      method: 'Karachi',
+      methodChosen: true,
+      asrSchool: 'standard',
+      highLatRule: 'angle',
+      hijriAdjust: 0,
+      shortRamadans: [],
+      clock24: true,
+      azanSound: 'full',
+      searchUrl: 'https://nominatim.openstreetmap.org',
+      onboarded: true,
+      ...settings,
+    },
+    offsets: { ...fivePrayers(0), ...offsets },
+    bells: { ...fivePrayers('off'), ...bells },
+    alarms: {
+      sehriEnabled: false,
+      sehriMinutesBefore: 30,
+      sehriOnlyInRamadan: false,
+      iftarEnabled: false,
+      ...alarms,
+    },
+  };
+  return Object.fromEntries(
+    Object.entries(records).map(([key, data]) => [key, JSON.stringify({ format: 1, data })]),
+  );
+}
