@@ -13,10 +13,13 @@ import { t } from './src/services/i18n/en';
 import { keepCurrent } from './src/services/lifecycle';
 import { loadRecords } from './src/services/storage/records';
 
+// Reading starts at once, so that it overlaps the first render.
+void loadRecords();
+
 function Content(): ReactElement {
   const styles = useStyles();
   const phase = useStoragePhase();
-  useEffect(() => (phase === 'ready' ? keepCurrent() : void loadRecords()), [phase]);
+  useEffect(() => (phase === 'ready' ? keepCurrent() : undefined), [phase]);
 
   return (
     <View style={styles.app}>

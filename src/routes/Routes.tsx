@@ -4,14 +4,8 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useColors } from '../components/theme';
 import { useSetting } from '../contexts/records';
-import { AlarmsPage } from '../pages/Alarms';
-import { EditPlacePage } from '../pages/EditPlace';
-import { LocationPage } from '../pages/Location';
 import { OnboardingPage } from '../pages/Onboarding';
-import { PendingPage } from '../pages/Pending';
-import { SettingsPage } from '../pages/Settings';
-import { TimetablePage } from '../pages/Timetable';
-import { ZonePickerPage } from '../pages/ZonePicker';
+import { PUSHED_PAGES, usePreloadedPages } from './deferredPages';
 import { Tabs } from './Tabs';
 import type { StackParams } from './types';
 
@@ -23,6 +17,7 @@ const KEEP_TITLE = { enabled: false };
 
 export function Routes(): ReactElement {
   const onboarded = useSetting('onboarded');
+  usePreloadedPages();
   const { ground } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
@@ -36,13 +31,7 @@ export function Routes(): ReactElement {
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />
         )}
-        <Stack.Screen name="Location" component={LocationPage} />
-        <Stack.Screen name="EditPlace" component={EditPlacePage} />
-        <Stack.Screen name="ZonePicker" component={ZonePickerPage} />
-        <Stack.Screen name="Timetable" component={TimetablePage} />
-        <Stack.Screen name="Alarms" component={AlarmsPage} />
-        <Stack.Screen name="Pending" component={PendingPage} />
-        <Stack.Screen name="Settings" component={SettingsPage} />
+        {PUSHED_PAGES.map(({ name, component }) => (<Stack.Screen key={name} name={name} component={component} />))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Note } from '../../components/Section';
@@ -13,6 +12,7 @@ import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate } from '../../services/i18n/timetableText';
 import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { ColumnHeadings, FastRow } from './FastRow';
+import { Rows } from './Rows';
 
 type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
 
@@ -37,28 +37,24 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
       )}
       <View style={styles.table}>
         {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
-        <FlashList
-          tabIndex={0}
-          data={fasts}
-          keyExtractor={({ date }) => date}
+        <Rows fasts={fasts}
           // Yesterday stays in view above today, where there is room for it.
-          initialScrollIndex={todayIndex > 1 ? todayIndex - (isLarge ? 0 : 1) : undefined}
-          renderItem={({ item }) => (
+          firstIndex={Math.max(0, isLarge ? todayIndex : todayIndex - 1)}
+          renderFast={(fast) => (
             <FastRow
-              fast={item}
-              isToday={item.date === today}
+              fast={fast}
+              isToday={fast.date === today}
               format={format}
               offsets={calculation.offsets}
             />
           )}
-          ListFooterComponent={
+          footer={
             <View style={styles.notes}>
               {isLarge && <Note>{source}</Note>}
               {fasts.some(hasEstimate) && <Note>{t.timetable.estimated}</Note>}
               {fasts[0] && <OtherClockNote zone={site.timezone} at={fasts[0].times.dhuhr.at} />}
             </View>
           }
-          testID="timetable"
         />
       </View>
     </>

@@ -1,5 +1,6 @@
 import { DAY, SECOND } from './calendarDay';
 import type { Instant } from './calendarDay';
+import { exactSinDec } from './solarDay';
 import type { SolarDay } from './solarDay';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -9,6 +10,9 @@ export const EVENING = 1;
 const TURN = 2 * Math.PI;
 const SETTLED = SECOND / DAY;
 const MAX_ROUNDS = 20;
+
+/** Within 15 minutes of midnight the sun runs almost level, and an arcsecond is worth seconds. */
+const GRAZING = 0.002;
 
 /**
  * When the sun's centre passes `altitude` degrees, or undefined if it does not.
@@ -27,13 +31,16 @@ export function crossing(
   const sinAltitude = Math.sin(altitude * RADIANS_PER_DEGREE);
 
   let turns = side / 4;
+  let isGrazing = false;
   for (let round = 0; round < MAX_ROUNDS; round++) {
-    const sin = sinDec + turns * (sinDecRate + turns * sinDecCurve);
+    const sin: number = isGrazing ? exactSinDec(day.noon + turns * day.length) : sinDec + turns * (sinDecRate + turns * sinDecCurve);
     const cosHour = (sinAltitude - sinLat * sin) / (cosLat * Math.sqrt(1 - sin * sin));
     const next = side * (cosHour >= 1 ? 0 : cosHour <= -1 ? 0.5 : Math.acos(cosHour) / TURN);
     const step = next - turns;
     turns = next;
-    if (step < SETTLED && step > -SETTLED) {
+    if (!isGrazing && cosHour < GRAZING - 1 && cosHour > -GRAZING - 1) {
+      isGrazing = true;
+    } else if (step < SETTLED && step > -SETTLED) {
       return cosHour > -1 && cosHour < 1 ? day.noon + turns * day.length : undefined;
     }
   }

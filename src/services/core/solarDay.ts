@@ -1,6 +1,7 @@
 // The sun's path through one day. VSOP87 is exact but slow, so it is sampled every few days
 // and a cubic through four samples stands for it in between.
 import { RotateVector, Rotation_ECT_EQD, SiderealTime, SunPosition } from 'astronomy-engine';
+import type { Vector } from 'astronomy-engine';
 import { DAY } from './calendarDay';
 import type { Instant } from './calendarDay';
 
@@ -25,12 +26,22 @@ type Span = Record<keyof Sample, Cubic>;
 const samples = new Map<number, Sample>();
 const spans = new Map<number, Span>();
 
+function sunVector(ut: number): Vector {
+  const ecliptic = SunPosition(ut).vec;
+  return RotateVector(Rotation_ECT_EQD(ecliptic.t), ecliptic);
+}
+
+/** Straight from the ephemeris, for when the cubic's error of an arcsecond would matter. */
+export function exactSinDec(at: Instant): number {
+  const sun = sunVector(at / DAY - J2000_DAY_NUMBER);
+  return sun.z / sun.Length();
+}
+
 function sampleAt(index: number): Sample {
   let sample = samples.get(index);
   if (!sample) {
     const ut = index * SAMPLE_DAYS - J2000_DAY_NUMBER;
-    const ecliptic = SunPosition(ut).vec;
-    const sun = RotateVector(Rotation_ECT_EQD(ecliptic.t), ecliptic);
+    const sun = sunVector(ut);
     // Samples fall at 00:00 UT, when the mean sun's hour angle is half a turn.
     const turns = SiderealTime(ut) / 24 - Math.atan2(sun.y, sun.x) / (2 * Math.PI) - 0.5;
     sample = { sinDec: sun.z / sun.Length(), equationOfTime: turns - Math.round(turns) };

@@ -1,5 +1,4 @@
 import { byPrayer } from '../core/prayers';
-import { phoneUses24Hours } from '../device/phoneClock';
 import { DEFAULT_SEARCH_URL } from './schemas';
 import type { Records } from './schemas';
 
@@ -12,7 +11,7 @@ export function defaultRecords(): Records {
       highLatRule: 'angle',
       hijriAdjust: 0,
       shortRamadans: [],
-      clock24: phoneUses24Hours(),
+      clock24: false,
       azanSound: 'full',
       searchUrl: DEFAULT_SEARCH_URL,
       onboarded: false,

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { keyValueStore } from '../device/keyValueStore';
+import { phoneUses24Hours } from '../device/phoneClock';
 import { oneAtATime } from '../oneAtATime';
 import { RECORD_KEYS, decode, encode } from './codec';
 import { defaultRecords } from './defaults';
@@ -26,6 +27,10 @@ export const loadRecords = oneAtATime(async () => {
   if (storageHealth.getState().phase === 'ready') return;
   const stored = await keyValueStore.getMany(RECORD_KEYS).catch(() => undefined);
   if (!stored) return storageHealth.setState({ phase: 'unreadable' });
+
+  if (!stored.settings) {
+    records.setState(({ settings }) => ({ settings: { ...settings, clock24: phoneUses24Hours() } }));
+  }
 
   const damaged: RecordKey[] = [];
   for (const key of RECORD_KEYS) {
