@@ -31,7 +31,9 @@ export function Routes(): ReactElement {
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingPage} />
         )}
-        {PUSHED_PAGES.map(({ name, component }) => (<Stack.Screen key={name} name={name} component={component} />))}
+        {PUSHED_PAGES.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

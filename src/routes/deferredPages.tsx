@@ -6,7 +6,15 @@ import type * as pushedPages from './pushedPages';
 
 type Pages = typeof pushedPages;
 
-const NAMES = ['Alarms', 'EditPlace', 'Location', 'Pending', 'Settings', 'Timetable', 'ZonePicker'] as const;
+const NAMES = [
+  'Alarms',
+  'EditPlace',
+  'Location',
+  'Pending',
+  'Settings',
+  'Timetable',
+  'ZonePicker',
+] as const;
 const PRELOAD_DELAY = 200;
 
 let loaded: Pages | undefined;
@@ -17,7 +25,9 @@ async function load(): Promise<Pages> {
 
 function deferred(name: keyof Pages): ComponentType {
   return function DeferredPage(props): ReactElement | null {
-    const [{ pages, error }, setResult] = useState<{ pages?: Pages; error?: unknown }>({ pages: loaded });
+    const [{ pages, error }, setResult] = useState<{ pages?: Pages; error?: unknown }>({
+      pages: loaded,
+    });
     useEffect(() => {
       if (pages) return;
       load().then(

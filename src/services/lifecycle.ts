@@ -19,7 +19,7 @@ function catchUp(): void {
 export function keepCurrent(): () => void {
   const start = setTimeout(catchUp, FIRST_FRAME);
   const stops = [
-() => clearTimeout(start),
+    () => clearTimeout(start),
     records.subscribe(syncAlarmsSoon),
     // Timers stop in the background, so a change made just before leaving must not wait.
     onVisibilityChange((visible) => (visible ? catchUp() : flushSync())),

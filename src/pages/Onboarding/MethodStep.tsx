@@ -10,6 +10,7 @@ import { DamageBanner } from '../../components/StorageBanners';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { ZoneRow } from '../../components/ZoneRow';
+import { methodForZone } from '../../services/core/methodForZone';
 import { t } from '../../services/i18n/en';
 import { finishOnboarding } from '../../services/settings';
 import type { Place } from '../../services/storage/schemas';
@@ -26,7 +27,7 @@ export function MethodStep({ place }: { place: Place }): ReactElement {
       <Text role="heading" variant="title" style={styles.title}>
         {t.onboarding.title}
       </Text>
-      <Text color="muted">{t.onboarding.intro}</Text>
+      <Text color="muted">{t.onboarding.intro(t.methods[methodForZone(place.timezone)].name)}</Text>
       <Card>
         <Row
           icon="location-outline"

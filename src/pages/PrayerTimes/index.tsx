@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { NoPlace } from '../../components/NoPlace';
@@ -15,16 +15,19 @@ import { nextPrayer } from '../../services/core/nextPrayer';
 import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
 import { t } from '../../services/i18n/en';
+import { hasAnyBell } from '../../services/storage/selectors';
 import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { DatePager } from './DatePager';
+import { Swipeable } from './Swipeable';
 import { TimeRow } from './TimeRow';
 
 function DayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const { site, calculation } = almanac;
   const now = useMinute();
   const format = useTimeFormat(site.timezone);
-  const hasBell = Object.values(useRecord('bells')).some((mode) => mode !== 'off');
+  const bells = useRecord('bells');
   const [daysAhead, setDaysAhead] = useState(0);
+  const page = useCallback((days: number) => setDaysAhead((ahead) => ahead + days), []);
 
   const date = addDays(dateIn(site.timezone, now), daysAhead);
   const times = dayTimes(site, date, calculation);
@@ -32,18 +35,20 @@ function DayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   return (
     <>
       <DatePager date={date} almanac={almanac} daysAhead={daysAhead} onChange={setDaysAhead} />
-      <Card>
-        {TIME_NAMES.map((name) => (
-          <TimeRow
-            key={name}
-            name={name}
-            shown={format.marked(times[name])}
-            spoken={format.spoken(times[name])}
-            isNext={next.date === date && next.prayer === name}
-          />
-        ))}
-      </Card>
-      {hasBell && <ObstacleBanners />}
+      <Swipeable onSwipe={page}>
+        <Card>
+          {TIME_NAMES.map((name) => (
+            <TimeRow
+              key={name}
+              name={name}
+              shown={format.marked(times[name])}
+              spoken={format.spoken(times[name])}
+              isNext={next.date === date && next.prayer === name}
+            />
+          ))}
+        </Card>
+      </Swipeable>
+      {hasAnyBell(bells) && <ObstacleBanners />}
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />
       <Note>{t.prayerTimes.hint}</Note>

@@ -37,7 +37,8 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
       )}
       <View style={styles.table}>
         {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
-        <Rows fasts={fasts}
+        <Rows
+          fasts={fasts}
           // Yesterday stays in view above today, where there is room for it.
           firstIndex={Math.max(0, isLarge ? todayIndex : todayIndex - 1)}
           renderFast={(fast) => (

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { RadioRow } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
 import { Note } from '../../components/Section';
@@ -15,6 +16,8 @@ import { chooseZone } from '../../services/places/savedPlaces';
 import { searchZones } from '../../services/places/zoneSearch';
 
 const MAX_FILTER_LENGTH = 60;
+// A browser would also drop the focus whenever typing moves the list.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const STAY_AT_TOP = { disabled: true };
 
 export function ZonePickerPage({ navigation, route }: PageProps<'ZonePicker'>): ReactElement {
@@ -41,6 +44,7 @@ export function ZonePickerPage({ navigation, route }: PageProps<'ZonePicker'>): 
       <FlashList
         data={zones}
         keyExtractor={String}
+        keyboardDismissMode={DISMISS_KEYBOARD}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListEmptyComponent={<Note>{t.location.noZone}</Note>}

@@ -1,5 +1,6 @@
 import { SECOND } from '../core/calendarDay';
 import type { Instant } from '../core/calendarDay';
+import { isAppVisible } from '../device/appVisibility';
 import { notifications } from '../device/notifications';
 import type { PendingNotice, SystemNotice } from '../device/types';
 import { oneAtATime } from '../oneAtATime';
@@ -65,16 +66,16 @@ async function reconcile(): Promise<AlarmStatus> {
   const obstacles = await notifications.prepare(sounds.length > 0 ? sounds : ['sehri']);
   const wanted = obstacles.some(forbidsNotices) ? [] : planned;
 
-  // Alarms that only damaged storage has forgotten stay set until the user has been told.
+  // Alarms that damaged storage has forgotten stay set while nobody is there to be told.
   const isForgotten = planned.length === 0 && storageHealth.getState().damaged.length > 0;
-  if (!isForgotten) await applyPlan(wanted, now, phoneZone);
+  if (!isForgotten || isAppVisible()) await applyPlan(wanted, now, phoneZone);
 
   const listed = await notifications.pending();
   const isAhead = ({ at }: PendingNotice): boolean => at > Math.max(now, Date.now());
   const pending = listed.filter(isAhead).sort((a, b) => a.at - b.at);
   const isMissing = wanted.filter(isAhead).some((notice) => !isAmong(pending, notice));
   const isStray = pending.some((notice) => notice.kind !== 'test' && !isAmong(wanted, notice));
-  return { obstacles, pending, failed: isMissing || (isStray && !isForgotten) };
+  return { obstacles, pending, failed: isMissing || isStray };
 }
 
 /** Makes the system's pending notices equal the plan. It keeps no state that a crash could spoil. */

@@ -33,7 +33,9 @@ export function crossing(
   let turns = side / 4;
   let isGrazing = false;
   for (let round = 0; round < MAX_ROUNDS; round++) {
-    const sin: number = isGrazing ? exactSinDec(day.noon + turns * day.length) : sinDec + turns * (sinDecRate + turns * sinDecCurve);
+    const sin: number = isGrazing
+      ? exactSinDec(day.noon + turns * day.length)
+      : sinDec + turns * (sinDecRate + turns * sinDecCurve);
     const cosHour = (sinAltitude - sinLat * sin) / (cosLat * Math.sqrt(1 - sin * sin));
     const next = side * (cosHour >= 1 ? 0 : cosHour <= -1 ? 0.5 : Math.acos(cosHour) / TURN);
     const step = next - turns;

@@ -81,7 +81,8 @@ export const t = {
     chooseCity: 'Choose city',
     skip: 'Not now',
     title: 'Match your mosque',
-    intro: 'The usual method for your region is selected. You can change these later.',
+    intro: (method: string) =>
+      `The usual method for this place is ${method}. You can change all of this later.`,
     finish: 'Show my times',
   },
 

@@ -88,7 +88,8 @@ export function formatUtcOffset(zone: string, at: Instant): string {
 
 /** "Asia/Kolkata (UTC+5:30)" */
 export function formatZone(zone: string, at: Instant): string {
-  return `${formatZoneName(zone)} (${formatUtcOffset(zone, at)})`;
+  const offset = formatUtcOffset(zone, at);
+  return zone === offset ? zone : `${formatZoneName(zone)} (${offset})`;
 }
 
 export function formatPoint({ lat, lon }: Point): string {

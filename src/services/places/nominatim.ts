@@ -14,15 +14,11 @@ const CITY_ZOOM = '10';
 export const MAX_RESULTS = 5;
 
 const cache = new Map<string, unknown>();
-let turnstile: Promise<void> = Promise.resolve();
+let lastSentAt = -Infinity;
 
-/** Resolves when a request may go out. A request given up in the queue takes no turn. */
-function takeTurn(signal?: AbortSignal): Promise<void> {
-  const turn = turnstile;
-  turnstile = turn.then(() =>
-    signal?.aborted ? undefined : new Promise((resolve) => setTimeout(resolve, REQUEST_GAP)),
-  );
-  return turn;
+function timeUntilTurn(): number {
+  // The absolute value keeps a clock that was set back from stalling every search.
+  return REQUEST_GAP - Math.abs(Date.now() - lastSentAt);
 }
 
 async function request(url: string): Promise<Answer> {
@@ -52,11 +48,14 @@ async function ask(
   const parameters = new URLSearchParams({ ...query, format: 'jsonv2', 'accept-language': 'en' });
   const url = `${path}?${parameters}`;
   const key = url.toLowerCase();
-  if (cache.has(key)) return { body: cache.get(key) };
-
-  await takeTurn(signal);
+  // Waiting requests wake together: one goes, and the others look again.
+  while (!cache.has(key) && timeUntilTurn() > 0) {
+    await new Promise<void>((resolve) => setTimeout(resolve, timeUntilTurn()));
+  }
   if (cache.has(key)) return { body: cache.get(key) };
   if (signal?.aborted) return { problem: 'offline' };
+
+  lastSentAt = Date.now();
   const answer = await request(url);
   // An error object may be a passing fault.
   if ('body' in answer && !('error' in Object(answer.body))) cache.set(key, answer.body);

@@ -29,7 +29,9 @@ export const loadRecords = oneAtATime(async () => {
   if (!stored) return storageHealth.setState({ phase: 'unreadable' });
 
   if (!stored.settings) {
-    records.setState(({ settings }) => ({ settings: { ...settings, clock24: phoneUses24Hours() } }));
+    records.setState(({ settings }) => ({
+      settings: { ...settings, clock24: phoneUses24Hours() },
+    }));
   }
 
   const damaged: RecordKey[] = [];

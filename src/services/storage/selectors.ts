@@ -28,7 +28,10 @@ export function sehriChoice(alarms: Records['alarms']): AlarmChoices['sehri'] {
   };
 }
 
+export function hasAnyBell(bells: Records['bells']): boolean {
+  return Object.values(bells).some((mode) => mode !== 'off');
+}
+
 export function hasAnyAlarm({ alarms, bells }: Records): boolean {
-  const hasBell = Object.values(bells).some((mode) => mode !== 'off');
-  return alarms.sehriEnabled || alarms.iftarEnabled || hasBell;
+  return alarms.sehriEnabled || alarms.iftarEnabled || hasAnyBell(bells);
 }
