@@ -51,17 +51,6 @@ export const test = base.extend({
       async jumpTo(instant) {
         await page.clock.fastForward(instant - (await page.evaluate(() => Date.now())));
       },
-      setVisible: (visible) =>
-        page.evaluate(
-          (state) => {
-            Object.defineProperty(document, 'visibilityState', {
-              value: state,
-              configurable: true,
-            });
-            document.dispatchEvent(new Event('visibilitychange'));
-          },
-          visible ? 'visible' : 'hidden',
-        ),
     });
     expect(errors).toEqual([]);
   },

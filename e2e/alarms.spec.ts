@@ -1,0 +1,161 @@
+import { readFileSync } from 'node:fs';
+import { sehriAlarms } from '../tests/support/expectedSehri';
+import { LAHORE, TORONTO, inLahore } from '../tests/support/places';
+import { storedRecords } from '../tests/support/storedRecords';
+import { readStorage, seedStorage } from './support/browserStorage';
+import { expect, test } from './support/app';
+
+const SEHRI_ON = { alarms: { sehriEnabled: true } };
+
+const pendingIds = (page) =>
+  page.getByTestId(/^pending-/).evaluateAll((rows) => rows.map((row) => row.dataset.testid));
+const sehriIds = (site, first) =>
+  sehriAlarms(site, first, 7).map((at) => `pending-sehri-${new Date(at).toISOString()}`);
+
+/** The files that real audio elements are part-way through. */
+const sounding = (page) =>
+  page.evaluate(() =>
+    window.started
+      .filter((audio) => !audio.paused && audio.currentTime > 0)
+      .map(({ src }) => src.match(/(\w+)-[\w-]{8}\.\w+$/)[1]),
+  );
+
+test.beforeEach(({ context }) =>
+  context.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    window.started = [];
+    HTMLMediaElement.prototype.play = function () {
+      window.started.push(this);
+      return play.call(this);
+    };
+  }),
+);
+
+for (const [time, first] of [
+  ['03:00', '2027-02-13'],
+  ['09:00', '2027-02-14'],
+]) {
+  test(`check 4: at ${time} there are seven notices, each 30 minutes before Fajr`, async ({
+    app,
+    page,
+  }) => {
+    await app.open({ now: inLahore(`2027-02-13 ${time}`), stored: storedRecords() });
+    await expect(app.get('open-alarms')).toContainText('Sehri alarm is off');
+    await app.tap('open-alarms', 'sehri-switch', 'open-pending');
+    await expect.poll(() => pendingIds(page)).toEqual(sehriIds(LAHORE, first));
+  });
+}
+
+test('check 11: reopened in a new zone, times and notices are recomputed', async ({
+  app,
+  page,
+  browser,
+  baseURL,
+}) => {
+  await app.open({
+    stored: storedRecords({ ...SEHRI_ON, places: [{ ...LAHORE, source: 'gps' }] }),
+  });
+  await expect(app.get('fast-fajr')).toHaveText('Sehri ends05:24');
+
+  const abroad = await browser.newPage({
+    timezoneId: TORONTO.timezone,
+    geolocation: { latitude: TORONTO.lat, longitude: TORONTO.lon },
+    permissions: ['geolocation', 'notifications'],
+  });
+  await abroad.route('https://**', (route) => route.abort());
+  await seedStorage(abroad, baseURL, await readStorage(page));
+  await abroad.clock.install({ time: Date.parse('2027-03-13T20:00-05:00') });
+  await abroad.goto(baseURL);
+
+  await expect(abroad.getByTestId('today-place')).toContainText('43.65, -79.38');
+  await expect(abroad.getByTestId('today-fajr')).toHaveText(/^Fajr05:5\d$/);
+  await expect(abroad.getByTestId('other-clock')).toHaveCount(0);
+  await abroad.getByTestId('open-alarms').click();
+  await abroad.getByTestId('open-pending').click();
+  await expect.poll(() => pendingIds(abroad)).toEqual(sehriIds(TORONTO, '2027-03-14'));
+  await abroad.close();
+});
+
+test('the open tab rings for sehri until it is stopped, then sets another day', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: storedRecords(SEHRI_ON) });
+  await app.tap('open-alarms');
+  await expect(app.get('system-note')).toContainText('only while this tab is open');
+  await expect(app.get('open-pending')).toContainText('Set until Fri 19 Feb');
+
+  await app.jumpTo(inLahore('2027-02-13 04:54'));
+  await expect(page.getByRole('dialog')).toContainText('Sehri ends at 05:24');
+  await expect.poll(() => sounding(page)).toEqual(['sehri']);
+  await app.tap('stop-ringing');
+  expect(await sounding(page)).toEqual([]);
+  await expect(app.get('open-pending')).toContainText('Set until Sat 20 Feb');
+});
+
+test('a tab that slept through sehri does not ring late', async ({ app, page }) => {
+  await app.open({ stored: storedRecords(SEHRI_ON) });
+  await app.tap('open-alarms');
+  await expect(app.get('open-pending')).toContainText('Set until Fri 19 Feb');
+  await app.jumpTo(inLahore('2027-02-13 08:00'));
+  await expect(app.get('open-pending')).toContainText('Set until Sat 20 Feb');
+  expect(await page.evaluate(() => window.started.length)).toBe(0);
+});
+
+test('the test alarm rings after ten seconds, and gives up after five minutes', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: storedRecords() });
+  await app.tap('open-alarms', 'test-alarm');
+  await expect(app.get('test-set')).toBeVisible();
+  await page.clock.fastForward(10_000);
+  await expect.poll(() => sounding(page)).toEqual(['sehri']);
+  await page.clock.fastForward(300_000);
+  await expect.poll(() => sounding(page)).toEqual([]);
+});
+
+test('a bell steps through silent, azan and off', async ({ app, page }) => {
+  await app.open({ stored: storedRecords() });
+  await app.tap('tab-prayer-times', 'bell-asr', 'bell-isha', 'bell-isha');
+  await expect(app.get('bell-asr')).toContainText('Silent');
+  await expect(app.get('bell-isha')).toContainText('Azan');
+  await app.tap('bell-isha', 'tab-today', 'open-alarms', 'open-pending');
+  await expect
+    .poll(async () => (await pendingIds(page)).map((id) => id.split('-')[1]))
+    .toEqual(Array(7).fill('asr'));
+});
+
+test('a preview really plays, alone, and stops on leaving', async ({ app, page }) => {
+  const hasRecording = readFileSync('sounds/index.js', 'utf8').includes('azan');
+  const previews = hasRecording
+    ? { full: 'azan_full', short: 'azan_short', chime: 'chime' }
+    : { chime: 'chime' };
+  await app.open({ stored: storedRecords() });
+  await app.tap('open-settings');
+  await expect(page.getByText('By Aaqib Azeez')).toBeVisible();
+  await expect(app.get('no-recording')).toHaveCount(hasRecording ? 0 : 1);
+  for (const [sound, file] of Object.entries(previews)) {
+    await app.tap(`preview-${sound}`);
+    await expect.poll(() => sounding(page)).toEqual([file]);
+  }
+  await app.tap('back');
+  await expect.poll(() => sounding(page), { timeout: 1000 }).toEqual([]);
+});
+
+test.describe('with notifications refused', () => {
+  test.use({ permissions: [] });
+
+  test('nothing is set, and every page that matters says so', async ({ app }) => {
+    await app.open({ stored: storedRecords() });
+    await app.tap('open-alarms', 'sehri-switch');
+    await expect(app.get(/^obstacle-(denied|unasked)$/)).toBeVisible();
+    await expect(app.get('open-pending')).toContainText('Nothing is set');
+    await app.tap('test-alarm');
+    await expect(app.get('test-problem')).toContainText('until notifications are allowed');
+    await app.tap('back');
+    await expect(app.get('open-alarms')).toContainText('Alarms will not ring');
+    await app.tap('tab-prayer-times', 'bell-fajr');
+    await expect(app.get(/^obstacle-(denied|unasked)$/)).toBeVisible();
+  });
+});

@@ -1,0 +1,34 @@
+import reactNative from '@react-native/jest-preset';
+
+const babel = ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }];
+const UNTRANSPILED =
+  'react-native|@react-native|@react-navigation|@shopify/flash-list|expo|standard-navigation';
+
+/** The same tests run as each system, through its own platform files. */
+const phone = (platform) => ({
+  ...reactNative,
+  displayName: platform,
+  roots: ['<rootDir>/tests/phone', '<rootDir>/src'],
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  transform: { ...reactNative.transform, '^.+\\.(js|ts|tsx)$': babel },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED})`],
+  setupFiles: [
+    ...reactNative.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  globals: { PLATFORM: platform },
+});
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/tests/core', '<rootDir>/tests/project', '<rootDir>/src'],
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};

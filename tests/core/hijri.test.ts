@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { toHijri } from '../../src/services/core/hijri';
+import { fastsOf, ramadanFor } from '../../src/services/core/ramadan';
+import { TABULAR, almanacFor } from '../support/almanac';
+import { anyDate, seeded } from '../support/arbitraries';
+import { datesFrom } from '../support/expectedSehri';
+import { LAHORE } from '../support/places';
+
+const SHORT = { ...TABULAR, shortRamadans: [1448] };
+
+test('the calendar is ICU’s civil tabular one', () => {
+  const icu = new Intl.DateTimeFormat('en-u-ca-islamic-civil', {
+    timeZone: 'UTC',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
+  fc.assert(
+    fc.property(anyDate, (date) => {
+      const [month, day, year] = icu.format(Date.parse(date)).match(/\d+/g).map(Number);
+      expect(toHijri(date, TABULAR)).toEqual({ year, month, day });
+    }),
+    seeded(3000),
+  );
+});
+
+test.each([
+  [0, '2027-02-08'],
+  [1, '2027-02-07'],
+  [-2, '2027-02-10'],
+])('with an adjustment of %d, Ramadan 1448 begins on %s', (hijriAdjust, start) => {
+  expect(toHijri(start, { ...TABULAR, hijriAdjust })).toEqual({ year: 1448, month: 9, day: 1 });
+  expect(ramadanFor('2027-01-05', { ...TABULAR, hijriAdjust }).start).toBe(start);
+});
+
+test('a 29-day Ramadan gives Shawwal 30 days and moves nothing else', () => {
+  const moved = datesFrom('2026-01-01', 1200).filter(
+    (date) => toHijri(date, SHORT).day !== toHijri(date, TABULAR).day,
+  );
+  expect(moved).toEqual(datesFrom('2027-03-09', 30));
+  expect(toHijri('2027-03-09', SHORT)).toEqual({ year: 1448, month: 10, day: 1 });
+  expect(toHijri('2027-04-07', SHORT)).toEqual({ year: 1448, month: 10, day: 30 });
+});
+
+test.each([
+  [TABULAR, 30],
+  [SHORT, 29],
+])('the timetable has a row for each fast', (calendar, rows) => {
+  const fasts = fastsOf(ramadanFor('2027-02-20', calendar), almanacFor(LAHORE, {}, calendar));
+  expect(fasts.map(({ date }) => date)).toEqual(datesFrom('2027-02-08', rows));
+});
+
+test('the timetable moves to the next Ramadan on the day after Eid', () => {
+  expect(['2027-03-10', '2027-03-11'].map((date) => ramadanFor(date, TABULAR).year)).toEqual([
+    1448, 1449,
+  ]);
+});

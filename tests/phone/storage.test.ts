@@ -1,0 +1,114 @@
+import FORMAT_1 from '../fixtures/stored-format-1.json';
+import { newPhone } from '../support/phone';
+import { LAHORE, TORONTO, inLahore } from '../support/places';
+import { storedRecords } from '../support/storedRecords';
+
+const keptAside = ({ entries }) =>
+  Object.entries(entries)
+    .filter(([key]) => key.startsWith('damaged:'))
+    .map(([, text]) => text);
+
+async function openWith(stored) {
+  const phone = newPhone({ stored });
+  await phone.open();
+  return phone;
+}
+
+// The fixture is what release 0.1.0 stores. Never edit it: later releases must open it whole.
+test('format 1 opens whole', async () => {
+  const phone = await openWith(FORMAT_1);
+  const loaded = require('../../src/services/storage/records').records.getState();
+  for (const [key, text] of Object.entries(FORMAT_1))
+    expect(loaded[key]).toMatchObject(JSON.parse(text).data);
+  expect(phone.has('storage-damaged')).toBe(false);
+  expect(phone.text('fast-card')).toMatch(/Fast 5 .* 05:22 −2 min .* 17:51 \+3 min/);
+  expect(phone.pending('sehri')[0].at).toBe(inLahore('2027-02-13 04:37'));
+});
+
+test.each([
+  ['cut short', '{"format":1,"data":{"fajr":-'],
+  ['empty', ''],
+  ['null', 'null'],
+  ['of another shape', '{"format":1,"data":[1,2]}'],
+  ['of a later format', '{"format":2,"data":{"fajr":1,"dhuhr":1,"asr":1,"maghrib":1,"isha":1}}'],
+])('a record that is %s costs only itself, and is kept aside', async (_case, text) => {
+  const phone = await openWith({ ...storedRecords(), offsets: text });
+  expect(phone.text('storage-damaged')).toContain('saved offsets could not be read');
+  expect(phone.text('fast-fajr')).toBe('Sehri ends 05:24');
+
+  await phone.tap('tab-prayer-times', 'offset-asr-more');
+  expect(keptAside(phone.disk)).toEqual([text]);
+  await phone.kill();
+  await phone.open();
+  expect([phone.has('storage-damaged'), phone.disk.record('offsets').asr]).toEqual([false, 1]);
+});
+
+test('one bad field or place leaves the others in its record', async () => {
+  const stored = storedRecords({
+    settings: { hijriAdjust: 9, asrSchool: 'hanafi' },
+    places: [LAHORE, { ...TORONTO, lat: '43' }, TORONTO],
+  });
+  const phone = await openWith(stored);
+  await phone.tap('storage-damaged-action');
+  expect(phone.disk.record('settings')).toMatchObject({
+    hijriAdjust: 0,
+    asrSchool: 'hanafi',
+    method: 'Karachi',
+  });
+  expect(phone.disk.record('places').map(({ id }) => id)).toEqual(['place-0', 'place-2']);
+  expect(keptAside(phone.disk)).toEqual([stored.settings, stored.places]);
+});
+
+test('a failed write is shown, the change still applies, and a retry saves it', async () => {
+  const phone = await openWith(storedRecords());
+  phone.disk.isFull = true;
+  await phone.tap('open-alarms', 'sehri-switch');
+  expect(phone.text('save-failed')).toContain('not saved');
+  expect(phone.pending('sehri')).toHaveLength(7);
+
+  phone.disk.isFull = false;
+  await phone.tap('save-failed-action');
+  expect([phone.has('save-failed'), phone.disk.record('alarms').sehriEnabled]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('a write cut off by the power leaves the last good state', async () => {
+  const phone = await openWith(storedRecords());
+  phone.disk.isCutOff = true;
+  await phone.tap('open-settings', 'method-ISNA');
+  await phone.kill();
+  await phone.open();
+  expect([phone.has('storage-damaged'), phone.text('fast-fajr')]).toEqual([
+    false,
+    'Sehri ends 05:24',
+  ]);
+});
+
+test('storage that cannot be opened is not taken for a new install', async () => {
+  const phone = newPhone({ stored: storedRecords() });
+  phone.disk.isUnreadable = true;
+  await phone.open();
+  expect(phone.screen.queryByText('Your saved data could not be opened')).not.toBeNull();
+
+  phone.disk.isUnreadable = false;
+  await phone.tap('message-action');
+  expect(phone.text('today-place')).toContain('Lahore');
+});
+
+test('the 201st place is refused with a message', async () => {
+  const phone = await openWith(storedRecords({ places: Array(200).fill(LAHORE) }));
+  await phone.tap('today-place', 'use-gps');
+  expect(phone.screen.queryByText(/200 saved places/)).not.toBeNull();
+  expect(phone.disk.record('places')).toHaveLength(200);
+});
+
+test('an alarm can be turned off while the damage notice still shows', async () => {
+  const phone = await openWith({
+    ...storedRecords({ alarms: { sehriEnabled: true } }),
+    offsets: '',
+  });
+  await phone.tap('open-alarms', 'sehri-switch');
+  expect(phone.pending()).toEqual([]);
+});

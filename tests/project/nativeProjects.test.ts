@@ -1,0 +1,123 @@
+// No native build runs here, so this holds the projects' files against what the code names.
+import plist from '@expo/plist';
+import { existsSync, readFileSync } from 'node:fs';
+import xcode from 'xcode';
+import { parseStringPromise } from 'xml2js';
+import { version } from '../../package.json';
+import { SOUND_FILES } from '../../src/services/device/soundFiles';
+
+const MAIN = 'android/app/src/main';
+const KOTLIN = `${MAIN}/java/org/ramadanprayertime/app`;
+const read = (path) => readFileSync(path, 'utf8');
+const manifestOf = async (path) =>
+  (await parseStringPromise(read(`${path}/AndroidManifest.xml`))).manifest;
+const permissionsOf = (manifest, isRemoved = false) =>
+  (manifest['uses-permission'] ?? [])
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+describe('Android', () => {
+  test('asks for the permissions in use and no others, libraries included', async () => {
+    const ours = await manifestOf(MAIN);
+    const libraries = [
+      'react-native-notify-kit',
+      'expo-audio',
+      'expo-file-system',
+      'react-native-share',
+      '@react-native-community/geolocation',
+    ];
+    const theirs = await Promise.all(
+      libraries.map((name) => manifestOf(`node_modules/${name}/android/src/main`)),
+    );
+    const merged = new Set([ours, ...theirs].flatMap((manifest) => permissionsOf(manifest)));
+    permissionsOf(ours, true).forEach((name) => merged.delete(name));
+
+    expect([...merged].sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_NOTIFICATION_POLICY',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+    const named = read('src/services/device/locator.ts').match(/(?<=android\.permission\.)\w+/g);
+    expect(permissionsOf(ours)).toEqual(expect.arrayContaining(named));
+  });
+
+  test('keeps records out of backups', async () => {
+    const { application } = await manifestOf(MAIN);
+    expect(application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+    const rules = (await parseStringPromise(read(`${MAIN}/res/xml/data_extraction_rules.xml`)))[
+      'data-extraction-rules'
+    ];
+    for (const route of ['cloud-backup', 'device-transfer'])
+      expect(rules[route][0].exclude).toContainEqual({ $: { domain: 'file' } });
+  });
+
+  test('makes the sehri channel that JavaScript names, on alarm audio, at start-up', () => {
+    const [, id] = read('src/services/device/androidChannels.ts').match(/sehri: '(.+?)'/);
+    const channel = read(`${KOTLIN}/SehriChannel.kt`);
+    for (const part of [`ID = "${id}"`, `/raw/${SOUND_FILES.sehri}"`, 'USAGE_ALARM'])
+      expect(channel).toContain(part);
+    expect(read(`${KOTLIN}/MainApplication.kt`)).toContain('SehriChannel.create(this)');
+  });
+
+  test('has the notification icon, the version and the step that writes the sounds', () => {
+    const [, icon] = read('src/services/device/nativeNotice.ts').match(/smallIcon: '(.+?)'/);
+    expect(existsSync(`${MAIN}/res/drawable/${icon}.xml`)).toBe(true);
+    expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
+    expect(read('android/app/build.gradle')).toMatch(/scripts\/sounds\/index\.ts.*--release/);
+  });
+});
+
+describe('iOS', () => {
+  const info = plist.parse(read('ios/RamadanPrayerTime/Info.plist'));
+  const project = xcode.project('ios/RamadanPrayerTime.xcodeproj/project.pbxproj').parseSync();
+  const { objects } = project.hash.project;
+
+  test('asks only for location while in use, and lists the icon font', () => {
+    expect(Object.keys(info).filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual(
+      ['NSLocationWhenInUseUsageDescription'],
+    );
+    expect(info).toMatchObject({
+      UIAppFonts: ['Ionicons.ttf'],
+      CFBundleShortVersionString: version,
+    });
+  });
+
+  test('is entitled to time-sensitive notices in both configurations', () => {
+    const paths = Object.values(objects.XCBuildConfiguration).flatMap(
+      (entry) => entry.buildSettings?.CODE_SIGN_ENTITLEMENTS ?? [],
+    );
+    expect(paths.map((path) => ({ ...plist.parse(read(`ios/${path}`)) }))).toEqual(
+      Array(2).fill({ 'com.apple.developer.usernotifications.time-sensitive': true }),
+    );
+  });
+
+  test('writes, then bundles, each sound that its notices name', () => {
+    const { files } = project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid);
+    const bundled = files.map(
+      ({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path,
+    );
+    expect(bundled).toEqual(
+      expect.arrayContaining(
+        ['sehri', 'short', 'chime'].map((sound) => `${SOUND_FILES[sound]}.wav`),
+      ),
+    );
+    expect(project.pbxGroupByName('Sounds').path).toBe('../sounds');
+
+    const phases = project.getFirstTarget().firstTarget.buildPhases.map(({ comment }) => comment);
+    expect(phases.filter((name) => ['Write sounds', 'Resources'].includes(name))).toEqual([
+      'Write sounds',
+      'Resources',
+    ]);
+  });
+});

@@ -1,0 +1,156 @@
+// A phone that outlives the app's process: its disk, clock, zone and alarms stay when the app dies.
+import { inLahore } from '../places';
+import { FakeDisk } from './FakeDisk';
+import { FakeGps } from './FakeGps';
+import { FakeNotifee } from './FakeNotifee';
+import { installDevice } from './installDevice';
+
+const NOTIFEE_EVENT = 'app.notifee.notification-event';
+const REAL = ['nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'];
+const setClock = (now) => jest.useFakeTimers({ now, doNotFake: REAL });
+const idle = () =>
+  new Promise((resolve) => jest.requireActual('node:timers').setImmediate(resolve));
+
+export const isAndroid = globalThis.PLATFORM === 'android';
+
+let current;
+afterEach(async () => {
+  await current?.kill();
+  jest.useRealTimers();
+});
+
+export function newPhone({
+  now = inLahore('2027-02-12 22:00'),
+  zone = 'Asia/Karachi',
+  stored,
+} = {}) {
+  setClock(now);
+  return (current = new Phone(zone, stored));
+}
+
+class Phone {
+  isAndroid = isAndroid;
+  clock24 = true;
+  hasRecording = true;
+  gps = new FakeGps();
+  notifee = new FakeNotifee(this);
+  events = [];
+  players = [];
+  shared = [];
+
+  constructor(zone, stored) {
+    this.zone = zone;
+    this.disk = new FakeDisk(stored);
+    globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  }
+
+  /** Loads the bundle as the system does, with no screen. */
+  startProcess() {
+    if (this.process) return;
+    jest.resetModules();
+    this.process = installDevice(this);
+    require('../../../index');
+  }
+
+  async open() {
+    const now = Date.now();
+    this.startProcess();
+    // Loading the testing library resets the fake clock.
+    this.testing = require('@testing-library/react-native/pure');
+    setClock(now);
+    require('react-native').AppState.currentState = 'active';
+    globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+    this.screen = this.testing.render(require('react').createElement(this.process.App));
+    await this.wait(0);
+    await this.wait(300);
+  }
+
+  async kill() {
+    this.screen?.unmount();
+    await idle();
+    jest.clearAllTimers();
+    this.process = this.screen = undefined;
+  }
+
+  /** Lets the app's timers run for this long, and raises the events that are waiting. */
+  async wait(milliseconds = 1000) {
+    const pass = async () => {
+      await idle();
+      await jest.advanceTimersByTimeAsync(milliseconds);
+      await idle();
+      for (let count = 0; this.events.length > 0; count++) {
+        if (count > 5000) throw new Error('Events keep raising more events');
+        await this.raise(this.events.shift());
+      }
+      await idle();
+    };
+    await (this.screen ? this.testing.act(pass) : pass());
+  }
+
+  async raise(event) {
+    if (this.screen) {
+      require('react-native').DeviceEventEmitter.emit(NOTIFEE_EVENT, event);
+    } else if (isAndroid) {
+      this.startProcess();
+      await this.process.headlessTasks.get(NOTIFEE_EVENT)()(event);
+    }
+  }
+
+  /** Moves the clock on, delivering each notice as it falls due. */
+  async runUntil(instant) {
+    for (let due; (due = this.notifee.nextDue(instant));) {
+      jest.setSystemTime(Math.max(Date.now(), this.notifee.firesAt(due)));
+      this.events.push(this.notifee.deliver(due));
+      await this.wait(0);
+    }
+    jest.setSystemTime(Math.max(Date.now(), instant));
+  }
+
+  async switchOffUntil(instant) {
+    await this.kill();
+    jest.setSystemTime(instant);
+    this.events.push(...this.notifee.boot());
+    await this.wait(0);
+  }
+
+  async setAppState(state) {
+    require('react-native').AppState.currentState = state;
+    await this.testing.act(async () =>
+      this.process.appStateListeners.forEach((listener) => listener(state)),
+    );
+    await this.wait(0);
+  }
+
+  async tap(...ids) {
+    for (const id of ids) {
+      await this.testing.act(
+        async () => void this.testing.fireEvent.press(this.screen.getAllByTestId(id)[0]),
+      );
+      await this.wait(1000);
+    }
+  }
+
+  async type(id, text) {
+    await this.testing.act(async () =>
+      this.testing.fireEvent.changeText(this.screen.getByTestId(id), text),
+    );
+  }
+
+  has(id) {
+    return this.screen.queryAllByTestId(id).length > 0;
+  }
+
+  /** Everything written inside an element, with a space between its parts. */
+  text(id) {
+    const words = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(words));
+    return words(this.screen.getAllByTestId(id)[0]).join(' ');
+  }
+
+  /** The system's pending notices, soonest first. */
+  pending(kind) {
+    return [...this.notifee.triggers.values()]
+      .map(({ notification, trigger }) => ({ ...notification, at: trigger.timestamp }))
+      .filter(({ data }) => !kind || data.kind === kind)
+      .sort((a, b) => a.at - b.at);
+  }
+}

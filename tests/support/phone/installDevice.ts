@@ -1,0 +1,71 @@
+// Connects a freshly loaded React Native to a fake phone. Nothing of the app's own is replaced.
+
+function audioLibrary(players) {
+  return {
+    setAudioModeAsync: async () => {},
+    createAudioPlayer(source) {
+      const player = {
+        source,
+        isPlaying: false,
+        play: () => (player.isPlaying = true),
+        pause: () => (player.isPlaying = false),
+        remove() {},
+        addListener(_event, listener) {
+          player.report = listener;
+          return { remove() {} };
+        },
+      };
+      players.push(player);
+      return player;
+    },
+  };
+}
+
+/** Returns what the app registers with the system as it loads. */
+export function installDevice(phone) {
+  const process = { headlessTasks: new Map(), appStateListeners: new Set() };
+  const soundFiles = ['sehri', 'chime', ...(phone.hasRecording ? ['azan_full', 'azan_short'] : [])];
+
+  // The stack navigator touches a deprecated API, and each new process would say so.
+  jest.doMock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
+  jest.doMock('expo', () => ({ registerRootComponent: (App) => (process.App = App) }));
+  jest.doMock('expo-audio', () => audioLibrary(phone.players));
+  jest.doMock('../../../sounds', () => ({
+    sources: Object.fromEntries(soundFiles.map((file) => [file, file])),
+  }));
+  jest.doMock('react-native-localize', () => ({
+    getTimeZone: () => phone.zone,
+    uses24HourClock: () => phone.clock24,
+  }));
+  jest.doMock('react-native-share', () => ({
+    open: async (options) => phone.shared.push(options),
+  }));
+  jest.doMock('@react-native-community/geolocation', () => phone.gps.library());
+  jest.doMock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+  );
+  jest.doMock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+  );
+
+  const {
+    AppRegistry,
+    AppState,
+    Linking,
+    NativeModules,
+    PermissionsAndroid,
+  } = require('react-native');
+  NativeModules.NotifeeApiModule = phone.notifee.nativeModule();
+  NativeModules.RNAsyncStorage = phone.disk.nativeModule();
+  AppRegistry.registerHeadlessTask = (name, task) => process.headlessTasks.set(name, task);
+  Linking.openSettings = async () => void phone.notifee.openedSettings.push('app');
+  PermissionsAndroid.check = async () => phone.gps.permission === 'granted';
+  PermissionsAndroid.requestMultiple = async () => phone.gps.prompt();
+  AppState.currentState = 'background';
+  AppState.addEventListener = (_event, listener) => {
+    process.appStateListeners.add(listener);
+    return { remove: () => process.appStateListeners.delete(listener) };
+  };
+  return process;
+}
