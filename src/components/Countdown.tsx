@@ -31,7 +31,7 @@ export function Countdown({ to, variant, color, unitColor, testID }: Props): Rea
       <View aria-hidden style={styles.units}>
         {unitColor ? (
           UNITS.map((unit) => (
-            <View key={unit} style={styles.unit}>
+            <View key={unit} style={unit === 'days' ? styles.days : styles.unit}>
               <Text variant={variant} color={color}>
                 {left[unit]}
               </Text>
@@ -52,5 +52,6 @@ export function Countdown({ to, variant, color, unitColor, testID }: Props): Rea
 
 const styles = StyleSheet.create({
   units: { flexDirection: 'row' },
+  days: { flex: 1.3 },
   unit: { flex: 1 },
 });

@@ -29,15 +29,25 @@ export type DayTime = {
 
 export type DayTimes = Record<TimeName, DayTime>;
 
-type Day = { meanNoon: Instant; lat: number; sun: SolarDay; light: Daylight };
+type Day = { meanNoon: Instant; lat: number; asrSchool: AsrSchool; sun: SolarDay; light: Daylight };
 type Twilight = { exact: Instant; estimated: boolean };
 
 /** An Isha sooner than this after noon is hours from the next Fajr. */
 const LATE_ISHA = 9 * HOUR;
 
+/** At high latitudes a day needs its neighbours, which are also the days asked for next. */
+const recentDays: (Day | undefined)[] = [];
+const RECENT_DAYS = 4;
+
 function dayAround(meanNoon: Instant, lat: number, { asrSchool }: Calculation): Day {
+  const slot = Math.abs(Math.floor(meanNoon / DAY)) % RECENT_DAYS;
+  const recent = recentDays[slot];
+  if (recent?.meanNoon === meanNoon && recent.lat === lat && recent.asrSchool === asrSchool)
+    return recent;
+
   const sun = solarDay(meanNoon);
-  return { meanNoon, lat, sun, light: daylight(sun, lat, ASR_SHADOW_LENGTHS[asrSchool]) };
+  const light = daylight(sun, lat, ASR_SHADOW_LENGTHS[asrSchool]);
+  return (recentDays[slot] = { meanNoon, lat, asrSchool, sun, light });
 }
 
 /** Near the date line, the noon of a place's date belongs to another UTC date. */
