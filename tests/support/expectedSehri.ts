@@ -1,7 +1,7 @@
 import { sunAt } from './trueSun';
 
 /** The minute in which sehri ends at 18°, by bisection on the ephemeris. */
-export function sehriEnd(site, date) {
+function sehriEnd(site, date) {
   const solarMidnight = Date.parse(date) - site.lon * 240_000;
   let [dark, light] = [solarMidnight, solarMidnight + 43_200_000];
   while (light - dark > 50) {

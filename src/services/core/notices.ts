@@ -1,5 +1,4 @@
 import type { CalendarDay, Instant } from './calendarDay';
-import { PRAYERS } from './prayers';
 import type { Prayer } from './prayers';
 
 export const ALERT_MODES = ['off', 'notify', 'azan'] as const;
@@ -12,9 +11,8 @@ export type AzanSound = (typeof AZAN_SOUNDS)[number];
 export const SOUNDS = ['sehri', ...AZAN_SOUNDS, 'silent'] as const;
 export type Sound = (typeof SOUNDS)[number];
 
-/** In order of importance. A `reminder` asks the user to open the app. */
-export const NOTICE_KINDS = ['sehri', 'iftar', ...PRAYERS, 'reminder'] as const;
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
+/** A `reminder` asks the user to open the app. */
+export type NoticeKind = 'sehri' | 'iftar' | Prayer | 'reminder';
 
 export const MAX_SEHRI_LEAD_MINUTES = 120;
 

@@ -14,9 +14,11 @@ export function stopRinging(): void {
   ringing.setState({ notice: undefined });
 }
 
-function showOutsideTab({ id, title, body }: SystemNotice): Notification | undefined {
+function showOutsideTab({ id, title, body, sound }: SystemNotice): Notification | undefined {
+  // A page that has never been tapped may not play, so the system's sound stands in.
+  const silent = sound === 'silent' || navigator.userActivation?.hasBeenActive;
   try {
-    return Object.assign(new Notification(title, { body, tag: id, silent: true }), {
+    return Object.assign(new Notification(title, { body, tag: id, silent }), {
       onclick: stopRinging,
     });
   } catch {
