@@ -98,3 +98,14 @@ test('a maker’s battery manager is offered', async () => {
   await phone.tap('open-alarms', 'power-manager-action');
   expect(phone.notifee.openedSettings).toEqual(['power-manager']);
 });
+
+test('without exact alarms, a late sehri alarm does not cancel the azan that is late behind it', async () => {
+  const records = { ...SEHRI_ON, bells: { fajr: 'azan' } };
+  const phone = await openedOnce(
+    records,
+    '2027-02-12 22:00',
+    (notifee) => (notifee.exactAlarms = false),
+  );
+  await phone.runUntil(inLahore('2027-02-13 09:00'));
+  expect([...phone.notifee.displayed.keys()]).toEqual(['sehri-2027-02-13', 'fajr-2027-02-13']);
+});

@@ -2,10 +2,11 @@ import { SECOND } from '../core/calendarDay';
 import type { Instant } from '../core/calendarDay';
 import { isAppVisible } from '../device/appVisibility';
 import { notifications } from '../device/notifications';
-import type { PendingNotice, SystemNotice } from '../device/types';
+import type { Obstacle, PendingNotice, SystemNotice } from '../device/types';
 import { oneAtATime } from '../oneAtATime';
 import { refreshPhoneZone } from '../phoneZone';
 import { loadRecords, records, storageHealth } from '../storage/records';
+import { isTooLate } from './lateness';
 import { alarmStatus, forbidsNotices } from './status';
 import type { AlarmStatus } from './status';
 import { GRACE, wantedNotices } from './wantedNotices';
@@ -15,6 +16,9 @@ const SETTLE_TIME = 600;
 
 /** Arming a notice again just as it fires could ring it twice. */
 const IMMINENT = 5 * SECOND;
+
+/** What one sync knows of the moment that it runs in. */
+type Run = { now: Instant; phoneZone: string; obstacles: Obstacle[] };
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 let lastDeliveredAt: Instant | undefined;
@@ -35,17 +39,17 @@ function isAmong(notices: PendingNotice[], { id, at }: PendingNotice): boolean {
 }
 
 /** The system can be late with a notice that is due, and cancelling it would silence it. */
-function isStillComing(notice: PendingNotice, now: Instant, phoneZone: string): boolean {
-  if (now > notice.staleAt) return false;
+function isStillComing(notice: PendingNotice, { now, phoneZone, obstacles }: Run): boolean {
+  if (isTooLate(notice, now, obstacles)) return false;
   if (notice.kind === 'test') return true;
   if (notice.at > now) return false;
   return isAmong(wantedNotices(notice.at - 1, records.getState(), phoneZone), notice);
 }
 
-async function applyPlan(wanted: SystemNotice[], now: Instant, phoneZone: string): Promise<void> {
+async function applyPlan(wanted: SystemNotice[], run: Run): Promise<void> {
   const pending = await notifications.pending();
   const unwanted = pending.filter(
-    (notice) => !isAmong(wanted, notice) && !isStillComing(notice, now, phoneZone),
+    (notice) => !isAmong(wanted, notice) && !isStillComing(notice, run),
   );
   // Cancelling comes first, because a full iOS drops the oldest.
   await Promise.allSettled(unwanted.map(({ id }) => notifications.cancel(id)));
@@ -68,7 +72,7 @@ async function reconcile(): Promise<AlarmStatus> {
 
   // Alarms that damaged storage has forgotten stay set while nobody is there to be told.
   const isForgotten = planned.length === 0 && storageHealth.getState().damaged.length > 0;
-  if (!isForgotten || isAppVisible()) await applyPlan(wanted, now, phoneZone);
+  if (!isForgotten || isAppVisible()) await applyPlan(wanted, { now, phoneZone, obstacles });
 
   const listed = await notifications.pending();
   const isAhead = ({ at }: PendingNotice): boolean => at > Math.max(now, Date.now());
