@@ -5,7 +5,9 @@ import { RECORDING_FILE, RECORDING_SHA256, RECORDING_URL, findRecording } from '
 import { FULL_AZAN, writeSounds } from './writeSounds';
 
 async function main(): Promise<void> {
-  const { values } = parseArgs({ options: { release: { type: 'boolean' }, offline: { type: 'boolean' } } });
+  const { values } = parseArgs({
+    options: { release: { type: 'boolean' }, offline: { type: 'boolean' } },
+  });
   const { AZAN_FOLDER = '../shared/audio', AZAN_URL = RECORDING_URL } = process.env;
 
   const found = await findRecording({

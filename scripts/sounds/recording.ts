@@ -29,7 +29,11 @@ async function download(url: string): Promise<Buffer> {
 }
 
 /** The first source that holds the right bytes, or what was wrong with each. */
-export async function findRecording({ files, url, sha256 }: Sources): Promise<{ mp3: Buffer } | { problems: string[] }> {
+export async function findRecording({
+  files,
+  url,
+  sha256,
+}: Sources): Promise<{ mp3: Buffer } | { problems: string[] }> {
   const problems: string[] = [];
   for (const source of url ? [...files, url] : files) {
     try {

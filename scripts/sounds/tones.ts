@@ -3,7 +3,11 @@ import { toWav } from './wav';
 const SAMPLE_RATE = 22050;
 const ATTACK_SECONDS = 0.005;
 /** Multiples of the pitch, and their share of the sound. */
-const PARTIALS = [[1, 0.7], [2, 0.2], [3, 0.1]] as const;
+const PARTIALS = [
+  [1, 0.7],
+  [2, 0.2],
+  [3, 0.1],
+] as const;
 
 type Note = { start: number; length: number; hertz: number; gain: number };
 
@@ -15,16 +19,25 @@ function render(notes: Note[], seconds: number, peak: number): Uint8Array {
       const time = index / SAMPLE_RATE;
       const envelope = Math.min(1, time / ATTACK_SECONDS) * (1 - time / length) ** 2;
       let wave = 0;
-      for (const [multiple, share] of PARTIALS) wave += share * Math.sin(2 * Math.PI * hertz * multiple * time);
+      for (const [multiple, share] of PARTIALS)
+        wave += share * Math.sin(2 * Math.PI * hertz * multiple * time);
       samples[first + index] = (samples[first + index] ?? 0) + gain * envelope * wave;
     }
   }
   const loudest = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
-  return toWav(samples.map((sample) => (sample / loudest) * peak), SAMPLE_RATE);
+  return toWav(
+    samples.map((sample) => (sample / loudest) * peak),
+    SAMPLE_RATE,
+  );
 }
 
 export function chime(): Uint8Array {
-  const notes = [659, 831, 988].map((hertz, index) => ({ start: index * 0.45, length: 2, hertz, gain: 1 }));
+  const notes = [659, 831, 988].map((hertz, index) => ({
+    start: index * 0.45,
+    length: 2,
+    hertz,
+    gain: 1,
+  }));
   return render(notes, 3, 0.8);
 }
 

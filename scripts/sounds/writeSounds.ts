@@ -23,11 +23,18 @@ function modulesFor(files: string[]): Record<string, string> {
 }
 
 export async function writeSounds(root: string, mp3: Uint8Array | undefined): Promise<void> {
-  const tones = { [`${SOUND_FILES.sehri}.wav`]: sehriTone(), [`${SOUND_FILES.chime}.wav`]: chime() };
+  const tones = {
+    [`${SOUND_FILES.sehri}.wav`]: sehriTone(),
+    [`${SOUND_FILES.chime}.wav`]: chime(),
+  };
   const files = mp3 ? { ...tones, [FULL_AZAN]: mp3, [SHORT_AZAN]: await shortClip(mp3) } : tones;
 
   rmSync(join(root, ANDROID_RAW), { recursive: true, force: true });
   writeAll(join(root, ANDROID_RAW), files);
   // Xcode stops if a listed file is missing, so the chime holds the short azan's place.
-  writeAll(join(root, 'sounds'), { [SHORT_AZAN]: chime(), ...files, ...modulesFor(Object.keys(files)) });
+  writeAll(join(root, 'sounds'), {
+    [SHORT_AZAN]: chime(),
+    ...files,
+    ...modulesFor(Object.keys(files)),
+  });
 }

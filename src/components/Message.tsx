@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, space, themedStyles } from './theme';
+import { MAX_CONTENT_WIDTH, space } from './theme';
 
 type Props = {
   icon: IconName;
@@ -16,7 +16,6 @@ type Props = {
 
 /** Fills a page that has nothing else to show, and says what to do next. */
 export function Message({ icon, title, body, actionLabel, onAction }: Props): ReactElement {
-  const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Icon name={icon} size={48} />
@@ -31,7 +30,7 @@ export function Message({ icon, title, body, actionLabel, onAction }: Props): Re
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignSelf: 'center',
@@ -41,4 +40,4 @@ const useStyles = themedStyles(() => ({
     maxWidth: MAX_CONTENT_WIDTH,
     padding: space.xl,
   },
-}));
+});

@@ -21,7 +21,7 @@ export function LocationPage({ navigation, route }: PageProps<'Location'>): Reac
   const finish = (cause?: GpsProblem): void => (cause ? setProblem(cause) : navigation.goBack());
   const gps = useGps(finish);
   const choose = (place: NewPlace): boolean => {
-    const isSaved = addPlace(place) !== undefined;
+    const isSaved = addPlace(place);
     finish(isSaved ? undefined : 'full');
     return isSaved;
   };

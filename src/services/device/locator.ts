@@ -1,6 +1,6 @@
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { positionProblem } from './positionProblem';
+import { currentPosition } from './currentPosition';
 import type { Locator } from './types';
 
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
@@ -20,12 +20,5 @@ export const locator: Locator = {
     return PermissionsAndroid.check(COARSE);
   },
 
-  read: (options) =>
-    new Promise((resolve) => {
-      Geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ point: { lat: coords.latitude, lon: coords.longitude } }),
-        (error) => resolve(positionProblem(error)),
-        options,
-      );
-    }),
+  read: (options) => currentPosition(Geolocation, options),
 };

@@ -1,4 +1,4 @@
-import { positionProblem } from './positionProblem';
+import { currentPosition } from './currentPosition';
 import type { Locator } from './types';
 
 export const locator: Locator = {
@@ -7,12 +7,5 @@ export const locator: Locator = {
     return state === 'granted' || (state === 'prompt' && mayAsk);
   },
 
-  read: (options) =>
-    new Promise((resolve) => {
-      navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ point: { lat: coords.latitude, lon: coords.longitude } }),
-        (error) => resolve(positionProblem(error)),
-        options,
-      );
-    }),
+  read: (options) => currentPosition(navigator.geolocation, options),
 };

@@ -29,7 +29,7 @@ function showOutsideTab({ id, title, body, sound }: SystemNotice): Notification 
 
 export function ring(notice: SystemNotice): void {
   // Nothing cuts off the alarm that wakes the user.
-  if (silence && ringing.getState().notice?.sound === 'sehri' && notice.sound !== 'sehri') {
+  if (ringing.getState().notice?.sound === 'sehri' && notice.sound !== 'sehri') {
     showOutsideTab(notice);
     return;
   }

@@ -4,17 +4,14 @@ import type { Point } from '../core/geography';
 import type { NoticeKind, Sound } from '../core/notices';
 import type { SystemLimits } from '../core/planNotices';
 
+export type PositionOptions = { enableHighAccuracy: boolean; timeout: number; maximumAge: number };
 export type PositionProblem = 'denied' | 'unavailable' | 'timeout';
 export type PositionResult = { point: Point } | { problem: PositionProblem };
 
 export type Locator = {
   /** Whether a position may be read. Shows the system's prompt only if `mayAsk`. */
   obtainPermission(mayAsk: boolean): Promise<boolean>;
-  read(options: {
-    enableHighAccuracy: boolean;
-    timeout: number;
-    maximumAge: number;
-  }): Promise<PositionResult>;
+  read(options: PositionOptions): Promise<PositionResult>;
 };
 
 export type ShareOutcome = 'shared' | 'copied' | 'failed';

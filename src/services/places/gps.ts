@@ -47,10 +47,12 @@ export async function locatePhone(signal: AbortSignal): Promise<GpsProblem | und
   if (signal.aborted) return undefined;
 
   const known = gpsPlace();
-  if (known) moveTo(known, position.point);
-  const place = gpsPlace() ?? addPlace({ ...position.point, source: 'gps' });
-  if (!place) return 'full';
-  activatePlace(place);
+  if (known) {
+    moveTo(known, position.point);
+    activatePlace(known);
+  } else if (!addPlace({ ...position.point, source: 'gps' })) {
+    return 'full';
+  }
   void nameGpsPlace();
   return undefined;
 }

@@ -54,8 +54,8 @@ export function activatePlace({ id }: Place): void {
   preselectMethod();
 }
 
-/** Saves a place and makes it active. Returns undefined when the list is full. */
-export function addPlace({ lat, lon, source, name }: NewPlace): Place | undefined {
+/** Saves a place and makes it active. Returns false when the list is full. */
+export function addPlace({ lat, lon, source, name }: NewPlace): boolean {
   const { places } = records.getState();
   const twin = findPlace(
     (place) => place.source === source && place.lat === lat && place.lon === lon,
@@ -63,9 +63,9 @@ export function addPlace({ lat, lon, source, name }: NewPlace): Place | undefine
   if (twin) {
     if (name && source === 'manual') updatePlace(twin.id, { name });
     activatePlace(twin);
-    return twin;
+    return true;
   }
-  if (places.length >= MAX_PLACES) return undefined;
+  if (places.length >= MAX_PLACES) return false;
 
   const place: Place = {
     id: `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`,
@@ -80,5 +80,5 @@ export function addPlace({ lat, lon, source, name }: NewPlace): Place | undefine
   };
   setRecord('places', [place, ...places]);
   activatePlace(place);
-  return place;
+  return true;
 }
