@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/chromium';
 
+const port = Number(process.env.PORT ?? 4719);
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -15,7 +17,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Asia/Karachi',
     permissions: ['notifications'],
-    baseURL: 'http://127.0.0.1:4719/',
+    baseURL: `http://127.0.0.1:${port}/`,
   },
-  webServer: { command: 'npx vite preview --host 127.0.0.1 --port 4719 --strictPort', port: 4719 },
+  webServer: { command: `npx vite preview --host 127.0.0.1 --port ${port} --strictPort`, port },
 });
