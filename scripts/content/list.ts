@@ -1,0 +1,8 @@
+import type { Source } from './source';
+import { calendar } from './sources/calendar';
+import { devotions } from './sources/devotions';
+import { sounds } from './sources/sounds';
+import { towns } from './sources/towns';
+
+/** Each is named after its file under sources/. */
+export const SOURCES: Record<string, Source> = { sounds, towns, calendar, devotions };

@@ -1,0 +1,3 @@
+import type { Source } from '../source';
+
+export const calendar: Source = { build: () => [] };

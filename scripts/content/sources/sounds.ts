@@ -1,0 +1,62 @@
+// Notifications open these by name from the native projects, so they are not loaded as content.
+import { join, parse } from 'node:path';
+import { SOUND_FILES } from '../../../src/services/device/soundFiles';
+import { shortClip } from '../../sounds/shortClip';
+import { chime, sehriTone } from '../../sounds/tones';
+import type { Output, Source } from '../source';
+
+const RECORDING_FILE = 'aaqib-azeez.mp3';
+const RECORDING_URL =
+  'https://commons.wikimedia.org/wiki/Special:FilePath/The_Adhan_-_Muslim_Call_to_Prayer_-_Aaqib_Azeez.mp3';
+const { AZAN_FOLDER = '../shared/audio', AZAN_URL = RECORDING_URL } = process.env;
+
+const FULL_AZAN = `${SOUND_FILES.full}.mp3`;
+const SHORT_AZAN = `${SOUND_FILES.short}.wav`;
+
+function into(folder: string, files: Record<string, Uint8Array | string>): Output[] {
+  return Object.entries(files).map(([name, data]) => ({
+    kind: 'native',
+    name: `${folder}/${name}`,
+    data,
+  }));
+}
+
+/** The modules behind sounds/index.d.ts. Android's player opens a raw resource by its name. */
+function modulesFor(files: string[]): Record<string, string> {
+  const names = files.map((file) => parse(file).name);
+  const imports = files.map((file, index) => `import ${names[index]} from './${file}';\n`);
+  const imported = `${imports.join('')}export const sources = { ${names.join(', ')} };\n`;
+  const named = `export const sources = { ${names.map((name) => `${name}: '${name}'`).join(', ')} };\n`;
+  return { 'index.js': imported, 'index.android.js': named };
+}
+
+export const sounds: Source = {
+  downloads: {
+    what: 'the azan recording',
+    otherwise: 'the chime plays in its place',
+    advice: `Save ${RECORDING_URL} as ${RECORDING_FILE}, and name its folder in AZAN_FOLDER.`,
+    files: [
+      {
+        file: RECORDING_FILE,
+        paths: [join(AZAN_FOLDER, RECORDING_FILE), join('sounds', FULL_AZAN)],
+        url: AZAN_URL,
+        bytes: 1448294,
+        sha256: '0faa59e2028bbb2f60a670b53ec89ffcf628f3c195b43fb41d9bdbc99000c1b3',
+      },
+    ],
+  },
+
+  async build(downloaded) {
+    const mp3 = downloaded.get(RECORDING_FILE);
+    const files = {
+      [`${SOUND_FILES.sehri}.wav`]: sehriTone(),
+      [`${SOUND_FILES.chime}.wav`]: chime(),
+      ...(mp3 && { [FULL_AZAN]: mp3, [SHORT_AZAN]: await shortClip(mp3) }),
+    };
+    return [
+      ...into('android/app/src/main/res/raw', files),
+      // Xcode stops if a listed file is missing, so the chime holds the short azan's place.
+      ...into('sounds', { [SHORT_AZAN]: chime(), ...files, ...modulesFor(Object.keys(files)) }),
+    ];
+  },
+};
