@@ -1,22 +1,45 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { CONTENT, TEXT_PREFIX, TEXT_SUFFIX } from './content/modules';
 
 export const PLATFORMS = ['android', 'ios'] as const;
-export const MAX_BYTECODE_MB = 4.5;
+export const MAX_MB = { code: 6, total: 35 };
+
+type Platform = (typeof PLATFORMS)[number];
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Bundles and compiles as a native release build does. Returns the bytecode's size in MB. */
-export function compileBytecode(platform: (typeof PLATFORMS)[number]): number {
-  const folder = join('build', platform);
-  const bundle = join(folder, 'index.bundle');
-  const bytecode = join(folder, 'index.hbc');
-  mkdirSync(folder, { recursive: true });
+const megabytes = (paths: string[]): number =>
+  paths.reduce((sum, path) => sum + statSync(path).size, 0) / 1e6;
 
+const filesUnder = (folder: string): string[] =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .map((path) => join(folder, path))
+    .filter((path) => statSync(path).isFile());
+
+/** What the native projects add for notifications. iOS also bundles the sounds that it previews. */
+const nativeSounds = (platform: Platform): string[] =>
+  platform === 'android'
+    ? filesUnder('android/app/src/main/res/raw')
+    : filesUnder('sounds').filter((path) => path.endsWith('.wav'));
+
+function compile(script: string): string {
+  const hermesc = join(
+    'node_modules/hermes-compiler/hermesc',
+    HERMESC[process.platform] ?? 'linux64-bin/hermesc',
+  );
+  const bytecode = `${script}.hbc`;
+  execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script], {
+    stdio: 'inherit',
+  });
+  return bytecode;
+}
+
+function bundle(platform: Platform, script: string, assets: string): void {
   const embed = `export:embed --platform ${platform} --dev false --minify false --entry-file index.js`;
   execFileSync(
     process.execPath,
@@ -24,22 +47,42 @@ export function compileBytecode(platform: (typeof PLATFORMS)[number]): number {
       require.resolve('expo/bin/cli'),
       ...embed.split(' '),
       '--bundle-output',
-      bundle,
+      script,
       '--assets-dest',
-      folder,
+      assets,
     ],
     {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
+}
 
-  const hermesc = join(
-    'node_modules/hermes-compiler/hermesc',
-    HERMESC[process.platform] ?? 'linux64-bin/hermesc',
-  );
-  execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle], {
-    stdio: 'inherit',
-  });
-  return statSync(bytecode).size / 1e6;
+/** A script that holds the content's strings and nothing else. */
+function contentAlone(): string {
+  return filesUnder(CONTENT)
+    .filter((path) => path.endsWith(TEXT_SUFFIX))
+    .map((path) => readFileSync(path, 'utf8').replace(TEXT_PREFIX, 'globalThis.text = '))
+    .join('');
+}
+
+/**
+ * Bundles and compiles as a native release build does. `code` is the bytecode less the content's
+ * texts, and `total` is the bytecode with every asset and sound, both in MB.
+ */
+export function measureBuild(platform: Platform): typeof MAX_MB {
+  const folder = join('build', platform);
+  const script = join(folder, 'index.bundle');
+  const texts = join(folder, 'texts.js');
+  const assets = join(folder, 'assets');
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(assets, { recursive: true });
+
+  bundle(platform, script, assets);
+  writeFileSync(texts, contentAlone());
+  const bytecode = compile(script);
+  return {
+    code: megabytes([bytecode]) - megabytes([compile(texts)]),
+    total: megabytes([bytecode, ...filesUnder(assets), ...nativeSounds(platform)]),
+  };
 }

@@ -1,9 +1,10 @@
-import { MAX_BYTECODE_MB, PLATFORMS, compileBytecode } from './bytecode';
+import { MAX_MB, PLATFORMS, measureBuild } from './bytecode';
 
 for (const platform of PLATFORMS) {
-  const megabytes = compileBytecode(platform);
+  const { code, total } = measureBuild(platform);
   console.log(
-    `${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode (limit ${MAX_BYTECODE_MB})`,
+    `${platform}: ${code.toFixed(2)} MB of code as Hermes bytecode (limit ${MAX_MB.code}), ` +
+      `${total.toFixed(2)} MB with all content and assets (limit ${MAX_MB.total})`,
   );
-  if (megabytes > MAX_BYTECODE_MB) process.exitCode = 1;
+  if (code > MAX_MB.code || total > MAX_MB.total) process.exitCode = 1;
 }

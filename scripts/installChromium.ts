@@ -12,6 +12,10 @@ const INSTALLERS = [
 
 for (const installer of INSTALLERS) {
   if (findChromium()) break;
+  console.log(
+    `The browser tests need Chromium, and none was found. Installing it on this system with:\n  ${installer}\n` +
+      'To use your own instead, stop this and name it in CHROMIUM_PATH.',
+  );
   try {
     execSync(installer, { stdio: 'inherit' });
   } catch {
