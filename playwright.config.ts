@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Asia/Karachi',
+    // Each test has a new profile, and would store the whole build again. offline.spec.ts allows it.
+    serviceWorkers: 'block',
     permissions: ['notifications'],
     baseURL: `http://127.0.0.1:${port}/`,
   },

@@ -1,14 +1,44 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+const offline = VitePWA({
+  // An update waits until every tab of the old release is closed.
+  registerType: 'prompt',
+  injectRegister: 'inline',
+  includeManifestIcons: false,
+  manifest: {
+    name: 'Ramadan Prayer Time',
+    short_name: 'Ramadan',
+    description: 'When sehri ends, when iftar is and when to pray.',
+    theme_color: '#43173B',
+    background_color: '#F8F3F6',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+  workbox: {
+    globPatterns: ['**/*'],
+    globIgnores: ['manifest.webmanifest'],
+    maximumFileSizeToCacheInBytes: 35e6,
+    // The first visit then loads its content from the store too, should the network go.
+    clientsClaim: true,
+    // Pages are linked by query, and no other address of the site is the app's.
+    ignoreURLParametersMatching: [/./],
+    navigateFallback: null,
+  },
+});
 
 export default defineConfig(({ mode }) => ({
   root: 'web',
   // Relative addresses let dist/ be served from any folder.
   base: './',
-  plugins: [react()],
+  plugins: [react(), offline],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Ramadan Prayer Time</title>
     <link rel="icon" href="../artwork/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
