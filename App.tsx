@@ -2,23 +2,26 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StatusBar, View, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { KeyboardProvider } from './src/components/keyboard';
-import { Message } from './src/components/Message';
-import { RingingSheet } from './src/components/RingingSheet';
-import { IsDarkContext, themedStyles } from './src/components/theme';
-import { useStoragePhase } from './src/contexts/records';
+import { RingingSheet } from './src/components/connected/RingingSheet';
+import { ErrorBoundary } from './src/components/plain/ErrorBoundary';
+import { KeyboardProvider } from './src/components/plain/keyboard';
+import { Message } from './src/components/plain/Message';
+import { TapCover } from './src/components/plain/TapCover';
+import { themedStyles } from './src/components/theme';
+import { useStrings } from './src/contexts/language';
+import { useStorageHealth } from './src/contexts/records';
+import { IsDarkContext } from './src/contexts/theme';
 import { Routes } from './src/routes/Routes';
-import { t } from './src/services/i18n/en';
 import { keepCurrent } from './src/services/lifecycle';
-import { loadRecords } from './src/services/storage/records';
+import { openStorage } from './src/services/storage/open';
 
 // Reading starts at once, so that it overlaps the first render.
-void loadRecords();
+void openStorage();
 
 function Content(): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
-  const phase = useStoragePhase();
+  const phase = useStorageHealth('phase');
   useEffect(() => (phase === 'ready' ? keepCurrent() : undefined), [phase]);
 
   return (
@@ -30,10 +33,11 @@ function Content(): ReactElement {
           title={t.storage.unreadableTitle}
           body={t.storage.unreadableBody}
           actionLabel={t.tryAgain}
-          onAction={loadRecords}
+          onAction={openStorage}
         />
       )}
       <RingingSheet />
+      <TapCover />
     </View>
   );
 }

@@ -15,13 +15,12 @@ if (strays.length > 0) throw new Error(`src may hold only ${LAYERS.join(', ')}. 
 const above = (layer) =>
   LAYERS.slice(0, LAYERS.indexOf(layer)).map((higher) => ({
     regex: `(^|/)\\.\\./(src/)?${higher}(/|$)`,
-    allowTypeImports: layer === 'pages',
     message: `Imports run ${LAYERS.join(' → ')}.`,
   }));
 
 const DEVICE_LIBRARIES = {
   regex:
-    '^(react-native-(notify-kit|share|localize)|expo-audio|@react-native-(async-storage|community)/)',
+    '^(react-native-(notify-kit|share|localize)|expo-|react-native-(haptic-feedback|compass-heading)|@react-native-(async-storage/|community/geolocation))',
   message: 'Device libraries belong behind an adapter in src/services/device.',
 };
 const REACT = {
@@ -32,9 +31,25 @@ const REACT_NATIVE = {
   regex: '^react-native$',
   message: 'Ask the device through src/services/device.',
 };
+const CORE_LIBRARIES = [
+  'astronomy-engine',
+  '@photostructure/tz-lookup',
+  '@internationalized/date',
+  'magvar',
+  'papaparse',
+];
 const OUTSIDE_CORE = {
-  regex: '^\\.\\./',
-  message: 'The core imports only itself and pure libraries.',
+  regex: `^(?!\\./(?!.*\\.\\.)|(${CORE_LIBRARIES.join('|')})$)`,
+  message: `The core imports only its own files and ${CORE_LIBRARIES.join(', ')}.`,
+};
+const STORES = {
+  regex: '/(connected|storage)/|/contexts/(?!(language|theme|lastTap)$)|^@react-navigation/',
+  allowTypeImports: true,
+  message: 'A component that reads a store belongs in components/connected.',
+};
+const FIXED_STRING = {
+  selector: 'CallExpression[callee.name="strings"]:not(:function *)',
+  message: 'A string that is read as its module loads cannot follow the language.',
 };
 
 const forbidImports = (folder, ...patterns) => ({
@@ -43,14 +58,29 @@ const forbidImports = (folder, ...patterns) => ({
 });
 
 export default [
-  { ignores: ['android', 'ios', 'build', 'dist', 'sounds/*.js', 'test-results', '.expo'] },
+  {
+    ignores: [
+      'android',
+      'ios',
+      'build',
+      'dist',
+      'sounds/*.js',
+      'content/**/*.js',
+      'test-results',
+      '.expo',
+    ],
+  },
   js.configs.recommended,
   ...typescript.configs.recommended,
   { languageOptions: { globals: { ...globals.node } } },
   {
     files: ['App.tsx', 'src/**', 'web/*.tsx'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'no-restricted-syntax': ['error', FIXED_STRING],
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
   },
   {
     files: ['App.tsx', 'src/**', 'scripts/**/*.ts'],
@@ -60,10 +90,16 @@ export default [
       eqeqeq: 'error',
     },
   },
+  {
+    // Every entry returns a string, and English's entries are the type of the others.
+    files: ['src/services/i18n/*/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
   ...LAYERS.slice(0, -1).map((layer) => forbidImports(layer, ...above(layer), DEVICE_LIBRARIES)),
   forbidImports('services', ...above('services'), REACT, REACT_NATIVE, DEVICE_LIBRARIES),
   forbidImports('services/device', ...above('services'), REACT),
-  forbidImports('services/core', OUTSIDE_CORE, REACT, REACT_NATIVE, DEVICE_LIBRARIES),
+  forbidImports('services/core', OUTSIDE_CORE),
+  forbidImports('components/plain', ...above('components'), DEVICE_LIBRARIES, STORES),
   {
     files: ['src/services/core/**'],
     rules: {

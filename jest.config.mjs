@@ -2,7 +2,7 @@ import reactNative from '@react-native/jest-preset';
 
 const babel = ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }];
 const UNTRANSPILED =
-  'react-native|@react-native|@react-navigation|@shopify/flash-list|expo|standard-navigation';
+  'react-native|@react-native|@react-navigation|@shopify/flash-list|expo|make-plural|standard-navigation';
 
 /** The same tests run as each system, through its own platform files. */
 const phone = (platform) => ({
@@ -11,7 +11,11 @@ const phone = (platform) => ({
   roots: ['<rootDir>/tests/phone', '<rootDir>/src'],
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-  transform: { ...reactNative.transform, '^.+\\.(js|ts|tsx)$': babel },
+  transform: {
+    ...reactNative.transform,
+    '^.+\\.(js|ts|tsx)$': babel,
+    '^.+\\.(mp3|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED})`],
   setupFiles: [
     ...reactNative.setupFiles,

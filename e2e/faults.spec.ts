@@ -50,7 +50,7 @@ for (const year of [1970, 2015, 2099]) {
 }
 
 test('a page whose code cannot be loaded offers a way back', async ({ app, page }) => {
-  await page.route('**/pushedPages*', (route) => route.abort());
+  await page.route('**/Timetable-*', (route) => route.abort());
   await app.open({ stored: storedRecords() });
   await app.tap('open-timetable');
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();

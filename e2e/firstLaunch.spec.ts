@@ -27,12 +27,13 @@ test('check 1: with location denied, a search for Lahore leads to its times', as
 
 test('check 9: offline, typed coordinates lead to the timetable', async ({
   app,
+  page,
   nominatim,
   context,
 }) => {
   await app.open({ now: Date.UTC(2027, 0, 5) });
   await app.tap('choose-city');
-  await app.get('place-search').waitFor();
+  await page.waitForLoadState('networkidle');
   nominatim.unreachable = true;
   await context.setOffline(true);
   await app.search('Lahore');

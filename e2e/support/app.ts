@@ -43,6 +43,15 @@ export const test = base.extend({
       async tap(...ids) {
         for (const id of ids) await get(id).first().click();
       },
+      /** Two taps on one spot, with a frame between them. */
+      async doubleTap(id) {
+        await get(id).first().hover();
+        for (let count = 0; count < 2; count++) {
+          await page.mouse.down();
+          await page.mouse.up();
+          await page.evaluate(() => new Promise(requestAnimationFrame));
+        }
+      },
       async search(text) {
         await get('place-search').fill(text);
         await get('place-search').press('Enter');

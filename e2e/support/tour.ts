@@ -1,56 +1,18 @@
 // Every page and state worth looking at, and the taps that lead to it.
-import { LAHORE, LONGYEARBYEN, TORONTO, inLahore } from '../../tests/support/places';
-import { EVERY_ALARM, storedRecords } from '../../tests/support/storedRecords';
-
-const user = (changes = {}) =>
-  storedRecords({
-    places: [LAHORE, TORONTO],
-    ...changes,
-    settings: { clock24: false, ...changes.settings },
-  });
-const stored = user(EVERY_ALARM);
-const today = (clock, shows, records = stored) => ({
-  stored: records,
-  now: inLahore(clock),
-  shows,
-});
+import { ALARMS_TOUR } from '../tours/alarms';
+import { CALENDAR_TOUR } from '../tours/calendar';
+import { DEVOTIONS_TOUR } from '../tours/devotions';
+import { MOSQUE_TOUR } from '../tours/mosque';
+import { QURAN_TOUR } from '../tours/quran';
+import { TIMES_TOUR } from '../tours/times';
 
 export const TOUR = {
-  welcome: { shows: 'choose-city' },
-  search: { taps: ['choose-city'], search: 'Lahore', shows: 'place-result' },
-  coordinates: {
-    taps: ['choose-city', 'enter-coordinates', 'coordinate-save'],
-    shows: 'coordinate-lat',
-  },
-  method: { stored: user({ settings: { onboarded: false } }), shows: 'onboarding-done' },
-  'no-place': { stored: user({ places: [] }), shows: 'message-action' },
-  'before-ramadan': today('2027-01-05 14:00', 'ramadan-card', user()),
-  eve: today('2027-02-07 20:00', 'fast-card'),
-  sehri: today('2027-02-08 04:00', 'fast-card'),
-  fasting: today('2027-02-13 14:10', 'fast-card'),
-  'night-29': today('2027-03-08 19:00', 'eid-question'),
-  eid: today('2027-03-10 08:00', 'eid-card'),
-  'far-and-polar': today(
-    '2027-02-08 06:00',
-    'fast-card',
-    user({ ...EVERY_ALARM, places: [LONGYEARBYEN], offsets: { fajr: -2, maghrib: 3 } }),
-  ),
-  'prayer-times': {
-    stored: user({ bells: { fajr: 'azan', asr: 'notify' }, offsets: { asr: 15 } }),
-    now: inLahore('2027-02-13 16:10'),
-    taps: ['tab-prayer-times'],
-    shows: 'row-isha',
-  },
-  shorten: { stored, taps: ['tab-prayer-times', 'next-day', 'offset-fajr-more'], shows: 'confirm' },
-  timetable: { stored, taps: ['open-timetable'], shows: 'timetable-today' },
-  'moon-sighting': { stored, taps: ['open-timetable', 'moon-sighting'], shows: 'short-ramadan' },
-  alarms: { stored, taps: ['open-alarms'], shows: 'sehri-switch' },
-  'alarms-refused': { stored, refused: true, taps: ['open-alarms'], shows: 'obstacle-denied' },
-  pending: { stored, taps: ['open-alarms', 'open-pending'], shows: /^pending-sehri/ },
-  location: { stored, taps: ['today-place'], shows: 'saved-place' },
-  'edit-place': { stored, taps: ['today-place', 'edit-place'], shows: 'place-name' },
-  zones: { stored, taps: ['today-place', 'edit-place', 'place-zone'], shows: 'zone-Asia/Karachi' },
-  settings: { stored, taps: ['open-settings'], shows: 'method-MWL' },
+  ...ALARMS_TOUR,
+  ...CALENDAR_TOUR,
+  ...DEVOTIONS_TOUR,
+  ...MOSQUE_TOUR,
+  ...QURAN_TOUR,
+  ...TIMES_TOUR,
 };
 
 export async function visit({ app, page, context }, stop, textScale = 1) {
@@ -65,6 +27,7 @@ export async function visit({ app, page, context }, stop, textScale = 1) {
   await app.open(stop);
   await app.tap(...(stop.taps ?? []));
   if (stop.search) await app.search(stop.search);
+  await stop.prepare?.({ app, page, context });
   await app.get(stop.shows).first().waitFor();
   await page.evaluate(() => document.fonts.ready);
   await page.evaluate(() =>

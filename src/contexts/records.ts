@@ -1,53 +1,46 @@
-import { useMemo } from 'react';
+import { use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { records, storageHealth } from '../services/storage/records';
-import type { StorageHealth } from '../services/storage/records';
-import type { Place, RecordKey, Records, Settings } from '../services/storage/schemas';
-import { activePlace, almanacOf, hasAnyAlarm } from '../services/storage/selectors';
-import type { PlaceAlmanac } from '../services/storage/selectors';
+import { activeAlmanac, activePlace, onAlmanacChange } from '../services/almanac';
+import type { PlaceAlmanac } from '../services/almanac';
+import { storageHealth } from '../services/storage/health';
+import type { StorageHealth } from '../services/storage/health';
+import type { StoredRecord } from '../services/storage/record';
+import { places } from '../services/storage/records/places';
+import type { Place } from '../services/storage/records/places';
+import { settings } from '../services/storage/records/settings';
+import type { Settings } from '../services/storage/records/settings';
 
-export function useRecord<K extends RecordKey>(key: K): Records[K] {
-  return useStore(records, (state) => state[key]);
+/** Suspends until the record has loaded. `select` must not build a new object. */
+export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T) => Part): Part {
+  if (!record.isLoaded()) use(record.load());
+  return useSyncExternalStore(record.subscribe, () => select(record.get()));
 }
 
-export function useField<K extends RecordKey, F extends keyof Records[K]>(
-  key: K,
-  field: F,
-): Records[K][F] {
-  return useStore(records, (state) => state[key][field]);
+export function useRecord<T>(record: StoredRecord<T>): T {
+  return useSelected(record, (value) => value);
+}
+
+export function useField<T, F extends keyof T>(record: StoredRecord<T>, field: F): T[F] {
+  return useSelected(record, (value) => value[field]);
 }
 
 export function useSetting<K extends keyof Settings>(key: K): Settings[K] {
-  return useField('settings', key);
+  return useField(settings, key);
 }
 
 export function useActivePlace(): Place | undefined {
-  return useStore(records, activePlace);
+  return useSelected(places, activePlace);
 }
 
-export function useHasAnyAlarm(): boolean {
-  return useStore(records, hasAnyAlarm);
+export function usePlace(id: string): Place | undefined {
+  return useSelected(places, (all) => all.find((place) => place.id === id));
 }
 
 /** Undefined until a place is chosen. */
 export function useAlmanac(): PlaceAlmanac | undefined {
-  const place = useActivePlace();
-  const settings = useRecord('settings');
-  const offsets = useRecord('offsets');
-  return useMemo(
-    () => place && almanacOf(place, { settings, offsets }),
-    [place, settings, offsets],
-  );
+  return useSyncExternalStore(onAlmanacChange, activeAlmanac);
 }
 
-export function useStorageHealth(): StorageHealth {
-  return useStore(storageHealth);
-}
-
-export function usePlace(id: string): Place | undefined {
-  return useStore(records, ({ places }) => places.find((place) => place.id === id));
-}
-
-export function useStoragePhase(): StorageHealth['phase'] {
-  return useStore(storageHealth, ({ phase }) => phase);
+export function useStorageHealth<K extends keyof StorageHealth>(key: K): StorageHealth[K] {
+  return useStore(storageHealth, (health) => health[key]);
 }

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import type { Instant } from '../services/core/calendarDay';
 import type { DayTime } from '../services/core/dayTimes';
 import { clocksDiffer } from '../services/core/zones';
-import { t } from '../services/i18n/en';
 import { formatMarkedTime, formatTime } from '../services/i18n/format';
 import { phoneZone } from '../services/phoneZone';
+import { useStrings } from './language';
 import { useSetting } from './records';
 
 export type TimeFormat = {
@@ -23,6 +23,7 @@ export function usePhoneZone(): string {
 }
 
 export function useTimeFormat(zone: string): TimeFormat {
+  const t = useStrings();
   const clock24 = useSetting('clock24');
   const phone = usePhoneZone();
   return useMemo(() => {
@@ -30,9 +31,9 @@ export function useTimeFormat(zone: string): TimeFormat {
     return {
       time,
       marked: (dayTime) => formatMarkedTime(dayTime, zone, clock24),
-      spoken: ({ at, estimated }) => (estimated ? `${time(at)}, ${t.estimated}` : time(at)),
+      spoken: ({ at, estimated }) => (estimated ? t.spokenEstimate(time(at)) : time(at)),
       onPhone: (at) =>
         clocksDiffer(zone, phone, at) ? t.onPhone(formatTime(at, phone, clock24)) : undefined,
     };
-  }, [zone, phone, clock24]);
+  }, [zone, phone, clock24, t]);
 }

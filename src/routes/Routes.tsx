@@ -3,37 +3,51 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useColors } from '../components/theme';
+import { coverLastTap } from '../contexts/lastTap';
 import { useSetting } from '../contexts/records';
 import { OnboardingPage } from '../pages/Onboarding';
-import { PUSHED_PAGES, usePreloadedPages } from './deferredPages';
+import { ADDRESS_BAR } from './addressBar';
+import { lazyPage } from './lazyPage';
+import { navigator, openRequestedLink, useRequestedLinks } from './linkedState';
+import { PAGES } from './pages';
+import { usePreloadedPages } from './preload';
 import { Tabs } from './Tabs';
-import type { StackParams } from './types';
+import type {} from './types';
 
-const Stack = createStackNavigator<StackParams>();
+const Stack = createStackNavigator();
+
+const SCREENS = Object.entries(PAGES).map(([name, load]) => (
+  <Stack.Screen key={name} name={name} component={lazyPage(name, load)} />
+));
 
 // Without a height of its own, a card in the browser grows past the window instead of scrolling.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const STACK_LISTENERS = { focus: coverLastTap };
 const KEEP_TITLE = { enabled: false };
 
+function Home(): ReactElement {
+  return useSetting('onboarded') ? <Tabs /> : <OnboardingPage />;
+}
+
 export function Routes(): ReactElement {
-  const onboarded = useSetting('onboarded');
   usePreloadedPages();
+  useRequestedLinks();
   const { ground } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={KEEP_TITLE}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {onboarded ? (
-          <Stack.Screen name="Tabs" component={Tabs} />
-        ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingPage} />
-        )}
-        {PUSHED_PAGES.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+    <NavigationContainer
+      ref={navigator}
+      theme={theme}
+      linking={ADDRESS_BAR}
+      documentTitle={KEEP_TITLE}
+      onReady={openRequestedLink}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={STACK_LISTENERS}>
+        <Stack.Screen name="Home" component={Home} />
+        {SCREENS}
       </Stack.Navigator>
     </NavigationContainer>
   );

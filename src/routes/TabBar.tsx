@@ -1,23 +1,22 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
+import { Icon } from '../components/plain/Icon';
+import { Text } from '../components/plain/Text';
+import { Touchable } from '../components/plain/Touchable';
 import { radius, space, themedStyles } from '../components/theme';
-import { Touchable } from '../components/Touchable';
-import { t } from '../services/i18n/en';
+import { useStrings } from '../contexts/language';
+import type { TabLook } from './definePages';
 
-const TABS = [
-  { name: 'Today', label: t.today.title, icon: 'moon', testID: 'tab-today' },
-  { name: 'PrayerTimes', label: t.prayerTimes.title, icon: 'time', testID: 'tab-prayer-times' },
-] as const;
+type Props = BottomTabBarProps & { looks: Record<string, TabLook> };
 
 /** Grows with the text size, which the stock bar's fixed height would clip. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ looks, state, navigation, insets }: Props): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, label, icon, testID }) => {
+      {Object.entries(looks).map(([name, { label, icon, testID }]) => {
         const selected = state.routeNames[state.index] === name;
         const color = selected ? 'accent' : 'muted';
         return (
@@ -33,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <Icon name={selected ? icon : `${icon}-outline`} color={color} size={20} />
             </View>
             <Text variant="tag" color={color}>
-              {label}
+              {label(t)}
             </Text>
           </Touchable>
         );

@@ -1,17 +1,30 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { PrayerTimesPage } from '../pages/PrayerTimes';
 import { TodayPage } from '../pages/Today';
+import type { TabLook } from './definePages';
+import { lazyPage } from './lazyPage';
+import { TABS } from './pages';
 import { TabBar } from './TabBar';
-import type { TabParams } from './types';
 
-const Tab = createBottomTabNavigator<TabParams>();
+const Tab = createBottomTabNavigator();
+
+const LOOKS: Record<string, TabLook> = {
+  Today: { icon: 'moon', label: (t) => t.today.title, testID: 'tab-today' },
+  ...TABS,
+};
+
+const SCREENS = Object.entries(TABS).map(([name, { load }]) => (
+  <Tab.Screen key={name} name={name} component={lazyPage(name, load)} />
+));
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar looks={LOOKS} {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Today" component={TodayPage} />
-      <Tab.Screen name="PrayerTimes" component={PrayerTimesPage} />
+      {SCREENS}
     </Tab.Navigator>
   );
 }

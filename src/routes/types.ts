@@ -1,27 +1,20 @@
-import type { StackScreenProps } from '@react-navigation/stack';
-import type { GpsProblem } from '../services/places/gps';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ParamsOf } from './definePages';
+import type { PAGES, TABS } from './pages';
 
-export type TabParams = { Today: undefined; PrayerTimes: undefined };
+type PageParams = { [Name in keyof typeof PAGES]: ParamsOf<Name, (typeof PAGES)[Name]> };
 
-export type StackParams = {
-  Onboarding: undefined;
-  Tabs: undefined;
-  Location: { gpsProblem: GpsProblem } | undefined;
-  EditPlace: { placeId: string };
-  ZonePicker: { placeId: string };
-  Timetable: undefined;
-  Alarms: undefined;
-  Pending: undefined;
-  Settings: undefined;
+type TabParams = { Today: undefined } & {
+  [Name in keyof typeof TABS]: ParamsOf<Name, (typeof TABS)[Name]['load']>;
 };
 
-export type PageProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
-
+/* eslint-disable @typescript-eslint/no-namespace --
+   useNavigation() and linkTo() take their types from these declarations. */
 declare global {
-  // React Navigation types useNavigation() from this declaration.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends StackParams {}
+    interface RootParamList extends PageParams {
+      Home: NavigatorScreenParams<TabParams> | undefined;
+    }
   }
+  interface LinkablePages extends PageParams, TabParams {}
 }

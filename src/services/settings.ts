@@ -1,20 +1,22 @@
 // Changes of settings that touch more than the one field.
+import { activePlace } from './almanac';
 import type { MethodName } from './core/methods';
-import { records, updateRecord } from './storage/records';
-import { activePlace } from './storage/selectors';
+import { setFields } from './storage/record';
+import { settings } from './storage/records/settings';
 
 export function chooseMethod(method: MethodName): void {
-  updateRecord('settings', { method, methodChosen: true });
+  setFields(settings, { method, methodChosen: true });
 }
 
 export function finishOnboarding(): void {
-  const methodChosen = activePlace(records.getState()) !== undefined;
-  updateRecord('settings', { onboarded: true, methodChosen });
+  setFields(settings, { onboarded: true, methodChosen: activePlace() !== undefined });
 }
 
 export function setRamadanIsShort(year: number, isShort: boolean): void {
-  const others = records.getState().settings.shortRamadans.filter((other) => other !== year);
-  updateRecord('settings', { shortRamadans: isShort ? [...others, year] : others });
+  settings.update((chosen) => {
+    const others = chosen.shortRamadans.filter((other) => other !== year);
+    return { ...chosen, shortRamadans: isShort ? [...others, year] : others };
+  });
 }
 
 /** People leave out the scheme, and paste the address with its last slash or search path. */

@@ -236,3 +236,10 @@ test('after a trial with the clock set forward, the real alarm is set again', as
   await phone.setAppState('active');
   expect(instants(phone.pending('sehri'))).toEqual(sehriAlarms(LAHORE, '2027-02-13', 7));
 });
+
+test('an alarm can be turned off while the damage notice still shows', async () => {
+  const phone = newPhone({ stored: { ...storedRecords(SEHRI_ON), offsets: '' } });
+  await phone.open();
+  await phone.tap('open-alarms', 'sehri-switch');
+  expect(phone.pending()).toEqual([]);
+});

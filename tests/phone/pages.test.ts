@@ -103,14 +103,12 @@ test('a build without the recording says so, and rings the chime', async () => {
 test('an error while rendering offers a way back', async () => {
   const phone = await openAsUser();
   const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { records } = require('../../src/services/storage/records');
-  const { places } = records.getState();
-  await phone.testing.act(async () =>
-    records.setState({ places: [{ ...places[0], ...LAHORE, timezone: 'Mars/Olympus' }] }),
-  );
+  const { updatePlace } = require('../../src/services/places/savedPlaces');
+  const setZone = (timezone) => phone.testing.act(async () => updatePlace('place-0', { timezone }));
+  await setZone('Mars/Olympus');
   expect(phone.screen.queryByText('Something went wrong')).not.toBeNull();
 
-  await phone.testing.act(async () => records.setState({ places }));
+  await setZone(LAHORE.timezone);
   await phone.tap('message-action');
   expect(phone.has('fast-card')).toBe(true);
   silenced.mockRestore();

@@ -9,6 +9,12 @@ test.each([
   ['src/pages/Today/X.ts', "export { EventType } from 'react-native-notify-kit';"],
   ['src/services/places/x.ts', "export { useMinute } from '../../contexts/clock';"],
   ['src/services/core/x.ts', "export { records } from '../storage/records';"],
+  ['src/services/core/x.ts', "export { string } from 'yup';"],
+  ['src/components/plain/X.ts', "export { useRecord } from '../../contexts/records';"],
+  [
+    'src/services/x.ts',
+    "import { strings } from './i18n/language'; export const a = strings().ok;",
+  ],
   ['src/services/core/x.ts', 'export const now = Date.now();'],
 ])('lint refuses in %s: %s', (path, input) => {
   const { stdout } = spawnSync(process.execPath, [ESLINT, '--stdin', '--stdin-filename', path], {

@@ -1,13 +1,12 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { IsDarkContext } from '../../contexts/theme';
 import { darkColors, lightColors } from './colors';
 import type { Colors } from './colors';
 import { useTextScale } from './textScale';
 
 export type { ColorName } from './colors';
 export * from './tokens';
-
-export const IsDarkContext = createContext(false);
 
 export function useColors(): Colors {
   return useContext(IsDarkContext) ? darkColors : lightColors;

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/plain/Banner';
+import { useStrings } from '../../contexts/language';
 import { notifications } from '../../services/device/notifications';
-import { t } from '../../services/i18n/en';
 
 /** A maker's battery manager does not reveal its state, so this is advice and stays. */
 export function PowerManagerBanner(): ReactElement | null {
+  const t = useStrings();
   const [manager, setManager] = useState<{ open?: () => Promise<void> }>({});
   useEffect(() => {
     notifications.findPowerManager().then(

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Row } from '../../components/Row';
+import { Row } from '../../components/plain/Row';
 import { useAlarmStatus } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/calendarDay';
 import { runOut } from '../../services/core/planNotices';
-import { t } from '../../services/i18n/en';
 import { formatRelativeDay } from '../../services/i18n/format';
 
 /** Goes by what the system reports, not by what was asked of it. */
 export function SetUntilRow({ zone }: { zone: string }): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   const now = useMinute();
   const { pending } = useAlarmStatus();

@@ -1,25 +1,27 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { NoPlace } from '../../components/NoPlace';
-import { ObstacleBanners } from '../../components/ObstacleBanners';
-import { Screen } from '../../components/Screen';
-import { Note, Section } from '../../components/Section';
-import { useAlmanac, useHasAnyAlarm } from '../../contexts/records';
+import { NoPlace } from '../../components/connected/NoPlace';
+import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Note, Section } from '../../components/plain/Section';
+import { useHasAnyAlarm } from '../../contexts/alarmStatus';
+import { useStrings } from '../../contexts/language';
+import { useAlmanac } from '../../contexts/records';
 import { startTestAlarm } from '../../services/alarms/actions';
 import type { TestOutcome } from '../../services/alarms/actions';
 import { syncAlarms } from '../../services/alarms/sync';
+import type { PlaceAlmanac } from '../../services/almanac';
 import { notifications } from '../../services/device/notifications';
-import { t } from '../../services/i18n/en';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { AlarmCards } from './AlarmCards';
 import { PowerManagerBanner } from './PowerManagerBanner';
 import { SetUntilRow } from './SetUntilRow';
 import { TestResult } from './TestResult';
 
 function AlarmsAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
   const hasAnyAlarm = useHasAnyAlarm();
   const [test, setTest] = useState<TestOutcome>();
   useEffect(() => void syncAlarms(), []);
@@ -53,6 +55,7 @@ function AlarmsAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
 }
 
 export function AlarmsPage(): ReactElement {
+  const t = useStrings();
   const almanac = useAlmanac();
   return (
     <Screen title={t.alarms.title}>{almanac ? <AlarmsAt almanac={almanac} /> : <NoPlace />}</Screen>

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Row } from '../../components/Row';
-import { SavedField } from '../../components/SavedField';
-import { Screen } from '../../components/Screen';
-import { ZoneRow } from '../../components/ZoneRow';
+import { Gone } from '../../components/connected/Gone';
+import { Screen } from '../../components/connected/Screen';
+import { ZoneRow } from '../../components/connected/ZoneRow';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
+import { Row } from '../../components/plain/Row';
+import { SavedField } from '../../components/plain/SavedField';
+import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
-import type { PageProps } from '../../routes/types';
-import { t } from '../../services/i18n/en';
 import { formatPoint, isolate } from '../../services/i18n/format';
 import { deletePlace, updatePlace } from '../../services/places/savedPlaces';
-import { placeNameSchema } from '../../services/storage/schemas';
+import { placeNameSchema } from '../../services/storage/records/places';
 
-export function EditPlacePage({ navigation, route }: PageProps<'EditPlace'>): ReactElement | null {
-  const place = usePlace(route.params.placeId);
+export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
+  const t = useStrings();
+  const place = usePlace(placeId);
   const [isConfirming, setIsConfirming] = useState(false);
-  // Deleted, and the page is on its way out.
-  if (!place) return null;
+  if (!place) return <Gone />;
 
   return (
     <Screen title={t.location.editTitle} body="form">
@@ -46,10 +46,7 @@ export function EditPlacePage({ navigation, route }: PageProps<'EditPlace'>): Re
           title={t.location.deleteTitle(isolate(place.name))}
           message={place.isActive ? t.location.deleteActiveBody : t.location.deleteBody}
           confirmLabel={t.location.deleteConfirm}
-          onConfirm={() => {
-            navigation.goBack();
-            deletePlace(place.id);
-          }}
+          onConfirm={() => deletePlace(place.id)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -2,11 +2,11 @@ import { useFormik } from 'formik';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { TextField } from '../../components/plain/TextField';
+import { useStrings } from '../../contexts/language';
 import { parseCoordinate, splitCoordinatePair } from '../../services/core/parseCoordinate';
-import { t } from '../../services/i18n/en';
 import type { NewPlace } from '../../services/places/savedPlaces';
 import { coordinateSchema } from './coordinateSchema';
 
@@ -25,6 +25,7 @@ export function CoordinateForm({
 }: {
   onSubmit: (place: NewPlace) => boolean;
 }): ReactElement {
+  const t = useStrings();
   const form = useFormik({
     initialValues: { ...draft },
     validationSchema: coordinateSchema,

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { TextField } from '../../components/TextField';
-import { t } from '../../services/i18n/en';
+import { Banner } from '../../components/plain/Banner';
+import { Card } from '../../components/plain/Card';
+import { IconButton } from '../../components/plain/IconButton';
+import { Row } from '../../components/plain/Row';
+import { TextField } from '../../components/plain/TextField';
+import { useStrings } from '../../contexts/language';
+import { strings } from '../../services/i18n/language';
 import type { NewPlace } from '../../services/places/savedPlaces';
 import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
 import type { SearchProblem, SearchResult } from '../../services/places/search';
@@ -13,6 +14,7 @@ import type { SearchProblem, SearchResult } from '../../services/places/search';
 type Props = { onPick: (place: NewPlace) => void; onFailure: () => void };
 
 function messageFor(problem: SearchProblem): string {
+  const t = strings();
   return problem === 'tooLong' ? t.tooLong(MAX_QUERY_LENGTH) : t.location.searchProblems[problem];
 }
 
@@ -22,6 +24,7 @@ function isTypingMistake(problem: SearchProblem): boolean {
 
 /** Searches only on submit, because the service's policy forbids search-as-you-type. */
 export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
+  const t = useStrings();
   const [text, setText] = useState('');
   const [result, setResult] = useState<SearchResult | 'searching'>({ places: [] });
   const request = useRef<AbortController>(undefined);

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { RadioRow } from '../../components/RadioRow';
-import { Section } from '../../components/Section';
+import { Card } from '../../components/plain/Card';
+import { IconButton } from '../../components/plain/IconButton';
+import { RadioRow } from '../../components/plain/RadioRow';
+import { Section } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
-import { t } from '../../services/i18n/en';
 import { formatZoneName } from '../../services/i18n/format';
 import { followPhone } from '../../services/places/gps';
 import { activatePlace } from '../../services/places/savedPlaces';
-import type { Place } from '../../services/storage/schemas';
+import { places } from '../../services/storage/records/places';
+import type { Place } from '../../services/storage/records/places';
 
 const SavedPlace = memo(function SavedPlace({ place }: { place: Place }): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   const facts = [
     place.isActive && t.location.inUse,
@@ -22,7 +24,7 @@ const SavedPlace = memo(function SavedPlace({ place }: { place: Place }): ReactE
   return (
     <RadioRow
       title={place.name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={t.facts(facts.filter((fact) => fact !== false))}
       checked={place.isActive}
       onPress={() => {
         activatePlace(place);
@@ -42,12 +44,13 @@ const SavedPlace = memo(function SavedPlace({ place }: { place: Place }): ReactE
 });
 
 export function SavedPlaces(): ReactElement | null {
-  const places = useRecord('places');
-  if (places.length === 0) return null;
+  const t = useStrings();
+  const saved = useRecord(places);
+  if (saved.length === 0) return null;
   return (
     <Section title={t.location.saved}>
       <Card role="radiogroup" aria-label={t.location.saved}>
-        {places.map((place) => (
+        {saved.map((place) => (
           <SavedPlace key={place.id} place={place} />
         ))}
       </Card>

@@ -2,10 +2,11 @@ import { object, string } from 'yup';
 import type { StringSchema } from 'yup';
 import { MAX_COORDINATE_LENGTH, parseCoordinate } from '../../services/core/parseCoordinate';
 import type { Axis } from '../../services/core/parseCoordinate';
-import { t } from '../../services/i18n/en';
-import { placeNameSchema } from '../../services/storage/schemas';
+import { strings } from '../../services/i18n/language';
+import { placeNameSchema } from '../../services/storage/records/places';
 
 function coordinateField(axis: Axis): StringSchema {
+  const t = strings();
   return string().test((text = '', context) => {
     const parsed = parseCoordinate(text, axis);
     if ('value' in parsed) return true;

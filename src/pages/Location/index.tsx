@@ -1,21 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { Button } from '../../components/plain/Button';
 import { useGps } from '../../contexts/gps';
-import type { PageProps } from '../../routes/types';
-import { t } from '../../services/i18n/en';
+import { useStrings } from '../../contexts/language';
 import type { GpsProblem } from '../../services/places/gps';
 import { addPlace } from '../../services/places/savedPlaces';
 import type { NewPlace } from '../../services/places/savedPlaces';
-import { MAX_PLACES } from '../../services/storage/schemas';
+import { MAX_PLACES } from '../../services/storage/records/places';
 import { CoordinateForm } from './CoordinateForm';
 import { PlaceSearch } from './PlaceSearch';
 import { SavedPlaces } from './SavedPlaces';
 
-export function LocationPage({ navigation, route }: PageProps<'Location'>): ReactElement {
-  const [problem, setProblem] = useState(route.params?.gpsProblem);
+export function LocationPage({ gpsProblem }: { gpsProblem?: GpsProblem }): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const [problem, setProblem] = useState(gpsProblem);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
 
   const finish = (cause?: GpsProblem): void => (cause ? setProblem(cause) : navigation.goBack());

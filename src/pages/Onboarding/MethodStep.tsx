@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { CalculationChoices } from '../../components/CalculationChoices';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { DamageBanner } from '../../components/StorageBanners';
-import { Text } from '../../components/Text';
+import { CalculationChoices } from '../../components/connected/CalculationChoices';
+import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { ZoneRow } from '../../components/connected/ZoneRow';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
+import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
-import { ZoneRow } from '../../components/ZoneRow';
+import { useStrings } from '../../contexts/language';
 import { methodForZone } from '../../services/core/methodForZone';
-import { t } from '../../services/i18n/en';
 import { finishOnboarding } from '../../services/settings';
-import type { Place } from '../../services/storage/schemas';
+import type { Place } from '../../services/storage/records/places';
 
 export function MethodStep({ place }: { place: Place }): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   return (
     <Screen

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Horizon } from '../../components/Horizon';
-import { Screen } from '../../components/Screen';
-import { DamageBanner } from '../../components/StorageBanners';
-import { Text } from '../../components/Text';
+import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { Button } from '../../components/plain/Button';
+import { Horizon } from '../../components/plain/Horizon';
+import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useGps } from '../../contexts/gps';
-import { t } from '../../services/i18n/en';
+import { useStrings } from '../../contexts/language';
 import { finishOnboarding } from '../../services/settings';
 
 export function WelcomeStep(): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   const gps = useGps((gpsProblem) => gpsProblem && navigation.navigate('Location', { gpsProblem }));
   return (

@@ -1,20 +1,21 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Note } from '../../components/Section';
-import { OtherClockNote } from '../../components/TimeNotes';
+import { Screen } from '../../components/connected/Screen';
+import { OtherClockNote } from '../../components/connected/TimeNotes';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
+import { Note } from '../../components/plain/Section';
 import { useAlarmStatus } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
 import { useActivePlace } from '../../contexts/records';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import { flushSync } from '../../services/alarms/sync';
 import { dateIn } from '../../services/core/zones';
-import { t } from '../../services/i18n/en';
 import { formatDayAndYear } from '../../services/i18n/format';
 
 export function PendingPage(): ReactElement {
+  const t = useStrings();
   const phoneZone = usePhoneZone();
   const zone = useActivePlace()?.timezone ?? phoneZone;
   const now = useMinute();

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/plain/Icon';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
 import { radius } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { askPermissionAndSync } from '../../services/alarms/actions';
 import type { Prayer } from '../../services/core/prayers';
-import { t } from '../../services/i18n/en';
-import { updateRecord } from '../../services/storage/records';
+import { bells, setBell } from '../../services/storage/records/bells';
 
 const MODES = {
   off: { icon: 'notifications-off-outline', color: 'muted', following: 'notify' },
@@ -18,22 +18,23 @@ const MODES = {
 } as const;
 
 export const Bell = memo(function Bell({ prayer }: { prayer: Prayer }): ReactElement {
-  const mode = useField('bells', prayer);
+  const t = useStrings();
+  const mode = useField(bells, prayer);
   const { icon, color, following } = MODES[mode];
   const cycle = (): void => {
-    updateRecord('bells', { [prayer]: following });
+    setBell(prayer, following);
     if (mode === 'off') void askPermissionAndSync();
   };
   return (
     <Touchable
-      aria-label={t.prayerTimes.bellLabel(t.names[prayer], t.prayerTimes.bells[mode])}
+      aria-label={t.alarms.bellLabel(t.names[prayer], t.alarms.bells[mode])}
       onPress={cycle}
       style={styles.bell}
       testID={`bell-${prayer}`}
     >
       <Icon name={icon} color={color} />
       <Text variant="tag" color={color}>
-        {t.prayerTimes.bells[mode]}
+        {t.alarms.bells[mode]}
       </Text>
     </Touchable>
   );

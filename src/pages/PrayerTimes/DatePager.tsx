@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { IconButton } from '../../components/plain/IconButton';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
 import { TOUCH_TARGET, radius, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { useStrings } from '../../contexts/language';
+import type { PlaceAlmanac } from '../../services/almanac';
 import type { CalendarDay } from '../../services/core/calendarDay';
 import { toHijri } from '../../services/core/hijri';
-import { t } from '../../services/i18n/en';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 
 type Props = {
   date: CalendarDay;
@@ -18,6 +18,7 @@ type Props = {
 };
 
 export function DatePager({ date, almanac, daysAhead, onChange }: Props): ReactElement {
+  const t = useStrings();
   return (
     <View>
       <View style={styles.top}>

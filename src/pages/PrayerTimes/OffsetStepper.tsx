@@ -1,24 +1,25 @@
 import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Stepper } from '../../components/Stepper';
+import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
+import { Stepper } from '../../components/plain/Stepper';
+import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { MAX_OFFSET_MINUTES, shortensFast } from '../../services/core/prayers';
 import type { Prayer } from '../../services/core/prayers';
-import { t } from '../../services/i18n/en';
 import { formatSigned } from '../../services/i18n/format';
-import { updateRecord } from '../../services/storage/records';
+import { offsets } from '../../services/storage/records/offsets';
 
 export const OffsetStepper = memo(function OffsetStepper({
   prayer,
 }: {
   prayer: Prayer;
 }): ReactElement {
-  const offset = useField('offsets', prayer);
+  const t = useStrings();
+  const offset = useField(offsets, prayer);
   const [unconfirmed, setUnconfirmed] = useState<number>();
   const name = t.names[prayer];
 
-  const save = (minutes: number): void => updateRecord('offsets', { [prayer]: minutes });
+  const save = (minutes: number): void => offsets.update((all) => ({ ...all, [prayer]: minutes }));
   const change = (minutes: number): void => {
     if (shortensFast(prayer, minutes) && !shortensFast(prayer, offset)) setUnconfirmed(minutes);
     else save(minutes);

@@ -1,19 +1,20 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/plain/Text';
 import { space, themedStyles, useLargeText } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
 import type { TimeName } from '../../services/core/prayers';
-import { t } from '../../services/i18n/en';
 import { Bell } from './Bell';
 import { OffsetStepper } from './OffsetStepper';
 
 type Props = { name: TimeName; shown: string; spoken: string; isNext: boolean };
 
 export const TimeRow = memo(function TimeRow({ name, shown, spoken, isNext }: Props): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
-  const title = isNext ? `${t.names[name]} · ${t.next}` : t.names[name];
+  const title = isNext ? t.prayerTimes.nextOf(t.names[name]) : t.names[name];
   return (
     <View
       style={[styles.row, !isLarge && styles.sideBySide, isNext && styles.next]}
@@ -22,7 +23,7 @@ export const TimeRow = memo(function TimeRow({ name, shown, spoken, isNext }: Pr
       <View
         accessible
         role="group"
-        aria-label={`${title}, ${spoken}`}
+        aria-label={t.prayerTimes.rowLabel(title, spoken)}
         style={!isLarge && styles.texts}
       >
         <Text variant="label" color={isNext ? 'accent' : 'muted'}>

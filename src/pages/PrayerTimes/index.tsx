@@ -1,31 +1,32 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { NoPlace } from '../../components/NoPlace';
-import { ObstacleBanners } from '../../components/ObstacleBanners';
-import { Screen } from '../../components/Screen';
-import { Note } from '../../components/Section';
-import { EstimateNote, OtherClockNote } from '../../components/TimeNotes';
+import { NoPlace } from '../../components/connected/NoPlace';
+import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
+import { Screen } from '../../components/connected/Screen';
+import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
+import { Card } from '../../components/plain/Card';
+import { Note } from '../../components/plain/Section';
+import { Swipeable } from '../../components/plain/Swipeable';
+import { useHasAnyBell } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
-import { useAlmanac, useRecord } from '../../contexts/records';
+import { useStrings } from '../../contexts/language';
+import { useAlmanac } from '../../contexts/records';
 import { useTimeFormat } from '../../contexts/timeFormat';
+import type { PlaceAlmanac } from '../../services/almanac';
 import { addDays } from '../../services/core/calendarDay';
 import { dayTimes } from '../../services/core/dayTimes';
 import { nextPrayer } from '../../services/core/nextPrayer';
 import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
-import { t } from '../../services/i18n/en';
-import { hasAnyBell } from '../../services/storage/selectors';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { DatePager } from './DatePager';
-import { Swipeable } from './Swipeable';
 import { TimeRow } from './TimeRow';
 
 function DayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
   const { site, calculation } = almanac;
   const now = useMinute();
   const format = useTimeFormat(site.timezone);
-  const bells = useRecord('bells');
+  const hasAnyBell = useHasAnyBell();
   const [daysAhead, setDaysAhead] = useState(0);
   const page = useCallback((days: number) => setDaysAhead((ahead) => ahead + days), []);
 
@@ -48,7 +49,7 @@ function DayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
           ))}
         </Card>
       </Swipeable>
-      {hasAnyBell(bells) && <ObstacleBanners />}
+      {hasAnyBell && <ObstacleBanners />}
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />
       <Note>{t.prayerTimes.hint}</Note>

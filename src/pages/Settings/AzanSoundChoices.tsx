@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Choices } from '../../components/Choices';
-import { IconButton } from '../../components/IconButton';
-import type { RowProps } from '../../components/Row';
-import { Note } from '../../components/Section';
+import { Banner } from '../../components/plain/Banner';
+import { Choices } from '../../components/plain/Choices';
+import { IconButton } from '../../components/plain/IconButton';
+import type { RowProps } from '../../components/plain/Row';
+import { Note } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { AZAN_SOUNDS } from '../../services/core/notices';
 import type { AzanSound } from '../../services/core/notices';
 import { hasAzanRecording, playableAzan } from '../../services/device/bundledSounds';
 import { notifications } from '../../services/device/notifications';
-import { t } from '../../services/i18n/en';
-import { updateRecord } from '../../services/storage/records';
+import { setFields } from '../../services/storage/record';
+import { settings } from '../../services/storage/records/settings';
 import { usePreview } from './usePreview';
 
 export function AzanSoundChoices(): ReactElement {
+  const t = useStrings();
   const { playing, failed, toggle } = usePreview();
 
   const describe = (sound: AzanSound): RowProps => {
@@ -41,7 +43,7 @@ export function AzanSoundChoices(): ReactElement {
       options={AZAN_SOUNDS.filter((sound) => playableAzan(sound) === sound)}
       describe={describe}
       value={playableAzan(useSetting('azanSound'))}
-      onChange={(azanSound) => hasAzanRecording() && updateRecord('settings', { azanSound })}
+      onChange={(azanSound) => hasAzanRecording() && setFields(settings, { azanSound })}
     >
       {!hasAzanRecording() && <Note testID="no-recording">{t.settings.noRecording}</Note>}
       {failed && <Banner message={t.settings.previewFailed} />}

@@ -1,28 +1,30 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { HijriAdjustRow } from '../../components/HijriAdjustRow';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
+import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
+import { Card } from '../../components/plain/Card';
+import { Section } from '../../components/plain/Section';
+import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
 import { useActivePlace, useRecord } from '../../contexts/records';
 import { ramadanFor } from '../../services/core/ramadan';
 import { dateIn } from '../../services/core/zones';
-import { t } from '../../services/i18n/en';
-import { updateRecord } from '../../services/storage/records';
+import { setFields } from '../../services/storage/record';
+import { settings } from '../../services/storage/records/settings';
 
 export function ClockAndCalendar(): ReactElement {
-  const settings = useRecord('settings');
+  const t = useStrings();
+  const chosen = useRecord(settings);
   const today = dateIn(useActivePlace()?.timezone ?? 'UTC', useMinute());
   return (
     <Section title={t.settings.display}>
       <Card>
         <SwitchRow
           title={t.settings.clock24}
-          value={settings.clock24}
-          onChange={(clock24) => updateRecord('settings', { clock24 })}
+          value={chosen.clock24}
+          onChange={(clock24) => setFields(settings, { clock24 })}
           testID="clock24"
         />
-        <HijriAdjustRow ramadanStart={ramadanFor(today, settings).start} />
+        <HijriAdjustRow ramadanStart={ramadanFor(today, chosen).start} />
       </Card>
     </Section>
   );

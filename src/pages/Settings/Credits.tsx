@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { version } from '../../../package.json';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Note, Section } from '../../components/Section';
+import { Card } from '../../components/plain/Card';
+import { Icon } from '../../components/plain/Icon';
+import { Row } from '../../components/plain/Row';
+import { Note, Section } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
 import { ZONE_DATA_VERSION } from '../../services/core/zones';
-import { t } from '../../services/i18n/en';
 
 const LINKS = [
   [
@@ -21,6 +21,7 @@ const LINKS = [
 ] as const;
 
 export function Credits(): ReactElement {
+  const t = useStrings();
   return (
     <Section title={t.settings.credits}>
       <Card>

@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { SavedField } from '../../components/SavedField';
-import { Section } from '../../components/Section';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { SavedField } from '../../components/plain/SavedField';
+import { Section } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import { t } from '../../services/i18n/en';
 import { tidySearchUrl } from '../../services/settings';
-import { updateRecord } from '../../services/storage/records';
-import { DEFAULT_SEARCH_URL, searchUrlSchema } from '../../services/storage/schemas';
+import { setFields } from '../../services/storage/record';
+import {
+  DEFAULT_SEARCH_URL,
+  serviceUrlSchema,
+  settings,
+} from '../../services/storage/records/settings';
 
 export function SearchService(): ReactElement {
+  const t = useStrings();
   const address = useSetting('searchUrl');
-  const save = (searchUrl: string): void => updateRecord('settings', { searchUrl });
+  const save = (searchUrl: string): void => setFields(settings, { searchUrl });
   return (
     <Section title={t.settings.search}>
       <Card padded>
@@ -19,7 +24,7 @@ export function SearchService(): ReactElement {
           label={t.settings.searchUrl}
           hint={t.settings.searchUrlHint}
           saved={address}
-          schema={searchUrlSchema}
+          schema={serviceUrlSchema}
           tidy={tidySearchUrl}
           onSave={save}
           keyboardType="url"

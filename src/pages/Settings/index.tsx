@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
-import { CalculationChoices } from '../../components/CalculationChoices';
-import { Choices } from '../../components/Choices';
-import { Screen } from '../../components/Screen';
-import { Note } from '../../components/Section';
+import { CalculationChoices } from '../../components/connected/CalculationChoices';
+import { Screen } from '../../components/connected/Screen';
+import { Choices } from '../../components/plain/Choices';
+import { Note } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { HIGH_LAT_RULES } from '../../services/core/methods';
-import { t } from '../../services/i18n/en';
-import { updateRecord } from '../../services/storage/records';
+import { setFields } from '../../services/storage/record';
+import { settings } from '../../services/storage/records/settings';
 import { AzanSoundChoices } from './AzanSoundChoices';
 import { ClockAndCalendar } from './ClockAndCalendar';
 import { Credits } from './Credits';
 import { SearchService } from './SearchService';
 
 export function SettingsPage(): ReactElement {
+  const t = useStrings();
   return (
     <Screen title={t.settings.title} body="form">
       <CalculationChoices />
@@ -24,7 +26,7 @@ export function SettingsPage(): ReactElement {
         options={HIGH_LAT_RULES}
         describe={(rule) => t.settings.highLatRules[rule]}
         value={useSetting('highLatRule')}
-        onChange={(highLatRule) => updateRecord('settings', { highLatRule })}
+        onChange={(highLatRule) => setFields(settings, { highLatRule })}
       >
         <Note>{t.settings.highLatNote}</Note>
       </Choices>

@@ -1,22 +1,23 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Note } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { OtherClockNote } from '../../components/connected/TimeNotes';
+import { Note } from '../../components/plain/Section';
+import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
-import { OtherClockNote } from '../../components/TimeNotes';
+import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
+import type { PlaceAlmanac } from '../../services/almanac';
 import type { CalendarDay } from '../../services/core/calendarDay';
 import type { Fast } from '../../services/core/ramadan';
-import { t } from '../../services/i18n/en';
 import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate } from '../../services/i18n/timetableText';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { ColumnHeadings, FastRow } from './FastRow';
-import { Rows } from './Rows';
 
 type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
 
 export function FastList({ fasts, almanac, today }: Props): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
   const { site, calculation } = almanac;
@@ -37,11 +38,14 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
       )}
       <View style={styles.table}>
         {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
-        <Rows
-          fasts={fasts}
+        <FlashList
+          data={fasts}
+          keyExtractor={({ number }) => String(number)}
+          tabIndex={0}
+          testID="timetable"
           // Yesterday stays in view above today, where there is room for it.
-          firstIndex={Math.max(0, isLarge ? todayIndex : todayIndex - 1)}
-          renderFast={(fast) => (
+          initialScrollIndex={Math.max(0, isLarge ? todayIndex : todayIndex - 1)}
+          renderItem={({ item: fast }) => (
             <FastRow
               fast={fast}
               isToday={fast.date === today}
@@ -49,7 +53,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
               offsets={calculation.offsets}
             />
           )}
-          footer={
+          ListFooterComponent={
             <View style={styles.notes}>
               {isLarge && <Note>{source}</Note>}
               {fasts.some(hasEstimate) && <Note>{t.timetable.estimated}</Note>}

@@ -1,29 +1,30 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/plain/Text';
 import { space, themedStyles, useLargeText } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
 import type { TimeFormat } from '../../contexts/timeFormat';
 import type { Offsets } from '../../services/core/prayers';
 import type { Fast } from '../../services/core/ramadan';
-import { t } from '../../services/i18n/en';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 
 const COLUMNS = [
-  { prayer: 'fajr', label: t.names.sehri },
-  { prayer: 'maghrib', label: t.names.iftar },
+  { prayer: 'fajr', name: 'sehri' },
+  { prayer: 'maghrib', name: 'iftar' },
 ] as const;
 
 export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.columns, styles.headings]}>
       <Text variant="tag" color="onNightMuted" style={styles.date}>
         {t.timetable.fast}
       </Text>
-      {COLUMNS.map(({ prayer, label }) => (
+      {COLUMNS.map(({ prayer, name }) => (
         <Text key={prayer} variant="tag" color="onNight" style={styles.time}>
-          {[label, formatOffset(offsets?.[prayer])].filter(Boolean).join('\n')}
+          {[t.names[name], formatOffset(offsets?.[prayer])].filter(Boolean).join('\n')}
         </Text>
       ))}
     </View>
@@ -38,11 +39,12 @@ export const FastRow = memo(function FastRow({
   format,
   offsets,
 }: Props): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
   const { number, date, times } = fast;
   const day = formatDay(date);
-  const spokenDay = isToday ? `${t.timetable.today}, ${day}` : day;
+  const spokenDay = isToday ? t.timetable.todayIs(day) : day;
   const shownDay = isToday ? `${t.timetable.today}\n${day}` : day;
 
   return (
@@ -63,11 +65,14 @@ export const FastRow = memo(function FastRow({
           <Text variant="label" color="accent">
             {t.today.fastOn(number, spokenDay)}
           </Text>
-          {COLUMNS.map(({ prayer, label }) => (
+          {COLUMNS.map(({ prayer, name }) => (
             <Text key={prayer} variant="caption">
-              {[label, format.marked(times[prayer]), formatOffset(offsets?.[prayer])]
+              {[
+                t.timetable.timeOf(t.names[name], format.marked(times[prayer])),
+                formatOffset(offsets?.[prayer]),
+              ]
                 .filter(Boolean)
-                .join(' ')}
+                .join('\n')}
             </Text>
           ))}
         </>

@@ -1,21 +1,22 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { HijriAdjustRow } from '../../components/HijriAdjustRow';
-import { Sheet } from '../../components/Sheet';
-import { SwitchRow } from '../../components/SwitchRow';
-import { Text } from '../../components/Text';
+import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Sheet } from '../../components/plain/Sheet';
+import { SwitchRow } from '../../components/plain/SwitchRow';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import type { Ramadan } from '../../services/core/ramadan';
-import { t } from '../../services/i18n/en';
 import { formatDay } from '../../services/i18n/format';
 import { setRamadanIsShort } from '../../services/settings';
 
 export function MoonSighting({ ramadan }: { ramadan: Ramadan }): ReactElement {
+  const t = useStrings();
   const [isOpen, setIsOpen] = useState(false);
   const isShort = useSetting('shortRamadans').includes(ramadan.year);
   const isLarge = useLargeText();

@@ -1,22 +1,23 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
-import { NoPlace } from '../../components/NoPlace';
-import { Screen } from '../../components/Screen';
+import { NoPlace } from '../../components/connected/NoPlace';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { IconButton } from '../../components/plain/IconButton';
 import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
+import type { PlaceAlmanac } from '../../services/almanac';
 import { fastsOf, ramadanFor } from '../../services/core/ramadan';
 import { dateIn } from '../../services/core/zones';
 import { shareText } from '../../services/device/share';
 import type { ShareOutcome } from '../../services/device/types';
-import { t } from '../../services/i18n/en';
 import { timetableText } from '../../services/i18n/timetableText';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { FastList } from './FastList';
 import { MoonSighting } from './MoonSighting';
 
 function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
   const today = dateIn(almanac.site.timezone, useMinute());
   const clock24 = useSetting('clock24');
   const [outcome, setOutcome] = useState<ShareOutcome>();
@@ -48,6 +49,7 @@ function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
 }
 
 export function TimetablePage(): ReactElement {
+  const t = useStrings();
   const almanac = useAlmanac();
   if (almanac) return <TimetableAt almanac={almanac} />;
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
+import { Banner } from '../../components/plain/Banner';
+import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/calendarDay';
 import type { FastStatus } from '../../services/core/fastStatus';
-import { t } from '../../services/i18n/en';
 import { formatRelativeDay } from '../../services/i18n/format';
 import { setRamadanIsShort } from '../../services/settings';
 
@@ -10,6 +10,7 @@ type Props = { status: FastStatus; zone: string; now: Instant };
 
 /** Asked from Maghrib on the 29th, for as long as a 30th fast is shown. */
 export function EidQuestion({ status, zone, now }: Props): ReactElement | null {
+  const t = useStrings();
   if (status.fast?.number !== 30) return null;
   return (
     <Banner

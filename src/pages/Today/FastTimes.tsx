@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/plain/Text';
 import { space, useLargeText } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
+import type { PlaceAlmanac } from '../../services/almanac';
 import type { Fast } from '../../services/core/ramadan';
-import { t } from '../../services/i18n/en';
 import { formatOffset } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 
 type Props = { fast: Fast; almanac: PlaceAlmanac; sehriEnded: boolean };
 
 export function FastTimes({ fast, almanac, sehriEnded }: Props): ReactElement {
+  const t = useStrings();
   const format = useTimeFormat(almanac.site.timezone);
   const isLarge = useLargeText();
   const [strong, soft] = sehriEnded

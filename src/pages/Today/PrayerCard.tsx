@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Countdown } from '../../components/Countdown';
-import { Text } from '../../components/Text';
+import { Countdown } from '../../components/connected/Countdown';
+import { Card } from '../../components/plain/Card';
+import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
+import type { PlaceAlmanac } from '../../services/almanac';
 import type { Instant } from '../../services/core/calendarDay';
 import type { NextPrayer } from '../../services/core/nextPrayer';
 import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
-import { t } from '../../services/i18n/en';
 import { formatDay, formatOffset } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 
 type Props = { next: NextPrayer; almanac: PlaceAlmanac; now: Instant };
 
 /** The next prayer, and the six times of its day. */
 export function PrayerCard({ next, almanac, now }: Props): ReactElement {
+  const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
   const { site, calculation } = almanac;

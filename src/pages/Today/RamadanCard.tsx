@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
-import { Countdown } from '../../components/Countdown';
-import { Horizon } from '../../components/Horizon';
-import { Text } from '../../components/Text';
+import { Countdown } from '../../components/connected/Countdown';
+import { Horizon } from '../../components/plain/Horizon';
+import { Text } from '../../components/plain/Text';
+import { useStrings } from '../../contexts/language';
+import type { PlaceAlmanac } from '../../services/almanac';
 import type { Instant } from '../../services/core/calendarDay';
 import type { FastStatus } from '../../services/core/fastStatus';
 import type { Fast } from '../../services/core/ramadan';
-import { t } from '../../services/i18n/en';
 import { formatDay, formatFullDate } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
+import { strings } from '../../services/i18n/language';
 import { FastTimes } from './FastTimes';
 
 type Props = { status: FastStatus; almanac: PlaceAlmanac; now: Instant };
 
 function fastTitle({ number, date }: Fast): string {
-  return t.today.fastOn(number, formatDay(date));
+  return strings().today.fastOn(number, formatDay(date));
 }
 
 export function RamadanCard({ status, almanac, now }: Props): ReactElement {
+  const t = useStrings();
   const { phase, ramadan, fast } = status;
   const times = fast && (
     <FastTimes fast={fast} almanac={almanac} sehriEnded={phase === 'fasting'} />

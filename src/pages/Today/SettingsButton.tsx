@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/plain/IconButton';
 import { space } from '../../components/theme';
-import { t } from '../../services/i18n/en';
+import { useStrings } from '../../contexts/language';
 
 export function SettingsButton(): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   return (
     <View style={styles.corner}>

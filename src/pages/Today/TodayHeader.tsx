@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/plain/Icon';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { useStrings } from '../../contexts/language';
+import type { PlaceAlmanac } from '../../services/almanac';
 import type { Instant } from '../../services/core/calendarDay';
 import { toHijri } from '../../services/core/hijri';
 import { dateIn } from '../../services/core/zones';
-import { t } from '../../services/i18n/en';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { SettingsButton } from './SettingsButton';
 
 export function TodayHeader({
@@ -20,6 +20,7 @@ export function TodayHeader({
   almanac: PlaceAlmanac;
   now: Instant;
 }): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   const isLarge = useLargeText();
   const { site, calendar } = almanac;

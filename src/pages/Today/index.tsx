@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { NoPlace } from '../../components/NoPlace';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { DamageBanner } from '../../components/StorageBanners';
-import { EstimateNote, OtherClockNote } from '../../components/TimeNotes';
+import { NoPlace } from '../../components/connected/NoPlace';
+import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
 import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
+import type { PlaceAlmanac } from '../../services/almanac';
 import { fastStatus } from '../../services/core/fastStatus';
 import { nextPrayer } from '../../services/core/nextPrayer';
-import { t } from '../../services/i18n/en';
-import type { PlaceAlmanac } from '../../services/storage/selectors';
 import { AlarmLine } from './AlarmLine';
 import { ClockWarning } from './ClockWarning';
 import { EidQuestion } from './EidQuestion';
@@ -21,6 +21,7 @@ import { SettingsButton } from './SettingsButton';
 import { TodayHeader } from './TodayHeader';
 
 function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   const now = useMinute();
   const zone = almanac.site.timezone;

@@ -1,16 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { RadioRow } from '../../components/RadioRow';
-import { Screen } from '../../components/Screen';
-import { Note } from '../../components/Section';
-import { TextField } from '../../components/TextField';
+import { Gone } from '../../components/connected/Gone';
+import { Screen } from '../../components/connected/Screen';
+import { RadioRow } from '../../components/plain/RadioRow';
+import { Note } from '../../components/plain/Section';
+import { TextField } from '../../components/plain/TextField';
 import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
 import { usePlace, useSetting } from '../../contexts/records';
 import { usePhoneZone } from '../../contexts/timeFormat';
-import type { PageProps } from '../../routes/types';
-import { t } from '../../services/i18n/en';
 import { formatTime, formatUtcOffset, formatZoneName } from '../../services/i18n/format';
 import { chooseZone } from '../../services/places/savedPlaces';
 import { searchZones } from '../../services/places/zoneSearch';
@@ -20,8 +21,9 @@ const MAX_FILTER_LENGTH = 60;
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const STAY_AT_TOP = { disabled: true };
 
-export function ZonePickerPage({ navigation, route }: PageProps<'ZonePicker'>): ReactElement {
-  const { placeId } = route.params;
+export function ZonePickerPage({ placeId }: { placeId: string }): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
   const current = usePlace(placeId)?.timezone;
   const phoneZone = usePhoneZone();
   const clock24 = useSetting('clock24');
@@ -31,6 +33,7 @@ export function ZonePickerPage({ navigation, route }: PageProps<'ZonePicker'>): 
     () => searchZones(filter, [current ?? phoneZone, phoneZone]),
     [filter, current, phoneZone],
   );
+  if (current === undefined) return <Gone />;
 
   return (
     <Screen title={t.location.zone} body="list">
@@ -51,7 +54,7 @@ export function ZonePickerPage({ navigation, route }: PageProps<'ZonePicker'>): 
         renderItem={({ item: zone }) => (
           <RadioRow
             title={formatZoneName(zone)}
-            detail={`${formatTime(now, zone, clock24)} · ${formatUtcOffset(zone, now)}`}
+            detail={t.facts([formatTime(now, zone, clock24), formatUtcOffset(zone, now)])}
             checked={zone === current}
             onPress={() => {
               chooseZone(placeId, zone);

@@ -1,11 +1,11 @@
+import { activePlace } from '../almanac';
 import { SECOND } from '../core/calendarDay';
+import type { Obstacle } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
-import type { Obstacle } from '../device/types';
-import { t } from '../i18n/en';
 import { formatTime } from '../i18n/format';
+import { strings } from '../i18n/language';
 import { phoneZone } from '../phoneZone';
-import { records } from '../storage/records';
-import { activePlace } from '../storage/selectors';
+import { settings } from '../storage/records/settings';
 import { alarmStatus, forbidsNotices } from './status';
 import { syncAlarms } from './sync';
 import { GRACE } from './wantedNotices';
@@ -30,12 +30,13 @@ export function remedyFor(obstacle: Obstacle): (() => Promise<void>) | undefined
 
 /** Sets a test that rings as the sehri alarm does, by the same route. */
 export async function startTestAlarm(): Promise<TestOutcome> {
+  const t = strings();
   await askPermissionAndSync();
   if (alarmStatus.getState().obstacles.some(forbidsNotices)) return 'forbidden';
 
   const at = Date.now() + TEST_DELAY;
-  const zone = activePlace(records.getState())?.timezone ?? phoneZone.getState();
-  const time = formatTime(at, zone, records.getState().settings.clock24);
+  const zone = activePlace()?.timezone ?? phoneZone.getState();
+  const time = formatTime(at, zone, settings.get().clock24);
   try {
     await notifications.schedule({
       id: 'test',

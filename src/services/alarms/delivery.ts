@@ -1,5 +1,5 @@
+import type { PendingNotice } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
-import type { PendingNotice } from '../device/types';
 import { isTooLate } from './lateness';
 import { noteDelivery, syncAlarms } from './sync';
 

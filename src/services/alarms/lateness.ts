@@ -1,6 +1,6 @@
 import { HOUR } from '../core/calendarDay';
 import type { Instant } from '../core/calendarDay';
-import type { Obstacle, PendingNotice } from '../device/types';
+import type { Obstacle, PendingNotice } from '../device/noticeTypes';
 
 /** How late Android may deliver when it is not allowed to be exact. */
 const INEXACT_DELAY = HOUR;

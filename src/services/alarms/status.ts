@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Obstacle, PendingNotice } from '../device/types';
+import type { Obstacle, PendingNotice } from '../device/noticeTypes';
 
 /** What the system reported at the end of the last sync. */
 export type AlarmStatus = {

@@ -1,11 +1,12 @@
 import { SECOND } from '../core/calendarDay';
 import type { Instant } from '../core/calendarDay';
 import { isAppVisible } from '../device/appVisibility';
+import type { Obstacle, PendingNotice, SystemNotice } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
-import type { Obstacle, PendingNotice, SystemNotice } from '../device/types';
 import { oneAtATime } from '../oneAtATime';
 import { refreshPhoneZone } from '../phoneZone';
-import { loadRecords, records, storageHealth } from '../storage/records';
+import { openStorage } from '../storage/open';
+import { alarmInputs, areInputsInDoubt } from './inputs';
 import { isTooLate } from './lateness';
 import { alarmStatus, forbidsNotices } from './status';
 import type { AlarmStatus } from './status';
@@ -43,7 +44,7 @@ function isStillComing(notice: PendingNotice, { now, phoneZone, obstacles }: Run
   if (isTooLate(notice, now, obstacles)) return false;
   if (notice.kind === 'test') return true;
   if (notice.at > now) return false;
-  return isAmong(wantedNotices(notice.at - 1, records.getState(), phoneZone), notice);
+  return isAmong(wantedNotices(notice.at - 1, alarmInputs(), phoneZone), notice);
 }
 
 async function applyPlan(wanted: SystemNotice[], run: Run): Promise<void> {
@@ -64,14 +65,14 @@ async function applyPlan(wanted: SystemNotice[], run: Run): Promise<void> {
 async function reconcile(): Promise<AlarmStatus> {
   const phoneZone = refreshPhoneZone();
   const now = planningTime();
-  const planned = wantedNotices(now, records.getState(), phoneZone);
+  const planned = wantedNotices(now, alarmInputs(), phoneZone);
   const sounds = [...new Set(planned.map(({ sound }) => sound))];
   // With every alarm off, the test alarm may still need its sound.
   const obstacles = await notifications.prepare(sounds.length > 0 ? sounds : ['sehri']);
   const wanted = obstacles.some(forbidsNotices) ? [] : planned;
 
   // Alarms that damaged storage has forgotten stay set while nobody is there to be told.
-  const isForgotten = planned.length === 0 && storageHealth.getState().damaged.length > 0;
+  const isForgotten = planned.length === 0 && areInputsInDoubt();
   if (!isForgotten || isAppVisible()) await applyPlan(wanted, { now, phoneZone, obstacles });
 
   const listed = await notifications.pending();
@@ -86,8 +87,7 @@ async function reconcile(): Promise<AlarmStatus> {
 export const syncAlarms = oneAtATime(async () => {
   clearTimeout(timer);
   timer = undefined;
-  await loadRecords();
-  if (storageHealth.getState().phase !== 'ready') return;
+  if (!(await openStorage())) return;
   alarmStatus.setState(await reconcile().catch(() => ({ failed: true })));
 });
 

@@ -3,31 +3,32 @@ import type { Instant } from '../core/calendarDay';
 import type { Alert, Notice } from '../core/notices';
 import { planNotices } from '../core/planNotices';
 import { clocksDiffer, dateIn } from '../core/zones';
-import { playableAzan } from '../device/bundledSounds';
+import type { SystemNotice } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
-import type { SystemNotice } from '../device/types';
-import { t } from '../i18n/en';
 import { formatDay, formatTime, isolate } from '../i18n/format';
-import type { Place, Records } from '../storage/schemas';
-import { activePlace, almanacOf, sehriChoice } from '../storage/selectors';
+import { strings } from '../i18n/language';
+import type { AlarmInputs } from './inputs';
 
 /** How late a notice may still ring. The sehri alarm also has until sehri ends. */
 export const GRACE = 5 * MINUTE;
 
-type Reader = { place: Place; phoneZone: string; clock24: boolean };
+type Reader = AlarmInputs & { phoneZone: string };
 
-function sentence({ kind, eventAt }: Alert, { place, clock24 }: Reader): string {
+function sentence({ kind, eventAt }: Alert, { almanac, clock24 }: Reader): string {
+  const t = strings();
+  const place = almanac.site;
   if (kind === 'reminder') return t.notice.reminder(formatDay(dateIn(place.timezone, eventAt)));
   const time = formatTime(eventAt, place.timezone, clock24);
   return kind === 'sehri' ? t.notice.sehri(time) : t.notice.event(t.names[kind], time);
 }
 
 function worded(notice: Notice, reader: Reader): SystemNotice {
+  const t = strings();
   const { id, kind, at, eventAt, sound, alongside } = notice;
-  const { place, phoneZone, clock24 } = reader;
-  const name = isolate(place.name);
+  const { almanac, placeName, phoneZone, clock24 } = reader;
+  const name = isolate(placeName);
   const where =
-    kind !== 'reminder' && clocksDiffer(place.timezone, phoneZone, eventAt)
+    kind !== 'reminder' && clocksDiffer(almanac.site.timezone, phoneZone, eventAt)
       ? t.notice.otherClock(name, formatTime(eventAt, phoneZone, clock24))
       : name;
   return {
@@ -37,23 +38,18 @@ function worded(notice: Notice, reader: Reader): SystemNotice {
     sound,
     staleAt: Math.max(eventAt, at + GRACE),
     title: sentence(notice, reader),
-    body: [...alongside.map((alert) => sentence(alert, reader)), where].join(' · '),
+    body: t.facts([...alongside.map((alert) => sentence(alert, reader)), where]),
   };
 }
 
 /** The plan for the stored choices, in the words that the user will read. */
-export function wantedNotices(now: Instant, records: Records, phoneZone: string): SystemNotice[] {
-  const place = activePlace(records);
-  if (!place) return [];
-  const { alarms, bells, settings } = records;
-  const choices = {
-    sehri: sehriChoice(alarms),
-    iftarEnabled: alarms.iftarEnabled,
-    bells,
-    azanSound: playableAzan(settings.azanSound),
-  };
-  const reader = { place, phoneZone, clock24: settings.clock24 };
-  return planNotices(now, almanacOf(place, records), choices, notifications).map((notice) =>
-    worded(notice, reader),
+export function wantedNotices(
+  now: Instant,
+  inputs: AlarmInputs | undefined,
+  phoneZone: string,
+): SystemNotice[] {
+  if (!inputs) return [];
+  return planNotices(now, inputs.almanac, inputs.choices, notifications).map((notice) =>
+    worded(notice, { ...inputs, phoneZone }),
   );
 }

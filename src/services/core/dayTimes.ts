@@ -27,27 +27,20 @@ export type DayTime = {
   estimated: boolean;
 };
 
-export type DayTimes = Record<TimeName, DayTime>;
+export type DayTimes = Record<TimeName, DayTime> & {
+  /** Fajr, or imsak where there is one. */
+  sehriEnd: DayTime;
+};
 
-type Day = { meanNoon: Instant; lat: number; asrSchool: AsrSchool; sun: SolarDay; light: Daylight };
+type Day = { meanNoon: Instant; lat: number; sun: SolarDay; light: Daylight };
 type Twilight = { exact: Instant; estimated: boolean };
 
 /** An Isha sooner than this after noon is hours from the next Fajr. */
 const LATE_ISHA = 9 * HOUR;
 
-/** At high latitudes a day needs its neighbours, which are also the days asked for next. */
-const recentDays: (Day | undefined)[] = [];
-const RECENT_DAYS = 4;
-
 function dayAround(meanNoon: Instant, lat: number, { asrSchool }: Calculation): Day {
-  const slot = Math.abs(Math.floor(meanNoon / DAY)) % RECENT_DAYS;
-  const recent = recentDays[slot];
-  if (recent?.meanNoon === meanNoon && recent.lat === lat && recent.asrSchool === asrSchool)
-    return recent;
-
   const sun = solarDay(meanNoon);
-  const light = daylight(sun, lat, ASR_SHADOW_LENGTHS[asrSchool]);
-  return (recentDays[slot] = { meanNoon, lat, asrSchool, sun, light });
+  return { meanNoon, lat, sun, light: daylight(sun, lat, ASR_SHADOW_LENGTHS[asrSchool]) };
 }
 
 /** Near the date line, the noon of a place's date belongs to another UTC date. */
@@ -129,7 +122,7 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
   asr.at += (offsets.asr ?? 0) * MINUTE;
   maghrib.at += (offsets.maghrib ?? 0) * MINUTE;
   isha.at += (offsets.isha ?? 0) * MINUTE;
-  return { fajr, sunrise, dhuhr, asr, maghrib, isha };
+  return { fajr, sunrise, dhuhr, asr, maghrib, isha, sehriEnd: fajr };
 }
 
 export type EstimateReason = 'polar' | 'noShadow' | 'twilight';

@@ -1,4 +1,5 @@
 import { COORDINATE_LIMITS } from './geography';
+import { plainDigits } from './plainDigits';
 
 export type Axis = keyof typeof COORDINATE_LIMITS;
 
@@ -9,26 +10,16 @@ export type ParsedCoordinate = { value: number } | { problem: CoordinateProblem 
 
 export const MAX_COORDINATE_LENGTH = 60;
 
-const DIGIT = /\p{Nd}/u;
 const NUMBER = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
 const SIDE = '(north|south|east|west|[nsew])?';
 const MINUTES_AND_SECONDS = `(?:(?:° ?| )${NUMBER} ?(?:'|' ?${NUMBER} ?(?:"|'')?))?`;
 const COORDINATE = new RegExp(`^${SIDE} ?([+-])? ?${NUMBER} ?${MINUTES_AND_SECONDS}°? ?${SIDE}$`);
 
-/** Unicode encodes each script's digits as a run of ten, from zero. */
-function digitValue(digit: string): string {
-  const code = digit.codePointAt(0) ?? 0;
-  let distance = 0;
-  while (DIGIT.test(String.fromCodePoint(code - distance - 1))) distance++;
-  return String(distance % 10);
-}
-
 function toPlainText(text: string): string {
-  return text
+  return plainDigits(text)
     .replace(/[º˚]/g, '°')
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Nd}/gu, digitValue)
     .replace(/[,٫،]/g, '.')
     .replace(/[−‐-―]/g, '-')
     .replace(/[′’‘]/g, "'")

@@ -1,6 +1,6 @@
 import notifee, { AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
 import type { Sound } from '../core/notices';
-import { t } from '../i18n/en';
+import { strings } from '../i18n/language';
 import { SOUND_FILES } from './soundFiles';
 
 /** A channel's sound can never change, so a new sound needs a new version in its id. */
@@ -19,7 +19,7 @@ export async function createChannels(sounds: Sound[]): Promise<void> {
       .filter((sound) => sound !== 'sehri')
       .map((sound) => ({
         id: CHANNEL_IDS[sound],
-        name: t.channels[sound],
+        name: strings().channels[sound],
         visibility: AndroidVisibility.PUBLIC,
         ...(sound === 'silent'
           ? { importance: AndroidImportance.DEFAULT, vibration: false }

@@ -7,11 +7,11 @@ import {
   AndroidVisibility,
 } from 'react-native-notify-kit';
 import type { Notification, NotificationAndroid, NotificationIOS } from 'react-native-notify-kit';
-import { t } from '../i18n/en';
+import { strings } from '../i18n/language';
 import { CHANNEL_IDS } from './androidChannels';
+import type { PendingNotice, SystemNotice } from './noticeTypes';
 import { SEHRI_RING_TIME } from './ringTime';
 import { SOUND_FILES } from './soundFiles';
-import type { PendingNotice, SystemNotice } from './types';
 
 /** The library reads Android's text as HTML, and the body holds the name of the user's place. */
 function escapeHtml(text: string): string {
@@ -35,7 +35,7 @@ function androidOptions({ sound, at }: SystemNotice): NotificationAndroid {
     // Android 7 has no channels, and takes these two from the notification.
     sound: SOUND_FILES[sound],
     importance: AndroidImportance.HIGH,
-    actions: [{ title: t.stop, pressAction: { id: 'stop' } }],
+    actions: [{ title: strings().stop, pressAction: { id: 'stop' } }],
   };
   if (sound !== 'sehri') return { ...audible, category: AndroidCategory.REMINDER };
   return {

@@ -10,7 +10,7 @@ import notifee, {
 import type { Event } from 'react-native-notify-kit';
 import { CHANNEL_IDS, blockedChannels, createChannels } from './androidChannels';
 import { fromNative, toNative } from './nativeNotice';
-import type { DeliveryHandler, Notifications, Obstacle } from './types';
+import type { DeliveryHandler, Notifications, Obstacle } from './noticeTypes';
 
 const isAndroid = Platform.OS === 'android';
 

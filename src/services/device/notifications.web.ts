@@ -1,6 +1,6 @@
 import { SECOND } from '../core/calendarDay';
+import type { DeliveryHandler, Notifications, SystemNotice } from './noticeTypes';
 import { ring, ringing, stopRinging } from './tabRinger.web';
-import type { DeliveryHandler, Notifications, SystemNotice } from './types';
 
 const scheduled = new Map<string, SystemNotice>();
 const handlers = new Set<DeliveryHandler>();

@@ -1,8 +1,8 @@
 // A browser has no alarm service, so the open tab rings by itself.
 import { createStore } from 'zustand/vanilla';
+import type { SystemNotice } from './noticeTypes';
 import { playSound } from './playSound';
 import { SEHRI_RING_TIME } from './ringTime';
-import type { SystemNotice } from './types';
 
 export const ringing = createStore<{ notice?: SystemNotice }>(() => ({}));
 

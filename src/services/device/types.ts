@@ -1,8 +1,6 @@
 // What each adapter offers, on the phone and in the browser alike.
-import type { Instant } from '../core/calendarDay';
 import type { Point } from '../core/geography';
-import type { NoticeKind, Sound } from '../core/notices';
-import type { SystemLimits } from '../core/planNotices';
+import type { Sound } from '../core/notices';
 
 export type PositionOptions = { enableHighAccuracy: boolean; timeout: number; maximumAge: number };
 export type PositionProblem = 'denied' | 'unavailable' | 'timeout';
@@ -14,44 +12,16 @@ export type Locator = {
   read(options: PositionOptions): Promise<PositionResult>;
 };
 
+export type OtherTabs = {
+  /** Runs a task while no other tab runs one. */
+  keepOut(task: () => Promise<void>): Promise<void>;
+  announceWrite(): void;
+  onWrite(listener: () => void): () => void;
+};
+
 export type ShareOutcome = 'shared' | 'copied' | 'failed';
 
 export type AudibleSound = Exclude<Sound, 'silent'>;
 
 /** Starts a sound and returns how to stop it. `onEnd` is told whether it could be played. */
 export type PlaySound = (sound: AudibleSound, onEnd: (played: boolean) => void) => () => void;
-
-export type PendingNotice = {
-  id: string;
-  kind: NoticeKind | 'test';
-  at: Instant;
-  /** After this it is too late to be of use. */
-  staleAt: Instant;
-  title: string;
-};
-
-export type SystemNotice = PendingNotice & { body: string; sound: Sound };
-
-export type Obstacle =
-  | { kind: 'unasked' | 'denied' | 'soundOff' | 'inexact' | 'battery' }
-  | { kind: 'channel'; sound: Sound };
-
-export type DeliveryHandler = (notice: PendingNotice) => Promise<void>;
-
-export type Notifications = SystemLimits & {
-  system: 'android' | 'ios' | 'browser';
-  /** Readies the system to play these sounds, and lists what stands in their way. */
-  prepare(sounds: Sound[]): Promise<Obstacle[]>;
-  requestPermission(): Promise<void>;
-  /** Absent where an app cannot open the system's settings. */
-  openSettings?(obstacle: Obstacle): Promise<void>;
-  /** How to open the phone maker's own battery manager, if it has one. */
-  findPowerManager(): Promise<(() => Promise<void>) | undefined>;
-  pending(): Promise<PendingNotice[]>;
-  /** Replaces a pending notice of the same id. */
-  schedule(notice: SystemNotice): Promise<void>;
-  cancel(id: string): Promise<void>;
-  /** Removes a delivered notice, and with it its sound. */
-  withdraw(id: string): Promise<void>;
-  onDeliveryWhileOpen(handler: DeliveryHandler): () => void;
-};

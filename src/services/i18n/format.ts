@@ -5,7 +5,7 @@ import type { DayTime } from '../core/dayTimes';
 import type { Point } from '../core/geography';
 import type { HijriDate } from '../core/hijri';
 import { dateIn, zoneOffset } from '../core/zones';
-import { t } from './en';
+import { strings } from './language';
 
 function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -16,7 +16,7 @@ export function formatTime(at: Instant, zone: string, clock24: boolean): string 
   const hours = wallClock.getUTCHours();
   const minutes = twoDigits(wallClock.getUTCMinutes());
   if (clock24) return `${twoDigits(hours)}:${minutes}`;
-  return t.time12(`${hours % 12 || 12}:${minutes}`, hours < 12);
+  return strings().time12(`${hours % 12 || 12}:${minutes}`, hours < 12);
 }
 
 export function formatMarkedTime(
@@ -24,34 +24,41 @@ export function formatMarkedTime(
   zone: string,
   clock24: boolean,
 ): string {
-  return (estimated ? t.estimateMark : '') + formatTime(at, zone, clock24);
+  const time = formatTime(at, zone, clock24);
+  return estimated ? strings().markedEstimate(time) : time;
 }
 
-function partsOf(date: CalendarDay): { weekday: string; day: number; month: string; year: number } {
+function partsOf(
+  date: CalendarDay,
+  weekdays: string[],
+  months: string[],
+): [weekday: string, day: number, month: string, year: number] {
   const midnight = new Date(toDayNumber(date) * DAY);
-  return {
-    weekday: t.weekdays[midnight.getUTCDay()] ?? '',
-    day: midnight.getUTCDate(),
-    month: t.months[midnight.getUTCMonth()] ?? '',
-    year: midnight.getUTCFullYear(),
-  };
+  return [
+    weekdays[midnight.getUTCDay()] ?? '',
+    midnight.getUTCDate(),
+    months[midnight.getUTCMonth()] ?? '',
+    midnight.getUTCFullYear(),
+  ];
 }
 
 /** "Mon 8 Feb" */
 export function formatDay(date: CalendarDay): string {
-  const { weekday, day, month } = partsOf(date);
-  return `${weekday.slice(0, 3)} ${day} ${month.slice(0, 3)}`;
+  const t = strings();
+  const [weekday, day, month] = partsOf(date, t.shortWeekdays, t.shortMonths);
+  return t.day(weekday, day, month);
 }
 
 /** "Mon 8 Feb 2027" */
 export function formatDayAndYear(date: CalendarDay): string {
-  return `${formatDay(date)} ${partsOf(date).year}`;
+  const t = strings();
+  return t.dayAndYear(...partsOf(date, t.shortWeekdays, t.shortMonths));
 }
 
 /** "Monday 8 February 2027" */
 export function formatFullDate(date: CalendarDay): string {
-  const { weekday, day, month, year } = partsOf(date);
-  return `${weekday} ${day} ${month} ${year}`;
+  const t = strings();
+  return t.dayAndYear(...partsOf(date, t.weekdays, t.months));
 }
 
 /** Beyond this, a date without its year could be taken for the wrong one. */
@@ -62,12 +69,14 @@ export function formatRelativeDay(at: Instant, now: Instant, zone: string): stri
   const date = dateIn(zone, at);
   const daysAhead = daysBetween(dateIn(zone, now), date);
   return (
-    t.nearDays[daysAhead] ?? (daysAhead > NEAR_DAYS ? formatDayAndYear(date) : formatDay(date))
+    strings().nearDays[daysAhead] ??
+    (daysAhead > NEAR_DAYS ? formatDayAndYear(date) : formatDay(date))
   );
 }
 
 export function formatHijri({ year, month, day }: HijriDate): string {
-  return `${day} ${t.hijriMonths[month - 1]} ${year}`;
+  const t = strings();
+  return t.hijriDate(day, t.hijriMonths[month - 1] ?? '', year);
 }
 
 export function formatSigned(value: number): string {
@@ -89,7 +98,7 @@ export function formatUtcOffset(zone: string, at: Instant): string {
 /** "Asia/Kolkata (UTC+5:30)" */
 export function formatZone(zone: string, at: Instant): string {
   const offset = formatUtcOffset(zone, at);
-  return zone === offset ? zone : `${formatZoneName(zone)} (${offset})`;
+  return zone === offset ? zone : strings().zoneWithOffset(formatZoneName(zone), offset);
 }
 
 export function formatPoint({ lat, lon }: Point): string {
@@ -120,5 +129,5 @@ export function formatCountdown({ days, hours, minutes, seconds }: Duration): st
 
 /** "+5 min", or undefined for no offset. */
 export function formatOffset(minutes: number | undefined): string | undefined {
-  return minutes ? t.offset(formatSigned(minutes)) : undefined;
+  return minutes ? strings().offset(formatSigned(minutes)) : undefined;
 }

@@ -1,8 +1,8 @@
+import type { PlaceAlmanac } from '../almanac';
 import { PRAYERS } from '../core/prayers';
 import type { Fast, Ramadan } from '../core/ramadan';
-import type { PlaceAlmanac } from '../storage/selectors';
-import { t } from './en';
 import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } from './format';
+import { strings } from './language';
 
 export function hasEstimate({ times }: Fast): boolean {
   return times.fajr.estimated || times.maghrib.estimated;
@@ -15,11 +15,12 @@ export function timetableText(
   { site, calculation }: PlaceAlmanac,
   clock24: boolean,
 ): string {
+  const t = strings();
   const line = ({ number, date, times }: Fast): string => {
-    const [sehri, iftar] = [times.fajr, times.maghrib].map((time) =>
+    const [sehri = '', iftar = ''] = [times.fajr, times.maghrib].map((time) =>
       formatMarkedTime(time, site.timezone, clock24),
     );
-    return `${number}. ${formatDay(date)}: ${sehri} – ${iftar}`;
+    return t.share.row(number, formatDay(date), sehri, iftar);
   };
   const offsets = PRAYERS.flatMap((prayer) => {
     const minutes = calculation.offsets?.[prayer];
@@ -30,7 +31,7 @@ export function timetableText(
     t.share.heading(ramadan.year, isolate(site.name)),
     t.share.zone(formatZoneName(site.timezone)),
     t.share.method(t.methods[calculation.method].name),
-    ...(offsets.length > 0 ? [t.share.offsets(offsets.join(', '))] : []),
+    ...(offsets.length > 0 ? [t.share.offsets(t.list(offsets))] : []),
     '',
     t.share.columns,
     ...fasts.map(line),

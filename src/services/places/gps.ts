@@ -2,11 +2,12 @@
 import { distanceKm } from '../core/geography';
 import type { Point } from '../core/geography';
 import { zoneFor } from '../core/zoneFor';
+import { onVisibilityChange } from '../device/appVisibility';
 import type { PositionProblem } from '../device/types';
 import { formatPoint } from '../i18n/format';
 import { oneAtATime } from '../oneAtATime';
 import { refreshPhoneZone } from '../phoneZone';
-import type { Place } from '../storage/schemas';
+import type { Place } from '../storage/records/places';
 import { readPosition } from './readPosition';
 import { activatePlace, addPlace, findPlace, updatePlace } from './savedPlaces';
 import { lookUpName } from './search';
@@ -73,3 +74,13 @@ export const followPhone = oneAtATime(async () => {
     if (timezone !== place.timezone) updatePlace(place.id, { timezone });
   }
 });
+
+/** Follows the phone whenever the app comes forward. Returns how to stop. */
+export function keepPlaceCurrent(): () => void {
+  const catchUp = (): void => {
+    refreshPhoneZone();
+    void followPhone();
+  };
+  catchUp();
+  return onVisibilityChange((visible) => visible && catchUp());
+}

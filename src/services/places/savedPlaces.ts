@@ -1,42 +1,37 @@
+import { activePlace } from '../almanac';
 import type { Point } from '../core/geography';
 import { methodForZone } from '../core/methodForZone';
 import { zoneFor } from '../core/zoneFor';
 import { formatPoint } from '../i18n/format';
+import { newId } from '../newId';
 import { refreshPhoneZone } from '../phoneZone';
-import { records, setRecord, updateRecord } from '../storage/records';
-import { MAX_PLACES } from '../storage/schemas';
-import type { Place } from '../storage/schemas';
-import { activePlace } from '../storage/selectors';
+import { setFields } from '../storage/record';
+import { MAX_PLACES, places } from '../storage/records/places';
+import type { Place } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
 
 export type NewPlace = Point & Pick<Place, 'source'> & { name?: string };
 
 export function findPlace(matches: (place: Place) => boolean): Place | undefined {
-  return records.getState().places.find(matches);
+  return places.get().find(matches);
 }
 
 export function updatePlace(id: string, changes: Partial<Place>): void {
-  const { places } = records.getState();
-  setRecord(
-    'places',
-    places.map((place) => (place.id === id ? { ...place, ...changes } : place)),
-  );
+  places.update((all) => all.map((place) => (place.id === id ? { ...place, ...changes } : place)));
 }
 
 /** No other place takes over from the active one: its times would be for somewhere else. */
 export function deletePlace(id: string): void {
-  setRecord(
-    'places',
-    records.getState().places.filter((place) => place.id !== id),
-  );
+  places.update((all) => all.filter((place) => place.id !== id));
 }
 
 function preselectMethod(): void {
-  const { settings } = records.getState();
-  const place = activePlace(records.getState());
-  if (place && !settings.methodChosen) {
-    updateRecord('settings', {
+  const { methodChosen, onboarded } = settings.get();
+  const place = activePlace();
+  if (place && !methodChosen) {
+    setFields(settings, {
       method: methodForZone(place.timezone),
-      methodChosen: settings.onboarded,
+      methodChosen: onboarded,
     });
   }
 }
@@ -47,16 +42,14 @@ export function chooseZone(id: string, timezone: string): void {
 }
 
 export function activatePlace({ id }: Place): void {
-  const { places } = records.getState();
   const withActivity = (place: Place): Place =>
     place.isActive === (place.id === id) ? place : { ...place, isActive: !place.isActive };
-  setRecord('places', places.map(withActivity));
+  places.update((all) => all.map(withActivity));
   preselectMethod();
 }
 
 /** Saves a place and makes it active. Returns false when the list is full. */
 export function addPlace({ lat, lon, source, name }: NewPlace): boolean {
-  const { places } = records.getState();
   const twin = findPlace(
     (place) => place.source === source && place.lat === lat && place.lon === lon,
   );
@@ -65,10 +58,10 @@ export function addPlace({ lat, lon, source, name }: NewPlace): boolean {
     activatePlace(twin);
     return true;
   }
-  if (places.length >= MAX_PLACES) return false;
+  if (places.get().length >= MAX_PLACES) return false;
 
   const place: Place = {
-    id: `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`,
+    id: newId(),
     name: name || formatPoint({ lat, lon }),
     lat,
     lon,
@@ -78,7 +71,7 @@ export function addPlace({ lat, lon, source, name }: NewPlace): boolean {
     isActive: false,
     createdAt: new Date().toISOString(),
   };
-  setRecord('places', [place, ...places]);
+  places.update((all) => [place, ...all]);
   activatePlace(place);
   return true;
 }

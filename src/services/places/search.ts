@@ -1,7 +1,7 @@
 import type { Point } from '../core/geography';
 import { parseCoordinate } from '../core/parseCoordinate';
-import { records } from '../storage/records';
-import { MAX_NAME_LENGTH } from '../storage/schemas';
+import { MAX_NAME_LENGTH } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
 import { MAX_RESULTS, askReverse, askSearch } from './nominatim';
 import type { ServiceProblem } from './nominatim';
 
@@ -44,7 +44,7 @@ export async function searchPlaces(typed: string, signal: AbortSignal): Promise<
   const text = typed.replace(/\s+/g, ' ').trim();
   if (text === '') return { problem: 'empty' };
 
-  const answer = await askSearch(records.getState().settings.searchUrl, text, signal);
+  const answer = await askSearch(settings.get().searchUrl, text, signal);
   if ('problem' in answer) return answer;
   if (!Array.isArray(answer.body)) return { problem: 'badAnswer' };
   if (answer.body.length === 0) return { problem: 'noMatch' };
@@ -53,6 +53,6 @@ export async function searchPlaces(typed: string, signal: AbortSignal): Promise<
 }
 
 export async function lookUpName(point: Point): Promise<string | undefined> {
-  const answer = await askReverse(records.getState().settings.searchUrl, point);
+  const answer = await askReverse(settings.get().searchUrl, point);
   return 'body' in answer ? shortName(addressParts(answer.body)) : undefined;
 }

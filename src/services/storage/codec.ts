@@ -1,67 +1,77 @@
-// Turns records into stored text and back, keeping every field and place that is still sound.
-import type { AnyObjectSchema, Schema } from 'yup';
-import {
-  FORMAT,
-  alarmsSchema,
-  bellsSchema,
-  offsetsSchema,
-  placeSchema,
-  settingsSchema,
-} from './schemas';
-import type { Place, RecordKey, Records } from './schemas';
+// Turns a record into stored text and back, through its migrations.
+import type { Strings } from '../i18n/catalogue';
+import type { Shape } from './shapes';
 
-type Decoded<T> = { value: T; damaged: boolean };
+/** Reads another key as it was stored, for a migration that takes its contents over. */
+export type Borrow = <T>(key: string, shape: Shape<T>) => Promise<T>;
 
-const STRICT = { strict: true };
+/** Is given unchecked data, and its result is checked. It may throw: that counts as damage. */
+export type Migration = (data: unknown, borrow: Borrow) => unknown;
 
-export function encode(value: Records[RecordKey]): string {
-  return JSON.stringify({ format: FORMAT, data: value });
+export type Declaration<T> = {
+  key: string;
+  /** What the user is told that it holds, should it be damaged. */
+  name(t: Strings): string;
+  shape: Shape<T>;
+  version: number;
+  /** In order: the first leads from version 1 to 2. */
+  migrations?: Migration[];
+  /** For defaults that the device must be asked for. */
+  onFirstUse?(initial: T): T;
+};
+
+export type Condition = 'sound' | 'migrated' | 'damaged' | 'newer';
+export type Decoded<T> = { value: T; condition: Condition };
+
+type ReadText = (key: string) => Promise<string | null>;
+
+export function encode<T>({ version }: Declaration<T>, data: T): string {
+  return JSON.stringify({ format: version, data });
 }
 
-function unwrap(text: string): unknown {
+function unwrap(text: string): { format: number; data: unknown } | undefined {
   try {
-    const { format, data } = JSON.parse(text) as { format: unknown; data: unknown };
-    return format === FORMAT ? data : undefined;
+    const { format, data } = JSON.parse(text) as { format: number; data: unknown };
+    return Number.isInteger(format) && format > 0 ? { format, data } : undefined;
   } catch {
     return undefined;
   }
 }
 
-function soundFields(schema: AnyObjectSchema) {
-  return <T extends object>(data: unknown, fallback: T): Decoded<T> => {
-    const stored = Object(data) as Record<string, unknown>;
-    const fields = Object.entries(schema.fields as Record<string, Schema>);
-    const sound = fields
-      .filter(([name, field]) => field.isValidSync(stored[name], STRICT))
-      .map(([name]) => [name, stored[name]] as const);
-    return {
-      value: { ...fallback, ...Object.fromEntries(sound) },
-      damaged: sound.length < fields.length,
-    };
-  };
-}
+/** Rejects only if the device cannot be read. */
+export async function decode<T>(
+  { shape, version, migrations = [], onFirstUse }: Declaration<T>,
+  text: string | null,
+  readText: ReadText,
+): Promise<Decoded<T>> {
+  if (text === null) {
+    return { value: onFirstUse?.(shape.initial()) ?? shape.initial(), condition: 'sound' };
+  }
+  const stored = unwrap(text);
+  if (!stored) return { value: shape.initial(), condition: 'damaged' };
+  if (stored.format > version) return { value: shape.initial(), condition: 'newer' };
 
-function soundPlaces(data: unknown): Decoded<Place[]> {
-  if (!Array.isArray(data)) return { value: [], damaged: true };
-  const value = data.filter((place): place is Place => placeSchema.isValidSync(place, STRICT));
-  return { value, damaged: value.length < data.length };
-}
-
-const READERS: { [K in RecordKey]: (data: unknown, fallback: Records[K]) => Decoded<Records[K]> } =
-  {
-    settings: soundFields(settingsSchema),
-    places: soundPlaces,
-    offsets: soundFields(offsetsSchema),
-    bells: soundFields(bellsSchema),
-    alarms: soundFields(alarmsSchema),
+  const reads: Promise<unknown>[] = [];
+  let borrowedDamage = false;
+  const borrow: Borrow = async (key, otherShape) => {
+    const read = readText(key);
+    reads.push(read);
+    const other = await read;
+    if (other === null) return otherShape.initial();
+    const { value, damaged } = otherShape.read(unwrap(other)?.data);
+    borrowedDamage ||= damaged;
+    return value;
   };
 
-export const RECORD_KEYS = Object.keys(READERS) as RecordKey[];
-
-export function decode<K extends RecordKey>(
-  key: K,
-  text: string,
-  fallback: Records[K],
-): Decoded<Records[K]> {
-  return READERS[key](unwrap(text), fallback);
+  let { data } = stored;
+  try {
+    for (const migrate of migrations.slice(stored.format - 1)) data = await migrate(data, borrow);
+  } catch {
+    // A device that failed to answer is not a damaged record.
+    await Promise.all(reads);
+    data = undefined;
+  }
+  const { value, damaged } = shape.read(data);
+  if (damaged || borrowedDamage) return { value, condition: 'damaged' };
+  return { value, condition: stored.format < version ? 'migrated' : 'sound' };
 }

@@ -2,8 +2,9 @@
 export class FakeDisk {
   isFull = false;
   isUnreadable = false;
-  /** The power fails before a write lands, so it never settles. */
-  isCutOff = false;
+  /** The power fails after this many more writes, and the next one never settles. */
+  writesLeft = Infinity;
+  keysRead = [];
 
   constructor(entries = {}) {
     this.entries = { ...entries };
@@ -17,14 +18,17 @@ export class FakeDisk {
     return {
       getValues: async (_database, keys) => {
         if (this.isUnreadable) throw new Error('unable to open database file');
+        this.keysRead.push(...keys);
         return keys.map((key) => ({ key, value: this.entries[key] ?? null }));
       },
       setValues: async (_database, values) => {
-        if (this.isCutOff) await new Promise(() => {});
+        if (this.writesLeft-- <= 0) await new Promise(() => {});
         if (this.isFull) throw new Error('database or disk is full');
         for (const { key, value } of values) this.entries[key] = value;
         return values;
       },
+      getKeys: async () => Object.keys(this.entries),
+      removeValues: async (_database, keys) => keys.forEach((key) => delete this.entries[key]),
     };
   }
 }

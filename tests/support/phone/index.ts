@@ -37,6 +37,10 @@ class Phone {
   events = [];
   players = [];
   shared = [];
+  haptics = [];
+  fonts = new Set();
+  awake = new Set();
+  region = 'PK';
 
   constructor(zone, stored) {
     this.zone = zone;
@@ -68,7 +72,10 @@ class Phone {
   async kill() {
     this.screen?.unmount();
     await idle();
+    // Clearing the timers also rewinds the fake clock.
+    const now = Date.now();
     jest.clearAllTimers();
+    if (setTimeout.clock) jest.setSystemTime(now);
     this.process = this.screen = undefined;
   }
 

@@ -1,25 +1,6 @@
 // Connects a freshly loaded React Native to a fake phone. Nothing of the app's own is replaced.
-
-function audioLibrary(players) {
-  return {
-    setAudioModeAsync: async () => {},
-    createAudioPlayer(source) {
-      const player = {
-        source,
-        isPlaying: false,
-        play: () => (player.isPlaying = true),
-        pause: () => (player.isPlaying = false),
-        remove() {},
-        addListener(_event, listener) {
-          player.report = listener;
-          return { remove() {} };
-        },
-      };
-      players.push(player);
-      return player;
-    },
-  };
-}
+import { audioLibrary } from './FakeAudio';
+import { installSensors } from './FakeSensors';
 
 /** Returns what the app registers with the system as it loads. */
 export function installDevice(phone) {
@@ -33,7 +14,16 @@ export function installDevice(phone) {
   jest.doMock('../../../sounds', () => ({
     sources: Object.fromEntries(soundFiles.map((file) => [file, file])),
   }));
+  jest.doMock('expo-font', () => ({ loadAsync: async (family) => void phone.fonts.add(family) }));
+  jest.doMock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: async (tag) => void phone.awake.add(tag),
+    deactivateKeepAwake: async (tag) => void phone.awake.delete(tag),
+  }));
+  jest.doMock('react-native-haptic-feedback', () => ({
+    trigger: (type) => phone.haptics.push(type),
+  }));
   jest.doMock('react-native-localize', () => ({
+    getCountry: () => phone.region,
     getTimeZone: () => phone.zone,
     uses24HourClock: () => phone.clock24,
   }));
@@ -62,6 +52,7 @@ export function installDevice(phone) {
   Linking.openSettings = async () => void phone.notifee.openedSettings.push('app');
   PermissionsAndroid.check = async () => phone.gps.permission === 'granted';
   PermissionsAndroid.requestMultiple = async () => phone.gps.prompt();
+  installSensors(phone);
   AppState.currentState = 'background';
   AppState.addEventListener = (_event, listener) => {
     process.appStateListeners.add(listener);

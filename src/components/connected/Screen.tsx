@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../../contexts/language';
+import { IconButton } from '../plain/IconButton';
+import { FormScrollView } from '../plain/keyboard';
+import { Text } from '../plain/Text';
+import { MAX_CONTENT_WIDTH, space, themedStyles } from '../theme';
+import { SaveFailedBanner } from './StorageBanners';
+
+type Props = {
+  /** Gives the page a bar with a way back. */
+  title?: string;
+  titleAction?: ReactNode;
+  /** A `form` scrolls clear of the keyboard. A `list` brings its own scrolling. */
+  body?: 'scroll' | 'form' | 'list';
+  /** The tab bar already keeps clear of the home indicator. */
+  inTab?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+function TitleBar({ title, action }: { title: string; action: ReactNode }): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="arrow-back"
+        label={t.back}
+        onPress={() => navigation.goBack()}
+        testID="back"
+      />
+      <Text role="heading" variant="title" style={styles.fill}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+export function Screen({
+  title,
+  titleAction,
+  body = 'scroll',
+  inTab,
+  footer,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const Scroller = body === 'form' ? FormScrollView : ScrollView;
+  return (
+    <View
+      role="main"
+      style={[styles.screen, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}
+    >
+      <View style={styles.column}>
+        {title !== undefined && <TitleBar title={title} action={titleAction} />}
+        {body === 'list' ? (
+          <View style={styles.list}>{children}</View>
+        ) : (
+          <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </Scroller>
+        )}
+        <View style={styles.pinned}>
+          <SaveFailedBanner />
+        </View>
+        {footer && <View style={[styles.pinned, styles.footer]}>{footer}</View>}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },
+  list: { flex: 1, gap: space.sm, paddingHorizontal: space.lg },
+  pinned: { paddingHorizontal: space.lg },
+  footer: { paddingVertical: space.sm },
+}));

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCoveredTap } from '../../contexts/lastTap';
+import { TOUCH_TARGET } from '../theme';
+
+/** Takes the second tap of a double tap. It belongs last in a view that fills the window. */
+export function TapCover(): ReactElement | null {
+  const tap = useCoveredTap();
+  if (!tap) return null;
+  const transform = [
+    { translateX: tap.x - TOUCH_TARGET / 2 },
+    { translateY: tap.y - TOUCH_TARGET / 2 },
+  ];
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={[styles.cover, { transform }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', top: 0, left: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
+});

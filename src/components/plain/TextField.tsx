@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import { Text, textStyles } from './Text';
+import { TOUCH_TARGET, radius, space, themedStyles, typeScale, useColors } from '../theme';
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  hint?: string;
+  error?: string;
+  action?: ReactNode;
+};
+
+export function TextField({
+  label,
+  hint,
+  error,
+  action,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      <View
+        style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          maxFontSizeMultiplier={typeScale.body.maxScale}
+          selectionColor={colors.sun}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[textStyles.body, styles.input]}
+          {...input}
+        />
+        {action}
+      </View>
+      {(error ?? hint) !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={error ? 'danger' : 'muted'}
+        >
+          {error ?? hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,30 @@
+// A second quick tap must not land on what the first one opened, so its spot is covered briefly.
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+/** The longest gap between two taps that were meant as one. */
+const DOUBLE_TAP_TIME = 450;
+
+type Tap = { x: number; y: number; control: unknown; isCovered: boolean };
+
+const lastTap = createStore<{ tap?: Tap }>(() => ({}));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function noteTap(control: unknown, x: number, y: number): void {
+  clearTimeout(timer);
+  timer = setTimeout(() => lastTap.setState({ tap: undefined }), DOUBLE_TAP_TIME);
+  lastTap.setState({ tap: { x, y, control, isCovered: false } });
+}
+
+/** For when something else has come under the finger. */
+export function coverLastTap(): void {
+  lastTap.setState(({ tap }) => ({ tap: tap && { ...tap, isCovered: true } }));
+}
+
+export function coverIfLastTapped(control: unknown): void {
+  if (lastTap.getState().tap?.control === control) coverLastTap();
+}
+
+export function useCoveredTap(): Pick<Tap, 'x' | 'y'> | undefined {
+  return useStore(lastTap, ({ tap }) => (tap?.isCovered ? tap : undefined));
+}

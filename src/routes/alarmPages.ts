@@ -1,0 +1,6 @@
+import { definePages } from './definePages';
+
+export const ALARM_PAGES = definePages({
+  Alarms: () => import('../pages/Alarms'),
+  Pending: () => import('../pages/Pending'),
+});

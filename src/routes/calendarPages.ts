@@ -1,0 +1,5 @@
+import { definePages, defineTabs } from './definePages';
+
+export const CALENDAR_TABS = defineTabs({});
+
+export const CALENDAR_PAGES = definePages({});

@@ -1,0 +1,3 @@
+import { definePages } from './definePages';
+
+export const DEVOTION_PAGES = definePages({});

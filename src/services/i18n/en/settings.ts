@@ -1,0 +1,63 @@
+export const settings = {
+  methods: {
+    MWL: { name: 'Muslim World League', region: 'Europe and much of the world' },
+    ISNA: { name: 'ISNA', region: 'United States and Canada' },
+    Egypt: { name: 'Egyptian General Authority', region: 'Egypt and parts of Africa' },
+    UmmAlQura: { name: 'Umm al-Qura', region: 'Saudi Arabia' },
+    Karachi: { name: 'Karachi', region: 'Pakistan, India and Bangladesh' },
+  },
+
+  settings: {
+    title: 'Settings',
+    method: 'Calculation method',
+    methodAngles: (fajr: number, isha: number) => `Fajr ${fajr}°, Isha ${isha}°`,
+    methodMinutes: (fajr: number, minutes: number) =>
+      `Fajr ${fajr}°, Isha ${minutes} min after Maghrib`,
+    asrSchool: 'Asr school',
+    asrSchools: {
+      standard: { title: 'Standard', detail: 'Shafi’i, Maliki and Hanbali: the earlier Asr' },
+      hanafi: { title: 'Hanafi', detail: 'The later Asr, usual in South Asia' },
+    },
+    highLatRule: 'High-latitude rule',
+    highLatNote: 'Used only on days when the sky does not get dark enough for Fajr or Isha.',
+    highLatRules: {
+      angle: { title: 'By angle', detail: 'A sixtieth of the night for each degree' },
+      middle: { title: 'Middle of the night', detail: 'The earliest Fajr and the latest Isha' },
+      seventh: { title: 'A seventh of the night', detail: 'The latest Fajr and the earliest Isha' },
+    },
+    display: 'Clock and calendar',
+    clock24: '24-hour clock',
+    azanSound: 'Azan sound',
+    azanSounds: {
+      full: { title: 'Full azan', detail: 'About a minute and a half. Fajr uses the short one.' },
+      short: { title: 'Short azan', detail: 'The first half minute' },
+      chime: { title: 'Chime', detail: 'Three soft notes' },
+    },
+    fullAzanOnIos: 'An iPhone plays at most 30 seconds, so alerts use the short one.',
+    noRecording: 'This build has no azan recording, so the chime plays in its place.',
+    preview: (name: string) => `Play ${name}`,
+    stopPreview: (name: string) => `Stop ${name}`,
+    previewFailed: 'The sound could not be played.',
+    search: 'Place search',
+    searchUrl: 'Search service address',
+    searchUrlHint:
+      'Any Nominatim server. It receives what you search for, and a GPS position rounded to about 1 km.',
+    searchUrlReset: 'Use the default address',
+    credits: 'Credits',
+    creditList: {
+      azan: {
+        title: '“The Adhan - Muslim Call to Prayer”',
+        detail: 'By Aaqib Azeez, Wikimedia Commons. The short azan is trimmed from it.',
+      },
+      azanLicence: { title: 'CC BY-SA 4.0', detail: 'The licence of the recording and its clip' },
+      places: {
+        title: '© OpenStreetMap contributors',
+        detail: 'Place search by Nominatim, and zone borders. Open Database Licence.',
+      },
+      sun: { title: 'Astronomy Engine', detail: 'The sun’s position. MIT licence.' },
+      zones: { title: 'IANA time zone database', detail: 'Clock rules, through Moment Timezone' },
+      icons: { title: 'Ionicons', detail: 'Icons. MIT licence.' },
+    },
+    version: (app: string, zones: string) => `Version ${app} · zone rules ${zones}`,
+  },
+};

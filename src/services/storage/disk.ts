@@ -1,0 +1,107 @@
+// Keeps the records in memory and those on the device in step.
+import type { StoreApi } from 'zustand/vanilla';
+import { keyValueStore } from '../device/keyValueStore';
+import { otherTabs } from '../device/otherTabs';
+import { oneAtATime } from '../oneAtATime';
+import { decode, encode } from './codec';
+import type { Condition, Declaration } from './codec';
+import { reportUnread, storageHealth } from './health';
+import { dropOldCopies, keptAsideKey } from './keptAside';
+import type { StoredRecord } from './record';
+
+export type Slot<T> = {
+  declaration: Declaration<T>;
+  record: StoredRecord<T>;
+  store: StoreApi<T>;
+  /** What the device held when it was last read or written. */
+  seen?: { text: string | null; condition: Condition };
+  /** Applied in memory, and yet to reach the device. */
+  changes: ((value: T) => T)[];
+};
+
+const inUse = new Set<Slot<unknown>>();
+let lastTask: Promise<unknown> = Promise.resolve();
+
+/** A read that overlapped a write could bring back what the write replaced. */
+function inTurn<T>(task: () => Promise<T>): Promise<T> {
+  return (lastTask = lastTask.then(task, task)) as Promise<T>;
+}
+
+async function read(slots: Slot<unknown>[]): Promise<void> {
+  if (slots.length === 0) return;
+  const texts = await keyValueStore.getMany(slots.map(({ record }) => record.key));
+  for (const slot of slots) {
+    const text = texts[slot.record.key] ?? null;
+    if (slot.seen?.text === text) continue;
+    const { value, condition } = await decode(slot.declaration, text, (key) =>
+      keyValueStore.getItem(key),
+    );
+    slot.seen = { text, condition };
+    if (condition === 'damaged' || condition === 'newer') reportUnread(condition, slot.record);
+    const changed = slot.changes.reduce((sofar, change) => change(sofar), value);
+    slot.store.setState(changed, true);
+  }
+}
+
+/** Loads these, and any that failed before. Returns whether the device could be read. */
+export async function loadSlots<T>(slots: Slot<T>[]): Promise<boolean> {
+  slots.forEach((slot) => inUse.add(slot as Slot<unknown>));
+  try {
+    await inTurn(() => read([...inUse].filter(({ seen }) => !seen)));
+    return true;
+  } catch {
+    storageHealth.setState({ phase: 'unreadable' });
+    return false;
+  }
+}
+
+function isDue({ seen, changes }: Slot<unknown>): boolean {
+  return seen?.condition !== 'newer' && (changes.length > 0 || seen?.condition === 'migrated');
+}
+
+async function write(): Promise<void> {
+  const due = [...inUse].filter(isDue);
+  // Another tab may have written since, and its work must stay.
+  await read(due);
+  const writes = due.filter(isDue).map((slot) => ({
+    slot,
+    text: encode(slot.declaration, slot.store.getState()),
+    changes: slot.changes.length,
+    damagedText: slot.seen?.condition === 'damaged' ? slot.seen.text : null,
+  }));
+  if (writes.length === 0) return;
+
+  const batch: Record<string, string> = {};
+  for (const { slot, text, damagedText } of writes) {
+    batch[slot.record.key] = text;
+    if (damagedText !== null) batch[keptAsideKey(slot.record.key)] = damagedText;
+  }
+  await keyValueStore.setMany(batch);
+
+  for (const { slot, text, changes } of writes) {
+    slot.changes.splice(0, changes);
+    slot.seen = { text, condition: 'sound' };
+  }
+  otherTabs.announceWrite();
+  if (writes.some(({ damagedText }) => damagedText !== null)) await dropOldCopies();
+}
+
+/** Writes what is unsaved as one atomic batch. After a failure it is kept for the next try. */
+export const saveRecords = oneAtATime(() =>
+  inTurn(() => otherTabs.keepOut(write)).then(
+    () => storageHealth.setState({ saveFailed: false }),
+    () => storageHealth.setState({ saveFailed: true }),
+  ),
+);
+
+export function queueChange<T>(slot: Slot<T>, change: (value: T) => T): void {
+  inUse.add(slot as Slot<unknown>);
+  slot.changes.push(change);
+  slot.store.setState(change, true);
+  void saveRecords();
+}
+
+/** Returns how to stop. A read that fails here is made up for before the next write. */
+export function followOtherTabs(): () => void {
+  return otherTabs.onWrite(() => void inTurn(() => read([...inUse])).catch(() => undefined));
+}

@@ -1,0 +1,42 @@
+import { createStore } from 'zustand/vanilla';
+import type { Declaration } from './codec';
+import { loadSlots, queueChange } from './disk';
+import type { Slot } from './disk';
+
+export type StoredRecord<T> = Pick<Declaration<T>, 'key' | 'name'> & {
+  /** The defaults, until it has loaded. */
+  get(): T;
+  subscribe(listener: () => void): () => void;
+  isLoaded(): boolean;
+  /** Never rejects: a failure shows in the storage's health. */
+  load(): Promise<unknown>;
+  /**
+   * Applies at once, and is saved in one batch with other changes of the same tick.
+   * `change` must be pure, as it runs again if another tab has written meanwhile.
+   */
+  update(change: (value: T) => T): void;
+};
+
+export function defineRecord<T>(declaration: Declaration<T>): StoredRecord<T> {
+  const { key, name, shape, version, migrations = [] } = declaration;
+  if (migrations.length !== version - 1) {
+    throw new Error(`Version ${version} of ${key} needs a migration from each one before it`);
+  }
+  const store = createStore<T>(shape.initial);
+  let loading: Promise<unknown> | undefined;
+  const record: StoredRecord<T> = {
+    key,
+    name,
+    get: store.getState,
+    subscribe: store.subscribe,
+    isLoaded: () => slot.seen !== undefined,
+    load: () => (loading ??= loadSlots([slot])),
+    update: (change) => queueChange(slot, change),
+  };
+  const slot: Slot<T> = { declaration, record, store, changes: [] };
+  return record;
+}
+
+export function setFields<T extends object>(record: StoredRecord<T>, fields: Partial<T>): void {
+  record.update((value) => ({ ...value, ...fields }));
+}

@@ -1,0 +1,45 @@
+import { array, number, object, string } from 'yup';
+import type { InferType } from 'yup';
+import { MAX_HIJRI_ADJUST } from '../../core/hijri';
+import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/methods';
+import { AZAN_SOUNDS } from '../../core/notices';
+import { phoneUses24Hours } from '../../device/phoneClock';
+import { LANGUAGE_CODES, strings } from '../../i18n/language';
+import { defineRecord } from '../record';
+import { between, fieldsOf, flag, oneOf } from '../shapes';
+
+export const DEFAULT_SEARCH_URL = 'https://nominatim.openstreetmap.org';
+
+const MAX_URL_LENGTH = 200;
+/** Plain HTTP would show requests to the network, so it is for this device only. */
+const SERVICE_URL = /^(https:\/\/[\w.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d+)?(\/[^\s?#]*)?$/i;
+
+export const serviceUrlSchema = string()
+  .required(() => strings().urlInvalid)
+  .max(MAX_URL_LENGTH, () => strings().tooLong(MAX_URL_LENGTH))
+  .matches(SERVICE_URL, () => strings().urlInvalid);
+
+const schema = object({
+  method: oneOf(METHOD_NAMES).default('MWL'),
+  /** Until the user settles on a method, it follows the place. */
+  methodChosen: flag().default(false),
+  asrSchool: oneOf(ASR_SCHOOLS).default('standard'),
+  highLatRule: oneOf(HIGH_LAT_RULES).default('angle'),
+  hijriAdjust: between(-MAX_HIJRI_ADJUST, MAX_HIJRI_ADJUST).integer().default(0),
+  shortRamadans: array(number().integer().required()).required().default([]),
+  clock24: flag().default(false),
+  azanSound: oneOf(AZAN_SOUNDS).default('full'),
+  searchUrl: serviceUrlSchema.default(DEFAULT_SEARCH_URL),
+  locale: oneOf(LANGUAGE_CODES).default('en'),
+  onboarded: flag().default(false),
+});
+
+export type Settings = InferType<typeof schema>;
+
+export const settings = defineRecord({
+  key: 'settings',
+  name: (t) => t.storage.recordNames.settings,
+  shape: fieldsOf(schema),
+  version: 1,
+  onFirstUse: (initial) => ({ ...initial, clock24: phoneUses24Hours() }),
+});
