@@ -1,0 +1,2 @@
+/** The two must be told apart without looking. */
+export type Haptic = 'tick' | 'success';
