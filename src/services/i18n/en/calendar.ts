@@ -1,1 +1,3 @@
-export const calendar = {};
+import { events } from './events';
+
+export const calendar = { ...events };
