@@ -5,6 +5,8 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+const empty = fileURLToPath(new URL('web/empty.ts', import.meta.url));
+
 const offline = VitePWA({
   // An update waits until every tab of the old release is closed.
   registerType: 'prompt',
@@ -48,7 +50,10 @@ export default defineConfig(({ mode }) => ({
     extensions,
     alias: {
       'react-native': 'react-native-web',
-      'expo-font': fileURLToPath(new URL('web/empty.ts', import.meta.url)),
+      // The icons and the gesture handler use these only if they are there.
+      'expo-font': empty,
+      'react-native-reanimated': empty,
+      'react-native-worklets': empty,
     },
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
