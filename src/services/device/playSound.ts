@@ -1,17 +1,21 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { sourceOf } from './bundledSounds';
+import { releaseSpeaker, takeSpeaker } from './speaker';
+import { openTrack } from './track';
 import type { PlaySound } from './types';
 
 export const playSound: PlaySound = (sound, onEnd) => {
-  setAudioModeAsync({ playsInSilentMode: true }).catch(() => onEnd(false));
-  const player = createAudioPlayer(sourceOf(sound));
-  const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-    if (didJustFinish || error) onEnd(!error);
-  });
-  player.play();
-  return () => {
-    subscription.remove();
-    player.pause();
-    player.remove();
+  const stop = (): void => {
+    releaseSpeaker(giveWay);
+    track.close();
   };
+  const end = (played: boolean): void => {
+    stop();
+    onEnd(played);
+  };
+  const giveWay = (): void => end(true);
+
+  takeSpeaker(giveWay);
+  const track = openTrack(sourceOf(sound) ?? '', { loop: sound === 'sehri', onEnd: end });
+  track.play();
+  return stop;
 };

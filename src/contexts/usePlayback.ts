@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { onVisibilityChange } from '../services/device/appVisibility';
+import { notifications } from '../services/device/notifications';
+import { createPlayback } from '../services/library/playback';
+import type { Playback, PlaybackState } from '../services/library/playback';
+
+/** A page's player. Leaving the page stops it; leaving the app, or an alarm, pauses it. */
+export function usePlayback<Item>(): [PlaybackState<Item>, Playback<Item>] {
+  const navigation = useNavigation();
+  const [playback] = useState(createPlayback<Item>);
+
+  useEffect(() => {
+    const stops = [
+      playback.stop,
+      navigation.addListener('blur', playback.stop),
+      onVisibilityChange((visible) => visible || playback.pause()),
+      notifications.onDeliveryWhileOpen(async () => playback.pause()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [playback, navigation]);
+
+  return [useStore(playback.store), playback];
+}
