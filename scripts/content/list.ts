@@ -1,8 +1,10 @@
 import type { Source } from './source';
 import { calendar } from './sources/calendar';
 import { devotions } from './sources/devotions';
+import { fonts } from './sources/fonts';
+import { quran } from './sources/quran';
 import { sounds } from './sources/sounds';
 import { towns } from './sources/towns';
 
 /** Each is named after its file under sources/. */
-export const SOURCES: Record<string, Source> = { sounds, towns, calendar, devotions };
+export const SOURCES: Record<string, Source> = { sounds, fonts, quran, towns, calendar, devotions };

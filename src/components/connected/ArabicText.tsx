@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { I18nManager, Text } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { FONTS } from '../../services/library/fontFiles';
+import type { Face } from '../../services/library/fontFiles';
+import { fontStates, loadFont } from '../../services/library/fonts';
+import { useColors } from '../theme';
+import type { ColorName } from '../theme';
+import { MANUAL_TEXT_SCALE } from '../theme/textScale';
+
+const MAX_SCALE = 1.5;
+
+/** In ems. The padding holds the marks that reach past the first and last lines. */
+export const ARABIC_METRICS: Record<Face, { line: number; above: number; below: number }> = {
+  quran: { line: 2.2, above: 0.25, below: 0.45 },
+  naskh: { line: 1.8, above: 0.15, below: 0.05 },
+};
+
+type Props = {
+  /** `quran` for the Quran's own text, and `naskh` for all else. */
+  face?: Face;
+  size?: number;
+  color?: ColorName;
+  centered?: boolean;
+  lang?: 'ar' | 'ur';
+  /** Follows the text on its line, and is no part of it. */
+  mark?: string;
+  /** `arabic`, unless this is not an item's own text. */
+  testID?: string;
+  children: ReactNode;
+};
+
+/** Right to left in any interface language. It loads its font, and shows once that is there. */
+export function ArabicText(props: Props): ReactElement {
+  const { face = 'naskh', size = 24, color = 'text', lang = 'ar', testID = 'arabic' } = props;
+  const colors = useColors();
+  const font = useStore(fontStates, (states) => states[face]);
+  useEffect(() => void loadFont(face), [face]);
+
+  const { line, above, below } = ARABIC_METRICS[face];
+  const fontSize = size * Math.min(MANUAL_TEXT_SCALE, MAX_SCALE);
+  const style: TextStyle = {
+    fontFamily: font === 'ready' ? FONTS[face].family : undefined,
+    opacity: font === undefined ? 0 : 1,
+    color: colors[color],
+    fontSize,
+    lineHeight: Math.ceil(fontSize * line),
+    paddingTop: Math.ceil(fontSize * above),
+    paddingBottom: Math.ceil(fontSize * below),
+    paddingHorizontal: Math.ceil(fontSize / 8),
+    writingDirection: 'rtl',
+    // A phone swaps left and right when the interface is right to left.
+    textAlign: props.centered ? 'center' : I18nManager.isRTL ? 'left' : 'right',
+  };
+  const text = { style, lang, accessibilityLanguage: lang, maxFontSizeMultiplier: MAX_SCALE };
+
+  if (props.mark === undefined) {
+    return (
+      <Text {...text} testID={testID}>
+        {props.children}
+      </Text>
+    );
+  }
+  return (
+    <Text {...text}>
+      <Text testID={testID}>{props.children}</Text>
+      <Text aria-hidden style={{ color: colors.accent }}>
+        {`\u00a0${props.mark}`}
+      </Text>
+    </Text>
+  );
+}

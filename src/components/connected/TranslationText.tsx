@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { I18nManager } from 'react-native';
+import type { Translation } from '../../services/core/quranOutline';
+import { Text } from '../plain/Text';
+import { typeScale } from '../theme';
+import type { ColorName } from '../theme';
+import { MANUAL_TEXT_SCALE } from '../theme/textScale';
+import { ArabicText } from './ArabicText';
+
+const LINE = 1.5;
+/** Urdu's letters are smaller than Latin ones of the same size. */
+const URDU_SCALE = 1.15;
+
+type Props = {
+  language: Translation;
+  size?: number;
+  color?: ColorName;
+  testID?: string;
+  children: ReactNode;
+};
+
+/** Runs in its own language's direction, whatever the interface's. */
+export function TranslationText(props: Props): ReactElement {
+  const { language, size = typeScale.body.size, testID = 'translation', ...text } = props;
+  if (language === 'ur')
+    return <ArabicText lang="ur" size={size * URDU_SCALE} testID={testID} {...text} />;
+
+  const fontSize = size * Math.min(MANUAL_TEXT_SCALE, typeScale.body.maxScale);
+  const spoken = { lang: language, accessibilityLanguage: language };
+  return (
+    <Text
+      style={{
+        fontSize,
+        lineHeight: Math.round(fontSize * LINE),
+        writingDirection: 'ltr',
+        textAlign: I18nManager.isRTL ? 'right' : 'left',
+      }}
+      testID={testID}
+      {...spoken}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import type { Outline, Translation } from '../services/core/quranOutline';
+import { chosenTranslation } from '../services/library/quran/editions';
+import { soundPositions } from '../services/library/quran/position';
+import { reader } from '../services/storage/records/reader';
+import { reading } from '../services/storage/records/reading';
+import type { Position } from '../services/storage/records/reading';
+import { useField, useRecord, useSetting } from './records';
+
+/** Where the user has been reading, the latest first. */
+export function usePositions(outline: Outline): Position[] {
+  const stored = useRecord(reading);
+  return useMemo(() => soundPositions(outline, stored), [outline, stored]);
+}
+
+export function useTranslation(): Translation | 'off' {
+  return chosenTranslation(useField(reader, 'translation'), useSetting('locale'));
+}

@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/plain/IconButton';
+import { Row } from '../../components/plain/Row';
+import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
+import { openLink } from '../../services/links';
+import type { Bookmark } from '../../services/storage/records/bookmarks';
+import { AYAH_KIND } from './ayahKind';
+import { DEVOTION_KINDS } from './devotionKinds';
+
+const KINDS = { ayah: AYAH_KIND, ...DEVOTION_KINDS };
+
+type Props = { bookmark: Bookmark; onRemove: (bookmark: Bookmark, title: string) => void };
+
+export function BookmarkRow({ bookmark, onRemove }: Props): ReactElement {
+  const t = useStrings();
+  const { type, refId } = bookmark;
+  const kind = KINDS[type];
+  const described = useLoaded(useCallback(async () => kind?.describe(refId), [kind, refId]));
+  const isAbsent = described.state === 'ready' && !described.value;
+  const { title = refId, detail = isAbsent ? t.bookmarks.absent : undefined } =
+    described.value ?? {};
+
+  return (
+    <Row
+      icon={kind?.icon}
+      title={title}
+      detail={t.facts([t.bookmarks.kinds[type], ...(detail ? [detail] : [])])}
+      end={null}
+      onPress={() => kind && !isAbsent && openLink(kind.link(refId))}
+      action={
+        <IconButton
+          icon="trash-outline"
+          label={t.bookmarks.remove(title)}
+          onPress={() => onRemove(bookmark, title)}
+          testID="bookmark-delete"
+        />
+      }
+      testID="bookmark-row"
+    />
+  );
+}

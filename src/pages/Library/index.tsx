@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
+import { Text } from '../../components/plain/Text';
+import { Unloaded } from '../../components/plain/Unloaded';
+import { space } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
+import { openQuran } from '../../services/library/quran/open';
+import { linkTo, openLink } from '../../services/links';
+import { ContinueReading } from './ContinueReading';
+import { DEVOTION_ENTRIES } from './devotionEntries';
+import { EarlierPlaces } from './EarlierPlaces';
+import type { Entry } from './entries';
+
+const ENTRIES: Entry[] = [
+  {
+    icon: 'book-outline',
+    describe: (t) => ({ title: t.quran.title, detail: t.quran.detail }),
+    link: linkTo('Quran'),
+    testID: 'open-quran',
+  },
+  ...DEVOTION_ENTRIES,
+  {
+    icon: 'bookmarks-outline',
+    describe: (t) => ({ title: t.bookmarks.title, detail: t.bookmarks.detail }),
+    link: linkTo('Bookmarks'),
+    testID: 'open-bookmarks',
+  },
+];
+
+export function LibraryPage(): ReactElement {
+  const t = useStrings();
+  const outline = useLoaded(openQuran);
+  return (
+    <Screen inTab>
+      <Text role="heading" variant="title" style={styles.title}>
+        {t.library.title}
+      </Text>
+      <DamageBanner />
+      {outline.value ? <ContinueReading outline={outline.value} /> : <Unloaded loaded={outline} />}
+      {/* The rows wait for the card above them, so that none moves from under a finger. */}
+      {outline.state !== 'loading' && (
+        <Card>
+          {ENTRIES.map(({ icon, describe, link, testID }) => (
+            <Row
+              key={testID}
+              icon={icon}
+              onPress={() => openLink(link)}
+              testID={testID}
+              {...describe(t)}
+            />
+          ))}
+        </Card>
+      )}
+      {outline.value && <EarlierPlaces outline={outline.value} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ title: { paddingTop: space.md } });

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { ListCard } from '../../components/plain/ListCard';
+import { Segments } from '../../components/plain/Segments';
+import { useStrings } from '../../contexts/language';
+import type { Outline } from '../../services/core/quranOutline';
+import { startReading } from '../../services/library/quran/position';
+import { JuzRow, SurahRow } from './rows';
+import type { Open } from './rows';
+
+const LISTS = ['surahs', 'juz'] as const;
+
+export function Contents({ outline }: { outline: Outline }): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const [list, setList] = useState<(typeof LISTS)[number]>('surahs');
+  const read: Open = (ref) => {
+    startReading(outline, ref);
+    navigation.navigate('Reader');
+  };
+
+  return (
+    <>
+      <Segments
+        label={t.quran.lists.label}
+        name="list"
+        options={LISTS}
+        describe={(option) => t.quran.lists[option]}
+        value={list}
+        onChange={setList}
+      />
+      {list === 'surahs' ? (
+        <ListCard
+          key={list}
+          data={outline.surahs}
+          renderItem={({ item }) => <SurahRow surah={item} onOpen={read} />}
+          testID="surahs"
+        />
+      ) : (
+        <ListCard
+          key={list}
+          data={outline.juzStarts}
+          renderItem={({ index }) => <JuzRow outline={outline} juz={index + 1} onOpen={read} />}
+          testID="juz"
+        />
+      )}
+    </>
+  );
+}

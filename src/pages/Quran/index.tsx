@@ -1,0 +1,70 @@
+import { useDeferredValue, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { IconButton } from '../../components/plain/IconButton';
+import { TextField } from '../../components/plain/TextField';
+import { Unloaded } from '../../components/plain/Unloaded';
+import { useStrings } from '../../contexts/language';
+import { useTranslation } from '../../contexts/quran';
+import { useSetting } from '../../contexts/records';
+import { useLoaded } from '../../contexts/useLoaded';
+import type { Outline } from '../../services/core/quranOutline';
+import { translationFor } from '../../services/library/quran/editions';
+import { openQuran } from '../../services/library/quran/open';
+import { MAX_QUERY_LENGTH, prepareSearch } from '../../services/library/quran/search';
+import { Contents } from './Contents';
+import { SearchResults } from './SearchResults';
+
+function Finder({ outline }: { outline: Outline }): ReactElement {
+  const t = useStrings();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const [shown, locale] = [useTranslation(), useSetting('locale')];
+  const translation = shown === 'off' ? translationFor(locale) : shown;
+
+  const type = (text: string): void => {
+    setTyped(text);
+    // A failure shows when the words are searched for.
+    prepareSearch(translation).catch(() => undefined);
+  };
+
+  return (
+    <>
+      <TextField
+        label={t.quran.search}
+        placeholder={t.quran.searchExample}
+        value={typed}
+        onChangeText={type}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        returnKeyType="search"
+        action={
+          typed !== '' && (
+            <IconButton
+              icon="close"
+              label={t.quran.clearSearch}
+              onPress={() => setTyped('')}
+              testID="quran-search-clear"
+            />
+          )
+        }
+        testID="quran-search"
+      />
+      {query === '' ? (
+        <Contents outline={outline} />
+      ) : (
+        <SearchResults outline={outline} query={query} translation={translation} />
+      )}
+    </>
+  );
+}
+
+export function QuranPage(): ReactElement {
+  const t = useStrings();
+  const outline = useLoaded(openQuran);
+  return (
+    <Screen title={t.quran.title} body="list">
+      {outline.value ? <Finder outline={outline.value} /> : <Unloaded loaded={outline} />}
+    </Screen>
+  );
+}

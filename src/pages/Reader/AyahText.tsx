@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { ArabicText } from '../../components/connected/ArabicText';
+import { TranslationText } from '../../components/connected/TranslationText';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
+import { radius, space, themedStyles } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import { endMark, firstWord, runOf } from '../../services/core/ayahText';
+import { joinsAyat } from '../../services/library/quran/editions';
+import { sizesAt } from './textSizes';
+import type { SurahText } from './useSurahText';
+
+type Props = { text: SurahText; ayah: number; textSize: number };
+
+function Translated({ text: { translated }, ayah, textSize }: Props): ReactElement | null {
+  const t = useStrings();
+  if (!translated) return null;
+  const { language, ayat } = translated;
+  const [first, last] = joinsAyat(language) ? runOf(ayat, ayah) : [ayah, ayah];
+  return (
+    <>
+      {first !== last && (
+        <Text variant="caption" color="muted">
+          {ayah === first ? t.quran.run(first, last) : t.quran.inRun(first)}
+        </Text>
+      )}
+      {ayah === first && (
+        <TranslationText language={language} size={sizesAt(textSize).translated}>
+          {ayat[ayah - 1]}
+        </TranslationText>
+      )}
+    </>
+  );
+}
+
+export const AyahText = memo(function AyahText(props: Props): ReactElement {
+  const { text, ayah, textSize } = props;
+  const sizes = sizesAt(textSize);
+  return (
+    <>
+      <ArabicText face="quran" size={sizes.arabic} mark={endMark(ayah)}>
+        {text.arabic[ayah - 1]}
+      </ArabicText>
+      {text.transliterated && (
+        <TranslationText
+          language="en"
+          size={sizes.translated}
+          color="muted"
+          testID="transliteration"
+        >
+          {text.transliterated[ayah - 1]}
+        </TranslationText>
+      )}
+      <Translated {...props} />
+    </>
+  );
+});
+
+type CoverProps = Props & { onPress: () => void; onLongPress: () => void };
+
+/** Stands in for a hidden ayah, with its first word as a hint. */
+export function AyahCover({ text, ayah, textSize, ...press }: CoverProps): ReactElement {
+  const t = useStrings();
+  const hint = firstWord(text.arabic[ayah - 1] ?? '');
+  return (
+    <Touchable style={useStyles().cover} testID="ayah-cover" {...press}>
+      <ArabicText face="quran" size={sizesAt(textSize).arabic} mark="…" testID="hint">
+        {hint}
+      </ArabicText>
+      <Text variant="caption" color="muted">
+        {t.quran.tapToShow}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cover: {
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.ground,
+  },
+}));

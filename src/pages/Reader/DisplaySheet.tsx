@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Choices } from '../../components/plain/Choices';
+import { Sheet } from '../../components/plain/Sheet';
+import { StepperRow } from '../../components/plain/StepperRow';
+import { SwitchRow } from '../../components/plain/SwitchRow';
+import { useStrings } from '../../contexts/language';
+import { useTranslation } from '../../contexts/quran';
+import { useRecord } from '../../contexts/records';
+import { setFields } from '../../services/storage/record';
+import { MAX_TEXT_SIZE, TRANSLATION_CHOICES, reader } from '../../services/storage/records/reader';
+
+export function DisplaySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const t = useStrings();
+  const { textSize, transliteration } = useRecord(reader);
+  return (
+    <Sheet title={t.quran.display} onClose={onClose}>
+      <Card>
+        <StepperRow
+          label={t.quran.textSize}
+          lessLabel={t.quran.smaller}
+          moreLabel={t.quran.larger}
+          value={textSize}
+          min={1}
+          max={MAX_TEXT_SIZE}
+          onChange={(size) => setFields(reader, { textSize: size })}
+          testID="text-size"
+        />
+        <SwitchRow
+          title={t.quran.transliteration}
+          value={transliteration}
+          onChange={(isOn) => setFields(reader, { transliteration: isOn })}
+          testID="transliteration-switch"
+        />
+      </Card>
+      <Choices
+        title={t.quran.translation}
+        name="translation"
+        options={TRANSLATION_CHOICES}
+        describe={(code) =>
+          code === 'off' ? { title: t.quran.noTranslation } : t.quran.translations[code]
+        }
+        value={useTranslation()}
+        onChange={(translation) => setFields(reader, { translation })}
+      />
+      <Button label={t.done} onPress={onClose} testID="sheet-done" />
+    </Sheet>
+  );
+}

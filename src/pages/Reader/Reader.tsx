@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { IconButton } from '../../components/plain/IconButton';
+import { Unloaded } from '../../components/plain/Unloaded';
+import { useStrings } from '../../contexts/language';
+import { useField } from '../../contexts/records';
+import { surahOf } from '../../services/core/quranOutline';
+import type { AyahRef, Outline } from '../../services/core/quranOutline';
+import { surahName } from '../../services/library/quran/surahName';
+import { reader } from '../../services/storage/records/reader';
+import { AyahList } from './AyahList';
+import { DisplaySheet } from './DisplaySheet';
+import { LookUpBar } from './LookUpBar';
+import { PlayerBar } from './PlayerBar';
+import { usePlace } from './usePlace';
+import { useRecitation } from './useRecitation';
+import { useSurahText } from './useSurahText';
+
+type Props = { outline: Outline; lookUp: AyahRef | undefined };
+
+export function Reader({ outline, lookUp }: Props): ReactElement {
+  const t = useStrings();
+  const place = usePlace(outline, lookUp);
+  const surah = surahOf(outline, place.surah);
+  const text = useSurahText(surah.number);
+  const textSize = useField(reader, 'textSize');
+  const recitation = useRecitation(outline, place);
+  const [isMemorising, setIsMemorising] = useState(false);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const turnTo = (number: number): void => {
+    recitation.stop();
+    place.moveTo({ surah: number, ayah: 1 });
+  };
+
+  return (
+    <Screen
+      title={surahName(surah)}
+      titleAction={
+        <>
+          <IconButton
+            icon={isMemorising ? 'eye-off' : 'eye-outline'}
+            label={isMemorising ? t.quran.stopMemorising : t.quran.memorise}
+            onPress={() => setIsMemorising(!isMemorising)}
+            testID="memorise"
+          />
+          <IconButton
+            icon="text-outline"
+            label={t.quran.display}
+            onPress={() => setIsChoosing(true)}
+            testID="reader-display"
+          />
+        </>
+      }
+      body="list"
+      footer={<PlayerBar outline={outline} place={place} recitation={recitation} />}
+    >
+      <DamageBanner />
+      {place.keep && <LookUpBar onKeep={place.keep} />}
+      {text.value ? (
+        <AyahList
+          // Rows of a new height are laid out afresh, from the ayah that was being read.
+          key={`${textSize} ${isMemorising}`}
+          outline={outline}
+          surah={surah}
+          text={text.value}
+          textSize={textSize}
+          isMemorising={isMemorising}
+          place={place}
+          recited={recitation.ayah}
+          onListen={recitation.start}
+          onTurn={turnTo}
+        />
+      ) : (
+        <Unloaded loaded={text} />
+      )}
+      {isChoosing && <DisplaySheet onClose={() => setIsChoosing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ArabicText } from '../../components/connected/ArabicText';
+import { Button } from '../../components/plain/Button';
+import { Text } from '../../components/plain/Text';
+import { space, themedStyles } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import { useSetting } from '../../contexts/records';
+import { opensWithBasmala } from '../../services/core/quranOutline';
+import type { Outline, Surah } from '../../services/core/quranOutline';
+import { surahName, surahTitle } from '../../services/library/quran/surahName';
+import { sizesAt } from './textSizes';
+
+type HeadProps = { surah: Surah; basmala: string; textSize: number };
+
+export function SurahHead({ surah, basmala, textSize }: HeadProps): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const title = surahTitle(surah, useSetting('locale'));
+  const revealed = surah.isMeccan ? t.quran.meccan : t.quran.medinan;
+  return (
+    <View>
+      <View style={styles.name}>
+        <ArabicText size={28} color="onNight" centered testID="surah-name">
+          {surah.arabic}
+        </ArabicText>
+        <Text variant="caption" color="onNightMuted" centered>
+          {t.facts([...(title ? [title] : []), revealed, t.quran.ayat(surah.ayahCount)])}
+        </Text>
+      </View>
+      {opensWithBasmala(surah.number) && (
+        <View style={styles.basmala}>
+          <ArabicText face="quran" size={sizesAt(textSize).arabic} centered testID="basmala">
+            {basmala}
+          </ArabicText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+type EndProps = { outline: Outline; surah: Surah; onTurn: (surah: number) => void };
+
+export function SurahEnd({ outline, surah, onTurn }: EndProps): ReactElement {
+  const t = useStrings();
+  const [previous, next] = [outline.surahs[surah.number - 2], outline.surahs[surah.number]];
+  return (
+    <View style={useStyles().end}>
+      <Button
+        label={next ? t.quran.nextSurah(surahName(next)) : t.quran.startAgain}
+        onPress={() => onTurn(next?.number ?? 1)}
+        testID="next-surah"
+      />
+      {previous && (
+        <Button
+          kind="plain"
+          label={t.quran.previousSurah(surahName(previous))}
+          onPress={() => onTurn(previous.number)}
+          testID="previous-surah"
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  name: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.sun,
+    backgroundColor: colors.night,
+  },
+  basmala: { paddingHorizontal: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
+  end: { gap: space.sm, padding: space.lg },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Gone } from '../../components/connected/Gone';
+import { Screen } from '../../components/connected/Screen';
+import { Unloaded } from '../../components/plain/Unloaded';
+import { useStrings } from '../../contexts/language';
+import { useKeepAwake } from '../../contexts/useKeepAwake';
+import { useLoaded } from '../../contexts/useLoaded';
+import { exists, parseRefText } from '../../services/core/quranOutline';
+import { openQuran } from '../../services/library/quran/open';
+import { Reader } from './Reader';
+
+type Props = {
+  /** An ayah to look up, as in `2:255`. Without it, reading goes on from the kept place. */
+  at?: string;
+};
+
+export function ReaderPage({ at }: Props): ReactElement {
+  const t = useStrings();
+  useKeepAwake();
+  const outline = useLoaded(openQuran);
+  if (!outline.value) {
+    return (
+      <Screen title={t.quran.title} body="list">
+        <Unloaded loaded={outline} />
+      </Screen>
+    );
+  }
+  const lookUp = at === undefined ? undefined : parseRefText(at);
+  if (lookUp && !exists(outline.value, lookUp)) return <Gone />;
+  return <Reader key={at} outline={outline.value} lookUp={lookUp} />;
+}

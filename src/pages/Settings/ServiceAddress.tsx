@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { SavedField } from '../../components/plain/SavedField';
+import { Section } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
+import { tidySearchUrl } from '../../services/settings';
+import { serviceUrlSchema } from '../../services/storage/records/settings';
+
+type Props = {
+  title: string;
+  label: string;
+  hint: string;
+  address: string;
+  usual: string;
+  onSave: (address: string) => void;
+  /** The button adds `-reset` to it. */
+  testID: string;
+};
+
+/** The address of an outside service, with a way back to the usual one. */
+export function ServiceAddress({ title, address, usual, ...field }: Props): ReactElement {
+  const t = useStrings();
+  return (
+    <Section title={title}>
+      <Card padded>
+        <SavedField
+          saved={address}
+          schema={serviceUrlSchema}
+          tidy={tidySearchUrl}
+          keyboardType="url"
+          autoCapitalize="none"
+          {...field}
+        />
+        {address !== usual && (
+          <Button
+            kind="secondary"
+            label={t.settings.searchUrlReset}
+            onPress={() => field.onSave(usual)}
+            testID={`${field.testID}-reset`}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

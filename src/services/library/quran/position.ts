@@ -1,0 +1,65 @@
+// The places where the user has been reading. The first is the one that reading moves.
+import { activePlace } from '../../almanac';
+import type { CalendarDay } from '../../core/calendarDay';
+import { exists, idOf, partOf } from '../../core/quranOutline';
+import type { AyahRef, Outline } from '../../core/quranOutline';
+import { dateIn } from '../../core/zones';
+import { phoneZone } from '../../phoneZone';
+import { reading } from '../../storage/records/reading';
+import type { Position } from '../../storage/records/reading';
+
+const MAX_POSITIONS = 3;
+/** Opening the Quran this close to a kept place goes on from it. */
+const NEARBY_PAGES = 1;
+
+export const FIRST_AYAH: AyahRef = { surah: 1, ayah: 1 };
+
+export function readingDay(now: number): CalendarDay {
+  return dateIn(activePlace()?.timezone ?? phoneZone.getState(), now);
+}
+
+export function soundPositions(outline: Outline, positions: Position[]): Position[] {
+  return positions.filter((position) => exists(outline, position));
+}
+
+/** The id of the ayah at which this place stood when `today` began. */
+export function dayBeganAt(outline: Outline, position: Position, today: CalendarDay): number {
+  return position.day === today ? position.dayBeganAt : idOf(outline, position);
+}
+
+function keep(
+  outline: Outline,
+  ref: AyahRef,
+  moves: (position: Position, index: number) => boolean,
+): void {
+  const now = Date.now();
+  const [day, updatedAt] = [readingDay(now), new Date(now).toISOString()];
+  reading.update((stored) => {
+    const positions = soundPositions(outline, stored);
+    const moved = positions.find(moves);
+    const position: Position = {
+      surah: ref.surah,
+      ayah: ref.ayah,
+      updatedAt,
+      day,
+      dayBeganAt: moved ? dayBeganAt(outline, moved, day) : idOf(outline, ref),
+    };
+    return [position, ...positions.filter((other) => other !== moved)].slice(0, MAX_POSITIONS);
+  });
+}
+
+/** Reading starts here. The place that is left stays among the recent ones. */
+export function startReading(outline: Outline, ref: AyahRef): void {
+  const pageOf = (place: AyahRef): number => partOf(outline.pageStarts, idOf(outline, place));
+  keep(outline, ref, (position) => Math.abs(pageOf(position) - pageOf(ref)) <= NEARBY_PAGES);
+}
+
+export function readOn(outline: Outline, ref: AyahRef): void {
+  keep(outline, ref, (_position, index) => index === 0);
+}
+
+export function returnTo(chosen: Position): void {
+  const isChosen = ({ surah, ayah }: Position): boolean =>
+    surah === chosen.surah && ayah === chosen.ayah;
+  reading.update((all) => [chosen, ...all.filter((position) => !isChosen(position))]);
+}

@@ -1,0 +1,33 @@
+import { runOf } from '../../core/ayahText';
+import { surahOf } from '../../core/quranOutline';
+import type { AyahRef, Translation } from '../../core/quranOutline';
+import { shareText } from '../../device/share';
+import type { ShareOutcome } from '../../device/types';
+import { strings } from '../../i18n/language';
+import { joinsAyat } from './editions';
+import { surahName } from './surahName';
+import { loadAyah, loadOutline, loadSurah } from './text';
+
+async function translationOf({ surah, ayah }: AyahRef, code: Translation): Promise<string[]> {
+  const t = strings().quran;
+  const ayat = await loadSurah(code, surah);
+  const [first, last] = joinsAyat(code) ? runOf(ayat, ayah) : [ayah, ayah];
+  const translator = t.translations[code].detail;
+  return [
+    ayat[ayah - 1] ?? '',
+    first === last ? t.translatedBy(translator) : t.runTranslatedBy(first, last, translator),
+  ];
+}
+
+export async function shareAyah(
+  ref: AyahRef,
+  translation: Translation | 'off',
+): Promise<ShareOutcome> {
+  const name = surahName(surahOf(await loadOutline(), ref.surah));
+  const lines = [
+    await loadAyah('arabic', ref),
+    strings().quran.sharedReference(name, ref.surah, ref.ayah),
+    ...(translation === 'off' ? [] : await translationOf(ref, translation)),
+  ];
+  return shareText(lines.join('\n\n'));
+}

@@ -1,0 +1,30 @@
+import { requireContent } from '../../content/loadContent';
+import { partOf } from '../../core/quranOutline';
+import type { AyahRef, Outline } from '../../core/quranOutline';
+import { MANZIL_STARTS, OUTLINE, manzilFile } from './files';
+import type { Edition } from './files';
+
+export function loadOutline(): Promise<Outline> {
+  return requireContent(OUTLINE);
+}
+
+/** A surah's ayat in order, exactly as the edition has them. */
+export async function loadSurah(edition: Edition, surah: number): Promise<string[]> {
+  const manzil = partOf(MANZIL_STARTS, surah);
+  const surahs = await requireContent(manzilFile(edition, manzil));
+  const ayat = surahs[surah - (MANZIL_STARTS[manzil - 1] ?? NaN)];
+  if (!ayat) throw new RangeError(`There is no surah ${surah}`);
+  return ayat;
+}
+
+export async function loadAyah(edition: Edition, { surah, ayah }: AyahRef): Promise<string> {
+  const text = (await loadSurah(edition, surah))[ayah - 1];
+  if (text === undefined) throw new RangeError(`There is no ayah ${surah}:${ayah}`);
+  return text;
+}
+
+/** All 6,236 ayat in order. */
+export async function loadEdition(edition: Edition): Promise<string[]> {
+  const files = MANZIL_STARTS.map((_, index) => manzilFile(edition, index + 1));
+  return (await Promise.all(files.map(requireContent))).flat(2);
+}
