@@ -12,12 +12,6 @@ import { MANUAL_TEXT_SCALE } from '../theme/textScale';
 
 const MAX_SCALE = 1.5;
 
-/** In ems. The padding holds the marks that reach past the first and last lines. */
-export const ARABIC_METRICS: Record<Face, { line: number; above: number; below: number }> = {
-  quran: { line: 2.2, above: 0.25, below: 0.45 },
-  naskh: { line: 1.8, above: 0.15, below: 0.05 },
-};
-
 type Props = {
   /** `quran` for the Quran's own text, and `naskh` for all else. */
   face?: Face;
@@ -39,7 +33,7 @@ export function ArabicText(props: Props): ReactElement {
   const font = useStore(fontStates, (states) => states[face]);
   useEffect(() => void loadFont(face), [face]);
 
-  const { line, above, below } = ARABIC_METRICS[face];
+  const { line, above, below } = FONTS[face].ems;
   const fontSize = size * Math.min(MANUAL_TEXT_SCALE, MAX_SCALE);
   const style: TextStyle = {
     fontFamily: font === 'ready' ? FONTS[face].family : undefined,

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, themedStyles } from '../theme';
+import { radius, space, themedStyles } from '../theme';
 
 function Line(): ReactElement {
   return <View style={useStyles().line} />;
@@ -28,8 +28,8 @@ const useStyles = themedStyles((colors) => ({
   card: {
     flex: 1,
     backgroundColor: colors.surface,
-    borderTopStartRadius: radius.card,
-    borderTopEndRadius: radius.card,
+    borderRadius: radius.card,
+    marginBottom: space.sm,
     overflow: 'hidden',
   },
   line: { height: 1, backgroundColor: colors.line },

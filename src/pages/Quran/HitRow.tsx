@@ -24,7 +24,7 @@ export function HitRow({ outline, hit, onOpen }: Props): ReactElement {
   const pieces = markMatches(text, matcher, edition === 'arabic' ? arabicKey : searchWords);
   const marked = pieces.map((piece, index) =>
     piece.isMatch ? (
-      <Span key={index} style={styles.match} testID="match">
+      <Span key={index} style={edition === 'arabic' ? styles.inked : styles.washed} testID="match">
         {piece.text}
       </Span>
     ) : (
@@ -54,5 +54,7 @@ export function HitRow({ outline, hit, onOpen }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  match: { color: colors.accent, backgroundColor: colors.accentWash },
+  // A wash behind the Arabic would cover the marks of the line above.
+  inked: { color: colors.sun },
+  washed: { color: colors.accent, backgroundColor: colors.accentWash },
 }));

@@ -4,6 +4,7 @@ import { Screen } from '../../components/connected/Screen';
 import { IconButton } from '../../components/plain/IconButton';
 import { TextField } from '../../components/plain/TextField';
 import { Unloaded } from '../../components/plain/Unloaded';
+import { useColors } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTranslation } from '../../contexts/quran';
 import { useSetting } from '../../contexts/records';
@@ -17,6 +18,7 @@ import { SearchResults } from './SearchResults';
 
 function Finder({ outline }: { outline: Outline }): ReactElement {
   const t = useStrings();
+  const { muted } = useColors();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const [shown, locale] = [useTranslation(), useSetting('locale')];
@@ -33,6 +35,7 @@ function Finder({ outline }: { outline: Outline }): ReactElement {
       <TextField
         label={t.quran.search}
         placeholder={t.quran.searchExample}
+        placeholderTextColor={muted}
         value={typed}
         onChangeText={type}
         maxLength={MAX_QUERY_LENGTH}

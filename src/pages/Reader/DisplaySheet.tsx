@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ArabicText } from '../../components/connected/ArabicText';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Choices } from '../../components/plain/Choices';
@@ -8,15 +9,25 @@ import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useStrings } from '../../contexts/language';
 import { useTranslation } from '../../contexts/quran';
 import { useRecord } from '../../contexts/records';
+import { useLoaded } from '../../contexts/useLoaded';
+import { FIRST_AYAH } from '../../services/library/quran/position';
+import { loadAyah } from '../../services/library/quran/text';
 import { setFields } from '../../services/storage/record';
 import { MAX_TEXT_SIZE, TRANSLATION_CHOICES, reader } from '../../services/storage/records/reader';
+import { sizesAt } from './textSizes';
+
+const loadSample = (): Promise<string> => loadAyah('arabic', FIRST_AYAH);
 
 export function DisplaySheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useStrings();
   const { textSize, transliteration } = useRecord(reader);
+  const sample = useLoaded(loadSample).value;
   return (
     <Sheet title={t.quran.display} onClose={onClose}>
       <Card>
+        <ArabicText face="quran" size={sizesAt(textSize).arabic} centered testID="sample">
+          {sample}
+        </ArabicText>
         <StepperRow
           label={t.quran.textSize}
           lessLabel={t.quran.smaller}

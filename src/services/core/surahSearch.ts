@@ -9,7 +9,9 @@ const OTHER_NAMES: Record<number, string[]> = {
   3: ['Imran', 'Al Imran'],
   9: ["Bara'ah", 'براءة'],
   17: ["Bani Isra'il", 'بني إسرائيل'],
+  20: ['طاها'],
   21: ['Al-Anbiya'],
+  36: ['ياسين'],
   40: ["Al-Mu'min", 'المؤمن'],
   41: ['Ha Mim Sajdah', 'حم السجدة'],
   67: ['Tabarak', 'تبارك'],
@@ -22,9 +24,11 @@ const OTHER_NAMES: Record<number, string[]> = {
 };
 const THRONE_VERSE = { surah: 2, ayah: 255 };
 
-// These three are tested against folded text.
+// These are tested against folded text.
 const WORD_FOR_SURAH = /^(s[uo]+r[ae][ht]?|سور[هت]|সূরা|সুরা) | (suresi|surah?)$/;
 const WORD_FOR_JUZ = /^(juz+|cuz|para|parah|sipara|(ال)?جزء?|پاره|পারা) ?(\d+)$/;
+/** `2 255`, with a name before it or a range's end after it, or `baqarah 255`. */
+const REFERENCE = /^(?:(?:\D+ )?(\d+)|(\D+?)) (?:(?:ayah?|ayat|verse) )?(\d+)(?: \d+)?$/;
 const NAME_OF_THRONE_VERSE = /(kursi|كرسي)$/;
 
 const ARTICLE = /^([aeu](l|[tdsz]h?|[nr]) |[aeu]l|ال|a([tdsz]h?|[nr])(?=\3))/;
@@ -96,8 +100,7 @@ export function placeFinder(outline: Outline): (query: string) => Places {
     const juz = Number(WORD_FOR_JUZ.exec(text)?.[3]);
     if (juz >= 1 && juz <= JUZ_COUNT) return { surahs: [], juz };
 
-    const [, name = text, ayah] =
-      /^(\d+|\D+?) (?:(?:ayah?|ayat|verse) )?(\d+)(?: \d+)?$/.exec(text) ?? [];
+    const [, digits, name = digits ?? text, ayah] = REFERENCE.exec(text) ?? [];
     const surahs = /^\d+$/.test(name)
       ? outline.surahs.filter(({ number }) => number === Number(name))
       : byName(name);

@@ -10,7 +10,7 @@ export const quran = {
 
   bookmarks: {
     title: 'Bookmarks',
-    detail: 'What you have marked to come back to',
+    detail: 'What you have marked',
     recordName: 'bookmarks',
     add: (name: string) => `Bookmark ${name}`,
     remove: (name: string) => `Remove the bookmark from ${name}`,
@@ -45,7 +45,7 @@ export const quran = {
     startReading: 'Start reading',
     earlier: 'Where you were before',
     pace: (day: number, juz: number) =>
-      `Ramadan, day ${day}. A juz a day would be in juz ${day}, and you are in juz ${juz}.`,
+      `You are in juz ${juz}. At a juz a day, today’s is juz ${day}.`,
     share: {
       open: (pages: number, reference: string) =>
         plural(pages, {

@@ -1,0 +1,77 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import type { Ref } from 'react';
+import { TOUCH_TARGET } from '../../components/theme';
+import type { Surah } from '../../services/core/quranOutline';
+import { HAS_SCROLL_ANCHOR } from './scrollAnchor';
+import type { Place } from './usePlace';
+
+/** The row of the surah's name. Every other row is an ayah's number. */
+export const HEAD = 0;
+
+/** An ayah with no more than this left in view has been read. */
+const READ_MARGIN = TOUCH_TARGET;
+
+const rowOf = (ayah: number): number => (ayah === 1 ? HEAD : ayah);
+
+type Scrolling = Pick<
+  FlashListProps<number>,
+  'data' | 'onLoad' | 'onScroll' | 'onCommitLayoutEffect'
+> & {
+  ref: Ref<FlashListRef<number>>;
+};
+
+/** Opens a list at the place, moves the place as it scrolls, and follows the recited ayah. */
+export function useAyahScrolling(
+  surah: Surah,
+  place: Place,
+  recited: number | undefined,
+): Scrolling {
+  const list = useRef<FlashListRef<number>>(null);
+  // A list can only guess where a far row lies. So it is first drawn from the place onward, and
+  // holds still while the earlier rows are put above.
+  const [firstRow, setFirstRow] = useState(() => rowOf(place.current().ayah));
+  const rows = useMemo(
+    () => Array.from({ length: surah.ayahCount + 1 - firstRow }, (_, index) => firstRow + index),
+    [surah, firstRow],
+  );
+
+  const topOf = (row: number): number | undefined => list.current?.getLayout(row - firstRow)?.y;
+  /** The row at the top, where it lay, and how far into it the list was scrolled. */
+  const anchor = useRef({ row: firstRow, top: 0, scrolled: 0 });
+
+  const followed = useRef(recited);
+  const follow = useEffectEvent((ayah: number) => {
+    const index = rowOf(ayah) - firstRow;
+    void list.current?.scrollToIndex({ index, animated: true });
+  });
+  useEffect(() => {
+    if (recited !== undefined && recited !== followed.current) follow(recited);
+    followed.current = recited;
+  }, [recited]);
+
+  return {
+    ref: list,
+    data: rows,
+    onLoad: () => setFirstRow(HEAD),
+    onScroll({ nativeEvent: { contentOffset } }) {
+      // A browser reports once more after the list has gone.
+      if (!list.current) return;
+      const line = contentOffset.y + READ_MARGIN;
+      const { startIndex } = list.current.computeVisibleIndices();
+      let row = rows[Math.max(0, startIndex)] ?? surah.ayahCount;
+      while (row < surah.ayahCount && (topOf(row + 1) ?? Infinity) <= line) row++;
+
+      const top = topOf(row) ?? 0;
+      anchor.current = { row, top, scrolled: contentOffset.y - top };
+      if (recited === undefined) place.moveTo({ surah: surah.number, ayah: Math.max(1, row) });
+    },
+    onCommitLayoutEffect() {
+      const { row, top, scrolled } = anchor.current;
+      const now = topOf(row) ?? top;
+      if (HAS_SCROLL_ANCHOR || now === top) return;
+      anchor.current = { row, top: now, scrolled };
+      list.current?.scrollToOffset({ offset: now + scrolled, animated: false });
+    },
+  };
+}

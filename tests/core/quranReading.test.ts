@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { firstWord, runOf } from '../../src/services/core/ayahText';
+import { juzRead, todaysShare } from '../../src/services/core/readingPlan';
+import { firstRecited, nextRecited } from '../../src/services/core/recitation';
+import { OUTLINE } from '../../src/services/library/quran/files';
+import { shipped, verseAt } from '../support/quranSources';
+
+const outline = shipped(OUTLINE);
+const id = (surah, ayah) => verseAt(surah, ayah).id;
+
+describe('today’s share', () => {
+  const share = (progress) =>
+    todaysShare(outline, { dayBeganAt: 1, day: 1, days: 30, ...progress });
+
+  test('on the first day it is the first juz, and its end stays put while reading', () => {
+    expect(share({ id: 1 })).toEqual({ state: 'open', lastId: id(2, 141), pages: 21 });
+    // 2:106 begins page 17.
+    expect(share({ id: id(2, 106) })).toEqual({ state: 'open', lastId: id(2, 141), pages: 5 });
+    expect(share({ id: id(2, 142) })).toEqual({ state: 'read' });
+    expect(share({ id: 6236 })).toEqual({ state: 'finished' });
+  });
+
+  test('reading each day’s share, from anywhere on any day, finishes by the month’s end', () => {
+    const starts = [
+      fc.integer({ min: 1, max: 6235 }),
+      fc.integer({ min: 1, max: 29 }),
+      fc.constantFrom(29, 30),
+    ];
+    fc.assert(
+      fc.property(...starts, (start, firstDay, days) => {
+        let at = start;
+        const pages = [];
+        for (let day = firstDay; day <= days && at < 6236; day++) {
+          const today = share({ id: at, dayBeganAt: at, day, days });
+          if (today.state === 'open') pages.push(today.pages);
+          at = (today.lastId ?? at) + 1;
+        }
+        expect(at).toBeGreaterThanOrEqual(6236);
+        expect(Math.max(...pages) - Math.min(...pages)).toBeLessThanOrEqual(1);
+      }),
+      { seed: 12 },
+    );
+  });
+
+  test('progress is counted in juz', () => {
+    expect([1, id(2, 142), id(78, 1), 6236].map((at) => juzRead(outline, at))).toEqual([
+      0, 1, 29, 30,
+    ]);
+  });
+});
+
+describe('a recitation', () => {
+  function heard(from, repeat, limit = 12) {
+    const items = [];
+    let item = firstRecited(outline, from);
+    for (; item && items.length < limit; item = nextRecited(outline, item, repeat))
+      items.push(item.isBasmala ? 'basmala' : item.id);
+    return items;
+  }
+
+  test('leads into a surah with the basmala, but for the ninth, and ends with the Quran', () => {
+    expect(heard(6, { mode: 'off' }, 5)).toEqual([6, 7, 'basmala', 8, 9]);
+    expect(heard(id(8, 75), { mode: 'off' }, 2)).toEqual([id(8, 75), id(9, 1)]);
+    expect(heard(6235, { mode: 'off' })).toEqual([6235, 6236]);
+  });
+
+  test('repeats each ayah, or a range', () => {
+    expect(heard(8, { mode: 'ayah', times: 2 }, 6)).toEqual(['basmala', 8, 8, 9, 9, 10]);
+    expect(heard(2, { mode: 'range', first: 2, last: 3, times: 3 })).toEqual([2, 3, 2, 3, 2, 3]);
+    expect(heard(5, { mode: 'range', first: 2, last: 3, times: 3 }, 3)).toEqual([5, 6, 7]);
+    expect(heard(2, { mode: 'range', first: 2, last: 2, times: Infinity })).toEqual(
+      Array(12).fill(2),
+    );
+  });
+});
+
+test('a hint is the first word, never an ornament or the whole ayah', () => {
+  const [ornament, word] = verseAt(2, 26).text.split(' ');
+  expect([ornament, firstWord(verseAt(2, 26).text)]).toEqual(['۞', word]);
+  expect(firstWord(verseAt(2, 1).text)).toBeUndefined();
+});
+
+test('a run is the neighbours with one text', () => {
+  const texts = ['a', 'b', 'b', 'b', 'a'];
+  expect([1, 2, 4, 5].map((ayah) => runOf(texts, ayah))).toEqual([
+    [1, 1],
+    [2, 4],
+    [2, 4],
+    [5, 5],
+  ]);
+});

@@ -1,0 +1,167 @@
+import { newPhone } from '../support/phone';
+import { inLahore } from '../support/places';
+import { quranUser } from '../support/quranRecords';
+import { chaptersOf, verseAt } from '../support/quranSources';
+
+async function openLibrary(user, options) {
+  const phone = newPhone({ stored: quranUser(user), ...options });
+  await phone.open();
+  await phone.tap('tab-library');
+  return phone;
+}
+
+async function fire(phone, id, event, ...details) {
+  const { act, fireEvent } = phone.testing;
+  await act(async () => fireEvent(phone.screen.getByTestId(id), event, ...details));
+  await phone.wait(1000);
+}
+
+/** Each row of a list is 100 high on the fake phone. */
+const scrollToRow = (phone, row) =>
+  fire(phone, 'ayat', 'scroll', {
+    nativeEvent: {
+      contentOffset: { x: 0, y: row * 100 },
+      contentSize: { width: 400, height: 30_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+test('a surah is read, shared and bookmarked, and the place outlives a kill and a look-up', async () => {
+  const phone = newPhone({ stored: quranUser() });
+  await phone.open();
+  expect(phone.fonts.size).toBe(0);
+  await phone.tap('tab-library', 'open-quran', 'surah-2');
+  expect(phone.text('basmala')).toBe(verseAt(1, 1).text);
+  expect(phone.text('ayah-2-2')).toContain(verseAt(2, 2).text);
+  expect([phone.fonts.has('AmiriQuran'), phone.awake.size]).toEqual([true, 1]);
+
+  await phone.tap('share-2-2');
+  expect(phone.shared[0].message.split('\n\n')).toEqual([
+    verseAt(2, 2).text,
+    'Quran, Al-Baqarah 2:2',
+    chaptersOf('en')[1].verses[1].translation,
+    'Translation: Saheeh International',
+  ]);
+  await fire(phone, 'ayah-2-3', 'longPress');
+  await scrollToRow(phone, 6);
+
+  await phone.kill();
+  await phone.open();
+  await phone.tap('tab-library', 'open-bookmarks', 'bookmark-row');
+  expect(phone.has('ayah-2-3')).toBe(true);
+  await scrollToRow(phone, 1);
+  await phone.tap('bookmark-2-3');
+  expect(phone.disk.record('bookmarks')).toEqual([]);
+  expect(phone.disk.record('reading')).toMatchObject([{ surah: 2, ayah: 6 }]);
+
+  phone.testing.act(() => require('../../src/services/links').openLink('?page=Library'));
+  await phone.wait(1000);
+  expect(phone.text('continue-reading')).toMatch(/Al-Baqarah Ayah 6 · Juz 1/);
+  expect(phone.awake.size).toBe(0);
+});
+
+test('the reading line shares out what is left, anew each day, and only in Ramadan', async () => {
+  // Ramadan 1448 runs from 8 February to 9 March. 4:24 begins juz 5, on page 82.
+  const phone = await openLibrary({ at: '4:24' }, { now: inLahore('2027-02-12 23:50') });
+  expect(phone.text('reading-line')).toMatch(/in juz 5\. .* today’s is juz 5\. .* 21 pages to go/);
+  await phone.runUntil(inLahore('2027-03-09 00:01'));
+  await phone.wait(1000);
+  expect(phone.text('reading-line')).toMatch(/juz 30\. .* An-Nas 114:6 today: 523 pages to go/);
+  await phone.runUntil(inLahore('2027-03-10 00:01'));
+  await phone.wait(1000);
+  expect(phone.has('reading-line')).toBe(false);
+});
+
+test('words are found in the chosen translation, and a run of Turkish is shown once', async () => {
+  const phone = await openLibrary({ reader: { translation: 'tr' } });
+  const { translation } = chaptersOf('tr')[113].verses[0];
+  await phone.tap('open-quran');
+  await phone.type('quran-search', translation.slice(0, 60).toLocaleUpperCase('tr'));
+  await phone.wait(1000);
+  await phone.tap('found-114-1');
+  expect(phone.text('ayah-114-1')).toContain(translation);
+  expect(phone.text('ayah-114-2')).toContain('Translated together with ayah 1');
+  expect(phone.text('ayah-114-2')).not.toContain(translation);
+});
+
+test('a prostration is marked, a screen reader can show a hidden ayah, and bookmarks have a limit', async () => {
+  const marked = Array.from({ length: 5000 }, (_, index) => `2:${index + 1}`);
+  const phone = await openLibrary({ at: '1:1', marked });
+  phone.testing.act(() => require('../../src/services/links').openLink('?page=Reader&at=96:19'));
+  await phone.wait(1000);
+  // The fake list does not hold its place as the earlier rows arrive.
+  await scrollToRow(phone, 19);
+  expect(phone.text('ayah-96-19')).toContain('Prostration');
+  expect(phone.text('ayah-96-18')).not.toContain('Prostration');
+
+  await phone.tap('bookmark-96-19');
+  expect(phone.text('bookmarks-full')).toContain('5000 bookmarks');
+  expect(phone.disk.record('bookmarks')).toHaveLength(5000);
+
+  await phone.tap('next-surah', 'memorise');
+  expect(phone.has('arabic')).toBe(false);
+  const show = phone.screen.getByRole('button', { name: 'Show Al-Qadr 97:1' });
+  await phone.tap(show.props.testID);
+  expect(phone.text('arabic')).toBe(verseAt(97, 1).text);
+});
+
+describe('listening', () => {
+  const url = 'https://recitations.test/audio';
+  const reader = { recitationUrl: url, agreedUrl: url };
+  const sounding = (phone) => phone.players.filter(({ isPlaying }) => isPlaying);
+  const report = async (phone, event) => {
+    await phone.testing.act(async () => sounding(phone)[0][event]());
+    await phone.wait(0);
+  };
+
+  test('loads the next ayah ahead, gives way, and frees every player on leaving', async () => {
+    const phone = await openLibrary(
+      { at: '1:1', reader, bells: { isha: 'azan' } },
+      { now: inLahore('2027-02-12 19:00') },
+    );
+    const ids = (players) => players.map(({ source }) => Number(/(\d+)\.mp3/.exec(source)[1]));
+    await phone.tap('continue-reading', 'listen-1-3');
+    expect(phone.players[0].source).toBe(`${url}/ar.alafasy/3.mp3`);
+    await report(phone, 'sound');
+    expect([ids(phone.players), ids(sounding(phone))]).toEqual([[3, 4], [3]]);
+    await report(phone, 'finish');
+    expect([ids(phone.players), ids(sounding(phone))]).toEqual([[3, 4], [4]]);
+    expect(phone.disk.record('reading')).toMatchObject([{ surah: 1, ayah: 4 }]);
+
+    const interruptions = {
+      leavingTheApp: () => phone.setAppState('background').then(() => phone.setAppState('active')),
+      aCall: () => report(phone, 'hold').then(() => phone.wait(20_000)),
+      theAzan: () => phone.runUntil(inLahore('2027-02-12 19:15')),
+      anotherSound: () =>
+        phone.testing.act(async () =>
+          require('../../src/services/device/playSound').playSound('chime', () => {})(),
+        ),
+    };
+    for (const [cause, interrupt] of Object.entries(interruptions)) {
+      await interrupt();
+      expect([cause, sounding(phone), phone.has('recitation-problem')]).toEqual([cause, [], false]);
+      await phone.tap('listen');
+      expect(ids(sounding(phone))).toEqual([4]);
+    }
+
+    await phone.tap('back');
+    expect(phone.players.filter(({ isReleased }) => !isReleased)).toEqual([]);
+  });
+
+  test('a new address is asked about again, and a failure is explained', async () => {
+    const phone = await openLibrary({
+      at: '1:1',
+      reader: { ...reader, agreedUrl: 'https://other.test' },
+    });
+    await phone.tap('continue-reading', 'listen');
+    expect([phone.text('stream-notice'), phone.players]).toEqual([
+      expect.stringContaining('recitations.test'),
+      [],
+    ]);
+    await phone.tap('confirm');
+    await report(phone, 'fail');
+    expect(phone.text('recitation-problem')).toContain('needs a connection');
+    await phone.tap('listen');
+    expect([phone.has('stream-notice'), sounding(phone).length]).toEqual([false, 1]);
+  });
+});
