@@ -30,6 +30,7 @@ export default {
   projects: [
     {
       displayName: 'node',
+      transform: { '^.+\\.(js|ts)$': babel },
       roots: ['<rootDir>/tests/core', '<rootDir>/tests/project', '<rootDir>/src'],
     },
     phone('android'),

@@ -35,7 +35,7 @@ test('a full store is reported, and the change is saved once there is room', asy
   await page.evaluate(() => window.makeRoom());
   await app.tap('save-failed-action');
   await expect(app.get('save-failed')).toHaveCount(0);
-  expect((await readStorage(page)).settings).toContain('ISNA');
+  expect((await readStorage(page)).places).toContain('ISNA');
 });
 
 for (const year of [1970, 2015, 2099]) {

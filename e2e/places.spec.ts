@@ -1,6 +1,7 @@
 import { LAHORE, TORONTO } from '../tests/support/places';
 import { storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
+import { readStorage } from './support/browserStorage';
 
 test.beforeEach(async ({ app }) => {
   await app.open({ stored: storedRecords({ places: [LAHORE, TORONTO] }) });
@@ -76,6 +77,7 @@ test('bad coordinates name their cause, save nothing and are still there on retu
 
 test('a saved place can be made active, and deleting it leaves no times', async ({ app, page }) => {
   await app.get('saved-place').last().click();
+  await app.tap('today-place');
   await app.get('edit-place').last().click();
   await app.tap('delete-place');
   await expect(page.getByRole('dialog')).toContainText('Times and alarms stop');
@@ -92,9 +94,13 @@ for (const name of ['<img src=x onerror=alert(1)> & co', 'لاہور، پنجا�
     await app.tap('back');
     await expect(app.get('edit-place').first()).toBeInViewport({ ratio: 1 });
     await app.tap('back');
-    await page.reload();
+    await page.goto('./');
     await expect(app.get('today-place')).toContainText(name);
     await expect(app.get('open-settings')).toBeInViewport({ ratio: 1 });
+    const chevron = await app.get('today-place').locator('> *').last().boundingBox();
+    expect(chevron.x + chevron.width).toBeLessThanOrEqual(
+      (await app.get('open-settings').boundingBox()).x,
+    );
   });
 }
 
@@ -120,6 +126,8 @@ test('a place’s zone is shown and can be changed', async ({ app }) => {
   await expect(app.get('place-zone')).toContainText(
     'America/Sao Paulo (UTC−3), where it is now 14:00',
   );
+  await app.tap('place-zone', 'zone-automatic');
+  await expect(app.get('place-zone')).toContainText('Asia/Karachi');
 });
 
 test('the search service’s address can be changed', async ({ app, page, nominatim }) => {
@@ -131,4 +139,49 @@ test('the search service’s address can be changed', async ({ app, page, nomina
   await app.tap('back', 'today-place');
   await app.search('Toronto');
   await expect(app.get('place-result')).toHaveCount(1);
+});
+
+test('a position pasted in either field shows its nearest town before it is saved', async ({
+  app,
+}) => {
+  await app.tap('enter-coordinates');
+  await app.get('coordinate-lon').fill('52.48, 1.90');
+  await expect(app.get('nearest-town')).toContainText(/Lowestoft.* 1\d km away/);
+  await app.get('coordinate-lon').fill('Lat: 52.48, Long: –1.90');
+  await expect(app.get('nearest-town')).toContainText('Birmingham, England');
+  await app.tap('coordinate-save');
+  await expect(app.get('today-place')).toContainText('52.48, -1.9 (near Birmingham)');
+});
+
+test('the same coordinates under another name are another place', async ({ app }) => {
+  for (const name of ['Home', 'Office', 'Office']) {
+    await app.tap('enter-coordinates');
+    await app.get('coordinate-lat').fill('24, 46');
+    await app.get('coordinate-name').fill(name);
+    await app.tap('coordinate-save', 'today-place');
+  }
+  await expect(app.get('saved-place')).toHaveText([/Office/, /Home/, /Lahore/, /Toronto/]);
+});
+
+test('a rename is kept if the app closes while the field has focus', async ({ app, page }) => {
+  await app.tap('edit-place');
+  await app.get('place-name').fill('Home');
+  await expect.poll(async () => (await readStorage(page)).places).toContain('Home');
+  await expect(app.get('place-name')).toBeFocused();
+});
+
+test('on a small phone the GPS problem is in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.tap('enter-coordinates', 'use-gps');
+  await expect(app.get('gps-problem')).toBeInViewport({ ratio: 1 });
+});
+
+test('the search address’s error goes with the reset', async ({ app, page }) => {
+  await app.tap('back', 'open-settings');
+  await app.get('search-url').fill('search.example');
+  await app.get('search-url-reset').waitFor();
+  await app.get('search-url').fill('not an address');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.tap('search-url-reset');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -58,7 +58,7 @@ test.describe('with the phone in Toronto', () => {
   test('Lahore keeps its own day and clock, and both clocks are named', async ({ app }) => {
     await app.open({ now: Date.parse('2027-02-18T18:00-05:00'), stored });
     await expect(app.get('fast-card')).toContainText(
-      /Fast 12 · Fri 19 Feb.*05:1\d19:1\d on your phone/,
+      /Fast 12 · Fri 19 Feb.*05:1\dThu 19:1\d on your phone/,
     );
     await expect(app.get('next-prayer')).toContainText('on your phone');
     await expect(app.get('other-clock')).toHaveText(

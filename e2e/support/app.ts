@@ -44,8 +44,8 @@ export const test = base.extend({
         for (const id of ids) await get(id).first().click();
       },
       /** Two taps on one spot, with a frame between them. */
-      async doubleTap(id) {
-        await get(id).first().hover();
+      async doubleTap(id, index = 0) {
+        await get(id).nth(index).hover();
         for (let count = 0; count < 2; count++) {
           await page.mouse.down();
           await page.mouse.up();

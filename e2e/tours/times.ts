@@ -1,4 +1,4 @@
-import { LAHORE, LONGYEARBYEN, TORONTO, inLahore } from '../../tests/support/places';
+import { JAKARTA, LAHORE, LONGYEARBYEN, TORONTO, inLahore } from '../../tests/support/places';
 import { EVERY_ALARM, storedRecords } from '../../tests/support/storedRecords';
 
 const user = (changes = {}) =>
@@ -43,6 +43,17 @@ export const TIMES_TOUR = {
   shorten: { stored, taps: ['tab-prayer-times', 'next-day', 'offset-fajr-more'], shows: 'confirm' },
   timetable: { stored, taps: ['open-timetable'], shows: 'timetable-today' },
   'moon-sighting': { stored, taps: ['open-timetable', 'moon-sighting'], shows: 'short-ramadan' },
+  methods: { stored, taps: ['open-method', 'method-Own'], shows: 'own-fajr' },
+  offer: today('2027-02-13 02:00', 'timetable-offer', user({ places: [JAKARTA] })),
+  imsak: {
+    ...today('2027-02-13 02:00', 'timetable-today', user({ places: [JAKARTA] })),
+    taps: ['timetable-offer-action', 'open-timetable'],
+  },
+  unchecked: today(
+    '2027-02-13 14:10',
+    'position-unchecked',
+    user({ places: [{ ...LAHORE, source: 'gps' }] }),
+  ),
   location: { stored, taps: ['today-place'], shows: 'saved-place' },
   'edit-place': { stored, taps: ['today-place', 'edit-place'], shows: 'place-name' },
   zones: { stored, taps: ['today-place', 'edit-place', 'place-zone'], shows: 'zone-Asia/Karachi' },

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { locatePhone } from '../services/places/gps';
+import { useStore } from 'zustand';
+import { isPositionUnchecked, locatePhone } from '../services/places/gps';
 import type { GpsProblem } from '../services/places/gps';
 
 type Gps = { isLocating: boolean; locate(): Promise<void> };
@@ -12,6 +13,7 @@ export function useGps(onDone: (problem?: GpsProblem) => void): Gps {
   useFocusEffect(useCallback(() => () => request.current?.abort(), []));
 
   const locate = async (): Promise<void> => {
+    request.current?.abort();
     const { signal } = (request.current = new AbortController());
     setIsLocating(true);
     const problem = await locatePhone(signal);
@@ -19,4 +21,8 @@ export function useGps(onDone: (problem?: GpsProblem) => void): Gps {
     if (!signal.aborted) onDone(problem);
   };
   return { isLocating, locate };
+}
+
+export function useIsPositionUnchecked(): boolean {
+  return useStore(isPositionUnchecked);
 }

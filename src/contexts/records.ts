@@ -12,7 +12,8 @@ import type { Settings } from '../services/storage/records/settings';
 
 /** Suspends until the record has loaded. `select` must not build a new object. */
 export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T) => Part): Part {
-  if (!record.isLoaded()) use(record.load());
+  // React suspends even on a settled promise, unless it carries this mark.
+  use(Object.assign(record.load(), record.isLoaded() && { status: 'fulfilled' }));
   return useSyncExternalStore(record.subscribe, () => select(record.get()));
 }
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { Instant } from '../services/core/calendarDay';
 import type { DayTime } from '../services/core/dayTimes';
 import { clocksDiffer } from '../services/core/zones';
-import { formatMarkedTime, formatTime } from '../services/i18n/format';
+import { formatMarkedTime, formatPhoneTime, formatTime } from '../services/i18n/format';
 import { phoneZone } from '../services/phoneZone';
 import { useStrings } from './language';
 import { useSetting } from './records';
@@ -33,7 +33,9 @@ export function useTimeFormat(zone: string): TimeFormat {
       marked: (dayTime) => formatMarkedTime(dayTime, zone, clock24),
       spoken: ({ at, estimated }) => (estimated ? t.spokenEstimate(time(at)) : time(at)),
       onPhone: (at) =>
-        clocksDiffer(zone, phone, at) ? t.onPhone(formatTime(at, phone, clock24)) : undefined,
+        clocksDiffer(zone, phone, at)
+          ? t.onPhone(formatPhoneTime(at, zone, phone, clock24))
+          : undefined,
     };
   }, [zone, phone, clock24, t]);
 }

@@ -1,6 +1,6 @@
 // The one path from what is stored to a place's times and dates.
 import type { Almanac } from './core/almanac';
-import { offsets } from './storage/records/offsets';
+import type { HijriOptions } from './core/hijri';
 import { places } from './storage/records/places';
 import type { Place } from './storage/records/places';
 import { settings } from './storage/records/settings';
@@ -8,18 +8,24 @@ import { settings } from './storage/records/settings';
 export type PlaceAlmanac = Almanac & { site: Place };
 
 /** Every record that an almanac is made from. */
-export const ALMANAC_RECORDS = [settings, places, offsets];
+export const ALMANAC_RECORDS = [settings, places];
 
 export function activePlace(): Place | undefined {
   return places.get().find((place) => place.isActive);
 }
 
+export function hijriOptions(): HijriOptions {
+  const { hijriAdjust, shortRamadans, longRamadans, calendar } = settings.get();
+  return { hijriAdjust, shortRamadans, longRamadans, calendar };
+}
+
 export function almanacOf(site: Place): PlaceAlmanac {
-  const { method, asrSchool, highLatRule, hijriAdjust, shortRamadans } = settings.get();
+  const { asrSchool, highLatRule } = settings.get();
+  const { method, ownAngles, imsak, offsets } = site;
   return {
     site,
-    calculation: { method, asrSchool, highLatRule, offsets: offsets.get() },
-    calendar: { hijriAdjust, shortRamadans },
+    calculation: { method, ownAngles, imsak, offsets, asrSchool, highLatRule },
+    calendar: hijriOptions(),
   };
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { toHijri } from '../../src/services/core/hijri';
+import { firstOfMonth, toHijri } from '../../src/services/core/hijri';
 import { fastsOf, ramadanFor } from '../../src/services/core/ramadan';
 import { TABULAR, almanacFor } from '../support/almanac';
 import { anyDate, seeded } from '../support/arbitraries';
@@ -54,4 +54,43 @@ test('the timetable moves to the next Ramadan on the day after Eid', () => {
   expect(['2027-03-10', '2027-03-11'].map((date) => ramadanFor(date, TABULAR).year)).toEqual([
     1448, 1449,
   ]);
+});
+
+const UMM_AL_QURA = { ...TABULAR, calendar: 'ummAlQura' };
+
+test('the Umm al-Qura calendar is ICU’s', () => {
+  const icu = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', {
+    timeZone: 'UTC',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
+  fc.assert(
+    fc.property(anyDate, (date) => {
+      const [month, day, year] = icu.format(Date.parse(date)).match(/\d+/g).map(Number);
+      expect(toHijri(date, UMM_AL_QURA)).toEqual({ year, month, day });
+    }),
+    seeded(3000),
+  );
+});
+
+test('by Umm al-Qura, Eid is on 9 March 2027, unless the user says that Ramadan has 30 days', () => {
+  const eid = (changes) => ramadanFor('2027-02-20', { ...UMM_AL_QURA, ...changes }).eid;
+  expect([eid(), eid({ shortRamadans: [1448] }), eid({ longRamadans: [1448] })]).toEqual([
+    '2027-03-09',
+    '2027-03-09',
+    '2027-03-10',
+  ]);
+});
+
+test.each(['shortRamadans', 'longRamadans'])('with %s, every month has 29 or 30 days', (list) => {
+  const lengths = new Set();
+  for (let year = 1445; year < 1480; year++) {
+    const calendar = { ...UMM_AL_QURA, [list]: [year] };
+    const days = datesFrom(firstOfMonth(year, 9, calendar), 420).map(
+      (date) => toHijri(date, calendar).day,
+    );
+    days.forEach((day, index) => days[index + 1] === 1 && lengths.add(day));
+  }
+  expect([...lengths].sort()).toEqual([29, 30]);
 });

@@ -86,7 +86,7 @@ test('no countdown is ever below zero', () => {
         const { phase, startsAt, fast } = fastStatus(now, almanac);
         const target = {
           waiting: startsAt,
-          sehri: fast?.times.fajr.at,
+          sehri: fast?.times.sehriEnd.at,
           fasting: fast?.times.maghrib.at,
           eid: Infinity,
         }[phase];

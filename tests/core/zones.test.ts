@@ -1,6 +1,5 @@
 import moment from 'moment-timezone';
 import { dayTimes } from '../../src/services/core/dayTimes';
-import { methodForZone } from '../../src/services/core/methodForZone';
 import { zoneFor } from '../../src/services/core/zoneFor';
 import {
   ZONE_DATA_VERSION,
@@ -73,17 +72,4 @@ test.each([
   [0, -180],
 ])('the edge of the map at %d, %d has a zone', (lat, lon) => {
   expect(isKnownZone(zoneFor(lat, lon, 'Asia/Karachi'))).toBe(true);
-});
-
-test.each([
-  ['Asia/Karachi', 'Karachi'],
-  ['Asia/Dhaka', 'Karachi'],
-  ['Africa/Cairo', 'Egypt'],
-  ['Asia/Riyadh', 'UmmAlQura'],
-  ['America/Toronto', 'ISNA'],
-  ['Pacific/Honolulu', 'ISNA'],
-  ['America/Panama', 'MWL'],
-  ['Europe/London', 'MWL'],
-])('%s starts with the %s method', (zone, method) => {
-  expect(methodForZone(zone)).toBe(method);
 });

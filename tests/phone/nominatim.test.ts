@@ -86,3 +86,31 @@ test.each([
 ])('a query that cannot work is refused without a request', async (text, problem) => {
   expect([await search(text), standIn.requests]).toEqual([{ problem }, []]);
 });
+
+test('an answer that is not sound is not remembered', async () => {
+  standIn.answer = (response) => response.end('{"message":"maintenance"}');
+  expect(await search('Lahore')).toEqual({ problem: 'badAnswer' });
+  standIn.answer = undefined;
+  expect((await search('Lahore')).places).toHaveLength(2);
+});
+
+test('an answer with no end is refused at the limit', async () => {
+  standIn.answer = (response) => response.write(' '.repeat(300_000));
+  expect(await search('Lahore')).toEqual({ problem: 'badAnswer' });
+});
+
+test.each([
+  [['Lahore\n1. Fake\u202e row, Punjab, Pakistan'], ['Lahore 1. Fake row, Punjab, Pakistan']],
+  [
+    ['10, Downing Street, Westminster, London, England, SW1A 2AA, United Kingdom'],
+    ['10 Downing Street, England, United Kingdom'],
+  ],
+  [
+    ['Newport, Isle of Wight, England, United Kingdom', 'Newport, Essex, England, United Kingdom'],
+    ['Newport, Isle of Wight, England, United Kingdom', 'Newport, Essex, England, United Kingdom'],
+  ],
+])('%j are named %j', async (addresses, names) => {
+  const body = addresses.map((address) => ({ lat: '1', lon: '2', display_name: address }));
+  standIn.answer = (response) => response.end(JSON.stringify(body));
+  expect((await search('x')).places.map(({ name }) => name)).toEqual(names);
+});

@@ -1,5 +1,6 @@
 import lookUpZone from '@photostructure/tz-lookup';
 import fc from 'fast-check';
+import { METHOD_NAMES } from '../../src/services/core/methods';
 
 export const seeded = (numRuns) => ({ seed: 1448, numRuns });
 
@@ -25,7 +26,8 @@ export const anyInstant = fc.noBias(
 export const anyDate = anyInstant.map((instant) => new Date(instant).toISOString().slice(0, 10));
 
 export const anyCalculation = fc.record({
-  method: fc.constantFrom('MWL', 'ISNA', 'Egypt', 'UmmAlQura', 'Karachi'),
+  method: fc.constantFrom(...METHOD_NAMES),
+  imsak: fc.option(fc.integer({ min: 0, max: 30 }), { nil: undefined }),
   asrSchool: fc.constantFrom('standard', 'hanafi'),
   highLatRule: fc.constantFrom('angle', 'middle', 'seventh'),
 });
@@ -35,6 +37,7 @@ export const perPrayer = (value) =>
 export const anyOffsets = perPrayer(fc.integer({ min: -30, max: 30 }));
 
 export const anyCalendar = fc.record({
+  calendar: fc.constantFrom('tabular', 'ummAlQura'),
   hijriAdjust: fc.integer({ min: -2, max: 2 }),
   shortRamadans: fc.uniqueArray(fc.integer({ min: 1441, max: 1483 }), { maxLength: 30 }),
 });

@@ -22,3 +22,6 @@ export const LONGYEARBYEN = {
 
 /** An instant from Lahore's clock, such as "2027-02-08 04:00". */
 export const inLahore = (clock) => Date.parse(`${clock.replace(' ', 'T')}+05:00`);
+
+export const DUBAI = { name: 'Dubai', lat: 25.2631, lon: 55.2972, timezone: 'Asia/Dubai' };
+export const JAKARTA = { name: 'Jakarta', lat: -6.2088, lon: 106.8456, timezone: 'Asia/Jakarta' };

@@ -5,18 +5,41 @@ import { Text } from './Text';
 import { radius, space, themedStyles, useLargeText } from '../theme';
 import { Touchable } from './Touchable';
 
+type Action = { label: string; onPress: () => void };
+
 type Props = {
   tone?: 'warning' | 'info';
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: Action;
+  /** The other answer, where the banner asks something. */
+  dismiss?: Action;
   testID?: string;
 };
 
-export function Banner({ tone = 'warning', title, message, action, testID }: Props): ReactElement {
+export function Banner({
+  tone = 'warning',
+  title,
+  message,
+  action,
+  dismiss,
+  testID,
+}: Props): ReactElement {
   const styles = useStyles();
   const isLarge = useLargeText();
   const ink = tone === 'warning' ? 'warning' : 'accent';
+  const button = (name: string, { label, onPress }: Action): ReactElement => (
+    <Touchable
+      filled
+      onPress={onPress}
+      style={styles.action}
+      testID={testID && `${testID}-${name}`}
+    >
+      <Text variant="strong" color={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'warning' ? 'alert' : 'status'}
@@ -35,16 +58,10 @@ export function Banner({ tone = 'warning', title, message, action, testID }: Pro
         {title !== undefined && <Text variant="strong">{title}</Text>}
         <Text variant="caption">{message}</Text>
         {action && (
-          <Touchable
-            filled
-            onPress={action.onPress}
-            style={styles.action}
-            testID={testID && `${testID}-action`}
-          >
-            <Text variant="strong" color={ink}>
-              {action.label}
-            </Text>
-          </Touchable>
+          <View style={styles.actions}>
+            {button('action', action)}
+            {dismiss && button('dismiss', dismiss)}
+          </View>
         )}
       </View>
     </View>
@@ -56,5 +73,6 @@ const useStyles = themedStyles((colors) => ({
   warning: { backgroundColor: colors.warningWash },
   info: { backgroundColor: colors.accentWash },
   texts: { flex: 1 },
-  action: { justifyContent: 'center', marginBottom: -space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.md },
+  action: { justifyContent: 'center', flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
+import { MethodRow } from '../../components/connected/MethodRow';
 import { Screen } from '../../components/connected/Screen';
 import { ZoneRow } from '../../components/connected/ZoneRow';
 import { Button } from '../../components/plain/Button';
@@ -10,8 +11,9 @@ import { Row } from '../../components/plain/Row';
 import { SavedField } from '../../components/plain/SavedField';
 import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
+import { oneLine } from '../../services/core/plainText';
 import { formatPoint, isolate } from '../../services/i18n/format';
-import { deletePlace, updatePlace } from '../../services/places/savedPlaces';
+import { deletePlace, renamePlace } from '../../services/places/savedPlaces';
 import { placeNameSchema } from '../../services/storage/records/places';
 
 export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
@@ -26,13 +28,14 @@ export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
         label={t.location.name}
         saved={place.name}
         schema={placeNameSchema}
-        tidy={(typed) => typed.trim()}
-        onSave={(name) => updatePlace(place.id, { name })}
+        tidy={oneLine}
+        onSave={(name) => renamePlace(place.id, name)}
         testID="place-name"
       />
       <Card>
         <Row icon="location-outline" title={t.location.coordinates} detail={formatPoint(place)} />
         <ZoneRow place={place} />
+        <MethodRow place={place} />
       </Card>
       <Button
         kind="danger"

@@ -6,36 +6,34 @@ import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
-import { parseCoordinate, splitCoordinatePair } from '../../services/core/parseCoordinate';
-import type { NewPlace } from '../../services/places/savedPlaces';
-import { coordinateSchema } from './coordinateSchema';
+import { oneLine } from '../../services/core/plainText';
+import type { Spot } from '../../services/places/newPlace';
+import { surroundingsOfPoint } from '../../services/places/surroundings';
+import { AXES, coordinateSchema, pastedPoint, typedPoint } from './coordinateSchema';
+import { NearestTown } from './NearestTown';
 
 const EMPTY = { lat: '', lon: '', name: '' };
-const AXES = ['lat', 'lon'] as const;
 
 // The decimal pads have no minus sign.
 const KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
+
+/** Six decimals are a hand's breadth. */
+const asText = (degrees: number): string => String(Number(degrees.toFixed(6)));
 
 /** Outlives the page, for someone who leaves it to look the numbers up. */
 const draft = { ...EMPTY };
 
 /** `onSubmit` returns whether the place was saved. */
-export function CoordinateForm({
-  onSubmit,
-}: {
-  onSubmit: (place: NewPlace) => boolean;
-}): ReactElement {
+export function CoordinateForm({ onSubmit }: { onSubmit: (spot: Spot) => boolean }): ReactElement {
   const t = useStrings();
   const form = useFormik({
     initialValues: { ...draft },
     validationSchema: coordinateSchema,
     onSubmit: async (values, { resetForm }) => {
-      const lat = parseCoordinate(values.lat, 'lat');
-      const lon = parseCoordinate(values.lon, 'lon');
-      if ('problem' in lat || 'problem' in lon) return;
-      if (
-        onSubmit({ lat: lat.value, lon: lon.value, name: values.name.trim(), source: 'manual' })
-      ) {
+      const point = typedPoint(values);
+      if (!point) return;
+      const surroundings = await surroundingsOfPoint(point);
+      if (onSubmit({ ...point, ...surroundings, name: oneLine(values.name), source: 'manual' })) {
         Object.assign(draft, EMPTY);
         resetForm({ values: EMPTY });
       }
@@ -44,8 +42,9 @@ export function CoordinateForm({
   useEffect(() => void Object.assign(draft, form.values), [form.values]);
 
   const splitPastedPair = async (): Promise<void> => {
-    const pair = splitCoordinatePair(form.values.lat);
-    if (pair) await form.setValues({ ...form.values, ...pair });
+    const pair = pastedPoint(form.values);
+    if (pair)
+      await form.setValues({ ...form.values, lat: asText(pair.lat), lon: asText(pair.lon) });
   };
   const submit = async (): Promise<void> => {
     await splitPastedPair();
@@ -59,6 +58,7 @@ export function CoordinateForm({
     testID: `coordinate-${name}`,
   });
 
+  const point = typedPoint(form.values);
   return (
     <Card padded>
       {AXES.map((axis) => (
@@ -71,6 +71,7 @@ export function CoordinateForm({
           {...field(axis)}
         />
       ))}
+      {point && <NearestTown point={point} />}
       <TextField label={t.location.optionalName} autoCapitalize="words" {...field('name')} />
       <Button label={t.location.saveCoordinates} onPress={submit} testID="coordinate-save" />
     </Card>

@@ -7,11 +7,15 @@ import { Row } from '../../components/plain/Row';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { strings } from '../../services/i18n/language';
-import type { NewPlace } from '../../services/places/savedPlaces';
-import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
-import type { SearchProblem, SearchResult } from '../../services/places/search';
+import { MAX_QUERY_LENGTH } from '../../services/places/search';
+import type { Spot } from '../../services/places/newPlace';
+import { searchPlaces } from '../../services/places/search';
+import type { FoundPlace, SearchProblem, SearchResult } from '../../services/places/search';
+import { surroundingsOfNamed } from '../../services/places/surroundings';
+import { fullName } from '../../services/towns/gazetteer';
+import { useTownSuggestions } from './useTownSuggestions';
 
-type Props = { onPick: (place: NewPlace) => void; onFailure: () => void };
+type Props = { onPick: (spot: Spot) => void; onFailure: () => void };
 
 function messageFor(problem: SearchProblem): string {
   const t = strings();
@@ -22,14 +26,20 @@ function isTypingMistake(problem: SearchProblem): boolean {
   return problem === 'empty' || problem === 'tooLong' || problem === 'noMatch';
 }
 
-/** Searches only on submit, because the service's policy forbids search-as-you-type. */
+/** Asks the service only on submit, because its policy forbids search-as-you-type. */
 export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const t = useStrings();
   const [text, setText] = useState('');
-  const [result, setResult] = useState<SearchResult | 'searching'>({ places: [] });
+  const [result, setResult] = useState<SearchResult | 'searching'>();
+  const towns = useTownSuggestions(text);
   const request = useRef<AbortController>(undefined);
   useEffect(() => () => request.current?.abort(), []);
 
+  const type = (typed: string): void => {
+    request.current?.abort();
+    setText(typed);
+    setResult(undefined);
+  };
   const search = async (): Promise<void> => {
     request.current?.abort();
     const { signal } = (request.current = new AbortController());
@@ -39,17 +49,32 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
     setResult(found);
     if ('problem' in found && !isTypingMistake(found.problem)) onFailure();
   };
+  const pickFound = async ({ countryName, ...found }: FoundPlace): Promise<void> =>
+    onPick({ ...found, ...(await surroundingsOfNamed(found, countryName)), source: 'search' });
 
-  const problem = result !== 'searching' && 'problem' in result ? result.problem : undefined;
-  const places = result !== 'searching' && 'places' in result ? result.places : [];
+  const answer = result === 'searching' ? undefined : result;
+  const problem = answer && 'problem' in answer ? answer.problem : undefined;
+  const isMistake = problem && isTypingMistake(problem) && towns.length === 0;
+  const options =
+    answer && 'places' in answer
+      ? answer.places.map((found) => ({
+          title: found.name,
+          detail: found.address === found.name ? undefined : found.address,
+          onPress: () => void pickFound(found),
+        }))
+      : towns.map((town) => ({
+          title: fullName(town),
+          onPress: () => onPick({ ...town, name: fullName(town), source: 'search' }),
+        }));
+
   return (
     <>
       <TextField
         label={t.location.searchLabel}
         hint={t.location.attribution}
-        error={problem && isTypingMistake(problem) ? messageFor(problem) : undefined}
+        error={isMistake ? messageFor(problem) : undefined}
         value={text}
-        onChangeText={setText}
+        onChangeText={type}
         onSubmitEditing={search}
         returnKeyType="search"
         autoCapitalize="words"
@@ -67,17 +92,10 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
       {problem && !isTypingMistake(problem) && (
         <Banner message={messageFor(problem)} testID="search-problem" />
       )}
-      {places.length > 0 && (
+      {result !== 'searching' && options.length > 0 && (
         <Card>
-          {places.map(({ address, ...place }, index) => (
-            <Row
-              key={index}
-              icon="location-outline"
-              title={place.name}
-              detail={address === place.name ? undefined : address}
-              onPress={() => onPick({ ...place, source: 'search' })}
-              testID="place-result"
-            />
+          {options.map((option, index) => (
+            <Row key={index} icon="location-outline" testID="place-result" {...option} />
           ))}
         </Card>
       )}

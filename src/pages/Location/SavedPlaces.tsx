@@ -5,30 +5,37 @@ import { Card } from '../../components/plain/Card';
 import { IconButton } from '../../components/plain/IconButton';
 import { RadioRow } from '../../components/plain/RadioRow';
 import { Section } from '../../components/plain/Section';
+import { useIsPositionUnchecked } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
-import { formatZoneName } from '../../services/i18n/format';
+import { formatPoint, formatZoneName } from '../../services/i18n/format';
+import { placeTitle } from '../../services/i18n/placeTitle';
 import { followPhone } from '../../services/places/gps';
 import { activatePlace } from '../../services/places/savedPlaces';
 import { places } from '../../services/storage/records/places';
 import type { Place } from '../../services/storage/records/places';
 
-const SavedPlace = memo(function SavedPlace({ place }: { place: Place }): ReactElement {
+type Props = { place: Place; hasNamesake: boolean };
+
+const SavedPlace = memo(function SavedPlace({ place, hasNamesake }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
+  const isUnchecked = useIsPositionUnchecked();
   const facts = [
     place.isActive && t.location.inUse,
-    place.source === 'gps' && t.location.followsPhone,
+    place.source === 'gps' && (isUnchecked ? t.location.unchecked : t.location.followsPhone),
+    hasNamesake && formatPoint(place),
     formatZoneName(place.timezone),
   ];
   return (
     <RadioRow
-      title={place.name}
+      title={placeTitle(place)}
       detail={t.facts(facts.filter((fact) => fact !== false))}
       checked={place.isActive}
       onPress={() => {
         activatePlace(place);
         void followPhone();
+        navigation.goBack();
       }}
       action={
         <IconButton
@@ -47,11 +54,16 @@ export function SavedPlaces(): ReactElement | null {
   const t = useStrings();
   const saved = useRecord(places);
   if (saved.length === 0) return null;
+  const names = saved.map(({ name }) => name);
   return (
     <Section title={t.location.saved}>
       <Card role="radiogroup" aria-label={t.location.saved}>
         {saved.map((place) => (
-          <SavedPlace key={place.id} place={place} />
+          <SavedPlace
+            key={place.id}
+            place={place}
+            hasNamesake={names.indexOf(place.name) !== names.lastIndexOf(place.name)}
+          />
         ))}
       </Card>
     </Section>

@@ -1,21 +1,58 @@
 import { object, string } from 'yup';
 import type { StringSchema } from 'yup';
-import { MAX_COORDINATE_LENGTH, parseCoordinate } from '../../services/core/parseCoordinate';
+import type { Point } from '../../services/core/geography';
+import { isLink } from '../../services/core/mapLinks';
+import {
+  MAX_COORDINATE_LENGTH,
+  MAX_LINK_LENGTH,
+  parseCoordinate,
+  parsePoint,
+} from '../../services/core/parseCoordinate';
 import type { Axis } from '../../services/core/parseCoordinate';
 import { strings } from '../../services/i18n/language';
 import { placeNameSchema } from '../../services/storage/records/places';
 
-function coordinateField(axis: Axis): StringSchema {
+export const AXES = ['lat', 'lon'] as const;
+
+export type CoordinateTexts = Record<Axis, string>;
+
+/** A whole position in either field. What reads as one coordinate is never cut in two. */
+export function pastedPoint(texts: CoordinateTexts): Point | undefined {
+  return AXES.filter((axis) => 'problem' in parseCoordinate(texts[axis], axis))
+    .map((axis) => parsePoint(texts[axis]))
+    .find((point) => 'lat' in point);
+}
+
+export function typedPoint(texts: CoordinateTexts): Point | undefined {
+  const [lat, lon] = [parseCoordinate(texts.lat, 'lat'), parseCoordinate(texts.lon, 'lon')];
+  return 'value' in lat && 'value' in lon ? { lat: lat.value, lon: lon.value } : pastedPoint(texts);
+}
+
+function problemWith(text: string, axis: Axis): string | undefined {
   const t = strings();
+  const single = parseCoordinate(text, axis);
+  if ('value' in single) return undefined;
+  if (single.problem !== 'notANumber' && single.problem !== 'tooLong') {
+    return t.location.coordinateProblems[axis][single.problem];
+  }
+  const pair = parsePoint(text);
+  if ('lat' in pair) return undefined;
+  switch (pair.problem) {
+    case 'tooLong':
+      return t.tooLong(isLink(text) ? MAX_LINK_LENGTH : 2 * MAX_COORDINATE_LENGTH);
+    case 'empty':
+    case 'onlyOne':
+    case 'notANumber':
+      return t.location.coordinateProblems[axis].notANumber;
+    default:
+      return t.location.pointProblems[pair.problem];
+  }
+}
+
+function coordinateField(axis: Axis): StringSchema {
   return string().test((text = '', context) => {
-    const parsed = parseCoordinate(text, axis);
-    if ('value' in parsed) return true;
-    const { problem } = parsed;
-    const message =
-      problem === 'tooLong'
-        ? t.tooLong(MAX_COORDINATE_LENGTH)
-        : t.location.coordinateProblems[axis][problem];
-    return context.createError({ message });
+    const message = problemWith(text, axis);
+    return message === undefined || context.createError({ message });
   });
 }
 

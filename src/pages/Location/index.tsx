@@ -6,10 +6,11 @@ import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { useGps } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
+import { useSelected } from '../../contexts/records';
 import type { GpsProblem } from '../../services/places/gps';
-import { addPlace } from '../../services/places/savedPlaces';
-import type { NewPlace } from '../../services/places/savedPlaces';
-import { MAX_PLACES } from '../../services/storage/records/places';
+import type { Spot } from '../../services/places/newPlace';
+import { addPlace, isListFull } from '../../services/places/savedPlaces';
+import { MAX_PLACES, places } from '../../services/storage/records/places';
 import { CoordinateForm } from './CoordinateForm';
 import { PlaceSearch } from './PlaceSearch';
 import { SavedPlaces } from './SavedPlaces';
@@ -19,24 +20,38 @@ export function LocationPage({ gpsProblem }: { gpsProblem?: GpsProblem }): React
   const navigation = useNavigation();
   const [problem, setProblem] = useState(gpsProblem);
   const [showsCoordinates, setShowsCoordinates] = useState(false);
+  const isFull = useSelected(places, isListFull);
 
-  const finish = (cause?: GpsProblem): void => (cause ? setProblem(cause) : navigation.goBack());
+  const finish = (cause?: GpsProblem): void => {
+    setProblem(cause);
+    if (!cause && navigation.isFocused()) navigation.goBack();
+  };
   const gps = useGps(finish);
-  const choose = (place: NewPlace): boolean => {
-    const isSaved = addPlace(place);
+  const choose = (spot: Spot): boolean => {
+    const isSaved = addPlace(spot);
     finish(isSaved ? undefined : 'full');
     return isSaved;
   };
 
+  // Pinned, since the button that caused it may be anywhere on a long page.
+  const message =
+    problem === 'full'
+      ? isFull && t.location.full(MAX_PLACES)
+      : problem && t.location.gpsProblems[problem];
   return (
     <Screen
       title={t.location.title}
       body="form"
-      footer={problem === 'full' && <Banner message={t.location.full(MAX_PLACES)} />}
+      footer={
+        message ? (
+          <Banner
+            message={message}
+            action={{ label: t.ok, onPress: () => setProblem(undefined) }}
+            testID="gps-problem"
+          />
+        ) : undefined
+      }
     >
-      {problem && problem !== 'full' && (
-        <Banner message={t.location.gpsProblems[problem]} testID="gps-problem" />
-      )}
       <PlaceSearch onPick={choose} onFailure={() => setShowsCoordinates(true)} />
       {showsCoordinates && <CoordinateForm onSubmit={choose} />}
       <Button
@@ -44,7 +59,10 @@ export function LocationPage({ gpsProblem }: { gpsProblem?: GpsProblem }): React
         icon="navigate"
         label={gps.isLocating ? t.location.locating : t.location.useGps}
         busy={gps.isLocating}
-        onPress={gps.locate}
+        onPress={() => {
+          setProblem(undefined);
+          void gps.locate();
+        }}
         testID="use-gps"
       />
       {!showsCoordinates && (

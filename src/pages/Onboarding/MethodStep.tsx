@@ -1,23 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CalculationChoices } from '../../components/connected/CalculationChoices';
+import { AsrChoices } from '../../components/connected/AsrChoices';
+import { AllMethodsRow, MethodChoices } from '../../components/connected/MethodChoices';
 import { Screen } from '../../components/connected/Screen';
 import { DamageBanner } from '../../components/connected/StorageBanners';
 import { ZoneRow } from '../../components/connected/ZoneRow';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
+import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { methodForZone } from '../../services/core/methodForZone';
+import type { PlaceAlmanac } from '../../services/almanac';
+import { defaultsFor, likelyMethods, nationalMethod } from '../../services/core/defaultsFor';
+import { STANDARD_METHODS } from '../../services/core/methods';
+import { placeTitle } from '../../services/i18n/placeTitle';
 import { finishOnboarding } from '../../services/settings';
-import type { Place } from '../../services/storage/records/places';
 
-export function MethodStep({ place }: { place: Place }): ReactElement {
+export function MethodStep({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
+  const place = almanac.site;
+  const preselected = defaultsFor(place).method;
+  const others = new Set([...likelyMethods(place), ...STANDARD_METHODS, place.method]);
+  others.delete(preselected);
   return (
     <Screen
       footer={
@@ -28,19 +36,26 @@ export function MethodStep({ place }: { place: Place }): ReactElement {
       <Text role="heading" variant="title" style={styles.title}>
         {t.onboarding.title}
       </Text>
-      <Text color="muted">{t.onboarding.intro(t.methods[methodForZone(place.timezone)].name)}</Text>
       <Card>
         <Row
           icon="location-outline"
-          title={place.name}
+          title={placeTitle(place)}
           onPress={() => navigation.navigate('Location')}
           testID="onboarding-place"
         />
+      </Card>
+      <MethodChoices title={t.method.title} methods={[preselected]} almanac={almanac}>
+        <Note>{nationalMethod(place) ? t.method.national : t.method.noTimetable}</Note>
+      </MethodChoices>
+      <AsrChoices />
+      <Card>
         <ZoneRow place={place} />
       </Card>
-      <CalculationChoices />
+      <MethodChoices title={t.method.others} methods={[...others]} almanac={almanac}>
+        <AllMethodsRow place={place} />
+      </MethodChoices>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ title: { marginTop: space.lg } });
+const styles = StyleSheet.create({ title: { marginTop: space.sm } });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useActivePlace } from '../../contexts/records';
+import { useAlmanac } from '../../contexts/records';
 import { MethodStep } from './MethodStep';
 import { WelcomeStep } from './WelcomeStep';
 
 export function OnboardingPage(): ReactElement {
-  const place = useActivePlace();
-  return place ? <MethodStep place={place} /> : <WelcomeStep />;
+  const almanac = useAlmanac();
+  return almanac ? <MethodStep almanac={almanac} /> : <WelcomeStep />;
 }

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { Stepper } from '../../components/plain/Stepper';
 import { useStrings } from '../../contexts/language';
-import { useField } from '../../contexts/records';
+import { useSelected } from '../../contexts/records';
+import { activePlace } from '../../services/almanac';
 import { MAX_OFFSET_MINUTES, shortensFast } from '../../services/core/prayers';
 import type { Prayer } from '../../services/core/prayers';
 import { formatSigned } from '../../services/i18n/format';
-import { offsets } from '../../services/storage/records/offsets';
+import { setOffset } from '../../services/places/placeMethod';
+import { places } from '../../services/storage/records/places';
 
 export const OffsetStepper = memo(function OffsetStepper({
   prayer,
@@ -15,11 +17,11 @@ export const OffsetStepper = memo(function OffsetStepper({
   prayer: Prayer;
 }): ReactElement {
   const t = useStrings();
-  const offset = useField(offsets, prayer);
+  const offset = useSelected(places, () => activePlace()?.offsets[prayer] ?? 0);
   const [unconfirmed, setUnconfirmed] = useState<number>();
   const name = t.names[prayer];
 
-  const save = (minutes: number): void => offsets.update((all) => ({ ...all, [prayer]: minutes }));
+  const save = (minutes: number): void => setOffset(prayer, minutes);
   const change = (minutes: number): void => {
     if (shortensFast(prayer, minutes) && !shortensFast(prayer, offset)) setUnconfirmed(minutes);
     else save(minutes);

@@ -8,13 +8,21 @@ import type { TimeName } from '../../services/core/prayers';
 import { Bell } from './Bell';
 import { OffsetStepper } from './OffsetStepper';
 
-type Props = { name: TimeName; shown: string; spoken: string; isNext: boolean };
+type Props = { name: TimeName; shown: string; spoken: string; imsak?: string; isNext: boolean };
 
-export const TimeRow = memo(function TimeRow({ name, shown, spoken, isNext }: Props): ReactElement {
+export const TimeRow = memo(function TimeRow({
+  name,
+  shown,
+  spoken,
+  imsak,
+  isNext,
+}: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
   const title = isNext ? t.prayerTimes.nextOf(t.names[name]) : t.names[name];
+  const note = imsak && t.today.prayerAt(t.names.imsak, imsak);
+  const label = t.prayerTimes.rowLabel(title, spoken);
   return (
     <View
       style={[styles.row, !isLarge && styles.sideBySide, isNext && styles.next]}
@@ -23,7 +31,7 @@ export const TimeRow = memo(function TimeRow({ name, shown, spoken, isNext }: Pr
       <View
         accessible
         role="group"
-        aria-label={t.prayerTimes.rowLabel(title, spoken)}
+        aria-label={note ? t.list([label, note]) : label}
         style={!isLarge && styles.texts}
       >
         <Text variant="label" color={isNext ? 'accent' : 'muted'}>
@@ -36,6 +44,11 @@ export const TimeRow = memo(function TimeRow({ name, shown, spoken, isNext }: Pr
         >
           {shown}
         </Text>
+        {note && (
+          <Text variant="tag" color="muted">
+            {note}
+          </Text>
+        )}
       </View>
       {name !== 'sunrise' && (
         <View style={styles.controls}>

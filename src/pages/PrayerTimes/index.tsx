@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
+import { JumpNote } from '../../components/connected/JumpNote';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { Screen } from '../../components/connected/Screen';
@@ -14,7 +15,7 @@ import { useAlmanac } from '../../contexts/records';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
 import { addDays } from '../../services/core/calendarDay';
-import { dayTimes } from '../../services/core/dayTimes';
+import { dayTimes, hasImsak } from '../../services/core/dayTimes';
 import { nextPrayer } from '../../services/core/nextPrayer';
 import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
@@ -44,12 +45,14 @@ function DayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
               name={name}
               shown={format.marked(times[name])}
               spoken={format.spoken(times[name])}
+              imsak={name === 'fajr' && hasImsak(times) ? format.marked(times.sehriEnd) : undefined}
               isNext={next.date === date && next.prayer === name}
             />
           ))}
         </Card>
       </Swipeable>
       {hasAnyBell && <ObstacleBanners />}
+      <JumpNote almanac={almanac} first={date} />
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />
       <Note>{t.prayerTimes.hint}</Note>

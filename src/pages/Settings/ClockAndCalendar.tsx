@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
 import { Card } from '../../components/plain/Card';
+import { Choices } from '../../components/plain/Choices';
 import { Section } from '../../components/plain/Section';
 import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useActivePlace, useRecord } from '../../contexts/records';
+import { HIJRI_CALENDARS } from '../../services/core/hijri';
 import { ramadanFor } from '../../services/core/ramadan';
 import { dateIn } from '../../services/core/zones';
 import { setFields } from '../../services/storage/record';
@@ -16,16 +18,26 @@ export function ClockAndCalendar(): ReactElement {
   const chosen = useRecord(settings);
   const today = dateIn(useActivePlace()?.timezone ?? 'UTC', useMinute());
   return (
-    <Section title={t.settings.display}>
-      <Card>
-        <SwitchRow
-          title={t.settings.clock24}
-          value={chosen.clock24}
-          onChange={(clock24) => setFields(settings, { clock24 })}
-          testID="clock24"
-        />
-        <HijriAdjustRow ramadanStart={ramadanFor(today, chosen).start} />
-      </Card>
-    </Section>
+    <>
+      <Section title={t.settings.display}>
+        <Card>
+          <SwitchRow
+            title={t.settings.clock24}
+            value={chosen.clock24}
+            onChange={(clock24) => setFields(settings, { clock24 })}
+            testID="clock24"
+          />
+          <HijriAdjustRow ramadanStart={ramadanFor(today, chosen).start} />
+        </Card>
+      </Section>
+      <Choices
+        title={t.settings.calendar}
+        name="calendar"
+        options={HIJRI_CALENDARS}
+        describe={(calendar) => t.settings.calendars[calendar]}
+        value={chosen.calendar}
+        onChange={(calendar) => setFields(settings, { calendar })}
+      />
+    </>
   );
 }

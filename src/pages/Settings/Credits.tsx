@@ -15,6 +15,8 @@ const LINKS = [
   ],
   ['azanLicence', 'https://creativecommons.org/licenses/by-sa/4.0/'],
   ['places', 'https://www.openstreetmap.org/copyright'],
+  ['towns', 'https://www.geonames.org'],
+  ['cldr', 'https://cldr.unicode.org'],
   ['sun', 'https://github.com/cosinekitty/astronomy'],
   ['zones', 'https://www.iana.org/time-zones'],
   ['icons', 'https://ionic.io/ionicons'],

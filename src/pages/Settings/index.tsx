@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
-import { CalculationChoices } from '../../components/connected/CalculationChoices';
+import { AsrChoices } from '../../components/connected/AsrChoices';
 import { Screen } from '../../components/connected/Screen';
 import { Choices } from '../../components/plain/Choices';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
-import { useSetting } from '../../contexts/records';
+import { useAlmanac, useSetting } from '../../contexts/records';
 import { HIGH_LAT_RULES } from '../../services/core/methods';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 import { AzanSoundChoices } from './AzanSoundChoices';
 import { ClockAndCalendar } from './ClockAndCalendar';
 import { Credits } from './Credits';
+import { Methods } from './Methods';
+import { RecitationService } from './RecitationService';
 import { SearchService } from './SearchService';
 
 export function SettingsPage(): ReactElement {
   const t = useStrings();
+  const almanac = useAlmanac();
   return (
     <Screen title={t.settings.title} body="form">
-      <CalculationChoices />
+      {almanac && <Methods almanac={almanac} />}
+      <AsrChoices />
       <AzanSoundChoices />
       <ClockAndCalendar />
       <Choices
@@ -31,6 +35,7 @@ export function SettingsPage(): ReactElement {
         <Note>{t.settings.highLatNote}</Note>
       </Choices>
       <SearchService />
+      <RecitationService />
       <Credits />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { JumpNote } from '../../components/connected/JumpNote';
 import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
@@ -23,11 +24,11 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const { site, calculation } = almanac;
   const format = useTimeFormat(site.timezone);
   const todayIndex = fasts.findIndex(({ date }) => date === today);
-  const source = t.timetable.source(
+  const source = t.facts([
     isolate(site.name),
     formatZoneName(site.timezone),
     t.methods[calculation.method].name,
-  );
+  ]);
 
   return (
     <>
@@ -56,6 +57,9 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
           ListFooterComponent={
             <View style={styles.notes}>
               {isLarge && <Note>{source}</Note>}
+              {fasts[0] && (
+                <JumpNote almanac={almanac} first={fasts[0].date} last={fasts.at(-1)?.date} />
+              )}
               {fasts.some(hasEstimate) && <Note>{t.timetable.estimated}</Note>}
               {fasts[0] && <OtherClockNote zone={site.timezone} at={fasts[0].times.dhuhr.at} />}
             </View>

@@ -5,13 +5,14 @@ import { Text } from '../../components/plain/Text';
 import { space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import type { TimeFormat } from '../../contexts/timeFormat';
+import { hasImsak } from '../../services/core/dayTimes';
 import type { Offsets } from '../../services/core/prayers';
 import type { Fast } from '../../services/core/ramadan';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 
 const COLUMNS = [
-  { prayer: 'fajr', name: 'sehri' },
-  { prayer: 'maghrib', name: 'iftar' },
+  { prayer: 'fajr', time: 'sehriEnd', name: 'sehri' },
+  { prayer: 'maghrib', time: 'maghrib', name: 'iftar' },
 ] as const;
 
 export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement {
@@ -46,17 +47,24 @@ export const FastRow = memo(function FastRow({
   const day = formatDay(date);
   const spokenDay = isToday ? t.timetable.todayIs(day) : day;
   const shownDay = isToday ? `${t.timetable.today}\n${day}` : day;
+  const [sehri, iftar] = [format.spoken(times.sehriEnd), format.spoken(times.maghrib)];
+  const fajr = hasImsak(times) && t.timetable.timeOf(t.names.fajr, format.marked(times.fajr));
 
   return (
     <View
       accessible
       role="group"
-      aria-label={t.timetable.rowLabel(
-        number,
-        spokenDay,
-        format.spoken(times.fajr),
-        format.spoken(times.maghrib),
-      )}
+      aria-label={
+        fajr
+          ? t.timetable.rowLabelWithImsak(
+              number,
+              spokenDay,
+              sehri,
+              format.spoken(times.fajr),
+              iftar,
+            )
+          : t.timetable.rowLabel(number, spokenDay, sehri, iftar)
+      }
       style={[styles.row, !isLarge && styles.columns, isToday && styles.today]}
       testID={isToday ? 'timetable-today' : 'timetable-row'}
     >
@@ -65,10 +73,11 @@ export const FastRow = memo(function FastRow({
           <Text variant="label" color="accent">
             {t.today.fastOn(number, spokenDay)}
           </Text>
-          {COLUMNS.map(({ prayer, name }) => (
+          {COLUMNS.map(({ prayer, time, name }) => (
             <Text key={prayer} variant="caption">
               {[
-                t.timetable.timeOf(t.names[name], format.marked(times[prayer])),
+                t.timetable.timeOf(t.names[name], format.marked(times[time])),
+                prayer === 'fajr' && fajr,
                 formatOffset(offsets?.[prayer]),
               ]
                 .filter(Boolean)
@@ -88,9 +97,12 @@ export const FastRow = memo(function FastRow({
           >
             {shownDay}
           </Text>
-          {COLUMNS.map(({ prayer }) => (
-            <Text key={prayer} variant={isToday ? 'strong' : 'body'} style={styles.time}>
-              {format.marked(times[prayer])}
+          {COLUMNS.map(({ time }) => (
+            <Text key={time} variant={isToday ? 'strong' : 'body'} style={styles.time}>
+              {format.marked(times[time])}
+              {time === 'sehriEnd' && fajr && (
+                <Text variant="tag" color="muted">{`\n${fajr}`}</Text>
+              )}
             </Text>
           ))}
         </>

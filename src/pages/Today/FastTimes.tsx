@@ -5,6 +5,7 @@ import { space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
+import { hasImsak } from '../../services/core/dayTimes';
 import type { Fast } from '../../services/core/ramadan';
 import { formatOffset } from '../../services/i18n/format';
 
@@ -25,8 +26,11 @@ export function FastTimes({ fast, almanac, sehriEnded }: Props): ReactElement {
   return (
     <View style={[styles.ends, !isLarge && styles.sideBySide]}>
       {ends.map(({ prayer, label, isNext }) => {
-        const time = fast.times[prayer];
+        const time = fast.times[prayer === 'fajr' ? 'sehriEnd' : prayer];
         const notes = [
+          prayer === 'fajr' && hasImsak(fast.times)
+            ? t.today.imsakBefore(format.marked(fast.times.fajr))
+            : undefined,
           formatOffset(almanac.calculation.offsets?.[prayer]),
           format.onPhone(time.at),
         ].filter(Boolean);

@@ -8,6 +8,7 @@ import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
 import type { Instant } from '../../services/core/calendarDay';
+import { hasImsak } from '../../services/core/dayTimes';
 import type { NextPrayer } from '../../services/core/nextPrayer';
 import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
@@ -63,6 +64,11 @@ export function PrayerCard({ next, almanac, now }: Props): ReactElement {
                 {t.names[name]}
               </Text>
               <Text variant="strong">{format.marked(next.times[name])}</Text>
+              {name === 'fajr' && hasImsak(next.times) && (
+                <Text variant="tag" color="muted" testID="today-imsak">
+                  {t.today.prayerAt(t.names.imsak, format.marked(next.times.sehriEnd))}
+                </Text>
+              )}
               {offset && (
                 <Text variant="tag" color="muted">
                   {offset}

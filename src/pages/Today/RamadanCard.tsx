@@ -64,7 +64,7 @@ export function RamadanCard({ status, almanac, now }: Props): ReactElement {
             {t.today.timeToEat}
           </Text>
           <Countdown
-            to={status.fast.times.fajr.at}
+            to={status.fast.times.sehriEnd.at}
             variant="countdown"
             color="onNight"
             testID="fast-countdown"
@@ -73,9 +73,13 @@ export function RamadanCard({ status, almanac, now }: Props): ReactElement {
       );
 
     case 'fasting': {
-      const { fajr, maghrib } = status.fast.times;
+      const { sehriEnd, maghrib } = status.fast.times;
       return (
-        <Horizon sunAt={(now - fajr.at) / (maghrib.at - fajr.at)} ground={times} testID="fast-card">
+        <Horizon
+          sunAt={(now - sehriEnd.at) / (maghrib.at - sehriEnd.at)}
+          ground={times}
+          testID="fast-card"
+        >
           <Text variant="label" color="accent">
             {fastTitle(status.fast)}
           </Text>

@@ -11,6 +11,7 @@ import type { Instant } from '../../services/core/calendarDay';
 import { toHijri } from '../../services/core/hijri';
 import { dateIn } from '../../services/core/zones';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
+import { placeTitle } from '../../services/i18n/placeTitle';
 import { SettingsButton } from './SettingsButton';
 
 export function TodayHeader({
@@ -29,13 +30,13 @@ export function TodayHeader({
     <View>
       <View style={styles.line}>
         <Touchable
-          aria-label={t.today.changePlace(site.name)}
+          aria-label={t.today.changePlace(placeTitle(site))}
           onPress={() => navigation.navigate('Location')}
           style={styles.place}
           testID="today-place"
         >
           <Text variant="heading" numberOfLines={isLarge ? 1 : 2} style={styles.name}>
-            {site.name}
+            {placeTitle(site)}
           </Text>
           <Icon name="chevron-down" size={18} />
         </Touchable>
@@ -62,6 +63,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderRadius: radius.control,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { JumpNote } from '../../components/connected/JumpNote';
+import { MethodRow } from '../../components/connected/MethodRow';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { Screen } from '../../components/connected/Screen';
 import { DamageBanner } from '../../components/connected/StorageBanners';
@@ -15,9 +17,11 @@ import { nextPrayer } from '../../services/core/nextPrayer';
 import { AlarmLine } from './AlarmLine';
 import { ClockWarning } from './ClockWarning';
 import { EidQuestion } from './EidQuestion';
+import { PlaceNotices } from './PlaceNotices';
 import { PrayerCard } from './PrayerCard';
 import { RamadanCard } from './RamadanCard';
 import { SettingsButton } from './SettingsButton';
+import { TimetableOffer } from './TimetableOffer';
 import { TodayHeader } from './TodayHeader';
 
 function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
@@ -31,13 +35,16 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
     <>
       <TodayHeader almanac={almanac} now={now} />
       <ClockWarning zone={zone} now={now} />
+      <PlaceNotices place={almanac.site} now={now} />
       <RamadanCard status={status} almanac={almanac} now={now} />
       <Card>
         <AlarmLine almanac={almanac} now={now} />
       </Card>
       <EidQuestion status={status} zone={zone} now={now} />
+      {almanac.site.hasOffer && <TimetableOffer almanac={almanac} />}
       <OtherClockNote zone={zone} at={now} />
       <PrayerCard next={next} almanac={almanac} now={now} />
+      <JumpNote almanac={almanac} first={next.date} />
       <EstimateNote days={status.fast ? [next.times, status.fast.times] : [next.times]} />
       <Card>
         <Row
@@ -47,6 +54,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
           onPress={() => navigation.navigate('Timetable')}
           testID="open-timetable"
         />
+        <MethodRow place={almanac.site} />
       </Card>
     </>
   );

@@ -12,9 +12,11 @@ import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { usePlace, useSetting } from '../../contexts/records';
 import { usePhoneZone } from '../../contexts/timeFormat';
+import { useLoaded } from '../../contexts/useLoaded';
 import { formatTime, formatUtcOffset, formatZoneName } from '../../services/i18n/format';
-import { chooseZone } from '../../services/places/savedPlaces';
+import { chooseZone, resetZone } from '../../services/places/savedPlaces';
 import { searchZones } from '../../services/places/zoneSearch';
+import { loadTownIndex } from '../../services/towns/townSearch';
 
 const MAX_FILTER_LENGTH = 60;
 // A browser would also drop the focus whenever typing moves the list.
@@ -24,16 +26,18 @@ const STAY_AT_TOP = { disabled: true };
 export function ZonePickerPage({ placeId }: { placeId: string }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const current = usePlace(placeId)?.timezone;
+  const place = usePlace(placeId);
+  const current = place?.timezone;
+  const towns = useLoaded(loadTownIndex).value;
   const phoneZone = usePhoneZone();
   const clock24 = useSetting('clock24');
   const now = useMinute();
   const [filter, setFilter] = useState('');
   const zones = useMemo(
-    () => searchZones(filter, [current ?? phoneZone, phoneZone]),
-    [filter, current, phoneZone],
+    () => searchZones(filter, [current ?? phoneZone, phoneZone], now, towns),
+    [filter, current, phoneZone, now, towns],
   );
-  if (current === undefined) return <Gone />;
+  if (!place) return <Gone />;
 
   return (
     <Screen title={t.location.zone} body="list">
@@ -50,6 +54,20 @@ export function ZonePickerPage({ placeId }: { placeId: string }): ReactElement {
         keyboardDismissMode={DISMISS_KEYBOARD}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}
+        ListHeaderComponent={
+          place.zoneChosen && filter === '' ? (
+            <RadioRow
+              title={t.location.zoneAutomatic}
+              detail={t.location.zoneAutomaticDetail}
+              checked={false}
+              onPress={() => {
+                void resetZone(place);
+                navigation.goBack();
+              }}
+              testID="zone-automatic"
+            />
+          ) : undefined
+        }
         ListEmptyComponent={<Note>{t.location.noZone}</Note>}
         renderItem={({ item: zone }) => (
           <RadioRow

@@ -7,6 +7,8 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const MORNING = -1;
 export const EVENING = 1;
 
+export type Side = typeof MORNING | typeof EVENING;
+
 const TURN = 2 * Math.PI;
 const SETTLED = SECOND / DAY;
 const MAX_ROUNDS = 20;
@@ -23,7 +25,7 @@ export function crossing(
   day: SolarDay,
   lat: number,
   altitude: number,
-  side: typeof MORNING | typeof EVENING,
+  side: Side,
 ): Instant | undefined {
   const { sinDec, sinDecRate, sinDecCurve } = day;
   const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);

@@ -1,26 +1,31 @@
 import { DAY, HOUR, MINUTE, toDayNumber } from './calendarDay';
 import type { CalendarDay, Instant } from './calendarDay';
-import { EVENING, MORNING, crossing } from './crossing';
-import { daylight } from './daylight';
-import type { Daylight } from './daylight';
-import { ASR_SHADOW_LENGTHS, METHODS, nightShare } from './methods';
-import type { AsrSchool, HighLatRule, MethodName } from './methods';
+import { EVENING, MORNING } from './crossing';
+import type { Point } from './geography';
+import { isUmmAlQuraRamadan } from './hijri';
+import { ASR_SHADOW_LENGTHS, imsakOf, methodOf } from './methods';
+import type { AsrSchool, HighLatRule, Method, MethodChoice } from './methods';
 import type { Offsets, TimeName } from './prayers';
-import { solarDay } from './solarDay';
-import type { SolarDay } from './solarDay';
+import { neighbourOf, sunDay, twilight } from './twilight';
+import type { SunDay, Twilight } from './twilight';
 import { zoneOffset } from './zones';
 
-export type Site = { lat: number; lon: number; timezone: string };
+export type Site = Point & {
+  timezone: string;
+  /** An ISO code. */
+  country?: string;
+  /** In metres. */
+  elevation?: number;
+};
 
-export type Calculation = {
-  method: MethodName;
+export type Calculation = MethodChoice & {
   asrSchool: AsrSchool;
   highLatRule: HighLatRule;
   offsets?: Offsets;
 };
 
 export type DayTime = {
-  /** Unrounded, and without the offset. */
+  /** Unrounded, and without the method's minutes or the offset. */
   exact: Instant;
   /** The minute that screens, countdowns and alarms use. */
   at: Instant;
@@ -32,97 +37,120 @@ export type DayTimes = Record<TimeName, DayTime> & {
   sehriEnd: DayTime;
 };
 
-type Day = { meanNoon: Instant; lat: number; sun: SolarDay; light: Daylight };
-type Twilight = { exact: Instant; estimated: boolean };
+type Morning = Pick<DayTimes, 'sehriEnd' | 'fajr' | 'sunrise'>;
 
-/** An Isha sooner than this after noon is hours from the next Fajr. */
-const LATE_ISHA = 9 * HOUR;
+const HORIZON = -0.833;
+const NO_MINUTES = [0, 0, 0, 0, 0, 0] as const;
 
-function dayAround(meanNoon: Instant, lat: number, { asrSchool }: Calculation): Day {
-  const sun = solarDay(meanNoon);
-  return { meanNoon, lat, sun, light: daylight(sun, lat, ASR_SHADOW_LENGTHS[asrSchool]) };
-}
+/** A time nearer noon than this is too far from midnight to meet the next day's or the last. */
+const NEAR_MIDNIGHT = 11 * HOUR;
+
+const { ceil, floor, max, min } = Math;
 
 /** Near the date line, the noon of a place's date belongs to another UTC date. */
-function meanNoonOn(date: CalendarDay, { lon, timezone }: Site): Instant {
+function meanNoonOn(dayNumber: number, { lon, timezone }: Site): Instant {
   const sinceUtcMidnight = 12 * HOUR - lon * 4 * MINUTE;
-  const noon = toDayNumber(date) * DAY + sinceUtcMidnight;
-  return noon - Math.floor((sinceUtcMidnight + zoneOffset(timezone, noon)) / DAY) * DAY;
+  const noon = dayNumber * DAY + sinceUtcMidnight;
+  return noon - floor((sinceUtcMidnight + zoneOffset(timezone, noon)) / DAY) * DAY;
 }
 
-/** Fajr or Isha: the sun at `angle` below the horizon, else a share of the night on that side. */
-function twilight(day: Day, side: -1 | 1, angle: number, calculation: Calculation): Twilight {
+function horizonAt({ elevation = 0 }: Site, { highland }: Method): number {
+  return highland && elevation >= highland.fromMetres ? highland.horizon : HORIZON;
+}
+
+// Below, times are whole minutes since 1970. A margin or an offset stops short of the next time.
+
+function morningOf(day: SunDay, method: Method, calculation: Calculation): Morning {
   const { sun, light } = day;
-  const edge = side === MORNING ? light.sunrise : light.sunset;
-  const estimated = light.borrowed === 'all';
+  const minutes = method.minutes ?? NO_MINUTES;
+  const rule = method.season ?? calculation.highLatRule;
+  const { exact, estimated } = twilight(day, MORNING, method.fajrAngle, rule);
 
-  const own = crossing(sun, day.lat, -angle, side);
-  if (own !== undefined && side * (own - edge) > 0) return { exact: own, estimated };
+  const plainSunrise = floor(light.sunrise / MINUTE);
+  const plainFajr = min(floor(exact / MINUTE), plainSunrise - 1);
+  const sunrise = max(plainFajr + 1, min(plainSunrise + minutes[1], floor(sun.noon / MINUTE) - 1));
+  let fajr = min(plainFajr + minutes[0] + (calculation.offsets?.fajr ?? 0), sunrise - 1);
+  let sehriEnd = fajr - imsakOf(calculation);
 
-  const borrowed = estimated ? crossing(sun, light.lat, -angle, side) : undefined;
-  if (borrowed !== undefined) return { exact: borrowed, estimated };
-
-  const neighbour = dayAround(day.meanNoon + side * DAY, day.lat, calculation).light;
-  const farEdge = side === MORNING ? neighbour.sunset : neighbour.sunrise;
-  const share = nightShare(calculation.highLatRule, angle);
-  return { exact: edge + (farEdge - edge) * share, estimated: true };
-}
-
-function minuteBefore(exact: Instant, later = Infinity): Instant {
-  return Math.min(Math.floor(exact / MINUTE) * MINUTE, later - MINUTE);
-}
-
-function minuteAfter(exact: Instant, earlier: Instant): Instant {
-  return Math.max(Math.ceil(exact / MINUTE) * MINUTE, earlier + MINUTE);
-}
-
-function fajrOf(day: Day, calculation: Calculation): DayTime {
-  const angle = METHODS[calculation.method].fajrAngle;
-  const { exact, estimated } = twilight(day, MORNING, angle, calculation);
-  return { exact, at: minuteBefore(exact, minuteBefore(day.light.sunrise)), estimated };
-}
-
-function ishaOf(day: Day, maghrib: DayTime, calculation: Calculation): DayTime {
-  const method = METHODS[calculation.method];
-  const { exact, estimated } =
-    'ishaAngle' in method
-      ? twilight(day, EVENING, method.ishaAngle, calculation)
-      : { exact: maghrib.exact + method.ishaMinutes * MINUTE, estimated: maghrib.estimated };
-  const at = minuteAfter(exact, maghrib.at);
-  if (!estimated && exact < day.sun.noon + LATE_ISHA) return { exact, at, estimated };
-
-  const nextFajr = fajrOf(dayAround(day.meanNoon + DAY, day.lat, calculation), calculation);
+  if (sehriEnd < plainFajr && sehriEnd * MINUTE < sun.noon - NEAR_MIDNIGHT) {
+    const earliest = min(plainFajr, ceil(neighbourOf(day, MORNING).light.sunset / MINUTE) + 2);
+    fajr = max(fajr, earliest);
+    sehriEnd = max(sehriEnd, earliest);
+  }
   return {
-    exact: Math.min(exact, nextFajr.exact),
-    at: Math.min(at, nextFajr.at),
-    estimated: estimated || exact > nextFajr.exact,
+    sehriEnd: { exact, at: sehriEnd * MINUTE, estimated },
+    fajr: { exact, at: fajr * MINUTE, estimated },
+    sunrise: { exact: light.sunrise, at: sunrise * MINUTE, estimated: light.borrowed === 'all' },
   };
 }
 
-/** The six times of a place's calendar day. Rounding never shortens the fast. */
+function ishaAfter(
+  maghrib: Twilight,
+  day: SunDay,
+  method: Method,
+  rule: HighLatRule,
+  dayNumber: number,
+): Twilight {
+  const { ishaAngle, ishaMinutes = 0, ramadanIshaMinutes } = method;
+  if (ishaAngle !== undefined) return twilight(day, EVENING, ishaAngle, method.season ?? rule);
+  const minutes =
+    ramadanIshaMinutes && isUmmAlQuraRamadan(dayNumber) ? ramadanIshaMinutes : ishaMinutes;
+  return { exact: maghrib.exact + minutes * MINUTE, estimated: maghrib.estimated };
+}
+
+/** The times of a place's calendar day, always in order. Rounding never shortens the fast. */
 export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation): DayTimes {
-  const day = dayAround(meanNoonOn(date, site), site.lat, calculation);
+  const { asrSchool, highLatRule, offsets } = calculation;
+  const method = methodOf(calculation);
+  const minutes = method.minutes ?? NO_MINUTES;
+  const dayNumber = toDayNumber(date);
+  const day = sunDay(
+    meanNoonOn(dayNumber, site),
+    site.lat,
+    horizonAt(site, method),
+    ASR_SHADOW_LENGTHS[asrSchool],
+  );
   const { sun, light } = day;
-  const polar = light.borrowed === 'all';
 
-  const fajr = fajrOf(day, calculation);
-  const sunrise = { exact: light.sunrise, at: minuteBefore(light.sunrise), estimated: polar };
-  const dhuhr = { exact: sun.noon, at: minuteAfter(sun.noon, sunrise.at), estimated: false };
-  const asr = {
-    exact: light.asr,
-    at: minuteAfter(light.asr, dhuhr.at),
-    estimated: light.borrowed !== 'none',
+  const { sehriEnd, fajr, sunrise } = morningOf(day, method, calculation);
+  const dusk = method.maghribAngle
+    ? twilight(day, EVENING, method.maghribAngle, 'angle')
+    : { exact: light.sunset, estimated: sunrise.estimated };
+  const night = ishaAfter(dusk, day, method, highLatRule, dayNumber);
+
+  const plainDhuhr = ceil(sun.noon / MINUTE);
+  const plainAsr = max(ceil(light.asr / MINUTE), plainDhuhr + 1);
+  const plainMaghrib = max(ceil(dusk.exact / MINUTE), plainAsr + 1);
+  let maghrib = max(plainMaghrib + minutes[4] + (offsets?.maghrib ?? 0), plainAsr + 1);
+  let isha = max(ceil(night.exact / MINUTE) + minutes[5] + (offsets?.isha ?? 0), maghrib + 1);
+
+  // The next morning can itself be an hour and a half early, by an offset and imsak.
+  if ((isha + 90) * MINUTE > sun.noon + NEAR_MIDNIGHT) {
+    const next = morningOf(neighbourOf(day, EVENING), method, calculation);
+    maghrib = min(maghrib, next.sehriEnd.at / MINUTE - 1);
+    isha = min(isha, next.fajr.at / MINUTE);
+    night.estimated ||= night.exact > next.fajr.exact;
+    night.exact = min(night.exact, next.fajr.exact);
+  }
+  const asr = max(plainDhuhr + 1, min(plainAsr + minutes[3] + (offsets?.asr ?? 0), maghrib - 1));
+  const dhuhr = max(
+    sunrise.at / MINUTE + 1,
+    min(plainDhuhr + minutes[2] + (offsets?.dhuhr ?? 0), asr - 1),
+  );
+
+  return {
+    sehriEnd,
+    fajr,
+    sunrise,
+    dhuhr: { exact: sun.noon, at: dhuhr * MINUTE, estimated: false },
+    asr: { exact: light.asr, at: asr * MINUTE, estimated: light.borrowed !== 'none' },
+    maghrib: { exact: dusk.exact, at: maghrib * MINUTE, estimated: dusk.estimated },
+    isha: { exact: night.exact, at: isha * MINUTE, estimated: night.estimated },
   };
-  const maghrib = { exact: light.sunset, at: minuteAfter(light.sunset, asr.at), estimated: polar };
-  const isha = ishaOf(day, maghrib, calculation);
+}
 
-  const { offsets = {} } = calculation;
-  fajr.at += (offsets.fajr ?? 0) * MINUTE;
-  dhuhr.at += (offsets.dhuhr ?? 0) * MINUTE;
-  asr.at += (offsets.asr ?? 0) * MINUTE;
-  maghrib.at += (offsets.maghrib ?? 0) * MINUTE;
-  isha.at += (offsets.isha ?? 0) * MINUTE;
-  return { fajr, sunrise, dhuhr, asr, maghrib, isha, sehriEnd: fajr };
+export function hasImsak({ sehriEnd, fajr }: DayTimes): boolean {
+  return sehriEnd.at !== fajr.at;
 }
 
 export type EstimateReason = 'polar' | 'noShadow' | 'twilight';

@@ -3,8 +3,6 @@ import type { Instant } from './calendarDay';
 import { EVENING, MORNING, RADIANS_PER_DEGREE, crossing } from './crossing';
 import type { SolarDay } from './solarDay';
 
-const HORIZON = -0.833;
-
 /** At the very edge of polar day or night the times coincide, so stay this far inside it. */
 const POLAR_MARGIN_DEGREES = 0.5;
 
@@ -33,26 +31,34 @@ function asrAt(day: SolarDay, lat: number, shadowLengths: number): Instant | und
 }
 
 /** The nearest latitude where the noon sun casts a shadow and the midnight sun is down. */
-function nearestOrdinaryLatitude(day: SolarDay, lat: number): number {
+function nearestOrdinaryLatitude(day: SolarDay, lat: number, horizon: number): number {
   const hemisphere = Math.sign(lat);
   const summerTilt = hemisphere * declination(day);
-  const edge = Math.min(90 + summerTilt, 90 - summerTilt + HORIZON);
+  const edge = Math.min(90 + summerTilt, 90 - summerTilt + horizon);
   return hemisphere * (Math.min(edge, Math.abs(lat)) - POLAR_MARGIN_DEGREES);
 }
 
-export function daylight(day: SolarDay, lat: number, shadowLengths: number): Daylight {
-  const sunrise = crossing(day, lat, HORIZON, MORNING);
-  const sunset = crossing(day, lat, HORIZON, EVENING);
+export function daylight(
+  day: SolarDay,
+  lat: number,
+  horizon: number,
+  shadowLengths: number,
+): Daylight {
+  const sunrise = crossing(day, lat, horizon, MORNING);
+  const sunset = crossing(day, lat, horizon, EVENING);
   if (
     sunrise !== undefined &&
     sunset !== undefined &&
     Math.max(day.noon - sunrise, sunset - day.noon) < LONGEST_HALF_DAY
   ) {
     const ownAsr = asrAt(day, lat, shadowLengths);
-    const asr = ownAsr ?? asrAt(day, nearestOrdinaryLatitude(day, lat), shadowLengths);
+    const asr = ownAsr ?? asrAt(day, nearestOrdinaryLatitude(day, lat, horizon), shadowLengths);
     if (asr !== undefined && asr < sunset) {
       return { sunrise, asr, sunset, lat, borrowed: ownAsr === undefined ? 'asr' : 'none' };
     }
   }
-  return { ...daylight(day, nearestOrdinaryLatitude(day, lat), shadowLengths), borrowed: 'all' };
+  return {
+    ...daylight(day, nearestOrdinaryLatitude(day, lat, horizon), horizon, shadowLengths),
+    borrowed: 'all',
+  };
 }

@@ -35,7 +35,7 @@ export function fastStatus(now: Instant, { site, calculation, calendar }: Almana
     const firstTimes = dayTimes(site, ramadan.start, calculation);
     return { phase: 'sehri', ramadan, fast: { number: 1, date: ramadan.start, times: firstTimes } };
   }
-  if (now >= times.fajr.at) return { phase: 'fasting', ramadan, fast };
+  if (now >= times.sehriEnd.at) return { phase: 'fasting', ramadan, fast };
   if (now < startsAt) return { phase: 'waiting', ramadan, startsAt, fast };
   return { phase: 'sehri', ramadan, fast };
 }

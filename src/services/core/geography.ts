@@ -5,7 +5,7 @@ export type Point = { lat: number; lon: number };
 export const COORDINATE_LIMITS = { lat: 90, lon: 180 } as const;
 
 const EARTH_RADIUS_KM = 6371;
-const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** The haversine formula. */
 export function distanceKm(a: Point, b: Point): number {

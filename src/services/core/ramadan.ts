@@ -8,7 +8,7 @@ import type { HijriOptions } from './hijri';
 
 export type Ramadan = { year: number; start: CalendarDay; eid: CalendarDay };
 
-/** Sehri ends at `times.fajr`, and iftar is at `times.maghrib`. */
+/** Sehri ends at `times.sehriEnd`, and iftar is at `times.maghrib`. */
 export type Fast = { number: number; date: CalendarDay; times: DayTimes };
 
 function ramadanOf(year: number, calendar: HijriOptions): Ramadan {

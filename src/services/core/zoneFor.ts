@@ -1,9 +1,14 @@
 import lookUpZone from '@photostructure/tz-lookup';
 import { shifted } from './geography';
+import type { Point } from './geography';
 import { isSameZone } from './zones';
 
 const BORDER_KM = 50;
 const GRID_KM = 5;
+
+export function mappedZone({ lat, lon }: Point): string {
+  return lookUpZone(lat, lon);
+}
 
 /** The zone at a point. The map errs near borders, so the phone's zone wins if it is close by. */
 export function zoneFor(lat: number, lon: number, phoneZone: string): string {

@@ -9,6 +9,7 @@ const iana: {
   rules: string[];
   zones: Record<string, number>;
   aliases: Record<string, string>;
+  /** Each country's own zones, without those that it only shares a clock with. */
   countries: Record<string, string>;
 } = bundled;
 
@@ -65,6 +66,12 @@ export function isSameZone(a: string, b: string): boolean {
 /** The zones of these countries, given by ISO code, or of all. */
 export function zonesOf(countries = Object.keys(iana.countries)): string[] {
   return countries.flatMap((country) => iana.countries[country]?.split(' ') ?? []);
+}
+
+export function countryOfZone(zone: string): string | undefined {
+  const holding = (name: string): string | undefined =>
+    Object.keys(iana.countries).find((country) => zonesOf([country]).includes(name));
+  return holding(zone) ?? holding(canonical(zone));
 }
 
 export function dateIn(zone: string, at: Instant): CalendarDay {

@@ -4,7 +4,14 @@ import type { Locator } from './types';
 export const locator: Locator = {
   async obtainPermission(mayAsk) {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
-    return state === 'granted' || (state === 'prompt' && mayAsk);
+    if (state !== 'prompt' || !mayAsk) return state === 'granted';
+    // Only a read can prompt. Its timeout starts once the user has answered.
+    const answer = await currentPosition(navigator.geolocation, {
+      enableHighAccuracy: false,
+      timeout: 1,
+      maximumAge: Infinity,
+    });
+    return 'point' in answer || answer.problem !== 'denied';
   },
 
   read: (options) => currentPosition(navigator.geolocation, options),

@@ -4,6 +4,7 @@ import type { CalendarDay, Instant } from '../core/calendarDay';
 import type { DayTime } from '../core/dayTimes';
 import type { Point } from '../core/geography';
 import type { HijriDate } from '../core/hijri';
+import { oneLine } from '../core/plainText';
 import { dateIn, zoneOffset } from '../core/zones';
 import { strings } from './language';
 
@@ -17,6 +18,19 @@ export function formatTime(at: Instant, zone: string, clock24: boolean): string 
   const minutes = twoDigits(wallClock.getUTCMinutes());
   if (clock24) return `${twoDigits(hours)}:${minutes}`;
   return strings().time12(`${hours % 12 || 12}:${minutes}`, hours < 12);
+}
+
+/** The phone's reading of a place's time, with its weekday if that is another. */
+export function formatPhoneTime(
+  at: Instant,
+  zone: string,
+  phoneZone: string,
+  clock24: boolean,
+): string {
+  const t = strings();
+  const [time, date] = [formatTime(at, phoneZone, clock24), dateIn(phoneZone, at)];
+  if (date === dateIn(zone, at)) return time;
+  return t.timeOnDay(partsOf(date, t.shortWeekdays, t.shortMonths)[0], time);
 }
 
 export function formatMarkedTime(
@@ -119,7 +133,8 @@ export function splitDuration(milliseconds: number): Duration {
 
 /** Keeps a right-to-left name from reordering the sentence around it. */
 export function isolate(text: string): string {
-  return /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufefc]/.test(text) ? `\u2068${text}\u2069` : text;
+  const line = oneLine(text);
+  return /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line) ? `\u2068${line}\u2069` : line;
 }
 
 /** "7:04:09" */

@@ -1,4 +1,6 @@
 import type { PlaceAlmanac } from '../almanac';
+import { hasImsak } from '../core/dayTimes';
+import type { DayTime } from '../core/dayTimes';
 import { PRAYERS } from '../core/prayers';
 import type { Fast, Ramadan } from '../core/ramadan';
 import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } from './format';
@@ -16,11 +18,13 @@ export function timetableText(
   clock24: boolean,
 ): string {
   const t = strings();
+  const showsImsak = fasts.some(({ times }) => hasImsak(times));
+  const shown = (time: DayTime): string => formatMarkedTime(time, site.timezone, clock24);
   const line = ({ number, date, times }: Fast): string => {
-    const [sehri = '', iftar = ''] = [times.fajr, times.maghrib].map((time) =>
-      formatMarkedTime(time, site.timezone, clock24),
-    );
-    return t.share.row(number, formatDay(date), sehri, iftar);
+    const [day, sehri, iftar] = [formatDay(date), shown(times.sehriEnd), shown(times.maghrib)];
+    return showsImsak
+      ? t.share.rowWithImsak(number, day, sehri, shown(times.fajr), iftar)
+      : t.share.row(number, day, sehri, iftar);
   };
   const offsets = PRAYERS.flatMap((prayer) => {
     const minutes = calculation.offsets?.[prayer];
@@ -33,7 +37,7 @@ export function timetableText(
     t.share.method(t.methods[calculation.method].name),
     ...(offsets.length > 0 ? [t.share.offsets(t.list(offsets))] : []),
     '',
-    t.share.columns,
+    showsImsak ? t.share.columnsWithImsak : t.share.columns,
     ...fasts.map(line),
     '',
     ...(fasts.some(hasEstimate) ? [t.timetable.estimated] : []),

@@ -1,20 +1,28 @@
 // There is one GPS place, and it follows the phone.
+import { createStore } from 'zustand/vanilla';
+import { activePlace } from '../almanac';
 import { distanceKm } from '../core/geography';
-import type { Point } from '../core/geography';
 import { zoneFor } from '../core/zoneFor';
+import { clocksDiffer, isSameZone } from '../core/zones';
 import { onVisibilityChange } from '../device/appVisibility';
+import { onReconnect } from '../device/network';
 import type { PositionProblem } from '../device/types';
 import { formatPoint } from '../i18n/format';
 import { oneAtATime } from '../oneAtATime';
 import { refreshPhoneZone } from '../phoneZone';
+import { setFields } from '../storage/record';
 import type { Place } from '../storage/records/places';
+import { whereabouts } from '../storage/records/whereabouts';
 import { readPosition } from './readPosition';
-import { activatePlace, addPlace, findPlace, updatePlace } from './savedPlaces';
+import { activatePlace, findPlace, resetZone, updatePlace } from './savedPlaces';
 import { lookUpName } from './search';
-
-const MOVE_KM = 5;
+import { surroundingsOfPoint } from './surroundings';
+import { MOVE_KM, travelTo } from './travel';
 
 export type GpsProblem = PositionProblem | 'full';
+
+/** Whether the last attempt to follow the phone failed. */
+export const isPositionUnchecked = createStore(() => false);
 
 function gpsPlace(): Place | undefined {
   return findPlace(({ source }) => source === 'gps');
@@ -23,56 +31,64 @@ function gpsPlace(): Place | undefined {
 /** The times never wait for the name, which needs the network. */
 async function nameGpsPlace(): Promise<void> {
   const place = gpsPlace();
-  if (!place || place.name !== formatPoint(place)) return;
+  if (!place?.isActive || place.name !== formatPoint(place)) return;
   const name = await lookUpName(place);
-  if (name && gpsPlace()?.name === place.name) updatePlace(place.id, { name });
-}
-
-function moveTo(place: Place, point: Point): void {
-  const phoneZone = refreshPhoneZone();
-  const zone = zoneFor(point.lat, point.lon, phoneZone);
-  const zoneChosen = place.zoneChosen && zone === zoneFor(place.lat, place.lon, phoneZone);
-  const timezone = zoneChosen ? place.timezone : zone;
-  const name =
-    distanceKm(place, point) < MOVE_KM && place.name !== formatPoint(place)
-      ? place.name
-      : formatPoint(point);
-  updatePlace(place.id, { ...point, name, timezone, zoneChosen });
-}
-
-/** Reads the position at the user's request, and makes it the active place. */
-export async function locatePhone(signal: AbortSignal): Promise<GpsProblem | undefined> {
-  const position = await readPosition(true);
-  if ('problem' in position) return position.problem;
-  // The user has gone on to choose some other way.
-  if (signal.aborted) return undefined;
-
-  const known = gpsPlace();
-  if (known) {
-    moveTo(known, position.point);
-    activatePlace(known);
-  } else if (!addPlace({ ...position.point, source: 'gps' })) {
-    return 'full';
+  if (name && findPlace(({ id }) => id === place.id)?.name === place.name) {
+    updatePlace(place.id, { name, near: undefined });
   }
+}
+
+/** Near a border, the phone may have learnt its zone only after the place last moved. */
+async function recheckZone(place: Place): Promise<void> {
+  const phone = refreshPhoneZone();
+  if (place.zoneChosen || !clocksDiffer(place.timezone, phone, Date.now())) return;
+  if (isSameZone(zoneFor(place.lat, place.lon, phone), phone)) await resetZone(place);
+}
+
+/** `isWanted` is asked last of all, since the user may choose another place meanwhile. */
+async function moveToPhone(
+  mayAsk: boolean,
+  isWanted: () => boolean,
+): Promise<GpsProblem | undefined> {
+  const position = await readPosition(mayAsk);
+  if ('problem' in position) return position.problem;
+  const { point } = position;
+
+  let place = gpsPlace();
+  if (place && distanceKm(place, point) < MOVE_KM) {
+    await recheckZone(place);
+    if (!isWanted()) return undefined;
+  } else {
+    const surroundings = await surroundingsOfPoint(point);
+    if (!isWanted()) return undefined;
+    place = travelTo({ ...point, ...surroundings, source: 'gps' });
+    if (!place) return 'full';
+  }
+  if (!place.isActive || place.id !== activePlace()?.id) activatePlace(place);
+  setFields(whereabouts, { checkedAt: Date.now() });
+  isPositionUnchecked.setState(false, true);
   void nameGpsPlace();
   return undefined;
 }
 
+/** Reads the position at the user's request, and makes it the active place. */
+export function locatePhone(signal: AbortSignal): Promise<GpsProblem | undefined> {
+  const before = activePlace();
+  const isUnchanged = (): boolean => activePlace()?.id === before?.id;
+  return moveToPhone(true, () => !signal.aborted && (isUnchanged() || isFollowing()));
+}
+
+function isFollowing(): boolean {
+  return gpsPlace()?.isActive ?? false;
+}
+
 /** Moves the GPS place, if it is in use, without ever prompting. */
 export const followPhone = oneAtATime(async () => {
-  if (!gpsPlace()?.isActive) return;
-  const position = await readPosition(false);
-  const place = gpsPlace();
-  if (!place || 'problem' in position) return;
-
-  if (distanceKm(place, position.point) >= MOVE_KM) {
-    moveTo(place, position.point);
-    await nameGpsPlace();
-  } else if (!place.zoneChosen) {
-    // Near a border, the phone may have learnt its zone only after the place last moved.
-    const timezone = zoneFor(place.lat, place.lon, refreshPhoneZone());
-    if (timezone !== place.timezone) updatePlace(place.id, { timezone });
-  }
+  if (!isFollowing() || !(await moveToPhone(false, isFollowing))) return;
+  const now = Date.now();
+  whereabouts.update((known) => ({ ...known, checkedAt: known.checkedAt ?? now }));
+  isPositionUnchecked.setState(true, true);
+  void nameGpsPlace();
 });
 
 /** Follows the phone whenever the app comes forward. Returns how to stop. */
@@ -82,5 +98,6 @@ export function keepPlaceCurrent(): () => void {
     void followPhone();
   };
   catchUp();
-  return onVisibilityChange((visible) => visible && catchUp());
+  const stops = [onVisibilityChange((visible) => visible && catchUp()), onReconnect(nameGpsPlace)];
+  return () => stops.forEach((stop) => stop());
 }

@@ -2,13 +2,17 @@
 import { SECOND } from '../core/calendarDay';
 import type { Point } from '../core/geography';
 import { IDENTIFYING_HEADERS } from '../device/userAgent';
+import { language } from '../i18n/language';
 
 export type ServiceProblem = 'offline' | 'unavailable' | 'badAnswer';
-export type Answer = { body: unknown } | { problem: ServiceProblem };
+export type Answer<T> = { value: T } | { problem: ServiceProblem };
+
+/** Gives nothing for an answer that is not sound, which is then not remembered. */
+type Reader<T> = (body: unknown) => T | undefined;
 
 const TIMEOUT = 8 * SECOND;
 const REQUEST_GAP = 1.1 * SECOND;
-const MAX_BODY_LENGTH = 256 * 1024;
+const MAX_BODY_BYTES = 256 * 1024;
 const CITY_ZOOM = '10';
 
 export const MAX_RESULTS = 5;
@@ -21,16 +25,28 @@ function timeUntilTurn(): number {
   return REQUEST_GAP - Math.abs(Date.now() - lastSentAt);
 }
 
-async function request(url: string): Promise<Answer> {
+/** Stops reading at the limit, so an endless answer cannot fill the memory. */
+async function textUpToLimit(body: ReadableStream<Uint8Array>): Promise<string | undefined> {
+  const [reader, decoder] = [body.getReader(), new TextDecoder()];
+  let text = '';
+  for (let bytes = 0; bytes <= MAX_BODY_BYTES;) {
+    const { done, value } = await reader.read();
+    if (done) return text;
+    bytes += value.length;
+    text += decoder.decode(value, { stream: true });
+  }
+  return undefined;
+}
+
+async function request<T>(url: string, read: Reader<T>): Promise<Answer<T>> {
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), TIMEOUT);
   try {
     const response = await fetch(url, { headers: IDENTIFYING_HEADERS, signal: controller.signal });
     if (!response.ok) return { problem: 'unavailable' };
-    const declaredLength = Number(response.headers.get('content-length'));
-    const text = declaredLength > MAX_BODY_LENGTH ? undefined : await response.text();
-    if (text === undefined || text.length > MAX_BODY_LENGTH) return { problem: 'badAnswer' };
-    return { body: JSON.parse(text) };
+    const text = response.body && (await textUpToLimit(response.body));
+    const value = text ? read(JSON.parse(text)) : undefined;
+    return value === undefined ? { problem: 'badAnswer' } : { value };
   } catch (error) {
     return { problem: error instanceof SyntaxError ? 'badAnswer' : 'offline' };
   } finally {
@@ -40,33 +56,47 @@ async function request(url: string): Promise<Answer> {
   }
 }
 
-async function ask(
+async function ask<T>(
   path: string,
   query: Record<string, string>,
+  read: Reader<T>,
   signal?: AbortSignal,
-): Promise<Answer> {
-  const parameters = new URLSearchParams({ ...query, format: 'jsonv2', 'accept-language': 'en' });
+): Promise<Answer<T>> {
+  const parameters = new URLSearchParams({
+    ...query,
+    format: 'jsonv2',
+    'accept-language': language.getState().code,
+  });
   const url = `${path}?${parameters}`;
   const key = url.toLowerCase();
   // Waiting requests wake together: one goes, and the others look again.
   while (!cache.has(key) && timeUntilTurn() > 0) {
     await new Promise<void>((resolve) => setTimeout(resolve, timeUntilTurn()));
   }
-  if (cache.has(key)) return { body: cache.get(key) };
+  if (cache.has(key)) return { value: cache.get(key) as T };
   if (signal?.aborted) return { problem: 'offline' };
 
   lastSentAt = Date.now();
-  const answer = await request(url);
-  // An error object may be a passing fault.
-  if ('body' in answer && !('error' in Object(answer.body))) cache.set(key, answer.body);
+  const answer = await request(url, read);
+  if ('value' in answer) cache.set(key, answer.value);
   return answer;
 }
 
-export function askSearch(service: string, text: string, signal: AbortSignal): Promise<Answer> {
-  return ask(`${service}/search`, { q: text, limit: String(MAX_RESULTS) }, signal);
+export function askSearch<T>(
+  service: string,
+  text: string,
+  read: Reader<T>,
+  signal: AbortSignal,
+): Promise<Answer<T>> {
+  return ask(`${service}/search`, { q: text, limit: String(MAX_RESULTS) }, read, signal);
 }
 
 /** Two decimals, about a kilometre, name the town without giving away the house. */
-export function askReverse(service: string, { lat, lon }: Point): Promise<Answer> {
-  return ask(`${service}/reverse`, { lat: lat.toFixed(2), lon: lon.toFixed(2), zoom: CITY_ZOOM });
+export function askReverse<T>(
+  service: string,
+  { lat, lon }: Point,
+  read: Reader<T>,
+): Promise<Answer<T>> {
+  const query = { lat: lat.toFixed(2), lon: lon.toFixed(2), zoom: CITY_ZOOM };
+  return ask(`${service}/reverse`, query, read);
 }

@@ -2,7 +2,10 @@ import { MINUTE, SECOND } from '../core/calendarDay';
 import { locator } from '../device/locator';
 import type { PositionResult } from '../device/types';
 
-const ATTEMPT = { timeout: 12 * SECOND, maximumAge: MINUTE };
+/** A phone renews an approximate fix only about every ten minutes. */
+export const FIX_LIFETIME = 15 * MINUTE;
+
+const ATTEMPT = { timeout: 12 * SECOND, maximumAge: FIX_LIFETIME };
 
 /** Covers both attempts, for a receiver that never calls back at all. */
 const DEADLINE = 25 * SECOND;

@@ -1,17 +1,48 @@
-import { isKnownZone, zonesOf } from '../core/zones';
+import { HOUR, MINUTE } from '../core/calendarDay';
+import type { Instant } from '../core/calendarDay';
+import { plainDigits } from '../core/plainDigits';
+import { searchKey } from '../core/searchKey';
+import { isKnownZone, zoneOffset, zonesOf } from '../core/zones';
+import { countryNamed } from '../towns/gazetteer';
+import { searchTowns } from '../towns/townSearch';
+import type { TownIndex } from '../towns/townSearch';
 
-function searchable(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\s_/-]+/g, ' ')
-    .trim()
-    .toLowerCase();
+const UTC_OFFSET = /^(?:utc|gmt)?([+-])(\d\d?)(?:[:.]?(\d\d))?$/;
+
+function offsetIn(typed: string): number | undefined {
+  const plain = plainDigits(typed).replace(/\s/g, '').replace(/[−–]/, '-').toLowerCase();
+  if (plain === 'utc' || plain === 'gmt') return 0;
+  const [, sign, hours, minutes = 0] = UTC_OFFSET.exec(plain) ?? [];
+  return sign ? Number(`${sign}1`) * (Number(hours) * HOUR + Number(minutes) * MINUTE) : undefined;
 }
 
-/** The IANA zones whose name holds every typed word, the likely ones first. */
-export function searchZones(typed: string, likely: string[]): string[] {
-  const words = searchable(typed).split(' ');
-  const zones = new Set([...likely.filter(isKnownZone), ...zonesOf().sort(), 'Etc/UTC']);
-  return [...zones].filter((zone) => words.every((word) => searchable(zone).includes(word)));
+function byPlaceName(index: TownIndex, typed: string): string[] {
+  const key = searchKey(typed);
+  const countries = index.table.countries.filter(({ keys }) =>
+    keys.some((name) => name.startsWith(key)),
+  );
+  return [
+    ...searchTowns(index, typed).map(({ timezone }) => timezone),
+    ...zonesOf(countries.map(({ code }) => code)),
+  ];
+}
+
+/** The zones of an offset, a country, a town or an IANA name, the likely ones first. */
+export function searchZones(
+  typed: string,
+  likely: string[],
+  now: Instant,
+  index: TownIndex | undefined,
+): string[] {
+  const all = [...new Set([...likely.filter(isKnownZone), ...zonesOf().sort(), 'Etc/UTC'])];
+  const offset = offsetIn(typed);
+  if (offset !== undefined) return all.filter((zone) => zoneOffset(zone, now) === offset);
+  const key = searchKey(typed);
+  if (key === '') return all;
+
+  const country = index && countryNamed(index.table, typed);
+  if (country) return zonesOf([country.code]);
+  const byName = all.filter((zone) => searchKey(zone).includes(key));
+  const exact = byName.filter((zone) => searchKey(zone.slice(zone.lastIndexOf('/'))) === key);
+  return [...new Set([...exact, ...(index ? byPlaceName(index, typed) : []), ...byName])];
 }

@@ -3,12 +3,11 @@ import { loadSlots } from './disk';
 import { storageHealth } from './health';
 import { alarms } from './records/alarms';
 import { bells } from './records/bells';
-import { offsets } from './records/offsets';
 import { places } from './records/places';
 import { settings } from './records/settings';
 
 /** What Today needs. Every other record loads on first use, so that opening stays quick. */
-const AT_START_UP = [settings, places, offsets, bells, alarms];
+const AT_START_UP = [settings, places, bells, alarms];
 
 settings.subscribe(() => setLanguage(settings.get().locale));
 

@@ -22,8 +22,8 @@ export const common = {
   storage: {
     recordNames: {
       settings: 'settings',
-      places: 'places',
-      offsets: 'offsets',
+      places: 'places and offsets',
+      whereabouts: 'travel notes',
     },
     damaged: (list: string) =>
       `Some of your saved ${list} could not be read, so please check them. The rest is intact, and a copy of the damaged part is kept.`,

@@ -21,6 +21,7 @@ export const dates = {
   day: (weekday: string, day: number, month: string) => `${weekday} ${day} ${month}`,
   dayAndYear: (weekday: string, day: number, month: string, year: number) =>
     `${weekday} ${day} ${month} ${year}`,
+  timeOnDay: (weekday: string, time: string) => `${weekday} ${time}`,
   hijriDate: (day: number, month: string, year: number) => `${day} ${month} ${year}`,
   zoneWithOffset: (zone: string, offset: string) => `${zone} (${offset})`,
 

@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { common } from './common';
 import { dates } from './dates';
 import { devotions } from './devotions';
+import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
 import { quran } from './quran';
@@ -17,6 +18,7 @@ export const en = {
   ...common,
   ...dates,
   ...devotions,
+  ...methods,
   ...mosque,
   ...places,
   ...quran,

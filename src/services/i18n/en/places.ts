@@ -13,8 +13,6 @@ export const places = {
     chooseCity: 'Choose city',
     skip: 'Not now',
     title: 'Match your mosque',
-    intro: (method: string) =>
-      `The usual method for this place is ${method}. You can change all of this later.`,
     finish: 'Show my times',
   },
 
@@ -23,7 +21,7 @@ export const places = {
     searchLabel: 'Town or city',
     search: 'Search',
     searching: 'Searching…',
-    attribution: 'Place names © OpenStreetMap contributors',
+    attribution: 'Place names from GeoNames and © OpenStreetMap contributors',
     searchProblems: {
       empty: 'Type the name of a town or city.',
       noMatch: 'No place has that name. Check the spelling, or try a larger town nearby.',
@@ -44,7 +42,10 @@ export const places = {
     enterCoordinates: 'Enter coordinates',
     coordinates: 'Coordinates',
     axes: { lat: 'Latitude (−90 to 90)', lon: 'Longitude (−180 to 180)' },
-    axisHints: { lat: 'South is negative.', lon: 'West is negative.' },
+    axisHints: {
+      lat: 'South is negative. Or paste a whole position or a map link.',
+      lon: 'West is negative.',
+    },
     optionalName: 'Name (optional)',
     saveCoordinates: 'Use this place',
     coordinateProblems: {
@@ -63,21 +64,49 @@ export const places = {
         outOfRange: 'A longitude is between −180 and 180.',
       },
     },
+    pointProblems: {
+      ambiguous: 'This can be read in more than one way. Write it like 31.52, 74.35.',
+      linkWithoutPosition:
+        'This link holds no coordinates. Open it in the map, hold your finger on the place, and copy the numbers.',
+      wrongAxis: 'A position needs one latitude, N or S, and one longitude, E or W.',
+      conflictingSign: 'A sign and a letter disagree. South and west are negative.',
+      outOfRange:
+        'The latitude comes first, between −90 and 90, then the longitude, between −180 and 180.',
+    },
+    nearestTown: (town: string, km: number) => `Nearest town: ${town}, ${km} km away.`,
+    farFromTowns: 'If that is not where you mean, check the order and the minus signs.',
+    near: (coordinates: string, town: string) => `${coordinates} (near ${town})`,
     saved: 'Saved places',
     inUse: 'In use',
     followsPhone: 'Follows your phone',
+    unchecked: 'Position not checked',
     edit: (name: string) => `Edit ${name}`,
     editTitle: 'Edit place',
     name: 'Name',
     nameMissing: 'Enter a name.',
     zone: 'Time zone',
     clockNow: (zone: string, time: string) => `${zone}, where it is now ${time}`,
-    zoneSearchLabel: 'Search by city or region',
-    noZone: 'No zone has that name. Try your capital, or the largest city on the same clock.',
+    zoneSearchLabel: 'Town, country or UTC offset',
+    zoneAutomatic: 'Automatic',
+    zoneAutomaticDetail: 'From where the place is',
+    noZone: 'No zone matches. Try your country, its capital, or an offset such as UTC+5.',
     delete: 'Delete this place',
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteBody: 'You can add it again later.',
     deleteActiveBody: 'This place is in use. Times and alarms stop until you choose another.',
     deleteConfirm: 'Delete',
+  },
+
+  travel: {
+    arrived: (method: string, before: string) =>
+      `You have travelled, so the times now follow the local method, ${method}, in place of ${before}.`,
+    undo: 'Undo',
+    unchecked: (day: string, time: string) =>
+      `Your position could not be checked since ${day}, ${time}. If you have travelled, these times are wrong.`,
+    checkNow: 'Check now',
+    zoneChanged: (zone: string, place: string) =>
+      `Your phone is now on ${zone} time, but these times are for ${place}.`,
+    useHere: 'Use where I am',
+    keepPlace: 'Keep this place',
   },
 };

@@ -1,18 +1,7 @@
 export const settings = {
-  methods: {
-    MWL: { name: 'Muslim World League', region: 'Europe and much of the world' },
-    ISNA: { name: 'ISNA', region: 'United States and Canada' },
-    Egypt: { name: 'Egyptian General Authority', region: 'Egypt and parts of Africa' },
-    UmmAlQura: { name: 'Umm al-Qura', region: 'Saudi Arabia' },
-    Karachi: { name: 'Karachi', region: 'Pakistan, India and Bangladesh' },
-  },
-
   settings: {
     title: 'Settings',
-    method: 'Calculation method',
-    methodAngles: (fajr: number, isha: number) => `Fajr ${fajr}°, Isha ${isha}°`,
-    methodMinutes: (fajr: number, minutes: number) =>
-      `Fajr ${fajr}°, Isha ${minutes} min after Maghrib`,
+    methodAt: (place: string) => `Method for ${place}`,
     asrSchool: 'Asr school',
     asrSchools: {
       standard: { title: 'Standard', detail: 'Shafi’i, Maliki and Hanbali: the earlier Asr' },
@@ -26,6 +15,11 @@ export const settings = {
       seventh: { title: 'A seventh of the night', detail: 'The latest Fajr and the earliest Isha' },
     },
     display: 'Clock and calendar',
+    calendar: 'Hijri calendar',
+    calendars: {
+      tabular: { title: 'Tabular', detail: 'The arithmetic calendar' },
+      ummAlQura: { title: 'Umm al-Qura', detail: 'Saudi Arabia’s, shared by most of the Gulf' },
+    },
     clock24: '24-hour clock',
     azanSound: 'Azan sound',
     azanSounds: {
@@ -54,6 +48,11 @@ export const settings = {
         title: '© OpenStreetMap contributors',
         detail: 'Place search by Nominatim, and zone borders. Open Database Licence.',
       },
+      towns: {
+        title: 'GeoNames',
+        detail: 'Towns, cut to those of 15,000 people or more. CC BY 4.0.',
+      },
+      cldr: { title: 'Unicode CLDR', detail: 'Countries, weeks and plurals. Unicode licence.' },
       sun: { title: 'Astronomy Engine', detail: 'The sun’s position. MIT licence.' },
       zones: { title: 'IANA time zone database', detail: 'Clock rules, through Moment Timezone' },
       icons: { title: 'Ionicons', detail: 'Icons. MIT licence.' },

@@ -7,6 +7,7 @@ export const times = {
     maghrib: 'Maghrib',
     isha: 'Isha',
     sehri: 'Sehri ends',
+    imsak: 'Imsak',
     iftar: 'Iftar',
   },
 
@@ -32,6 +33,7 @@ export const times = {
     fastOn: (number: number, day: string) => `Fast ${number} · ${day}`,
     timeToEat: 'Time left to eat',
     sehriOver: 'Sehri has ended. Iftar in',
+    imsakBefore: (fajr: string) => `Imsak · Fajr is at ${fajr}`,
     sehriEnded: 'Sehri ended',
     ramadanOf: (year: number) => `Ramadan ${year}`,
     beginsIn: 'Ramadan begins in',

@@ -2,14 +2,14 @@ export const timetable = {
   timetable: {
     title: 'Ramadan Timetable',
     share: 'Share the timetable',
-    source: (place: string, zone: string, method: string) =>
-      `${place} · ${zone} · ${method} method`,
     fast: 'Fast',
     today: 'Today',
     todayIs: (day: string) => `Today, ${day}`,
     timeOf: (name: string, time: string) => `${name} ${time}`,
     rowLabel: (number: number, day: string, sehri: string, iftar: string) =>
       `Fast ${number}, ${day}. Sehri ends ${sehri}. Iftar ${iftar}.`,
+    rowLabelWithImsak: (number: number, day: string, imsak: string, fajr: string, iftar: string) =>
+      `Fast ${number}, ${day}. Sehri ends at imsak, ${imsak}. Fajr ${fajr}. Iftar ${iftar}.`,
     estimated: '≈ marks an estimate, for a day when the sun does not reach the usual angle here.',
     moonSighting: 'Local moon sighting may differ.',
     adjust: 'Adjust',
@@ -35,6 +35,9 @@ export const timetable = {
     },
     row: (number: number, day: string, sehri: string, iftar: string) =>
       `${number}. ${day}: ${sehri} – ${iftar}`,
+    rowWithImsak: (number: number, day: string, imsak: string, fajr: string, iftar: string) =>
+      `${number}. ${day}: ${imsak} (${fajr}) – ${iftar}`,
+    columnsWithImsak: 'Sehri ends at imsak (Fajr) – Iftar',
     columns: 'Sehri ends – Iftar',
   },
 

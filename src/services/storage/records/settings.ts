@@ -1,6 +1,6 @@
 import { array, number, object, string } from 'yup';
 import type { InferType } from 'yup';
-import { MAX_HIJRI_ADJUST } from '../../core/hijri';
+import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/hijri';
 import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/methods';
 import { AZAN_SOUNDS } from '../../core/notices';
 import { phoneUses24Hours } from '../../device/phoneClock';
@@ -19,14 +19,19 @@ export const serviceUrlSchema = string()
   .max(MAX_URL_LENGTH, () => strings().tooLong(MAX_URL_LENGTH))
   .matches(SERVICE_URL, () => strings().urlInvalid);
 
+const years = array(number().integer().required()).required().default([]);
+
 const schema = object({
+  /** The last that the user settled on. Jafari and Tehran go with them to new places. */
   method: oneOf(METHOD_NAMES).default('MWL'),
-  /** Until the user settles on a method, it follows the place. */
+  /** Until then, the method, the school and the calendar follow the place. */
   methodChosen: flag().default(false),
   asrSchool: oneOf(ASR_SCHOOLS).default('standard'),
   highLatRule: oneOf(HIGH_LAT_RULES).default('angle'),
   hijriAdjust: between(-MAX_HIJRI_ADJUST, MAX_HIJRI_ADJUST).integer().default(0),
-  shortRamadans: array(number().integer().required()).required().default([]),
+  calendar: oneOf(HIJRI_CALENDARS).default('tabular'),
+  shortRamadans: years,
+  longRamadans: years,
   clock24: flag().default(false),
   azanSound: oneOf(AZAN_SOUNDS).default('full'),
   searchUrl: serviceUrlSchema.default(DEFAULT_SEARCH_URL),

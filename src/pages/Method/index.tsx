@@ -1,0 +1,57 @@
+import { useDeferredValue, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Gone } from '../../components/connected/Gone';
+import { MethodChoices } from '../../components/connected/MethodChoices';
+import { Screen } from '../../components/connected/Screen';
+import { Note } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
+import { usePlace } from '../../contexts/records';
+import { almanacOf } from '../../services/almanac';
+import { likelyMethods, nationalMethod } from '../../services/core/defaultsFor';
+import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/methods';
+import type { MethodName } from '../../services/core/methods';
+import { isolate } from '../../services/i18n/format';
+import { Imsak } from './Imsak';
+import { OwnAngles } from './OwnAngles';
+
+const EVERYWHERE: MethodName[] = [
+  ...STANDARD_METHODS,
+  'Moonsighting',
+  'DiyanetEurope',
+  'Jafari',
+  'Own',
+];
+
+export function MethodPage({ placeId }: { placeId: string }): ReactElement {
+  const t = useStrings();
+  const place = usePlace(placeId);
+  // The rows stay where they are while the user compares them.
+  const [atFirst] = useState(place?.method);
+  // The long list is below the fold, so the page need not wait for it.
+  const showsCountries = useDeferredValue(true, false);
+  if (!place || !atFirst) return <Gone />;
+
+  const almanac = almanacOf(place);
+  const likely = [...new Set([...likelyMethods(place), atFirst])];
+  const others = EVERYWHERE.filter((method) => !likely.includes(method));
+  const countries = METHOD_NAMES.filter((method) => ![...likely, ...others].includes(method));
+  const ownAnglesIn = (methods: MethodName[]): ReactNode =>
+    place.method === 'Own' && methods.includes('Own') && <OwnAngles almanac={almanac} />;
+
+  return (
+    <Screen title={t.method.title}>
+      <Note>{`${isolate(place.name)}\n${t.method.hint}`}</Note>
+      <MethodChoices title={t.method.likely} methods={likely} almanac={almanac}>
+        {ownAnglesIn(likely)}
+        {!nationalMethod(place) && <Note>{t.method.noTimetable}</Note>}
+      </MethodChoices>
+      <Imsak almanac={almanac} />
+      <MethodChoices title={t.method.others} methods={others} almanac={almanac}>
+        {ownAnglesIn(others)}
+      </MethodChoices>
+      {showsCountries && (
+        <MethodChoices title={t.method.countries} methods={countries} almanac={almanac} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { AllMethodsRow, MethodChoices } from '../../components/connected/MethodChoices';
+import { useStrings } from '../../contexts/language';
+import type { PlaceAlmanac } from '../../services/almanac';
+import { defaultsFor } from '../../services/core/defaultsFor';
+import { STANDARD_METHODS } from '../../services/core/methods';
+import { isolate } from '../../services/i18n/format';
+
+export function Methods({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
+  const { site } = almanac;
+  const methods = new Set([defaultsFor(site).method, ...STANDARD_METHODS, site.method]);
+  return (
+    <MethodChoices
+      title={t.settings.methodAt(isolate(site.name))}
+      methods={[...methods]}
+      almanac={almanac}
+    >
+      <AllMethodsRow place={site} />
+    </MethodChoices>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/plain/Banner';
+import { useStrings } from '../../contexts/language';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import { useTodaysTimes } from '../../contexts/todaysTimes';
+import type { PlaceAlmanac } from '../../services/almanac';
+import { answerOffer, learnHeightFor, withNationalMethod } from '../../services/places/placeMethod';
+
+/** Those who came from release 0.1 keep their times until they say otherwise. */
+export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
+  const { site } = almanac;
+  const { marked } = useTimeFormat(site.timezone);
+  const timesWith = useTodaysTimes(almanac);
+  const offered = withNationalMethod(site);
+  useEffect(() => void learnHeightFor(offered.method, site), [offered.method, site]);
+
+  const lines = [offered, site].map(({ method, offsets }) => {
+    const { sehriEnd, maghrib } = timesWith({ method, offsets });
+    return t.method.offerTimes(t.methods[method].name, marked(sehriEnd), marked(maghrib));
+  });
+  if (Object.values(site.offsets).some(Boolean)) lines.push(t.method.offerDropsOffsets);
+  return (
+    <Banner
+      tone="info"
+      title={t.method.offerTitle}
+      message={lines.join('\n')}
+      action={{ label: t.method.offerAccept, onPress: () => answerOffer(site, true) }}
+      dismiss={{ label: t.method.offerDecline, onPress: () => answerOffer(site, false) }}
+      testID="timetable-offer"
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { activePlace } from '../almanac';
+import { defaultsFor, isShiaMethod } from '../core/defaultsFor';
+import type { Point } from '../core/geography';
+import type { MethodChoice } from '../core/methods';
+import { byPrayer } from '../core/prayers';
+import { formatPoint } from '../i18n/format';
+import { newId } from '../newId';
+import { places } from '../storage/records/places';
+import type { Place } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
+import type { Surroundings } from './surroundings';
+
+export type Spot = Point & Surroundings & Pick<Place, 'source'> & { name?: string };
+
+export const NO_OFFSETS = byPrayer(() => 0);
+
+export function methodChoiceOf({ method, ownAngles, imsak }: MethodChoice): MethodChoice {
+  return { method, ownAngles, imsak };
+}
+
+function startingMethod(spot: Spot): MethodChoice {
+  const { method, methodChosen } = settings.get();
+  if (methodChosen && isShiaMethod(method)) return { method };
+  // A method that has yet to meet its country's timetable says nothing of what the user prefers.
+  const atHome = [activePlace(), ...places.get()].find(
+    (place) => spot.country && place?.country === spot.country && !place.hasOffer,
+  );
+  return atHome ? methodChoiceOf(atHome) : { method: defaultsFor(spot).method };
+}
+
+export function newPlace({
+  lat,
+  lon,
+  timezone,
+  country,
+  elevation,
+  near,
+  source,
+  name,
+}: Spot): Place {
+  const site = { lat, lon, timezone, country, elevation, source };
+  return {
+    ...site,
+    ...startingMethod(site),
+    id: newId(),
+    ...(name ? { name } : { name: formatPoint(site), near }),
+    offsets: NO_OFFSETS,
+    zoneChosen: false,
+    isActive: false,
+    isPersonal: false,
+    createdAt: new Date().toISOString(),
+  };
+}

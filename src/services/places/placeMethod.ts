@@ -1,0 +1,52 @@
+// What a place owns of its times: the method, imsak and offsets.
+import { activePlace } from '../almanac';
+import { defaultsFor } from '../core/defaultsFor';
+import { METHODS } from '../core/methods';
+import type { MethodChoice, MethodName } from '../core/methods';
+import type { Prayer } from '../core/prayers';
+import { setFields } from '../storage/record';
+import { places } from '../storage/records/places';
+import type { Place } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
+import { NO_OFFSETS } from './newPlace';
+import { personalisePlace, updatePlace } from './savedPlaces';
+import { surroundingsOfNamed } from './surroundings';
+
+/** A place that was saved by release 0.1 has no height until a method needs it. */
+export async function learnHeightFor(method: MethodName, place: Place): Promise<void> {
+  if (place.elevation !== undefined || !METHODS[method].highland) return;
+  const { elevation = 0 } = await surroundingsOfNamed(place);
+  updatePlace(place.id, { elevation });
+}
+
+export function chooseMethod(place: Place, choice: MethodChoice): void {
+  personalisePlace(place.id, { ...choice, hasOffer: false, before: undefined });
+  setFields(settings, { method: choice.method });
+  void learnHeightFor(choice.method, place);
+}
+
+/** At the active place. */
+export function setOffset(prayer: Prayer, minutes: number): void {
+  const id = activePlace()?.id;
+  places.update((all) =>
+    all.map((place) =>
+      place.id === id
+        ? { ...place, offsets: { ...place.offsets, [prayer]: minutes }, isPersonal: true }
+        : place,
+    ),
+  );
+}
+
+/** Offsets go, since they stood in for the margins that the timetable has. */
+export function withNationalMethod(place: Place): Place {
+  return { ...place, method: defaultsFor(place).method, offsets: NO_OFFSETS };
+}
+
+/** One answer serves every place in the country. */
+export function answerOffer({ country }: Place, accepts: boolean): void {
+  for (const place of places.get().filter((each) => each.hasOffer && each.country === country)) {
+    const { method, offsets } = accepts ? withNationalMethod(place) : place;
+    updatePlace(place.id, { method, offsets, hasOffer: false });
+    void learnHeightFor(method, place);
+  }
+}

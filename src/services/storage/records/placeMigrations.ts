@@ -1,0 +1,37 @@
+import { object } from 'yup';
+import type { Site } from '../../core/dayTimes';
+import { defaultsFor, nationalMethod } from '../../core/defaultsFor';
+import { METHOD_NAMES } from '../../core/methods';
+import { MAX_OFFSET_MINUTES, byPrayer } from '../../core/prayers';
+import { countryOfZone } from '../../core/zones';
+import type { Migration } from '../codec';
+import { between, fieldsOf, oneOf } from '../shapes';
+
+const minutes = between(-MAX_OFFSET_MINUTES, MAX_OFFSET_MINUTES).integer().default(0);
+export const offsetsSchema = object(byPrayer(() => minutes));
+
+const OLD_SETTINGS = fieldsOf(object({ method: oneOf(METHOD_NAMES).default('MWL') }));
+const COORDINATES = /^-?[\d.]+, -?[\d.]+$/;
+
+/** Format 1 had one method and one set of offsets for all places. Each keeps its times. */
+export const givePlacesTheirMethod: Migration = async (data, borrow) => {
+  const { method } = await borrow('settings', OLD_SETTINGS);
+  const offsets = await borrow('offsets', fieldsOf(offsetsSchema));
+  return (data as unknown[]).map((item) => {
+    const place = Object(item) as Site & { name: string; zoneChosen: boolean };
+    const national = nationalMethod(place);
+    return {
+      ...place,
+      country: countryOfZone(place.timezone),
+      method,
+      offsets,
+      hasOffer: national !== undefined && national !== method,
+      // It did not record whether a name was the user's, so any name may be.
+      isPersonal:
+        !COORDINATES.test(place.name) ||
+        place.zoneChosen ||
+        Object.values(offsets).some(Boolean) ||
+        method !== defaultsFor(place).method,
+    };
+  });
+};

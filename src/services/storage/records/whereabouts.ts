@@ -1,0 +1,17 @@
+import { number, object, string } from 'yup';
+import { defineRecord } from '../record';
+import { fieldsOf } from '../shapes';
+
+export const whereabouts = defineRecord({
+  key: 'whereabouts',
+  name: (t) => t.storage.recordNames.whereabouts,
+  shape: fieldsOf(
+    object({
+      /** When the GPS place was last known to be right. */
+      checkedAt: number().optional(),
+      /** The phone's zone when the user last chose a place, or chose to keep it. */
+      phoneZone: string().optional(),
+    }),
+  ),
+  version: 1,
+});
