@@ -40,9 +40,9 @@ test.describe('on a small phone in Jakarta', () => {
   }) => {
     await app.open();
     await app.tap('choose-city');
-    await app.get('place-search').fill('Hyderabad');
-    await app.get('place-result').nth(1).waitFor();
-    await app.doubleTap('place-result', 2);
+    await app.get('place-search').fill('Muzaffar');
+    // Each row lies over another control of the next page.
+    await app.doubleTap('place-result', 3);
     await page.clock.runFor(1000);
     await expect(app.get('method-Karachi')).toBeChecked();
     await expect(app.get('asr-hanafi')).toBeChecked();

@@ -13,7 +13,8 @@ import type { Settings } from '../services/storage/records/settings';
 /** Suspends until the record has loaded. `select` must not build a new object. */
 export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T) => Part): Part {
   // React suspends even on a settled promise, unless it carries this mark.
-  use(Object.assign(record.load(), record.isLoaded() && { status: 'fulfilled' }));
+  const mark = record.isLoaded() && { status: 'fulfilled' as const, value: undefined };
+  use(Object.assign(record.load(), mark));
   return useSyncExternalStore(record.subscribe, () => select(record.get()));
 }
 
