@@ -1,2 +1,2 @@
-/** The two must be told apart without looking. */
-export type Haptic = 'tick' | 'success';
+/** They must be told apart without looking. */
+export type Haptic = 'tick' | 'success' | 'finish';

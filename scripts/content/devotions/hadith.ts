@@ -1,0 +1,58 @@
+import { searchLine } from '../../../src/services/core/hadithSearch';
+import {
+  HADITH_LISTS,
+  HADITH_PARTS,
+  keysFile,
+  textsFile,
+  titlesFile,
+} from '../../../src/services/library/hadith/files';
+import type { HadithLanguage, HadithLists } from '../../../src/services/library/hadith/files';
+import { packed } from '../packed';
+import { json, text } from '../source';
+import type { Output } from '../source';
+import { DAILY, FASTING, NAWAWI } from './hadithLists';
+import type { HadithRecord } from './hadithRecords';
+
+// Some references are in Arabic only. Bukhari's other books are not his Sahih, and a hadith whose
+// "origin" is in Muslim is another collector's.
+const BUKHARI = /Bukhari(?! in Khalq)|البخاري(?! في الأدب)|متفق عليه/;
+const MUSLIM = /Muslim|(?<!أصله في صحيح )مسلم|متفق عليه/;
+
+function listsOf(records: HadithRecord[]): HadithLists {
+  const ids = new Set(records.map(({ id }) => id));
+  const held = (list: number[]): number[] => list.filter((id) => ids.has(id));
+  const where = (matches: (reference: string) => boolean): number[] =>
+    records.filter(({ en }) => matches(en.reference)).map(({ id }) => id);
+  return {
+    nawawi: held(NAWAWI),
+    fasting: held(FASTING),
+    daily: held(DAILY),
+    bukhari: where((reference) => BUKHARI.test(reference)),
+    muslim: where((reference) => MUSLIM.test(reference)),
+    others: where((reference) => !BUKHARI.test(reference) && !MUSLIM.test(reference)),
+  };
+}
+
+function editionOf(records: HadithRecord[], language: HadithLanguage): Output[] {
+  const all = records.map(({ id, [language]: { title, ...body } }) => ({ id, title, body }));
+  const lines = all.map(({ id, title, body }) => searchLine(language, id, title, body.text));
+  const parts = Array.from({ length: HADITH_PARTS }, (_, part) => {
+    const inPart = all.filter(({ id }) => id % HADITH_PARTS === part);
+    const texts = Object.fromEntries(inPart.map(({ id, body }) => [id, body]));
+    return packed(textsFile(language, part), texts);
+  });
+  return [
+    json(titlesFile(language), Object.fromEntries(all.map(({ id, title }) => [id, title]))),
+    text(keysFile(language), lines.join('\n')),
+    ...parts,
+  ];
+}
+
+export function hadithFiles(records: HadithRecord[]): Output[] {
+  if (records.length === 0) return [];
+  return [
+    json(HADITH_LISTS, listsOf(records)),
+    ...editionOf(records, 'en'),
+    ...editionOf(records, 'ar'),
+  ];
+}

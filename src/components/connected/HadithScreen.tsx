@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useArabicAlone } from '../../contexts/devotions';
+import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
+import type { Loaded } from '../../contexts/useLoaded';
+import type { ShareOutcome } from '../../services/device/types';
+import { HADITH_VERSION } from '../../services/library/hadith/files';
+import type { Hadith } from '../../services/library/hadith/hadith';
+import { shareHadith } from '../../services/library/hadith/shareHadith';
+import { hasHadith } from '../../services/library/hadithPresence';
+import { Absent } from '../plain/Absent';
+import { Banner } from '../plain/Banner';
+import { Card } from '../plain/Card';
+import { Fact } from '../plain/Fact';
+import { Icon } from '../plain/Icon';
+import { IconButton } from '../plain/IconButton';
+import { Row } from '../plain/Row';
+import { Section } from '../plain/Section';
+import { Unloaded } from '../plain/Unloaded';
+import { ArabicText } from './ArabicText';
+import { BookmarkButton } from './BookmarkButton';
+import { Gone } from './Gone';
+import { Meaning } from './Meaning';
+import { Screen } from './Screen';
+import { DamageBanner } from './StorageBanners';
+
+const AT_SOURCE = 'https://hadeethenc.com';
+
+function Reading({ hadith }: { hadith: Hadith }): ReactElement {
+  const t = useStrings();
+  const isArabic = useArabicAlone();
+  const { grade, reference, explanation } = isArabic ? hadith.ar : hadith.en;
+  return (
+    <>
+      <Card padded testID="hadith-detail">
+        <ArabicText size={22}>{hadith.ar.text}</ArabicText>
+        <Meaning>{hadith.en.text}</Meaning>
+      </Card>
+      <Card>
+        <Fact label={t.hadith.grade} testID="hadith-grade">
+          {grade}
+        </Fact>
+        <Fact label={t.hadith.reference} testID="hadith-reference">
+          {reference}
+        </Fact>
+        <Row
+          role="link"
+          title={t.hadith.number(hadith.id)}
+          detail={t.hadith.version(HADITH_VERSION)}
+          onPress={() =>
+            Linking.openURL(`${AT_SOURCE}/${t.scriptureIn}/browse/hadith/${hadith.id}`)
+          }
+          end={<Icon name="open-outline" color="muted" size={18} />}
+          testID="hadith-credit"
+        />
+      </Card>
+      <Section title={t.hadith.explanation}>
+        <Card padded>
+          {isArabic ? (
+            <ArabicText size={18} testID="hadith-explanation">
+              {explanation}
+            </ArabicText>
+          ) : (
+            <Meaning testID="hadith-explanation">{explanation}</Meaning>
+          )}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function NoSuchHadith(): ReactElement {
+  const presence = useLoaded(hasHadith);
+  if (presence.state !== 'ready') return <Unloaded loaded={presence} />;
+  return presence.value ? <Gone /> : <Absent what="hadith" />;
+}
+
+type Props = { title: string; loaded: Loaded<Hadith | undefined>; children?: ReactNode };
+
+export function HadithScreen({ title, loaded, children }: Props): ReactElement {
+  const t = useStrings();
+  const [outcome, setOutcome] = useState<ShareOutcome>();
+  const hadith = loaded.value;
+  if (!hadith) {
+    return (
+      <Screen title={title}>
+        {loaded.state === 'ready' ? <NoSuchHadith /> : <Unloaded loaded={loaded} />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      titleAction={
+        <>
+          <BookmarkButton type="hadith" refId={`${hadith.id}`} name={t.hadith.number(hadith.id)} />
+          <IconButton
+            icon="share-social-outline"
+            label={t.hadith.share}
+            onPress={async () => setOutcome(await shareHadith(hadith))}
+            testID="share-hadith"
+          />
+        </>
+      }
+      footer={
+        (outcome === 'copied' && <Banner tone="info" message={t.hadith.copied} />) ||
+        (outcome === 'failed' && <Banner message={t.hadith.shareFailed} />)
+      }
+    >
+      <DamageBanner />
+      {children}
+      <Reading hadith={hadith} />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme';
+import { Text } from './Text';
+
+type Props = { label: string; testID: string; children: string };
+
+/** A card's row with a small label over its value. */
+export function Fact({ label, testID, children }: Props): ReactElement {
+  return (
+    <View accessible style={styles.fact}>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
+      <Text testID={testID}>{children}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

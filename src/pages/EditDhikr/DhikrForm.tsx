@@ -1,0 +1,81 @@
+import { useFormik } from 'formik';
+import { useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { object, string } from 'yup';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { TextField } from '../../components/plain/TextField';
+import { useStrings } from '../../contexts/language';
+import { MAX_TARGET, parseTarget } from '../../services/core/tasbeeh';
+import { strings } from '../../services/i18n/language';
+import type { DhikrFields } from '../../services/library/tasbeeh/ownDhikrs';
+import { DHIKR_WORDS } from '../../services/storage/records/tasbeeh';
+import type { OwnDhikr } from '../../services/storage/records/tasbeeh';
+
+type Values = Record<keyof DhikrFields, string>;
+
+const MAX_TARGET_LENGTH = 20;
+
+const schema = object({
+  name: DHIKR_WORDS.name.trim(),
+  arabic: DHIKR_WORDS.arabic.trim(),
+  target: string().test(
+    'target',
+    () => strings().tasbeeh.targetInvalid(MAX_TARGET),
+    (text = '') => parseTarget(text) !== undefined,
+  ),
+});
+
+/** What was typed outlives the page, by the dhikr's id. */
+const drafts = new Map<string | undefined, Values>();
+
+type Props = {
+  dhikr?: OwnDhikr;
+  /** Returns whether it was saved. */
+  onSubmit: (fields: DhikrFields) => boolean;
+};
+
+export function DhikrForm({ dhikr, onSubmit }: Props): ReactElement {
+  const t = useStrings();
+  const { id, name = '', arabic = '', target = 33 } = dhikr ?? {};
+  const isSaved = useRef(false);
+  const form = useFormik<Values>({
+    initialValues: drafts.get(id) ?? { name, arabic, target: `${target}` },
+    validationSchema: schema,
+    onSubmit: async (values) => {
+      const typed = parseTarget(values.target);
+      // The page stays in view as it closes, and a second Enter must not add a second dhikr.
+      if (typed === undefined || isSaved.current) return;
+      const words = { name: values.name.trim(), arabic: values.arabic.trim() };
+      isSaved.current = onSubmit({ ...words, target: typed });
+      if (isSaved.current) drafts.delete(id);
+    },
+  });
+  const { values } = form;
+  useEffect(() => void drafts.set(id, values), [id, values]);
+
+  const submit = (): void => void form.submitForm();
+  const field = (key: keyof Values) => ({
+    value: values[key],
+    error: form.submitCount > 0 ? form.errors[key] : undefined,
+    onChangeText: form.handleChange(key),
+    testID: `dhikr-${key}-field`,
+  });
+
+  return (
+    <Card padded>
+      <TextField label={t.tasbeeh.name} onSubmitEditing={submit} {...field('name')} />
+      <TextField label={t.tasbeeh.arabic} multiline {...field('arabic')} />
+      <TextField
+        label={t.tasbeeh.target}
+        hint={t.tasbeeh.targetHint(MAX_TARGET)}
+        inputMode="numeric"
+        maxLength={MAX_TARGET_LENGTH}
+        selectTextOnFocus
+        onSubmitEditing={submit}
+        {...field('target')}
+      />
+      <Button label={t.tasbeeh.save} onPress={submit} testID="dhikr-save" />
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useDeferredValue, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { Absent } from '../../components/plain/Absent';
+import { IconButton } from '../../components/plain/IconButton';
+import { TextField } from '../../components/plain/TextField';
+import { Unloaded } from '../../components/plain/Unloaded';
+import { useHadithIndex } from '../../contexts/devotions';
+import { useStrings } from '../../contexts/language';
+import { MAX_HADITH_QUERY } from '../../services/core/hadithSearch';
+import type { HadithIndex } from '../../services/library/hadith/hadith';
+import { Collections } from './Collections';
+import { Found } from './Found';
+
+function Finder({ index }: { index: HadithIndex }): ReactElement {
+  const t = useStrings();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  return (
+    <>
+      <TextField
+        label={t.hadith.search}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={MAX_HADITH_QUERY}
+        autoCapitalize="none"
+        returnKeyType="search"
+        action={
+          typed !== '' && (
+            <IconButton
+              icon="close"
+              label={t.hadith.clearSearch}
+              onPress={() => setTyped('')}
+              testID="hadith-search-clear"
+            />
+          )
+        }
+        testID="hadith-search"
+      />
+      {query === '' ? <Collections index={index} /> : <Found query={query} titles={index.titles} />}
+    </>
+  );
+}
+
+export function HadithPage(): ReactElement {
+  const t = useStrings();
+  const index = useHadithIndex();
+  return (
+    <Screen title={t.hadith.title} body="list">
+      {index.state !== 'ready' ? (
+        <Unloaded loaded={index} />
+      ) : index.value ? (
+        <Finder index={index.value} />
+      ) : (
+        <Absent what="hadith" />
+      )}
+    </Screen>
+  );
+}

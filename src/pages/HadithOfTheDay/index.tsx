@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import type { ReactElement } from 'react';
+import { Gone } from '../../components/connected/Gone';
+import { HadithScreen } from '../../components/connected/HadithScreen';
+import { Note } from '../../components/plain/Section';
+import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
+import { fromDayNumber, toDayNumber } from '../../services/core/calendarDay';
+import { formatFullDate } from '../../services/i18n/format';
+import { loadHadithOfTheDay } from '../../services/library/hadith/hadith';
+
+const isDate = (text: string): boolean =>
+  Number.isInteger(toDayNumber(text)) && fromDayNumber(toDayNumber(text)) === text;
+
+function OnDate({ date }: { date: string }): ReactElement {
+  const t = useStrings();
+  const loaded = useLoaded(useCallback(() => loadHadithOfTheDay(date), [date]));
+  return (
+    <HadithScreen title={t.hadith.ofTheDay} loaded={loaded}>
+      <Note testID="hadith-day">{formatFullDate(date)}</Note>
+    </HadithScreen>
+  );
+}
+
+/** A reminder names its own date, so that a late tap still opens that day's hadith. */
+export function HadithOfTheDayPage({ date }: { date: string }): ReactElement {
+  return isDate(date) ? <OnDate key={date} date={date} /> : <Gone />;
+}

@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ArabicText } from '../../components/connected/ArabicText';
+import { Meaning } from '../../components/connected/Meaning';
+import { Text } from '../../components/plain/Text';
+import { radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useArabicAlone } from '../../contexts/devotions';
+import type { Step } from '../../services/library/tasbeeh/counters';
+
+/** With its vowels, about what two lines hold. */
+const SHORT_ARABIC = 64;
+
+/** Long words scroll by themselves, since a drag on the target must never cancel a tap. */
+export function isLong({ arabic = '', transliteration }: Step): boolean {
+  return arabic.length > SHORT_ARABIC || transliteration !== undefined;
+}
+
+export const ShortWords = memo(function ShortWords({ step }: { step: Step }): ReactElement {
+  const [isArabic, isLarge] = [useArabicAlone(), useLargeText()];
+  return (
+    <View>
+      {step.arabic && (
+        <ArabicText centered size={isLarge ? 18 : 28} color="onNight">
+          {step.arabic}
+        </ArabicText>
+      )}
+      <Text variant="heading" color="onNight" centered numberOfLines={2} testID="dhikr-name">
+        {step.name}
+      </Text>
+      {step.meaning && !isArabic && !isLarge && (
+        <Text variant="caption" color="onNightMuted" centered>
+          {step.meaning}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+export const LongWords = memo(function LongWords({ step }: { step: Step }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView tabIndex={0} style={styles.card} contentContainerStyle={styles.content}>
+      <Text variant="label" color="muted" testID="dhikr-name">
+        {step.name}
+      </Text>
+      <ArabicText face={step.isQuran ? 'quran' : 'naskh'} size={20}>
+        {step.arabic}
+      </ArabicText>
+      {step.transliteration && (
+        <Meaning color="accent" testID="transliteration">
+          {step.transliteration}
+        </Meaning>
+      )}
+    </ScrollView>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexGrow: 0,
+    maxHeight: '30%',
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { IconButton } from '../../components/plain/IconButton';
+import { Unloaded } from '../../components/plain/Unloaded';
+import { useStrings } from '../../contexts/language';
+import { useField, useRecord } from '../../contexts/records';
+import { useKeepAwake } from '../../contexts/useKeepAwake';
+import { useLoaded } from '../../contexts/useLoaded';
+import { counterOf, openTasbeeh } from '../../services/library/tasbeeh/counters';
+import type { TasbeehTexts } from '../../services/library/tasbeeh/counters';
+import { dhikrs, tasbeeh } from '../../services/storage/records/tasbeeh';
+import { Counting } from './Counting';
+
+function Chosen({ texts }: { texts: TasbeehTexts }): ReactElement {
+  const t = useStrings();
+  const [own, id] = [useRecord(dhikrs), useField(tasbeeh, 'chosenId')];
+  const counter = useMemo(() => counterOf(t, texts, own, id), [t, texts, own, id]);
+  return <Counting key={counter.id} counter={counter} />;
+}
+
+export function TasbeehPage(): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const texts = useLoaded(openTasbeeh);
+  useKeepAwake();
+  return (
+    <Screen
+      title={t.tasbeeh.title}
+      titleAction={
+        <IconButton
+          icon="list"
+          label={t.tasbeeh.choose}
+          onPress={() => navigation.navigate('Dhikrs')}
+          testID="choose-dhikr"
+        />
+      }
+      body="list"
+    >
+      <DamageBanner />
+      {texts.value ? <Chosen texts={texts.value} /> : <Unloaded loaded={texts} />}
+    </Screen>
+  );
+}

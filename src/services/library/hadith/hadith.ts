@@ -1,0 +1,48 @@
+// Each of these gives undefined in a build without the hadith.
+import { loadContent } from '../../content/loadContent';
+import type { CalendarDay } from '../../core/calendarDay';
+import { findHadith, parseQuery } from '../../core/hadithSearch';
+import type { Script } from '../../core/hadithSearch';
+import { ofTheDay } from '../../core/ofTheDay';
+import { plainDigits } from '../../core/plainDigits';
+import { HADITH_LISTS, keysFile, textsFile, titlesFile } from './files';
+import type { HadithLanguage, HadithLists, HadithText } from './files';
+
+export type Hadith = Record<HadithLanguage, HadithText> & { id: number };
+export type HadithIndex = { lists: HadithLists; titles: Record<number, string> };
+
+export async function loadHadithIndex(language: HadithLanguage): Promise<HadithIndex | undefined> {
+  const [lists, titles] = await Promise.all([
+    loadContent(HADITH_LISTS),
+    loadContent(titlesFile(language)),
+  ]);
+  return lists && titles && { lists, titles };
+}
+
+export async function loadHadith(id: number): Promise<Hadith | undefined> {
+  const [en, ar] = await Promise.all(
+    (['en', 'ar'] as const).map(async (code) => (await loadContent(textsFile(code, id)))?.[id]),
+  );
+  return en && ar && { id, en, ar };
+}
+
+export async function loadHadithOfTheDay(date: CalendarDay): Promise<Hadith | undefined> {
+  const id = ofTheDay((await loadContent(HADITH_LISTS))?.daily ?? [], date);
+  return id === undefined ? undefined : loadHadith(id);
+}
+
+const linesByScript = new Map<Script, string[]>();
+
+async function linesOf(script: Script): Promise<string[]> {
+  const lines = linesByScript.get(script) ?? (await loadContent(keysFile(script)))?.split('\n');
+  if (lines) linesByScript.set(script, lines);
+  return lines ?? [];
+}
+
+/** By words in Arabic or English, or by HadeethEnc's number. */
+export async function searchHadith(typed: string): Promise<number[]> {
+  const query = parseQuery(typed);
+  if (query) return findHadith(await linesOf(query.script), query);
+  const id = Number(/\d+/.exec(plainDigits(typed))?.[0]);
+  return (await loadHadith(id)) ? [id] : [];
+}
