@@ -17,6 +17,9 @@ export type SunDay = {
   shadowLengths: number;
   sun: SolarDay;
   light: Daylight;
+  /** Kept once worked out, since a short night asks for each several times. */
+  before?: SunDay;
+  after?: SunDay;
 };
 
 export type Twilight = { exact: Instant; estimated: boolean };
@@ -34,7 +37,13 @@ export function sunDay(
 
 /** The day before, or the day after. */
 export function neighbourOf(day: SunDay, side: Side): SunDay {
-  return sunDay(day.meanNoon + side * DAY, day.lat, day.horizon, day.shadowLengths);
+  const known = side === MORNING ? day.before : day.after;
+  if (known) return known;
+  const other = sunDay(day.meanNoon + side * DAY, day.lat, day.horizon, day.shadowLengths);
+  const [earlier, later] = side === MORNING ? [other, day] : [day, other];
+  earlier.after = later;
+  later.before = earlier;
+  return other;
 }
 
 function nightShare(rule: HighLatRule, angle: number): number {
