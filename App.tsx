@@ -12,11 +12,15 @@ import { useStrings } from './src/contexts/language';
 import { useStorageHealth } from './src/contexts/records';
 import { IsDarkContext } from './src/contexts/theme';
 import { Routes } from './src/routes/Routes';
+import { handleNoticeEvent } from './src/services/alarms/answers';
+import { notifications } from './src/services/device/notifications';
 import { keepCurrent } from './src/services/lifecycle';
 import { openStorage } from './src/services/storage/open';
 
 // Reading starts at once, so that it overlaps the first render.
 void openStorage();
+// A delivery or an answer can start the app with no screen at all.
+notifications.listen(handleNoticeEvent);
 
 function Content(): ReactElement {
   const t = useStrings();

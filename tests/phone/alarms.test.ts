@@ -37,12 +37,10 @@ test('check 11: a hand-picked place keeps its instants when the phone’s zone c
   phone.zone = 'America/Toronto';
   await phone.setAppState('active');
 
-  expect(phone.text('fast-fajr')).toBe('Sehri ends 05:24 19:24 on your phone');
-  expect(phone.pending('sehri')[0].body).toBe('Lahore, Punjab, Pakistan (19:24 on your phone)');
+  expect(phone.text('fast-fajr')).toBe('Sehri ends 05:24 Fri 19:24 on your phone');
+  expect(phone.pending('sehri')[0].body).toBe('Lahore, Punjab, Pakistan (Fri 19:24 on your phone)');
   await phone.runUntil(inLahore('2027-02-13 09:00'));
-  expect(phone.notifee.delivered.map(({ deliveredAt }) => deliveredAt)).toEqual([
-    inLahore('2027-02-13 04:54'),
-  ]);
+  expect(phone.rings('sehri')).toEqual([inLahore('2027-02-13 04:54')]);
 });
 
 test('check 11: the GPS place, its zone and its alarms follow a traveller', async () => {
@@ -56,10 +54,9 @@ test('check 11: the GPS place, its zone and its alarms follow a traveller', asyn
   [phone.zone, phone.gps.point] = ['America/Toronto', TORONTO];
   await phone.open();
   await phone.wait();
-  expect(phone.disk.record('places')).toMatchObject([
-    { name: '43.65, -79.38', timezone: 'America/Toronto' },
-  ]);
-  expect(instants(phone.pending('sehri'))).toEqual(sehriAlarms(TORONTO, '2027-02-13', 7));
+  const active = phone.disk.record('places').find(({ isActive }) => isActive);
+  expect(active).toMatchObject({ timezone: 'America/Toronto', method: 'ISNA' });
+  expect(instants(phone.pending('sehri'))).toEqual(sehriAlarms(TORONTO, '2027-02-13', 7, 15));
 });
 
 test('the sehri notice is a wake-up alarm that carries its time', async () => {
@@ -70,7 +67,7 @@ test('the sehri notice is a wake-up alarm that carries its time', async () => {
     loopSound: true,
     timeoutAfter: 300_000,
     autoCancel: true,
-    actions: [{ title: 'Stop' }],
+    actions: [{ title: 'Stop' }, { title: 'Snooze' }],
   };
   expect(phone.pending('sehri')[0]).toMatchObject({
     title: 'Sehri ends at 05:24',
@@ -226,7 +223,7 @@ test('a clock nudged back after the alarm does not ring it again', async () => {
   jest.setSystemTime(inLahore('2027-02-13 04:52'));
   await phone.setAppState('active');
   await phone.runUntil(inLahore('2027-02-13 09:00'));
-  expect(phone.notifee.delivered).toHaveLength(1);
+  expect(phone.rings('sehri')).toHaveLength(1);
 });
 
 test('after a trial with the clock set forward, the real alarm is set again', async () => {

@@ -6,6 +6,7 @@ import { EVERY_ALARM, storedRecords } from '../support/storedRecords';
 const ringsOf = (phone, kind) => phone.notifee.delivered.filter(({ data }) => data.kind === kind);
 
 async function openAndClose(phone) {
+  phone.hasScreens = false;
   await phone.open();
   await phone.kill();
 }
@@ -44,4 +45,13 @@ test('a plan that replaces a full one loses nothing to the limit of 64', async (
   await phone.open();
   expect(phone.pending()).toHaveLength(43);
   expect(phone.pending('sehri').map(({ at }) => at)).toEqual(sehriAlarms(LAHORE, '2027-01-11', 7));
+});
+
+test('with "only in Ramadan", one opening carries sehri through the month', async () => {
+  const alarms = { sehriEnabled: true, sehriOnlyInRamadan: true };
+  const phone = newPhone({ stored: storedRecords({ alarms }), now: inLahore('2027-01-05 12:00') });
+  await openAndClose(phone);
+  await phone.runUntil(inLahore('2028-01-27 12:00'));
+  expect(phone.rings('sehri')).toEqual(sehriAlarms(LAHORE, '2027-02-08', 30));
+  expect(phone.rings('reminder')).toEqual([inLahore('2028-01-26 12:00')]);
 });

@@ -27,15 +27,15 @@ function ObstacleBanner({ obstacle }: { obstacle: Obstacle }): ReactElement {
 }
 
 /** Everything that would keep an alarm from ringing, each with the way to put it right. */
-export function ObstacleBanners(): ReactElement {
+export function ObstacleBanners({ gravestOnly }: { gravestOnly?: boolean }): ReactElement {
   const t = useStrings();
   const { obstacles, failed } = useAlarmStatus();
   return (
     <>
-      {obstacles.map((obstacle) => (
+      {obstacles.slice(0, gravestOnly ? 1 : undefined).map((obstacle) => (
         <ObstacleBanner key={JSON.stringify(obstacle)} obstacle={obstacle} />
       ))}
-      {failed && (
+      {failed && !(gravestOnly && obstacles.length > 0) && (
         <Banner
           message={t.alarms.failed}
           action={{ label: t.tryAgain, onPress: syncAlarms }}

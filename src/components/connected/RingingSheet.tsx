@@ -1,4 +1,35 @@
-/** A phone shows a ringing alarm, and its Stop action, in the system's own notification. */
-export function RingingSheet(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useAlarmStatus } from '../../contexts/alarmStatus';
+import { useStrings } from '../../contexts/language';
+import { canSnooze, snoozeRing, stopRing } from '../../services/alarms/answers';
+import { isReminder } from '../../services/core/notices';
+import { openLink } from '../../services/links';
+import { Button } from '../plain/Button';
+import { Sheet } from '../plain/Sheet';
+import { Text } from '../plain/Text';
+
+export function RingingSheet(): ReactElement | null {
+  const t = useStrings();
+  const { ringing: notice } = useAlarmStatus();
+  if (!notice) return null;
+  const stop = (): void => void stopRing(notice);
+  const snooze = canSnooze(notice) ? (): void => void snoozeRing(notice) : undefined;
+  const open = (): void => {
+    stop();
+    openLink(notice.link);
+  };
+  return (
+    // A half-asleep tap beside the sheet is no proof of being up.
+    <Sheet title={notice.title} onClose={snooze ?? stop}>
+      <Text color="muted">{notice.body}</Text>
+      {isReminder(notice) && <Button label={t.alarms.open} onPress={open} testID="open-ringing" />}
+      <Button
+        kind={isReminder(notice) ? 'secondary' : 'primary'}
+        label={notice.sound === 'silent' || isReminder(notice) ? t.ok : t.stop}
+        onPress={stop}
+        testID="stop-ringing"
+      />
+      {snooze && <Button kind="secondary" label={t.snooze} onPress={snooze} testID="snooze" />}
+    </Sheet>
+  );
 }

@@ -1,63 +1,74 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { Screen } from '../../components/connected/Screen';
+import { DamageBanner } from '../../components/connected/StorageBanners';
+import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Note, Section } from '../../components/plain/Section';
 import { useHasAnyAlarm } from '../../contexts/alarmStatus';
+import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
-import { useAlmanac } from '../../contexts/records';
-import { startTestAlarm } from '../../services/alarms/actions';
-import type { TestOutcome } from '../../services/alarms/actions';
+import { useActivePlace } from '../../contexts/records';
 import { syncAlarms } from '../../services/alarms/sync';
-import type { PlaceAlmanac } from '../../services/almanac';
 import { notifications } from '../../services/device/notifications';
-import { AlarmCards } from './AlarmCards';
+import { AgainBanner } from './AgainBanner';
+import { CustomAlarms } from './CustomAlarms';
+import { FastingCard } from './FastingCard';
 import { PowerManagerBanner } from './PowerManagerBanner';
-import { SetUntilRow } from './SetUntilRow';
-import { TestResult } from './TestResult';
+import { Reminders } from './Reminders';
+import { UpcomingRow } from './UpcomingRow';
+import { useTestAlarm } from './useTestAlarm';
 
-function AlarmsAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+function AlarmsIn({ zone }: { zone: string }): ReactElement {
   const t = useStrings();
+  const now = useMinute();
   const hasAnyAlarm = useHasAnyAlarm();
-  const [test, setTest] = useState<TestOutcome>();
+  const test = useTestAlarm();
   useEffect(() => void syncAlarms(), []);
 
   return (
-    <>
-      {(hasAnyAlarm || test) && <ObstacleBanners />}
-      <AlarmCards almanac={almanac} />
+    <Screen title={t.alarms.title} footer={test.result}>
+      <DamageBanner />
+      <AgainBanner />
+      {(hasAnyAlarm || test.wasTried) && <ObstacleBanners />}
+      <FastingCard />
+      <OtherClockNote zone={zone} at={now} />
       <Note>{t.alarms.bellsHint}</Note>
+      <CustomAlarms />
+      <Reminders />
       <Section title={t.alarms.check}>
+        <Card>
+          <UpcomingRow />
+        </Card>
+        <Button
+          kind="secondary"
+          icon="play"
+          label={t.alarms.test}
+          onPress={test.start}
+          testID="test-alarm"
+        />
         <Banner
           tone="info"
           message={t.alarms.systemNotes[notifications.system]}
           testID="system-note"
         />
         {hasAnyAlarm && <PowerManagerBanner />}
-        <Card>
-          <SetUntilRow zone={almanac.site.timezone} />
-        </Card>
-        <Button
-          kind="secondary"
-          icon="play"
-          label={t.alarms.test}
-          onPress={async () => setTest(await startTestAlarm())}
-          testID="test-alarm"
-        />
-        <TestResult outcome={test} />
       </Section>
-    </>
+    </Screen>
   );
 }
 
 export function AlarmsPage(): ReactElement {
   const t = useStrings();
-  const almanac = useAlmanac();
+  const place = useActivePlace();
+  if (place) return <AlarmsIn zone={place.timezone} />;
   return (
-    <Screen title={t.alarms.title}>{almanac ? <AlarmsAt almanac={almanac} /> : <NoPlace />}</Screen>
+    <Screen title={t.alarms.title}>
+      <NoPlace />
+    </Screen>
   );
 }

@@ -1,42 +1,75 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
+import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { Screen } from '../../components/connected/Screen';
 import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
-import { Note } from '../../components/plain/Section';
-import { useAlarmStatus } from '../../contexts/alarmStatus';
+import { Note, Section } from '../../components/plain/Section';
+import { useAlarmStatus, useHasAnyAlarm } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
-import { useActivePlace } from '../../contexts/records';
-import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
-import { flushSync } from '../../services/alarms/sync';
+import { useAlmanac, useSetting } from '../../contexts/records';
+import { usePhoneZone } from '../../contexts/timeFormat';
+import { flushSync, usableZone } from '../../services/alarms/sync';
+import { linesOf } from '../../services/alarms/wording';
+import type { Reader } from '../../services/alarms/wording';
 import { dateIn } from '../../services/core/zones';
-import { formatDayAndYear } from '../../services/i18n/format';
+import type { SystemNotice } from '../../services/device/noticeTypes';
+import { formatDayAndYear, formatTime } from '../../services/i18n/format';
+
+type RowProps = { notice: SystemNotice; zone: string; reader: Reader };
+
+function NoticeRow({ notice: { kind, at, sound, alerts }, zone, reader }: RowProps): ReactElement {
+  const t = useStrings();
+  const lines = alerts.map((alert) => {
+    const line = t.facts(linesOf(alert, reader));
+    return alert.kind === 'repeat' ? t.alarms.pendingRepeat(line) : line;
+  });
+  return (
+    <Row
+      icon={sound === 'sehri' ? 'alarm' : sound === 'silent' ? 'volume-mute' : 'notifications'}
+      title={t.facts([formatTime(at, zone, reader.clock24), t.editAlarm.sounds[sound]])}
+      detail={lines.join('\n')}
+      testID={`pending-${kind}-${new Date(at).toISOString()}`}
+    />
+  );
+}
 
 export function PendingPage(): ReactElement {
   const t = useStrings();
-  const phoneZone = usePhoneZone();
-  const zone = useActivePlace()?.timezone ?? phoneZone;
+  const almanac = useAlmanac();
+  const phoneZone = usableZone(usePhoneZone(), almanac?.site.timezone);
+  const zone = almanac?.site.timezone ?? phoneZone;
+  const reader = { almanac, phoneZone, clock24: useSetting('clock24') };
   const now = useMinute();
-  const { time } = useTimeFormat(zone);
+  const hasAnyAlarm = useHasAnyAlarm();
   const { pending } = useAlarmStatus();
   useEffect(flushSync, []);
 
+  // The later reminders to open the app only stand behind the first.
+  const reminder = pending.find(({ kind }) => kind === 'reminder');
+  const days = new Map<string, SystemNotice[]>();
+  for (const notice of pending.filter((each) => each.kind !== 'reminder' || each === reminder)) {
+    const date = dateIn(zone, notice.at);
+    days.set(date, [...(days.get(date) ?? []), notice]);
+  }
+  const whenEmpty = hasAnyAlarm ? t.alarms.nothingSet : t.alarms.pendingEmpty;
+
   return (
     <Screen title={t.alarms.pendingTitle}>
-      <Note>{pending.length > 0 ? t.alarms.pendingIntro : t.alarms.pendingEmpty}</Note>
+      {hasAnyAlarm && <ObstacleBanners />}
+      <Note testID="upcoming-note">{pending.length > 0 ? t.alarms.pendingIntro : whenEmpty}</Note>
       <OtherClockNote zone={zone} at={now} />
-      <Card tabIndex={0}>
-        {pending.map(({ id, kind, at, title }) => (
-          <Row
-            key={id}
-            title={t.alarms.pendingWhen(formatDayAndYear(dateIn(zone, at)), time(at))}
-            detail={title}
-            testID={`pending-${kind}-${new Date(at).toISOString()}`}
-          />
-        ))}
-      </Card>
+      {[...days].map(([date, notices]) => (
+        <Section key={date} title={formatDayAndYear(date)}>
+          <Card tabIndex={0}>
+            {notices.map((notice) => (
+              <NoticeRow key={notice.id} notice={notice} zone={zone} reader={reader} />
+            ))}
+          </Card>
+        </Section>
+      ))}
     </Screen>
   );
 }

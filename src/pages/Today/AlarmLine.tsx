@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/plain/Row';
 import type { RowProps } from '../../components/plain/Row';
-import { useAlarmStatus, useHasAnyAlarm } from '../../contexts/alarmStatus';
+import { useAlarm, useAlarmStatus, useHasAnyAlarm, useNextRing } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
-import { useRecord } from '../../contexts/records';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import { sehriObstacle } from '../../services/alarms/status';
+import { obstacleTo } from '../../services/alarms/status';
 import type { PlaceAlmanac } from '../../services/almanac';
+import { SEHRI } from '../../services/core/alarms';
 import type { Instant } from '../../services/core/calendarDay';
-import { nextAlert } from '../../services/core/planNotices';
 import { formatRelativeDay } from '../../services/i18n/format';
-import { alarms, sehriChoice } from '../../services/storage/records/alarms';
 
 /** The next sehri alarm, or what blocks it. */
 export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instant }): ReactElement {
@@ -19,21 +17,26 @@ export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instan
   const navigation = useNavigation();
   const zone = almanac.site.timezone;
   const format = useTimeFormat(zone);
-  const sehri = sehriChoice(useRecord(alarms));
+  const { alert, state } = useNextRing(useAlarm(SEHRI));
   const hasAnyAlarm = useHasAnyAlarm();
-  const { obstacles, failed } = useAlarmStatus();
+  const { obstacles, failed, again } = useAlarmStatus();
 
   const describe = (): RowProps => {
-    const obstacle = hasAnyAlarm ? sehriObstacle(obstacles) : undefined;
+    const obstacle = hasAnyAlarm ? obstacleTo('sehri', obstacles) : undefined;
     const warning = obstacle && t.alarmLine.blocked[obstacle.kind];
     // Battery saving is only a risk, so it does not take the alarm's place.
     const blocker = obstacle?.kind === 'battery' ? undefined : warning;
     if (blocker || failed)
       return { icon: 'warning', color: 'warning', title: blocker ?? t.alarmLine.failed };
-    if (!sehri.enabled) return { icon: 'alarm-outline', title: t.alarmLine.off };
-    const { at } = nextAlert('sehri', now, almanac, sehri);
-    const title = t.alarmLine.next(formatRelativeDay(at, now, zone), format.time(at));
-    return { icon: 'alarm', title, detail: warning ?? format.onPhone(at) };
+    const upcoming = (title: string, at: Instant): RowProps => ({
+      icon: 'alarm',
+      title,
+      detail: warning ?? format.onPhone(at),
+    });
+    if (again) return upcoming(t.alarmLine.again(format.time(again.at)), again.at);
+    if (state === 'off' || !alert) return { icon: 'alarm-outline', title: t.alarmLine.off };
+    const day = formatRelativeDay(alert.at, now, zone);
+    return upcoming(t.alarmLine.next(day, format.time(alert.at)), alert.at);
   };
 
   return <Row {...describe()} onPress={() => navigation.navigate('Alarms')} testID="open-alarms" />;

@@ -1,14 +1,16 @@
-import { activePlace } from '../almanac';
+import type { Alarm } from '../core/alarms';
 import { SECOND } from '../core/calendarDay';
+import { noticeOf } from '../core/planNotices';
+import { dateIn } from '../core/zones';
 import type { Obstacle } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
-import { formatTime } from '../i18n/format';
-import { strings } from '../i18n/language';
+import { RING_TIME } from '../device/ringTime';
 import { phoneZone } from '../phoneZone';
-import { settings } from '../storage/records/settings';
+import { changeAlarm } from '../storage/records/alarms';
+import { alarmInputs } from './inputs';
 import { alarmStatus, forbidsNotices } from './status';
-import { syncAlarms } from './sync';
-import { GRACE } from './wantedNotices';
+import { syncAlarms, usableZone } from './sync';
+import { worded } from './wording';
 
 export type TestOutcome = 'set' | 'forbidden' | 'failed';
 
@@ -21,6 +23,11 @@ export async function askPermissionAndSync(): Promise<void> {
   await syncAlarms();
 }
 
+export function switchAlarm(alarm: Alarm, enabled: boolean): void {
+  changeAlarm(alarm, { enabled });
+  if (enabled) void askPermissionAndSync();
+}
+
 /** What a tap on an obstacle's banner does, where anything can be done. */
 export function remedyFor(obstacle: Obstacle): (() => Promise<void>) | undefined {
   if (obstacle.kind === 'unasked') return askPermissionAndSync;
@@ -30,23 +37,18 @@ export function remedyFor(obstacle: Obstacle): (() => Promise<void>) | undefined
 
 /** Sets a test that rings as the sehri alarm does, by the same route. */
 export async function startTestAlarm(): Promise<TestOutcome> {
-  const t = strings();
   await askPermissionAndSync();
   if (alarmStatus.getState().obstacles.some(forbidsNotices)) return 'forbidden';
 
+  const inputs = alarmInputs();
+  const zone = usableZone(phoneZone.getState(), inputs.almanac?.site.timezone);
   const at = Date.now() + TEST_DELAY;
-  const zone = activePlace()?.timezone ?? phoneZone.getState();
-  const time = formatTime(at, zone, settings.get().clock24);
+  const times = { date: dateIn(zone, at), at, eventAt: at, staleAt: at + RING_TIME };
+  const test = noticeOf([
+    { id: 'test', alarm: 'test', kind: 'test', anchor: 'clock', sound: 'sehri', ...times },
+  ]);
   try {
-    await notifications.schedule({
-      id: 'test',
-      kind: 'test',
-      at,
-      staleAt: at + GRACE,
-      sound: 'sehri',
-      title: t.notice.test(time),
-      body: t.notice.testBody,
-    });
+    await notifications.schedule(worded(test, { ...inputs, phoneZone: zone }));
   } catch {
     return 'failed';
   }

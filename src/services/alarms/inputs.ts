@@ -1,39 +1,55 @@
 // All that the plan is made from. A change of anything else starts no sync.
 import { ALMANAC_RECORDS, activeAlmanac } from '../almanac';
-import type { Almanac } from '../core/almanac';
-import type { AlarmChoices } from '../core/notices';
+import type { PlaceAlmanac } from '../almanac';
+import { bellAlarm } from '../core/alarms';
+import type { Alarm } from '../core/alarms';
+import type { Sound } from '../core/notices';
+import { PRAYERS } from '../core/prayers';
 import { playableAzan } from '../device/bundledSounds';
+import { notifications } from '../device/notifications';
 import { language } from '../i18n/language';
-import { isInDoubt } from '../storage/health';
-import { alarms, sehriChoice } from '../storage/records/alarms';
+import { isInDoubt, storageHealth } from '../storage/health';
+import { alarmOptions } from '../storage/records/alarmOptions';
+import { alarms } from '../storage/records/alarms';
 import { bells } from '../storage/records/bells';
 import { settings } from '../storage/records/settings';
 
 export type AlarmInputs = {
-  almanac: Almanac;
-  placeName: string;
-  choices: AlarmChoices;
+  /** Undefined while there is no place. */
+  almanac?: PlaceAlmanac;
+  /** Those that are on, the bells among them. */
+  alarms: Alarm[];
+  ringsAgain: boolean;
   clock24: boolean;
+  /** Defaults may be standing in for what the user chose. */
+  areInDoubt: boolean;
 };
 
 const RECORDS = [...ALMANAC_RECORDS, alarms, bells];
 
-/** Undefined while there is no place. */
-export function alarmInputs(): AlarmInputs | undefined {
-  const almanac = activeAlmanac();
-  if (!almanac) return undefined;
-  const { clock24, azanSound } = settings.get();
-  const choices = {
-    sehri: sehriChoice(alarms.get()),
-    iftarEnabled: alarms.get().iftarEnabled,
-    bells: bells.get(),
-    azanSound: playableAzan(azanSound),
-  };
-  return { almanac, placeName: almanac.site.name, choices, clock24 };
+/** The user has changed an alarm since the damage was found, and means what the page shows. */
+let isDoubtOverruled = false;
+
+export function playableSound({ sound, anchor }: Pick<Alarm, 'sound' | 'anchor'>): Sound {
+  if (sound !== 'full' && sound !== 'short') return sound;
+  // The full recording lacks the line that a Fajr azan adds.
+  return playableAzan(notifications.playsLongSounds && anchor !== 'fajr' ? sound : 'short');
 }
 
-export function areInputsInDoubt(): boolean {
-  return RECORDS.some(isInDoubt);
+export function alarmInputs(): AlarmInputs {
+  const { clock24, azanSound } = settings.get();
+  const modes = bells.get();
+  const ringingBells = PRAYERS.filter((prayer) => modes[prayer] !== 'off').map((prayer) =>
+    bellAlarm(prayer, modes[prayer] === 'azan' ? azanSound : 'silent'),
+  );
+  const chosen = [...alarms.get().filter(({ enabled }) => enabled), ...ringingBells];
+  return {
+    almanac: activeAlmanac(),
+    alarms: chosen.map((alarm) => ({ ...alarm, sound: playableSound(alarm) })),
+    ringsAgain: alarmOptions.get().ringsAgain,
+    clock24,
+    areInDoubt: !isDoubtOverruled && RECORDS.some(isInDoubt),
+  };
 }
 
 export function onAlarmInputsChange(listener: () => void): () => void {
@@ -44,7 +60,8 @@ export function onAlarmInputsChange(listener: () => void): () => void {
     known = current;
   };
   const stops = [
-    ...RECORDS.map((record) => record.subscribe(compare)),
+    ...[alarms, bells].map((record) => record.subscribe(() => (isDoubtOverruled = true))),
+    ...[...RECORDS, alarmOptions, storageHealth].map((store) => store.subscribe(compare)),
     language.subscribe(listener),
   ];
   return () => stops.forEach((stop) => stop());

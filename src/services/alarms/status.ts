@@ -1,26 +1,41 @@
 import { createStore } from 'zustand/vanilla';
-import type { Obstacle, PendingNotice } from '../device/noticeTypes';
+import type { Alert, Sound } from '../core/notices';
+import type { SetUntil } from '../core/runOut';
+import type { Obstacle, ShownNotice, SystemNotice } from '../device/noticeTypes';
 
 /** What the system reported at the end of the last sync. */
 export type AlarmStatus = {
   obstacles: Obstacle[];
   /** Soonest first. */
-  pending: PendingNotice[];
+  pending: SystemNotice[];
+  setUntil: SetUntil;
+  /** What is sounding, or still waits for an answer. */
+  ringing?: ShownNotice;
+  /** The next repeat of a ring that has been snoozed or missed. */
+  again?: SystemNotice;
   /** The system refused or lost a notice, or could not be asked. */
   failed: boolean;
+  /** False from a change until the system has been told of it. */
+  isCurrent: boolean;
 };
 
 export const alarmStatus = createStore<AlarmStatus>(() => ({
   obstacles: [],
   pending: [],
+  setUntil: {},
   failed: false,
+  isCurrent: false,
 }));
 
 export function forbidsNotices({ kind }: Obstacle): boolean {
   return kind === 'denied' || kind === 'unasked';
 }
 
-/** The gravest obstacle that bears on the sehri alarm. */
-export function sehriObstacle(obstacles: Obstacle[]): Obstacle | undefined {
-  return obstacles.find((obstacle) => obstacle.kind !== 'channel' || obstacle.sound === 'sehri');
+/** The gravest obstacle that bears on a sound. */
+export function obstacleTo(sound: Sound, obstacles: Obstacle[]): Obstacle | undefined {
+  return obstacles.find((obstacle) => obstacle.kind !== 'channel' || obstacle.sound === sound);
+}
+
+export function alertsIn(notices: SystemNotice[]): Alert[] {
+  return notices.flatMap(({ alerts }) => alerts);
 }

@@ -1,99 +1,114 @@
-import { SECOND } from '../core/calendarDay';
-import type { Instant } from '../core/calendarDay';
-import { isAppVisible } from '../device/appVisibility';
-import type { Obstacle, PendingNotice, SystemNotice } from '../device/noticeTypes';
+import { byTime } from '../core/notices';
+import type { Alert, Sound } from '../core/notices';
+import { findRung, keepingSet, observed } from '../core/ringLog';
+import type { Entry } from '../core/ringLog';
+import { gapsIn, setUntil } from '../core/runOut';
+import { isKnownZone } from '../core/zones';
+import type { SystemNotice } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
 import { oneAtATime } from '../oneAtATime';
 import { refreshPhoneZone } from '../phoneZone';
+import { saveRecords } from '../storage/disk';
 import { openStorage } from '../storage/open';
-import { alarmInputs, areInputsInDoubt } from './inputs';
-import { isTooLate } from './lateness';
-import { alarmStatus, forbidsNotices } from './status';
+import { rings } from '../storage/records/rings';
+import { applyPlan, isAmong } from './apply';
+import { alarmInputs } from './inputs';
+import type { AlarmInputs } from './inputs';
+import { wantedNotices } from './plan';
+import type { Wanted } from './plan';
+import { findRinging, withdrawUntimely } from './shown';
+import { alarmStatus, alertsIn } from './status';
 import type { AlarmStatus } from './status';
-import { GRACE, wantedNotices } from './wantedNotices';
 
 /** Long enough that a run of taps on a stepper makes one sync. */
 const SETTLE_TIME = 600;
 
-/** Arming a notice again just as it fires could ring it twice. */
-const IMMINENT = 5 * SECOND;
-
-/** What one sync knows of the moment that it runs in. */
-type Run = { now: Instant; phoneZone: string; obstacles: Obstacle[] };
-
 let timer: ReturnType<typeof setTimeout> | undefined;
-let lastDeliveredAt: Instant | undefined;
 
-export function noteDelivery(notice: PendingNotice): void {
-  lastDeliveredAt = notice.at;
+/** Deliveries since the last sync. One may be cleared from view before a sync can look. */
+const heard: Alert[] = [];
+
+export function noteDelivery({ alerts }: SystemNotice): void {
+  heard.push(...alerts);
 }
 
-/** A clock nudged back must not plan again what has just rung. One set far back starts afresh. */
-function planningTime(): Instant {
-  const now = Date.now();
-  if (lastDeliveredAt !== undefined && lastDeliveredAt - now > GRACE) lastDeliveredAt = undefined;
-  return Math.max(now, lastDeliveredAt ?? now);
+async function changeLog(change: (log: Entry[]) => Entry[]): Promise<void> {
+  if (JSON.stringify(change(rings.get())) === JSON.stringify(rings.get())) return;
+  rings.update(change);
+  await saveRecords();
 }
 
-function isAmong(notices: PendingNotice[], { id, at }: PendingNotice): boolean {
-  return notices.some((other) => other.id === id && other.at === at);
+function observing(pending: SystemNotice[], shown: Alert[]): (log: Entry[]) => Entry[] {
+  // A tab's notices go when it closes, so their going proves nothing.
+  const held = notifications.system === 'browser' ? [] : alertsIn(pending).sort(byTime);
+  const evidence = { now: Date.now(), held, shown };
+  return (log) => observed(log, evidence);
 }
 
-/** The system can be late with a notice that is due, and cancelling it would silence it. */
-function isStillComing(notice: PendingNotice, { now, phoneZone, obstacles }: Run): boolean {
-  if (isTooLate(notice, now, obstacles)) return false;
-  if (notice.kind === 'test') return true;
-  if (notice.at > now) return false;
-  return isAmong(wantedNotices(notice.at - 1, alarmInputs(), phoneZone), notice);
+function soundsOf({ alarms }: AlarmInputs): Sound[] {
+  // The test needs its sound with every alarm off, and a reminder to open the app needs the chime.
+  const sounds = alarms.map(({ sound }) => sound);
+  return [...new Set<Sound>(sounds.length > 0 ? [...sounds, 'chime'] : ['sehri'])];
 }
 
-async function applyPlan(wanted: SystemNotice[], run: Run): Promise<void> {
+/** A phone may name a zone that is newer than the app. */
+export function usableZone(zone: string, placeZone = 'UTC'): string {
+  return isKnownZone(zone) ? zone : placeZone;
+}
+
+function report(listed: SystemNotice[], { toSet, untouched, unset }: Wanted): Partial<AlarmStatus> {
+  const isAhead = ({ at }: SystemNotice): boolean => at > Date.now();
+  const pending = listed.filter(isAhead).sort(byTime);
+  const missing = toSet.filter((notice) => isAhead(notice) && !isAmong(pending, notice));
+  const isStray = (notice: SystemNotice): boolean =>
+    notice.kind !== 'test' && !isAmong(toSet, notice) && !isAmong(untouched, notice);
+  return {
+    pending,
+    setUntil: setUntil(alertsIn(pending), gapsIn([...unset, ...alertsIn(missing)])),
+    again: pending.find(
+      ({ kind, alerts }) => kind === 'repeat' && findRung(rings.get(), alerts[0]),
+    ),
+    failed: missing.length > 0 || pending.some(isStray),
+  };
+}
+
+async function reconcile(): Promise<Partial<AlarmStatus>> {
+  const shown = await withdrawUntimely();
+  void rings.load();
+  if (!(await openStorage())) return {};
+  // A sleeper must not wait for the plan before Stop is offered.
+  if (shown.length > 0) alarmStatus.setState({ ringing: await findRinging(rings.get()) });
+
+  const obstacles = await notifications.prepare(soundsOf(alarmInputs()));
   const pending = await notifications.pending();
-  const unwanted = pending.filter(
-    (notice) => !isAmong(wanted, notice) && !isStillComing(notice, run),
-  );
-  // Cancelling comes first, because a full iOS drops the oldest.
-  await Promise.allSettled(unwanted.map(({ id }) => notifications.cancel(id)));
+  const inputs = alarmInputs();
+  const phoneZone = usableZone(refreshPhoneZone(), inputs.almanac?.site.timezone);
+  const observe = observing(pending, [...heard.splice(0), ...alertsIn(shown)]);
+  const log = observe(rings.get());
+  const wanted = wantedNotices(inputs, { now: Date.now(), phoneZone, obstacles, pending, log });
 
-  // A listed notice may not be armed (Android) or may keep an old zone (iOS), so all are set anew.
-  const toArm = wanted.filter(
-    (notice) => notice.at > Date.now() + (isAmong(pending, notice) ? IMMINENT : 0),
-  );
-  await Promise.allSettled(toArm.map((notice) => notifications.schedule(notice)));
-}
-
-async function reconcile(): Promise<AlarmStatus> {
-  const phoneZone = refreshPhoneZone();
-  const now = planningTime();
-  const planned = wantedNotices(now, alarmInputs(), phoneZone);
-  const sounds = [...new Set(planned.map(({ sound }) => sound))];
-  // With every alarm off, the test alarm may still need its sound.
-  const obstacles = await notifications.prepare(sounds.length > 0 ? sounds : ['sehri']);
-  const wanted = obstacles.some(forbidsNotices) ? [] : planned;
-
-  // Alarms that damaged storage has forgotten stay set while nobody is there to be told.
-  const isForgotten = planned.length === 0 && areInputsInDoubt();
-  if (!isForgotten || isAppVisible()) await applyPlan(wanted, { now, phoneZone, obstacles });
-
+  // The log lists an alert as set only while it is: a kill between the two can then only ring more.
+  const staying = new Set(alertsIn([...wanted.toSet, ...wanted.untouched]).map(({ id }) => id));
+  await changeLog((stored) => keepingSet(observe(stored), staying));
+  await applyPlan(pending, wanted);
   const listed = await notifications.pending();
-  const isAhead = ({ at }: PendingNotice): boolean => at > Math.max(now, Date.now());
-  const pending = listed.filter(isAhead).sort((a, b) => a.at - b.at);
-  const isMissing = wanted.filter(isAhead).some((notice) => !isAmong(pending, notice));
-  const isStray = pending.some((notice) => notice.kind !== 'test' && !isAmong(wanted, notice));
-  return { obstacles, pending, failed: isMissing || isStray };
+  await changeLog(observing(listed, []));
+
+  return { obstacles, ringing: await findRinging(rings.get()), ...report(listed, wanted) };
 }
 
-/** Makes the system's pending notices equal the plan. It keeps no state that a crash could spoil. */
+/** Makes the system's pending notices equal the plan. The next run mends an interrupted one. */
 export const syncAlarms = oneAtATime(async () => {
   clearTimeout(timer);
   timer = undefined;
-  if (!(await openStorage())) return;
-  alarmStatus.setState(await reconcile().catch(() => ({ failed: true })));
+  const status = await reconcile().catch(() => ({ failed: true }));
+  alarmStatus.setState({ ...status, isCurrent: timer === undefined });
 });
 
 export function syncAlarmsSoon(): void {
   clearTimeout(timer);
   timer = setTimeout(() => void syncAlarms(), SETTLE_TIME);
+  alarmStatus.setState({ isCurrent: false });
 }
 
 export function flushSync(): void {

@@ -1,5 +1,5 @@
+import type { Alarm, Anchor } from './alarms';
 import type { CalendarDay, Instant } from './calendarDay';
-import type { Prayer } from './prayers';
 
 export const ALERT_MODES = ['off', 'notify', 'azan'] as const;
 export type AlertMode = (typeof ALERT_MODES)[number];
@@ -7,30 +7,50 @@ export type AlertMode = (typeof ALERT_MODES)[number];
 export const AZAN_SOUNDS = ['full', 'short', 'chime'] as const;
 export type AzanSound = (typeof AZAN_SOUNDS)[number];
 
-/** When notices share a minute, the first of their sounds in this list is the one played. */
+/** When alerts share a minute, the first of their sounds in this list is the one played. */
 export const SOUNDS = ['sehri', ...AZAN_SOUNDS, 'silent'] as const;
 export type Sound = (typeof SOUNDS)[number];
 
-/** A `reminder` asks the user to open the app. */
-export type NoticeKind = 'sehri' | 'iftar' | Prayer | 'reminder';
+/** A `repeat` follows an unanswered or snoozed ring. A `reminder` asks the user to open the app. */
+export type NoticeKind = Alarm['kind'] | 'repeat' | 'reminder' | 'test';
 
-export const MAX_SEHRI_LEAD_MINUTES = 120;
-
-export type AlarmChoices = {
-  sehri: { enabled: boolean; minutesBefore: number; onlyInRamadan: boolean };
-  iftarEnabled: boolean;
-  bells: Record<Prayer, AlertMode>;
-  azanSound: AzanSound;
-};
-
+/** One ring of one alarm. */
 export type Alert = {
+  /** Unique for each alarm and day. */
+  id: string;
+  alarm: string;
   kind: NoticeKind;
+  anchor: Anchor;
+  label?: string;
   date: CalendarDay;
   at: Instant;
   /** The moment that it tells of: for the sehri alarm, the end of sehri. */
   eventAt: Instant;
+  /** After this it is too late to ring. */
+  staleAt: Instant;
   sound: Sound;
 };
 
-/** One notification: the most important alert of its minute, and the others that share it. */
-export type Notice = Alert & { id: string; alongside: Alert[] };
+/** One notification. It is named for the most important of the alerts that share its minute. */
+export type Notice = Pick<Alert, 'id' | 'kind' | 'at' | 'staleAt' | 'sound'> & {
+  alerts: [Alert, ...Alert[]];
+};
+
+export type SystemLimits = {
+  system: 'android' | 'ios' | 'browser';
+  playsLongSounds: boolean;
+};
+
+/** Whether it is meant to wake a sleeper, and so waits for Stop or Snooze. */
+export function wakes({ sound }: { sound: Sound }): boolean {
+  return sound === 'sehri';
+}
+
+/** Whether it points to something to read, with no claim on its minute. */
+export function isReminder({ kind }: { kind: NoticeKind }): boolean {
+  return kind === 'event' || kind === 'hadith' || kind === 'reminder';
+}
+
+export function byTime(a: { at: Instant }, b: { at: Instant }): number {
+  return a.at - b.at;
+}

@@ -6,26 +6,51 @@ import {
   AndroidImportance,
   AndroidVisibility,
 } from 'react-native-notify-kit';
-import type { Notification, NotificationAndroid, NotificationIOS } from 'react-native-notify-kit';
+import type {
+  IOSNotificationCategory,
+  Notification,
+  NotificationAndroid,
+  NotificationIOS,
+} from 'react-native-notify-kit';
+import { isReminder, wakes } from '../core/notices';
+import type { Alert, Notice } from '../core/notices';
+import { noticeOf } from '../core/planNotices';
+import { snoozeEnd } from '../core/repeats';
 import { strings } from '../i18n/language';
 import { CHANNEL_IDS } from './androidChannels';
-import type { PendingNotice, SystemNotice } from './noticeTypes';
-import { SEHRI_RING_TIME } from './ringTime';
+import type { SystemNotice } from './noticeTypes';
+import { loopTime } from './ringTime';
 import { SOUND_FILES } from './soundFiles';
 
-/** The library reads Android's text as HTML, and the body holds the name of the user's place. */
+/** The library reads Android's text as HTML, and a notice holds the user's own words. */
 function escapeHtml(text: string): string {
   return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function androidOptions({ sound, at }: SystemNotice): NotificationAndroid {
+function answersTo(notice: Notice): ('stop' | 'snooze')[] {
+  const canSnooze = wakes(notice) && notice.kind !== 'test' && snoozeEnd(notice.at, notice);
+  return canSnooze ? ['stop', 'snooze'] : ['stop'];
+}
+
+/** iOS takes a notice's buttons from its category, which is named here for those buttons. */
+export function iosCategories(): IOSNotificationCategory[] {
+  const t = strings();
+  const stop = { id: 'stop', title: t.stop };
+  return [
+    { id: 'stop', actions: [stop] },
+    { id: 'stop-snooze', actions: [stop, { id: 'snooze', title: t.snooze }] },
+  ];
+}
+
+function androidOptions(notice: SystemNotice): NotificationAndroid {
+  const { sound, at, staleAt } = notice;
   const shown: NotificationAndroid = {
     channelId: CHANNEL_IDS[sound],
     smallIcon: 'ic_notification',
     visibility: AndroidVisibility.PUBLIC,
     timestamp: at,
     showTimestamp: true,
-    // Also what makes the Stop action end the sound, without waking the app.
+    // Also what makes an action end the sound, without waiting for the app.
     autoCancel: true,
   };
   if (sound === 'silent') return { ...shown, defaults: [AndroidDefaults.LIGHTS] };
@@ -35,35 +60,56 @@ function androidOptions({ sound, at }: SystemNotice): NotificationAndroid {
     // Android 7 has no channels, and takes these two from the notification.
     sound: SOUND_FILES[sound],
     importance: AndroidImportance.HIGH,
-    actions: [{ title: strings().stop, pressAction: { id: 'stop' } }],
+    category: AndroidCategory.REMINDER,
   };
-  if (sound !== 'sehri') return { ...audible, category: AndroidCategory.REMINDER };
+  if (isReminder(notice)) return audible;
+  audible.actions = answersTo(notice).map((id) => ({ title: strings()[id], pressAction: { id } }));
+  if (!wakes(notice)) return audible;
   return {
     ...audible,
     category: AndroidCategory.ALARM,
     loopSound: true,
-    timeoutAfter: SEHRI_RING_TIME,
+    timeoutAfter: loopTime(at, staleAt),
     lightUpScreen: true,
   };
 }
 
-function iosOptions({ sound, kind }: SystemNotice): NotificationIOS {
-  if (sound === 'silent') return {};
+function iosOptions(notice: SystemNotice): NotificationIOS {
+  if (notice.sound === 'silent') return {};
   return {
-    sound: `${SOUND_FILES[sound]}.wav`,
-    interruptionLevel: kind === 'reminder' ? 'active' : 'timeSensitive',
+    sound: `${SOUND_FILES[notice.sound]}.wav`,
+    interruptionLevel: isReminder(notice) ? 'active' : 'timeSensitive',
+    ...(wakes(notice) && { categoryId: answersTo(notice).join('-') }),
   };
 }
 
 export function toNative(notice: SystemNotice): Notification {
-  const { id, kind, at, staleAt, title, body } = notice;
-  const common = { id, title, data: { kind, at: String(at), staleAt: String(staleAt) } };
+  const { id, kind, title, body } = notice;
+  const common = { id, data: { kind, notice: JSON.stringify(notice) } };
   return Platform.OS === 'android'
-    ? { ...common, body: escapeHtml(body), android: androidOptions(notice) }
-    : { ...common, body, ios: iosOptions(notice) };
+    ? {
+        ...common,
+        title: escapeHtml(title),
+        body: escapeHtml(body),
+        android: androidOptions(notice),
+      }
+    : { ...common, title, body, ios: iosOptions(notice) };
 }
 
-export function fromNative({ id = '', title = '', data = {} }: Notification): PendingNotice {
-  const kind = data.kind as PendingNotice['kind'];
-  return { id, title, kind, at: Number(data.at), staleAt: Number(data.staleAt) };
+/** Release 0.1 left only a kind and two instants, under an id of the kind and the date. */
+function firstReleaseAlert({ id = '', data = {} }: Notification): Alert {
+  const kind = data.kind as Alert['kind'];
+  const [at, staleAt] = [Number(data.at), Number(data.staleAt)];
+  const shared = { id, alarm: kind, kind, date: id.slice(`${kind}-`.length), at, staleAt };
+  return kind === 'sehri'
+    ? { ...shared, anchor: 'sehriEnd', eventAt: staleAt, sound: 'sehri' }
+    : { ...shared, anchor: 'iftar', eventAt: at, sound: 'chime' };
+}
+
+/** Undefined for what is not an alarm's, such as a player's or Android's own group summary. */
+export function fromNative(native: Notification): SystemNotice | undefined {
+  const { title = '', body = '', data = {} } = native;
+  if (typeof data.notice === 'string') return JSON.parse(data.notice) as SystemNotice;
+  if (data.kind === undefined) return undefined;
+  return { ...noticeOf([firstReleaseAlert(native)]), title, body, link: '' };
 }

@@ -8,29 +8,16 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 import type { Event } from 'react-native-notify-kit';
+import { isReminder } from '../core/notices';
 import { CHANNEL_IDS, blockedChannels, createChannels } from './androidChannels';
-import { fromNative, toNative } from './nativeNotice';
-import type { DeliveryHandler, Notifications, Obstacle } from './noticeTypes';
+import { eventFrom } from './nativeEvent';
+import { fromNative, iosCategories, toNative } from './nativeNotice';
+import type { Notifications, Obstacle } from './noticeTypes';
 
 const isAndroid = Platform.OS === 'android';
 
-// Creating a trigger raises an event too, and answering that would never end.
-function deliveriesTo(handler: DeliveryHandler) {
-  return async ({ type, detail }: Event): Promise<void> => {
-    if (type === EventType.DELIVERED && detail.notification) {
-      await handler(fromNative(detail.notification));
-    }
-  };
-}
-
-/** Must be called as the bundle loads: Android starts it without any screen. */
-export function onDeliveryWhileClosed(handler: DeliveryHandler): void {
-  notifee.onBackgroundEvent(deliveriesTo(handler));
-}
-
 export const notifications: Notifications = {
   system: isAndroid ? 'android' : 'ios',
-  refills: isAndroid,
   playsLongSounds: isAndroid,
 
   async prepare(sounds) {
@@ -38,6 +25,7 @@ export const notifications: Notifications = {
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return [{ kind: 'unasked' }];
     if (authorizationStatus === AuthorizationStatus.DENIED) return [{ kind: 'denied' }];
     if (!isAndroid) {
+      await notifee.setNotificationCategories(iosCategories());
       const needsSound = sounds.some((sound) => sound !== 'silent');
       return needsSound && ios.sound !== IOSNotificationSetting.ENABLED
         ? [{ kind: 'soundOff' }]
@@ -77,19 +65,57 @@ export const notifications: Notifications = {
 
   async pending() {
     const triggers = await notifee.getTriggerNotifications();
-    return triggers.map(({ notification }) => fromNative(notification));
+    return triggers.flatMap(({ notification }) => fromNative(notification) ?? []);
+  },
+
+  async shown() {
+    const displayed = await notifee.getDisplayedNotifications();
+    return displayed.flatMap(({ notification, date }) => {
+      const notice = fromNative(notification);
+      return notice ? { ...notice, shownAt: Number(date) } : [];
+    });
   },
 
   async schedule(notice) {
+    // Only an alarm clock is neither delayed nor spaced out by Doze. It also shows as the phone's
+    // next alarm and can end Do Not Disturb, which nothing quiet should do.
+    const isQuiet = notice.sound === 'silent' || isReminder(notice);
+    const type = isQuiet ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_ALARM_CLOCK;
     await notifee.createTriggerNotification(toNative(notice), {
       type: TriggerType.TIMESTAMP,
       timestamp: notice.at,
-      // The only kind that Doze neither delays nor spaces out.
-      alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+      alarmManager: { type },
     });
   },
 
   cancel: (id) => notifee.cancelTriggerNotification(id),
   withdraw: (id) => notifee.cancelDisplayedNotification(id),
-  onDeliveryWhileOpen: (handler) => notifee.onForegroundEvent(deliveriesTo(handler)),
+
+  async show(notice) {
+    if (isAndroid) await createChannels([notice.sound]);
+    await notifee.displayNotification(toNative(notice));
+  },
+
+  listen(handler) {
+    const handle = async (native: Event): Promise<void> => {
+      const event = eventFrom(native);
+      if (event) await handler(event);
+    };
+    notifee.onBackgroundEvent(handle);
+    notifee.onForegroundEvent(handle);
+    if (!isAndroid) return;
+    // A tap that starts the app can come before anything listens.
+    notifee.getInitialNotification().then(
+      async (detail) => {
+        if (detail?.pressAction?.id === 'default') await handle({ type: EventType.PRESS, detail });
+      },
+      () => undefined,
+    );
+  },
+
+  onDeliveryWhileOpen: (handler) =>
+    notifee.onForegroundEvent((native) => {
+      const event = eventFrom(native);
+      if (event?.type === 'delivered') handler(event.notice);
+    }),
 };

@@ -1,10 +1,18 @@
 import { SECOND } from '../core/calendarDay';
-import type { DeliveryHandler, Notifications, SystemNotice } from './noticeTypes';
-import { ring, ringing, stopRinging } from './tabRinger.web';
+import type { NoticeHandler, Notifications, SystemNotice } from './noticeTypes';
+import { claimRing } from './ringClaim.web';
+import { ring, shownNotices, stopRinging } from './tabRinger.web';
 
 const scheduled = new Map<string, SystemNotice>();
-const handlers = new Set<DeliveryHandler>();
+let handle: NoticeHandler = async () => {};
+const watchers = new Set<(notice: SystemNotice) => unknown>();
 let poll: ReturnType<typeof setInterval> | undefined;
+
+async function deliver(notice: SystemNotice): Promise<void> {
+  watchers.forEach((watcher) => watcher(notice));
+  if (Date.now() <= notice.staleAt && (await claimRing(notice))) ring(notice, handle);
+  await handle({ type: 'delivered', notice });
+}
 
 // Polling keeps to the clock through sleep and clock changes, which one long timer would not.
 function deliverDue(): void {
@@ -12,8 +20,7 @@ function deliverDue(): void {
   for (const notice of scheduled.values()) {
     if (notice.at > now) continue;
     scheduled.delete(notice.id);
-    if (now <= notice.staleAt) ring(notice);
-    handlers.forEach((handler) => void handler(notice));
+    void deliver(notice);
   }
   if (scheduled.size === 0) {
     clearInterval(poll);
@@ -25,7 +32,6 @@ const hasNotifications = 'Notification' in window;
 
 export const notifications: Notifications = {
   system: 'browser',
-  refills: true,
   playsLongSounds: true,
 
   async prepare() {
@@ -40,6 +46,7 @@ export const notifications: Notifications = {
 
   findPowerManager: async () => undefined,
   pending: async () => [...scheduled.values()],
+  shown: async () => shownNotices(),
 
   async schedule(notice) {
     scheduled.set(notice.id, notice);
@@ -50,12 +57,15 @@ export const notifications: Notifications = {
     scheduled.delete(id);
   },
 
-  async withdraw(id) {
-    if (ringing.getState().notice?.id === id) stopRinging();
+  show: async (notice) => ring(notice, handle),
+  withdraw: async (id) => stopRinging(id),
+
+  listen(handler) {
+    handle = handler;
   },
 
-  onDeliveryWhileOpen(handler) {
-    handlers.add(handler);
-    return () => handlers.delete(handler);
+  onDeliveryWhileOpen(watcher) {
+    watchers.add(watcher);
+    return () => watchers.delete(watcher);
   },
 };

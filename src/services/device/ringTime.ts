@@ -1,4 +1,10 @@
 import { MINUTE } from '../core/calendarDay';
+import type { Instant } from '../core/calendarDay';
 
-/** How long the sehri alarm loops if nobody stops it. */
-export const SEHRI_RING_TIME = 5 * MINUTE;
+/** How long a notice may sound if nobody stops it. The full azan is shorter. */
+export const RING_TIME = 5 * MINUTE;
+
+/** How long the waking tone loops from `start`: never past the end of sehri. */
+export function loopTime(start: Instant, staleAt: Instant): number {
+  return Math.max(1, Math.min(RING_TIME, staleAt - start));
+}

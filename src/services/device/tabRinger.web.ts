@@ -1,46 +1,53 @@
 // A browser has no alarm service, so the open tab rings by itself.
-import { createStore } from 'zustand/vanilla';
-import type { SystemNotice } from './noticeTypes';
+import { wakes } from '../core/notices';
+import type { NoticeHandler, ShownNotice, SystemNotice } from './noticeTypes';
 import { playSound } from './playSound';
-import { SEHRI_RING_TIME } from './ringTime';
+import { RING_TIME, loopTime } from './ringTime';
 
-export const ringing = createStore<{ notice?: SystemNotice }>(() => ({}));
+const ringing = new Map<string, { notice: ShownNotice; silence(): void }>();
 
-let silence: (() => void) | undefined;
-
-export function stopRinging(): void {
-  silence?.();
-  silence = undefined;
-  ringing.setState({ notice: undefined });
+export function shownNotices(): ShownNotice[] {
+  return [...ringing.values()].map(({ notice }) => notice);
 }
 
-function showOutsideTab({ id, title, body, sound }: SystemNotice): Notification | undefined {
+export function stopRinging(id: string): void {
+  ringing.get(id)?.silence();
+  ringing.delete(id);
+}
+
+function showOutsideTab(notice: SystemNotice, handle: NoticeHandler): Notification | undefined {
+  const { id, title, body, sound } = notice;
   // A page that has never been tapped may not play, so the system's sound stands in.
   const silent = sound === 'silent' || navigator.userActivation?.hasBeenActive;
+  const onclick = (): void => {
+    window.focus();
+    void handle({ type: 'opened', notice });
+  };
   try {
-    return Object.assign(new Notification(title, { body, tag: id, silent }), {
-      onclick: stopRinging,
-    });
+    return Object.assign(new Notification(title, { body, tag: id, silent }), { onclick });
   } catch {
-    // Phones' browsers refuse this. The page's own banner and sound remain.
+    // Phones' browsers refuse this. The page's own sheet and sound remain.
     return undefined;
   }
 }
 
-export function ring(notice: SystemNotice): void {
+export function ring(notice: SystemNotice, handle: NoticeHandler): void {
+  stopRinging(notice.id);
+  const { id, sound, staleAt } = notice;
+  const shownAt = Date.now();
   // Nothing cuts off the alarm that wakes the user.
-  if (ringing.getState().notice?.sound === 'sehri' && notice.sound !== 'sehri') {
-    showOutsideTab(notice);
-    return;
-  }
-  stopRinging();
-  const shown = showOutsideTab(notice);
-  const stopSound = notice.sound === 'silent' ? undefined : playSound(notice.sound, () => {});
-  const limit = setTimeout(stopRinging, SEHRI_RING_TIME);
-  silence = () => {
+  const isQuiet = sound === 'silent' || (!wakes(notice) && shownNotices().some(wakes));
+  const stopSound = isQuiet ? undefined : playSound(sound, () => {});
+  const outside = showOutsideTab(notice, handle);
+  const runOut = (): void => {
+    stopRinging(id);
+    void handle({ type: 'changed' });
+  };
+  const limit = setTimeout(runOut, wakes(notice) ? loopTime(shownAt, staleAt) : RING_TIME);
+  const silence = (): void => {
     clearTimeout(limit);
     stopSound?.();
-    shown?.close();
+    outside?.close();
   };
-  ringing.setState({ notice });
+  ringing.set(id, { notice: { ...notice, shownAt }, silence });
 }

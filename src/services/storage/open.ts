@@ -1,13 +1,14 @@
 import { setLanguage } from '../i18n/language';
 import { loadSlots } from './disk';
 import { storageHealth } from './health';
+import { alarmOptions } from './records/alarmOptions';
 import { alarms } from './records/alarms';
 import { bells } from './records/bells';
 import { places } from './records/places';
 import { settings } from './records/settings';
 
 /** What Today needs. Every other record loads on first use, so that opening stays quick. */
-const AT_START_UP = [settings, places, bells, alarms];
+const AT_START_UP = [settings, places, bells, alarms, alarmOptions];
 
 settings.subscribe(() => setLanguage(settings.get().locale));
 

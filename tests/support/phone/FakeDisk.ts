@@ -6,7 +6,8 @@ export class FakeDisk {
   writesLeft = Infinity;
   keysRead = [];
 
-  constructor(entries = {}) {
+  constructor(entries = {}, life = undefined) {
+    this.life = life;
     this.entries = { ...entries };
   }
 
@@ -15,7 +16,7 @@ export class FakeDisk {
   }
 
   nativeModule() {
-    return {
+    const calls = {
       getValues: async (_database, keys) => {
         if (this.isUnreadable) throw new Error('unable to open database file');
         this.keysRead.push(...keys);
@@ -30,5 +31,6 @@ export class FakeDisk {
       getKeys: async () => Object.keys(this.entries),
       removeValues: async (_database, keys) => keys.forEach((key) => delete this.entries[key]),
     };
+    return this.life?.mortal(calls) ?? calls;
   }
 }

@@ -5,8 +5,9 @@ import moment from 'moment-timezone';
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const IOS_LIMIT = 64;
-const ALARM_CLOCK = 4;
-const EVENT = { DELIVERED: 3, CREATED: 7 };
+export const ALARM_CLOCK = 4;
+const EXACT_TYPES = [3, ALARM_CLOCK];
+const EVENT = { DISMISSED: 0, PRESS: 1, ACTION_PRESS: 2, DELIVERED: 3, APP_BLOCKED: 4, CREATED: 7 };
 const KIND = { DISPLAYED: 1, TRIGGER: 2 };
 const STATUS = { unasked: -1, denied: 0, granted: 1 };
 const WALL_CLOCK = 'YYYY-MM-DD HH:mm:ss';
@@ -21,12 +22,16 @@ export class FakeNotifee {
   powerManager = null;
   /** Return true for an id to make its creation fail. */
   refuses = () => false;
+  /** Android raises a delivery before it deletes the trigger, so one listing may still hold it. */
+  deletesLate = false;
 
   triggers = new Map();
   displayed = new Map();
   delivered = [];
   openedSettings = [];
+  categories = [];
   listings = 0;
+  mostPending = 0;
   // As SehriChannel.kt leaves it before any JavaScript runs.
   channels = new Map([
     ['sehri-v1', { id: 'sehri-v1', importance: 4, blocked: false, soundURI: 'raw/sehri' }],
@@ -36,34 +41,94 @@ export class FakeNotifee {
     this.phone = phone;
   }
 
+  raise(type, detail) {
+    this.phone.events.push({ type: EVENT[type], detail });
+  }
+
   firesAt({ trigger, wallClock, isExact }) {
     if (!this.phone.isAndroid) return moment.tz(wallClock, WALL_CLOCK, this.phone.zone).valueOf();
     return trigger.timestamp + (isExact ? 0 : 40 * MINUTE);
   }
 
+  /** The next thing that the system does by itself: a delivery, or the end of a loop. */
   nextDue(until) {
-    return [...this.triggers.values()]
-      .filter((entry) => entry.isArmed && this.firesAt(entry) <= until)
-      .sort((a, b) => this.firesAt(a) - this.firesAt(b))[0];
+    const deliveries = [...this.triggers.values()]
+      .filter(({ isArmed }) => isArmed)
+      .map((entry) => ({ at: this.firesAt(entry), happen: () => this.deliver(entry) }));
+    const timeouts = [...this.displayed.values()].map(({ id, android, shownAt }) => ({
+      at: shownAt + (android?.timeoutAfter ?? Infinity),
+      happen: () => this.dismiss(id),
+    }));
+    return [...timeouts, ...deliveries]
+      .filter(({ at }) => at <= until)
+      .sort((a, b) => a.at - b.at)[0];
   }
 
-  /** Returns the event that the system raises for it. */
-  deliver({ notification }) {
+  show(notification) {
+    this.displayed.set(notification.id, { ...notification, shownAt: Date.now() });
+    if (this.phone.isAndroid || this.phone.isInFront()) this.raise('DELIVERED', { notification });
+  }
+
+  deliver(entry) {
+    const { notification } = entry;
+    const { isAndroid } = this.phone;
+    entry.isArmed = false;
+    // Android's library fails before it deletes the trigger, so that stays listed.
+    if (this.permission !== 'granted' && isAndroid) return;
     this.triggers.delete(notification.id);
-    this.displayed.set(notification.id, notification);
+    const channel = isAndroid && this.channels.get(notification.android.channelId);
+    if (this.permission !== 'granted') return;
+    if (isAndroid && (!channel || channel.blocked))
+      return this.raise('DELIVERED', { notification });
     this.delivered.push({ ...notification, deliveredAt: Date.now() });
-    return { type: EVENT.DELIVERED, detail: { notification } };
+    this.show(notification);
+    this.beingDeleted = isAndroid && this.deletesLate ? entry : undefined;
+  }
+
+  /** A swipe, and on Android also a loop that has run out. iOS tells only of one with a category. */
+  dismiss(id) {
+    const notification = this.displayed.get(id);
+    this.displayed.delete(id);
+    if (this.phone.isAndroid || notification.ios.categoryId)
+      this.raise('DISMISSED', { notification });
+  }
+
+  actionsOf({ android, ios }) {
+    return this.phone.isAndroid
+      ? (android.actions ?? []).map(({ pressAction }) => pressAction.id)
+      : (this.categories.find(({ id }) => id === ios.categoryId)?.actions ?? []).map(
+          ({ id }) => id,
+        );
+  }
+
+  /** A tap on the notice, or on one of its buttons. */
+  press(id, action = 'default') {
+    const notification = this.displayed.get(id);
+    if (action !== 'default' && !this.actionsOf(notification).includes(action))
+      throw new Error(`${id} has no "${action}" button`);
+    this.displayed.delete(id);
+    const detail = { notification, pressAction: { id: action } };
+    // Android may start the app from a tap, and have raised the event before the app listens.
+    if (action === 'default' && this.phone.isAndroid && !this.phone.process) this.initial = detail;
+    else this.raise(action === 'default' ? 'PRESS' : 'ACTION_PRESS', detail);
+  }
+
+  /** As in the system's settings. Android tells the app. */
+  setPermission(permission) {
+    this.permission = permission;
+    if (this.phone.isAndroid) this.raise('APP_BLOCKED', { blocked: permission !== 'granted' });
   }
 
   /** Android arms what lies ahead, and shows at once what it missed in the last day. */
   boot() {
-    this.displayed.clear();
-    return [...this.triggers.values()].flatMap((entry) => {
+    if (this.phone.isAndroid) this.displayed.clear();
+    for (const entry of [...this.triggers.values()]) {
       entry.isArmed = true;
-      const lateness = Date.now() - entry.trigger.timestamp;
-      if (lateness > DAY) this.triggers.delete(entry.notification.id);
-      return lateness > 0 && lateness <= DAY ? [this.deliver(entry)] : [];
-    });
+      const lateness =
+        Date.now() - (this.phone.isAndroid ? entry.trigger.timestamp : this.firesAt(entry));
+      if (lateness > (this.phone.isAndroid ? DAY : 0)) this.triggers.delete(entry.notification.id);
+      else if (lateness > 0) this.deliver(entry);
+    }
   }
 
   disarm() {
@@ -74,20 +139,19 @@ export class FakeNotifee {
     const { isAndroid, zone } = this.phone;
     if (this.refuses(notification.id)) throw new Error('The system refused the trigger');
     if (trigger.repeatFrequency !== -1) throw new Error('Only one-shot triggers are dependable');
-    if (isAndroid && !this.channels.has(notification.android.channelId))
-      throw new Error('No such channel');
 
     this.triggers.delete(notification.id);
     this.triggers.set(notification.id, {
       notification,
       trigger,
       isArmed: true,
-      isExact: this.exactAlarms && trigger.alarmManager?.type === ALARM_CLOCK,
+      isExact: this.exactAlarms && EXACT_TYPES.includes(trigger.alarmManager?.type),
       wallClock: moment.tz(trigger.timestamp, zone).format(WALL_CLOCK),
     });
+    this.mostPending = Math.max(this.mostPending, this.triggers.size);
     if (!isAndroid && this.triggers.size > IOS_LIMIT)
       this.triggers.delete(this.triggers.keys().next().value);
-    this.phone.events.push({ type: EVENT.CREATED, detail: { notification } });
+    if (isAndroid || this.phone.isInFront()) this.raise('CREATED', { notification });
   }
 
   settings() {
@@ -101,10 +165,7 @@ export class FakeNotifee {
   nativeModule() {
     const opens = (name) => async (detail) =>
       void this.openedSettings.push(detail ? `${name}:${detail}` : name);
-    return {
-      getConstants: () => ({ ANDROID_API_LEVEL: 34 }),
-      addListener() {},
-      removeListeners() {},
+    const calls = {
       getNotificationSettings: async () => this.settings(),
       requestPermission: async () => {
         if (this.permission === 'unasked')
@@ -115,10 +176,21 @@ export class FakeNotifee {
         this.create(notification, trigger),
       getTriggerNotifications: async () => {
         this.listings++;
-        return [...this.triggers.values()].map(({ notification, trigger }) => ({
+        const listed = [...this.triggers.values(), ...[this.beingDeleted ?? []].flat()];
+        this.beingDeleted = undefined;
+        return listed.map(({ notification, trigger }) => ({ notification, trigger }));
+      },
+      getDisplayedNotifications: async () =>
+        [...this.displayed.values()].map(({ shownAt, ...notification }) => ({
           notification,
-          trigger,
-        }));
+          date: this.phone.isAndroid ? String(shownAt) : shownAt,
+        })),
+      displayNotification: async (notification) => this.show(notification),
+      setNotificationCategories: async (categories) => void (this.categories = categories),
+      getInitialNotification: async () => {
+        const { initial = null } = this;
+        this.initial = undefined;
+        return initial;
       },
       cancelTriggerNotification: async (id) => void this.triggers.delete(id),
       cancelDisplayedNotification: async (id) => void this.displayed.delete(id),
@@ -143,6 +215,12 @@ export class FakeNotifee {
       openBatteryOptimizationSettings: opens('battery'),
       openPowerManagerSettings: opens('power-manager'),
       openNotificationSettings: opens('notifications'),
+    };
+    return {
+      getConstants: () => ({ ANDROID_API_LEVEL: 34 }),
+      addListener() {},
+      removeListeners() {},
+      ...this.phone.life.mortal(calls),
     };
   }
 }

@@ -4,6 +4,7 @@ import { FakeDisk } from './FakeDisk';
 import { FakeGps } from './FakeGps';
 import { FakeNotifee } from './FakeNotifee';
 import { installDevice } from './installDevice';
+import { Life } from './Life';
 
 const NOTIFEE_EVENT = 'app.notifee.notification-event';
 const REAL = ['nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'];
@@ -32,6 +33,9 @@ class Phone {
   isAndroid = isAndroid;
   clock24 = true;
   hasRecording = true;
+  /** Off for tests of the alarms' services alone, whose many processes must start quickly. */
+  hasScreens = true;
+  life = new Life();
   gps = new FakeGps();
   notifee = new FakeNotifee(this);
   events = [];
@@ -44,7 +48,7 @@ class Phone {
 
   constructor(zone, stored) {
     this.zone = zone;
-    this.disk = new FakeDisk(stored);
+    this.disk = new FakeDisk(stored, this.life);
     globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
   }
 
@@ -53,12 +57,30 @@ class Phone {
     if (this.process) return;
     jest.resetModules();
     this.process = installDevice(this);
-    require('../../../index');
+    jest.doMock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+    if (this.hasScreens) return void require('../../../index');
+    const { notifications } = require('../../../src/services/device/notifications');
+    notifications.listen(require('../../../src/services/alarms/answers').handleNoticeEvent);
+  }
+
+  isInFront() {
+    return this.process !== undefined && require('react-native').AppState.currentState === 'active';
+  }
+
+  async openWithoutScreens() {
+    require('react-native').AppState.currentState = 'active';
+    void require('../../../src/services/storage/open')
+      .openStorage()
+      .then(() => {
+        this.process.stop ??= require('../../../src/services/lifecycle').keepCurrent();
+      });
+    await this.wait(0);
   }
 
   async open() {
     const now = Date.now();
     this.startProcess();
+    if (!this.hasScreens) return this.openWithoutScreens();
     // Loading the testing library resets the fake clock.
     this.testing = require('@testing-library/react-native/pure');
     setClock(now);
@@ -76,6 +98,7 @@ class Phone {
     const now = Date.now();
     jest.clearAllTimers();
     if (setTimeout.clock) jest.setSystemTime(now);
+    this.life.end();
     this.process = this.screen = undefined;
   }
 
@@ -85,7 +108,7 @@ class Phone {
       await idle();
       await jest.advanceTimersByTimeAsync(milliseconds);
       await idle();
-      for (let count = 0; this.events.length > 0; count++) {
+      for (let count = 0; this.events.length > 0 && !this.life.isDying; count++) {
         if (count > 5000) throw new Error('Events keep raising more events');
         await this.raise(this.events.shift());
       }
@@ -95,20 +118,24 @@ class Phone {
   }
 
   async raise(event) {
-    if (this.screen) {
-      require('react-native').DeviceEventEmitter.emit(NOTIFEE_EVENT, event);
-    } else if (isAndroid) {
-      this.startProcess();
-      await this.process.headlessTasks.get(NOTIFEE_EVENT)()(event);
+    const isInFront = this.isInFront();
+    this.startProcess();
+    if (isInFront || !isAndroid) {
+      const name = isInFront ? NOTIFEE_EVENT : `${NOTIFEE_EVENT}-background`;
+      require('react-native').DeviceEventEmitter.emit(name, { ...event, foreground: isInFront });
+    } else {
+      // A task whose process dies never settles.
+      await Promise.race([this.process.headlessTasks.get(NOTIFEE_EVENT)()(event), this.life.death]);
     }
   }
 
   /** Moves the clock on, delivering each notice as it falls due. */
   async runUntil(instant) {
     for (let due; (due = this.notifee.nextDue(instant));) {
-      jest.setSystemTime(Math.max(Date.now(), this.notifee.firesAt(due)));
-      this.events.push(this.notifee.deliver(due));
+      jest.setSystemTime(Math.max(Date.now(), due.at));
+      due.happen();
       await this.wait(0);
+      if (this.life.isDying) await this.kill();
     }
     jest.setSystemTime(Math.max(Date.now(), instant));
   }
@@ -116,15 +143,25 @@ class Phone {
   async switchOffUntil(instant) {
     await this.kill();
     jest.setSystemTime(instant);
-    this.events.push(...this.notifee.boot());
+    this.events.length = 0;
+    this.notifee.boot();
     await this.wait(0);
+  }
+
+  /** Taps a notice that is showing, which opens the app, or one of its buttons, which does not. */
+  async tapNotice(id, action) {
+    this.notifee.press(id, action);
+    await (action || this.isInFront()
+      ? this.wait(0)
+      : this.screen
+        ? this.setAppState('active')
+        : this.open());
   }
 
   async setAppState(state) {
     require('react-native').AppState.currentState = state;
-    await this.testing.act(async () =>
-      this.process.appStateListeners.forEach((listener) => listener(state)),
-    );
+    const tell = async () => this.process.appStateListeners.forEach((listener) => listener(state));
+    await (this.screen ? this.testing.act(tell) : tell());
     await this.wait(0);
   }
 
@@ -153,10 +190,17 @@ class Phone {
     return words(this.screen.getAllByTestId(id)[0]).join(' ');
   }
 
+  /** When each notice of this kind was delivered. */
+  rings(kind) {
+    return this.notifee.delivered
+      .filter(({ data }) => data.kind === kind)
+      .map(({ deliveredAt }) => deliveredAt);
+  }
+
   /** The system's pending notices, soonest first. */
   pending(kind) {
     return [...this.notifee.triggers.values()]
-      .map(({ notification, trigger }) => ({ ...notification, at: trigger.timestamp }))
+      .map(({ notification, trigger }) => ({ ...notification, trigger, at: trigger.timestamp }))
       .filter(({ data }) => !kind || data.kind === kind)
       .sort((a, b) => a.at - b.at);
   }

@@ -1,9 +1,14 @@
+import { editAlarm } from './editAlarm';
 import { plural } from './plural';
 
 export const alarms = {
+  ...editAlarm,
+  snooze: 'Snooze',
+
   alarmLine: {
     off: 'Sehri alarm is off',
     next: (day: string, time: string) => `Sehri alarm ${day} ${time}`,
+    again: (time: string) => `Alarm rings again at ${time}`,
     failed: 'Some alarms could not be set',
     blocked: {
       unasked: 'Alarms will not ring: allow notifications',
@@ -17,44 +22,68 @@ export const alarms = {
 
   alarms: {
     title: 'Alarms',
-    recordNames: { bells: 'prayer bells', alarms: 'alarms' },
+    recordNames: {
+      bells: 'prayer bells',
+      alarms: 'alarms',
+      alarmOptions: 'alarm options',
+      rings: 'alarm history',
+    },
     sehri: 'Sehri alarm',
-    wouldRing: (day: string, time: string) => `Off. It would ring ${day} ${time}.`,
+    next: {
+      off: (day: string, time: string) => `Off. It would ring ${day} ${time}.`,
+      set: (day: string, time: string) => `Rings ${day} ${time}`,
+      waiting: (day: string, time: string) => `Due ${day} ${time}, and set nearer the time`,
+    },
+    cannot: {
+      forbidden: 'On, but it cannot ring until notifications are allowed.',
+      muted: 'On, but muted in system settings.',
+      unset: 'On, but the system has not accepted it.',
+    },
+    needsPlace: 'It can ring once you have chosen a location.',
     sehriRings: (day: string, time: string, end: string) =>
       `Rings ${day} ${time} · sehri ends ${end}`,
     lead: 'Minutes before sehri ends',
     leadLess: 'Ring five minutes later',
     leadMore: 'Ring five minutes earlier',
     onlyInRamadan: 'Only in Ramadan',
-    onlyInRamadanOn: 'Set for the next seven fasts, and never for Eid.',
-    onlyInRamadanOff: 'While this is off, the alarm rings every day.',
+    onlyInRamadanOn: 'The sehri alarm and the iftar alert skip Eid and the rest of the year.',
+    onlyInRamadanOff: 'While this is off, both apply to every day of the year.',
+    ringsAgain: 'Ring again until I’m up',
+    ringsAgainDetail: 'Up to four more times, six minutes apart, until you tap Stop.',
+    imUp: 'I’m up',
+    open: 'Open',
     iftar: 'Iftar alert',
-    iftarRings: (day: string, time: string) => `Rings ${day} ${time}`,
-    cannotRing: 'On, but it cannot ring until notifications are allowed.',
+    yours: 'Your alarms',
+    add: 'Add an alarm',
+    addDetail: 'To start cooking, for a last call, or for any prayer',
+    switchLabel: (label: string) => `${label}, on or off`,
+    reminders: 'Reminders',
+    hadith: 'Daily hadith',
+    hadithTime: 'Time of day',
     bellsHint: 'For the azan, use the bells on Prayer Times.',
     bells: { off: 'Off', notify: 'Silent', azan: 'Azan' },
     bellLabel: (name: string, mode: string) => `${name} alert: ${mode}`,
     check: 'Make sure',
     nothingSet: 'Nothing is set',
+    noneCanRing: 'None can ring until notifications are allowed',
     setUntil: (day: string) => `Set until ${day}`,
     sehriSetUntil: (day: string) => `Sehri alarm set until ${day}`,
-    pendingCount: (amount: number) =>
-      plural(amount, { one: `${amount} pending notice`, other: `${amount} pending notices` }),
-    pendingTitle: 'Pending notices',
-    pendingIntro: 'These are the notices that the system reports as waiting.',
-    pendingEmpty: 'Nothing is waiting. Turn on an alarm or a prayer’s bell.',
-    pendingWhen: (day: string, time: string) => `${day} · ${time}`,
+    pendingTitle: 'Upcoming alarms',
+    pendingNext: (day: string, time: string) => `Next: ${day} ${time}`,
+    pendingIntro: 'These are the alarms that the system reports as set.',
+    pendingEmpty: 'Nothing is set. Turn on an alarm or a prayer’s bell.',
+    pendingRepeat: (what: string) => `${what}, again unless you stop it`,
     test: 'Ring a test in 10 seconds',
     testSet: 'The test rings in 10 seconds, the way the sehri alarm will.',
     testProblems: {
       forbidden: 'The test cannot ring until notifications are allowed.',
       failed: 'The system refused the test alarm.',
     },
-    failed: 'The system did not accept every alarm. Those that it did are under pending notices.',
+    failed: 'The system did not accept every alarm. Those that it did are under Upcoming alarms.',
     systemNotes: {
       android:
-        'The sehri alarm uses the alarm volume, and rings for up to 5 minutes. The azan and the iftar alert follow the notification volume. Each ring sets the days that follow.',
-      ios: 'A muted iPhone does not ring: turn silent mode off before you sleep. Open the app once a week to keep alarms set; it will remind you.',
+        'The sehri alarm uses the alarm volume. It rings for up to 5 minutes, but opening the notification shade or another app’s notification can cut it short. Unanswered, it rings again. Other alerts follow the notification volume.\nAfter a restart, nothing rings until you unlock the phone once.',
+      ios: 'A muted iPhone does not ring: turn silent mode off before you sleep. Each ring lasts half a minute.\nOpen the app when it reminds you to, and after changing time zone.',
       browser:
         'In a browser, alarms ring only while this tab is open and the device is awake. Tap the page once after loading it, or the browser may keep it silent.',
     },
@@ -65,8 +94,8 @@ export const alarms = {
     allow: 'Allow notifications',
     browserRemedy: 'Allow them in this site’s settings, beside the address bar.',
     obstacles: {
-      unasked: 'Alarms need your permission to show notifications. None is set until then.',
-      denied: 'Notifications are off for this app, so no alarm is set.',
+      unasked: 'Alarms need your permission to show notifications. None can ring until then.',
+      denied: 'Notifications are off for this app, so no alarm can ring.',
       soundOff: 'Sounds are off for this app’s notifications, so alarms will be silent.',
       inexact:
         '“Alarms & reminders” is not allowed for this app, so alarms can be up to an hour late.',
@@ -75,6 +104,39 @@ export const alarms = {
     },
     channelBlocked: (channel: string) =>
       `“${channel}” notifications are off or silent in system settings.`,
+  },
+
+  alarmQuestions: {
+    before: {
+      title: 'Wake you for sehri?',
+      message: (minutes: number) =>
+        plural(minutes, {
+          one: `An alarm can ring ${minutes} minute before sehri ends, for each fast of Ramadan.`,
+          other: `An alarm can ring ${minutes} minutes before sehri ends, for each fast of Ramadan.`,
+        }),
+      yes: 'Turn it on',
+      no: 'No, thanks',
+    },
+    after: {
+      title: 'Stop until next Ramadan?',
+      message: 'Your alarms for sehri and iftar apply to every day of the year.',
+      yes: 'Stop them',
+      no: 'Keep ringing',
+    },
+  },
+
+  eventReminders: {
+    title: 'Event reminders',
+    count: (amount: number) =>
+      amount === 0
+        ? 'All are off'
+        : plural(amount, { one: `${amount} is on`, other: `${amount} are on` }),
+    intro:
+      'Each rings at 10 in the morning. For a night, and for the start of Ramadan, the days count back from the evening on which it begins.',
+    remindMe: 'Remind me',
+    daysBefore: 'Days before',
+    later: 'Remind a day later',
+    earlier: 'Remind a day earlier',
   },
 
   channels: {
@@ -89,6 +151,11 @@ export const alarms = {
     sehri: (time: string) => `Sehri ends at ${time}`,
     event: (name: string, time: string) => `${name} at ${time}`,
     reminder: (day: string) => `Open the app to keep alarms ringing after ${day}`,
+    lapsed: 'Alarms may have stopped. Open the app to set them again',
+    hadith: 'Hadith of the day',
+    nightBegins: (day: string) => `Expected to begin at Maghrib on ${day}`,
+    expected: (day: string) => `Expected on ${day}`,
+    noSnooze: 'Too little time is left to snooze. It will not ring again.',
     otherClock: (place: string, time: string) => `${place} (${time} on your phone)`,
     test: (time: string) => `Test alarm at ${time}`,
     testBody: 'This is how the sehri alarm rings.',

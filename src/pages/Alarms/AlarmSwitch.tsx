@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { SwitchRow } from '../../components/plain/SwitchRow';
+import { useRingLine } from '../../contexts/alarmStatus';
+import { switchAlarm } from '../../services/alarms/actions';
+import type { Alarm } from '../../services/core/alarms';
+
+export function AlarmSwitch({ alarm, title }: { alarm: Alarm; title: string }): ReactElement {
+  return (
+    <SwitchRow
+      title={title}
+      detail={useRingLine(alarm)}
+      value={alarm.enabled}
+      onChange={(isOn) => switchAlarm(alarm, isOn)}
+      testID={`${alarm.id}-switch`}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { TimeOfDayRow } from '../../components/connected/TimeOfDayRow';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
+import { Section } from '../../components/plain/Section';
+import { useAlarm } from '../../contexts/alarmStatus';
+import { useStrings } from '../../contexts/language';
+import { useSelected } from '../../contexts/records';
+import { useLoaded } from '../../contexts/useLoaded';
+import { HADITH } from '../../services/core/alarms';
+import { hasHadith } from '../../services/library/hadithPresence';
+import { alarms, changeAlarm } from '../../services/storage/records/alarms';
+import { AlarmSwitch } from './AlarmSwitch';
+
+export function Reminders(): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const hadith = useAlarm(HADITH);
+  const isHadithOffered = useLoaded(hasHadith).value || hadith.enabled;
+  const eventsOn = useSelected(
+    alarms,
+    (list) => list.filter(({ kind, enabled }) => kind === 'event' && enabled).length,
+  );
+  return (
+    <Section title={t.alarms.reminders}>
+      <Card>
+        <Row
+          title={t.eventReminders.title}
+          detail={t.eventReminders.count(eventsOn)}
+          onPress={() => navigation.navigate('EventReminders')}
+          testID="open-event-reminders"
+        />
+        {isHadithOffered && <AlarmSwitch alarm={hadith} title={t.alarms.hadith} />}
+        {hadith.enabled && (
+          <TimeOfDayRow
+            label={t.alarms.hadithTime}
+            value={hadith.clockTime}
+            onChange={(clockTime) => changeAlarm(HADITH, { clockTime })}
+            testID="hadith-time"
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { Button } from '../../components/plain/Button';
+import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
+import { useStrings } from '../../contexts/language';
+import { switchAlarm } from '../../services/alarms/actions';
+import type { Alarm } from '../../services/core/alarms';
+import { isolate } from '../../services/i18n/format';
+import { changeAlarm, deleteAlarm } from '../../services/storage/records/alarms';
+import { Chips } from './Chips';
+import { STARTERS, draftSchema, fromDraft, toDraft } from './draft';
+import { Fields } from './Fields';
+import { SaveBar } from './SaveBar';
+
+const STARTER_NAMES = Object.keys(STARTERS) as (keyof typeof STARTERS)[];
+
+export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): ReactElement {
+  const t = useStrings();
+  const words = t.editAlarm;
+  const navigation = useNavigation();
+  const [isDone, setIsDone] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [leaving, setLeaving] = useState<{ go(): void }>();
+  const form = useFormik({
+    initialValues: toDraft(alarm),
+    validationSchema: draftSchema,
+    onSubmit: (draft) => {
+      changeAlarm(alarm, fromDraft(draft));
+      switchAlarm(alarm, true);
+      setIsDone(true);
+    },
+  });
+  usePreventRemove(form.dirty && !isDone, ({ data }) =>
+    setLeaving({ go: () => navigation.dispatch(data.action) }),
+  );
+  useEffect(() => (isDone ? navigation.goBack() : undefined), [isDone, navigation]);
+
+  const startFrom = (name: keyof typeof STARTERS): void => {
+    const starter = { ...STARTERS[name], label: words.starters[name], onlyInRamadan: true };
+    void form.setValues(toDraft({ ...alarm, ...starter }));
+  };
+  const remove = (): void => {
+    deleteAlarm(alarm.id);
+    setIsDone(true);
+  };
+
+  return (
+    <Screen
+      title={isNew ? words.newTitle : words.title}
+      body="form"
+      footer={<SaveBar form={form} />}
+    >
+      {isNew && (
+        <Chips
+          title={words.startFrom}
+          name="starter"
+          role="button"
+          options={STARTER_NAMES}
+          describe={(name) => words.starters[name]}
+          onPress={startFrom}
+        />
+      )}
+      <Fields form={form} />
+      {!isNew && (
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={words.delete}
+          onPress={() => setIsDeleting(true)}
+          testID="delete-alarm"
+        />
+      )}
+      {isDeleting && (
+        <ConfirmSheet
+          title={words.deleteTitle(isolate(alarm.label))}
+          message={words.deleteBody}
+          confirmLabel={words.deleteConfirm}
+          onConfirm={remove}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      {leaving && (
+        <ConfirmSheet
+          title={words.discardTitle}
+          message={words.discardBody}
+          confirmLabel={words.discardConfirm}
+          onConfirm={leaving.go}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { FormikProps } from 'formik';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/plain/Button';
+import { Text } from '../../components/plain/Text';
+import { space } from '../../components/theme';
+import { useNextRing, useWhen } from '../../contexts/alarmStatus';
+import { useStrings } from '../../contexts/language';
+import { fromDraft, isTimed } from './draft';
+import type { Draft } from './draft';
+
+function NextRing({ draft }: { draft: Draft }): ReactElement | null {
+  const t = useStrings();
+  const when = useWhen();
+  const { alert } = useNextRing({ ...fromDraft(draft), enabled: false });
+  if (!alert) return null;
+  return (
+    <Text aria-live="polite" variant="label" color="muted" centered testID="alarm-next">
+      {t.editAlarm.wouldRing(when(alert).day, when(alert).time)}
+    </Text>
+  );
+}
+
+/** The field at fault may be out of view, so a refusal is repeated beside the button. */
+export function SaveBar({ form }: { form: FormikProps<Draft> }): ReactElement {
+  const t = useStrings();
+  const [problem] = form.submitCount > 0 ? Object.values(form.errors) : [];
+  return (
+    <View style={styles.bar}>
+      {problem ? (
+        <Text variant="caption" color="danger" centered testID="alarm-problem">
+          {problem.toString()}
+        </Text>
+      ) : (
+        isTimed(form.values) && <NextRing draft={form.values} />
+      )}
+      <Button label={t.editAlarm.save} onPress={form.submitForm} testID="save-alarm" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { gap: space.sm } });

@@ -1,0 +1,50 @@
+// An alarm as the form holds it: its offset is typed, as a side and a number of minutes.
+import { object, string } from 'yup';
+import { MAX_ALARM_OFFSET_MINUTES, PLAIN_ALARM } from '../../services/core/alarms';
+import type { Alarm } from '../../services/core/alarms';
+import { plainDigits } from '../../services/core/plainDigits';
+import { strings } from '../../services/i18n/language';
+import { labelSchema, weekdaysSchema } from '../../services/storage/records/alarms';
+
+export const SIDES = ['before', 'after'] as const;
+
+export type Draft = Omit<Alarm, 'offsetMin'> & { side: (typeof SIDES)[number]; minutes: string };
+
+export const STARTERS = {
+  cooking: { anchor: 'sehriEnd', offsetMin: -75, sound: 'sehri' },
+  lastCall: { anchor: 'sehriEnd', offsetMin: -10, sound: 'chime' },
+  iftarSoon: { anchor: 'iftar', offsetMin: -15, sound: 'chime' },
+} satisfies Record<string, Partial<Alarm>>;
+
+export function newAlarm(id: string): Alarm {
+  return { ...PLAIN_ALARM, id, kind: 'custom', offsetMin: -10 };
+}
+
+export function toDraft({ offsetMin, ...alarm }: Alarm): Draft {
+  return { ...alarm, side: offsetMin > 0 ? 'after' : 'before', minutes: `${Math.abs(offsetMin)}` };
+}
+
+function minutesIn(typed = ''): number | undefined {
+  const digits = plainDigits(typed.trim());
+  return /^\d+$/.test(digits) && +digits <= MAX_ALARM_OFFSET_MINUTES ? +digits : undefined;
+}
+
+export function fromDraft({ side, minutes, ...alarm }: Draft): Alarm {
+  const size = minutesIn(minutes) ?? 0;
+  return { ...alarm, label: alarm.label.trim(), offsetMin: side === 'after' ? size : -size };
+}
+
+/** Whether it says enough to tell when it would ring. */
+export function isTimed({ anchor, minutes, weekdays }: Draft): boolean {
+  return weekdays.length > 0 && (anchor === 'clock' || minutesIn(minutes) !== undefined);
+}
+
+export const draftSchema = object({
+  label: labelSchema.trim().required(() => strings().editAlarm.labelMissing),
+  weekdays: weekdaysSchema,
+  minutes: string().test(
+    'minutes',
+    () => strings().editAlarm.minutesInvalid(MAX_ALARM_OFFSET_MINUTES),
+    (typed, { parent }) => parent.anchor === 'clock' || minutesIn(typed) !== undefined,
+  ),
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Text } from '../../components/plain/Text';
+import { space } from '../../components/theme';
+import { useAlarm } from '../../contexts/alarmStatus';
+import { useStrings } from '../../contexts/language';
+import { useRecord } from '../../contexts/records';
+import { switchAlarm } from '../../services/alarms/actions';
+import type { PlaceAlmanac } from '../../services/almanac';
+import { alarmQuestion } from '../../services/core/alarmQuestion';
+import { IFTAR, SEHRI } from '../../services/core/alarms';
+import type { Instant } from '../../services/core/calendarDay';
+import { fastStatus } from '../../services/core/fastStatus';
+import { dateIn } from '../../services/core/zones';
+import { setFields } from '../../services/storage/record';
+import { alarmOptions } from '../../services/storage/records/alarmOptions';
+import { setOnlyInRamadan } from '../../services/storage/records/alarms';
+
+type Props = { almanac: PlaceAlmanac; now: Instant };
+
+/** Offers the sehri alarm as Ramadan nears, and to stop it afterwards. Each is asked once a year. */
+export function AlarmQuestion({ almanac, now }: Props): ReactElement | null {
+  const t = useStrings();
+  const fasting = { sehri: useAlarm(SEHRI), iftar: useAlarm(IFTAR) };
+  const { answeredBefore, answeredAfter } = useRecord(alarmOptions);
+  const today = dateIn(almanac.site.timezone, now);
+  const question = alarmQuestion(fasting, fastStatus(now, almanac), today, almanac.calendar);
+  if (!question) return null;
+  const { when, year } = question;
+  if (year === (when === 'before' ? answeredBefore : answeredAfter)) return null;
+
+  const close = (): void =>
+    setFields(alarmOptions, when === 'before' ? { answeredBefore: year } : { answeredAfter: year });
+  const accept = (): void => {
+    close();
+    setOnlyInRamadan(true);
+    if (when === 'before') switchAlarm(SEHRI, true);
+  };
+  const { before, after } = t.alarmQuestions;
+  const { title, yes, no } = t.alarmQuestions[when];
+  return (
+    <Card padded testID={`alarm-question-${when}`}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="caption" color="muted">
+        {when === 'before' ? before.message(-fasting.sehri.offsetMin) : after.message}
+      </Text>
+      <View style={styles.answers}>
+        <Button kind="plain" label={no} onPress={close} testID="alarm-question-no" />
+        <Button label={yes} onPress={accept} testID="alarm-question-yes" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+});

@@ -1,0 +1,54 @@
+// What follows a delivery, a tap, Stop or Snooze, whether or not a screen is open.
+import { wakes } from '../core/notices';
+import { snoozeEnd } from '../core/repeats';
+import { answered } from '../core/ringLog';
+import type { Answer } from '../core/ringLog';
+import type { NoticeEvent, SystemNotice } from '../device/noticeTypes';
+import { notifications } from '../device/notifications';
+import { strings } from '../i18n/language';
+import { openLink } from '../links';
+import { rings } from '../storage/records/rings';
+import { alarmStatus } from './status';
+import { noteDelivery, syncAlarms } from './sync';
+
+async function answer(notice: SystemNotice, given: Answer): Promise<void> {
+  const waking = notice.alerts.filter((alert) => wakes(alert) && alert.kind !== 'test');
+  if (waking.length > 0) {
+    rings.update((log) => waking.reduce((sofar, alert) => answered(sofar, alert, given), log));
+  }
+  alarmStatus.setState({ ringing: undefined, again: undefined });
+  await notifications.withdraw(notice.id).catch(() => undefined);
+  await syncAlarms();
+}
+
+export function stopRing(notice: SystemNotice): Promise<void> {
+  return answer(notice, { state: 'stopped' });
+}
+
+export function canSnooze(notice: SystemNotice): boolean {
+  return wakes(notice) && notice.kind !== 'test' && snoozeEnd(Date.now(), notice) !== undefined;
+}
+
+export async function snoozeRing(notice: SystemNotice): Promise<void> {
+  if (canSnooze(notice)) return answer(notice, { state: 'snoozed', snoozedAt: Date.now() });
+
+  // A notification's button outlasts the last chance, and nobody may doze off trusting it.
+  await stopRing(notice);
+  if (Date.now() >= notice.staleAt) return;
+  const warning = {
+    id: 'no-snooze',
+    body: strings().notice.noSnooze,
+    kind: 'repeat',
+    sound: 'chime',
+  } as const;
+  await notifications.show({ ...notice, ...warning, at: Date.now() }).catch(() => undefined);
+}
+
+export async function handleNoticeEvent(event: NoticeEvent): Promise<void> {
+  if (event.type === 'changed') return syncAlarms();
+  const { type, notice } = event;
+  if (type === 'snoozed') return snoozeRing(notice);
+  noteDelivery(notice);
+  if (type === 'opened') openLink(notice.link);
+  return type === 'delivered' ? syncAlarms() : stopRing(notice);
+}

@@ -1,0 +1,72 @@
+// What the system should hold, given what it holds now.
+import { HOUR, SECOND } from '../core/calendarDay';
+import type { Instant } from '../core/calendarDay';
+import type { Alert } from '../core/notices';
+import { owedAlerts, repeatsAfter } from '../core/owedAlerts';
+import type { Situation } from '../core/owedAlerts';
+import { planNotices } from '../core/planNotices';
+import { findRung } from '../core/ringLog';
+import type { Entry } from '../core/ringLog';
+import { isAppVisible } from '../device/appVisibility';
+import type { Obstacle, SystemNotice } from '../device/noticeTypes';
+import { notifications } from '../device/notifications';
+import type { AlarmInputs } from './inputs';
+import { alertsIn, forbidsNotices } from './status';
+import { worded } from './wording';
+
+const LATENESS = { exact: 10 * SECOND, inexact: HOUR };
+
+/** What one sync knows of the moment that it runs in. */
+export type Run = {
+  now: Instant;
+  phoneZone: string;
+  obstacles: Obstacle[];
+  pending: SystemNotice[];
+  log: Entry[];
+};
+
+export type Wanted = {
+  /** Most important first. */
+  toSet: SystemNotice[];
+  /** Pending, and neither to be moved nor cancelled. */
+  untouched: SystemNotice[];
+  unset: Alert[];
+};
+
+function repeatsFor({ ringsAgain }: AlarmInputs): Situation['repeats'] {
+  if (notifications.system !== 'ios') return 'afterRing';
+  return ringsAgain ? 'ahead' : 'never';
+}
+
+export function wantedNotices(inputs: AlarmInputs, run: Run): Wanted {
+  const { almanac, alarms, areInDoubt } = inputs;
+  const { now, phoneZone, obstacles, pending, log } = run;
+  const held = alertsIn(pending);
+  const isHeld = ({ id }: Alert): boolean => held.some((alert) => alert.id === id);
+  const lateness = LATENESS[obstacles.some(({ kind }) => kind === 'inexact') ? 'inexact' : 'exact'];
+  const situation = { now, phoneZone, lateness, held, log, repeats: repeatsFor(inputs) };
+  let owed = almanac ? owedAlerts(alarms, { ...situation, almanac }) : { alerts: [], beyond: [] };
+
+  // What is set was planned from sound records, so it outranks a plan made from defaults. That
+  // plan may only fill gaps, and only for a user who can see the warning.
+  if (areInDoubt) {
+    const rung = log.filter(({ state }) => state !== 'set');
+    const missing = owed.alerts.filter((alert) => alert.kind !== 'repeat' && !isHeld(alert));
+    const repeats = rung.flatMap((entry) => repeatsAfter(entry, entry, situation));
+    owed = { alerts: [...repeats, ...(isAppVisible() ? missing : [])], beyond: [] };
+  }
+  const untouched = pending.filter(({ kind, staleAt, alerts }) => {
+    if (staleAt < now) return false;
+    return kind === 'test' || (areInDoubt && !findRung(log, alerts[0]));
+  });
+
+  const { notices, unset } = planNotices(owed, now, phoneZone, notifications.system);
+  // The user may allow notifications again without opening the app, so what is set stays.
+  const allowed = obstacles.some(forbidsNotices)
+    ? notices.filter(({ alerts }) => alerts.some(isHeld))
+    : notices;
+  const toSet = allowed
+    .filter(({ id }) => !untouched.some((notice) => notice.id === id))
+    .map((notice) => worded(notice, { ...inputs, phoneZone }));
+  return { toSet, untouched, unset };
+}

@@ -1,0 +1,61 @@
+// Notices that the system has delivered, and still shows.
+import { SECOND } from '../core/calendarDay';
+import type { Instant } from '../core/calendarDay';
+import { wakes } from '../core/notices';
+import { CLOCK_NUDGE, findRung } from '../core/ringLog';
+import type { Entry } from '../core/ringLog';
+import type { ShownNotice } from '../device/noticeTypes';
+import { notifications } from '../device/notifications';
+import { RING_TIME, loopTime } from '../device/ringTime';
+
+const NOTICEABLY_LATE = 15 * SECOND;
+
+function isUntimely(notice: ShownNotice, now: Instant): boolean {
+  const isFromTrial = notice.at > now + CLOCK_NUDGE;
+  return isFromTrial || (wakes(notice) ? now : notice.shownAt) > notice.staleAt;
+}
+
+/** Android counts a loop's time from its delivery, so a late one could outlast sehri. */
+function loopsTooLong(notice: ShownNotice): boolean {
+  const { at, shownAt, staleAt } = notice;
+  const overrun = shownAt + loopTime(at, staleAt) - staleAt;
+  return notifications.system === 'android' && wakes(notice) && overrun > NOTICEABLY_LATE;
+}
+
+/**
+ * After a restart Android shows all that it missed, perhaps before the app listens. This needs no
+ * storage, so nothing delays it. It returns all that was shown, as proof of what has rung.
+ */
+export async function withdrawUntimely(): Promise<ShownNotice[]> {
+  const shown = await notifications.shown();
+  const now = Date.now();
+  await Promise.allSettled(
+    shown.map(async (notice) => {
+      if (isUntimely(notice, now)) await notifications.withdraw(notice.id);
+      else if (loopsTooLong(notice)) await notifications.show({ ...notice, at: now });
+    }),
+  );
+  return shown;
+}
+
+function isAnswered(notice: ShownNotice, log: Entry[]): boolean {
+  const rung = findRung(log, notice.alerts[0]);
+  if (rung?.state === 'snoozed') return notice.shownAt <= rung.snoozedAt;
+  return rung?.state === 'stopped';
+}
+
+function awaitsStop(notice: ShownNotice, now: Instant): boolean {
+  if (wakes(notice) || notifications.system === 'browser') return true;
+  return notice.sound === 'full' && now < notice.shownAt + RING_TIME;
+}
+
+/** Clears what has been answered, perhaps on one of its repeats, and returns what most needs it. */
+export async function findRinging(log: Entry[]): Promise<ShownNotice | undefined> {
+  const shown = await notifications.shown();
+  const now = Date.now();
+  const answered = shown.filter((notice) => wakes(notice) && isAnswered(notice, log));
+  await Promise.allSettled(answered.map(({ id }) => notifications.withdraw(id)));
+  return shown
+    .filter((notice) => !answered.includes(notice) && awaitsStop(notice, now))
+    .sort((a, b) => Number(wakes(b)) - Number(wakes(a)) || b.shownAt - a.shownAt)[0];
+}

@@ -1,0 +1,62 @@
+// What a notice says and opens. Each text carries its time or date, so it stays true.
+import type { PlaceAlmanac } from '../almanac';
+import { DAY } from '../core/calendarDay';
+import { findEvent } from '../core/events';
+import { isReminder } from '../core/notices';
+import type { Alert, Notice } from '../core/notices';
+import { clocksDiffer, dateIn } from '../core/zones';
+import type { SystemNotice } from '../device/noticeTypes';
+import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
+import { strings } from '../i18n/language';
+import { formatLink } from '../links';
+
+export type Reader = { almanac?: PlaceAlmanac; phoneZone: string; clock24: boolean };
+
+function momentOf({ anchor, eventAt }: Alert, { almanac, phoneZone, clock24 }: Reader): string {
+  const t = strings();
+  if (anchor === 'clock' || anchor === 'hijri') return formatTime(eventAt, phoneZone, clock24);
+  const time = formatTime(eventAt, almanac?.site.timezone ?? phoneZone, clock24);
+  return anchor === 'sehriEnd' ? t.notice.sehri(time) : t.notice.event(t.names[anchor], time);
+}
+
+/** The first is the heading. */
+export function linesOf(alert: Alert, reader: Reader): [string, ...string[]] {
+  const t = strings();
+  const { kind, label, date, at, eventAt } = alert;
+  const event = kind === 'event' ? findEvent(alert.alarm) : undefined;
+  if (event) {
+    const eve = formatDay(dateIn(reader.almanac?.site.timezone ?? reader.phoneZone, eventAt));
+    const when = event.isNight ? t.notice.nightBegins(eve) : t.notice.expected(formatDay(date));
+    return [t.eventTitles[event.id], when];
+  }
+  if (kind === 'hadith') return [t.notice.hadith, formatDay(date)];
+  if (kind === 'test') return [t.notice.test(momentOf(alert, reader)), t.notice.testBody];
+  if (kind === 'reminder') {
+    const lastDay = formatDay(dateIn(reader.phoneZone, eventAt));
+    return [at > eventAt + DAY ? t.notice.lapsed : t.notice.reminder(lastDay)];
+  }
+  return label ? [isolate(label), momentOf(alert, reader)] : [momentOf(alert, reader)];
+}
+
+function whereOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string[] {
+  if (!almanac || alert.anchor === 'clock' || isReminder(alert)) return [];
+  const { name, timezone } = almanac.site;
+  if (!clocksDiffer(timezone, phoneZone, alert.eventAt)) return [isolate(name)];
+  const onPhone = formatPhoneTime(alert.eventAt, timezone, phoneZone, clock24);
+  return [strings().notice.otherClock(isolate(name), onPhone)];
+}
+
+function linkOf({ kind, alarm, anchor, date }: Alert): string {
+  if (kind === 'hadith') return formatLink('HadithOfTheDay', { date });
+  if (kind === 'event') return formatLink('Event', { eventId: alarm });
+  if (anchor === 'sehriEnd' || anchor === 'iftar') return formatLink('Today');
+  return formatLink(anchor === 'clock' ? 'Alarms' : 'PrayerTimes');
+}
+
+export function worded(notice: Notice, reader: Reader): SystemNotice {
+  const [first, ...others] = notice.alerts;
+  const [title, ...details] = linesOf(first, reader);
+  const lines = [...details, ...others.flatMap((alert) => linesOf(alert, reader))];
+  const facts = [...new Set([...lines, ...whereOf(first, reader)])].filter((one) => one !== title);
+  return { ...notice, title, body: strings().facts(facts), link: linkOf(first) };
+}

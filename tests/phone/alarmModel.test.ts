@@ -1,0 +1,215 @@
+// Random nights on a fake phone. `NIGHTS=500 SEED=7 npx jest alarmModel` looks further.
+import fc from 'fast-check';
+import { HADITH, IFTAR, PLAIN_ALARM, SEHRI } from '../../src/services/core/alarms';
+import { datesFrom } from '../support/expectedSehri';
+import { newPhone } from '../support/phone';
+import { LAHORE, MAKKAH, TORONTO, inLahore } from '../support/places';
+import { Sleeper } from '../support/sleeper';
+import { storedRecords } from '../support/storedRecords';
+
+const MINUTE = 60_000;
+const NIGHTS_A_RUN = 4;
+const RUNS = Math.ceil(Number(process.env.NIGHTS ?? 48) / NIGHTS_A_RUN);
+const SEED = Number(process.env.SEED ?? 1448);
+
+const app = (path) => require(`../../src/services/${path}`);
+const alarms = () => app('storage/records/alarms');
+const setFields = (name, fields) =>
+  app('storage/record').setFields(app(`storage/records/${name}`)[name], fields);
+const movePlace = (fields) => app('places/savedPlaces').updatePlace('place-0', fields);
+const pick = (options, n) => options[n % options.length];
+
+/** Each takes any whole number. Together they move the end of sehri by under an hour. */
+const CHANGES = {
+  lead: (n) =>
+    alarms().changeAlarm(SEHRI, { offsetMin: -pick([0, 5, 10, 20, 25, 30, 35, 40, 120], n) }),
+  nudgeLead(n) {
+    const { offsetMin } = alarms().asStored(alarms().alarms.get(), SEHRI);
+    alarms().changeAlarm(SEHRI, {
+      offsetMin: Math.min(0, Math.max(-120, offsetMin + pick([-5, 5], n))),
+    });
+  },
+  sehri: (n) => alarms().changeAlarm(SEHRI, { enabled: n % 4 > 0 }),
+  iftar: (n) => alarms().changeAlarm(IFTAR, { enabled: n % 2 > 0 }),
+  hadith: (n) => alarms().changeAlarm(HADITH, { enabled: n % 2 > 0, clockTime: '04:54' }),
+  onlyInRamadan: (n) => alarms().setOnlyInRamadan(n % 2 > 0),
+  ringsAgain: (n) => setFields('alarmOptions', { ringsAgain: n % 2 > 0 }),
+  bell: (n) => app('storage/records/bells').setBell('fajr', pick(['off', 'notify', 'azan'], n)),
+  customs(n) {
+    for (let index = 0; index < 20; index++) {
+      const alarm = { ...PLAIN_ALARM, id: `c${index}`, kind: 'custom', label: `${index}` };
+      const anchor = index < 3 ? 'sehriEnd' : 'isha';
+      alarms().changeAlarm(alarm, {
+        enabled: n % 2 > 0,
+        anchor,
+        offsetMin: -5 * ((index + n) % 20),
+      });
+    }
+  },
+  method: (n) => movePlace({ method: pick(['Karachi', 'ISNA', 'Egypt'], n) }),
+  offset: (n) => app('places/placeMethod').setOffset('fajr', (n % 11) - 5),
+  imsak: (n) => movePlace({ imsak: pick([0, 5], n) }),
+  hijri: (n) => setFields('settings', { hijriAdjust: (n % 5) - 2 }),
+  clock24: (n) => setFields('settings', { clock24: n % 2 > 0 }),
+  drive: (n, home) => movePlace({ lon: home.lon + ((n % 9) - 4) / 4 }),
+};
+const MISHAPS =
+  'open close deny allow allow damage restart forceStop clock stop snooze swipe'.split(' ');
+
+const anyStep = fc.record({
+  action: fc.oneof(
+    fc.constantFrom(...Object.keys(CHANGES), 'lead', 'nudgeLead', 'nudgeLead', 'drive'),
+    fc.constantFrom(...MISHAPS),
+  ),
+  n: fc.nat(999),
+  /** Most steps fall within minutes of the alarm, where the danger is. */
+  wait: fc.oneof(fc.integer({ min: 0, max: 20 }), fc.integer({ min: 0, max: 360 })),
+  diesAfter: fc.option(fc.nat(60), { freq: 2, nil: undefined }).map((n) => (n % 2 ? n : Infinity)),
+});
+const anyNight = fc.record({
+  flightTo: fc.option(fc.constantFrom(LAHORE, MAKKAH, TORONTO), { freq: 2 }),
+  startsBefore: fc.constantFrom(1, 3, 6, 12, 200),
+  steps: fc.array(anyStep, { minLength: 3, maxLength: 9, size: 'max' }),
+});
+
+class Trial {
+  home = LAHORE;
+
+  constructor(firstDate) {
+    const stored = storedRecords({ alarms: { sehriEnabled: true } });
+    this.phone = newPhone({ stored, now: inLahore(`${firstDate} 00:00`) - 6 * 60 * MINUTE });
+    this.phone.hasScreens = false;
+    this.phone.notifee.deletesLate = true;
+    this.sleeper = new Sleeper(this.phone);
+  }
+
+  /** Returns whether the process has lived through the step. */
+  async survived() {
+    const { life } = this.phone;
+    const { isDying } = life;
+    if (isDying) await this.phone.kill();
+    return !isDying;
+  }
+
+  async open(change) {
+    const { phone, sleeper } = this;
+    await (phone.process?.stop ? phone.setAppState('active') : phone.open());
+    if (!(await this.survived())) return;
+    change?.();
+    const choices = {
+      almanac: app('almanac').activeAlmanac(),
+      sehri: alarms().asStored(alarms().alarms.get(), SEHRI),
+    };
+    await phone.wait(700);
+    sleeper.chose(choices, await this.survived());
+  }
+
+  async passUntil(instant) {
+    if (this.phone.notifee.permission !== 'granted') this.sleeper.blockedUntil(instant);
+    await this.phone.runUntil(instant);
+    this.sleeper.listen();
+  }
+
+  async answer(how) {
+    const { notifee } = this.phone;
+    const ringing = [...notifee.displayed.values()].findLast(({ id }) =>
+      id.startsWith(`sehri-${this.sleeper.date}`),
+    );
+    if (!ringing || (how === 'snooze' && !notifee.actionsOf(ringing).includes(how))) return;
+    if (how === 'swipe') notifee.dismiss(ringing.id);
+    else notifee.press(ringing.id, how);
+    await this.phone.wait(0);
+    this.sleeper.isUp = (await this.survived()) && how === 'stop';
+  }
+
+  async suffer(mishap, n) {
+    const { phone, sleeper } = this;
+    switch (mishap) {
+      case 'open':
+        return this.open();
+      case 'close':
+        return phone.kill();
+      case 'deny':
+      case 'allow':
+        phone.notifee.setPermission(mishap === 'deny' ? 'denied' : 'granted');
+        await phone.wait(0);
+        if ((await this.survived()) && phone.isAndroid && sleeper.choices.length === 1)
+          sleeper.chose(sleeper.choices[0], true);
+        return;
+      case 'damage': {
+        await phone.kill();
+        const key = pick(['alarms', 'settings', 'places', 'bells'], n);
+        const sound = phone.disk.entries[key];
+        phone.disk.entries[key] = '{"format":1,"da';
+        await this.passUntil(Date.now() + (n % 20) * MINUTE);
+        await phone.kill();
+        return void (phone.disk.entries[key] = sound);
+      }
+      case 'restart': {
+        const until = Date.now() + (n % 40) * MINUTE;
+        sleeper.blockedUntil(until);
+        await phone.switchOffUntil(until);
+        if (await this.survived()) sleeper.expectSilenceAfterSehri();
+        return;
+      }
+      case 'forceStop':
+        await phone.kill();
+        phone.life.dieAfter(Infinity);
+        if (phone.isAndroid) phone.notifee.disarm();
+        return this.open();
+      case 'clock': {
+        const shift = Math.max(((n % 9) - 5) * MINUTE, this.latest - 10 * MINUTE - Date.now());
+        sleeper.blockedUntil(Date.now() + shift);
+        jest.setSystemTime(Date.now() + shift);
+        return this.passUntil(Date.now());
+      }
+      default:
+        return this.answer(mishap);
+    }
+  }
+
+  async live(date, { flightTo, startsBefore, steps }) {
+    const { phone, sleeper } = this;
+    sleeper.startMorning(date);
+    phone.notifee.permission = 'granted';
+    if (flightTo) [this.home, phone.zone] = [flightTo, flightTo.timezone];
+    await this.open(() => movePlace(this.home));
+    await this.passUntil(sleeper.alarmAt - startsBefore * MINUTE);
+
+    for (const { action, n, wait, diesAfter } of steps) {
+      this.latest = Math.max(this.latest ?? 0, Date.now());
+      phone.life.dieAfter(diesAfter);
+      await this.passUntil(Date.now() + wait * 1000);
+      this.latest = Math.max(this.latest, Date.now());
+      if (action in CHANGES) await this.open(() => CHANGES[action](n, this.home));
+      else await this.suffer(action, n);
+      phone.life.dieAfter(Infinity);
+      sleeper.listen();
+    }
+    await this.passUntil(sleeper.end + 3 * 60 * MINUTE);
+    sleeper.endMorning();
+    if (phone.notifee.mostPending > 60) throw new Error('More than 60 were pending');
+    return sleeper.promise === 'made';
+  }
+}
+
+test('whatever happens, each covered morning rings once, in time, with at most 60 pending', async () => {
+  let promised = 0;
+  const anyNights = fc.array(anyNight, { minLength: NIGHTS_A_RUN, maxLength: NIGHTS_A_RUN });
+  const anyStart = fc.constantFrom('2027-02-06', '2027-02-13', '2027-03-07');
+  await fc.assert(
+    fc.asyncProperty(anyStart, anyNights, async (first, nights) => {
+      const trial = new Trial(first);
+      try {
+        for (const [index, date] of datesFrom(first, NIGHTS_A_RUN).entries()) {
+          promised += Number(await trial.live(date, nights[index]));
+        }
+      } finally {
+        await trial.phone.kill();
+      }
+    }),
+    { seed: SEED, numRuns: RUNS, endOnFailure: true, unbiased: true },
+  );
+  // A model that excused every morning would prove nothing.
+  expect(promised).toBeGreaterThan((RUNS * NIGHTS_A_RUN) / 2);
+}, 3_600_000);

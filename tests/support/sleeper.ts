@@ -1,0 +1,99 @@
+// What someone who has turned the sehri alarm on may count on, kept apart from the app's own log.
+import { dayTimes } from '../../src/services/core/dayTimes';
+import { toHijri } from '../../src/services/core/hijri';
+
+const MINUTE = 60_000;
+/** The app needs this long to ring an alarm whose minute has passed. */
+const NOTICE_NEEDED = 15_000;
+
+export const alertsOf = ({ data }) => JSON.parse(data.notice).alerts;
+
+/** Follows one morning at a time. `choices` are `{ almanac, sehri }`. */
+export class Sleeper {
+  /** The last choices that the system is sure to have heard of, then any made since. */
+  choices = [];
+  seen = 0;
+
+  constructor(phone) {
+    this.phone = phone;
+  }
+
+  startMorning(date) {
+    Object.assign(this, { date, promise: 'none', rings: 0, isUp: false });
+  }
+
+  endBy({ almanac }) {
+    return dayTimes(almanac.site, this.date, almanac.calculation).sehriEnd.at;
+  }
+
+  get end() {
+    return this.endBy(this.choices.at(-1));
+  }
+
+  get alarmAt() {
+    return this.end + this.choices.at(-1).sehri.offsetMin * MINUTE;
+  }
+
+  covers({ almanac, sehri }) {
+    return (
+      sehri.enabled && (!sehri.onlyInRamadan || toHijri(this.date, almanac.calendar).month === 9)
+    );
+  }
+
+  /** When the system will deliver this morning's alarm, if it holds it. */
+  heldAt() {
+    const isOurs = ({ id }) => id === `sehri-${this.date}`;
+    return this.phone.pending().find((notice) => alertsOf(notice).some(isOurs))?.at;
+  }
+
+  chose(choices, wasHeard) {
+    const endBefore = this.choices.length > 0 ? this.end : Infinity;
+    this.choices = wasHeard ? [choices] : [...this.choices, choices];
+    const now = Date.now();
+    const leavesNoTime =
+      this.end < endBefore && this.end < (wasHeard ? now : this.heldAt()) + NOTICE_NEEDED;
+    if (!this.covers(choices) || leavesNoTime) this.promise = 'none';
+    else if (wasHeard && this.phone.notifee.permission === 'granted') {
+      // Android still lists what it could not show, so the app can make up for it.
+      const canMakeUp = this.promise === 'blocked' && this.phone.isAndroid;
+      if (now + NOTICE_NEEDED < (canMakeUp ? this.end : this.alarmAt)) this.promise = 'made';
+    }
+  }
+
+  /** The system cannot ring from now until `until`. */
+  blockedUntil(until) {
+    if (this.promise === 'made' && this.heldAt() <= until) this.promise = 'blocked';
+  }
+
+  /** Judges every delivery since the last call. */
+  listen() {
+    const { delivered } = this.phone.notifee;
+    const latestEnd = Math.max(...this.choices.map((choices) => this.endBy(choices)));
+    for (const notice of delivered.slice(this.seen)) {
+      const ours = alertsOf(notice).filter(
+        ({ alarm, date }) => alarm === 'sehri' && date === this.date,
+      );
+      for (const { kind, at } of ours) {
+        if (kind === 'sehri' && ++this.rings > 1) throw new Error(`${this.date} rang twice`);
+        if (kind === 'repeat' && this.isUp) throw new Error(`${this.date} rang after Stop`);
+        // With no lead, the alarm has the minute in which sehri ends.
+        const limit = kind === 'repeat' ? latestEnd - 5 * MINUTE : latestEnd + MINUTE - 1;
+        if (at > limit) throw new Error(`${this.date}: a ${kind} was set too late to eat`);
+      }
+    }
+    this.seen = delivered.length;
+  }
+
+  expectSilenceAfterSehri() {
+    const latestEnd = Math.max(...this.choices.map((choices) => this.endBy(choices)));
+    const looping = [...this.phone.notifee.displayed.values()].filter(
+      (notice) => notice.android?.loopSound && notice.shownAt > latestEnd + MINUTE,
+    );
+    if (looping.length > 0) throw new Error(`${this.date} sounds after sehri has ended`);
+  }
+
+  endMorning() {
+    this.listen();
+    if (this.promise === 'made' && this.rings === 0) throw new Error(`${this.date} never rang`);
+  }
+}
