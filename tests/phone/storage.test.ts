@@ -79,7 +79,7 @@ test('a failed write is shown, the change still applies, and a retry saves it', 
 
   phone.disk.isFull = false;
   await phone.tap('save-failed-action');
-  expect([phone.has('save-failed'), phone.disk.record('alarms').sehriEnabled]).toEqual([
+  expect([phone.has('save-failed'), phone.disk.record('alarms')[0].enabled]).toEqual([
     false,
     true,
   ]);

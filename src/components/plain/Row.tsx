@@ -10,6 +10,8 @@ import type { TouchableProps } from './Touchable';
 
 export type RowProps = Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' | 'testID'> & {
   title: string;
+  /** For a title that may be a paragraph. */
+  titleLines?: number;
   detail?: string;
   /** A decoration, which gives up its room to large text. */
   icon?: IconName;
@@ -23,6 +25,7 @@ export type RowProps = Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' 
 
 export function Row({
   title,
+  titleLines,
   detail,
   icon,
   color,
@@ -37,7 +40,7 @@ export function Row({
       {start}
       {icon && !isLarge && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
-        <Text variant="strong" color={color}>
+        <Text variant="strong" color={color} numberOfLines={titleLines}>
           {title}
         </Text>
         {detail !== undefined && (
