@@ -2,4 +2,4 @@ import { definePages, defineTabs } from './definePages';
 
 export const CALENDAR_TABS = defineTabs({});
 
-export const CALENDAR_PAGES = definePages({});
+export const CALENDAR_PAGES = definePages({ Qibla: () => import('../pages/Qibla') });

@@ -1,3 +1,4 @@
 import { events } from './events';
+import { qibla } from './qibla';
 
-export const calendar = { ...events };
+export const calendar = { ...events, ...qibla };

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { Message } from '../../components/plain/Message';
+import { Text } from '../../components/plain/Text';
+import { useMinute } from '../../contexts/clock';
+import { useStrings } from '../../contexts/language';
+import { useActivePlace } from '../../contexts/records';
+import type { Instant } from '../../services/core/calendarDay';
+import { AT_KAABA_KM, NEAR_KAABA_KM, qibla } from '../../services/core/qibla';
+import type { Qibla } from '../../services/core/qibla';
+import { sunCheck } from '../../services/core/sunCheck';
+import type { Place } from '../../services/storage/records/places';
+import { Advice } from './Advice';
+import { CompassNotes } from './CompassNotes';
+import { Dial } from './Dial';
+import { ElsewhereBanner } from './ElsewhereBanner';
+import { QiblaCard } from './QiblaCard';
+import { SunRow } from './SunRow';
+import { useCompass } from './useCompass';
+
+function Direction({
+  place,
+  now,
+  bearing,
+  km,
+}: Qibla & { place: Place; now: Instant }): ReactElement {
+  const t = useStrings();
+  const compass = useCompass(place);
+  const sun = sunCheck(place, now);
+  return (
+    <>
+      <QiblaCard placeName={place.name} bearing={bearing} km={km}>
+        <Advice compass={compass} />
+        <Dial
+          compass={compass}
+          bearing={bearing}
+          sunAzimuth={sun?.at === now ? sun.azimuth : undefined}
+        />
+      </QiblaCard>
+      <CompassNotes compass={compass} />
+      {km < NEAR_KAABA_KM && <Banner tone="info" message={t.qibla.nearKaaba} testID="near-kaaba" />}
+      <SunRow sun={sun} bearing={bearing} zone={place.timezone} now={now} />
+    </>
+  );
+}
+
+function QiblaFrom({ place }: { place: Place }): ReactElement {
+  const t = useStrings();
+  const now = useMinute();
+  const { bearing, km } = qibla(place);
+  return (
+    <>
+      <ElsewhereBanner key={place.id} place={place} now={now} />
+      {km < AT_KAABA_KM ? (
+        <QiblaCard placeName={place.name} km={km}>
+          <Text variant="title" color="onNight" testID="at-kaaba">
+            {t.qibla.atKaaba}
+          </Text>
+          <Text color="onNightMuted">{t.qibla.atKaabaWhy}</Text>
+        </QiblaCard>
+      ) : (
+        <Direction place={place} now={now} bearing={bearing} km={km} />
+      )}
+    </>
+  );
+}
+
+export function QiblaPage(): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const place = useActivePlace();
+  return (
+    <Screen title={t.qibla.title}>
+      {place ? (
+        <QiblaFrom place={place} />
+      ) : (
+        <Message
+          icon="compass-outline"
+          title={t.qibla.noPlaceTitle}
+          body={t.qibla.noPlaceBody}
+          actionLabel={t.qibla.noPlaceAction}
+          onAction={() => navigation.navigate('Location')}
+        />
+      )}
+    </Screen>
+  );
+}
