@@ -1,1 +1,24 @@
-export const CALENDAR_TOUR = {};
+import { LAHORE, LONDON, MAKKAH, inLahore } from '../../tests/support/places';
+import { storedRecords } from '../../tests/support/storedRecords';
+import { browserCompass } from '../support/compass';
+
+const at = (...places) => storedRecords({ places, settings: { clock24: false } });
+const noon = { stored: at(LAHORE), now: inLahore('2027-02-13 10:10') };
+const openQibla = ({ page }) => page.goto('./?page=Qibla');
+
+export const CALENDAR_TOUR = {
+  qibla: {
+    ...noon,
+    async prepare({ page }) {
+      const point = await browserCompass(page);
+      await point(220);
+      await openQibla({ page });
+    },
+    shows: 'qibla-needle',
+  },
+  'qibla-elsewhere': { stored: at(LONDON), prepare: openQibla, shows: 'no-compass' },
+  'qibla-at-kaaba': { stored: at(MAKKAH), prepare: openQibla, shows: 'at-kaaba' },
+  calendar: { ...noon, taps: ['tab-calendar'], shows: 'month-grid' },
+  'event-night': { ...noon, taps: ['tab-calendar', 'day-27'], shows: 'event-card' },
+  'event-day': { ...noon, taps: ['tab-calendar', 'event-eidAlFitr'], shows: 'event-card' },
+};

@@ -1,7 +1,7 @@
 // Each layer is drawn pointing up, on a square from −100 to 100, and is turned as a whole.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { Text } from '../../components/plain/Text';
 import { useColors } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
@@ -101,9 +101,9 @@ export function Pointer({ isLive }: { isLive: boolean }): ReactElement {
       )}
       <Circle r={4} fill={nightGround} stroke={onNight} strokeWidth={1.5} />
       <Circle cy={-80} r={13} fill={onNight} />
-      <Rect x={-7} y={-87} width={14} height={14} rx={1} fill={nightGround} />
-      <Rect x={-7} y={-83.5} width={14} height={2} fill={onNightMuted} />
-      <Rect x={1.5} y={-78.5} width={3} height={4.5} fill={onNightMuted} />
+      <Path d="M0 -89L8 -85.5V-75L0 -71L-8 -75V-85.5Z" fill={nightGround} />
+      <Path d="M-8 -85.5L0 -82L8 -85.5M0 -82V-71" fill="none" stroke={onNight} strokeWidth={0.5} />
+      <Path d="M-8 -82.5L0 -79L8 -82.5" fill="none" stroke={onNightMuted} strokeWidth={1.6} />
     </Layer>
   );
 }

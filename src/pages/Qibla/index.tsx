@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { Banner } from '../../components/plain/Banner';
+import { Button } from '../../components/plain/Button';
 import { Message } from '../../components/plain/Message';
 import { Text } from '../../components/plain/Text';
 import { useMinute } from '../../contexts/clock';
@@ -71,17 +72,27 @@ export function QiblaPage(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const place = useActivePlace();
+  const choosePlace = (): void => navigation.navigate('Location');
   return (
     <Screen title={t.qibla.title}>
       {place ? (
-        <QiblaFrom place={place} />
+        <>
+          <QiblaFrom place={place} />
+          <Button
+            kind="plain"
+            icon="location-outline"
+            label={t.qibla.changePlace}
+            onPress={choosePlace}
+            testID="qibla-change-place"
+          />
+        </>
       ) : (
         <Message
           icon="compass-outline"
           title={t.qibla.noPlaceTitle}
           body={t.qibla.noPlaceBody}
           actionLabel={t.qibla.noPlaceAction}
-          onAction={() => navigation.navigate('Location')}
+          onAction={choosePlace}
         />
       )}
     </Screen>

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
+import { radius, space, themedStyles } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
+import { dayOfMonth, formatDayOfMonth } from '../../services/i18n/calendarText';
+import { formatFullDate, formatHijri } from '../../services/i18n/format';
+import { EventMark } from './EventMark';
+
+type Props = {
+  month: HijriMonth;
+  gridDay: GridDay;
+  isToday: boolean;
+  /** Large text leaves room only for numbers. */
+  isTight: boolean;
+  onPress: (day: GridDay) => void;
+};
+
+export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const { day, date, occurrence } = gridDay;
+  const isEve = occurrence !== undefined && occurrence.date !== date;
+  const title = occurrence && t.eventTitles[occurrence.event.id];
+  const opensMonth = day === 1 || dayOfMonth(date) === 1;
+  const words = isToday ? t.calendar.today : opensMonth ? formatDayOfMonth(date) : undefined;
+  const facts = [
+    // Voice control finds a button by the words that it shows.
+    ...(words ? [String(day), words] : []),
+    t.calendar.dayLabel(formatHijri({ ...month, day }), formatFullDate(date)),
+    ...(title ? [isEve ? t.calendar.beginsThisEvening(title) : title] : []),
+  ];
+
+  return (
+    <Touchable
+      filled={isToday}
+      aria-label={t.list(facts)}
+      onPress={() => onPress(gridDay)}
+      style={[styles.cell, occurrence && !isEve && styles.event, isToday && styles.today]}
+      testID={`day-${day}`}
+    >
+      <Text variant={isTight ? 'label' : 'heading'} color={isToday ? 'onAccent' : 'text'}>
+        {day}
+      </Text>
+      <Text
+        variant="tag"
+        color={isToday ? 'onAccent' : 'muted'}
+        numberOfLines={1}
+        style={styles.small}
+      >
+        {(!isTight && words) || dayOfMonth(date)}
+      </Text>
+      {occurrence && (
+        <View style={styles.mark} testID={isEve ? 'eve-mark' : 'event-mark'}>
+          <EventMark isEve={isEve} color={isToday ? 'onAccent' : 'accent'} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderRadius: radius.control,
+  },
+  event: { backgroundColor: colors.accentWash },
+  today: { backgroundColor: colors.accent },
+  small: { fontWeight: '400' },
+  mark: { position: 'absolute', top: 3, end: 5 },
+}));

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
+import { Card } from '../../components/plain/Card';
+import { TabPager } from '../../components/plain/TabPager';
+import { Note } from '../../components/plain/Section';
+import { useHijriOptions, useToday } from '../../contexts/hijriDay';
+import { useStrings } from '../../contexts/language';
+import { coverLastTap } from '../../contexts/lastTap';
+import { addDays } from '../../services/core/calendarDay';
+import { upcomingEvents } from '../../services/core/events';
+import type { Occurrence } from '../../services/core/events';
+import { firstOfMonth, toHijri } from '../../services/core/hijri';
+import { addMonths, daysOfMonth, isCalendarYear } from '../../services/core/monthGrid';
+import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
+import { ramadanFor } from '../../services/core/ramadan';
+import { formatHijriMonth, formatMonthSpan } from '../../services/i18n/calendarText';
+import { formatHijri } from '../../services/i18n/format';
+import { formatLink, openLink } from '../../services/links';
+import { EventList } from './EventList';
+import { MonthGrid } from './MonthGrid';
+
+const LISTED_EVENTS = 5;
+
+export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const today = useToday();
+  const calendar = useHijriOptions();
+  const hijriToday = toHijri(today, calendar);
+  const { year: thisYear, month: thisMonth } = hijriToday;
+
+  // Until another month is chosen, the page follows today's.
+  const [chosen, setChosen] = useState<HijriMonth>();
+  const page = useCallback(
+    (months: number) =>
+      setChosen((last) => {
+        const next = addMonths(last ?? { year: thisYear, month: thisMonth }, months);
+        if (next.year === thisYear && next.month === thisMonth) return undefined;
+        return isCalendarYear(next.year) ? next : last;
+      }),
+    [thisYear, thisMonth],
+  );
+  const month = chosen ?? { year: thisYear, month: thisMonth };
+  const isCurrent = month.year === thisYear && month.month === thisMonth;
+  const days = daysOfMonth(month, calendar);
+  const first = firstOfMonth(month.year, month.month, calendar);
+  const isLast = (months: number): boolean => !isCalendarYear(addMonths(month, months).year);
+
+  const openEvent = ({ event, year }: Occurrence): void =>
+    navigation.navigate('Event', { eventId: event.id, year: String(year) });
+  const openDay = ({ date, occurrence }: GridDay): void => {
+    if (occurrence) return openEvent(occurrence);
+    coverLastTap();
+    openLink(formatLink('PrayerTimes', { date }));
+  };
+
+  return (
+    <>
+      <TabPager
+        heading={t.calendar.title}
+        todayLabel={t.calendar.todayIs(formatHijri(hijriToday))}
+        onBackToToday={isCurrent ? undefined : () => setChosen(undefined)}
+        title={formatHijriMonth(month)}
+        subtitle={formatMonthSpan(first, addDays(first, days.length - 1))}
+        previous={{
+          label: t.calendar.previousMonth,
+          testID: 'previous-month',
+          disabled: isLast(-1),
+        }}
+        next={{ label: t.calendar.nextMonth, testID: 'next-month', disabled: isLast(1) }}
+        onPage={page}
+        testID="pager-month"
+      />
+      <MonthGrid
+        month={month}
+        days={days}
+        today={today}
+        firstWeekday={firstWeekday}
+        onPage={page}
+        onPress={openDay}
+      />
+      <EventList
+        title={isCurrent ? t.calendar.comingNext : t.calendar.comingFrom(formatHijriMonth(month))}
+        occurrences={upcomingEvents(isCurrent ? today : first, calendar).slice(0, LISTED_EVENTS)}
+        today={today}
+        onPress={openEvent}
+      />
+      <Card>
+        <HijriAdjustRow ramadanStart={ramadanFor(today, calendar).start} />
+      </Card>
+      <Note>{t.calendar.forecast}</Note>
+    </>
+  );
+}

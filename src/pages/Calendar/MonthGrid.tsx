@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { Swipeable } from '../../components/plain/Swipeable';
+import { Text } from '../../components/plain/Text';
+import { TOUCH_TARGET, radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import type { CalendarDay } from '../../services/core/calendarDay';
+import { inWeeks } from '../../services/core/monthGrid';
+import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
+import { DayCell } from './DayCell';
+import { EventMark } from './EventMark';
+
+const FRIDAY = 5;
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
+
+type Props = {
+  month: HijriMonth;
+  days: GridDay[];
+  today: CalendarDay;
+  firstWeekday: number;
+  onPage: (months: number) => void;
+  onPress: (day: GridDay) => void;
+};
+
+function Key({ isEve, label }: { isEve: boolean; label: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.key}>
+      <EventMark isEve={isEve} />
+      <Text variant="tag" color="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function MonthGrid({
+  month,
+  days,
+  today,
+  firstWeekday,
+  onPage,
+  onPress,
+}: Props): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const isLarge = useLargeText();
+  // On a narrow phone the grid gives up its padding and margins, so that a day still fits a thumb.
+  const spare = Math.max(0, (useWindowDimensions().width - 7 * TOUCH_TARGET) / 2);
+  const margin = Math.min(space.lg, spare);
+  const padding = Math.min(space.sm, spare - margin);
+
+  return (
+    <View style={{ marginHorizontal: margin - space.lg }}>
+      <Swipeable onSwipe={onPage}>
+        <View
+          style={[styles.card, margin > 0 && styles.rounded, { paddingHorizontal: padding }]}
+          testID="month-grid"
+        >
+          <View aria-hidden style={styles.week} testID="weekdays">
+            {WEEK.map((column) => (firstWeekday + column) % 7).map((weekday) => (
+              <Text
+                key={weekday}
+                variant="tag"
+                color={weekday === FRIDAY ? 'accent' : 'muted'}
+                centered
+                style={styles.weekday}
+              >
+                {(isLarge ? t.calendar.weekdayLetters : t.shortWeekdays)[weekday]}
+              </Text>
+            ))}
+          </View>
+          {inWeeks(days, firstWeekday).map((week, row) => (
+            <View key={row} style={styles.week}>
+              {week.map((day, column) =>
+                day ? (
+                  <DayCell
+                    key={column}
+                    month={month}
+                    gridDay={day}
+                    isToday={day.date === today}
+                    isTight={isLarge}
+                    onPress={onPress}
+                  />
+                ) : (
+                  <View key={column} style={styles.gap} />
+                ),
+              )}
+            </View>
+          ))}
+          {days.some(({ occurrence }) => occurrence) && (
+            <View aria-hidden style={styles.keys}>
+              <Key isEve={false} label={t.calendar.eventKey} />
+              {days.some(({ occurrence }) => occurrence?.event.isNight) && (
+                <Key isEve label={t.calendar.eveKey} />
+              )}
+            </View>
+          )}
+        </View>
+      </Swipeable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: 2, paddingVertical: space.sm, backgroundColor: colors.surface },
+  rounded: { borderRadius: radius.card },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, paddingVertical: space.xs },
+  gap: { flex: 1 },
+  keys: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.lg,
+    paddingVertical: space.xs,
+  },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+}));

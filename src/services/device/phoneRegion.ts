@@ -1,0 +1,1 @@
+export { getCountry as readPhoneRegion } from 'react-native-localize';
