@@ -21,7 +21,7 @@ test('check 3: an Asr offset moves Asr and leaves iftar', async ({ app }) => {
   await app.open({ now: inLahore('2027-02-08 12:00'), stored });
   await app.tap('tab-prayer-times');
   await expect(app.get('time-asr')).toHaveText('15:21');
-  await app.tap(...Array(5).fill('offset-asr-more'));
+  await app.tap('row-asr', ...Array(5).fill('offset-asr-more'));
   await expect(app.get('time-asr')).toHaveText('15:26');
   await app.tap('tab-today');
   await expect(app.get('today-asr')).toHaveText('Asr15:26+5 min');
@@ -74,7 +74,8 @@ test('an open page lives through Ramadan, from the eve to Eid', async ({ app }) 
     ['02-07 18:00', /Ramadan begins in.*Fast 1 .*Sehri ends05:28/],
     ['02-08 04:00', /Fast 1 .*Time left to eat1:27:5/],
     ['02-08 05:28', /Sehri has ended\. Iftar in12:15:5.*Sehri ended05:28/],
-    ['02-08 17:44', /Fast 2 .*Time left to eat/],
+    ['02-08 17:44', /Fast 1 .*It’s time for iftar/],
+    ['02-08 18:14', /Fast 2 .*Time left to eat/],
     ['03-08 17:00', /Fast 29 /],
   ]) {
     await app.jumpTo(inLahore(`2027-${time}`));
@@ -95,7 +96,7 @@ test('an open page lives through Ramadan, from the eve to Eid', async ({ app }) 
 
 test('shortening the fast is asked about once', async ({ app }) => {
   await app.open({ now: inLahore('2027-02-13 12:00'), stored });
-  await app.tap('tab-prayer-times', 'offset-maghrib-less', 'cancel');
+  await app.tap('tab-prayer-times', 'row-maghrib', 'offset-maghrib-less', 'cancel');
   await expect(app.get('time-maghrib')).toHaveText('17:48');
   await app.tap('offset-maghrib-less', 'confirm', 'offset-maghrib-less', 'tab-today');
   await expect(app.get('fast-maghrib')).toHaveText('Iftar17:46−2 min');
@@ -103,7 +104,7 @@ test('shortening the fast is asked about once', async ({ app }) => {
 
 test('an offset stops at 30 minutes', async ({ app }) => {
   await app.open({ stored: storedRecords({ offsets: { isha: 29 } }) });
-  await app.tap('tab-prayer-times', 'offset-isha-more');
+  await app.tap('tab-prayer-times', 'row-isha', 'offset-isha-more');
   await expect(app.get('offset-isha-more')).toBeDisabled();
 });
 

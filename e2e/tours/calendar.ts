@@ -4,20 +4,19 @@ import { browserCompass } from '../support/compass';
 
 const at = (...places) => storedRecords({ places, settings: { clock24: false } });
 const noon = { stored: at(LAHORE), now: inLahore('2027-02-13 10:10') };
-const openQibla = ({ page }) => page.goto('./?page=Qibla');
 
 export const CALENDAR_TOUR = {
   qibla: {
     ...noon,
-    async prepare({ page }) {
+    async prepare({ app, page }) {
       const point = await browserCompass(page);
       await point(220);
-      await openQibla({ page });
+      await app.tap('open-qibla');
     },
     shows: 'qibla-needle',
   },
-  'qibla-elsewhere': { stored: at(LONDON), prepare: openQibla, shows: 'no-compass' },
-  'qibla-at-kaaba': { stored: at(MAKKAH), prepare: openQibla, shows: 'at-kaaba' },
+  'qibla-elsewhere': { stored: at(LONDON), taps: ['open-qibla'], shows: 'no-compass' },
+  'qibla-at-kaaba': { stored: at(MAKKAH), taps: ['open-qibla'], shows: 'at-kaaba' },
   calendar: { ...noon, taps: ['tab-calendar'], shows: 'month-grid' },
   'event-night': { ...noon, taps: ['tab-calendar', 'day-27'], shows: 'event-card' },
   'event-day': { ...noon, taps: ['tab-calendar', 'event-eidAlFitr'], shows: 'event-card' },

@@ -1,6 +1,8 @@
 import { JAKARTA, LAHORE, LONGYEARBYEN, TORONTO, inLahore } from '../../tests/support/places';
 import { EVERY_ALARM, storedRecords } from '../../tests/support/storedRecords';
 
+const TROMSO = { name: 'Tromsø', lat: 69.65, lon: 18.96, timezone: 'Europe/Oslo' };
+
 const user = (changes = {}) =>
   storedRecords({
     places: [LAHORE, TORONTO],
@@ -27,6 +29,14 @@ export const TIMES_TOUR = {
   eve: today('2027-02-07 20:00', 'fast-card'),
   sehri: today('2027-02-08 04:00', 'fast-card'),
   fasting: today('2027-02-13 14:10', 'fast-card'),
+  'first-fast': today('2027-02-05 14:00', 'first-fast'),
+  iftar: today('2027-03-05 18:10', 'iftar-now'),
+  'eid-undo': today('2027-03-09 08:00', 'eid-undo', user({ settings: { shortRamadans: [1448] } })),
+  'last-ten': { ...today('2027-02-26 12:00', 'last-ten'), taps: ['open-timetable'] },
+  'after-midnight': {
+    ...today('2027-06-21 03:05', 'row-carried', user({ places: [TROMSO] })),
+    taps: ['tab-prayer-times'],
+  },
   'night-29': today('2027-03-08 19:00', 'eid-question'),
   eid: today('2027-03-10 08:00', 'eid-card'),
   'far-and-polar': today(
@@ -37,10 +47,14 @@ export const TIMES_TOUR = {
   'prayer-times': {
     stored: user({ bells: { fajr: 'azan', asr: 'notify' }, offsets: { asr: 15 } }),
     now: inLahore('2027-02-13 16:10'),
-    taps: ['tab-prayer-times'],
-    shows: 'row-isha',
+    taps: ['tab-prayer-times', 'row-asr'],
+    shows: 'offset-asr',
   },
-  shorten: { stored, taps: ['tab-prayer-times', 'next-day', 'offset-fajr-more'], shows: 'confirm' },
+  shorten: {
+    stored,
+    taps: ['tab-prayer-times', 'next-day', 'row-fajr', 'offset-fajr-more'],
+    shows: 'confirm',
+  },
   timetable: { stored, taps: ['open-timetable'], shows: 'timetable-today' },
   'moon-sighting': { stored, taps: ['open-timetable', 'moon-sighting'], shows: 'short-ramadan' },
   methods: { stored, taps: ['open-method', 'method-Own'], shows: 'own-fajr' },

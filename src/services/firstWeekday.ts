@@ -1,5 +1,5 @@
 import { requireContent } from './content/loadContent';
-import { WEEK_STARTS } from './content/weekStarts';
+import { WEEK_STARTS } from './weekStarts';
 import { readPhoneRegion } from './device/phoneRegion';
 
 /** The day on which the phone's region starts its week. Sunday is 0. */

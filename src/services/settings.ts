@@ -7,16 +7,16 @@ export function finishOnboarding(): void {
   setFields(settings, { onboarded: true, methodChosen: activePlace() !== undefined });
 }
 
-/** Says that this Ramadan has 29 days, or 30, whatever the calendar forecasts. */
-export function setRamadanIsShort(year: number, isShort: boolean): void {
+/** Says how long this Ramadan is, whatever the calendar forecasts. Undefined takes that back. */
+export function setRamadanLength(year: number, days: 29 | 30 | undefined): void {
   const holding = (years: number[], holds: boolean): number[] => [
     ...years.filter((other) => other !== year),
     ...(holds ? [year] : []),
   ];
   settings.update((chosen) => ({
     ...chosen,
-    shortRamadans: holding(chosen.shortRamadans, isShort),
-    longRamadans: holding(chosen.longRamadans, !isShort),
+    shortRamadans: holding(chosen.shortRamadans, days === 29),
+    longRamadans: holding(chosen.longRamadans, days === 30),
   }));
 }
 

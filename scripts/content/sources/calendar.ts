@@ -1,4 +1,4 @@
-import { WEEK_STARTS } from '../../../src/services/content/weekStarts';
+import { WEEK_STARTS } from '../../../src/services/weekStarts';
 import { json, packageJson } from '../source';
 import type { Source } from '../source';
 

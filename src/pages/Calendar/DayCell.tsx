@@ -41,16 +41,11 @@ export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): R
       style={[styles.cell, occurrence && !isEve && styles.event, isToday && styles.today]}
       testID={`day-${day}`}
     >
-      <Text variant={isTight ? 'label' : 'heading'} color={isToday ? 'onAccent' : 'text'}>
-        {day}
-      </Text>
-      <Text
-        variant="tag"
-        color={isToday ? 'onAccent' : 'muted'}
-        numberOfLines={1}
-        style={styles.small}
-      >
-        {(!isTight && words) || dayOfMonth(date)}
+      <Text variant={isTight ? 'label' : 'heading'} color={isToday ? 'onAccent' : 'text'} centered>
+        {`${day}\n`}
+        <Text variant="tag" color={isToday ? 'onAccent' : 'muted'} centered style={styles.small}>
+          {(!isTight && words) || dayOfMonth(date)}
+        </Text>
       </Text>
       {occurrence && (
         <View style={styles.mark} testID={isEve ? 'eve-mark' : 'event-mark'}>
@@ -67,7 +62,6 @@ const useStyles = themedStyles((colors) => ({
     minWidth: 0,
     alignItems: 'center',
     paddingTop: space.sm,
-    paddingBottom: space.xs,
     borderRadius: radius.control,
   },
   event: { backgroundColor: colors.accentWash },

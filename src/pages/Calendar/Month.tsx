@@ -17,7 +17,7 @@ import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
 import { ramadanFor } from '../../services/core/ramadan';
 import { formatHijriMonth, formatMonthSpan } from '../../services/i18n/calendarText';
 import { formatHijri } from '../../services/i18n/format';
-import { formatLink, openLink } from '../../services/links';
+import { linkTo, openLink } from '../../services/links';
 import { EventList } from './EventList';
 import { MonthGrid } from './MonthGrid';
 
@@ -53,7 +53,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   const openDay = ({ date, occurrence }: GridDay): void => {
     if (occurrence) return openEvent(occurrence);
     coverLastTap();
-    openLink(formatLink('PrayerTimes', { date }));
+    openLink(linkTo('PrayerTimes', { date }));
   };
 
   return (

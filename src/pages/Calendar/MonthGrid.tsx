@@ -5,12 +5,11 @@ import { Text } from '../../components/plain/Text';
 import { TOUCH_TARGET, radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import type { CalendarDay } from '../../services/core/calendarDay';
-import { inWeeks } from '../../services/core/monthGrid';
+import { FRIDAY, inWeeks } from '../../services/core/monthGrid';
 import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
 import { DayCell } from './DayCell';
 import { EventMark } from './EventMark';
 
-const FRIDAY = 5;
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 type Props = {

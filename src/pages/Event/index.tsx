@@ -10,7 +10,7 @@ import { useStrings } from '../../contexts/language';
 import { findEvent, nextOccurrence, occurrenceIn } from '../../services/core/events';
 import { isCalendarYear } from '../../services/core/monthGrid';
 import { formatDayAndYear } from '../../services/i18n/format';
-import { formatLink, openLink } from '../../services/links';
+import { linkTo, openLink } from '../../services/links';
 import { EventCard } from './EventCard';
 
 /** Without a Hijri `year`, it is the event's next occurrence. */
@@ -37,7 +37,7 @@ export function EventPage({ eventId, year }: { eventId: string; year?: string })
             icon="time-outline"
             title={t.calendar.dayTimes}
             detail={formatDayAndYear(date)}
-            onPress={() => openLink(formatLink('PrayerTimes', { date }))}
+            onPress={() => openLink(linkTo('PrayerTimes', { date }))}
             testID="event-times"
           />
         ))}

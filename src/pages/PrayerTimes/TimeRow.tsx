@@ -1,69 +1,66 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/plain/Text';
+import { Icon } from '../../components/plain/Icon';
+import { Touchable } from '../../components/plain/Touchable';
 import { space, themedStyles, useLargeText } from '../../components/theme';
-import { useStrings } from '../../contexts/language';
-import type { TimeName } from '../../services/core/prayers';
+import type { Prayer } from '../../services/core/prayers';
 import { Bell } from './Bell';
 import { OffsetStepper } from './OffsetStepper';
+import { TimeText } from './TimeText';
+import type { TimeTextProps } from './TimeText';
 
-type Props = { name: TimeName; shown: string; spoken: string; imsak?: string; isNext: boolean };
+/** A time with nothing to set. */
+export function PlainTimeRow({ rowID, ...text }: TimeTextProps & { rowID: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.time, text.isNext && styles.next]} testID={rowID}>
+      <TimeText {...text} />
+    </View>
+  );
+}
 
-export const TimeRow = memo(function TimeRow({
-  name,
-  shown,
-  spoken,
-  imsak,
-  isNext,
+type Props = TimeTextProps & { name: Prayer; isOpen: boolean; onToggle: (prayer: Prayer) => void };
+
+/** A tap shows the prayer's stepper. */
+export const PrayerRow = memo(function PrayerRow({
+  isOpen,
+  onToggle,
+  ...text
 }: Props): ReactElement {
-  const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
-  const title = isNext ? t.prayerTimes.nextOf(t.names[name]) : t.names[name];
-  const note = imsak && t.today.prayerAt(t.names.imsak, imsak);
-  const label = t.prayerTimes.rowLabel(title, spoken);
+  const { name, isNext } = text;
+  const stepper = isOpen && <OffsetStepper prayer={name} />;
   return (
-    <View
-      style={[styles.row, !isLarge && styles.sideBySide, isNext && styles.next]}
-      testID={`row-${name}`}
-    >
-      <View
-        accessible
-        role="group"
-        aria-label={note ? t.list([label, note]) : label}
-        style={!isLarge && styles.texts}
-      >
-        <Text variant="label" color={isNext ? 'accent' : 'muted'}>
-          {title}
-        </Text>
-        <Text
-          variant="heading"
-          color={name === 'sunrise' ? 'muted' : 'text'}
-          testID={`time-${name}`}
+    <View style={isNext && styles.next}>
+      <View style={styles.line}>
+        <Touchable
+          aria-expanded={isOpen}
+          onPress={() => onToggle(name)}
+          style={[styles.time, styles.fill]}
+          testID={`row-${name}`}
         >
-          {shown}
-        </Text>
-        {note && (
-          <Text variant="tag" color="muted">
-            {note}
-          </Text>
-        )}
+          <TimeText {...text} />
+          {!isOpen && !isLarge && <Icon name="options-outline" color="outline" size={18} />}
+        </Touchable>
+        {!isLarge && stepper}
+        <Bell prayer={name} />
       </View>
-      {name !== 'sunrise' && (
-        <View style={styles.controls}>
-          <OffsetStepper prayer={name} />
-          <Bell prayer={name} />
-        </View>
-      )}
+      {isLarge && stepper}
     </View>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
+  time: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+    paddingVertical: space.md,
+  },
+  fill: { flex: 1 },
   next: { backgroundColor: colors.accentWash },
-  texts: { flex: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -12,6 +12,7 @@ import type { Instant } from '../../services/core/calendarDay';
 import { AT_KAABA_KM, NEAR_KAABA_KM, qibla } from '../../services/core/qibla';
 import type { Qibla } from '../../services/core/qibla';
 import { sunCheck } from '../../services/core/sunCheck';
+import { placeTitle } from '../../services/i18n/placeTitle';
 import type { Place } from '../../services/storage/records/places';
 import { Advice } from './Advice';
 import { CompassNotes } from './CompassNotes';
@@ -32,7 +33,7 @@ function Direction({
   const sun = sunCheck(place, now);
   return (
     <>
-      <QiblaCard placeName={place.name} bearing={bearing} km={km}>
+      <QiblaCard placeName={placeTitle(place)} bearing={bearing} km={km}>
         <Advice compass={compass} />
         <Dial
           compass={compass}
@@ -55,7 +56,7 @@ function QiblaFrom({ place }: { place: Place }): ReactElement {
     <>
       <ElsewhereBanner key={place.id} place={place} now={now} />
       {km < AT_KAABA_KM ? (
-        <QiblaCard placeName={place.name} km={km}>
+        <QiblaCard placeName={placeTitle(place)} km={km}>
           <Text variant="title" color="onNight" testID="at-kaaba">
             {t.qibla.atKaaba}
           </Text>

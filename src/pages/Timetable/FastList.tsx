@@ -7,13 +7,15 @@ import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { useTimeFormat } from '../../contexts/timeFormat';
+import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
 import type { CalendarDay } from '../../services/core/calendarDay';
 import type { Fast } from '../../services/core/ramadan';
+import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
+import { clocksDiffer } from '../../services/core/zones';
 import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate } from '../../services/i18n/timetableText';
-import { ColumnHeadings, FastRow } from './FastRow';
+import { ColumnHeadings, FastRow, LastTenHeading } from './FastRow';
 
 type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
 
@@ -29,12 +31,22 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
     formatZoneName(site.timezone),
     t.methods[calculation.method].name,
   ]);
+  const phoneZone = usePhoneZone();
+  // The clocks may part on only some of these days.
+  const apart = fasts.find(({ times }) => clocksDiffer(site.timezone, phoneZone, times.dhuhr.at));
+  const otherClock = apart && <OtherClockNote zone={site.timezone} at={apart.times.dhuhr.at} />;
 
   return (
     <>
       {!isLarge && (
         <Text variant="caption" color="muted" numberOfLines={2}>
           {source}
+        </Text>
+      )}
+      {!isLarge && otherClock}
+      {isLarge && apart && (
+        <Text variant="tag" color="muted">
+          {t.moments.notPhoneClock}
         </Text>
       )}
       <View style={styles.table}>
@@ -47,12 +59,16 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
           // Yesterday stays in view above today, where there is room for it.
           initialScrollIndex={Math.max(0, isLarge ? todayIndex : todayIndex - 1)}
           renderItem={({ item: fast }) => (
-            <FastRow
-              fast={fast}
-              isToday={fast.date === today}
-              format={format}
-              offsets={calculation.offsets}
-            />
+            <>
+              <FastRow
+                fast={fast}
+                isToday={fast.date === today}
+                zone={site.timezone}
+                format={format}
+                offsets={calculation.offsets}
+              />
+              {fast.number === FIRST_OF_LAST_TEN - 1 && <LastTenHeading eve={fast} />}
+            </>
           )}
           ListFooterComponent={
             <View style={styles.notes}>
@@ -61,7 +77,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
                 <JumpNote almanac={almanac} first={fasts[0].date} last={fasts.at(-1)?.date} />
               )}
               {fasts.some(hasEstimate) && <Note>{t.timetable.estimated}</Note>}
-              {fasts[0] && <OtherClockNote zone={site.timezone} at={fasts[0].times.dhuhr.at} />}
+              {isLarge && otherClock}
             </View>
           }
         />

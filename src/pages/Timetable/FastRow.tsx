@@ -6,14 +6,21 @@ import { space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import type { TimeFormat } from '../../contexts/timeFormat';
 import { hasImsak } from '../../services/core/dayTimes';
+import type { DayTime } from '../../services/core/dayTimes';
+import { FRIDAY, weekdayOf } from '../../services/core/monthGrid';
 import type { Offsets } from '../../services/core/prayers';
 import type { Fast } from '../../services/core/ramadan';
+import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
+import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 
 const COLUMNS = [
   { prayer: 'fajr', time: 'sehriEnd', name: 'sehri' },
   { prayer: 'maghrib', time: 'maghrib', name: 'iftar' },
 ] as const;
+
+const present = (texts: (string | false | undefined)[]): string[] =>
+  texts.filter((text) => typeof text === 'string');
 
 export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement {
   const t = useStrings();
@@ -32,11 +39,12 @@ export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement
   );
 }
 
-type Props = { fast: Fast; isToday: boolean; format: TimeFormat; offsets?: Offsets };
+type Props = { fast: Fast; isToday: boolean; zone: string; format: TimeFormat; offsets?: Offsets };
 
 export const FastRow = memo(function FastRow({
   fast,
   isToday,
+  zone,
   format,
   offsets,
 }: Props): ReactElement {
@@ -46,63 +54,68 @@ export const FastRow = memo(function FastRow({
   const { number, date, times } = fast;
   const day = formatDay(date);
   const spokenDay = isToday ? t.timetable.todayIs(day) : day;
-  const shownDay = isToday ? `${t.timetable.today}\n${day}` : day;
-  const [sehri, iftar] = [format.spoken(times.sehriEnd), format.spoken(times.maghrib)];
+  const isFriday = weekdayOf(date) === FRIDAY;
+  const isLastTen = number >= FIRST_OF_LAST_TEN;
+  const marks = present([isFriday && t.moments.friday, isLastTen && t.moments.lastTen]);
+
+  const midnight = (time: DayTime): string | undefined => formatMidnightNote(time.at, date, zone);
+  const spoken = (time: DayTime): string => t.list(present([format.spoken(time), midnight(time)]));
+  const [sehri, iftar] = [spoken(times.sehriEnd), spoken(times.maghrib)];
+  const fullDay = t.list([spokenDay, ...marks]);
+  const label = hasImsak(times)
+    ? t.timetable.rowLabelWithImsak(number, fullDay, sehri, spoken(times.fajr), iftar)
+    : t.timetable.rowLabel(number, fullDay, sehri, iftar);
   const fajr = hasImsak(times) && t.timetable.timeOf(t.names.fajr, format.marked(times.fajr));
+  const notesOn = (time: 'sehriEnd' | 'maghrib'): string[] =>
+    present([midnight(times[time]), time === 'sehriEnd' && fajr]);
 
   return (
     <View
       accessible
       role="group"
-      aria-label={
-        fajr
-          ? t.timetable.rowLabelWithImsak(
-              number,
-              spokenDay,
-              sehri,
-              format.spoken(times.fajr),
-              iftar,
-            )
-          : t.timetable.rowLabel(number, spokenDay, sehri, iftar)
-      }
+      aria-label={label}
       style={[styles.row, !isLarge && styles.columns, isToday && styles.today]}
       testID={isToday ? 'timetable-today' : 'timetable-row'}
     >
       {isLarge ? (
         <>
           <Text variant="label" color="accent">
-            {t.today.fastOn(number, spokenDay)}
+            {t.facts([t.today.fastOn(number, spokenDay), ...marks])}
           </Text>
           {COLUMNS.map(({ prayer, time, name }) => (
             <Text key={prayer} variant="caption">
-              {[
+              {present([
                 t.timetable.timeOf(t.names[name], format.marked(times[time])),
-                prayer === 'fajr' && fajr,
+                ...notesOn(time),
                 formatOffset(offsets?.[prayer]),
-              ]
-                .filter(Boolean)
-                .join('\n')}
+              ]).join('\n')}
             </Text>
           ))}
         </>
       ) : (
         <>
-          <Text variant="strong" color="accent" style={styles.number}>
+          <Text
+            variant="strong"
+            color={isLastTen ? 'onNight' : 'accent'}
+            centered
+            style={[styles.number, isLastTen && styles.lastTen]}
+          >
             {number}
           </Text>
           <Text
-            variant={isToday ? 'label' : 'caption'}
-            color={isToday ? 'accent' : 'muted'}
+            variant={isToday || isFriday ? 'label' : 'caption'}
+            color={isToday ? 'accent' : isFriday ? 'text' : 'muted'}
             style={styles.date}
           >
-            {shownDay}
+            {isToday ? `${t.timetable.today}\n${day}` : day}
+            {isFriday && <Text variant="tag" color="accent">{`\n${t.moments.friday}`}</Text>}
           </Text>
           {COLUMNS.map(({ time }) => (
             <Text key={time} variant={isToday ? 'strong' : 'body'} style={styles.time}>
               {format.marked(times[time])}
-              {time === 'sehriEnd' && fajr && (
-                <Text variant="tag" color="muted">{`\n${fajr}`}</Text>
-              )}
+              {notesOn(time).map((note) => (
+                <Text key={note} variant="tag" color="muted">{`\n${note}`}</Text>
+              ))}
             </Text>
           ))}
         </>
@@ -111,12 +124,25 @@ export const FastRow = memo(function FastRow({
   );
 });
 
+/** Follows the fast at whose iftar those nights begin. */
+export function LastTenHeading({ eve }: { eve: Fast }): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  return (
+    <Text variant="tag" color="onNight" style={styles.band} testID="last-ten">
+      {t.moments.lastTenFrom(formatDay(eve.date))}
+    </Text>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   row: { padding: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
   columns: { flexDirection: 'row', alignItems: 'center' },
   headings: { backgroundColor: colors.night, borderBottomWidth: 2, borderBottomColor: colors.sun },
   today: { backgroundColor: colors.accentWash },
-  number: { minWidth: 26 },
+  number: { minWidth: 28, marginStart: -space.xs, marginEnd: space.xs },
+  lastTen: { backgroundColor: colors.night, borderRadius: space.sm, overflow: 'hidden' },
+  band: { backgroundColor: colors.night, paddingHorizontal: space.md, paddingVertical: space.sm },
   date: { flex: 1 },
   time: { width: '30%', textAlign: 'right' },
 }));

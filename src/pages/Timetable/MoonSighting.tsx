@@ -10,20 +10,29 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { useSetting } from '../../contexts/records';
-import type { Ramadan } from '../../services/core/ramadan';
+import type { CalendarDay } from '../../services/core/calendarDay';
+import type { HijriOptions } from '../../services/core/hijri';
+import { ramadanOf } from '../../services/core/ramadan';
+import { isShort, ramadanToSettle } from '../../services/core/sighting';
 import { formatDay } from '../../services/i18n/format';
-import { setRamadanIsShort } from '../../services/settings';
+import { setRamadanLength } from '../../services/settings';
 
-export function MoonSighting({ ramadan }: { ramadan: Ramadan }): ReactElement {
+type Props = { start: CalendarDay; today: CalendarDay; calendar: HijriOptions };
+
+export function MoonSighting({ start, today, calendar }: Props): ReactElement {
   const t = useStrings();
-  const [isOpen, setIsOpen] = useState(false);
-  const isShort = useSetting('shortRamadans').includes(ramadan.year);
+  // Fixed as the sheet opens, since its own controls can move today into another month.
+  const [year, setYear] = useState<number>();
+  const ramadan = year === undefined ? undefined : ramadanOf(year, calendar);
   const isLarge = useLargeText();
-  const close = (): void => setIsOpen(false);
+  const close = (): void => setYear(undefined);
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)} style={styles.note} testID="moon-sighting">
+      <Touchable
+        onPress={() => setYear(ramadanToSettle(today, calendar).year)}
+        style={styles.note}
+        testID="moon-sighting"
+      >
         <Text variant={isLarge ? 'tag' : 'caption'} color="muted" style={styles.text}>
           {t.timetable.moonSighting}
         </Text>
@@ -31,16 +40,16 @@ export function MoonSighting({ ramadan }: { ramadan: Ramadan }): ReactElement {
           {t.timetable.adjust}
         </Text>
       </Touchable>
-      {isOpen && (
+      {ramadan && (
         <Sheet title={t.timetable.adjustTitle} onClose={close}>
           <Text color="muted">{t.timetable.adjustIntro}</Text>
           <Card>
-            <HijriAdjustRow ramadanStart={ramadan.start} />
+            <HijriAdjustRow ramadanStart={start} />
             <SwitchRow
               title={t.timetable.shortRamadan(ramadan.year)}
               detail={t.timetable.eidOn(formatDay(ramadan.eid))}
-              value={isShort}
-              onChange={(value) => setRamadanIsShort(ramadan.year, value)}
+              value={isShort(ramadan)}
+              onChange={(value) => setRamadanLength(ramadan.year, value ? 29 : 30)}
               testID="short-ramadan"
             />
           </Card>

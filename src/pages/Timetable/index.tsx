@@ -8,7 +8,8 @@ import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
 import type { PlaceAlmanac } from '../../services/almanac';
-import { fastsOf, ramadanFor } from '../../services/core/ramadan';
+import { fastsOf, ramadanFor, ramadanOf } from '../../services/core/ramadan';
+import type { Fast } from '../../services/core/ramadan';
 import { dateIn } from '../../services/core/zones';
 import { shareText } from '../../services/device/share';
 import type { ShareOutcome } from '../../services/device/types';
@@ -20,12 +21,23 @@ function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
   const today = dateIn(almanac.site.timezone, useMinute());
   const clock24 = useSetting('clock24');
-  const [outcome, setOutcome] = useState<ShareOutcome>();
-  const ramadan = useMemo(() => ramadanFor(today, almanac.calendar), [today, almanac]);
+  // A change of dates never swaps the year under the user: only a new day does.
+  const yearNow = (): { on: string; year: number } => ({
+    on: today,
+    year: ramadanFor(today, almanac.calendar).year,
+  });
+  const [held, setHeld] = useState(yearNow);
+  if (held.on !== today) setHeld(yearNow);
+  const ramadan = useMemo(() => ramadanOf(held.year, almanac.calendar), [held, almanac]);
   const fasts = useMemo(() => fastsOf(ramadan, almanac), [ramadan, almanac]);
 
+  const [shared, setShared] = useState<{ of: Fast[]; outcome: ShareOutcome }>();
+  const outcome = shared?.of === fasts ? shared.outcome : undefined;
   const share = async (): Promise<void> =>
-    setOutcome(await shareText(timetableText(ramadan, fasts, almanac, clock24)));
+    setShared({
+      of: fasts,
+      outcome: await shareText(timetableText(ramadan, fasts, almanac, clock24)),
+    });
 
   return (
     <Screen
@@ -39,7 +51,7 @@ function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
         />
       }
       body="list"
-      footer={<MoonSighting ramadan={ramadan} />}
+      footer={<MoonSighting start={ramadan.start} today={today} calendar={almanac.calendar} />}
     >
       {outcome === 'copied' && <Banner tone="info" message={t.timetable.copied} />}
       {outcome === 'failed' && <Banner message={t.timetable.shareFailed} />}

@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
+import { HOUR } from '../../services/core/calendarDay';
 import type { Instant } from '../../services/core/calendarDay';
-import type { FastStatus } from '../../services/core/fastStatus';
+import { isShort } from '../../services/core/sighting';
+import type { EidPrompt } from '../../services/core/sighting';
+import { instantIn } from '../../services/core/zones';
 import { formatRelativeDay } from '../../services/i18n/format';
-import { setRamadanIsShort } from '../../services/settings';
+import { setRamadanLength } from '../../services/settings';
 
-type Props = { status: FastStatus; zone: string; now: Instant };
+type Props = { prompt: EidPrompt; zone: string; now: Instant };
 
-/** Asked from Maghrib on the 29th, for as long as a 30th fast is shown. */
-export function EidQuestion({ status, zone, now }: Props): ReactElement | null {
+/** Its first answer is the one that departs from the forecast. */
+export function EidQuestion({ prompt: { ramadan, day30 }, zone, now }: Props): ReactElement {
   const t = useStrings();
-  if (status.fast?.number !== 30) return null;
+  const yes = { label: t.today.eidYes, onPress: () => setRamadanLength(ramadan.year, 29) };
+  const no = { label: t.moments.eidNo, onPress: () => setRamadanLength(ramadan.year, 30) };
   return (
     <Banner
       tone="info"
-      title={t.today.eidQuestion(formatRelativeDay(status.fast.times.dhuhr.at, now, zone))}
-      message={t.today.eidExplanation}
-      action={{
-        label: t.today.eidYes,
-        onPress: () => setRamadanIsShort(status.ramadan.year, true),
-      }}
+      title={t.today.eidQuestion(formatRelativeDay(instantIn(zone, day30, 12 * HOUR), now, zone))}
+      {...(isShort(ramadan)
+        ? { message: t.moments.eidExpected, action: no, dismiss: yes }
+        : { message: t.today.eidExplanation, action: yes })}
       testID="eid-question"
     />
   );

@@ -7,30 +7,30 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
 import { hasImsak } from '../../services/core/dayTimes';
 import type { Fast } from '../../services/core/ramadan';
+import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatOffset } from '../../services/i18n/format';
 
-type Props = { fast: Fast; almanac: PlaceAlmanac; sehriEnded: boolean };
+export type FastEnd = { fast: Fast; prayer: 'fajr' | 'maghrib'; label: string; isMain: boolean };
 
-export function FastTimes({ fast, almanac, sehriEnded }: Props): ReactElement {
+type Props = { ends: FastEnd[]; almanac: PlaceAlmanac; isDay: boolean };
+
+export function FastTimes({ ends, almanac, isDay }: Props): ReactElement {
   const t = useStrings();
   const format = useTimeFormat(almanac.site.timezone);
   const isLarge = useLargeText();
-  const [strong, soft] = sehriEnded
+  const [strong, soft] = isDay
     ? (['text', 'muted'] as const)
     : (['onNight', 'onNightMuted'] as const);
-  const ends = [
-    { prayer: 'fajr', label: sehriEnded ? t.today.sehriEnded : t.names.sehri, isNext: !sehriEnded },
-    { prayer: 'maghrib', label: t.names.iftar, isNext: sehriEnded },
-  ] as const;
 
   return (
     <View style={[styles.ends, !isLarge && styles.sideBySide]}>
-      {ends.map(({ prayer, label, isNext }) => {
+      {ends.map(({ fast, prayer, label, isMain }) => {
         const time = fast.times[prayer === 'fajr' ? 'sehriEnd' : prayer];
         const notes = [
           prayer === 'fajr' && hasImsak(fast.times)
             ? t.today.imsakBefore(format.marked(fast.times.fajr))
             : undefined,
+          formatMidnightNote(time.at, fast.date, almanac.site.timezone),
           formatOffset(almanac.calculation.offsets?.[prayer]),
           format.onPhone(time.at),
         ].filter(Boolean);
@@ -39,7 +39,7 @@ export function FastTimes({ fast, almanac, sehriEnded }: Props): ReactElement {
             <Text variant="caption" color={soft}>
               {label}
             </Text>
-            <Text variant="title" color={isNext ? strong : soft}>
+            <Text variant="title" color={isMain ? strong : soft}>
               {format.marked(time)}
             </Text>
             {notes.map((note) => (

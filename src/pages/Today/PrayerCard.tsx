@@ -12,12 +12,19 @@ import { hasImsak } from '../../services/core/dayTimes';
 import type { NextPrayer } from '../../services/core/nextPrayer';
 import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
+import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 
-type Props = { next: NextPrayer; almanac: PlaceAlmanac; now: Instant };
+type Props = {
+  next: NextPrayer;
+  almanac: PlaceAlmanac;
+  now: Instant;
+  /** The fast's card is already counting down to the same minute. */
+  isCounted: boolean;
+};
 
 /** The next prayer, and the six times of its day. */
-export function PrayerCard({ next, almanac, now }: Props): ReactElement {
+export function PrayerCard({ next, almanac, now, isCounted }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
@@ -42,7 +49,9 @@ export function PrayerCard({ next, almanac, now }: Props): ReactElement {
             </Text>
           )}
         </View>
-        <Countdown to={next.at} variant="title" color="accent" testID="prayer-countdown" />
+        {!isCounted && (
+          <Countdown to={next.at} variant="title" color="accent" testID="prayer-countdown" />
+        )}
       </View>
       <View style={styles.grid}>
         {!isToday && (
@@ -52,7 +61,10 @@ export function PrayerCard({ next, almanac, now }: Props): ReactElement {
         )}
         {TIME_NAMES.map((name) => {
           const isNext = name === next.prayer;
-          const offset = name === 'sunrise' ? undefined : formatOffset(calculation.offsets?.[name]);
+          const notes = [
+            formatMidnightNote(next.times[name].at, next.date, site.timezone),
+            name === 'sunrise' ? undefined : formatOffset(calculation.offsets?.[name]),
+          ].filter(Boolean);
           return (
             <View
               key={name}
@@ -64,16 +76,21 @@ export function PrayerCard({ next, almanac, now }: Props): ReactElement {
                 {t.names[name]}
               </Text>
               <Text variant="strong">{format.marked(next.times[name])}</Text>
+              {isNext && (
+                <Text variant="tag" color="accent">
+                  {t.moments.isNext}
+                </Text>
+              )}
               {name === 'fajr' && hasImsak(next.times) && (
                 <Text variant="tag" color="muted" testID="today-imsak">
                   {t.today.prayerAt(t.names.imsak, format.marked(next.times.sehriEnd))}
                 </Text>
               )}
-              {offset && (
-                <Text variant="tag" color="muted">
-                  {offset}
+              {notes.map((note) => (
+                <Text key={note} variant="tag" color="muted">
+                  {note}
                 </Text>
-              )}
+              ))}
             </View>
           );
         })}

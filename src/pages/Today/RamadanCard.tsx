@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Countdown } from '../../components/connected/Countdown';
 import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
@@ -11,17 +11,26 @@ import { formatDay, formatFullDate } from '../../services/i18n/format';
 import { strings } from '../../services/i18n/language';
 import { FastTimes } from './FastTimes';
 
-type Props = { status: FastStatus; almanac: PlaceAlmanac; now: Instant };
+type Props = { status: FastStatus; almanac: PlaceAlmanac; now: Instant; eidUndo?: ReactNode };
 
 function fastTitle({ number, date }: Fast): string {
   return strings().today.fastOn(number, formatDay(date));
 }
 
-export function RamadanCard({ status, almanac, now }: Props): ReactElement {
+export function RamadanCard({ status, almanac, now, eidUndo }: Props): ReactElement {
   const t = useStrings();
   const { phase, ramadan, fast } = status;
+  const isDay = phase === 'fasting';
+  const sehri = isDay ? t.today.sehriEnded : t.names.sehri;
   const times = fast && (
-    <FastTimes fast={fast} almanac={almanac} sehriEnded={phase === 'fasting'} />
+    <FastTimes
+      ends={[
+        { fast, prayer: 'fajr', label: sehri, isMain: !isDay },
+        { fast, prayer: 'maghrib', label: t.names.iftar, isMain: isDay },
+      ]}
+      almanac={almanac}
+      isDay={isDay}
+    />
   );
 
   switch (status.phase) {
@@ -94,7 +103,12 @@ export function RamadanCard({ status, almanac, now }: Props): ReactElement {
     case 'eid':
       return (
         <Horizon
-          ground={<Text color="onNightMuted">{t.today.eidOn(formatDay(ramadan.eid))}</Text>}
+          ground={
+            <>
+              <Text color="onNightMuted">{t.today.eidOn(formatDay(ramadan.eid))}</Text>
+              {eidUndo}
+            </>
+          }
           testID="eid-card"
         >
           <Text variant="label" color="onNightMuted">

@@ -8,6 +8,7 @@ import { radius, space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import type { PlaceAlmanac } from '../../services/almanac';
 import type { Instant } from '../../services/core/calendarDay';
+import { nightAt } from '../../services/core/evening';
 import { toHijri } from '../../services/core/hijri';
 import { dateIn } from '../../services/core/zones';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
@@ -26,6 +27,7 @@ export function TodayHeader({
   const isLarge = useLargeText();
   const { site, calendar } = almanac;
   const today = dateIn(site.timezone, now);
+  const night = nightAt(now, almanac);
   return (
     <View>
       <View style={styles.line}>
@@ -49,6 +51,11 @@ export function TodayHeader({
         <Text variant="caption" color="muted">
           {formatDayAndYear(today)}
         </Text>
+        {night && (
+          <Text variant="label" testID="today-night">
+            {t.moments.nightOf(night.day, t.hijriMonths[night.month - 1] ?? '')}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -12,11 +12,17 @@ import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
 import type { PlaceAlmanac } from '../../services/almanac';
-import { fastStatus } from '../../services/core/fastStatus';
+import { fastJustEnded } from '../../services/core/evening';
+import { countdownEnd, fastStatus } from '../../services/core/fastStatus';
 import { nextPrayer } from '../../services/core/nextPrayer';
+import { eidPrompt } from '../../services/core/sighting';
+import { dateIn } from '../../services/core/zones';
 import { AlarmLine } from './AlarmLine';
 import { ClockWarning } from './ClockWarning';
 import { EidQuestion } from './EidQuestion';
+import { EidUndo } from './EidUndo';
+import { FirstFastQuestion } from './FirstFastQuestion';
+import { IftarCard } from './IftarCard';
 import { PlaceNotices } from './PlaceNotices';
 import { PrayerCard } from './PrayerCard';
 import { RamadanCard } from './RamadanCard';
@@ -31,19 +37,35 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const zone = almanac.site.timezone;
   const status = fastStatus(now, almanac);
   const next = nextPrayer(now, almanac);
+  const ended = fastJustEnded(now, almanac);
+  const eid = eidPrompt(now, almanac);
+  const undoable = eid?.kind === 'undo' ? eid.ramadan : undefined;
+  const showsEid = !ended && status.phase === 'eid';
+  const isCounted = !ended && countdownEnd(status) === next.at;
   return (
     <>
       <TodayHeader almanac={almanac} now={now} />
       <ClockWarning zone={zone} now={now} />
       <PlaceNotices place={almanac.site} now={now} />
-      <RamadanCard status={status} almanac={almanac} now={now} />
+      {ended ? (
+        <IftarCard ended={ended} next={status.fast} almanac={almanac} />
+      ) : (
+        <RamadanCard
+          status={status}
+          almanac={almanac}
+          now={now}
+          eidUndo={undoable && <EidUndo ramadan={undoable} onNight />}
+        />
+      )}
       <Card>
         <AlarmLine almanac={almanac} now={now} />
       </Card>
-      <EidQuestion status={status} zone={zone} now={now} />
+      <FirstFastQuestion today={dateIn(zone, now)} calendar={almanac.calendar} />
+      {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
+      {undoable && !showsEid && <EidUndo ramadan={undoable} />}
       {almanac.site.hasOffer && <TimetableOffer almanac={almanac} />}
       <OtherClockNote zone={zone} at={now} />
-      <PrayerCard next={next} almanac={almanac} now={now} />
+      <PrayerCard isCounted={isCounted} next={next} almanac={almanac} now={now} />
       <JumpNote almanac={almanac} first={next.date} />
       <EstimateNote days={status.fast ? [next.times, status.fast.times] : [next.times]} />
       <Card>
@@ -53,6 +75,13 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
           detail={t.today.timetableDetail}
           onPress={() => navigation.navigate('Timetable')}
           testID="open-timetable"
+        />
+        <Row
+          icon="compass-outline"
+          title={t.qibla.title}
+          detail={t.qibla.detail}
+          onPress={() => navigation.navigate('Qibla')}
+          testID="open-qibla"
         />
         <MethodRow place={almanac.site} />
       </Card>

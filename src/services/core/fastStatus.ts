@@ -1,7 +1,8 @@
 import type { Almanac } from './almanac';
-import { addDays, daysBetween } from './calendarDay';
+import { daysBetween } from './calendarDay';
 import type { Instant } from './calendarDay';
 import { dayTimes } from './dayTimes';
+import { dateBegun } from './evening';
 import { ramadanFor } from './ramadan';
 import type { Fast, Ramadan } from './ramadan';
 import { dateIn, instantIn } from './zones';
@@ -14,17 +15,13 @@ export type FastStatus = { ramadan: Ramadan } & (
 );
 
 /** Where `now` stands in the year of fasting. After each iftar it looks to the next day. */
-export function fastStatus(now: Instant, { site, calculation, calendar }: Almanac): FastStatus {
+export function fastStatus(now: Instant, almanac: Almanac): FastStatus {
+  const { site, calculation, calendar } = almanac;
   const today = dateIn(site.timezone, now);
   const ramadan = ramadanFor(today, calendar);
 
-  // Yesterday's Maghrib can fall after midnight.
-  let date = addDays(today, -1);
-  let times = dayTimes(site, date, calculation);
-  while (times.maghrib.at <= now) {
-    date = addDays(date, 1);
-    times = dayTimes(site, date, calculation);
-  }
+  const date = dateBegun(now, almanac);
+  const times = dayTimes(site, date, calculation);
 
   if (date >= ramadan.eid) return { phase: 'eid', ramadan };
 
@@ -38,4 +35,10 @@ export function fastStatus(now: Instant, { site, calculation, calendar }: Almana
   if (now >= times.sehriEnd.at) return { phase: 'fasting', ramadan, fast };
   if (now < startsAt) return { phase: 'waiting', ramadan, startsAt, fast };
   return { phase: 'sehri', ramadan, fast };
+}
+
+/** The instant that Today's card counts down to. */
+export function countdownEnd(status: FastStatus): Instant | undefined {
+  if (status.phase === 'waiting') return status.startsAt;
+  return status.fast?.times[status.phase === 'sehri' ? 'sehriEnd' : 'maghrib'].at;
 }

@@ -20,6 +20,8 @@ export function addMonths({ year, month }: HijriMonth, months: number): HijriMon
   return { year: Math.floor(count / 12), month: (count % 12) + 1 };
 }
 
+export const FRIDAY = 5;
+
 /** Sunday is 0. */
 export function weekdayOf(date: CalendarDay): number {
   return (((toDayNumber(date) + 4) % 7) + 7) % 7;

@@ -6,12 +6,15 @@ import type { DayTimes } from './dayTimes';
 import { RAMADAN, SHAWWAL, firstOfMonth, toHijri } from './hijri';
 import type { HijriOptions } from './hijri';
 
+/** Its night begins at the iftar of the fast before it. */
+export const FIRST_OF_LAST_TEN = 21;
+
 export type Ramadan = { year: number; start: CalendarDay; eid: CalendarDay };
 
 /** Sehri ends at `times.sehriEnd`, and iftar is at `times.maghrib`. */
 export type Fast = { number: number; date: CalendarDay; times: DayTimes };
 
-function ramadanOf(year: number, calendar: HijriOptions): Ramadan {
+export function ramadanOf(year: number, calendar: HijriOptions): Ramadan {
   return {
     year,
     start: firstOfMonth(year, RAMADAN, calendar),
@@ -19,7 +22,7 @@ function ramadanOf(year: number, calendar: HijriOptions): Ramadan {
   };
 }
 
-/** The current or next Ramadan. It stays current on Eid, so that a wrong length can be undone. */
+/** The current or next Ramadan. It stays current on Eid. */
 export function ramadanFor(date: CalendarDay, calendar: HijriOptions): Ramadan {
   const thisYears = ramadanOf(toHijri(date, calendar).year, calendar);
   return date <= thisYears.eid ? thisYears : ramadanOf(thisYears.year + 1, calendar);

@@ -1,7 +1,8 @@
 import { daysBetween } from '../core/calendarDay';
-import type { CalendarDay } from '../core/calendarDay';
+import type { CalendarDay, Instant } from '../core/calendarDay';
 import type { Occurrence } from '../core/events';
 import type { HijriMonth } from '../core/monthGrid';
+import { dateIn } from '../core/zones';
 import { formatDayAndYear } from './format';
 import { strings } from './language';
 
@@ -52,4 +53,11 @@ export function formatTimeToEvent(
   const days = daysBetween(today, beginsOn);
   if (days < 0) return undefined;
   return [event.isNight ? t.tonight : t.today, t.tomorrow][days] ?? t.inDays(days);
+}
+
+/** Says so if one of `date`'s times falls outside that date on the clock. */
+export function formatMidnightNote(at: Instant, date: CalendarDay, zone: string): string | undefined {
+  const onClock = dateIn(zone, at);
+  if (onClock === date) return undefined;
+  return onClock > date ? strings().moments.afterMidnight : strings().moments.beforeMidnight;
 }

@@ -1,9 +1,11 @@
 import { events } from './events';
+import { moments } from './moments';
 import { plural } from './plural';
 import { qibla } from './qibla';
 
 export const calendar = {
   ...events,
+  ...moments,
   ...qibla,
 
   calendar: {

@@ -1,0 +1,80 @@
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Card } from '../../components/plain/Card';
+import { useStrings } from '../../contexts/language';
+import { coverLastTap } from '../../contexts/lastTap';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import type { PlaceAlmanac } from '../../services/almanac';
+import type { CalendarDay } from '../../services/core/calendarDay';
+import { hasImsak } from '../../services/core/dayTimes';
+import type { DayTimes } from '../../services/core/dayTimes';
+import type { NextPrayer } from '../../services/core/nextPrayer';
+import { TIME_NAMES } from '../../services/core/prayers';
+import type { Prayer, TimeName } from '../../services/core/prayers';
+import { dateIn } from '../../services/core/zones';
+import { formatMidnightNote } from '../../services/i18n/calendarText';
+import { formatDay, formatOffset } from '../../services/i18n/format';
+import { PlainTimeRow, PrayerRow } from './TimeRow';
+import type { TimeTextProps } from './TimeText';
+
+type Props = { date: CalendarDay; times: DayTimes; next: NextPrayer; almanac: PlaceAlmanac };
+
+export function DayCard({ date, times, next, almanac }: Props): ReactElement {
+  const t = useStrings();
+  const zone = almanac.site.timezone;
+  const format = useTimeFormat(zone);
+  const [open, setOpen] = useState<Prayer>();
+  const toggle = useCallback((prayer: Prayer) => {
+    coverLastTap();
+    setOpen((last) => (last === prayer ? undefined : prayer));
+  }, []);
+
+  const textOf = (name: TimeName): Omit<TimeTextProps, 'name'> => {
+    const notes = [
+      formatMidnightNote(times[name].at, date, zone),
+      name === 'fajr' &&
+        hasImsak(times) &&
+        t.today.prayerAt(t.names.imsak, format.marked(times.sehriEnd)),
+      name !== 'sunrise' && formatOffset(almanac.calculation.offsets?.[name]),
+    ];
+    return {
+      shown: format.marked(times[name]),
+      spoken: format.spoken(times[name]),
+      note: t.facts(notes.filter((note) => typeof note === 'string')),
+      isNext: next.date === date && next.prayer === name,
+      testID: `time-${name}`,
+    };
+  };
+
+  // Far from the equator, the next prayer on this date's clock can belong to its neighbour.
+  const carried = next.date !== date && dateIn(zone, next.at) === date && (
+    <PlainTimeRow
+      name={next.prayer}
+      shown={format.marked(next.times[next.prayer])}
+      spoken={format.spoken(next.times[next.prayer])}
+      note={t.moments.belongsTo(formatDay(next.date))}
+      isNext
+      rowID="row-carried"
+    />
+  );
+
+  return (
+    <Card>
+      {next.date < date && carried}
+      {TIME_NAMES.map((name) =>
+        name === 'sunrise' ? (
+          <PlainTimeRow key={name} name={name} rowID="row-sunrise" {...textOf(name)} />
+        ) : (
+          <PrayerRow
+            key={name}
+            name={name}
+            isOpen={open === name}
+            onToggle={toggle}
+            {...textOf(name)}
+          />
+        ),
+      )}
+      {next.date > date && carried}
+    </Card>
+  );
+}
