@@ -15,7 +15,8 @@ async function follow(phone, link) {
   await phone.wait();
 }
 
-const labelOf = (phone, id) => phone.screen.getByTestId(id).props.accessibilityLabel;
+const labelOf = (phone, id) =>
+  phone.testing.within(phone.screen.getByTestId(id)).getByLabelText(/./).props['aria-label'];
 
 test('it pages across the year’s end and back to today', async () => {
   const phone = await openCalendar();

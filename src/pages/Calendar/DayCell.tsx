@@ -27,8 +27,7 @@ export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): R
   const opensMonth = day === 1 || dayOfMonth(date) === 1;
   const words = isToday ? t.calendar.today : opensMonth ? formatDayOfMonth(date) : undefined;
   const facts = [
-    // Voice control finds a button by the words that it shows.
-    ...(words ? [String(day), words] : []),
+    ...(isToday ? [t.calendar.today] : []),
     t.calendar.dayLabel(formatHijri({ ...month, day }), formatFullDate(date)),
     ...(title ? [isEve ? t.calendar.beginsThisEvening(title) : title] : []),
   ];
@@ -36,17 +35,23 @@ export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): R
   return (
     <Touchable
       filled={isToday}
-      aria-label={t.list(facts)}
       onPress={() => onPress(gridDay)}
       style={[styles.cell, occurrence && !isEve && styles.event, isToday && styles.today]}
       testID={`day-${day}`}
     >
-      <Text variant={isTight ? 'label' : 'heading'} color={isToday ? 'onAccent' : 'text'} centered>
-        {`${day}\n`}
-        <Text variant="tag" color={isToday ? 'onAccent' : 'muted'} centered style={styles.small}>
+      <View role="group" aria-label={t.list(facts)} style={styles.numbers}>
+        <Text variant={isTight ? 'label' : 'heading'} color={isToday ? 'onAccent' : 'text'}>
+          {day}
+        </Text>
+        <Text
+          variant="tag"
+          color={isToday ? 'onAccent' : 'muted'}
+          numberOfLines={1}
+          style={styles.small}
+        >
           {(!isTight && words) || dayOfMonth(date)}
         </Text>
-      </Text>
+      </View>
       {occurrence && (
         <View style={styles.mark} testID={isEve ? 'eve-mark' : 'event-mark'}>
           <EventMark isEve={isEve} color={isToday ? 'onAccent' : 'accent'} />
@@ -60,12 +65,13 @@ const useStyles = themedStyles((colors) => ({
   cell: {
     flex: 1,
     minWidth: 0,
-    alignItems: 'center',
     paddingTop: space.sm,
+    paddingBottom: space.xs,
     borderRadius: radius.control,
   },
   event: { backgroundColor: colors.accentWash },
   today: { backgroundColor: colors.accent },
+  numbers: { alignItems: 'center' },
   small: { fontWeight: '400' },
   mark: { position: 'absolute', top: 3, end: 5 },
 }));

@@ -73,8 +73,9 @@ export function MonthGrid({
             <View key={row} style={styles.week}>
               {week.map((day, column) =>
                 day ? (
+                  // Keyed by date, so that the day on which a swipe began is gone before a mouse clicks it.
                   <DayCell
-                    key={column}
+                    key={day.date}
                     month={month}
                     gridDay={day}
                     isToday={day.date === today}

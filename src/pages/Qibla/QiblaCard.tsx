@@ -57,7 +57,7 @@ export function QiblaCard({ placeName, bearing, km, children }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  place: { marginEnd: space.xl + space.sm },
+  place: { marginEnd: space.xl + space.sm, marginBottom: space.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   figure: { flexGrow: 1 },
 });
