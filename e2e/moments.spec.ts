@@ -22,7 +22,10 @@ test('a double tap on a row opens its stepper, and steps nothing', async ({ app,
   await expect(app.get('offset-asr')).toHaveText('0');
 });
 
-test('on a small phone, each moment shows its card and the alarm without scrolling', async ({ app, page }) => {
+test('on a small phone, each moment shows its card and the alarm without scrolling', async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ now: inLahore('2027-02-07 19:00'), stored });
   for (const [time, text] of [
@@ -41,9 +44,12 @@ test('on a small phone, each moment shows its card and the alarm without scrolli
 test('the timetable marks Fridays and the last ten nights', async ({ app, page }) => {
   await app.open({ now: inLahore('2027-01-20 12:00'), stored });
   await app.tap('open-timetable');
-  await expect(app.get('timetable-row').filter({ hasText: 'Jumu’ah' })).toHaveText(
-    [/Fri 12 Feb/, /Fri 19 Feb/, /Fri 26 Feb/, /Fri 5 Mar/],
-  );
+  await expect(app.get('timetable-row').filter({ hasText: 'Jumu’ah' })).toHaveText([
+    /Fri 12 Feb/,
+    /Fri 19 Feb/,
+    /Fri 26 Feb/,
+    /Fri 5 Mar/,
+  ]);
   await expect(page.getByLabel(/Last ten nights/)).toHaveCount(10);
   await expect(app.get('last-ten')).toContainText('begin at iftar on Sat 27 Feb');
 });

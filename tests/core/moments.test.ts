@@ -18,7 +18,10 @@ test.each([
   ['03-10 18:10', undefined, 2],
 ])('at %s the fast just ended is %s, and the night is that of day %s', (time, fast, night) => {
   const now = inLahore(`2027-${time}`);
-  expect([fastJustEnded(now, lahore())?.number, nightAt(now, lahore())?.day]).toEqual([fast, night]);
+  expect([fastJustEnded(now, lahore())?.number, nightAt(now, lahore())?.day]).toEqual([
+    fast,
+    night,
+  ]);
 });
 
 test('an iftar after midnight is held for its own day', () => {
@@ -53,12 +56,21 @@ test.each([
   [-2, '04 05 06 07 08 09 10'],
 ])('with an adjustment of %s it is asked about on %s February', (hijriAdjust, days) => {
   const february = Array.from({ length: 28 }, (_, day) => String(day + 1).padStart(2, '0'));
-  const asked = february.filter((day) => asksFirstFast(`2027-02-${day}`, { ...TABULAR, hijriAdjust }));
+  const asked = february.filter((day) =>
+    asksFirstFast(`2027-02-${day}`, { ...TABULAR, hijriAdjust }),
+  );
   expect(asked.join(' ')).toBe(days);
 });
 
 // Ramadan 1448 has 30 days in the tabular calendar, and 29 in Umm al-Qura.
-const TIMES = ['03-08 17:00', '03-08 19:00', '03-09 17:00', '03-09 19:00', '04-07 23:00', '04-09 12:00'];
+const TIMES = [
+  '03-08 17:00',
+  '03-08 19:00',
+  '03-09 17:00',
+  '03-09 19:00',
+  '04-07 23:00',
+  '04-09 12:00',
+];
 test.each([
   [{}, '- ask ask - - -'],
   [{ shortRamadans: [1448] }, '- undo undo undo undo -'],
@@ -66,6 +78,8 @@ test.each([
   [{ calendar: 'ummAlQura', shortRamadans: [1448] }, '- undo undo - - -'],
   [{ calendar: 'ummAlQura', longRamadans: [1448] }, '- undo undo undo undo -'],
 ])('with %j, Eid is asked about and can be undone', (calendar, expected) => {
-  const kinds = TIMES.map((time) => eidPrompt(inLahore(`2027-${time}`), lahore(calendar))?.kind ?? '-');
+  const kinds = TIMES.map(
+    (time) => eidPrompt(inLahore(`2027-${time}`), lahore(calendar))?.kind ?? '-',
+  );
   expect(kinds.join(' ')).toBe(expected);
 });

@@ -89,3 +89,11 @@ test('a link with a wrong year opens the next occurrence, and a wrong event noth
   await follow(phone, '?page=Event&eventId=constructor');
   expect(phone.has('event-card')).toBe(false);
 });
+
+test('an event’s reminder is switched on its page', async () => {
+  const phone = await openCalendar();
+  await phone.tap('event-arafah', 'remind-arafah');
+  expect(phone.pending('event').map(({ title }) => title)).toEqual([
+    expect.stringContaining('Day of Arafah'),
+  ]);
+});

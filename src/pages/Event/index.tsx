@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { EventReminder } from '../../components/connected/EventReminder';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
 import { Card } from '../../components/plain/Card';
@@ -30,6 +31,7 @@ export function EventPage({ eventId, year }: { eventId: string; year?: string })
       <Card padded>
         <Text testID="event-description">{t.eventDescriptions[event.id]}</Text>
       </Card>
+      <EventReminder eventId={event.id} />
       <Card>
         {[...new Set([occurrence.beginsOn, occurrence.date])].map((date) => (
           <Row

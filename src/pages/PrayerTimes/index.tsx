@@ -6,7 +6,7 @@ import { Screen } from '../../components/connected/Screen';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Note } from '../../components/plain/Section';
 import { Swipeable } from '../../components/plain/Swipeable';
-import { useHasAnyBell } from '../../contexts/alarmStatus';
+import { useHasAnyBell, useHasObstacles } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
@@ -22,7 +22,6 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
   const t = useStrings();
   const { site, calculation } = almanac;
   const now = useMinute();
-  const hasAnyBell = useHasAnyBell();
   const today = dateIn(site.timezone, now);
   const { date, page, backToToday } = useShownDate(today, linked);
   const times = dayTimes(site, date, calculation);
@@ -38,7 +37,6 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <Swipeable onSwipe={page}>
         <DayCard date={date} times={times} next={next} almanac={almanac} />
       </Swipeable>
-      {hasAnyBell && <ObstacleBanners />}
       <JumpNote almanac={almanac} first={date} />
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />
@@ -49,5 +47,11 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
 
 export function PrayerTimesPage({ date }: { date?: string }): ReactElement {
   const almanac = useAlmanac();
-  return <Screen inTab>{almanac ? <DayAt almanac={almanac} linked={date} /> : <NoPlace />}</Screen>;
+  const hasAnyBell = useHasAnyBell();
+  const isBlocked = useHasObstacles() && hasAnyBell;
+  return (
+    <Screen inTab footer={isBlocked && <ObstacleBanners gravestOnly />}>
+      {almanac ? <DayAt almanac={almanac} linked={date} /> : <NoPlace />}
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DuaText } from '../../components/connected/DuaText';
+import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
@@ -17,15 +18,17 @@ export function IftarDua(): ReactElement | null {
   const dua = useLoaded(load).value;
   if (!dua) return null;
   return (
-    <View style={styles.dua} testID="iftar-dua">
-      <Text role="heading" aria-level={2} variant="label" color="muted">
-        {t.duas.iftarDua}
-      </Text>
-      <DuaText dua={dua} size={20} />
-      <Text variant="caption" color="muted" numberOfLines={1}>
-        {dua.source}
-      </Text>
-    </View>
+    <Card padded testID="iftar-dua">
+      <View style={styles.dua}>
+        <Text role="heading" aria-level={2} variant="label" color="muted">
+          {t.duas.iftarDua}
+        </Text>
+        <DuaText dua={dua} size={20} />
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {dua.source}
+        </Text>
+      </View>
+    </Card>
   );
 }
 

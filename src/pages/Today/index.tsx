@@ -18,11 +18,13 @@ import { nextPrayer } from '../../services/core/nextPrayer';
 import { eidPrompt } from '../../services/core/sighting';
 import { dateIn } from '../../services/core/zones';
 import { AlarmLine } from './AlarmLine';
+import { AlarmQuestion } from './AlarmQuestion';
 import { ClockWarning } from './ClockWarning';
 import { EidQuestion } from './EidQuestion';
 import { EidUndo } from './EidUndo';
 import { FirstFastQuestion } from './FirstFastQuestion';
 import { IftarCard } from './IftarCard';
+import { IftarDua } from './IftarDua';
 import { PlaceNotices } from './PlaceNotices';
 import { PrayerCard } from './PrayerCard';
 import { RamadanCard } from './RamadanCard';
@@ -60,6 +62,8 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
       <Card>
         <AlarmLine almanac={almanac} now={now} />
       </Card>
+      {ended && <IftarDua />}
+      <AlarmQuestion almanac={almanac} now={now} />
       <FirstFastQuestion today={dateIn(zone, now)} calendar={almanac.calendar} />
       {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
       {undoable && !showsEid && <EidUndo ramadan={undoable} />}

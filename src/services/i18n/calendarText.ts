@@ -56,7 +56,11 @@ export function formatTimeToEvent(
 }
 
 /** Says so if one of `date`'s times falls outside that date on the clock. */
-export function formatMidnightNote(at: Instant, date: CalendarDay, zone: string): string | undefined {
+export function formatMidnightNote(
+  at: Instant,
+  date: CalendarDay,
+  zone: string,
+): string | undefined {
   const onClock = dateIn(zone, at);
   if (onClock === date) return undefined;
   return onClock > date ? strings().moments.afterMidnight : strings().moments.beforeMidnight;
