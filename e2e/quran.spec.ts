@@ -131,3 +131,18 @@ test('a double tap on delete removes one bookmark, and it can be undone', async 
   await app.get('bookmark-row').filter({ hasText: '2:255' }).click();
   await expectAtTop(app, 2, 255);
 });
+
+test('a list that is covered by the reader keeps its rows and its place', async ({ app, page }) => {
+  await app.open({ stored: quranUser() });
+  await app.tap('tab-library', 'open-quran');
+  await app.get('surahs').hover();
+  await page.mouse.wheel(0, 2000);
+  await app.get('surah-36').click({ trial: true });
+  const before = await app.get('surah-36').boundingBox();
+  await app.tap('surah-36');
+  await expect(app.get('ayah-36-1')).toBeVisible();
+  await expect(app.get('surah-36')).toHaveCount(0);
+  expect(await page.getByTestId(/^surah-\d/).count()).toBeLessThan(40);
+  await app.tap('back');
+  expect(await app.get('surah-36').boundingBox()).toEqual(before);
+});

@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Outline, Translation } from '../services/core/quranOutline';
 import { chosenTranslation } from '../services/library/quran/editions';
 import { soundPositions } from '../services/library/quran/position';
+import { loadSurahText } from '../services/library/quran/surahText';
+import type { SurahText } from '../services/library/quran/surahText';
 import { reader } from '../services/storage/records/reader';
 import { reading } from '../services/storage/records/reading';
 import type { Position } from '../services/storage/records/reading';
@@ -15,4 +17,14 @@ export function usePositions(outline: Outline): Position[] {
 
 export function useTranslation(): Translation | 'off' {
   return chosenTranslation(useField(reader, 'translation'), useSetting('locale'));
+}
+
+/** Loads a surah as the user has chosen to read it. */
+export function useSurahLoader(surah: number): () => Promise<SurahText> {
+  const language = useTranslation();
+  const transliteration = useField(reader, 'transliteration');
+  return useCallback(
+    () => loadSurahText(surah, language, transliteration),
+    [surah, language, transliteration],
+  );
 }

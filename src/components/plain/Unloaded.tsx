@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/language';
@@ -5,12 +6,25 @@ import type { Loaded } from '../../contexts/useLoaded';
 import { useColors } from '../theme';
 import { Message } from './Message';
 
+/** Most content is there sooner, and a spinner would only flash. */
+const SPINNER_DELAY = 400;
+
+function Waiting(): ReactElement | null {
+  const t = useStrings();
+  const { accent } = useColors();
+  const [isLong, setIsLong] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLong(true), SPINNER_DELAY);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isLong) return null;
+  return <ActivityIndicator aria-label={t.library.loading} color={accent} style={styles.fill} />;
+}
+
 /** Fills a page whose content is on its way, or could not be loaded. */
 export function Unloaded({ loaded }: { loaded: Loaded<unknown> }): ReactElement {
   const t = useStrings();
-  const { accent } = useColors();
-  if (loaded.state !== 'failed')
-    return <ActivityIndicator aria-label={t.library.loading} color={accent} style={styles.fill} />;
+  if (loaded.state !== 'failed') return <Waiting />;
   return (
     <Message
       icon="cloud-offline-outline"

@@ -6,7 +6,8 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { usePositions } from '../../contexts/quran';
+import { usePositions, useSurahLoader } from '../../contexts/quran';
+import { useAhead } from '../../contexts/useAhead';
 import { idOf, partOf, surahOf } from '../../services/core/quranOutline';
 import type { Outline } from '../../services/core/quranOutline';
 import { FIRST_AYAH } from '../../services/library/quran/position';
@@ -23,6 +24,8 @@ export function ContinueReading({ outline }: { outline: Outline }): ReactElement
   const surah = surahOf(outline, place.surah);
   const name = surahName(surah);
   const juz = partOf(outline.juzStarts, idOf(outline, place));
+
+  useAhead(useSurahLoader(place.surah));
 
   return (
     <View style={styles.card}>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { IconButton } from '../../components/plain/IconButton';
@@ -8,6 +8,7 @@ import { useColors } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTranslation } from '../../contexts/quran';
 import { useSetting } from '../../contexts/records';
+import { useAhead } from '../../contexts/useAhead';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Outline } from '../../services/core/quranOutline';
 import { translationFor } from '../../services/library/quran/editions';
@@ -24,11 +25,7 @@ function Finder({ outline }: { outline: Outline }): ReactElement {
   const [shown, locale] = [useTranslation(), useSetting('locale')];
   const translation = shown === 'off' ? translationFor(locale) : shown;
 
-  const type = (text: string): void => {
-    setTyped(text);
-    // A failure shows when the words are searched for.
-    prepareSearch(translation).catch(() => undefined);
-  };
+  useAhead(useCallback(() => prepareSearch(translation), [translation]));
 
   return (
     <>
@@ -37,7 +34,7 @@ function Finder({ outline }: { outline: Outline }): ReactElement {
         placeholder={t.quran.searchExample}
         placeholderTextColor={muted}
         value={typed}
-        onChangeText={type}
+        onChangeText={setTyped}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         returnKeyType="search"

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { radius, themedStyles } from '../../components/theme';
 import type { AyahRef, Outline, Surah } from '../../services/core/quranOutline';
+import type { SurahText } from '../../services/library/quran/surahText';
 import { AyahRow } from './AyahRow';
 import { SurahEnd, SurahHead } from './SurahEnds';
 import { HEAD, useAyahScrolling } from './useAyahScrolling';
 import type { Place } from './usePlace';
-import type { SurahText } from './useSurahText';
 
 type Props = {
   outline: Outline;

@@ -13,9 +13,9 @@ import type { AyahRef, Outline } from '../../services/core/quranOutline';
 import type { ShareOutcome } from '../../services/device/types';
 import { shareAyah } from '../../services/library/quran/shareAyah';
 import { ayahName } from '../../services/library/quran/surahName';
+import type { SurahText } from '../../services/library/quran/surahText';
 import { AyahCover, AyahText } from './AyahText';
 import { JuzMark, ProstrationMark } from './Marks';
-import type { SurahText } from './useSurahText';
 
 const NOTICE_TIME = 5000;
 

@@ -8,8 +8,8 @@ import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { endMark, firstWord, runOf } from '../../services/core/ayahText';
 import { joinsAyat } from '../../services/library/quran/editions';
+import type { SurahText } from '../../services/library/quran/surahText';
 import { sizesAt } from './textSizes';
-import type { SurahText } from './useSurahText';
 
 type Props = { text: SurahText; ayah: number; textSize: number };
 

@@ -5,7 +5,9 @@ import { DamageBanner } from '../../components/connected/StorageBanners';
 import { IconButton } from '../../components/plain/IconButton';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
+import { useSurahLoader } from '../../contexts/quran';
 import { useField } from '../../contexts/records';
+import { useLoaded } from '../../contexts/useLoaded';
 import { surahOf } from '../../services/core/quranOutline';
 import type { AyahRef, Outline } from '../../services/core/quranOutline';
 import { surahName } from '../../services/library/quran/surahName';
@@ -16,7 +18,6 @@ import { LookUpBar } from './LookUpBar';
 import { PlayerBar } from './PlayerBar';
 import { usePlace } from './usePlace';
 import { useRecitation } from './useRecitation';
-import { useSurahText } from './useSurahText';
 
 type Props = { outline: Outline; lookUp: AyahRef | undefined };
 
@@ -24,7 +25,7 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
   const t = useStrings();
   const place = usePlace(outline, lookUp);
   const surah = surahOf(outline, place.surah);
-  const text = useSurahText(surah.number);
+  const text = useLoaded(useSurahLoader(surah.number));
   const textSize = useField(reader, 'textSize');
   const recitation = useRecitation(outline, place);
   const [isMemorising, setIsMemorising] = useState(false);

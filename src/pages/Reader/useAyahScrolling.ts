@@ -53,7 +53,8 @@ export function useAyahScrolling(
   return {
     ref: list,
     data: rows,
-    onLoad: () => setFirstRow(HEAD),
+    // The first frame does not wait for them.
+    onLoad: () => void setTimeout(() => setFirstRow(HEAD)),
     onScroll({ nativeEvent: { contentOffset } }) {
       // A browser reports once more after the list has gone.
       if (!list.current) return;

@@ -9,7 +9,7 @@ import { loadEdition } from './text';
 export const MAX_QUERY_LENGTH = 100;
 
 /** Few enough that folding them does not hold up typing. */
-const AYAT_AT_ONCE = 400;
+const AYAT_AT_ONCE = 250;
 
 export type Searched = 'arabic' | Translation;
 export type Hit = { id: number; edition: Searched; text: string; matcher: Matcher };
@@ -27,8 +27,7 @@ async function makeKeys(edition: Searched): Promise<string[]> {
 
 const prepared = new Map<Searched, Promise<string[]>>();
 
-/** Call it as the user starts to type, so that the first search is as quick as the rest. */
-export function prepareSearch(edition: Searched): Promise<string[]> {
+function keysOf(edition: Searched): Promise<string[]> {
   let keys = prepared.get(edition);
   if (!keys) {
     prepared.set(edition, (keys = makeKeys(edition)));
@@ -37,9 +36,15 @@ export function prepareSearch(edition: Searched): Promise<string[]> {
   return keys;
 }
 
+/** Makes the first search as quick as the rest. */
+export async function prepareSearch(translation: Translation): Promise<void> {
+  await keysOf(translation);
+  await Promise.all([keysOf('arabic'), loadEdition('arabic')]);
+}
+
 async function hitsIn(edition: Searched, matcher: Matcher | undefined): Promise<Hit[][]> {
   if (!matcher) return [[], []];
-  const [keys, texts] = await Promise.all([prepareSearch(edition), loadEdition(edition)]);
+  const [keys, texts] = await Promise.all([keysOf(edition), loadEdition(edition)]);
   return findAyat(keys, matcher).map((ids) =>
     ids.map((id) => ({ id, edition, text: texts[id - 1] ?? '', matcher })),
   );

@@ -1,25 +1,32 @@
-import { object, string } from 'yup';
-import type { InferType } from 'yup';
 import { defineRecord } from '../record';
-import { listOf, oneOf } from '../shapes';
+import type { Shape } from '../shapes';
 
 export const MAX_BOOKMARKS = 5000;
-export const BOOKMARK_TYPES = ['ayah', 'hadith', 'dua', 'name'] as const;
 
-const schema = object({
-  id: string().required(),
-  type: oneOf(BOOKMARK_TYPES),
-  refId: string().required(),
-  createdAt: string().required(),
-});
+const TYPES = ['ayah', 'hadith', 'dua', 'name'] as const;
 
-export type Bookmark = InferType<typeof schema>;
-export type BookmarkType = Bookmark['type'];
+export type BookmarkType = (typeof TYPES)[number];
+export type Bookmark = { id: string; type: BookmarkType; refId: string; createdAt: string };
+
+function isBookmark(item: unknown): item is Bookmark {
+  const { id, type, refId, createdAt } = Object(item) as Bookmark;
+  return TYPES.includes(type) && [id, refId, createdAt].every((text) => typeof text === 'string');
+}
+
+/** As `listOf` would read it, but a schema takes longer over 5,000 than a page may take to open. */
+const shape: Shape<Bookmark[]> = {
+  initial: () => [],
+  read(data) {
+    if (!Array.isArray(data)) return { value: [], damaged: true };
+    const value = data.filter(isBookmark);
+    return { value, damaged: value.length < data.length };
+  },
+};
 
 /** Newest first. */
 export const bookmarks = defineRecord({
   key: 'bookmarks',
   name: (t) => t.bookmarks.recordName,
-  shape: listOf(schema),
+  shape,
   version: 1,
 });
