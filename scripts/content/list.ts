@@ -1,5 +1,6 @@
 import type { Source } from './source';
 import { calendar } from './sources/calendar';
+import { dates } from './sources/dates';
 import { devotions } from './sources/devotions';
 import { fonts } from './sources/fonts';
 import { quran } from './sources/quran';
@@ -7,4 +8,12 @@ import { sounds } from './sources/sounds';
 import { towns } from './sources/towns';
 
 /** Each is named after its file under sources/. */
-export const SOURCES: Record<string, Source> = { sounds, fonts, quran, towns, calendar, devotions };
+export const SOURCES: Record<string, Source> = {
+  sounds,
+  fonts,
+  quran,
+  towns,
+  calendar,
+  dates,
+  devotions,
+};

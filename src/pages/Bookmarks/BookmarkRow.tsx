@@ -26,6 +26,7 @@ export function BookmarkRow({ bookmark, onRemove }: Props): ReactElement {
     <Row
       icon={kind?.icon}
       title={title}
+      titleLines={3}
       detail={t.facts([t.bookmarks.kinds[type], ...(detail ? [detail] : [])])}
       end={null}
       onPress={() => kind && !isAbsent && openLink(kind.link(refId))}

@@ -1,0 +1,3 @@
+import type { Source } from '../source';
+
+export const dates: Source = { build: () => [] };
