@@ -55,6 +55,18 @@ test('check 8: a new dhikr vibrates at 33 and is reset, and a reload loses no ta
   await expect(app.get('own-dhikr')).toHaveText([/0 of 33 · All time: 34/]);
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('each of ten taps a second counts once', async ({ app, page, context }) => {
+    await openLibrary({ app, context });
+    await app.tap('open-tasbeeh', 'tasbeeh-tap');
+    for (let tap = 1; tap < 30; tap++)
+      await Promise.all([page.touchscreen.tap(150 + tap, 400), page.waitForTimeout(100)]);
+    await expect(app.get('tasbeeh-total')).toHaveText('All time: 30');
+  });
+});
+
 test('play-all moves on, keeps its name in view, and is silenced by leaving', async ({
   app,
   page,

@@ -123,3 +123,25 @@ test('a damaged count costs only itself, and the page says so', async () => {
     'All time: 900',
   ]);
 });
+
+test('two thumbs that overlap count twice, and a finger elsewhere changes nothing', async () => {
+  const phone = await openAt(phoneWith('bare'), TASBEEH);
+  const touch = (event, changed, down) =>
+    phone.testing.fireEvent(phone.screen.getByTestId('tasbeeh-tap'), event, {
+      nativeEvent: {
+        changedTouches: [{ identifier: changed }],
+        touches: down.map((identifier) => ({ identifier })),
+      },
+    });
+  touch('touchStart', 1, [1]);
+  touch('touchStart', 2, [1, 2]);
+  touch('touchEnd', 1, [2]);
+  touch('touchEnd', 2, []);
+  await count(phone, 1);
+  expect(phone.text('tasbeeh-count')).toBe('2');
+
+  touch('touchStart', 2, [9, 2]);
+  touch('touchEnd', 2, [9]);
+  await count(phone, 1);
+  expect(phone.text('tasbeeh-count')).toBe('3');
+});

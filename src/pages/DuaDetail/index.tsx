@@ -17,8 +17,11 @@ import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { duasIn, loadDuaBook, sourceOf } from '../../services/library/duas/duas';
-import type { Dua } from '../../services/library/duas/files';
+import type { Dua, DuaBook } from '../../services/library/duas/files';
 import { chooseDua } from '../../services/library/tasbeeh/counting';
+import { withBookmarks } from '../../services/library/withBookmarks';
+
+const load = (): Promise<DuaBook> => withBookmarks(loadDuaBook());
 
 function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
   const t = useStrings();
@@ -76,7 +79,7 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
 
 export function DuaDetailPage({ id }: { id: string }): ReactElement {
   const t = useStrings();
-  const book = useLoaded(loadDuaBook);
+  const book = useLoaded(load);
   if (!book.value) {
     return (
       <Screen title={t.duas.title}>

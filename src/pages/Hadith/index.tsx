@@ -2,8 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { Absent } from '../../components/plain/Absent';
-import { IconButton } from '../../components/plain/IconButton';
-import { TextField } from '../../components/plain/TextField';
+import { SearchField } from '../../components/plain/SearchField';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useHadithIndex } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
@@ -18,23 +17,12 @@ function Finder({ index }: { index: HadithIndex }): ReactElement {
   const query = useDeferredValue(typed.trim());
   return (
     <>
-      <TextField
+      <SearchField
         label={t.hadith.search}
         value={typed}
         onChangeText={setTyped}
         maxLength={MAX_HADITH_QUERY}
-        autoCapitalize="none"
-        returnKeyType="search"
-        action={
-          typed !== '' && (
-            <IconButton
-              icon="close"
-              label={t.hadith.clearSearch}
-              onPress={() => setTyped('')}
-              testID="hadith-search-clear"
-            />
-          )
-        }
+        clearLabel={t.hadith.clearSearch}
         testID="hadith-search"
       />
       {query === '' ? <Collections index={index} /> : <Found query={query} titles={index.titles} />}

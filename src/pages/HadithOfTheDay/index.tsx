@@ -8,13 +8,14 @@ import { useLoaded } from '../../contexts/useLoaded';
 import { fromDayNumber, toDayNumber } from '../../services/core/calendarDay';
 import { formatFullDate } from '../../services/i18n/format';
 import { loadHadithOfTheDay } from '../../services/library/hadith/hadith';
+import { withBookmarks } from '../../services/library/withBookmarks';
 
 const isDate = (text: string): boolean =>
   Number.isInteger(toDayNumber(text)) && fromDayNumber(toDayNumber(text)) === text;
 
 function OnDate({ date }: { date: string }): ReactElement {
   const t = useStrings();
-  const loaded = useLoaded(useCallback(() => loadHadithOfTheDay(date), [date]));
+  const loaded = useLoaded(useCallback(() => withBookmarks(loadHadithOfTheDay(date)), [date]));
   return (
     <HadithScreen title={t.hadith.ofTheDay} loaded={loaded}>
       <Note testID="hadith-day">{formatFullDate(date)}</Note>

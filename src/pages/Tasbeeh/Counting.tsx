@@ -11,6 +11,7 @@ import { countTap, tallyOf } from '../../services/library/tasbeeh/counting';
 import { tallies } from '../../services/storage/records/tasbeeh';
 import { Beads } from './Beads';
 import { Corrections } from './Corrections';
+import { useOverlappingTaps } from './useOverlappingTaps';
 import { LongWords, ShortWords, isLong } from './Words';
 
 export function Counting({ counter }: { counter: Counter }): ReactElement {
@@ -22,6 +23,8 @@ export function Counting({ counter }: { counter: Counter }): ReactElement {
   const targets = steps.map(({ target }) => target);
   const { step: at, shown, filled, rounds, completed } = progressOf(count, targets);
   const step = steps[at] ?? steps[0];
+  const tap = (): void => countTap(counter);
+  const overlappingTaps = useOverlappingTaps(tap);
   const facts = [
     ...(count === 0 ? [t.tasbeeh.start] : []),
     ...(steps.length > 1 && completed !== 'round' ? [t.tasbeeh.part(at + 1, steps.length)] : []),
@@ -33,7 +36,8 @@ export function Counting({ counter }: { counter: Counter }): ReactElement {
       {isLong(step) && <LongWords step={step} />}
       <Touchable
         filled
-        onPress={() => countTap(counter)}
+        onPress={tap}
+        {...overlappingTaps}
         style={styles.target}
         testID="tasbeeh-tap"
       >
