@@ -1,2 +1,0 @@
-// The entry that Gradle and Xcode call.
-import '../content';
