@@ -5,6 +5,8 @@ import type { Point } from './geography';
 import { isUmmAlQuraRamadan } from './hijri';
 import { ASR_SHADOW_LENGTHS, imsakOf, methodOf } from './methods';
 import type { AsrSchool, HighLatRule, Method, MethodChoice } from './methods';
+import { withTableDay } from './mosqueTable';
+import type { MosqueTable } from './mosqueTable';
 import type { Offsets, TimeName } from './prayers';
 import { neighbourOf, sunDay, twilight } from './twilight';
 import type { SunDay, Twilight } from './twilight';
@@ -22,6 +24,8 @@ export type Calculation = MethodChoice & {
   asrSchool: AsrSchool;
   highLatRule: HighLatRule;
   offsets?: Offsets;
+  /** Its times stand in for the method's, on the days that it has. */
+  table?: MosqueTable;
 };
 
 export type DayTime = {
@@ -30,6 +34,7 @@ export type DayTime = {
   /** The minute that screens, countdowns and alarms use. */
   at: Instant;
   estimated: boolean;
+  fromTable?: true;
 };
 
 export type DayTimes = Record<TimeName, DayTime> & {
@@ -138,7 +143,7 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
     min(plainDhuhr + minutes[2] + (offsets?.dhuhr ?? 0), asr - 1),
   );
 
-  return {
+  const times = {
     sehriEnd,
     fajr,
     sunrise,
@@ -147,6 +152,8 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
     maghrib: { exact: dusk.exact, at: maghrib * MINUTE, estimated: dusk.estimated },
     isha: { exact: night.exact, at: isha * MINUTE, estimated: night.estimated },
   };
+  const row = calculation.table?.days[date];
+  return row ? withTableDay(times, row, site.timezone, date, calculation) : times;
 }
 
 export function hasImsak({ sehriEnd, fajr }: DayTimes): boolean {

@@ -1,0 +1,87 @@
+// Finds the method, or the angles, and the minutes that give a few rows of a mosque's sheet.
+import { MINUTE } from './calendarDay';
+import { dayTimes } from './dayTimes';
+import type { Calculation, Site } from './dayTimes';
+import { ASR_SCHOOLS, MAX_IMSAK_MINUTES, METHODS, OWN_ANGLES, STANDARD_METHODS } from './methods';
+import type { MethodName } from './methods';
+import { instantNear, minutesOf } from './mosqueTable';
+import type { TableDays } from './mosqueTable';
+import { MAX_OFFSET_MINUTES, PRAYERS } from './prayers';
+import type { Prayer } from './prayers';
+
+/** `within`: the most minutes by which it misses a row. `misfit`: a time that nothing gives. */
+export type Match = { calculation: Calculation; within: number } | { misfit: Prayer };
+type Fit = { prayer: Prayer; offset: number; miss: number };
+
+const MOST_MISS = 3;
+const COST_OF_OFFSET_MINUTE = 0.15;
+/** A method with a name is likelier than an angle that fits as well. */
+const COST_OF_OWN_ANGLES = 0.75;
+const NAMED: MethodName[] = [...STANDARD_METHODS, 'Moonsighting', 'DiyanetEurope', 'Jafari'];
+const ANGLES = Array.from(
+  { length: 2 * (OWN_ANGLES.max - OWN_ANGLES.min) + 1 },
+  (_, step) => OWN_ANGLES.min + step / 2,
+);
+
+/** The offset never gives a shorter fast, or an earlier prayer, than a row does. */
+function fitsOf(site: Site, days: TableDays, calculation: Calculation): Fit[] {
+  const rows = Object.entries(days).map(([date, row]) => ({
+    date,
+    row: { fajr: row.sehriEnd, ...row },
+    times: dayTimes(site, date, calculation),
+  }));
+  return PRAYERS.flatMap((prayer) => {
+    const gaps = rows.flatMap(({ date, row, times }) => {
+      const [clock, { at }] = [row[prayer], times[prayer]];
+      return clock ? [(instantNear(site.timezone, date, clock, at) - at) / MINUTE] : [];
+    });
+    if (gaps.length === 0) return [];
+    const wanted = prayer === 'fajr' ? Math.min(...gaps) : Math.max(...gaps);
+    const offset = Math.max(-MAX_OFFSET_MINUTES, Math.min(MAX_OFFSET_MINUTES, wanted));
+    return [{ prayer, offset, miss: Math.max(...gaps.map((gap) => Math.abs(gap - offset))) }];
+  });
+}
+
+export function matchRows(days: TableDays, site: Site, current: Calculation): Match {
+  const cost = (calculation: Calculation): number =>
+    fitsOf(site, days, calculation).reduce(
+      (sum, { offset, miss }) => sum + miss + COST_OF_OFFSET_MINUTE * Math.abs(offset),
+      calculation.method === 'Own' ? COST_OF_OWN_ANGLES : 0,
+    );
+  const cheapest = (first: Calculation, others: Partial<Calculation>[]): Calculation =>
+    others
+      .map((changes) => ({ ...first, ...changes }))
+      .reduce((best, next) => (cost(next) < cost(best) ? next : best), first);
+
+  const plain = { ...current, offsets: undefined, table: undefined };
+  const start = cheapest(
+    plain,
+    ASR_SCHOOLS.map((asrSchool) => ({ asrSchool })),
+  );
+  const byFajr = cheapest(
+    { ...start, method: 'Own', ownAngles: METHODS.Own },
+    ANGLES.map((fajrAngle) => ({ ownAngles: { ...METHODS.Own, fajrAngle } })),
+  );
+  const { fajrAngle } = byFajr.ownAngles ?? METHODS.Own;
+  const own = cheapest(byFajr, [
+    ...ANGLES.map((ishaAngle) => ({ ownAngles: { fajrAngle, ishaAngle } })),
+    ...[60, 75, 90, 120].map((ishaMinutes) => ({ ownAngles: { fajrAngle, ishaMinutes } })),
+  ]);
+  const best = cheapest(start, [...NAMED.map((method) => ({ method })), own]);
+
+  const fits = fitsOf(site, days, best);
+  const imsak = Math.max(
+    0,
+    ...Object.values(days).map(({ sehriEnd, fajr }) =>
+      sehriEnd && fajr ? minutesOf(fajr) - minutesOf(sehriEnd) : 0,
+    ),
+  );
+  const misfit =
+    imsak > MAX_IMSAK_MINUTES ? 'fajr' : fits.find(({ miss }) => miss > MOST_MISS)?.prayer;
+  if (misfit) return { misfit };
+  const offsets = Object.fromEntries(fits.map(({ prayer, offset }) => [prayer, offset]));
+  return {
+    calculation: { ...best, imsak, offsets },
+    within: Math.max(0, ...fits.map(({ miss }) => miss)),
+  };
+}
