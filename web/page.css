@@ -19,3 +19,11 @@ body {
 #root {
   display: flex;
 }
+
+/*
+ * A covered page stays laid out, and the stack's own `visibility` hides it. With no size, a list
+ * would lose its place and draw every row that it has.
+ */
+[style*='display: none']:has(> [style*='visibility: hidden']) {
+  display: flex !important;
+}
