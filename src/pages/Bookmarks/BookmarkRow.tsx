@@ -17,19 +17,19 @@ export function BookmarkRow({ bookmark, onRemove }: Props): ReactElement {
   const t = useStrings();
   const { type, refId } = bookmark;
   const kind = KINDS[type];
-  const described = useLoaded(useCallback(async () => kind?.describe(refId), [kind, refId]));
+  const described = useLoaded(useCallback(() => kind.describe(refId), [kind, refId]));
   const isAbsent = described.state === 'ready' && !described.value;
   const { title = refId, detail = isAbsent ? t.bookmarks.absent : undefined } =
     described.value ?? {};
 
   return (
     <Row
-      icon={kind?.icon}
+      icon={kind.icon}
       title={title}
       titleLines={3}
       detail={t.facts([t.bookmarks.kinds[type], ...(detail ? [detail] : [])])}
       end={null}
-      onPress={() => kind && !isAbsent && openLink(kind.link(refId))}
+      onPress={() => !isAbsent && openLink(kind.link(refId))}
       action={
         <IconButton
           icon="trash-outline"
