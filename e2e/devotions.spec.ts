@@ -46,8 +46,16 @@ test('check 8: a new dhikr vibrates at 33 and is reset, and a reload loses no ta
   await expect(app.get('tasbeeh-count')).toHaveText('33');
   expect(await page.evaluate(() => window.vibrations)).toEqual([...Array(32).fill(1), 3]);
 
-  await page.mouse.click(180, 320);
-  await page.reload();
+  // The page closes before the record can be written.
+  const reloaded = page.waitForEvent('load');
+  await app.get('tasbeeh-tap').evaluate((target) => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('The page is closing');
+    };
+    target.click();
+    location.reload();
+  });
+  await reloaded;
   await expect(app.get('tasbeeh-count')).toHaveText('34');
   await app.tap('tasbeeh-reset', 'confirm');
   await expect(app.get('tasbeeh-count')).toHaveText('0');

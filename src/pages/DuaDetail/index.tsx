@@ -18,10 +18,13 @@ import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { duasIn, loadDuaBook, sourceOf } from '../../services/library/duas/duas';
 import type { Dua, DuaBook } from '../../services/library/duas/files';
-import { chooseDua } from '../../services/library/tasbeeh/counting';
+import { chooseDua, loadTallies } from '../../services/library/tasbeeh/counting';
 import { withBookmarks } from '../../services/library/withBookmarks';
 
-const load = (): Promise<DuaBook> => withBookmarks(loadDuaBook());
+async function load(): Promise<DuaBook> {
+  const [book] = await Promise.all([withBookmarks(loadDuaBook()), loadTallies()]);
+  return book;
+}
 
 function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
   const t = useStrings();
