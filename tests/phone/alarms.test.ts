@@ -189,7 +189,7 @@ test('the test rings in ten seconds as sehri does, and a sync does not cancel it
 
 test('twenty quick steps make one sync, which moves the notices', async () => {
   const phone = await openWith(EVERY_ALARM);
-  await phone.tap('tab-prayer-times');
+  await phone.tap('tab-prayer-times', 'row-asr');
   const [listings, before] = [phone.notifee.listings, instants(phone.pending('asr'))];
   for (let step = 0; step < 20; step++) {
     phone.testing.fireEvent.press(phone.screen.getByTestId('offset-asr-more'));

@@ -37,7 +37,7 @@ export function Chips<T extends string | number>(props: Props<T>): ReactElement 
               aria-checked={role === 'button' ? undefined : isChosen}
               filled={isChosen}
               onPress={() => onPress(option)}
-              style={[styles.chip, isChosen && styles.chosen]}
+              style={[styles.chip, role === 'checkbox' && styles.even, isChosen && styles.chosen]}
               testID={`${name}-${option}`}
             >
               <Text variant="label" color={isChosen ? 'onAccent' : 'accent'} centered>
@@ -58,7 +58,7 @@ export function Chips<T extends string | number>(props: Props<T>): ReactElement 
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: space.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
@@ -66,5 +66,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accentWash,
   },
+  // A week then fits on one line of most phones.
+  even: { flexGrow: 1, paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -46,9 +46,11 @@ function observing(pending: SystemNotice[], shown: Alert[]): (log: Entry[]) => E
 }
 
 function soundsOf({ alarms }: AlarmInputs): Sound[] {
-  // The test needs its sound with every alarm off, and a reminder to open the app needs the chime.
-  const sounds = alarms.map(({ sound }) => sound);
-  return [...new Set<Sound>(sounds.length > 0 ? [...sounds, 'chime'] : ['sehri'])];
+  // With every alarm off, the test alarm may still need its sound.
+  if (alarms.length === 0) return ['sehri'];
+  const sounds = new Set(alarms.map(({ sound }) => sound));
+  // A reminder to open the app is lost without its channel.
+  return [...(notifications.system === 'android' ? sounds.add('chime') : sounds)];
 }
 
 /** A phone may name a zone that is newer than the app. */

@@ -47,7 +47,7 @@ export const alarms = {
     leadMore: 'Ring five minutes earlier',
     onlyInRamadan: 'Only in Ramadan',
     onlyInRamadanOn: 'The sehri alarm and the iftar alert skip Eid and the rest of the year.',
-    onlyInRamadanOff: 'While this is off, both apply to every day of the year.',
+    onlyInRamadanOff: 'While this is off, the sehri alarm and the iftar alert apply all year.',
     ringsAgain: 'Ring again until I’m up',
     ringsAgainDetail: 'Up to four more times, six minutes apart, until you tap Stop.',
     imUp: 'I’m up',

@@ -1,0 +1,39 @@
+import { sehriAlarms } from '../support/expectedSehri';
+import { newPhone } from '../support/phone';
+import { LAHORE, inLahore } from '../support/places';
+import { iftar, sehri, storedAlarms } from '../support/storedAlarms';
+
+async function opened(list, time) {
+  const phone = newPhone({ stored: storedAlarms(list), now: inLahore(time) });
+  await phone.open();
+  return phone;
+}
+
+test('as Ramadan nears, one tap sets the sehri alarm for its fasts', async () => {
+  const phone = await opened([], '2027-01-31 12:00');
+  expect(phone.has('alarm-question-before')).toBe(false);
+  await phone.runUntil(inLahore('2027-02-01 12:00'));
+  await phone.wait();
+  await phone.tap('alarm-question-yes');
+  expect(phone.pending('sehri').map(({ at }) => at)).toEqual(sehriAlarms(LAHORE, '2027-02-08', 30));
+});
+
+test('after the last iftar, one tap stops sehri and iftar until next Ramadan', async () => {
+  const phone = await opened([sehri(), iftar()], '2027-03-09 20:00');
+  await phone.tap('alarm-question-yes');
+  const firstIds = ['sehri', 'iftar'].map((kind) => phone.pending(kind)[0].id);
+  expect(firstIds).toEqual(['sehri-2028-01-28', 'iftar-2028-01-28']);
+});
+
+test.each([
+  ['before', [], '2027-02-05 12:00'],
+  ['after', [sehri()], '2027-03-11 12:00'],
+])('the question %s Ramadan is asked once', async (when, list, time) => {
+  const phone = await opened(list, time);
+  expect(phone.has(`alarm-question-${when}`)).toBe(true);
+  await phone.tap('alarm-question-no');
+  await phone.kill();
+  await phone.open();
+  expect(phone.has(`alarm-question-${when}`)).toBe(false);
+  expect(phone.pending('sehri')).toHaveLength(7 * list.length);
+});
