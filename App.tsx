@@ -8,7 +8,8 @@ import { KeyboardProvider } from './src/components/plain/keyboard';
 import { Message } from './src/components/plain/Message';
 import { TapCover } from './src/components/plain/TapCover';
 import { themedStyles } from './src/components/theme';
-import { useStrings } from './src/contexts/language';
+import { laidOut } from './src/components/theme/direction';
+import { useDirection, useLanguage, useStrings } from './src/contexts/language';
 import { useStorageHealth } from './src/contexts/records';
 import { IsDarkContext } from './src/contexts/theme';
 import { Routes } from './src/routes/Routes';
@@ -22,25 +23,30 @@ void openStorage();
 // A delivery or an answer can start the app with no screen at all.
 notifications.listen(handleNoticeEvent);
 
-function Content(): ReactElement {
+function Unreadable(): ReactElement {
   const t = useStrings();
+  return (
+    <Message
+      icon="alert-circle-outline"
+      title={t.storage.unreadableTitle}
+      body={t.storage.unreadableBody}
+      actionLabel={t.tryAgain}
+      onAction={openStorage}
+    />
+  );
+}
+
+function Content(): ReactElement {
   const styles = useStyles();
   const phase = useStorageHealth('phase');
+  const hasWords = useLanguage().strings !== undefined;
   useEffect(() => (phase === 'ready' ? keepCurrent() : undefined), [phase]);
 
   return (
-    <View style={styles.app}>
+    <View {...laidOut(useDirection(), styles.app)}>
       <ErrorBoundary>{phase === 'ready' && <Routes />}</ErrorBoundary>
-      {phase === 'unreadable' && (
-        <Message
-          icon="alert-circle-outline"
-          title={t.storage.unreadableTitle}
-          body={t.storage.unreadableBody}
-          actionLabel={t.tryAgain}
-          onAction={openStorage}
-        />
-      )}
-      <RingingSheet />
+      {phase === 'unreadable' && hasWords && <Unreadable />}
+      {hasWords && <RingingSheet />}
       <TapCover />
     </View>
   );

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useColors } from '../components/theme';
+import { useDirection } from '../contexts/language';
 import { coverLastTap } from '../contexts/lastTap';
 import { useSetting } from '../contexts/records';
 import { OnboardingPage } from '../pages/Onboarding';
@@ -41,6 +42,7 @@ export function Routes(): ReactElement {
     <NavigationContainer
       ref={navigator}
       theme={theme}
+      direction={useDirection()}
       linking={ADDRESS_BAR}
       documentTitle={KEEP_TITLE}
       onReady={openRequestedLink}

@@ -31,7 +31,7 @@ export function TabBar({ looks, state, navigation, insets }: Props): ReactElemen
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon name={selected ? icon : `${icon}-outline`} color={color} size={20} />
             </View>
-            <Text variant="tag" color={color}>
+            <Text variant="tab" color={color} centered>
               {label(t)}
             </Text>
           </Touchable>
@@ -49,7 +49,14 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, maxWidth: 280, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: {
+    flex: 1,
+    maxWidth: 280,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    paddingHorizontal: 2,
+  },
   pill: {
     paddingHorizontal: 20,
     paddingVertical: space.xs,

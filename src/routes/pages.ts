@@ -21,6 +21,7 @@ export const PAGES = definePages({
   Location: () => import('../pages/Location'),
   Timetable: () => import('../pages/Timetable'),
   Settings: () => import('../pages/Settings'),
+  Language: () => import('../pages/Language'),
   Method: () => import('../pages/Method'),
   EditPlace: () => import('../pages/EditPlace'),
   ZonePicker: () => import('../pages/ZonePicker'),

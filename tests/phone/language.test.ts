@@ -40,6 +40,7 @@ test('pages that are already open follow a change of language, in every word', a
 test('notices are worded in the language with no screen open', async () => {
   const phone = newPhone({ stored: storedRecords(SEHRI_ON) });
   phone.startProcess();
+  await require('../../src/services/storage/open').openStorage();
   switchLanguage();
   await require('../../src/services/alarms/sync').syncAlarms();
   expect(phone.pending('sehri')[0].title).toBe('жжжжж жжжж жж 05:24');

@@ -5,6 +5,7 @@ import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/calendarDay';
 import { formatCountdown, splitDuration } from '../../services/i18n/format';
 import { Text } from '../plain/Text';
+import { laidOut } from '../theme/direction';
 import type { ColorName, TypeVariant } from '../theme';
 
 const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
@@ -29,30 +30,33 @@ export function Countdown({ to, variant, color, unitColor, testID }: Props): Rea
       aria-label={t.countdown.spoken(left.days, left.hours, left.minutes)}
       testID={testID}
     >
-      <View aria-hidden style={styles.units}>
-        {unitColor ? (
-          UNITS.map((unit) => (
-            <View key={unit} style={unit === 'days' ? styles.days : styles.unit}>
-              <Text variant={variant} color={color}>
-                {left[unit]}
-              </Text>
-              <Text variant="tag" color={unitColor}>
-                {t.countdown.units[unit](left[unit])}
-              </Text>
-            </View>
-          ))
-        ) : (
-          <Text variant={variant} color={color}>
-            {formatCountdown(left)}
-          </Text>
-        )}
+      <View aria-hidden style={styles.side}>
+        <View {...laidOut('ltr', unitColor && styles.units)}>
+          {unitColor ? (
+            UNITS.map((unit) => (
+              <View key={unit} style={unit === 'days' ? styles.days : styles.unit}>
+                <Text variant={variant} color={color}>
+                  {left[unit]}
+                </Text>
+                <Text variant="tag" color={unitColor}>
+                  {t.countdown.units[unit](left[unit])}
+                </Text>
+              </View>
+            ))
+          ) : (
+            <Text variant={variant} color={color}>
+              {formatCountdown(left)}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  units: { flexDirection: 'row' },
+  side: { flexDirection: 'row' },
+  units: { flex: 1, flexDirection: 'row' },
   days: { flex: 1.3 },
   unit: { flex: 1 },
 });

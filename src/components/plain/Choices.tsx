@@ -9,7 +9,7 @@ type Props<T> = {
   /** Each row's test id is `<name>-<option>`. */
   name: string;
   options: readonly T[];
-  describe: (option: T) => Pick<RowProps, 'title' | 'detail' | 'action'>;
+  describe: (option: T) => Pick<RowProps, 'title' | 'verbatim' | 'detail' | 'action'>;
   value: T;
   onChange: (option: T) => void;
   children?: ReactNode;

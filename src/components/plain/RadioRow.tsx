@@ -3,7 +3,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import type { RowProps } from './Row';
 
-type Props = Pick<RowProps, 'title' | 'detail' | 'action' | 'onPress' | 'testID'> & {
+type Props = Pick<RowProps, 'title' | 'verbatim' | 'detail' | 'action' | 'onPress' | 'testID'> & {
   checked: boolean;
 };
 

@@ -12,6 +12,8 @@ export type RowProps = Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' 
   title: string;
   /** For a title that may be a paragraph. */
   titleLines?: number;
+  /** The title keeps its digits as they are. */
+  verbatim?: boolean;
   detail?: string;
   /** A decoration, which gives up its room to large text. */
   icon?: IconName;
@@ -26,6 +28,7 @@ export type RowProps = Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' 
 export function Row({
   title,
   titleLines,
+  verbatim,
   detail,
   icon,
   color,
@@ -40,7 +43,7 @@ export function Row({
       {start}
       {icon && !isLarge && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
-        <Text variant="strong" color={color} numberOfLines={titleLines}>
+        <Text variant="strong" color={color} numberOfLines={titleLines} verbatim={verbatim}>
           {title}
         </Text>
         {detail !== undefined && (

@@ -2,8 +2,10 @@ import { useLayoutEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDirection } from '../../contexts/language';
 import { coverLastTap } from '../../contexts/lastTap';
 import { MAX_CONTENT_WIDTH, radius, space, themedStyles } from '../theme';
+import { laidOut } from '../theme/direction';
 import { TapCover } from './TapCover';
 import { Text } from './Text';
 
@@ -23,7 +25,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: top + space.xl }]}>
+      <View {...laidOut(useDirection(), { ...styles.scrim, paddingTop: top + space.xl })}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <ScrollView
           style={styles.sheet}

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useDirection } from '../../contexts/language';
 
 const SIDEWAYS = 30;
 const UPRIGHT = 20;
@@ -10,6 +11,7 @@ type Props = { onSwipe: (pages: 1 | -1) => void; children: ReactNode };
 
 /** Claims only a clearly sideways drag, so that scrolling and taps are left alone. */
 export function Swipeable({ onSwipe, children }: Props): ReactElement {
+  const forward = useDirection() === 'rtl' ? 1 : -1;
   const pan = useMemo(
     () =>
       Gesture.Pan()
@@ -17,9 +19,9 @@ export function Swipeable({ onSwipe, children }: Props): ReactElement {
         .activeOffsetX([-SIDEWAYS, SIDEWAYS])
         .failOffsetY([-UPRIGHT, UPRIGHT])
         .onEnd(({ translationX, velocityX }, isComplete) => {
-          if (isComplete) onSwipe((translationX || velocityX) < 0 ? 1 : -1);
+          if (isComplete) onSwipe((translationX || velocityX) * forward > 0 ? 1 : -1);
         }),
-    [onSwipe],
+    [onSwipe, forward],
   );
   return (
     <GestureHandlerRootView style={styles.root}>

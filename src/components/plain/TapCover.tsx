@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDirection } from '../../contexts/language';
 import { useCoveredTap } from '../../contexts/lastTap';
 import { TOUCH_TARGET } from '../theme';
 
 /** Takes the second tap of a double tap. It belongs last in a view that fills the window. */
 export function TapCover(): ReactElement | null {
   const tap = useCoveredTap();
+  // A tap's position is always measured from the left.
+  const edge = useDirection() === 'rtl' ? styles.end : styles.start;
   if (!tap) return null;
   const transform = [
     { translateX: tap.x - TOUCH_TARGET / 2 },
@@ -16,11 +19,13 @@ export function TapCover(): ReactElement | null {
       aria-hidden
       collapsable={false}
       onStartShouldSetResponder={() => true}
-      style={[styles.cover, { transform }]}
+      style={[styles.cover, edge, { transform }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', top: 0, left: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
+  cover: { position: 'absolute', top: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
+  start: { start: 0 },
+  end: { end: 0 },
 });

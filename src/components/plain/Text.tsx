@@ -1,8 +1,13 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Children } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import type { TextProps, TextStyle } from 'react-native';
+import { useLanguage } from '../../contexts/language';
+import { withDigits } from '../../services/i18n/digits';
+import { LANGUAGES } from '../../services/i18n/languages';
 import { themedStyles, typeScale } from '../theme';
 import type { ColorName, TypeVariant } from '../theme';
+import { TEXT_START } from '../theme/direction';
 import { MANUAL_TEXT_SCALE } from '../theme/textScale';
 
 function mapValues<K extends string, V>(
@@ -13,38 +18,70 @@ function mapValues<K extends string, V>(
   return Object.fromEntries(entries) as Record<K, TextStyle>;
 }
 
-export const textStyles = StyleSheet.create(
-  mapValues(typeScale, ({ size, line, weight, maxScale }) => {
-    const scale = Math.min(MANUAL_TEXT_SCALE, maxScale);
-    return {
-      fontSize: size * scale,
-      lineHeight: line * scale,
-      fontWeight: weight,
-      fontVariant: ['tabular-nums'],
-      // React Native reads "left" as the start. Without it an Arabic name jumps to the far side.
-      textAlign: 'left',
-    };
-  }),
-);
+const typeByLineScale = new Map<number, Record<TypeVariant, TextStyle>>();
+
+function typeStyles(lineScale: number): Record<TypeVariant, TextStyle> {
+  const styles =
+    typeByLineScale.get(lineScale) ??
+    StyleSheet.create(
+      mapValues(typeScale, ({ size, line, weight, maxScale }) => {
+        const scale = Math.min(MANUAL_TEXT_SCALE, maxScale);
+        return {
+          fontSize: size * scale,
+          lineHeight: Math.round(line * scale * lineScale),
+          fontWeight: weight,
+          fontVariant: ['tabular-nums'],
+          // Without it a name in the other direction jumps to the far side.
+          textAlign: TEXT_START,
+        };
+      }),
+    );
+  typeByLineScale.set(lineScale, styles);
+  return styles;
+}
+
+export function useTypeStyle(variant: TypeVariant): TextStyle {
+  return typeStyles(LANGUAGES[useLanguage().code].lineScale ?? 1)[variant];
+}
+
+function inDigits(children: ReactNode, digits: string): ReactNode {
+  return Children.map(children, (child) =>
+    typeof child === 'string' || typeof child === 'number'
+      ? withDigits(String(child), digits)
+      : child,
+  );
+}
 
 const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
-type Props = TextProps & { variant?: TypeVariant; color?: ColorName; centered?: boolean };
+type Props = TextProps & {
+  variant?: TypeVariant;
+  color?: ColorName;
+  centered?: boolean;
+  /** Keeps its digits as they are, as scripture must. */
+  verbatim?: boolean;
+};
 
 export function Text({
   variant = 'body',
   color = 'text',
   centered,
+  verbatim,
   style,
+  children,
   ...props
 }: Props): ReactElement {
   const inks = useInks();
+  const { code, digits } = useLanguage();
+  const type = typeStyles(LANGUAGES[code].lineScale ?? 1)[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={typeScale[variant].maxScale}
-      style={[textStyles[variant], inks[color], centered && styles.centered, style]}
+      style={[type, inks[color], centered && styles.centered, style]}
       {...props}
-    />
+    >
+      {digits && !verbatim ? inDigits(children, digits) : children}
+    </NativeText>
   );
 }
 

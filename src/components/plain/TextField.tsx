@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
-import { Text, textStyles } from './Text';
 import { TOUCH_TARGET, radius, space, themedStyles, typeScale, useColors } from '../theme';
+import { Text, useTypeStyle } from './Text';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -22,6 +22,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const type = useTypeStyle('body');
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -39,7 +40,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[textStyles.body, styles.input]}
+          style={[type, styles.input]}
           {...input}
         />
         {action}

@@ -14,6 +14,7 @@ export const typeScale = {
   body: { size: 16, line: 22, weight: '400', maxScale: 2 },
   label: { size: 14, line: 19, weight: '600', maxScale: 2 },
   caption: { size: 14, line: 19, weight: '400', maxScale: 2 },
+  tab: { size: 12, line: 16, weight: '600', maxScale: 1.25 },
   tag: { size: 12, line: 16, weight: '600', maxScale: 1.5 },
 } as const;
 

@@ -12,7 +12,7 @@ import { SavedField } from '../../components/plain/SavedField';
 import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
 import { oneLine } from '../../services/core/plainText';
-import { formatPoint, isolate } from '../../services/i18n/format';
+import { formatPoint, isolate, leftToRight } from '../../services/i18n/format';
 import { deletePlace, renamePlace } from '../../services/places/savedPlaces';
 import { placeNameSchema } from '../../services/storage/records/places';
 
@@ -33,7 +33,11 @@ export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
         testID="place-name"
       />
       <Card>
-        <Row icon="location-outline" title={t.location.coordinates} detail={formatPoint(place)} />
+        <Row
+          icon="location-outline"
+          title={t.location.coordinates}
+          detail={leftToRight(formatPoint(place))}
+        />
         <ZoneRow place={place} />
         <MethodRow place={place} />
       </Card>

@@ -8,7 +8,7 @@ import { Section } from '../../components/plain/Section';
 import { useIsPositionUnchecked } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
-import { formatPoint, formatZoneName } from '../../services/i18n/format';
+import { formatPoint, formatZoneName, leftToRight } from '../../services/i18n/format';
 import { placeTitle } from '../../services/i18n/placeTitle';
 import { followPhone } from '../../services/places/gps';
 import { activatePlace } from '../../services/places/savedPlaces';
@@ -24,7 +24,7 @@ const SavedPlace = memo(function SavedPlace({ place, hasNamesake }: Props): Reac
   const facts = [
     place.isActive && t.location.inUse,
     place.source === 'gps' && (isUnchecked ? t.location.unchecked : t.location.followsPhone),
-    hasNamesake && formatPoint(place),
+    hasNamesake && leftToRight(formatPoint(place)),
     formatZoneName(place.timezone),
   ];
   return (

@@ -8,7 +8,8 @@ import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useGps } from '../../contexts/gps';
-import { useStrings } from '../../contexts/language';
+import { useLanguage, useStrings } from '../../contexts/language';
+import { LANGUAGES } from '../../services/i18n/languages';
 import { finishOnboarding } from '../../services/settings';
 
 export function WelcomeStep(): ReactElement {
@@ -18,6 +19,15 @@ export function WelcomeStep(): ReactElement {
   return (
     <Screen>
       <DamageBanner />
+      <View style={styles.language}>
+        <Button
+          kind="plain"
+          icon="language"
+          label={LANGUAGES[useLanguage().code].name}
+          onPress={() => navigation.navigate('Language')}
+          testID="open-language"
+        />
+      </View>
       <View style={styles.hero}>
         <Horizon
           tall
@@ -61,6 +71,7 @@ export function WelcomeStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, paddingVertical: space.md },
+  language: { alignItems: 'flex-end', marginBottom: -space.md },
+  hero: { flexGrow: 1, paddingBottom: space.md },
   name: { marginTop: 2 * space.xl, marginBottom: space.sm, maxWidth: 240 },
 });

@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { laidOut } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
 import { onCircle } from '../../services/core/angles';
 import { Face, Pointer, Rose, SunMark } from './DialArt';
@@ -58,7 +59,7 @@ export function Dial({ compass, bearing, sunAzimuth }: Props): ReactElement {
       aria-label={t.qibla.dial(onCircle(Math.round(bearing)))}
       style={styles.frame}
     >
-      <View aria-hidden style={{ width: size, height: size }}>
+      <View aria-hidden {...laidOut('ltr', { width: size, height: size })}>
         <Face isLive={isLive} isFacing={isFacing} />
         <Turned angle={angle} by={-bearing} testID="qibla-rose">
           <Rose size={size} />

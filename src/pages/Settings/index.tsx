@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AsrChoices } from '../../components/connected/AsrChoices';
+import { LanguageRow } from '../../components/connected/LanguageRow';
 import { Screen } from '../../components/connected/Screen';
 import { Choices } from '../../components/plain/Choices';
 import { Note } from '../../components/plain/Section';
@@ -20,6 +21,7 @@ export function SettingsPage(): ReactElement {
   const almanac = useAlmanac();
   return (
     <Screen title={t.settings.title} body="form">
+      <LanguageRow />
       {almanac && <Methods almanac={almanac} />}
       <AsrChoices />
       <AzanSoundChoices />

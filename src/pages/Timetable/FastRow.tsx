@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/plain/Text';
 import { space, themedStyles, useLargeText } from '../../components/theme';
+import { TEXT_END } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
 import type { TimeFormat } from '../../contexts/timeFormat';
 import { hasImsak } from '../../services/core/dayTimes';
@@ -144,5 +145,5 @@ const useStyles = themedStyles((colors) => ({
   lastTen: { backgroundColor: colors.night, borderRadius: space.sm, overflow: 'hidden' },
   band: { backgroundColor: colors.night, paddingHorizontal: space.md, paddingVertical: space.sm },
   date: { flex: 1 },
-  time: { width: '30%', textAlign: 'right' },
+  time: { width: '30%', textAlign: TEXT_END },
 }));

@@ -6,7 +6,7 @@ import type { Point } from '../core/geography';
 import type { HijriDate } from '../core/hijri';
 import { oneLine } from '../core/plainText';
 import { dateIn, zoneOffset } from '../core/zones';
-import { strings } from './language';
+import { isRightToLeft, strings } from './language';
 
 function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -72,7 +72,7 @@ export function formatDayAndYear(date: CalendarDay): string {
 /** "Monday 8 February 2027" */
 export function formatFullDate(date: CalendarDay): string {
   const t = strings();
-  return t.dayAndYear(...partsOf(date, t.weekdays, t.months));
+  return t.fullDate(...partsOf(date, t.weekdays, t.months));
 }
 
 /** Beyond this, a date without its year could be taken for the wrong one. */
@@ -94,11 +94,11 @@ export function formatHijri({ year, month, day }: HijriDate): string {
 }
 
 export function formatSigned(value: number): string {
-  return value < 0 ? `−${-value}` : value > 0 ? `+${value}` : '0';
+  return value === 0 ? '0' : leftToRight(value < 0 ? `−${-value}` : `+${value}`);
 }
 
 export function formatZoneName(zone: string): string {
-  return zone.replaceAll('_', ' ');
+  return leftToRight(zone.replaceAll('_', ' '));
 }
 
 /** "UTC+5:30" */
@@ -106,7 +106,7 @@ export function formatUtcOffset(zone: string, at: Instant): string {
   const offset = Math.round(zoneOffset(zone, at) / MINUTE);
   const minutes = Math.abs(offset) % 60;
   const size = `${Math.floor(Math.abs(offset) / 60)}${minutes ? `:${twoDigits(minutes)}` : ''}`;
-  return offset === 0 ? 'UTC' : `UTC${offset < 0 ? '−' : '+'}${size}`;
+  return offset === 0 ? 'UTC' : leftToRight(`UTC${offset < 0 ? '−' : '+'}${size}`);
 }
 
 /** "Asia/Kolkata (UTC+5:30)" */
@@ -131,10 +131,17 @@ export function splitDuration(milliseconds: number): Duration {
   };
 }
 
-/** Keeps a right-to-left name from reordering the sentence around it. */
+/** Keeps a name that runs the other way from reordering the sentence around it. */
 export function isolate(text: string): string {
   const line = oneLine(text);
-  return /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line) ? `\u2068${line}\u2069` : line;
+  const mayDiffer = isRightToLeft() || /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line);
+  // With no letter to go by, as in coordinates, the mark reads it from the left.
+  return mayDiffer ? `\u2068${line}\u2069` : line;
+}
+
+/** Keeps a sign before its number, and a pair in its order, within a right-to-left sentence. */
+export function leftToRight(text: string): string {
+  return isRightToLeft() ? `\u2066${text}\u2069` : text;
 }
 
 /** "7:04:09" */

@@ -1,23 +1,61 @@
 // The language in use. It is a store, so that notices can be worded with no screen open.
 import { createStore } from 'zustand/vanilla';
+import { declareLanguage } from '../device/pageLanguage';
 import type { Strings } from './catalogue';
-import { en } from './en';
+import { LANGUAGES } from './languages';
+import type { LanguageCode } from './languages';
+import { sayingSuhoor } from './mealWord';
+import type { MealWord } from './mealWord';
 
-const CATALOGUES = { en } satisfies Record<string, Strings>;
+export type LanguageChoice = {
+  locale: LanguageCode;
+  ownDigits?: boolean;
+  /** In English. */
+  mealWord: MealWord;
+};
 
-export type LanguageCode = keyof typeof CATALOGUES;
-export const LANGUAGE_CODES = Object.keys(CATALOGUES) as LanguageCode[];
+export type LanguageState = {
+  code: LanguageCode;
+  strings: Strings;
+  /** Absent while Western digits are in use. */
+  digits?: string;
+};
 
-export const language = createStore<{ code: LanguageCode; strings: Strings }>(() => ({
-  code: 'en',
-  strings: en,
-}));
+/** Its strings arrive before any screen is shown or notice planned: see `openStorage`. */
+export const language = createStore(() => ({ code: 'en' }) as LanguageState);
 
-export function setLanguage(code: LanguageCode): void {
-  if (code !== language.getState().code) language.setState({ code, strings: CATALOGUES[code] });
+let latest: { choice: string; applied: Promise<void> } | undefined;
+
+/** Rejects if the language cannot be loaded, and the one in use then stays. */
+export function applyLanguage({ locale, ownDigits, mealWord }: LanguageChoice): Promise<void> {
+  const choice = JSON.stringify([locale, ownDigits, mealWord]);
+  if (latest?.choice === choice) return latest.applied;
+
+  const { load, direction, prefersOwnDigits } = LANGUAGES[locale];
+  const applied = load().then(
+    (loaded) => {
+      if (latest?.choice !== choice) return;
+      declareLanguage(locale, direction, loaded.appName);
+      language.setState({
+        code: locale,
+        strings: locale === 'en' && mealWord === 'suhoor' ? sayingSuhoor(loaded) : loaded,
+        digits: (ownDigits ?? prefersOwnDigits) ? loaded.digits : undefined,
+      });
+    },
+    (error: unknown) => {
+      if (latest?.choice === choice) latest = undefined;
+      throw error;
+    },
+  );
+  latest = { choice, applied };
+  return applied;
 }
 
 /** Call it where the text is needed, never as a module loads. Components use `useStrings`. */
 export function strings(): Strings {
   return language.getState().strings;
+}
+
+export function isRightToLeft(): boolean {
+  return LANGUAGES[language.getState().code].direction === 'rtl';
 }

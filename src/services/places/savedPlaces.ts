@@ -1,5 +1,6 @@
 import { activePlace } from '../almanac';
 import { calendarFor, defaultsFor } from '../core/defaultsFor';
+import { mealWordIn } from '../i18n/mealWord';
 import { refreshPhoneZone } from '../phoneZone';
 import { setFields } from '../storage/record';
 import { MAX_PLACES, places } from '../storage/records/places';
@@ -34,11 +35,13 @@ export function deletePlace(id: string): void {
 
 /** The first place sets what belongs to the person, but for what they have already chosen. */
 function preselectFor(place: Place, previous: Place | undefined): void {
-  const { methodChosen, onboarded, asrSchool, calendar } = settings.get();
+  const { methodChosen, onboarded, asrSchool, calendar, mealWord } = settings.get();
   if (methodChosen) return;
   const isSchoolUntouched = asrSchool === (previous ? defaultsFor(previous).asrSchool : 'standard');
   const isCalendarUntouched = calendar === (previous ? calendarFor(previous) : 'tabular');
+  const isWordUntouched = mealWord === (previous ? mealWordIn(previous.country) : 'sehri');
   setFields(settings, {
+    mealWord: isWordUntouched ? mealWordIn(place.country) : mealWord,
     method: place.method,
     methodChosen: onboarded,
     asrSchool: isSchoolUntouched ? defaultsFor(place).asrSchool : asrSchool,

@@ -24,6 +24,7 @@ export function installDevice(phone) {
   }));
   jest.doMock('react-native-localize', () => ({
     getCountry: () => phone.region,
+    getLocales: () => [{ languageTag: phone.language ?? 'en-PK' }],
     getTimeZone: () => phone.zone,
     uses24HourClock: () => phone.clock24,
   }));

@@ -1,28 +1,8 @@
 import { plural } from './plural';
 
 export const dates = {
-  time12: (time: string, isMorning: boolean) => `${time}\u00a0${isMorning ? 'AM' : 'PM'}`,
-
-  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
-  shortWeekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
-  // prettier-ignore
-  months: [
-    'January', 'February', 'March', 'April', 'May', 'June',
-    'July', 'August', 'September', 'October', 'November', 'December',
-  ],
-  // prettier-ignore
-  shortMonths: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-  // prettier-ignore
-  hijriMonths: [
-    'Muharram', 'Safar', 'Rabi al-Awwal', 'Rabi al-Thani', 'Jumada al-Ula', 'Jumada al-Akhirah',
-    'Rajab', 'Sha’ban', 'Ramadan', 'Shawwal', 'Dhul Qa’dah', 'Dhul Hijjah',
-  ],
   nearDays: ['today', 'tomorrow'],
-  day: (weekday: string, day: number, month: string) => `${weekday} ${day} ${month}`,
-  dayAndYear: (weekday: string, day: number, month: string, year: number) =>
-    `${weekday} ${day} ${month} ${year}`,
   timeOnDay: (weekday: string, time: string) => `${weekday} ${time}`,
-  hijriDate: (day: number, month: string, year: number) => `${day} ${month} ${year}`,
   zoneWithOffset: (zone: string, offset: string) => `${zone} (${offset})`,
 
   countdown: {

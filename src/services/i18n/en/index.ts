@@ -3,6 +3,7 @@ import { alarms } from './alarms';
 import { calendar } from './calendar';
 import { common } from './common';
 import { dates } from './dates';
+import { dateWords } from './dateWords';
 import { devotions } from './devotions';
 import { methods } from './methods';
 import { mosque } from './mosque';
@@ -17,6 +18,7 @@ export const en = {
   ...calendar,
   ...common,
   ...dates,
+  ...dateWords,
   ...devotions,
   ...methods,
   ...mosque,

@@ -1,4 +1,12 @@
 export const settings = {
+  language: {
+    title: 'Language',
+    failed: 'That language could not be loaded. Check your connection, then reload the app.',
+    note: 'The translations are model-written, and not yet read by native speakers. The meanings of hadith and duas are in English.',
+    digits: 'Digits',
+    mealWord: 'The meal before dawn',
+  },
+
   settings: {
     title: 'Settings',
     methodAt: (place: string) => `Method for ${place}`,

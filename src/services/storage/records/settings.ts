@@ -4,7 +4,10 @@ import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/hijri';
 import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/methods';
 import { AZAN_SOUNDS } from '../../core/notices';
 import { phoneUses24Hours } from '../../device/phoneClock';
-import { LANGUAGE_CODES, strings } from '../../i18n/language';
+import { phoneLanguages } from '../../device/phoneLanguages';
+import { strings } from '../../i18n/language';
+import { LANGUAGE_CODES, languageAmong } from '../../i18n/languages';
+import { MEAL_WORDS } from '../../i18n/mealWord';
 import { defineRecord } from '../record';
 import { between, fieldsOf, flag, oneOf } from '../shapes';
 
@@ -36,6 +39,9 @@ const schema = object({
   azanSound: oneOf(AZAN_SOUNDS).default('full'),
   searchUrl: serviceUrlSchema.default(DEFAULT_SEARCH_URL),
   locale: oneOf(LANGUAGE_CODES).default('en'),
+  /** Absent until the user chooses, and the language's custom applies. */
+  ownDigits: flag().optional(),
+  mealWord: oneOf(MEAL_WORDS).default('sehri'),
   onboarded: flag().default(false),
 });
 
@@ -46,5 +52,9 @@ export const settings = defineRecord({
   name: (t) => t.storage.recordNames.settings,
   shape: fieldsOf(schema),
   version: 1,
-  onFirstUse: (initial) => ({ ...initial, clock24: phoneUses24Hours() }),
+  onFirstUse: (initial) => ({
+    ...initial,
+    clock24: phoneUses24Hours(),
+    locale: languageAmong(phoneLanguages()),
+  }),
 });

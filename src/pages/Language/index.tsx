@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { Card } from '../../components/plain/Card';
+import { Choices } from '../../components/plain/Choices';
+import { RadioRow } from '../../components/plain/RadioRow';
+import { Note } from '../../components/plain/Section';
+import { useLanguage, useStrings } from '../../contexts/language';
+import { useSetting } from '../../contexts/records';
+import { LANGUAGES, LANGUAGE_CODES } from '../../services/i18n/languages';
+import type { LanguageCode } from '../../services/i18n/languages';
+import { MEAL_WORDS, MEAL_WORD_NAMES } from '../../services/i18n/mealWord';
+import { setFields } from '../../services/storage/record';
+import { settings } from '../../services/storage/records/settings';
+
+const DIGIT_CHOICES = ['western', 'own'] as const;
+const WESTERN_DIGITS = '0123456789';
+
+export function LanguagePage(): ReactElement {
+  const t = useStrings();
+  const { code, digits } = useLanguage();
+  const mealWord = useSetting('mealWord');
+  const [failed, setFailed] = useState(false);
+
+  // Loaded first, so that a language which cannot be had is never stored.
+  const choose = (locale: LanguageCode): void =>
+    void LANGUAGES[locale].load().then(
+      () => {
+        setFailed(false);
+        setFields(settings, { locale });
+      },
+      () => setFailed(true),
+    );
+
+  return (
+    <Screen title={t.language.title}>
+      {failed && <Banner message={t.language.failed} testID="language-failed" />}
+      <Card role="radiogroup" aria-label={t.language.title}>
+        {LANGUAGE_CODES.map((each) => (
+          <RadioRow
+            key={each}
+            title={LANGUAGES[each].name}
+            checked={each === code}
+            onPress={() => choose(each)}
+            testID={`language-${each}`}
+          />
+        ))}
+      </Card>
+      <Note>{t.language.note}</Note>
+      {t.digits !== WESTERN_DIGITS && (
+        <Choices
+          title={t.language.digits}
+          name="digits"
+          options={DIGIT_CHOICES}
+          describe={(choice) => ({
+            title: choice === 'own' ? t.digits : WESTERN_DIGITS,
+            verbatim: true,
+          })}
+          value={digits ? 'own' : 'western'}
+          onChange={(choice) => setFields(settings, { ownDigits: choice === 'own' })}
+        />
+      )}
+      {code === 'en' && (
+        <Choices
+          title={t.language.mealWord}
+          name="meal-word"
+          options={MEAL_WORDS}
+          describe={(word) => ({ title: MEAL_WORD_NAMES[word] })}
+          value={mealWord}
+          onChange={(word) => setFields(settings, { mealWord: word })}
+        />
+      )}
+    </Screen>
+  );
+}

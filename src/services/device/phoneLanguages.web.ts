@@ -1,0 +1,3 @@
+export function phoneLanguages(): readonly string[] {
+  return navigator.languages;
+}
