@@ -4,6 +4,13 @@ import { DUA_BOOK, IFTAR_DUA } from '../../src/services/library/duas/files';
 import { PRESETS, PRESET_ARABIC } from '../../src/services/library/tasbeeh/presets';
 import { original, shipped, withDownloads } from '../support/devotionSources';
 import { packageJson } from '../../scripts/content/source';
+import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
+
+if (!HAS_DEVOTIONS) {
+  console.warn(
+    'The downloads are absent. The hadith, duas and names are tested on small made-up files, and not against their sources.',
+  );
+}
 
 const unspaced = (text) => text.replace(/\s/g, '');
 const entryAt = ([file, index]) => JSON.parse(original(`duas/${file}.en.json`))[index];

@@ -9,13 +9,6 @@ import {
   titlesFile,
 } from '../../src/services/library/hadith/files';
 import { original, shipped, withDownloads } from '../support/devotionSources';
-import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
-
-if (!HAS_DEVOTIONS) {
-  console.warn(
-    'The downloads are absent. The hadith, duas and names are tested on small made-up files, and not against their sources.',
-  );
-}
 
 const all = (language) =>
   Object.assign(
