@@ -21,7 +21,7 @@ const filesUnder = (folder: string): string[] =>
     .map((path) => join(folder, path))
     .filter((path) => statSync(path).isFile());
 
-/** What the native projects add for notifications. iOS also bundles the sounds that it previews. */
+/** What the native projects add for notifications. */
 const nativeSounds = (platform: Platform): string[] =>
   platform === 'android'
     ? filesUnder('android/app/src/main/res/raw')

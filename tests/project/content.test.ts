@@ -84,6 +84,10 @@ test('with the recording, every sound is written, and those for iOS are PCM unde
     'sehri.wav',
   ]);
 
+  // Xcode adds the WAV files, so only the recording is left for Metro.
+  const forIos = readFileSync(join(folder, 'sounds/index.ios.js'), 'utf8');
+  expect(forIos.match(/from '\..*'/g)).toEqual(["from './azan_full.mp3'"]);
+
   const describeWav = (name) => {
     const { fmt, data } = new WaveFile(readFileSync(join(folder, 'sounds', name)));
     return {

@@ -21,13 +21,34 @@ function into(folder: string, files: Record<string, Uint8Array | string>): Outpu
   }));
 }
 
-/** The modules behind sounds/index.d.ts. Android's player opens a raw resource by its name. */
+/** A module behind sounds/index.d.ts. A sound with no `native` expression is imported as an asset. */
+function moduleFor(
+  files: string[],
+  native: (file: string) => string | undefined,
+  head = '',
+): string {
+  const imports = files
+    .filter((file) => !native(file))
+    .map((file) => `import ${parse(file).name} from './${file}';\n`);
+  // Getters, so that nothing is asked of the phone until a sound plays.
+  const fields = files.map((file) => {
+    const { name } = parse(file);
+    return `get ${name}() { return ${native(file) ?? name}; }`;
+  });
+  return `${head}${imports.join('')}export const sources = { ${fields.join(', ')} };\n`;
+}
+
+/** A phone's player opens what its native project already holds, so no sound ships twice. */
 function modulesFor(files: string[]): Record<string, string> {
-  const names = files.map((file) => parse(file).name);
-  const imports = files.map((file, index) => `import ${names[index]} from './${file}';\n`);
-  const imported = `${imports.join('')}export const sources = { ${names.join(', ')} };\n`;
-  const named = `export const sources = { ${names.map((name) => `${name}: '${name}'`).join(', ')} };\n`;
-  return { 'index.js': imported, 'index.android.js': named };
+  return {
+    'index.js': moduleFor(files, () => undefined),
+    'index.android.js': moduleFor(files, (file) => `'${parse(file).name}'`),
+    'index.ios.js': moduleFor(
+      files,
+      (file) => (file.endsWith('.wav') ? `Paths.join(Paths.bundle, '${file}')` : undefined),
+      "import { Paths } from 'expo-file-system';\n",
+    ),
+  };
 }
 
 export const sounds: Source = {

@@ -1,8 +1,7 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
-import { IconButton } from '../../components/plain/IconButton';
-import { TextField } from '../../components/plain/TextField';
+import { SearchField } from '../../components/plain/SearchField';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useColors } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
@@ -29,25 +28,14 @@ function Finder({ outline }: { outline: Outline }): ReactElement {
 
   return (
     <>
-      <TextField
+      <SearchField
         label={t.quran.search}
         placeholder={t.quran.searchExample}
         placeholderTextColor={muted}
         value={typed}
         onChangeText={setTyped}
         maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        returnKeyType="search"
-        action={
-          typed !== '' && (
-            <IconButton
-              icon="close"
-              label={t.quran.clearSearch}
-              onPress={() => setTyped('')}
-              testID="quran-search-clear"
-            />
-          )
-        }
+        clearLabel={t.quran.clearSearch}
         testID="quran-search"
       />
       {query === '' ? (

@@ -9,7 +9,7 @@ export function sourceOf(sound: AudibleSound): string | number | undefined {
 
 /** A build made without the recording has only the chime. */
 export function hasAzanRecording(): boolean {
-  return sourceOf('short') !== undefined;
+  return SOUND_FILES.short in sources;
 }
 
 export function playableAzan(chosen: AzanSound): AzanSound {
