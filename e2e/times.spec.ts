@@ -150,12 +150,13 @@ test('the days page by arrow and by swipe, with a way back to today', async ({ a
   await app.tap('tab-prayer-times', 'previous-day');
   await expect(app.get('pager-date')).toContainText('Thu 11 Feb 2027');
 
-  const { y } = await app.get('row-sunrise').boundingBox();
+  const { y } = await app.get('row-asr').boundingBox();
   for (const [from, to, date] of [
     [300, 100, 'Fri 12'],
     [300, 100, 'Sat 13'],
     [100, 300, 'Fri 12'],
     [100, 300, 'Thu 11'],
+    [100, 300, 'Wed 10'],
   ]) {
     await page.mouse.move(from, y + 30);
     await page.mouse.down();
@@ -163,6 +164,7 @@ test('the days page by arrow and by swipe, with a way back to today', async ({ a
     await page.mouse.up();
     await expect(app.get('pager-date')).toContainText(date);
   }
+  await expect(app.get('offset-asr')).toHaveCount(0);
   await app.tap('back-to-today');
   await expect(app.get('pager-date')).toContainText('Fri 12 Feb 2027');
 });

@@ -72,4 +72,6 @@ export const TIMES_TOUR = {
   'edit-place': { stored, taps: ['today-place', 'edit-place'], shows: 'place-name' },
   zones: { stored, taps: ['today-place', 'edit-place', 'place-zone'], shows: 'zone-Asia/Karachi' },
   settings: { stored, taps: ['open-settings'], shows: 'method-MWL' },
+  language: { stored, taps: ['open-settings', 'open-language'], shows: 'language-en' },
+  credits: { stored, taps: ['open-settings', 'open-credits'], shows: 'credits' },
 };

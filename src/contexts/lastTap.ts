@@ -28,3 +28,15 @@ export function coverIfLastTapped(control: unknown): void {
 export function useCoveredTap(): Pick<Tap, 'x' | 'y'> | undefined {
   return useStore(lastTap, ({ tap }) => (tap?.isCovered ? tap : undefined));
 }
+
+let hasJustSwiped = false;
+
+/** A mouse ends a swipe with a click on whatever it began on. */
+export function noteSwipe(): void {
+  hasJustSwiped = true;
+  setTimeout(() => (hasJustSwiped = false));
+}
+
+export function isEndOfSwipe(): boolean {
+  return hasJustSwiped;
+}

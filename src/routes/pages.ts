@@ -22,6 +22,7 @@ export const PAGES = definePages({
   Timetable: () => import('../pages/Timetable'),
   Settings: () => import('../pages/Settings'),
   Language: () => import('../pages/Language'),
+  Credits: () => import('../pages/Credits'),
   Method: () => import('../pages/Method'),
   EditPlace: () => import('../pages/EditPlace'),
   ZonePicker: () => import('../pages/ZonePicker'),

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDirection } from '../../contexts/language';
+import { noteSwipe } from '../../contexts/lastTap';
 
 const SIDEWAYS = 30;
 const UPRIGHT = 20;
@@ -19,6 +20,7 @@ export function Swipeable({ onSwipe, children }: Props): ReactElement {
         .activeOffsetX([-SIDEWAYS, SIDEWAYS])
         .failOffsetY([-UPRIGHT, UPRIGHT])
         .onEnd(({ translationX, velocityX }, isComplete) => {
+          noteSwipe();
           if (isComplete) onSwipe((translationX || velocityX) * forward > 0 ? 1 : -1);
         }),
     [onSwipe, forward],

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { coverIfLastTapped, noteTap } from '../../contexts/lastTap';
+import { coverIfLastTapped, isEndOfSwipe, noteTap } from '../../contexts/lastTap';
 import { TOUCH_TARGET, themedStyles } from '../theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
@@ -24,6 +24,7 @@ export function Touchable({
   const self = useRef(null);
   useEffect(() => () => coverIfLastTapped(self), []);
   const press = (event: GestureResponderEvent | undefined): void => {
+    if (isEndOfSwipe()) return;
     // A press by a keyboard or a screen reader has no position.
     const { pageX, pageY } = event?.nativeEvent ?? {};
     if (pageX && pageY) noteTap(self, pageX, pageY);

@@ -73,9 +73,8 @@ export function MonthGrid({
             <View key={row} style={styles.week}>
               {week.map((day, column) =>
                 day ? (
-                  // Keyed by date, so that the day on which a swipe began is gone before a mouse clicks it.
                   <DayCell
-                    key={day.date}
+                    key={column}
                     month={month}
                     gridDay={day}
                     isToday={day.date === today}

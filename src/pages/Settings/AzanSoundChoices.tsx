@@ -45,6 +45,7 @@ export function AzanSoundChoices(): ReactElement {
       value={playableAzan(useSetting('azanSound'))}
       onChange={(azanSound) => hasAzanRecording() && setFields(settings, { azanSound })}
     >
+      <Note>{t.settings.creditList.azan.detail}</Note>
       {!hasAzanRecording() && <Note testID="no-recording">{t.settings.noRecording}</Note>}
       {failed && <Banner message={t.settings.previewFailed} />}
     </Choices>

@@ -1,23 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { version } from '../../../package.json';
 import { AsrChoices } from '../../components/connected/AsrChoices';
 import { LanguageRow } from '../../components/connected/LanguageRow';
 import { Screen } from '../../components/connected/Screen';
+import { Card } from '../../components/plain/Card';
 import { Choices } from '../../components/plain/Choices';
+import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
 import { HIGH_LAT_RULES } from '../../services/core/methods';
+import { ZONE_DATA_VERSION } from '../../services/core/zones';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 import { AzanSoundChoices } from './AzanSoundChoices';
 import { ClockAndCalendar } from './ClockAndCalendar';
-import { Credits } from './Credits';
 import { Methods } from './Methods';
 import { RecitationService } from './RecitationService';
 import { SearchService } from './SearchService';
 
 export function SettingsPage(): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation();
   const almanac = useAlmanac();
   return (
     <Screen title={t.settings.title} body="form">
@@ -38,7 +43,15 @@ export function SettingsPage(): ReactElement {
       </Choices>
       <SearchService />
       <RecitationService />
-      <Credits />
+      <Card>
+        <Row
+          icon="information-circle-outline"
+          title={t.settings.credits}
+          detail={t.settings.version(version, ZONE_DATA_VERSION)}
+          onPress={() => navigation.navigate('Credits')}
+          testID="open-credits"
+        />
+      </Card>
     </Screen>
   );
 }

@@ -61,6 +61,7 @@ export const settings = {
         detail: 'Towns, cut to those of 15,000 people or more. CC BY 4.0.',
       },
       cldr: { title: 'Unicode CLDR', detail: 'Countries, weeks and plurals. Unicode licence.' },
+      magnetism: { title: 'World Magnetic Model', detail: 'True north, through magvar' },
       sun: { title: 'Astronomy Engine', detail: 'The sun’s position. MIT licence.' },
       zones: { title: 'IANA time zone database', detail: 'Clock rules, through Moment Timezone' },
       icons: { title: 'Ionicons', detail: 'Icons. MIT licence.' },

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { version } from '../../../package.json';
+import { Screen } from '../../components/connected/Screen';
 import { Card } from '../../components/plain/Card';
 import { Icon } from '../../components/plain/Icon';
 import { Row } from '../../components/plain/Row';
-import { Note, Section } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
-import { ZONE_DATA_VERSION } from '../../services/core/zones';
 import type { Strings } from '../../services/i18n/catalogue';
+import { HADITH_VERSION } from '../../services/library/hadith/files';
 
 type Credit = { title: string; detail: string };
 
 function creditsIn(t: Strings): [credit: Credit, url: string][] {
-  const [app, quran] = [t.settings.creditList, t.quran.credits];
+  const [app, quran, library] = [t.settings.creditList, t.quran.credits, t.devotionCredits];
   return [
     [
       app.azan,
@@ -28,6 +27,11 @@ function creditsIn(t: Strings): [credit: Credit, url: string][] {
     [quran.outline, 'https://github.com/quran-center/quran-meta'],
     [quran.recitation, 'https://islamic.network'],
     [quran.fonts, 'https://openfontlicense.org'],
+    [library.hadith(HADITH_VERSION), 'https://hadeethenc.com'],
+    [library.duas, 'https://github.com/fitrahive/dua-dhikr'],
+    [library.riyad, 'https://github.com/AhmedBaset/hadith-json'],
+    [library.recordings, 'https://creativecommons.org/licenses/by-sa/4.0/'],
+    [app.magnetism, 'https://www.ncei.noaa.gov/products/world-magnetic-model'],
     [app.sun, 'https://github.com/cosinekitty/astronomy'],
     [app.zones, 'https://www.iana.org/time-zones'],
     [app.cldr, 'https://cldr.unicode.org'],
@@ -35,22 +39,22 @@ function creditsIn(t: Strings): [credit: Credit, url: string][] {
   ];
 }
 
-export function Credits(): ReactElement {
+export function CreditsPage(): ReactElement {
   const t = useStrings();
   return (
-    <Section title={t.settings.credits}>
-      <Card>
+    <Screen title={t.settings.credits}>
+      <Card testID="credits">
         {creditsIn(t).map(([credit, url]) => (
           <Row
-            key={url}
+            key={credit.title}
             role="link"
             onPress={() => Linking.openURL(url)}
             end={<Icon name="open-outline" color="muted" size={18} />}
             {...credit}
           />
         ))}
+        <Row {...t.devotionCredits.modelWritten} />
       </Card>
-      <Note>{t.settings.version(version, ZONE_DATA_VERSION)}</Note>
-    </Section>
+    </Screen>
   );
 }
