@@ -16,7 +16,7 @@ export function usePlayback<Item>(): [PlaybackState<Item>, Playback<Item>] {
       playback.stop,
       navigation.addListener('blur', playback.stop),
       onVisibilityChange((visible) => visible || playback.pause()),
-      notifications.onDeliveryWhileOpen(async () => playback.pause()),
+      notifications.onDeliveryWhileOpen(({ sound }) => sound === 'silent' || playback.pause()),
     ];
     return () => stops.forEach((stop) => stop());
   }, [playback, navigation]);

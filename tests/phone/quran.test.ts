@@ -49,8 +49,9 @@ test('a surah is read, shared and bookmarked, and the place outlives a kill and 
   await phone.open();
   await phone.tap('tab-library', 'open-bookmarks', 'bookmark-row');
   expect(phone.has('ayah-2-3')).toBe(true);
-  await scrollToRow(phone, 1);
   await phone.tap('bookmark-2-3');
+  await scrollToRow(phone, 20);
+  expect(phone.has('ayah-2-20')).toBe(true);
   expect(phone.disk.record('bookmarks')).toEqual([]);
   expect(phone.disk.record('reading')).toMatchObject([{ surah: 2, ayah: 6 }]);
 
