@@ -1,0 +1,44 @@
+import type { devotions as english } from '../en/devotions';
+import { divineNames } from './divineNames';
+import { duas } from './duas';
+import { hadith } from './hadith';
+import { tasbeeh } from './tasbeeh';
+
+export const devotions: typeof english = {
+  ...duas,
+  ...hadith,
+  ...divineNames,
+  ...tasbeeh,
+
+  scriptureIn: 'ar',
+
+  absent: {
+    hadith: 'لا أحاديث في هذه النسخة',
+    duas: 'تنقص هذه النسخة بعضُ هذه الأدعية',
+    recordings: 'لا تسجيلات في هذه النسخة',
+    howToGet:
+      'ثبّت إصدارًا رسميًا من التطبيق. وإن كنت بنيته بنفسك، فنفّذ «\u2066npm run content\u2069» وأنت متصل بالإنترنت، ثم أعد بناءه.',
+  },
+
+  devotionCredits: {
+    hadith: (version) => ({
+      title: 'موسوعة الأحاديث النبوية (HadeethEnc.com)',
+      detail: `الأحاديث مع ترجماتها ودرجاتها وشروحها، دون تغيير. الإصدار ${version}.`,
+    }),
+    duas: { title: 'الدعاء والذكر، من Fitrahive', detail: 'الأدعية والأذكار. رخصة MIT.' },
+    riyad: {
+      title: 'مجموعة hadith-json من AhmedBaset',
+      detail: 'نص دعاء ليلة القدر، من رياض الصالحين',
+    },
+    recordings: {
+      title: 'تسجيلات الأسماء الحسنى',
+      detail:
+        'محمد صادق وميرزا عابد علي بيغ وGraphic Junction، من ويكيميديا كومنز. رخصة CC BY-SA 4.0. وُحّد مستوى صوتها.',
+    },
+    modelWritten: {
+      title: 'ما كتبه الذكاء الاصطناعي',
+      detail:
+        'كتب نموذج ذكاء اصطناعي معاني الأسماء وأذكار السبحة وأربعة أدعية ونطقها بالحروف اللاتينية، وعناوين الأدعية كلها. وهو الذي اختار الأدعية وأحاديث الصيام وحديث اليوم.',
+    },
+  },
+};
