@@ -12,6 +12,7 @@ import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/methods';
 import type { MethodName } from '../../services/core/methods';
 import { isolate } from '../../services/i18n/format';
 import { Imsak } from './Imsak';
+import { MosqueRow } from './MosqueRow';
 import { OwnAngles } from './OwnAngles';
 
 const EVERYWHERE: MethodName[] = [
@@ -41,6 +42,7 @@ export function MethodPage({ placeId }: { placeId: string }): ReactElement {
   return (
     <Screen title={t.method.title}>
       <Note>{`${isolate(place.name)}\n${t.method.hint}`}</Note>
+      <MosqueRow place={place} />
       <MethodChoices title={t.method.likely} methods={likely} almanac={almanac}>
         {ownAnglesIn(likely)}
         {!nationalMethod(place) && <Note>{t.method.noTimetable}</Note>}

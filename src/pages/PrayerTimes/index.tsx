@@ -3,6 +3,7 @@ import { JumpNote } from '../../components/connected/JumpNote';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { Screen } from '../../components/connected/Screen';
+import { CalculatedNote } from '../../components/connected/TableNotes';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Note } from '../../components/plain/Section';
 import { Swipeable } from '../../components/plain/Swipeable';
@@ -37,6 +38,7 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <Swipeable onSwipe={page}>
         <DayCard date={date} times={times} next={next} almanac={almanac} />
       </Swipeable>
+      <CalculatedNote calculation={almanac.calculation} times={times} />
       <JumpNote almanac={almanac} first={date} />
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />

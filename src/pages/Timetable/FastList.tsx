@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { JumpNote } from '../../components/connected/JumpNote';
+import { CalculatedNote } from '../../components/connected/TableNotes';
 import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
@@ -14,7 +15,7 @@ import type { Fast } from '../../services/core/ramadan';
 import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
 import { clocksDiffer } from '../../services/core/zones';
 import { formatZoneName, isolate } from '../../services/i18n/format';
-import { hasEstimate } from '../../services/i18n/timetableText';
+import { hasEstimate, sourceName } from '../../services/i18n/tableText';
 import { ColumnHeadings, FastRow, LastTenHeading } from './FastRow';
 
 type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
@@ -29,12 +30,18 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const source = t.facts([
     isolate(site.name),
     formatZoneName(site.timezone),
-    t.methods[calculation.method].name,
+    sourceName(calculation, fasts),
   ]);
   const phoneZone = usePhoneZone();
   // The clocks may part on only some of these days.
   const apart = fasts.find(({ times }) => clocksDiffer(site.timezone, phoneZone, times.dhuhr.at));
   const otherClock = apart && <OtherClockNote zone={site.timezone} at={apart.times.dhuhr.at} />;
+  const notes = (
+    <>
+      <CalculatedNote calculation={calculation} fasts={fasts} />
+      {fasts[0] && <JumpNote almanac={almanac} first={fasts[0].date} last={fasts.at(-1)?.date} />}
+    </>
+  );
 
   return (
     <>
@@ -44,6 +51,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
         </Text>
       )}
       {!isLarge && otherClock}
+      {!isLarge && notes}
       {isLarge && apart && (
         <Text variant="tag" color="muted">
           {t.moments.notPhoneClock}
@@ -73,9 +81,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
           ListFooterComponent={
             <View style={styles.notes}>
               {isLarge && <Note>{source}</Note>}
-              {fasts[0] && (
-                <JumpNote almanac={almanac} first={fasts[0].date} last={fasts.at(-1)?.date} />
-              )}
+              {isLarge && notes}
               {fasts.some(hasEstimate) && <Note>{t.timetable.estimated}</Note>}
               {isLarge && otherClock}
             </View>

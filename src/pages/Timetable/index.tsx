@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { NoPlace } from '../../components/connected/NoPlace';
@@ -19,6 +20,7 @@ import { MoonSighting } from './MoonSighting';
 
 function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation();
   const today = dateIn(almanac.site.timezone, useMinute());
   const clock24 = useSetting('clock24');
   // A change of dates never swaps the year under the user: only a new day does.
@@ -43,12 +45,20 @@ function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
     <Screen
       title={t.today.ramadanOf(ramadan.year)}
       titleAction={
-        <IconButton
-          icon="share-social-outline"
-          label={t.timetable.share}
-          onPress={share}
-          testID="share-timetable"
-        />
+        <>
+          <IconButton
+            icon="image-outline"
+            label={t.shareMonth.title}
+            onPress={() => navigation.navigate('ShareTimetable', { year: String(ramadan.year) })}
+            testID="share-files"
+          />
+          <IconButton
+            icon="share-social-outline"
+            label={t.timetable.share}
+            onPress={share}
+            testID="share-timetable"
+          />
+        </>
       }
       body="list"
       footer={<MoonSighting start={ramadan.start} today={today} calendar={almanac.calendar} />}

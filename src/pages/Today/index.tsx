@@ -5,6 +5,7 @@ import { MethodRow } from '../../components/connected/MethodRow';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { Screen } from '../../components/connected/Screen';
 import { DamageBanner } from '../../components/connected/StorageBanners';
+import { CalculatedNote } from '../../components/connected/TableNotes';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
@@ -29,6 +30,7 @@ import { PlaceNotices } from './PlaceNotices';
 import { PrayerCard } from './PrayerCard';
 import { RamadanCard } from './RamadanCard';
 import { SettingsButton } from './SettingsButton';
+import { TableEnding } from './TableEnding';
 import { TimetableOffer } from './TimetableOffer';
 import { TodayHeader } from './TodayHeader';
 
@@ -68,6 +70,8 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
       {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
       {undoable && !showsEid && <EidUndo ramadan={undoable} />}
       {almanac.site.hasOffer && <TimetableOffer almanac={almanac} />}
+      <TableEnding almanac={almanac} now={now} />
+      <CalculatedNote calculation={almanac.calculation} times={next.times} />
       <OtherClockNote zone={zone} at={now} />
       <PrayerCard isCounted={isCounted} next={next} almanac={almanac} now={now} />
       <JumpNote almanac={almanac} first={next.date} />

@@ -23,7 +23,7 @@ const ANGLES = Array.from(
   (_, step) => OWN_ANGLES.min + step / 2,
 );
 
-/** The offset never gives a shorter fast, or an earlier prayer, than a row does. */
+/** Offsets err towards a longer fast. Fajr gives up one minute of that, if it would not fit. */
 function fitsOf(site: Site, days: TableDays, calculation: Calculation): Fit[] {
   const rows = Object.entries(days).map(([date, row]) => ({
     date,
@@ -36,7 +36,8 @@ function fitsOf(site: Site, days: TableDays, calculation: Calculation): Fit[] {
       return clock ? [(instantNear(site.timezone, date, clock, at) - at) / MINUTE] : [];
     });
     if (gaps.length === 0) return [];
-    const wanted = prayer === 'fajr' ? Math.min(...gaps) : Math.max(...gaps);
+    const [least, most] = [Math.min(...gaps), Math.max(...gaps)];
+    const wanted = prayer === 'fajr' ? least + Number(most - least > MOST_MISS) : most;
     const offset = Math.max(-MAX_OFFSET_MINUTES, Math.min(MAX_OFFSET_MINUTES, wanted));
     return [{ prayer, offset, miss: Math.max(...gaps.map((gap) => Math.abs(gap - offset))) }];
   });

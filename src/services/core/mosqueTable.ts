@@ -90,3 +90,15 @@ export function runsOutOn({ days }: MosqueTable, today: CalendarDay): CalendarDa
   }
   return undefined;
 }
+
+export function columnsIn(day: TableDay = {}): Column[] {
+  return COLUMNS.filter((column) => day[column]);
+}
+
+/** The days that lie between these, in order, and are not among them. */
+export function gapsIn(dates: CalendarDay[]): { count: number; first: CalendarDay } | undefined {
+  const [start, end] = [dates[0], dates.at(-1)];
+  const before = dates.find((date, at) => dates[at + 1] !== addDays(date, 1));
+  if (!start || !end || !before || before === end) return undefined;
+  return { count: daysBetween(start, end) + 1 - dates.length, first: addDays(before, 1) };
+}

@@ -1,106 +1,119 @@
-// Reads a mosque's table. What the sun cannot settle is a problem, and never a guess.
+// Reads a mosque's table. What the sun cannot settle is asked, and never guessed.
+import { daysBetween } from './calendarDay';
 import type { CalendarDay } from './calendarDay';
 import type { Calculation, Site } from './dayTimes';
 import { MAX_TABLE_BYTES, MAX_TABLE_DAYS, clockOf } from './mosqueTable';
-import type { Column, TableDays } from './mosqueTable';
-import { TIME_NAMES } from './prayers';
-import { checkDays, isWithin, sunOn } from './tableChecks';
-import type { Day, RowProblem, Span } from './tableChecks';
-import { dateReadings } from './tableDates';
+import type { Column, TableDay, TableDays } from './mosqueTable';
+import { checkDays, jumpKey, sunOn } from './tableChecks';
+import type { Day, RowProblem } from './tableChecks';
+import { columnsOf, isPrinted, nearestTo } from './tableColumns';
+import { dateReadings, fitsWeekday } from './tableDates';
 import { readSheet } from './tableRows';
-import type { Cell, Printed, Sheet } from './tableRows';
+import type { Heading, Row, Sheet } from './tableRows';
 
 export type TableProblem =
   | RowProblem
-  | { kind: 'tooLarge' | 'tooManyDays' | 'noTimes' | 'noDates' | 'whichDate' | 'whichColumn' }
-  | { kind: 'badDate' | 'badTime'; line: number };
+  | { kind: 'tooLarge' | 'tooManyDays' | 'notText' | 'noTimes' | 'noDates' }
+  | { kind: 'badDate' | 'ragged'; line: number }
+  | { kind: 'weekday'; line: number; date: CalendarDay }
+  | { kind: 'badTime'; line: number; date: CalendarDay; column: Column }
+  | { kind: 'whichDate'; line: number; key: string; options: CalendarDay[] }
+  | { kind: 'whichColumn'; line: number; key: string; options: Column[]; minutes: number };
+
 export type ParsedTable = { days: TableDays } | { problem: TableProblem };
-type Context = { site: Site; calculation: Calculation; today: CalendarDay };
 
-const isPrinted = (cell: Cell): cell is Printed => typeof cell === 'object';
+export type TableContext = {
+  site: Site;
+  calculation: Calculation;
+  today: CalendarDay;
+  /** By the `key` of an earlier problem: one of its options, or `other` to leave a column out. */
+  answers?: Record<string, string>;
+};
 
-function nearestTo({ from, to }: Span, { minutes, isLiteral }: Printed): number {
-  const period = isLiteral ? 1440 : 720;
-  return minutes + period * Math.round(((from + to) / 2 - minutes) / period);
-}
+function read(sheet: Sheet, dates: CalendarDay[], context: TableContext): ParsedTable {
+  const { site, calculation, answers = {} } = context;
+  const { rows } = sheet;
+  const days = rows.map(({ line }, at): Day => {
+    const date = dates[at] as CalendarDay;
+    return { date, line, sun: sunOn(site, date), times: {} };
+  });
+  const misdated = days.find(({ date }, at) => !fitsWeekday(rows[at] as Row, date));
+  if (misdated) return { problem: { kind: 'weekday', line: misdated.line, date: misdated.date } };
 
-/** Each time's column: by its heading, or else the one that follows the sun as it should. */
-function columnsOf(
-  { rows, headings }: Sheet,
-  days: Day[],
-  { asrSchool }: Calculation,
-): Map<Column, number> | undefined {
-  const mostly = (at: number, test: (cell: Printed, day: Day) => boolean): boolean => {
-    const results = days.flatMap((day, row) => {
-      const cell = rows[row]?.cells[at];
-      return isPrinted(cell) ? [test(cell, day)] : [];
-    });
-    return results.filter(Boolean).length > results.length * 0.9;
-  };
   const width = Math.max(...rows.map(({ cells }) => cells.length));
-  const timed = [...Array(width).keys()].filter(
-    (at) => headings[at] !== 'other' && mostly(at, () => true),
+  const headings = Array.from(
+    { length: width },
+    (_, at) => (answers[`column-${at}`] as Heading) ?? sheet.headings[at],
   );
-  const isRound = (at: number): boolean =>
-    rows.length > 3 && mostly(at, ({ minutes }) => minutes % 5 === 0);
-  const isBefore = (name: Column, a: number, b: number): boolean =>
-    mostly(a, (cell, day) => {
-      const other = rows[days.indexOf(day)]?.cells[b];
-      return !isPrinted(other) || nearestTo(day.sun[name], cell) <= nearestTo(day.sun[name], other);
-    });
-
-  const columns = new Map<Column, number>();
-  for (const at of timed) {
-    const name = headings[at];
-    if (!name || name === 'other') continue;
-    const rival = columns.get(name);
-    const wantsLater = name === 'asr' && asrSchool === 'hanafi';
-    if (rival === undefined || isBefore(name, rival, at) === wantsLater) columns.set(name, at);
+  const columns = columnsOf(
+    { ...sheet, headings },
+    days.map(({ sun }) => sun),
+    calculation.asrSchool,
+  );
+  if ('at' in columns) {
+    const { at, options } = columns;
+    const { line, cells } = rows.find((row) => isPrinted(row.cells[at])) as Row;
+    const cell = cells[at];
+    const minutes = isPrinted(cell) ? Math.floor(cell.minutes) : 0;
+    return { problem: { kind: 'whichColumn', line, key: `column-${at}`, options, minutes } };
   }
-  // Congregations are at round times.
-  let open = timed.filter((at) => !headings[at] && !isRound(at));
-  const namesFor = (at: number): Column[] =>
-    TIME_NAMES.filter(
-      (name) =>
-        !columns.has(name) &&
-        mostly(at, (cell, { sun }) => isWithin(nearestTo(sun[name], cell), sun[name])),
-    );
-  for (let at; (at = open.find((each) => namesFor(each).length === 1)) !== undefined;) {
-    const settled = at;
-    columns.set(namesFor(at)[0] as Column, at);
-    open = open.filter((each) => each !== settled);
-  }
-  return open.length === 0 && columns.size > 0 ? columns : undefined;
-}
+  if (columns.size === 0) return { problem: { kind: 'noTimes' } };
 
-function read(sheet: Sheet, dates: CalendarDay[], { site, calculation }: Context): ParsedTable {
-  const days = dates.map((date, at): Day => ({
-    date,
-    line: sheet.rows[at]?.line ?? 0,
-    sun: sunOn(site, date),
-    times: {},
-  }));
-  const columns = columnsOf(sheet, days, calculation);
-  if (!columns) return { problem: { kind: 'whichColumn' } };
-  for (const [row, { line, sun, times }] of days.entries()) {
-    for (const [name, at] of columns) {
-      const cell = sheet.rows[row]?.cells[at];
+  for (const [row, { line, date, sun, times }] of days.entries()) {
+    for (const [column, at] of columns) {
+      const cell = rows[row]?.cells[at];
       if (!cell) continue;
-      if (!isPrinted(cell)) return { problem: { kind: 'badTime', line } };
+      if (!isPrinted(cell)) return { problem: { kind: 'badTime', line, date, column } };
       // Seconds never shorten the fast.
-      const round = sun[name].anchor < sun.dhuhr.anchor ? Math.floor : Math.ceil;
-      times[name] = round(nearestTo(sun[name], cell));
+      const round = sun[column].anchor < sun.dhuhr.anchor ? Math.floor : Math.ceil;
+      times[column] = round(nearestTo(sun[column], cell));
     }
   }
-  const problem = checkDays(days);
+  const problem = checkDays(days, (date, column) => jumpKey(date, column) in answers);
   if (problem) return { problem };
-  const clocks = ({ times }: Day): object =>
+  const clocks = ({ times }: Day): TableDay =>
     Object.fromEntries(Object.entries(times).map(([name, time]) => [name, clockOf(time)]));
   return { days: Object.fromEntries(days.map((day) => [day.date, clocks(day)])) };
 }
 
-export function parseTimetable(text: string, context: Context): ParsedTable {
+/** How many rows are the day after the one above. */
+function runOf(dates: (CalendarDay | undefined)[]): number {
+  return dates.filter((date, at) => date && daysBetween(dates[at - 1] ?? date, date) === 1).length;
+}
+
+function readDated(sheet: Sheet, context: TableContext): ParsedTable {
+  const readings = dateReadings(sheet, context.today).sort((a, b) => runOf(b) - runOf(a));
+  const differsAt = sheet.rows.findIndex(
+    (_, at) => new Set(readings.map((dates) => dates[at])).size === readings.length,
+  );
+  const chosen = readings.filter((dates) => dates[differsAt] === context.answers?.date);
+  const results = (chosen.length > 0 ? chosen : readings).map((dates) => {
+    const undated = sheet.rows[dates.indexOf(undefined)];
+    const result: ParsedTable = undated
+      ? { problem: { kind: 'badDate', line: undated.line } }
+      : read(sheet, dates as CalendarDay[], context);
+    return { dates, result };
+  });
+  // A misprint in the right reading must not hand the table to a wrong one.
+  const longest = runOf(results[0]?.dates ?? []);
+  const sound = results.filter(({ result }) => 'days' in result);
+  const likely = sound.filter(({ dates }) => runOf(dates) === longest);
+  const isFirstMisprinted = !sound.includes(results[0] as (typeof results)[number]);
+  const rivals = likely.length > 0 ? likely : isFirstMisprinted && sound.length > 0 ? results : [];
+  if (rivals.length < 2)
+    return (rivals[0] ?? results[0])?.result ?? { problem: { kind: 'noDates' } };
+  const options = rivals.flatMap(({ dates }) => dates[differsAt] ?? []);
+  const row = sheet.rows[differsAt];
+  return {
+    problem: row
+      ? { kind: 'whichDate', line: row.line, key: 'date', options }
+      : { kind: 'noDates' },
+  };
+}
+
+export function parseTimetable(text: string, context: TableContext): ParsedTable {
   if (text.length > MAX_TABLE_BYTES) return { problem: { kind: 'tooLarge' } };
+  if (text.includes('\0')) return { problem: { kind: 'notText' } };
   const sheet = readSheet(text);
   const { rows, isSpaced } = sheet;
   if (rows.length === 0) return { problem: { kind: 'noTimes' } };
@@ -108,18 +121,10 @@ export function parseTimetable(text: string, context: Context): ParsedTable {
   for (const [at, row] of rows.entries()) {
     const above = rows[at - 1]?.cells;
     // Between spaces, a missing time leaves no trace of its column.
-    if (isSpaced && above && above.length !== row.cells.length)
-      return { problem: { kind: 'badTime', line: row.line } };
+    if (isSpaced && above && above.length !== row.cells.length) {
+      return { problem: { kind: 'ragged', line: row.line } };
+    }
     row.cells = row.cells.map((cell, column) => (cell === 'ditto' && above?.[column]) || cell);
   }
-
-  const results = dateReadings(sheet, context.today).map((dates): ParsedTable => {
-    const undated = rows[dates.indexOf(undefined)];
-    return undated
-      ? { problem: { kind: 'badDate', line: undated.line } }
-      : read(sheet, dates as CalendarDay[], context);
-  });
-  const sound = results.filter((result) => 'days' in result);
-  if (sound.length > 1) return { problem: { kind: 'whichDate' } };
-  return sound[0] ?? results[0] ?? { problem: { kind: 'noDates' } };
+  return readDated(sheet, context);
 }

@@ -20,7 +20,10 @@ export type RowProblem = {
   kind: 'twice' | 'hourOut' | 'beforeSunset' | 'order' | 'far' | 'jump';
   line: number;
   date: CalendarDay;
-  column?: Column;
+  column: Column;
+  /** The time as it was read. */
+  minutes: number;
+  sunset: number;
 };
 
 const DARKEST = {
@@ -31,6 +34,12 @@ const DARKEST = {
 } as const;
 const LATEST = { method: 'Tehran', asrSchool: 'hanafi', highLatRule: 'middle' } as const;
 const JUMP_MINUTES = 5;
+
+/** The times that no method moves by much. */
+export const SOLAR: Column[] = ['sunrise', 'dhuhr', 'maghrib'];
+
+/** An answer under this key lets a jump through. */
+export const jumpKey = (date: CalendarDay, column: Column): string => `jump-${date}-${column}`;
 
 /** What any mosque might print for each time, whatever its method. */
 export function sunOn(site: Site, date: CalendarDay): Sun {
@@ -57,9 +66,9 @@ function faultIn({ sun, times }: Day): Pick<RowProblem, 'kind' | 'column'> | und
   const given = COLUMNS.filter((column) => times[column] !== undefined);
   const fits = (column: Column, shift = 0): boolean =>
     isWithin((times[column] ?? 0) + shift, sun[column]);
-  const solar = given.filter((column) => ['sunrise', 'dhuhr', 'maghrib'].includes(column));
+  const solar = given.filter((column) => SOLAR.includes(column));
   const isOutBy = (shift: number): boolean => solar.every((column) => fits(column, shift));
-  if (solar.length > 0 && (isOutBy(60) || isOutBy(-60))) return { kind: 'hourOut' };
+  if (solar[0] && (isOutBy(60) || isOutBy(-60))) return { kind: 'hourOut', column: solar[0] };
   if ((times.maghrib ?? Infinity) < sun.maghrib.from)
     return { kind: 'beforeSunset', column: 'maghrib' };
   const early = given.find(
@@ -71,14 +80,14 @@ function faultIn({ sun, times }: Day): Pick<RowProblem, 'kind' | 'column'> | und
 }
 
 /** A time that lies outside two nearby days which agree. A lasting step is a change of rule. */
-function jumpIn(days: Day[], at: number): Column | undefined {
+function jumpsIn(days: Day[], at: number): Column[] {
   const start = Math.max(0, Math.min(at - 1, days.length - 3));
   const [day, three] = [days[at] as Day, days.slice(start, start + 3)];
   const others = three.filter(
     (other) => other !== day && Math.abs(daysBetween(other.date, day.date)) <= 2,
   );
-  if (others.length < 2) return undefined;
-  return COLUMNS.find((column) => {
+  if (others.length < 2) return [];
+  return COLUMNS.filter((column) => {
     const [own = NaN, a = NaN, b = NaN] = [day, ...others].map(
       ({ times, sun }) => (times[column] ?? NaN) - sun[column].anchor,
     );
@@ -91,15 +100,31 @@ function jumpIn(days: Day[], at: number): Column | undefined {
   });
 }
 
-export function checkDays(given: Day[]): RowProblem | undefined {
+export function checkDays(
+  given: Day[],
+  isAsPrinted: (date: CalendarDay, column: Column) => boolean,
+): RowProblem | undefined {
   const days = [...given].sort((a, b) => toDayNumber(a.date) - toDayNumber(b.date));
+  const problem = (
+    { line, date, times, sun }: Day,
+    kind: RowProblem['kind'],
+    column: Column,
+  ): RowProblem => ({
+    kind,
+    line,
+    date,
+    column,
+    minutes: times[column] ?? 0,
+    sunset: Math.ceil(sun.maghrib.anchor),
+  });
   for (const [at, day] of days.entries()) {
-    const fault = day.date === days[at - 1]?.date ? { kind: 'twice' as const } : faultIn(day);
-    if (fault) return { ...fault, line: day.line, date: day.date };
+    if (day.date === days[at - 1]?.date) return problem(day, 'twice', 'fajr');
+    const fault = faultIn(day);
+    if (fault) return problem(day, fault.kind, fault.column);
   }
-  for (const [at, { line, date }] of days.entries()) {
-    const column = jumpIn(days, at);
-    if (column) return { kind: 'jump', line, date, column };
+  for (const [at, day] of days.entries()) {
+    const column = jumpsIn(days, at).find((each) => !isAsPrinted(day.date, each));
+    if (column) return problem(day, 'jump', column);
   }
   return undefined;
 }

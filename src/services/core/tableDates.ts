@@ -2,8 +2,8 @@
 import { DAY, addDays, daysBetween, fromDayNumber } from './calendarDay';
 import type { CalendarDay } from './calendarDay';
 import { searchWords } from './searchKey';
-import type { Sheet } from './tableRows';
-import { MONTHS } from './tableWords';
+import type { Row, Sheet } from './tableRows';
+import { MONTHS, WEEKDAYS } from './tableWords';
 
 type Parts = { year?: number; month?: number; day?: number };
 export type DateReading = (CalendarDay | undefined)[];
@@ -48,6 +48,25 @@ function inColumns(rest: string, month: number, day: number): Parts {
   };
 }
 
+/** A column of days. Their month is in the title, and turns when they start again. */
+function underTitle({ rows, title }: Sheet, column: number): Parts[] {
+  const months = new Set(
+    searchWords(title)
+      .split(' ')
+      .flatMap((word) => MONTHS.get(word) ?? []),
+  );
+  const [first] = months;
+  let [turns, lastDay] = [0, 0];
+  const parts = rows.map(({ rest }): Parts => {
+    const day = numberOf(rest.match(/\b\d\d?\b/g)?.[column]);
+    if (day && day < lastDay - 20) turns++;
+    lastDay = day ?? lastDay;
+    return { month: first && ((first + turns - 1) % 12) + 1, day };
+  });
+  // Under two months, a column that never starts again counts the fasts.
+  return months.size > 1 && turns === 0 ? rows.map(() => ({})) : parts;
+}
+
 function dated(rows: Parts[], firstYear: number): DateReading {
   let [running, lastMonth] = [firstYear, 0];
   return rows.map(({ year, month, day }) => {
@@ -76,22 +95,27 @@ function nearest(rows: Parts[], title: string, today: CalendarDay): DateReading 
   return readings.reduce((best, next) => (distance(next) < distance(best) ? next : best));
 }
 
-export function dateReadings({ rows, title }: Sheet, today: CalendarDay): DateReading[] {
-  const kinds: ((rest: string) => Parts)[][] = [
-    (['ymd', 'dmy', 'mdy'] as const).map((order) => (rest) => numeric(rest, order)),
-    [-1, 1].map((side) => (rest) => named(rest, side)),
-    [serial],
-    [(rest) => inColumns(rest, 0, 1), (rest) => inColumns(rest, 1, 0)],
+export function fitsWeekday({ rest }: Row, date: CalendarDay): boolean {
+  const named = (rest.toLowerCase().match(/[a-z]+/g) ?? []).flatMap(
+    (word) => WEEKDAYS.get(word) ?? [],
+  );
+  return named.length === 0 || named.includes(new Date(date).getUTCDay());
+}
+
+export function dateReadings(sheet: Sheet, today: CalendarDay): DateReading[] {
+  const { rows, title } = sheet;
+  const each = (read: (rest: string) => Parts): Parts[] => rows.map(({ rest }) => read(rest));
+  // From the plainest kind to the least.
+  const kinds: (() => Parts[][])[] = [
+    () => (['ymd', 'dmy', 'mdy'] as const).map((order) => each((rest) => numeric(rest, order))),
+    () => [-1, 1].map((side) => each((rest) => named(rest, side))),
+    () => [each(serial)],
+    () => [0, 1].map((column) => underTitle(sheet, column)),
+    () => [0, 1].map((month) => each((rest) => inColumns(rest, month, 1 - month))),
   ];
   const count = (dates: DateReading): number => dates.filter(Boolean).length;
-  for (const readers of kinds) {
-    const readings = readers.map((read) =>
-      nearest(
-        rows.map(({ rest }) => read(rest)),
-        title,
-        today,
-      ),
-    );
+  for (const kind of kinds) {
+    const readings = kind().map((parts) => nearest(parts, title, today));
     const most = Math.max(...readings.map(count));
     if (most * 2 < rows.length) continue;
     const fullest = readings.filter((dates) => count(dates) === most);

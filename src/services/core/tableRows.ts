@@ -10,7 +10,7 @@ export type Printed = { minutes: number; isLiteral: boolean };
 export type Cell = Printed | 'ditto' | 'unreadable' | undefined;
 /** `rest` is what the row says beside its times. */
 export type Row = { line: number; cells: Cell[]; rest: string };
-export type Heading = Column | 'other' | undefined;
+export type Heading = Column | 'iftar' | 'other' | undefined;
 export type Sheet = { rows: Row[]; headings: Heading[]; title: string; isSpaced: boolean };
 
 const TIME = /(^|[^\d./:-])(\d\d?)[:.h](\d\d)(?::(\d\d))?(?: ?([ap])\.?m\b\.?)?(?![\d./:-])|〃/gi;
@@ -35,11 +35,21 @@ function headingOf(text: string): Heading {
   return names.includes('other') ? 'other' : names.includes('fajr') ? 'fajr' : names[0];
 }
 
+/** `08.02` is a date, and no time, when the rows count up before the dot. */
+function withDottedDates(lines: string[]): string[] {
+  const dotted = /(^|[^\d./:-])(\d\d?)\.(0[1-9]|1[0-2])(?![\d./:-])/;
+  const days = lines.flatMap((line) => dotted.exec(line)?.[2] ?? []).map(Number);
+  const steps = days.filter((day, at) => day - 1 === days[at - 1]).length;
+  const areDates = steps > 0 && steps * 2 >= days.length;
+  return areDates ? lines.map((line) => line.replace(dotted, '$1$2/$3')) : lines;
+}
+
 export function readSheet(source: string): Sheet {
-  const lines = plainDigits(source.normalize('NFKC'))
+  const printed = plainDigits(source.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .split(/\r\n?|\n/)
     .map((line) => line.replace(LONE_DITTO, '$1〃'));
+  const lines = withDottedDates(printed);
   const timed = lines.filter((line) => line.search(TIME) >= 0);
   const sample = timed[timed.length >> 1] ?? '';
   const delimiter = ['\t', ';', '|', ','].find((mark) => {

@@ -7,7 +7,7 @@ function byWord<T>(lists: [T, string][]): Map<string, T> {
   return new Map(lists.flatMap(([value, list]) => words(list).map((word) => [word, value])));
 }
 
-export const HEADINGS = byWord<Column | 'other'>([
+export const HEADINGS = byWord<Column | 'iftar' | 'other'>([
   [
     'sehriEnd',
     'sehri sehr sahri sahari seheri suhoor suhur sahur sahoor imsak imsaak امساك الامساك سحور السحور سحری সেহরি সাহরি সেহরী সেহরির সাহরির ইমসাক',
@@ -19,10 +19,8 @@ export const HEADINGS = byWord<Column | 'other'>([
     'dhuhr duhr dhur zuhr zuhur zohr zohar zohor dzuhur dhohr dohr öğle ظهر الظهر যোহর জোহর',
   ],
   ['asr', 'asr asar ashar assr ikindi عصر العصر আসর'],
-  [
-    'maghrib',
-    'maghrib magrib maghreb iftar iftaar iftari berbuka akşam مغرب المغرب افطار الافطار মাগরিব ইফতার ইফতারের',
-  ],
+  ['maghrib', 'maghrib magrib maghreb akşam مغرب المغرب মাগরিব'],
+  ['iftar', 'iftar iftaar iftari berbuka افطار الافطار افطاری ইফতার ইফতারের'],
   ['isha', 'isha ishaa esha icha isya isyak yatsı عشاء العشاء عشا এশা ইশা'],
   [
     'other',
@@ -45,4 +43,17 @@ export const MONTHS = byWord(
     'nov november novembre kasım نوفمبر نومبر নভেম্বর',
     'dec december desember décembre aralık ديسمبر دسمبر ডিসেম্বর',
   ].map((list, index): [number, string] => [index + 1, list]),
+);
+
+/** From Sunday. */
+export const WEEKDAYS = byWord(
+  [
+    'sun sunday',
+    'mon monday',
+    'tue tues tuesday',
+    'wed wednesday',
+    'thu thur thurs thursday',
+    'fri friday',
+    'sat saturday',
+  ].map((list, index): [number, string] => [index, list]),
 );

@@ -3,12 +3,10 @@ import { hasImsak } from '../core/dayTimes';
 import type { DayTime } from '../core/dayTimes';
 import { PRAYERS } from '../core/prayers';
 import type { Fast, Ramadan } from '../core/ramadan';
+import { formatMidnightNote } from './calendarText';
 import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } from './format';
 import { strings } from './language';
-
-export function hasEstimate({ times }: Fast): boolean {
-  return times.fajr.estimated || times.maghrib.estimated;
-}
+import { monthNotes, sourceLine } from './tableText';
 
 /** One short line a fast and no columns, because chats wrap lines and use proportional type. */
 export function timetableText(
@@ -19,8 +17,12 @@ export function timetableText(
 ): string {
   const t = strings();
   const showsImsak = fasts.some(({ times }) => hasImsak(times));
-  const shown = (time: DayTime): string => formatMarkedTime(time, site.timezone, clock24);
   const line = ({ number, date, times }: Fast): string => {
+    const shown = (time: DayTime): string => {
+      const clock = formatMarkedTime(time, site.timezone, clock24);
+      const note = formatMidnightNote(time.at, date, site.timezone);
+      return note ? t.shareMonth.timeWithNote(clock, note) : clock;
+    };
     const [day, sehri, iftar] = [formatDay(date), shown(times.sehriEnd), shown(times.maghrib)];
     return showsImsak
       ? t.share.rowWithImsak(number, day, sehri, shown(times.fajr), iftar)
@@ -34,13 +36,12 @@ export function timetableText(
   return [
     t.share.heading(ramadan.year, isolate(site.name)),
     t.share.zone(formatZoneName(site.timezone)),
-    t.share.method(t.methods[calculation.method].name),
+    sourceLine(calculation, fasts),
     ...(offsets.length > 0 ? [t.share.offsets(t.list(offsets))] : []),
     '',
     showsImsak ? t.share.columnsWithImsak : t.share.columns,
     ...fasts.map(line),
     '',
-    ...(fasts.some(hasEstimate) ? [t.timetable.estimated] : []),
-    t.timetable.moonSighting,
+    ...monthNotes(calculation, fasts),
   ].join('\n');
 }

@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useStrings } from '../../contexts/language';
+import { ConfirmSheet } from '../plain/ConfirmSheet';
+
+type Props = {
+  isDirty: boolean;
+  /** Once it is, the page closes. */
+  isSaved: boolean;
+  /** Takes the place of leaving, while the page shows a later step. */
+  onStepBack?: () => void;
+};
+
+/** Asks before what was typed is lost. */
+export function LeaveGuard({ isDirty, isSaved, onStepBack }: Props): ReactElement | null {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(isDirty && !isSaved, ({ data }) =>
+    onStepBack ? onStepBack() : setLeaving(data.action),
+  );
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+  if (!leaving) return null;
+  return (
+    <ConfirmSheet
+      title={t.mosque.leaveTitle}
+      message={t.mosque.leaveBody}
+      confirmLabel={t.mosque.leave}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}

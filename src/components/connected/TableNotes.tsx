@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../contexts/language';
+import type { Calculation, DayTimes } from '../../services/core/dayTimes';
+import type { Fast } from '../../services/core/ramadan';
+import { calculatedFastsNote, calculatedTimesNote } from '../../services/i18n/tableText';
+import { Note } from '../plain/Section';
+
+type Props = { calculation: Calculation } & ({ times: DayTimes } | { fasts: Fast[] });
+
+/** Says what a mosque's table lacks, of one day or of a month's fasts. */
+export function CalculatedNote(props: Props): ReactElement | null {
+  // The note follows the language.
+  useStrings();
+  const note =
+    'times' in props
+      ? calculatedTimesNote(props.calculation, props.times)
+      : calculatedFastsNote(props.calculation, props.fasts);
+  return note ? <Note testID="calculated-note">{note}</Note> : null;
+}

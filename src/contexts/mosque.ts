@@ -1,0 +1,22 @@
+import { almanacOf } from '../services/almanac';
+import type { TableContext } from '../services/core/parseTimetable';
+import { dateIn } from '../services/core/zones';
+import { tableOwner } from '../services/mosque/tableOwner';
+import type { TableOwner } from '../services/mosque/tableOwner';
+import { mosques } from '../services/storage/records/mosques';
+import { places } from '../services/storage/records/places';
+import type { Place } from '../services/storage/records/places';
+import { useMinute } from './clock';
+import { useRecord } from './records';
+
+export function useTableOwner(place: Place | undefined): TableOwner | undefined {
+  useRecord(mosques);
+  useRecord(places);
+  return place && tableOwner(place);
+}
+
+/** What a table is read against at this place. */
+export function useTableContext(place: Place): TableContext {
+  const today = dateIn(place.timezone, useMinute());
+  return { site: place, calculation: almanacOf(place).calculation, today };
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { TableDays } from '../../components/connected/TableDays';
+import { Button } from '../../components/plain/Button';
+import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
+import { IconButton } from '../../components/plain/IconButton';
+import { SavedField } from '../../components/plain/SavedField';
+import { Text } from '../../components/plain/Text';
+import { useStrings } from '../../contexts/language';
+import { useTableContext } from '../../contexts/mosque';
+import { useRecord } from '../../contexts/records';
+import { columnsIn, datesOf } from '../../services/core/mosqueTable';
+import { oneLine } from '../../services/core/plainText';
+import { isolate } from '../../services/i18n/format';
+import { spanOf } from '../../services/i18n/tableText';
+import { removeTable } from '../../services/mosque/removeTable';
+import { renameTable } from '../../services/mosque/saveTable';
+import type { TableOwner } from '../../services/mosque/tableOwner';
+import { tableNameSchema, tableRecord } from '../../services/storage/records/mosques';
+import type { Place } from '../../services/storage/records/places';
+
+export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const days = useRecord(tableRecord(owner.id));
+  const { calculation, today } = useTableContext(place);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const dates = datesOf(days);
+  const placeId = place.id;
+
+  return (
+    <Screen
+      title={t.mosque.title}
+      titleAction={
+        <IconButton
+          icon="trash-outline"
+          label={t.mosque.remove}
+          onPress={() => setIsRemoving(true)}
+          testID="remove-table"
+        />
+      }
+      body="list"
+      footer={
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t.mosque.addDays}
+          onPress={() => navigation.navigate('MosqueImport', { placeId })}
+          testID="open-import"
+        />
+      }
+    >
+      <TableDays
+        site={place}
+        // The days that are still to come are the ones worth correcting.
+        dates={[...dates.filter((date) => date >= today), ...dates.filter((date) => date < today)]}
+        columnsOn={(date) => columnsIn(days[date])}
+        calculation={{ ...calculation, offsets: undefined, table: { name: owner.name, days } }}
+        onPress={(date) => navigation.navigate('MosqueDay', { placeId, date })}
+        header={
+          <>
+            <SavedField
+              label={t.mosque.name}
+              saved={owner.name}
+              schema={tableNameSchema}
+              tidy={oneLine}
+              onSave={(name) => renameTable(owner.id, name)}
+              testID="saved-table-name"
+            />
+            <Text variant="caption" color="muted">
+              {[spanOf(dates), owner.id !== placeId && t.mosque.lent, t.mosque.correctHint]
+                .filter(Boolean)
+                .join('\n')}
+            </Text>
+          </>
+        }
+      />
+      {isRemoving && (
+        <ConfirmSheet
+          title={t.mosque.remove}
+          message={t.mosque.removeBody(isolate(owner.name), t.methods[place.method].name)}
+          confirmLabel={t.mosque.remove}
+          onConfirm={() => removeTable(owner.id)}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+    </Screen>
+  );
+}

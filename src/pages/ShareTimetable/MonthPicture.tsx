@@ -1,0 +1,111 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { space } from '../../components/theme';
+import { lightColors } from '../../components/theme/colors';
+import { useStrings } from '../../contexts/language';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import type { PlaceAlmanac } from '../../services/almanac';
+import { hasImsak } from '../../services/core/dayTimes';
+import type { Fast, Ramadan } from '../../services/core/ramadan';
+import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
+import { monthNotes, sourceLine } from '../../services/i18n/tableText';
+
+type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<View> };
+
+/** The picture is for other people, so it follows neither this phone's theme nor its text size. */
+function Print({ style, children }: { style: TextStyle[]; children: string }): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={[styles.print, ...style]}>
+      {children}
+    </Text>
+  );
+}
+
+export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElement {
+  const t = useStrings();
+  const { site, calculation } = almanac;
+  const { marked } = useTimeFormat(site.timezone);
+  const showsFajr = fasts.some(({ times }) => hasImsak(times));
+  const size = showsFajr ? styles.small : styles.print;
+  const heading = (name: string, minutes?: number): string =>
+    [name, formatOffset(minutes)].filter(Boolean).join('\n');
+  const cells = (number: string, day: string, times: string[], style: TextStyle): ReactElement => (
+    <>
+      <Print style={[styles.number, style, styles.small]}>{number}</Print>
+      <Print style={[styles.day, style, styles.small]}>{day}</Print>
+      {times.map((time, index) =>
+        index === 1 && !showsFajr ? null : (
+          <Print key={index} style={[styles.time, size, style]}>
+            {time}
+          </Print>
+        ),
+      )}
+    </>
+  );
+  const { fajr, maghrib } = calculation.offsets ?? {};
+  const headings = [
+    heading(t.names.sehri, fajr),
+    heading(t.names.fajr, fajr),
+    heading(t.names.iftar, maghrib),
+  ];
+
+  return (
+    <View ref={ref} collapsable={false} style={styles.sheet} testID="month-picture">
+      <View style={styles.sky}>
+        <Print style={[styles.title]}>{t.today.ramadanOf(ramadan.year)}</Print>
+        <Print style={[styles.place]}>{isolate(site.name)}</Print>
+        <Print style={[styles.source]}>{sourceLine(calculation, fasts)}</Print>
+      </View>
+      <View style={[styles.row, styles.headings]}>
+        {cells('', t.shareMonth.date, headings, styles.heading)}
+      </View>
+      {fasts.map(({ number, date, times }) => (
+        <View key={number} style={[styles.row, number % 2 === 0 && styles.band]}>
+          {cells(
+            String(number),
+            formatDay(date),
+            [times.sehriEnd, times.fajr, times.maghrib].map(marked),
+            styles.body,
+          )}
+        </View>
+      ))}
+      <View style={styles.notes}>
+        {[
+          ...monthNotes(calculation, fasts),
+          t.facts([t.share.zone(formatZoneName(site.timezone)), t.appName]),
+        ].map((note) => (
+          <Print key={note} style={[styles.note]}>
+            {note}
+          </Print>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const colors = lightColors;
+const styles = StyleSheet.create({
+  sheet: { width: '100%', maxWidth: 400, alignSelf: 'center', backgroundColor: colors.surface },
+  sky: {
+    padding: space.md,
+    backgroundColor: colors.night,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.sun,
+  },
+  print: { fontSize: 15, lineHeight: 20, textAlign: 'left', fontVariant: ['tabular-nums'] },
+  small: { fontSize: 12.5 },
+  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', color: colors.onNight },
+  place: { fontWeight: '600', color: colors.onNight },
+  source: { fontSize: 13, color: colors.onNightMuted },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
+  headings: { paddingVertical: space.xs, backgroundColor: colors.accentWash },
+  heading: { fontSize: 12.5, lineHeight: 16, fontWeight: '700', color: colors.accent },
+  body: { color: colors.text },
+  band: { backgroundColor: colors.ground },
+  number: { width: 24, fontWeight: '700' },
+  day: { flex: 1.15 },
+  time: { flex: 1, fontWeight: '600', textAlign: 'center' },
+  notes: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+  note: { fontSize: 11, lineHeight: 15, color: colors.muted },
+});

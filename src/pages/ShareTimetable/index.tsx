@@ -1,0 +1,97 @@
+import { useMemo, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gone } from '../../components/connected/Gone';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { Button } from '../../components/plain/Button';
+import { Note } from '../../components/plain/Section';
+import { space } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import { useAlmanac } from '../../contexts/records';
+import type { PlaceAlmanac } from '../../services/almanac';
+import { fastsOf, ramadanOf } from '../../services/core/ramadan';
+import { capturePicture } from '../../services/device/capturePicture';
+import { shareFile } from '../../services/device/shareFile';
+import type { FileOutcome } from '../../services/device/shareTypes';
+import { SEHRI_ALERT_MINUTES, fastCalendar } from '../../services/mosque/fastCalendar';
+import { MonthPicture } from './MonthPicture';
+
+const FORMS = ['picture', 'calendar'] as const;
+type Form = (typeof FORMS)[number];
+
+function ShareAt({ almanac, year }: { almanac: PlaceAlmanac; year: number }): ReactElement {
+  const t = useStrings();
+  const ramadan = useMemo(() => ramadanOf(year, almanac.calendar), [year, almanac]);
+  const fasts = useMemo(() => fastsOf(ramadan, almanac), [ramadan, almanac]);
+  const picture = useRef<View>(null);
+  const [busy, setBusy] = useState<Form>();
+  const [outcome, setOutcome] = useState<FileOutcome>();
+
+  const ways: Record<Form, () => Promise<FileOutcome>> = {
+    picture: async () =>
+      shareFile({
+        name: `ramadan-${ramadan.year}.png`,
+        type: 'image/png',
+        content: await capturePicture(picture.current as View),
+        encoding: 'base64',
+      }),
+    calendar: () =>
+      shareFile({
+        name: `ramadan-${ramadan.year}.ics`,
+        type: 'text/calendar',
+        content: fastCalendar(ramadan, fasts, almanac, Date.now()),
+        encoding: 'utf8',
+      }),
+  };
+  const share = async (form: Form): Promise<void> => {
+    setBusy(form);
+    setOutcome(await ways[form]().catch(() => 'failed' as const));
+    setBusy(undefined);
+  };
+
+  return (
+    <Screen
+      title={t.shareMonth.title}
+      footer={
+        <View style={styles.footer}>
+          {outcome === 'saved' && <Banner tone="info" message={t.shareMonth.saved} />}
+          {outcome === 'failed' && <Banner message={t.timetable.shareFailed} />}
+          <View style={styles.forms}>
+            {FORMS.map((form) => (
+              <View key={form} style={styles.form}>
+                <Button
+                  kind={form === 'picture' ? 'primary' : 'secondary'}
+                  label={t.shareMonth[form]}
+                  busy={busy === form}
+                  onPress={() => void share(form)}
+                  testID={`share-${form}`}
+                />
+              </View>
+            ))}
+          </View>
+        </View>
+      }
+    >
+      <View tabIndex={0}>
+        <MonthPicture ref={picture} ramadan={ramadan} fasts={fasts} almanac={almanac} />
+      </View>
+      <Note>{t.shareMonth.calendarHint(SEHRI_ALERT_MINUTES)}</Note>
+    </Screen>
+  );
+}
+
+export function ShareTimetablePage({ year }: { year: string }): ReactElement {
+  const almanac = useAlmanac();
+  return almanac && /^1[45]\d\d$/.test(year) ? (
+    <ShareAt almanac={almanac} year={Number(year)} />
+  ) : (
+    <Gone />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: space.sm },
+  forms: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  form: { flexGrow: 1 },
+});

@@ -1,0 +1,15 @@
+import type { PickedFile } from './shareTypes';
+
+export function pickFile(): Promise<PickedFile> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: '.csv,.tsv,.txt,text/*',
+  });
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      const file = input.files?.[0];
+      resolve(file && { bytes: file.size, text: () => file.text() });
+    };
+    input.click();
+  });
+}

@@ -1,0 +1,51 @@
+import type { PlaceAlmanac } from '../almanac';
+import type { Instant } from '../core/calendarDay';
+import { calendarFile } from '../core/calendarFile';
+import type { CalendarEvent } from '../core/calendarFile';
+import { dayTimes } from '../core/dayTimes';
+import type { Fast, Ramadan } from '../core/ramadan';
+import { strings } from '../i18n/language';
+import { monthNotes, sourceLine } from '../i18n/tableText';
+
+export const SEHRI_ALERT_MINUTES = 30;
+const LONGEST_RAMADAN = 30;
+
+/** Events are known by their fast, so a second file moves them whatever has changed. */
+export function fastCalendar(
+  ramadan: Ramadan,
+  fasts: Fast[],
+  { site, calculation }: PlaceAlmanac,
+  now: Instant,
+): string {
+  const t = strings();
+  const eventsOf = (fast: Fast): CalendarEvent[] => {
+    const { number, times } = fast;
+    const id = (kind: string): string => `${kind}-${ramadan.year}-${number}@ramadan-prayer-time`;
+    const notes = [sourceLine(calculation, [fast]), ...monthNotes(calculation, [fast])];
+    const shared = { place: site.name, notes };
+    return [
+      {
+        ...shared,
+        id: id('sehri'),
+        at: times.sehriEnd.at,
+        title: t.shareMonth.sehriEvent(number),
+        alertMinutesBefore: SEHRI_ALERT_MINUTES,
+      },
+      {
+        ...shared,
+        id: id('iftar'),
+        at: times.maghrib.at,
+        title: t.shareMonth.iftarEvent(number),
+        alertMinutesBefore: 0,
+      },
+    ];
+  };
+  const events = fasts.flatMap(eventsOf);
+  // An earlier file may have had a thirtieth fast, on what is now Eid.
+  if (fasts.length < LONGEST_RAMADAN) {
+    const times = dayTimes(site, ramadan.eid, calculation);
+    const withdrawn = eventsOf({ number: LONGEST_RAMADAN, date: ramadan.eid, times });
+    events.push(...withdrawn.map((event) => ({ ...event, alertMinutesBefore: undefined })));
+  }
+  return calendarFile(t.share.heading(ramadan.year, site.name), events, now);
+}
