@@ -55,7 +55,7 @@ export async function loadActiveTable(): Promise<boolean> {
 /** Whether calculated times may be standing in for the mosque's, unknown to the user. */
 export function isTableInDoubt(): boolean {
   const table = activeTable();
-  return isInDoubt(mosques) || (table !== undefined && (!table.isLoaded() || isInDoubt(table)));
+  return table !== undefined && (!table.isLoaded() || isInDoubt(table));
 }
 
 type Made = { sources: unknown[]; table?: StoredRecord<TableDays>; days?: TableDays };

@@ -3,10 +3,11 @@ import { dayTimes } from '../../src/services/core/dayTimes';
 import { COLUMNS } from '../../src/services/core/mosqueTable';
 import { parseTimetable } from '../../src/services/core/parseTimetable';
 import { MWL, clock } from '../support/almanac';
-import { LONDON } from '../support/places';
+import { asCsv, asDays, mosqueRows } from '../support/mosqueTable';
+import { JAKARTA, LONDON } from '../support/places';
 
-const parse = (text) =>
-  parseTimetable(text, { site: LONDON, calculation: MWL, today: '2027-01-05' });
+const parse = (text, answers?, site = LONDON) =>
+  parseTimetable(text, { site, calculation: MWL, today: '2027-01-05', answers });
 const TABLE =
   'Date,Fajr,Maghrib\n2027-02-08,05:48,17:05\n2027-02-09,05:46,17:07\n2027-02-10,05:44,17:09';
 const days = {
@@ -17,6 +18,8 @@ const days = {
 
 test.each([
   TABLE,
+  'February 2027\nDay,Date,Fajr,Iftar\nMon,8,5:48,5:05\nTue,9,5:46,5:07\nWed,10,5:44,5:09',
+  'Tarih Sabah Akşam\n08.02 05.48 17.05\n09.02 05.46 17.07\n10.02 05.44 17.09',
   'Date,Fajr,Maghrib\n46426,5:48,17:05\n46427,5:46,17:07\n46428,5:44,17:09',
   'Our mosque\n\nIFTAR;Date;Fajr;Fajr Jamaat\n5.05;08/02;5.48;6.15\n5.07;09/02;5.46;"\n5.09;10/02;5.44;"',
   'Mon 8 Feb 5:48 AM 5:05 PM\nTue 9 Feb 5:46 AM 5:07 PM\nWed 10 Feb 5:44 AM 5:09 PM\nJumuah 1:15',
@@ -58,4 +61,68 @@ test('a table gives its own times, and what it lacks stays in order', () => {
     '17:05',
   ]);
   expect(COLUMNS.filter((name) => times[name].fromTable)).toEqual(['sehriEnd', 'maghrib']);
+});
+
+describe('a season across the change of clocks', () => {
+  const rows = mosqueRows(8, 70);
+  const bare = (row) =>
+    Object.values(row)
+      .join(' ')
+      .replace(/(\d\d):/g, (_, hour) => `${hour % 12 || 12}.`);
+
+  test('is read with no headings and no PM', () =>
+    expect(parse(rows.map(bare).join('\n'))).toEqual({ days: asDays(rows) }));
+
+  test('is read with its columns from right to left', () => {
+    const text = rows.map((row) => Object.values(row).reverse()).join('\n');
+    expect(parse(text)).toEqual({ days: asDays(rows) });
+  });
+
+  test.each([asCsv(rows), rows.map(bare).join('\n')])('is an hour out on another clock', (text) =>
+    expect(parse(text, {}, { ...LONDON, timezone: 'Europe/Paris' }).problem.kind).toBe('hourOut'),
+  );
+});
+
+test('asks where the sun cannot tell the dates apart', () => {
+  const text = 'Date,Fajr,Maghrib\n01/02/2027,04:30,18:19';
+  expect(parse(text, {}, JAKARTA).problem).toMatchObject({
+    kind: 'whichDate',
+    options: ['2027-02-01', '2027-01-02'],
+  });
+  expect(Object.keys(parse(text, { date: '2027-01-02' }, JAKARTA).days)).toEqual(['2027-01-02']);
+});
+
+test.each(['17:0', '5:0'])('asks about a second dawn column, beside an iftar at %s5', (iftar) => {
+  const text = `2027-02-08,05:28,05:48,${iftar}5\n2027-02-09,05:26,05:46,${iftar}7`;
+  const { key, kind } = parse(text).problem;
+  expect(kind).toBe('whichColumn');
+  expect(parse(text, { [key]: 'sehriEnd' }).days['2027-02-08']).toEqual({
+    sehriEnd: '05:28',
+    fajr: '05:48',
+    maghrib: '17:05',
+  });
+});
+
+test.each([
+  ['weekday', 'Sun 8 Feb 5:48 17:05'],
+  ['ragged', '8 Feb 5:48 12:20 17:05\n9 Feb 5:46 17:07\n10 Feb 5:44 12:20 17:09'],
+  ['order', 'Date,Imsak,Fajr\n2027-02-08,05:58,05:48'],
+  ['noDates', 'Ramadan, February to March\nFast,Sehri,Iftar\n1,5:48,17:05\n2,5:46,17:07'],
+  ['tooManyDays', '2027-02-08,05:48,17:05\n'.repeat(401)],
+  ['tooLarge', ' '.repeat(205_000)],
+])('refuses with %s', (kind, text) => expect(parse(text).problem.kind).toBe(kind));
+
+test('an Isha after midnight belongs to its row', () => {
+  const table = { name: 'Ours', days: { '2027-06-01': { isha: '00:10' } } };
+  const { at } = dayTimes(LONDON, '2027-06-01', { ...MWL, table }).isha;
+  expect(clock(at, LONDON, 'YYYY-MM-DD HH:mm')).toBe('2027-06-02 00:10');
+});
+
+test('the numbers of the fasts are not taken for dates, whatever is misprinted', () => {
+  const text = 'February 2027\nFast,Date,Fajr,Iftar\n1,8,5:48,17:05\n2,9,5:46,16:57';
+  expect(parse(text).problem).toMatchObject({
+    kind: 'whichDate',
+    options: ['2027-02-01', '2027-02-08'],
+  });
+  expect(parse(text, { date: '2027-02-08' }).problem.kind).toBe('beforeSunset');
 });

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -9,12 +9,19 @@ type Props = {
   isDirty: boolean;
   /** Once it is, the page closes. */
   isSaved: boolean;
+  /** How many pages then close. */
+  closes?: number;
   /** Takes the place of leaving, while the page shows a later step. */
   onStepBack?: () => void;
 };
 
 /** Asks before what was typed is lost. */
-export function LeaveGuard({ isDirty, isSaved, onStepBack }: Props): ReactElement | null {
+export function LeaveGuard({
+  isDirty,
+  isSaved,
+  closes = 1,
+  onStepBack,
+}: Props): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -22,8 +29,8 @@ export function LeaveGuard({ isDirty, isSaved, onStepBack }: Props): ReactElemen
     onStepBack ? onStepBack() : setLeaving(data.action),
   );
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved) navigation.dispatch(StackActions.pop(closes));
+  }, [isSaved, closes, navigation]);
   if (!leaving) return null;
   return (
     <ConfirmSheet

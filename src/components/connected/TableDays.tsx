@@ -67,13 +67,13 @@ export function TableDays(props: Props): ReactElement {
         </View>
       </>
     );
-    const shared = { 'aria-label': label, style: styles.row, testID: `day-${date}` };
+    const shared = { style: styles.row, testID: `day-${date}` };
     return onPress ? (
       <Touchable onPress={() => onPress(date)} {...shared}>
         {content}
       </Touchable>
     ) : (
-      <View accessible role="group" {...shared}>
+      <View accessible role="group" aria-label={label} {...shared}>
         {content}
       </View>
     );

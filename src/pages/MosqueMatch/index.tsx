@@ -109,6 +109,7 @@ function Match({ place }: { place: Place }): ReactElement {
       <LeaveGuard
         isDirty={days.some(({ typed }) => Object.values(typed).some(Boolean))}
         isSaved={isSaved}
+        closes={2}
         onStepBack={found && (() => setFound(undefined))}
       />
     </>

@@ -8,6 +8,7 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
 import { hasImsak } from '../../services/core/dayTimes';
 import type { Fast, Ramadan } from '../../services/core/ramadan';
+import { withDigits } from '../../services/i18n/digits';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
 import { monthNotes, sourceLine } from '../../services/i18n/tableText';
 
@@ -17,7 +18,7 @@ type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<
 function Print({ style, children }: { style: TextStyle[]; children: string }): ReactElement {
   return (
     <Text allowFontScaling={false} style={[styles.print, ...style]}>
-      {children}
+      {withDigits(children)}
     </Text>
   );
 }
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
   band: { backgroundColor: colors.ground },
   number: { width: 24, fontWeight: '700' },
   day: { flex: 1.15 },
-  time: { flex: 1, fontWeight: '600', textAlign: 'center' },
+  time: { flex: 1, fontWeight: '600' },
   notes: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
   note: { fontSize: 11, lineHeight: 15, color: colors.muted },
 });

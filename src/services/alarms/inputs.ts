@@ -1,5 +1,5 @@
 // All that the plan is made from. A change of anything else starts no sync.
-import { ALMANAC_RECORDS, activeAlmanac } from '../almanac';
+import { ALMANAC_RECORDS, activeAlmanac, isTableInDoubt, onAlmanacChange } from '../almanac';
 import type { PlaceAlmanac } from '../almanac';
 import { bellAlarm } from '../core/alarms';
 import type { Alarm } from '../core/alarms';
@@ -48,7 +48,7 @@ export function alarmInputs(): AlarmInputs {
     alarms: chosen.map((alarm) => ({ ...alarm, sound: playableSound(alarm) })),
     ringsAgain: alarmOptions.get().ringsAgain,
     clock24,
-    areInDoubt: !isDoubtOverruled && RECORDS.some(isInDoubt),
+    areInDoubt: !isDoubtOverruled && (RECORDS.some(isInDoubt) || isTableInDoubt()),
   };
 }
 
@@ -61,7 +61,8 @@ export function onAlarmInputsChange(listener: () => void): () => void {
   };
   const stops = [
     ...[alarms, bells].map((record) => record.subscribe(() => (isDoubtOverruled = true))),
-    ...[...RECORDS, alarmOptions, storageHealth].map((store) => store.subscribe(compare)),
+    onAlmanacChange(compare),
+    ...[alarms, bells, alarmOptions, storageHealth].map((store) => store.subscribe(compare)),
     language.subscribe(listener),
   ];
   return () => stops.forEach((stop) => stop());

@@ -94,12 +94,16 @@ function readDated(sheet: Sheet, context: TableContext): ParsedTable {
       : read(sheet, dates as CalendarDay[], context);
     return { dates, result };
   });
-  // A misprint in the right reading must not hand the table to a wrong one.
+  // A wrong reading fails from its first row. A later misprint must not hand the table to one.
+  const isPlausible = (result: ParsedTable): boolean => {
+    if ('days' in result || ['jump', 'whichColumn'].includes(result.problem.kind)) return true;
+    return 'line' in result.problem && result.problem.line !== sheet.rows[0]?.line;
+  };
   const longest = runOf(results[0]?.dates ?? []);
-  const sound = results.filter(({ result }) => 'days' in result);
-  const likely = sound.filter(({ dates }) => runOf(dates) === longest);
-  const isFirstMisprinted = !sound.includes(results[0] as (typeof results)[number]);
-  const rivals = likely.length > 0 ? likely : isFirstMisprinted && sound.length > 0 ? results : [];
+  const likeliest = results.filter(({ dates }) => runOf(dates) === longest);
+  const plausible = likeliest.filter(({ result }) => isPlausible(result));
+  const rivals =
+    plausible.length === 0 && results.some(({ result }) => 'days' in result) ? results : plausible;
   if (rivals.length < 2)
     return (rivals[0] ?? results[0])?.result ?? { problem: { kind: 'noDates' } };
   const options = rivals.flatMap(({ dates }) => dates[differsAt] ?? []);

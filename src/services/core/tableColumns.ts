@@ -11,6 +11,9 @@ export type Columns = Map<Column, number>;
 export type Unsettled = { at: number; options: Column[] };
 
 const USUAL_IMSAK = 10;
+const PACE_ROWS = 8;
+/** The most that a time drifts from the sun's in a day. */
+const PACE_MINUTES = 2;
 
 export const isPrinted = (cell: Cell): cell is Printed => typeof cell === 'object';
 
@@ -35,8 +38,27 @@ export function columnsOf(
     });
     return results.filter(Boolean).length > results.length * 0.9;
   };
+  // Where some afternoon is printed as such, 5:48 is morning.
+  const isClock24 = rows.some(({ cells }) =>
+    cells.some((cell) => isPrinted(cell) && cell.minutes >= 13 * 60),
+  );
+  /** Dawn and dusk move opposite ways, which tells 5:48 from 17:48 within days. */
+  const keepsPace = (at: number, name: Column): boolean => {
+    const gaps = rows.slice(0, PACE_ROWS).flatMap(({ cells }, row) => {
+      const [cell, span] = [cells[at], (suns[row] as Sun)[name]];
+      return isPrinted(cell) ? [nearestTo(span, cell) - span.anchor] : [];
+    });
+    const steps = gaps.slice(1).map((gap, row) => Math.abs(gap - (gaps[row] as number)));
+    return isClock24 || steps.filter((step) => step > PACE_MINUTES).length * 2 <= steps.length;
+  };
   const fits = (at: number, name: Column, shift: number): boolean =>
-    mostly(at, (cell, sun) => isWithin(nearestTo(sun[name], cell) + shift, sun[name]));
+    keepsPace(at, name) &&
+    mostly(at, ({ minutes, isLiteral }, sun) =>
+      isWithin(
+        nearestTo(sun[name], { minutes, isLiteral: isLiteral || isClock24 }) + shift,
+        sun[name],
+      ),
+    );
   const leads = (name: Column, a: number, b: number, most = Infinity): boolean =>
     mostly(a, (cell, sun, cells) => {
       const other = cells[b];

@@ -4,6 +4,7 @@ import type { DayTime } from '../core/dayTimes';
 import { PRAYERS } from '../core/prayers';
 import type { Fast, Ramadan } from '../core/ramadan';
 import { formatMidnightNote } from './calendarText';
+import { withDigits } from './digits';
 import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } from './format';
 import { strings } from './language';
 import { monthNotes, sourceLine } from './tableText';
@@ -33,7 +34,7 @@ export function timetableText(
     return minutes ? [t.offsetOf(t.share.offsetNames[prayer], formatSigned(minutes))] : [];
   });
 
-  return [
+  const lines = [
     t.share.heading(ramadan.year, isolate(site.name)),
     t.share.zone(formatZoneName(site.timezone)),
     sourceLine(calculation, fasts),
@@ -43,5 +44,6 @@ export function timetableText(
     ...fasts.map(line),
     '',
     ...monthNotes(calculation, fasts),
-  ].join('\n');
+  ];
+  return withDigits(lines.join('\n'));
 }

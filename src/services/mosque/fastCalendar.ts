@@ -4,6 +4,7 @@ import { calendarFile } from '../core/calendarFile';
 import type { CalendarEvent } from '../core/calendarFile';
 import { dayTimes } from '../core/dayTimes';
 import type { Fast, Ramadan } from '../core/ramadan';
+import { withDigits } from '../i18n/digits';
 import { strings } from '../i18n/language';
 import { monthNotes, sourceLine } from '../i18n/tableText';
 
@@ -22,20 +23,20 @@ export function fastCalendar(
     const { number, times } = fast;
     const id = (kind: string): string => `${kind}-${ramadan.year}-${number}@ramadan-prayer-time`;
     const notes = [sourceLine(calculation, [fast]), ...monthNotes(calculation, [fast])];
-    const shared = { place: site.name, notes };
+    const shared = { place: site.name, notes: notes.map((note) => withDigits(note)) };
     return [
       {
         ...shared,
         id: id('sehri'),
         at: times.sehriEnd.at,
-        title: t.shareMonth.sehriEvent(number),
+        title: withDigits(t.shareMonth.sehriEvent(number)),
         alertMinutesBefore: SEHRI_ALERT_MINUTES,
       },
       {
         ...shared,
         id: id('iftar'),
         at: times.maghrib.at,
-        title: t.shareMonth.iftarEvent(number),
+        title: withDigits(t.shareMonth.iftarEvent(number)),
         alertMinutesBefore: 0,
       },
     ];
@@ -47,5 +48,5 @@ export function fastCalendar(
     const withdrawn = eventsOf({ number: LONGEST_RAMADAN, date: ramadan.eid, times });
     events.push(...withdrawn.map((event) => ({ ...event, alertMinutesBefore: undefined })));
   }
-  return calendarFile(t.share.heading(ramadan.year, site.name), events, now);
+  return calendarFile(withDigits(t.share.heading(ramadan.year, site.name)), events, now);
 }

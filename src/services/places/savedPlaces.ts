@@ -1,6 +1,7 @@
 import { activePlace } from '../almanac';
 import { calendarFor, defaultsFor } from '../core/defaultsFor';
 import { mealWordIn } from '../i18n/mealWord';
+import { removeTable } from '../mosque/removeTable';
 import { refreshPhoneZone } from '../phoneZone';
 import { setFields } from '../storage/record';
 import { MAX_PLACES, places } from '../storage/records/places';
@@ -31,6 +32,7 @@ export function renamePlace(id: string, name: string): void {
 /** No other place takes over from the active one: its times would be for somewhere else. */
 export function deletePlace(id: string): void {
   places.update((all) => all.filter((place) => place.id !== id));
+  removeTable(id);
 }
 
 /** The first place sets what belongs to the person, but for what they have already chosen. */

@@ -1,5 +1,6 @@
 // Connects a freshly loaded React Native to a fake phone. Nothing of the app's own is replaced.
 import { audioLibrary } from './FakeAudio';
+import { fileSystem } from './FakeFiles';
 import { installSensors } from './FakeSensors';
 
 /** Returns what the app registers with the system as it loads. */
@@ -31,6 +32,8 @@ export function installDevice(phone) {
   jest.doMock('react-native-share', () => ({
     open: async (options) => phone.shared.push(options),
   }));
+  jest.doMock('expo-file-system', () => fileSystem(phone));
+  jest.doMock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw0KGgo=' }));
   jest.doMock('@react-native-community/geolocation', () => phone.gps.library());
   jest.doMock('react-native-keyboard-controller', () =>
     require('react-native-keyboard-controller/jest'),
