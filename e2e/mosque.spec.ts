@@ -8,10 +8,16 @@ import {
   withTable,
 } from '../tests/support/mosqueTable';
 import { expect, test } from './support/app';
+import { readStorage } from './support/browserStorage';
 
 test.use({ timezoneId: 'Europe/London', deviceScaleFactor: 3 });
 const now = inLondon('2027-02-12 12:00');
 const MONTH = mosqueRows(8, 30);
+
+async function reopenOnceSaved(page, key, text) {
+  await expect.poll(async () => (await readStorage(page))[key]).toContain(text);
+  await page.goto('./');
+}
 
 test('a misprint is named, nothing is lost, and the mended table is used', async ({
   app,
@@ -38,7 +44,7 @@ test('a misprint is named, nothing is lost, and the mended table is used', async
   await expect(app.get('table-text')).toHaveValue(asCsv(MONTH));
   await app.tap('check-table', 'use-table');
   await expect(app.get('saved-table-name')).toHaveValue('Mill Lane');
-  await page.goto('./');
+  await reopenOnceSaved(page, 'mosques', 'Mill Lane');
   await expect(app.get('open-method')).toContainText('Mill Lane');
   await app.tap('tab-prayer-times');
   await expect(app.get('time-fajr')).toHaveText(mosqueRow(12).fajr);
@@ -56,7 +62,7 @@ test('a time is corrected, and one left blank is calculated and says so', async 
   await app.get('correct-isha').fill('');
   await app.tap('save-day');
   await expect(app.get('day-2027-02-12')).toContainText('17:16');
-  await page.goto('./');
+  await reopenOnceSaved(page, 'table:place-0', '"maghrib":"17:16"');
   await expect(app.get('calculated-note')).toContainText('Muslim World League: Isha.');
 });
 
@@ -69,7 +75,7 @@ test('one row sets the method, after the month has been shown', async ({ app, pa
   await expect(app.get('match-found')).toContainText('Fajr at 13.5°');
   await app.tap('use-match');
   await expect(app.get('method-Own')).toBeChecked();
-  await page.goto('./');
+  await reopenOnceSaved(page, 'places', 'Own');
   await expect(app.get('open-method')).toContainText('Own angles');
 });
 

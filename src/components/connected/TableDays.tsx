@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   header: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  cell: { minWidth: 84, paddingEnd: space.sm },
+  cell: { minWidth: '33%', paddingEnd: space.sm },
   wideCell: { minWidth: '50%' },
 });

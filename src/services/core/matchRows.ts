@@ -2,7 +2,14 @@
 import { MINUTE } from './calendarDay';
 import { dayTimes } from './dayTimes';
 import type { Calculation, Site } from './dayTimes';
-import { ASR_SCHOOLS, MAX_IMSAK_MINUTES, METHODS, OWN_ANGLES, STANDARD_METHODS } from './methods';
+import {
+  ASR_SCHOOLS,
+  MAX_IMSAK_MINUTES,
+  METHODS,
+  OWN_ANGLES,
+  STANDARD_METHODS,
+  methodOf,
+} from './methods';
 import type { MethodName } from './methods';
 import { instantNear, minutesOf } from './mosqueTable';
 import type { TableDays } from './mosqueTable';
@@ -59,14 +66,19 @@ export function matchRows(days: TableDays, site: Site, current: Calculation): Ma
     plain,
     ASR_SCHOOLS.map((asrSchool) => ({ asrSchool })),
   );
+  // What the rows say nothing of stays as the user has it.
+  const { ishaAngle, ishaMinutes } = methodOf(current);
+  const withFajr = (angle: number): Partial<Calculation> => ({
+    ownAngles: { fajrAngle: angle, ishaAngle, ishaMinutes },
+  });
   const byFajr = cheapest(
-    { ...start, method: 'Own', ownAngles: METHODS.Own },
-    ANGLES.map((fajrAngle) => ({ ownAngles: { ...METHODS.Own, fajrAngle } })),
+    { ...start, method: 'Own', ...withFajr(METHODS.Own.fajrAngle) },
+    ANGLES.map(withFajr),
   );
-  const { fajrAngle } = byFajr.ownAngles ?? METHODS.Own;
+  const { fajrAngle } = methodOf(byFajr);
   const own = cheapest(byFajr, [
-    ...ANGLES.map((ishaAngle) => ({ ownAngles: { fajrAngle, ishaAngle } })),
-    ...[60, 75, 90, 120].map((ishaMinutes) => ({ ownAngles: { fajrAngle, ishaMinutes } })),
+    ...ANGLES.map((angle) => ({ ownAngles: { fajrAngle, ishaAngle: angle } })),
+    ...[60, 75, 90, 120].map((minutes) => ({ ownAngles: { fajrAngle, ishaMinutes: minutes } })),
   ]);
   const best = cheapest(start, [...NAMED.map((method) => ({ method })), own]);
 
@@ -82,7 +94,7 @@ export function matchRows(days: TableDays, site: Site, current: Calculation): Ma
   if (misfit) return { misfit };
   const offsets = Object.fromEntries(fits.map(({ prayer, offset }) => [prayer, offset]));
   return {
-    calculation: { ...best, imsak, offsets },
+    calculation: { ...best, imsak, offsets: { ...current.offsets, ...offsets } },
     within: Math.max(0, ...fits.map(({ miss }) => miss)),
   };
 }
