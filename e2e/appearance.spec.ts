@@ -1,69 +1,68 @@
-// Set SCREENSHOTS to a folder to keep a picture of each stop.
+// SCREENSHOTS names a folder for a picture of each stop. EVERY_LOOK adds the slower checks.
 import { expect, test } from './support/app';
+import { changeSettings } from './support/browserStorage';
+import { isName } from './support/latinNames';
+import { latinWords, layoutFaults, seriousFindings } from './support/pageChecks';
 import { TOUR, visit } from './support/tour';
 
-const LOOKS = {
-  'light-390': { colorScheme: 'light', width: 390, height: 844, textScale: 1 },
-  'dark-320': { colorScheme: 'dark', width: 320, height: 568, textScale: 1 },
-  'large-text-320': { colorScheme: 'light', width: 320, height: 568, textScale: 2 },
-};
+const { SCREENSHOTS, EVERY_LOOK } = process.env;
+const NARROW = { width: 320, height: 568 };
+const OTHER_SCRIPTS = ['ar', 'ur', 'bn'];
 
-async function seriousFindings(page) {
-  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+test.use({ deviceScaleFactor: SCREENSHOTS ? 2 : 1 });
+
+async function inspect(page, look, name, withAxe = true) {
+  await expect.poll(() => layoutFaults(page), { message: look, timeout: 3000 }).toEqual([]);
+  if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${look}/${name}.png` });
+  if (withAxe) expect(await seriousFindings(page), look).toEqual([]);
 }
 
-/** Text that leaves the window, and controls too small for a thumb. */
-function layoutFaults(page) {
-  return page.evaluate(() => {
-    const shown = (selector) =>
-      [...document.querySelectorAll(selector)].filter((element) =>
-        element.checkVisibility({ visibilityProperty: true }),
-      );
-    const clipped = shown('[dir=auto]').filter(
-      (text) => text.getBoundingClientRect().right > innerWidth + 1,
-    );
-    const small = shown(
-      'button, input, [role=radio], [role=switch], [role=tab], [role=link]',
-    ).filter((control) => {
-      const { width, height } = control.getBoundingClientRect();
-      // Seven days side by side cannot each have 48 px of the narrowest phone.
-      const least = control.closest('[data-testid=month-grid]') ? 44 : 47.5;
-      return Math.min(width, height) < least;
-    });
-    return [...clipped, ...small].map((element) => element.outerHTML.slice(0, 200));
-  });
-}
-
-for (const [lookName, { colorScheme, width, height, textScale }] of Object.entries(LOOKS)) {
-  test.describe(lookName, () => {
-    test.use({
-      colorScheme,
-      viewport: { width, height },
-      deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
-    });
-
-    for (const [name, stop] of Object.entries(TOUR)) {
-      test(`${name} is accessible and fits`, async ({ app, page, context }) => {
-        await visit({ app, page, context }, stop, textScale);
-        if (process.env.SCREENSHOTS)
-          await page.screenshot({ path: `${process.env.SCREENSHOTS}/${lookName}/${name}.png` });
-        expect([...(await layoutFaults(page)), ...(await seriousFindings(page))]).toEqual([]);
-      });
+/** The page stays open, so this also shows that a change takes effect at once. */
+async function inspectLanguages(page, size, name, locales) {
+  for (const locale of locales) {
+    await changeSettings(page, { locale });
+    await expect(page.locator('html')).toHaveAttribute('lang', locale);
+    if (OTHER_SCRIPTS.includes(locale)) {
+      const english = async () => (await latinWords(page)).filter((word) => !isName(word));
+      await expect.poll(english, { message: locale, timeout: 3000 }).toEqual([]);
     }
+    await inspect(page, `${locale}-${size}`, name, Boolean(EVERY_LOOK));
+  }
+}
+
+for (const [name, stop] of Object.entries(TOUR)) {
+  test(`${name} is accessible and fits, in light and dark`, async ({ app, page, context }) => {
+    await visit({ app, page, context }, stop);
+    await inspect(page, 'light-390', name);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.setViewportSize(NARROW);
+    await inspect(page, 'dark-320', name);
+    if (EVERY_LOOK) await inspectLanguages(page, '320', name, [...OTHER_SCRIPTS, 'id', 'tr']);
+  });
+
+  test(`${name} fits at 200% text, and keeps no English in other scripts`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize(NARROW);
+    await visit({ app, page, context }, stop, 2);
+    await inspect(page, 'large-text-320', name, Boolean(EVERY_LOOK));
+    await inspectLanguages(page, 'large-text-320', name, OTHER_SCRIPTS);
   });
 }
 
-test('on a small phone, Today shows the fast and the alarm without scrolling', async ({
-  app,
-  page,
-  context,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await visit({ app, page, context }, TOUR.sehri);
-  await expect(app.get('fast-card')).toBeInViewport({ ratio: 1 });
-  await expect(app.get('open-alarms')).toBeInViewport({ ratio: 1 });
-});
+for (const locale of ['en', 'ar', 'ur', 'id', 'tr', 'bn']) {
+  test(`on a small phone in ${locale}, Today shows the fast and the alarm without scrolling`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize(NARROW);
+    await visit({ app, page, context }, TOUR.sehri);
+    await changeSettings(page, { locale });
+    await expect(page.locator('html')).toHaveAttribute('lang', locale);
+    await expect(app.get('fast-card')).toBeInViewport({ ratio: 1 });
+    await expect(app.get('open-alarms')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -24,3 +24,11 @@ export async function seedStorage(page, url, entries) {
   await page.goto(blank);
   await access(page, entries);
 }
+
+/** Changes the settings under an open page, as another tab would. */
+export async function changeSettings(page, changes) {
+  const { settings = '{"format":1,"data":{}}' } = await readStorage(page);
+  const { format, data } = JSON.parse(settings);
+  await access(page, { settings: JSON.stringify({ format, data: { ...data, ...changes } }) });
+  await page.evaluate(() => new BroadcastChannel('ramadan-prayer-time').postMessage(null));
+}

@@ -23,10 +23,15 @@ async function withDates(
   const [{ catalogue }, dates] = await Promise.all([module, requireContent(cldrDatesFile(code))]);
   return { ...catalogue, ...dateWordsFrom(dates) };
 }
-void withDates;
 
 const TABLE = {
   en: { name: 'English', direction: 'ltr', load: async () => (await import('./en')).en },
+  ar: {
+    name: 'العربية',
+    direction: 'rtl',
+    lineScale: 1.1,
+    load: () => withDates('ar', import('./ar')),
+  },
 } satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof TABLE;

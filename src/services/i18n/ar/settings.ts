@@ -63,6 +63,7 @@ export const settings: typeof english = {
         detail: 'المدن، مقتصرة على ما سكانه 15 ألفًا فأكثر. رخصة CC BY 4.0.',
       },
       cldr: { title: 'بيانات يونيكود CLDR', detail: 'البلدان والأسابيع وصيغ الجمع. رخصة يونيكود.' },
+      magnetism: { title: 'النموذج المغناطيسي العالمي', detail: 'الشمال الحقيقي، عبر magvar' },
       sun: { title: 'مكتبة Astronomy Engine', detail: 'موضع الشمس. رخصة MIT.' },
       zones: { title: 'قاعدة IANA للمناطق الزمنية', detail: 'قواعد التوقيت، عبر Moment Timezone' },
       icons: { title: 'مجموعة Ionicons', detail: 'الأيقونات. رخصة MIT.' },
