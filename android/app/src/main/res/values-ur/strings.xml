@@ -1,0 +1,3 @@
+<resources>
+  <string name="sehri_channel_name">سحری کا الارم</string>
+</resources>

@@ -1,0 +1,44 @@
+import type { devotions as english } from '../en/devotions';
+import { divineNames } from './divineNames';
+import { duas } from './duas';
+import { hadith } from './hadith';
+import { tasbeeh } from './tasbeeh';
+
+export const devotions: typeof english = {
+  ...duas,
+  ...hadith,
+  ...divineNames,
+  ...tasbeeh,
+
+  scriptureIn: 'en',
+
+  absent: {
+    hadith: 'اس ورژن میں احادیث نہیں ہیں',
+    duas: 'اس ورژن میں ان میں سے کچھ دعائیں نہیں ہیں',
+    recordings: 'اس ورژن میں ریکارڈنگز نہیں ہیں',
+    howToGet:
+      'ایپ کا جاری شدہ ورژن انسٹال کریں۔ اگر آپ نے اسے خود بنایا ہے تو انٹرنیٹ کے ساتھ ”\u2066npm run content\u2069“ چلائیں اور دوبارہ بنائیں۔',
+  },
+
+  devotionCredits: {
+    hadith: (version) => ({
+      title: 'HadeethEnc.com',
+      detail: `احادیث، ان کے انگریزی ترجمے، درجے اور شرح، کسی تبدیلی کے بغیر۔ ورژن ${version}۔`,
+    }),
+    duas: { title: 'دعا و ذکر، از Fitrahive', detail: 'دعائیں اور اذکار۔ ایم آئی ٹی لائسنس۔' },
+    riyad: {
+      title: 'احمد باسط کا hadith-json',
+      detail: 'شبِ قدر کی دعا کا عربی متن، ریاض الصالحین سے',
+    },
+    recordings: {
+      title: 'اسمائے حسنیٰ کی ریکارڈنگز',
+      detail:
+        'محمد صادق، مرزا عابد علی بیگ اور گرافک جنکشن، ویکی میڈیا کامنز سے۔ لائسنس \u2066CC BY-SA 4.0\u2069۔ آواز کی بلندی یکساں کی گئی ہے۔',
+    },
+    modelWritten: {
+      title: 'ماڈل کے لکھے ہوئے حصے',
+      detail:
+        'اسمائے حسنیٰ، تسبیح کے اذکار اور چار دعاؤں کے معنی اور تلفظ، اور تمام دعاؤں کے عنوان مصنوعی ذہانت کے ایک ماڈل نے لکھے ہیں۔ دعاؤں، روزے کی احادیث اور آج کی حدیث کا انتخاب بھی اسی نے کیا ہے۔',
+    },
+  },
+};

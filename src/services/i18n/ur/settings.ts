@@ -1,0 +1,75 @@
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  language: {
+    title: 'زبان',
+    failed: 'یہ زبان لوڈ نہیں ہو سکی۔ انٹرنیٹ دیکھ لیں، پھر ایپ دوبارہ کھولیں۔',
+    note: 'ایپ کے ترجمے مصنوعی ذہانت کے ماڈل نے لکھے ہیں، اور اہلِ زبان نے ابھی نہیں پڑھے۔ احادیث اور دعاؤں کے معنی انگریزی میں ہیں۔',
+    digits: 'ہندسے',
+    mealWord: 'صبح صادق سے پہلے کا کھانا',
+  },
+
+  settings: {
+    title: 'ترتیبات',
+    methodAt: (place) => `${place} کے لیے طریقہ`,
+    asrSchool: 'عصر کا مسلک',
+    asrSchools: {
+      standard: { title: 'جمہور', detail: 'شافعی، مالکی اور حنبلی: عصر جلدی' },
+      hanafi: { title: 'حنفی', detail: 'عصر دیر سے، جنوبی ایشیا میں رائج' },
+    },
+    highLatRule: 'بلند عرض بلد کا اصول',
+    highLatNote: 'صرف ان دنوں کے لیے جب فجر یا عشاء کے لیے کافی اندھیرا نہیں ہوتا۔',
+    highLatRules: {
+      angle: { title: 'زاویے سے', detail: 'ہر درجے کے لیے رات کا ساٹھواں حصہ' },
+      middle: { title: 'آدھی رات', detail: 'فجر سب سے جلدی، عشاء سب سے دیر سے' },
+      seventh: { title: 'رات کا ساتواں حصہ', detail: 'فجر سب سے دیر سے، عشاء سب سے جلدی' },
+    },
+    display: 'گھڑی اور کیلنڈر',
+    calendar: 'ہجری کیلنڈر',
+    calendars: {
+      tabular: { title: 'جدولی', detail: 'حسابی کیلنڈر' },
+      ummAlQura: { title: 'ام القریٰ', detail: 'سعودی عرب کا، اکثر خلیجی ملکوں میں بھی رائج' },
+    },
+    clock24: '24 گھنٹے کی گھڑی',
+    azanSound: 'اذان کی آواز',
+    azanSounds: {
+      full: { title: 'مکمل اذان', detail: 'تقریباً ڈیڑھ منٹ۔ فجر میں مختصر اذان چلتی ہے۔' },
+      short: { title: 'مختصر اذان', detail: 'شروع کا آدھا منٹ' },
+      chime: { title: 'ہلکی گھنٹی', detail: 'تین دھیمے سُر' },
+    },
+    fullAzanOnIos: 'آئی فون زیادہ سے زیادہ 30 سیکنڈ چلاتا ہے، اس لیے الرٹ میں مختصر اذان چلتی ہے۔',
+    noRecording: 'اس ورژن میں اذان کی ریکارڈنگ نہیں، اس لیے اس کی جگہ ہلکی گھنٹی بجتی ہے۔',
+    preview: (name) => `${name} سنیں`,
+    stopPreview: (name) => `${name} روکیں`,
+    previewFailed: 'آواز نہیں چل سکی۔',
+    search: 'مقام کی تلاش',
+    searchUrl: 'تلاش کی سروس کا پتا',
+    searchUrlHint:
+      'کوئی بھی Nominatim سرور۔ اسے آپ کی تلاش کے الفاظ، اور تقریباً 1 کلومیٹر کے اندازے سے جی پی ایس لوکیشن بھیجی جاتی ہے۔',
+    searchUrlReset: 'اصل پتا بحال کریں',
+    credits: 'اظہارِ تشکر',
+    creditList: {
+      azan: {
+        title: '”اذان - مسلمانوں کی نماز کی پکار“',
+        detail: 'از عاقب عزیز، ویکی میڈیا کامنز۔ مختصر اذان اسی سے لی گئی ہے۔',
+      },
+      azanLicence: { title: 'CC BY-SA 4.0', detail: 'ریکارڈنگ اور اس کے مختصر حصے کا لائسنس' },
+      places: {
+        title: 'معاونینِ \u2066© OpenStreetMap\u2069',
+        detail: 'مقام کی تلاش بذریعہ Nominatim، اور ٹائم زون کی حدود۔ اوپن ڈیٹابیس لائسنس۔',
+      },
+      towns: {
+        title: 'GeoNames',
+        detail: 'صرف 15,000 یا زیادہ آبادی کے شہر۔ لائسنس \u2066CC BY 4.0\u2069۔',
+      },
+      cldr: { title: 'یونیکوڈ CLDR', detail: 'ممالک، ہفتے اور جمع کے صیغے۔ یونیکوڈ لائسنس۔' },
+      sun: { title: 'Astronomy Engine', detail: 'سورج کا مقام۔ ایم آئی ٹی لائسنس۔' },
+      zones: {
+        title: 'ٹائم زون ڈیٹابیس، از IANA',
+        detail: 'گھڑی کے قواعد، بذریعہ Moment Timezone',
+      },
+      icons: { title: 'Ionicons', detail: 'آئیکن۔ ایم آئی ٹی لائسنس۔' },
+    },
+    version: (app, zones) => `ورژن \u2066${app}\u2069 · ٹائم زون کے قواعد \u2066${zones}\u2069`,
+  },
+};

@@ -1,0 +1,56 @@
+import type { tasbeeh as english } from '../en/tasbeeh';
+import { plural } from './plural';
+
+export const tasbeeh: typeof english = {
+  tasbeeh: {
+    title: 'تسبیح',
+    detail: 'اپنا ذکر گنیں',
+    recordNames: { dhikrs: 'اذکار', tallies: 'تسبیح کی گنتی', tasbeeh: 'تسبیح کی ترتیبات' },
+    presets: {
+      tasbih: { name: 'سبحان اللہ', meaning: 'اللہ پاک ہے' },
+      tahmid: { name: 'الحمد للہ', meaning: 'سب تعریف اللہ کے لیے ہے' },
+      takbir: { name: 'اللہ اکبر', meaning: 'اللہ سب سے بڑا ہے' },
+      istighfar: { name: 'استغفر اللہ', meaning: 'اللہ سے مغفرت کی دعا ہے' },
+      tahlil: { name: 'لا الٰہ الا اللہ', meaning: 'اللہ کے سوا کوئی معبود نہیں' },
+      glory: { name: 'سبحان اللہ وبحمدہ', meaning: 'اللہ پاک ہے اور اسی کی تعریف ہے' },
+      hawqala: {
+        name: 'لا حول ولا قوۃ الا باللہ',
+        meaning: 'اللہ کی مدد کے بغیر نہ کوئی طاقت ہے نہ قوت',
+      },
+      salawat: { name: 'درود شریف', meaning: 'اے اللہ، محمد ﷺ اور آلِ محمد پر رحمت نازل فرما' },
+    },
+    round: 'نماز کے بعد کی تسبیح',
+    roundDetail: '33 بار، 33 بار اور 34 بار، خود آگے بڑھتی ہے',
+
+    number: (count) => `${count}`,
+    ofTarget: (target) => `${target} میں سے`,
+    start: 'یہاں کہیں بھی چھوئیں',
+    part: (part, parts) => `${parts} میں سے حصہ ${part}`,
+    reached: (times) => plural(times, { one: 'ہدف پورا ہوا', other: `ہدف ${times} بار پورا ہوا` }),
+    allTime: (total) => `اب تک: ${total}`,
+    undo: 'واپس لیں',
+    reset: 'صفر کریں',
+    resetTitle: 'گنتی صفر کر دیں؟',
+    resetMessage: 'گنتی 0 ہو جائے گی۔ اب تک کا مجموعہ باقی رہے گا۔',
+
+    choose: 'ذکر چنیں',
+    progress: (count, target) => `${target} میں سے ${count}`,
+    tick: 'ہر بار چھونے پر وائبریشن',
+    tickDetail: 'ہدف پر وائبریشن ہمیشہ ہوتی ہے، اور زیادہ زور سے۔',
+    add: 'اپنا ذکر لکھیں',
+    full: (limit) => `آپ کے اپنے اذکار کی حد ${limit} ہے۔ نیا شامل کرنے کے لیے ایک حذف کریں۔`,
+    edit: (name) => `${name} میں ترمیم کریں`,
+    newTitle: 'نیا ذکر',
+    editTitle: 'ذکر میں ترمیم',
+    name: 'نام یا الفاظ',
+    nameMissing: 'الفاظ لکھیں، یا ان کا کوئی نام۔',
+    arabic: 'عربی (اختیاری)',
+    target: 'ہدف',
+    targetHint: (max) => `1 سے ${max} تک`,
+    targetInvalid: (max) => `1 سے ${max} تک کوئی پورا عدد لکھیں۔`,
+    save: 'محفوظ کریں',
+    delete: 'حذف کریں',
+    deleteTitle: (name) => `کیا ”${name}“ حذف کر دیں؟`,
+    deleteMessage: 'اس کی گنتی اور اب تک کا مجموعہ بھی حذف ہو جائے گا۔',
+  },
+};
