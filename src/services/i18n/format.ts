@@ -131,17 +131,20 @@ export function splitDuration(milliseconds: number): Duration {
   };
 }
 
+/** A browser takes a line's direction from its first letter, even one that is isolated. */
+const RIGHT_TO_LEFT = '\u200f';
+
 /** Keeps a name that runs the other way from reordering the sentence around it. */
 export function isolate(text: string): string {
   const line = oneLine(text);
-  const mayDiffer = isRightToLeft() || /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line);
   // With no letter to go by, as in coordinates, the mark reads it from the left.
-  return mayDiffer ? `\u2068${line}\u2069` : line;
+  if (isRightToLeft()) return `${RIGHT_TO_LEFT}\u2068${line}\u2069`;
+  return /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line) ? `\u2068${line}\u2069` : line;
 }
 
 /** Keeps a sign before its number, and a pair in its order, within a right-to-left sentence. */
 export function leftToRight(text: string): string {
-  return isRightToLeft() ? `\u2066${text}\u2069` : text;
+  return isRightToLeft() ? `${RIGHT_TO_LEFT}\u2066${text}\u2069` : text;
 }
 
 /** "7:04:09" */

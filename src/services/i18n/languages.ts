@@ -32,6 +32,19 @@ const TABLE = {
     lineScale: 1.1,
     load: () => withDates('ar', import('./ar')),
   },
+  ur: {
+    name: 'اردو',
+    direction: 'rtl',
+    lineScale: 1.2,
+    load: () => withDates('ur', import('./ur')),
+  },
+  bn: {
+    name: 'বাংলা',
+    direction: 'ltr',
+    lineScale: 1.1,
+    prefersOwnDigits: true,
+    load: () => withDates('bn', import('./bn')),
+  },
 } satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof TABLE;

@@ -60,6 +60,7 @@ export const settings: typeof english = {
       },
       towns: { title: 'GeoNames', detail: 'অন্তত 15,000 জনসংখ্যার শহরগুলো। CC BY 4.0।' },
       cldr: { title: 'ইউনিকোড সিএলডিআর', detail: 'দেশ, সপ্তাহ ও বহুবচন। ইউনিকোড লাইসেন্স।' },
+      magnetism: { title: 'বিশ্ব চৌম্বক মডেল', detail: 'প্রকৃত উত্তর, magvar-এর মাধ্যমে' },
       sun: { title: 'অ্যাস্ট্রোনমি ইঞ্জিন', detail: 'সূর্যের অবস্থান। এমআইটি লাইসেন্স।' },
       zones: { title: 'আইএএনএ টাইম জোন ডেটাবেস', detail: 'ঘড়ির নিয়ম, মোমেন্ট টাইমজোনের মাধ্যমে' },
       icons: { title: 'Ionicons', detail: 'আইকন। এমআইটি লাইসেন্স।' },

@@ -1,1 +1,1 @@
-export const mosque = {};
+export { mosque } from '../en/mosque';

@@ -63,6 +63,7 @@ export const settings: typeof english = {
         detail: 'صرف 15,000 یا زیادہ آبادی کے شہر۔ لائسنس \u2066CC BY 4.0\u2069۔',
       },
       cldr: { title: 'یونیکوڈ CLDR', detail: 'ممالک، ہفتے اور جمع کے صیغے۔ یونیکوڈ لائسنس۔' },
+      magnetism: { title: 'عالمی مقناطیسی ماڈل', detail: 'حقیقی شمال، بذریعہ magvar' },
       sun: { title: 'Astronomy Engine', detail: 'سورج کا مقام۔ ایم آئی ٹی لائسنس۔' },
       zones: {
         title: 'ٹائم زون ڈیٹابیس، از IANA',
