@@ -132,7 +132,8 @@ class Trial {
       case 'deny':
       case 'allow':
         phone.notifee.setPermission(mishap === 'deny' ? 'denied' : 'granted');
-        await phone.wait(0);
+        // The library reports it a second later.
+        await phone.wait(1001);
         if ((await this.survived()) && phone.isAndroid && sleeper.choices.length === 1)
           sleeper.chose(sleeper.choices[0], true);
         return;

@@ -190,3 +190,25 @@ test('only what must be heard on its minute is an alarm clock', async () => {
     false,
   ]);
 });
+
+test('an alarm that was blocked seconds before notifications are allowed still rings', async () => {
+  const phone = await openedOnce(SEHRI_ON, '2027-02-12 22:00');
+  phone.notifee.permission = 'denied';
+  await phone.runUntil(thatMorning('04:54:04'));
+  phone.notifee.setPermission('granted');
+  await phone.wait();
+  await phone.runUntil(thatMorning('09:00'));
+  expect(phone.rings('sehri')).toEqual([thatMorning('04:54:15')]);
+});
+
+test('damage does not bring back the repeats of a sehri end that has since moved earlier', async () => {
+  const phone = await openedOnce(SEHRI_ON, '2027-02-12 22:00');
+  await phone.runUntil(thatMorning('04:55'));
+  await phone.open();
+  require('../../src/services/places/placeMethod').setOffset('fajr', -10);
+  await phone.wait();
+  await phone.kill();
+  phone.disk.entries.bells = '';
+  await phone.runUntil(thatMorning('09:00'));
+  expect(phone.rings('repeat')).toEqual(['05:00', '05:06', '05:09'].map(thatMorning));
+});

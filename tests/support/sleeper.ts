@@ -52,17 +52,19 @@ export class Sleeper {
     const now = Date.now();
     const leavesNoTime =
       this.end < endBefore && this.end < (wasHeard ? now : this.heldAt()) + NOTICE_NEEDED;
+    // Android still lists what it could not show. On iOS that looks the same as a ring.
+    if (this.promise === 'blocked' && !this.phone.isAndroid) return;
     if (!this.covers(choices) || leavesNoTime) this.promise = 'none';
     else if (wasHeard && this.phone.notifee.permission === 'granted') {
-      // Android still lists what it could not show, so the app can make up for it.
-      const canMakeUp = this.promise === 'blocked' && this.phone.isAndroid;
+      const canMakeUp = this.promise === 'blocked';
       if (now + NOTICE_NEEDED < (canMakeUp ? this.end : this.alarmAt)) this.promise = 'made';
     }
   }
 
   /** The system cannot ring from now until `until`. */
   blockedUntil(until) {
-    if (this.promise === 'made' && this.heldAt() <= until) this.promise = 'blocked';
+    if (this.heldAt() <= until && (this.promise === 'made' || !this.phone.isAndroid))
+      this.promise = 'blocked';
   }
 
   /** Judges every delivery since the last call. */

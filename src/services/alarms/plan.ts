@@ -14,7 +14,8 @@ import type { AlarmInputs } from './inputs';
 import { alertsIn, forbidsNotices } from './status';
 import { worded } from './wording';
 
-const LATENESS = { exact: 10 * SECOND, inexact: HOUR };
+/** Past this, a notice that is still listed was blocked or never armed. */
+const LATENESS = { exact: SECOND, inexact: HOUR };
 
 /** What one sync knows of the moment that it runs in. */
 export type Run = {

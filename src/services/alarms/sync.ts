@@ -1,6 +1,6 @@
 import { byTime } from '../core/notices';
 import type { Alert, Sound } from '../core/notices';
-import { findRung, keepingSet, observed } from '../core/ringLog';
+import { findRung, narrowedTo, observed } from '../core/ringLog';
 import type { Entry } from '../core/ringLog';
 import { gapsIn, setUntil } from '../core/runOut';
 import { isKnownZone } from '../core/zones';
@@ -90,8 +90,8 @@ async function reconcile(): Promise<Partial<AlarmStatus>> {
   const wanted = wantedNotices(inputs, { now: Date.now(), phoneZone, obstacles, pending, log });
 
   // The log lists an alert as set only while it is: a kill between the two can then only ring more.
-  const staying = new Set(alertsIn([...wanted.toSet, ...wanted.untouched]).map(({ id }) => id));
-  await changeLog((stored) => keepingSet(observe(stored), staying));
+  const staying = alertsIn([...wanted.toSet, ...wanted.untouched]);
+  await changeLog((stored) => narrowedTo(observe(stored), staying));
   await applyPlan(pending, wanted);
   const listed = await notifications.pending();
   await changeLog(observing(listed, []));

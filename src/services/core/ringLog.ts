@@ -41,13 +41,23 @@ export function observed(log: Entry[], { now, held, shown }: Evidence): Entry[] 
   return [...rung, ...held.filter(isLogged).map((alert): Entry => ({ ...alert, state: 'set' }))];
 }
 
-/** For alerts about to be cancelled, whose going would otherwise count as a ring. */
-export function keepingSet(log: Entry[], ids: Set<string>): Entry[] {
-  return log.filter(({ state, id }) => state !== 'set' || ids.has(id));
+/**
+ * Drops what is about to be cancelled, whose going would otherwise count as a ring. A ring keeps
+ * the deadline of its repeats, or none, since they are planned from here while records are damaged.
+ */
+export function narrowedTo(log: Entry[], wanted: Alert[]): Entry[] {
+  const ids = new Set(wanted.map(({ id }) => id));
+  const repeats = wanted.filter(({ kind }) => kind === 'repeat');
+  return log.flatMap((entry) => {
+    if (entry.state === 'set') return ids.has(entry.id) ? entry : [];
+    const repeat = repeats.find((alert) => isSameRing(entry, alert));
+    return { ...entry, eventAt: (repeat ?? entry).eventAt, staleAt: repeat?.staleAt ?? entry.at };
+  });
 }
 
 /** An answer to a repeat is an answer to the ring that it repeats. */
 export function answered(log: Entry[], alert: Alert, answer: Answer): Entry[] {
   const known = log.find((entry) => isSameRing(entry, alert) && entry.state !== 'set');
-  return [{ ...(known ?? alert), ...answer }, ...log.filter((entry) => entry !== known)];
+  const entry = { ...(known ?? alert), staleAt: alert.staleAt, ...answer };
+  return [entry, ...log.filter((other) => other !== known)];
 }
