@@ -212,3 +212,11 @@ test('damage does not bring back the repeats of a sehri end that has since moved
   await phone.runUntil(thatMorning('09:00'));
   expect(phone.rings('repeat')).toEqual(['05:00', '05:06', '05:09'].map(thatMorning));
 });
+
+test('the sehri channel takes its name from the app’s language, and keeps its sound', async () => {
+  const phone = await openedOnce(SEHRI_ON, '2027-02-12 22:00');
+  expect(phone.notifee.channels.get('sehri-v1')).toMatchObject({
+    name: 'Sehri alarm',
+    soundURI: 'raw/sehri',
+  });
+});

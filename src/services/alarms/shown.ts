@@ -29,12 +29,8 @@ function loopsTooLong(notice: ShownNotice): boolean {
 export async function withdrawUntimely(): Promise<ShownNotice[]> {
   const shown = await notifications.shown();
   const now = Date.now();
-  await Promise.allSettled(
-    shown.map(async (notice) => {
-      if (isUntimely(notice, now)) await notifications.withdraw(notice.id);
-      else if (loopsTooLong(notice)) await notifications.show({ ...notice, at: now });
-    }),
-  );
+  const untimely = shown.filter((notice) => isUntimely(notice, now));
+  await Promise.allSettled(untimely.map(({ id }) => notifications.withdraw(id)));
   return shown;
 }
 
@@ -54,8 +50,12 @@ export async function findRinging(log: Entry[]): Promise<ShownNotice | undefined
   const shown = await notifications.shown();
   const now = Date.now();
   const answered = shown.filter((notice) => wakes(notice) && isAnswered(notice, log));
-  await Promise.allSettled(answered.map(({ id }) => notifications.withdraw(id)));
-  return shown
-    .filter((notice) => !answered.includes(notice) && awaitsStop(notice, now))
+  const left = shown.filter((notice) => !answered.includes(notice) && !isUntimely(notice, now));
+  await Promise.allSettled([
+    ...answered.map(({ id }) => notifications.withdraw(id)),
+    ...left.filter(loopsTooLong).map((notice) => notifications.show({ ...notice, at: now })),
+  ]);
+  return left
+    .filter((notice) => awaitsStop(notice, now))
     .sort((a, b) => Number(wakes(b)) - Number(wakes(a)) || b.shownAt - a.shownAt)[0];
 }

@@ -6,6 +6,7 @@ import { isReminder } from '../core/notices';
 import type { Alert, Notice } from '../core/notices';
 import { clocksDiffer, dateIn } from '../core/zones';
 import type { SystemNotice } from '../device/noticeTypes';
+import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { formatLink } from '../links';
@@ -58,5 +59,6 @@ export function worded(notice: Notice, reader: Reader): SystemNotice {
   const [title, ...details] = linesOf(first, reader);
   const lines = [...details, ...others.flatMap((alert) => linesOf(alert, reader))];
   const facts = [...new Set([...lines, ...whereOf(first, reader)])].filter((one) => one !== title);
-  return { ...notice, title, body: strings().facts(facts), link: linkOf(first) };
+  const body = withDigits(strings().facts(facts));
+  return { ...notice, title: withDigits(title), body, link: linkOf(first) };
 }

@@ -1,4 +1,5 @@
 import notifee, { AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
+import { SOUNDS } from '../core/notices';
 import type { Sound } from '../core/notices';
 import { strings } from '../i18n/language';
 import { SOUND_FILES } from './soundFiles';
@@ -12,11 +13,16 @@ export const CHANNEL_IDS: Record<Sound, string> = {
   silent: 'silent-v1',
 };
 
+/** Making a channel again changes only its name, which so follows the language. */
 export async function createChannels(sounds: Sound[]): Promise<void> {
+  const existing = (await notifee.getChannels()).map(({ id }) => id);
   await notifee.createChannels(
-    sounds
-      // SehriChannel.kt makes this one, because the library cannot ask for alarm audio.
-      .filter((sound) => sound !== 'sehri')
+    SOUNDS
+      // Only SehriChannel.kt may make the sehri one, because the library cannot ask for alarm audio.
+      .filter(
+        (sound) =>
+          existing.includes(CHANNEL_IDS[sound]) || (sound !== 'sehri' && sounds.includes(sound)),
+      )
       .map((sound) => ({
         id: CHANNEL_IDS[sound],
         name: strings().channels[sound],

@@ -200,11 +200,13 @@ export class FakeNotifee {
       },
       // A channel's sound and importance are fixed when it is first made.
       createChannels: async (channels) => {
-        for (const channel of channels.filter(({ id }) => !this.channels.has(id))) {
+        for (const channel of channels) {
           this.channels.set(channel.id, {
             ...channel,
             blocked: false,
             soundURI: channel.sound && `raw/${channel.sound}`,
+            ...this.channels.get(channel.id),
+            name: channel.name,
           });
         }
       },
