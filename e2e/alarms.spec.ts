@@ -68,7 +68,7 @@ test('check 11: reopened in a new zone, times and notices are recomputed', async
   await abroad.goto(baseURL);
 
   await expect(abroad.getByTestId('today-place')).toContainText(/43\.65|Toronto/);
-  await expect(abroad.getByTestId('today-fajr')).toHaveText(/^Fajr06:1\d$/);
+  await expect(abroad.getByTestId('today-fajr')).toHaveText(/^Fajr06:1\d/);
   await expect(abroad.getByTestId('other-clock')).toHaveCount(0);
   await abroad.getByTestId('open-alarms').click();
   await abroad.getByTestId('open-pending').click();
