@@ -1,0 +1,78 @@
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  language: {
+    title: 'Bahasa',
+    failed: 'Bahasa itu tidak bisa dimuat. Periksa koneksi, lalu muat ulang aplikasi.',
+    note: 'Terjemahan aplikasi ini ditulis model AI dan belum diperiksa penutur asli. Arti hadis dan doa ditampilkan dalam bahasa Inggris.',
+    digits: 'Angka',
+    mealWord: 'Makan sebelum fajar',
+  },
+
+  settings: {
+    title: 'Pengaturan',
+    methodAt: (place) => `Metode untuk ${place}`,
+    asrSchool: 'Mazhab Asar',
+    asrSchools: {
+      standard: { title: 'Standar', detail: 'Syafii, Maliki, dan Hambali: Asar lebih awal' },
+      hanafi: { title: 'Hanafi', detail: 'Asar lebih lambat, lazim di Asia Selatan' },
+    },
+    highLatRule: 'Aturan lintang tinggi',
+    highLatNote: 'Hanya dipakai pada hari ketika langit tidak cukup gelap untuk Subuh atau Isya.',
+    highLatRules: {
+      angle: { title: 'Menurut sudut', detail: '1/60 malam untuk tiap derajat' },
+      middle: { title: 'Pertengahan malam', detail: 'Subuh paling awal dan Isya paling lambat' },
+      seventh: { title: 'Sepertujuh malam', detail: 'Subuh paling lambat dan Isya paling awal' },
+    },
+    display: 'Jam dan kalender',
+    calendar: 'Kalender Hijriah',
+    calendars: {
+      tabular: { title: 'Hisab urfi', detail: 'Kalender aritmetika' },
+      ummAlQura: {
+        title: 'Ummul Qura',
+        detail: 'Kalender Arab Saudi dan sebagian besar negara Teluk',
+      },
+    },
+    clock24: 'Format 24 jam',
+    azanSound: 'Suara azan',
+    azanSounds: {
+      full: {
+        title: 'Azan lengkap',
+        detail: 'Sekitar satu setengah menit. Subuh memakai yang singkat.',
+      },
+      short: { title: 'Azan singkat', detail: 'Setengah menit pertama' },
+      chime: { title: 'Denting', detail: 'Tiga nada lembut' },
+    },
+    fullAzanOnIos: 'iPhone memutar paling lama 30 detik, jadi pengingat memakai azan singkat.',
+    noRecording: 'Versi ini tidak memuat rekaman azan, jadi diganti denting.',
+    preview: (name) => `Putar ${name}`,
+    stopPreview: (name) => `Hentikan ${name}`,
+    previewFailed: 'Suara tidak bisa diputar.',
+    search: 'Pencarian lokasi',
+    searchUrl: 'Alamat layanan pencarian',
+    searchUrlHint:
+      'Server Nominatim mana pun. Server itu menerima apa yang Anda cari, dan posisi GPS yang dibulatkan sekitar 1 km.',
+    searchUrlReset: 'Pakai alamat bawaan',
+    credits: 'Sumber dan lisensi',
+    creditList: {
+      azan: {
+        title: '“The Adhan - Muslim Call to Prayer”',
+        detail: 'Oleh Aaqib Azeez, Wikimedia Commons. Azan singkat dipotong dari rekaman ini.',
+      },
+      azanLicence: { title: 'CC BY-SA 4.0', detail: 'Lisensi rekaman dan potongannya' },
+      places: {
+        title: '© Kontributor OpenStreetMap',
+        detail: 'Pencarian lokasi oleh Nominatim, dan batas zona. Lisensi Open Database.',
+      },
+      towns: {
+        title: 'GeoNames',
+        detail: 'Kota, hanya yang berpenduduk 15.000 atau lebih. CC BY 4.0.',
+      },
+      cldr: { title: 'Unicode CLDR', detail: 'Negara, pekan, dan bentuk jamak. Lisensi Unicode.' },
+      sun: { title: 'Astronomy Engine', detail: 'Posisi matahari. Lisensi MIT.' },
+      zones: { title: 'Basis data zona waktu IANA', detail: 'Aturan jam, melalui Moment Timezone' },
+      icons: { title: 'Ionicons', detail: 'Ikon. Lisensi MIT.' },
+    },
+    version: (app, zones) => `Versi ${app} · aturan zona ${zones}`,
+  },
+};

@@ -1,0 +1,61 @@
+import type { tasbeeh as english } from '../en/tasbeeh';
+
+export const tasbeeh: typeof english = {
+  tasbeeh: {
+    title: 'Tasbih',
+    detail: 'Hitung zikir Anda',
+    recordNames: { dhikrs: 'zikir', tallies: 'hitungan tasbih', tasbeeh: 'pengaturan tasbih' },
+    presets: {
+      tasbih: { name: 'Subhanallah', meaning: 'Mahasuci Allah' },
+      tahmid: { name: 'Alhamdulillah', meaning: 'Segala puji bagi Allah' },
+      takbir: { name: 'Allahu akbar', meaning: 'Allah Mahabesar' },
+      istighfar: { name: 'Astagfirullah', meaning: 'Aku memohon ampun kepada Allah' },
+      tahlil: { name: 'La ilaha illallah', meaning: 'Tiada tuhan selain Allah' },
+      glory: {
+        name: 'Subhanallahi wa bihamdihi',
+        meaning: 'Mahasuci Allah dan segala puji bagi-Nya',
+      },
+      hawqala: {
+        name: 'La haula wa la quwwata illa billah',
+        meaning: 'Tiada daya dan kekuatan kecuali dengan pertolongan Allah',
+      },
+      salawat: {
+        name: 'Allahumma shalli ‘ala Muhammad wa ‘ala ali Muhammad',
+        meaning: 'Ya Allah, limpahkan selawat kepada Muhammad dan keluarga Muhammad',
+      },
+    },
+    round: 'Seratus zikir setelah salat',
+    roundDetail: '33, 33, dan 34, berganti otomatis',
+
+    number: (count) => `${count}`,
+    ofTarget: (target) => `dari ${target}`,
+    start: 'Ketuk di area ini',
+    part: (part, parts) => `Bagian ${part} dari ${parts}`,
+    reached: (times) => (times === 1 ? 'Target tercapai' : `Target tercapai ${times} kali`),
+    allTime: (total) => `Total: ${total}`,
+    undo: 'Urungkan',
+    reset: 'Reset',
+    resetTitle: 'Reset hitungan?',
+    resetMessage: 'Hitungan kembali ke 0. Total keseluruhan tetap.',
+
+    choose: 'Pilih zikir',
+    progress: (count, target) => `${count} dari ${target}`,
+    tick: 'Getar tiap ketukan',
+    tickDetail: 'Saat target tercapai selalu bergetar, dan lebih kuat.',
+    add: 'Tambah zikir',
+    full: (limit) => `Anda bisa menyimpan ${limit} zikir sendiri. Hapus satu untuk menambah lagi.`,
+    edit: (name) => `Ubah ${name}`,
+    newTitle: 'Zikir baru',
+    editTitle: 'Ubah zikir',
+    name: 'Nama atau bacaan',
+    nameMissing: 'Masukkan bacaan, atau namanya.',
+    arabic: 'Teks Arab (opsional)',
+    target: 'Target',
+    targetHint: (max) => `Dari 1 sampai ${max}`,
+    targetInvalid: (max) => `Masukkan bilangan bulat dari 1 sampai ${max}.`,
+    save: 'Simpan',
+    delete: 'Hapus',
+    deleteTitle: (name) => `Hapus ${name}?`,
+    deleteMessage: 'Hitungan dan total keseluruhannya ikut terhapus.',
+  },
+};
