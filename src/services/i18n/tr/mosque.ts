@@ -1,0 +1,3 @@
+import type { mosque as english } from '../en/mosque';
+
+export const mosque: typeof english = {};

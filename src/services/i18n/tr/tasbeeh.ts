@@ -1,0 +1,58 @@
+import type { tasbeeh as english } from '../en/tasbeeh';
+
+export const tasbeeh: typeof english = {
+  tasbeeh: {
+    title: 'Zikirmatik',
+    detail: 'Zikirlerinizi sayın',
+    recordNames: { dhikrs: 'zikirler', tallies: 'zikir sayıları', tasbeeh: 'zikirmatik ayarları' },
+    presets: {
+      tasbih: { name: 'Sübhanallah', meaning: 'Allah her eksiklikten uzaktır' },
+      tahmid: { name: 'Elhamdülillah', meaning: 'Hamd Allah’a mahsustur' },
+      takbir: { name: 'Allahü ekber', meaning: 'Allah en büyüktür' },
+      istighfar: { name: 'Estağfirullah', meaning: 'Allah’tan bağışlanma dilerim' },
+      tahlil: { name: 'Lâ ilâhe illallah', meaning: 'Allah’tan başka ilah yoktur' },
+      glory: { name: 'Sübhanallahi ve bihamdihi', meaning: 'Allah’ı hamd ile tesbih ederim' },
+      hawqala: {
+        name: 'Lâ havle ve lâ kuvvete illâ billah',
+        meaning: 'Güç ve kuvvet ancak Allah’tandır',
+      },
+      salawat: {
+        name: 'Allahümme salli alâ Muhammedin ve alâ âli Muhammed',
+        meaning: 'Allah’ım, Muhammed’e ve Muhammed’in ailesine salât eyle',
+      },
+    },
+    round: 'Namaz sonrası yüz tesbih',
+    roundDetail: '33, 33 ve 34; kendiliğinden ilerler',
+
+    number: (count) => `${count}`,
+    ofTarget: (target) => `hedef ${target}`,
+    start: 'Bu alana dokunun',
+    part: (part, parts) => `Bölüm ${part} / ${parts}`,
+    reached: (times) => (times === 1 ? 'Hedefe ulaşıldı' : `Hedefe ${times} kez ulaşıldı`),
+    allTime: (total) => `Toplam: ${total}`,
+    undo: 'Geri al',
+    reset: 'Sıfırla',
+    resetTitle: 'Sayaç sıfırlansın mı?',
+    resetMessage: 'Sayaç sıfıra döner. Genel toplam korunur.',
+
+    choose: 'Zikir seç',
+    progress: (count, target) => `${count} / ${target}`,
+    tick: 'Her dokunuşta titret',
+    tickDetail: 'Hedefte her zaman ve daha güçlü titrer.',
+    add: 'Zikir ekle',
+    full: (limit) => `En çok ${limit} zikir ekleyebilirsiniz. Yenisi için birini silin.`,
+    edit: (name) => `Düzenle: ${name}`,
+    newTitle: 'Yeni zikir',
+    editTitle: 'Zikri düzenle',
+    name: 'Adı veya sözleri',
+    nameMissing: 'Zikrin sözlerini ya da bir ad girin.',
+    arabic: 'Arapçası (isteğe bağlı)',
+    target: 'Hedef',
+    targetHint: (max) => `1 ile ${max} arası`,
+    targetInvalid: (max) => `1 ile ${max} arasında bir tam sayı girin.`,
+    save: 'Kaydet',
+    delete: 'Sil',
+    deleteTitle: (name) => `${name} silinsin mi?`,
+    deleteMessage: 'Sayacı ve genel toplamı da silinir.',
+  },
+};
