@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { I18nManager, Text } from 'react-native';
+import { Text } from 'react-native';
 import type { TextStyle } from 'react-native';
 import { useStore } from 'zustand';
+import { useDirection } from '../../contexts/language';
 import { FONTS } from '../../services/library/fontFiles';
 import type { Face } from '../../services/library/fontFiles';
 import { fontStates, loadFont } from '../../services/library/fonts';
 import { useColors } from '../theme';
 import type { ColorName } from '../theme';
+import { textSide } from '../theme/direction';
 import { MANUAL_TEXT_SCALE } from '../theme/textScale';
 
 const MAX_SCALE = 1.5;
@@ -30,6 +32,7 @@ type Props = {
 export function ArabicText(props: Props): ReactElement {
   const { face = 'naskh', size = 24, color = 'text', lang = 'ar', testID = 'arabic' } = props;
   const colors = useColors();
+  const side = textSide('rtl', useDirection());
   const font = useStore(fontStates, (states) => states[face]);
   useEffect(() => void loadFont(face), [face]);
 
@@ -45,8 +48,7 @@ export function ArabicText(props: Props): ReactElement {
     paddingBottom: Math.ceil(fontSize * below),
     paddingHorizontal: Math.ceil(fontSize / 8),
     writingDirection: 'rtl',
-    // A phone swaps left and right when the interface is right to left.
-    textAlign: props.centered ? 'center' : I18nManager.isRTL ? 'left' : 'right',
+    textAlign: props.centered ? 'center' : side,
   };
   const text = { style, lang, accessibilityLanguage: lang, maxFontSizeMultiplier: MAX_SCALE };
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { I18nManager } from 'react-native';
+import { useDirection } from '../../contexts/language';
 import type { Translation } from '../../services/core/quranOutline';
 import { Text } from '../plain/Text';
 import { typeScale } from '../theme';
 import type { ColorName } from '../theme';
+import { textSide } from '../theme/direction';
 import { MANUAL_TEXT_SCALE } from '../theme/textScale';
 import { ArabicText } from './ArabicText';
 
@@ -22,6 +23,7 @@ type Props = {
 /** Runs in its own language's direction, whatever the interface's. */
 export function TranslationText(props: Props): ReactElement {
   const { language, size = typeScale.body.size, testID = 'translation', ...text } = props;
+  const side = textSide('ltr', useDirection());
   if (language === 'ur')
     return <ArabicText lang="ur" size={size * URDU_SCALE} testID={testID} {...text} />;
 
@@ -33,8 +35,9 @@ export function TranslationText(props: Props): ReactElement {
         fontSize,
         lineHeight: Math.round(fontSize * LINE),
         writingDirection: 'ltr',
-        textAlign: I18nManager.isRTL ? 'right' : 'left',
+        textAlign: side,
       }}
+      verbatim
       testID={testID}
       {...spoken}
       {...text}

@@ -38,6 +38,8 @@ const TABLE = {
     lineScale: 1.2,
     load: () => withDates('ur', import('./ur')),
   },
+  id: { name: 'Bahasa Indonesia', direction: 'ltr', load: () => withDates('id', import('./id')) },
+  tr: { name: 'Türkçe', direction: 'ltr', load: () => withDates('tr', import('./tr')) },
   bn: {
     name: 'বাংলা',
     direction: 'ltr',

@@ -39,7 +39,7 @@ export const methods = {
     title: 'Calculation method',
     hint: 'Choose the one whose times match your mosque’s. These are today’s.',
     noTimetable:
-      'This country has no one timetable here, and mosques can differ by half an hour. Compare the times with your mosque’s.',
+      'The app has no national timetable for this country, and mosques can differ by half an hour. Compare the times with your mosque’s.',
     national: 'This is the timetable that most people here follow.',
     likely: 'Likely here',
     others: 'Other methods',

@@ -1,3 +1,1 @@
-import type { mosque as english } from '../en/mosque';
-
-export const mosque: typeof english = {};
+export { mosque } from '../en/mosque';

@@ -69,6 +69,7 @@ export const settings: typeof english = {
         detail: 'Kota, hanya yang berpenduduk 15.000 atau lebih. CC BY 4.0.',
       },
       cldr: { title: 'Unicode CLDR', detail: 'Negara, pekan, dan bentuk jamak. Lisensi Unicode.' },
+      magnetism: { title: 'World Magnetic Model', detail: 'Utara sejati, melalui magvar' },
       sun: { title: 'Astronomy Engine', detail: 'Posisi matahari. Lisensi MIT.' },
       zones: { title: 'Basis data zona waktu IANA', detail: 'Aturan jam, melalui Moment Timezone' },
       icons: { title: 'Ionicons', detail: 'Ikon. Lisensi MIT.' },

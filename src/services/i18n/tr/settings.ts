@@ -70,6 +70,7 @@ export const settings: typeof english = {
         title: 'Unicode CLDR',
         detail: 'Ülkeler, haftalar ve çoğul kuralları. Unicode lisansı.',
       },
+      magnetism: { title: 'Dünya Manyetik Modeli', detail: 'Gerçek kuzey, magvar ile' },
       sun: { title: 'Astronomy Engine', detail: 'Güneşin konumu. MIT lisansı.' },
       zones: {
         title: 'IANA saat dilimi veritabanı',
