@@ -41,7 +41,7 @@ export const quran: typeof english = {
     continueReading: 'متابعة القراءة',
     startReading: 'بدء القراءة',
     earlier: 'حيث توقفت سابقًا',
-    pace: (day, juz) => `أنت في الجزء ${juz}. وبقراءة جزء كل يوم، فوِرد اليوم هو الجزء ${day}.`,
+    pace: (day, juz) => `أنت في الجزء ${juz}. ومن يقرأ جزءًا كل يوم فوِرده اليوم الجزء ${day}.`,
     share: {
       open: (pages, reference) =>
         `لتختم بنهاية الشهر، اقرأ اليوم إلى ${reference}: بقيت ${counted('صفحة واحدة', 'صفحتان', 'صفحات', 'صفحة', 'صفحة')(pages)}.`,

@@ -12,7 +12,7 @@ export const settings: typeof english = {
   settings: {
     title: 'الإعدادات',
     methodAt: (place) => `طريقة الحساب في ${place}`,
-    asrSchool: 'مذهب العصر',
+    asrSchool: 'المذهب في وقت العصر',
     asrSchools: {
       standard: { title: 'الجمهور', detail: 'الشافعي والمالكي والحنبلي: العصر أبكر' },
       hanafi: { title: 'الحنفي', detail: 'العصر متأخر، وهو المعتاد في جنوب آسيا' },
@@ -63,7 +63,7 @@ export const settings: typeof english = {
         detail: 'المدن، مقتصرة على ما سكانه 15 ألفًا فأكثر. رخصة CC BY 4.0.',
       },
       cldr: { title: 'بيانات يونيكود CLDR', detail: 'البلدان والأسابيع وصيغ الجمع. رخصة يونيكود.' },
-      magnetism: { title: 'النموذج المغناطيسي العالمي', detail: 'الشمال الحقيقي، عبر magvar' },
+      magnetism: { title: 'النموذج المغناطيسي العالمي', detail: 'الشمال الجغرافي، عبر magvar' },
       sun: { title: 'مكتبة Astronomy Engine', detail: 'موضع الشمس. رخصة MIT.' },
       zones: { title: 'قاعدة IANA للمناطق الزمنية', detail: 'قواعد التوقيت، عبر Moment Timezone' },
       icons: { title: 'مجموعة Ionicons', detail: 'الأيقونات. رخصة MIT.' },

@@ -30,8 +30,8 @@ export const times: typeof english = {
   today: {
     title: 'اليوم',
     changePlace: (name) => `${name}. تغيير الموقع`,
-    fastOn: (number, day) => `صيام اليوم ${number} · ${day}`,
-    timeToEat: 'المتبقي للسحور',
+    fastOn: (number, day) => `صيام ${number} رمضان · ${day}`,
+    timeToEat: 'ينتهي السحور بعد',
     sehriOver: 'انتهى السحور. الإفطار بعد',
     imsakBefore: (fajr) => `الإمساك · الفجر الساعة ${fajr}`,
     sehriEnded: 'انتهى السحور',
