@@ -56,7 +56,7 @@ export const methods: typeof english = {
     ishaAngle: 'এশার কোণ',
     ishaMinutes: 'মাগরিবের কত মিনিট পরে',
     ishaByInterval: 'ঘড়ি ধরে এশা',
-    ishaByIntervalDetail: 'মাগরিবের নির্দিষ্ট সময় পরে',
+    ishaByIntervalDetail: 'মাগরিবের পর নির্দিষ্ট ব্যবধানে',
     earlier: (name) => `${name} আরও আগে করুন`,
     later: (name) => `${name} আরও পরে করুন`,
     offerTitle: 'আপনার দেশের সময়সূচি এখন অ্যাপে আছে',

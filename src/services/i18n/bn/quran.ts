@@ -50,10 +50,10 @@ export const quran: typeof english = {
 
     lists: { label: 'তালিকার ধরন', surahs: 'সূরা', juz: 'পারা' },
     search: 'কুরআনে খুঁজুন',
-    searchExample: 'ইয়াসিন, 2:255 বা যেকোনো শব্দ',
+    searchExample: 'Yasin, 2:255 বা যেকোনো শব্দ',
     clearSearch: 'খোঁজার ঘর খালি করুন',
     found: (count) => `${count}টি আয়াতে এই শব্দগুলো আছে`,
-    nothingFound: 'কিছু পাওয়া যায়নি। কম শব্দ, সূরার নাম বা 2:255-এর মতো নম্বর লিখে দেখুন।',
+    nothingFound: 'কিছু পাওয়া যায়নি। কম শব্দ, ইংরেজি হরফে সূরার নাম বা 2:255-এর মতো নম্বর লিখে দেখুন।',
 
     placeKept: 'আপনার পড়ার জায়গা আগের মতোই আছে।',
     readFromHere: 'এখান থেকে পড়ুন',
