@@ -48,7 +48,7 @@ export const methods: typeof english = {
     imsakMinutes: 'فجر سے کتنے منٹ پہلے',
     imsakNone: (fajr) => `سحری فجر پر ختم ہوتی ہے، ${fajr}`,
     imsakAt: (imsak, fajr) => `ختمِ سحری ${imsak} · فجر ${fajr}`,
-    imsakLess: 'سحری ایک منٹ بعد ختم کریں',
+    imsakLess: 'سحری ایک منٹ دیر سے ختم کریں',
     imsakMore: 'سحری ایک منٹ پہلے ختم کریں',
     imsakReset: 'اس طریقے کا اپنا امساک رکھیں',
     degrees: (angle) => `\u2066${angle}°\u2069`,

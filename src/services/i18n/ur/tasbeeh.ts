@@ -23,11 +23,11 @@ export const tasbeeh: typeof english = {
     roundDetail: '33 بار، 33 بار اور 34 بار، خود آگے بڑھتی ہے',
 
     number: (count) => `${count}`,
-    ofTarget: (target) => `${target} میں سے`,
+    ofTarget: (target) => `ہدف ${target}`,
     start: 'یہاں کہیں بھی چھوئیں',
     part: (part, parts) => `${parts} میں سے حصہ ${part}`,
     reached: (times) => plural(times, { one: 'ہدف پورا ہوا', other: `ہدف ${times} بار پورا ہوا` }),
-    allTime: (total) => `اب تک: ${total}`,
+    allTime: (total) => `اب تک کا مجموعہ: ${total}`,
     undo: 'واپس لیں',
     reset: 'صفر کریں',
     resetTitle: 'گنتی صفر کر دیں؟',

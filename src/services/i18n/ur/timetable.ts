@@ -46,7 +46,7 @@ export const timetable: typeof english = {
   hijriAdjust: {
     label: 'ہجری تاریخ میں دنوں کی کمی بیشی',
     begins: (day) => `پہلا روزہ ${day} کو`,
-    less: 'رمضان ایک دن بعد شروع کریں',
+    less: 'رمضان ایک دن دیر سے شروع کریں',
     more: 'رمضان ایک دن پہلے شروع کریں',
   },
 };
