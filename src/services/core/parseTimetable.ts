@@ -4,11 +4,12 @@ import type { CalendarDay } from './calendarDay';
 import type { Calculation, Site } from './dayTimes';
 import { MAX_TABLE_BYTES, MAX_TABLE_DAYS, clockOf } from './mosqueTable';
 import type { Column, TableDay, TableDays } from './mosqueTable';
+import { alignRows } from './tableAlign';
 import { checkDays, jumpKey, sunOn } from './tableChecks';
 import type { Day, RowProblem } from './tableChecks';
-import { columnsOf, isPrinted, nearestTo } from './tableColumns';
+import { columnsOf, nearestTo } from './tableColumns';
 import { dateReadings, fitsWeekday } from './tableDates';
-import { readSheet } from './tableRows';
+import { isPrinted, readSheet } from './tableRows';
 import type { Heading, Row, Sheet } from './tableRows';
 
 export type TableProblem =
@@ -119,16 +120,10 @@ export function parseTimetable(text: string, context: TableContext): ParsedTable
   if (text.length > MAX_TABLE_BYTES) return { problem: { kind: 'tooLarge' } };
   if (text.includes('\0')) return { problem: { kind: 'notText' } };
   const sheet = readSheet(text);
-  const { rows, isSpaced } = sheet;
+  const { rows } = sheet;
   if (rows.length === 0) return { problem: { kind: 'noTimes' } };
   if (rows.length > MAX_TABLE_DAYS) return { problem: { kind: 'tooManyDays' } };
-  for (const [at, row] of rows.entries()) {
-    const above = rows[at - 1]?.cells;
-    // Between spaces, a missing time leaves no trace of its column.
-    if (isSpaced && above && above.length !== row.cells.length) {
-      return { problem: { kind: 'ragged', line: row.line } };
-    }
-    row.cells = row.cells.map((cell, column) => (cell === 'ditto' && above?.[column]) || cell);
-  }
+  const ragged = alignRows(sheet);
+  if (ragged) return { problem: { kind: 'ragged', line: ragged.line } };
   return readDated(sheet, context);
 }

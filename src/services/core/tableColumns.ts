@@ -5,6 +5,7 @@ import type { Column } from './mosqueTable';
 import { TIME_NAMES } from './prayers';
 import { SOLAR, isWithin } from './tableChecks';
 import type { Span, Sun } from './tableChecks';
+import { isPrinted } from './tableRows';
 import type { Cell, Printed, Sheet } from './tableRows';
 
 export type Columns = Map<Column, number>;
@@ -14,8 +15,6 @@ const USUAL_IMSAK = 10;
 const PACE_ROWS = 8;
 /** The most that a time drifts from the sun's in a day. */
 const PACE_MINUTES = 2;
-
-export const isPrinted = (cell: Cell): cell is Printed => typeof cell === 'object';
 
 /** In the half of the day, and on the side of midnight, where such a time belongs. */
 export function nearestTo({ from, to }: Span, { minutes, isLiteral }: Printed): number {

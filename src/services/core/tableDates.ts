@@ -8,7 +8,7 @@ import { MONTHS, WEEKDAYS } from './tableWords';
 type Parts = { year?: number; month?: number; day?: number };
 export type DateReading = (CalendarDay | undefined)[];
 
-const NUMERIC = /(?:^|\D)(?!14\d\d)(\d{1,4})[/.-](\d\d?)(?:[/.-](\d{4}|\d\d?))?(?![\d/-])/;
+const NUMERIC = /(?:^|\D)(\d{1,4})[/.-](\d\d?)(?:[/.-](\d{4}|\d\d?))?(?![\d/-])/;
 const YEAR = /\b20\d\d\b/;
 
 const numberOf = (text?: string): number | undefined => (text ? Number(text) : undefined);
@@ -33,10 +33,13 @@ function named(rest: string, side: number): Parts {
   };
 }
 
-/** Spreadsheets count days from 30 December 1899. */
+/** `20270208`, or a spreadsheet's count of days from 30 December 1899. */
 function serial(rest: string): Parts {
   const days = /\b[45]\d{4}\b/.exec(rest)?.[0];
-  return days ? numeric(addDays('1899-12-30', Number(days)), 'ymd') : {};
+  const date = days
+    ? addDays('1899-12-30', Number(days))
+    : rest.replace(/\b(20\d\d)(\d\d)(\d\d)\b/, '$1-$2-$3');
+  return numeric(date, 'ymd');
 }
 
 function inColumns(rest: string, month: number, day: number): Parts {

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { Column } from './mosqueTable';
 import { plainDigits } from './plainDigits';
 import { searchWords } from './searchKey';
-import { HEADINGS } from './tableWords';
+import { HEADINGS, MONTHS, WEEKDAYS } from './tableWords';
 
 /** `isLiteral`: the half of the day is printed. */
 export type Printed = { minutes: number; isLiteral: boolean };
@@ -14,7 +14,14 @@ export type Heading = Column | 'iftar' | 'other' | undefined;
 export type Sheet = { rows: Row[]; headings: Heading[]; title: string; isSpaced: boolean };
 
 const TIME = /(^|[^\d./:-])(\d\d?)[:.h](\d\d)(?::(\d\d))?(?: ?([ap])\.?m\b\.?)?(?![\d./:-])|〃/gi;
+/** No row of a table is longer, and a line of any length would be slow to read. */
+const LONGEST_LINE = 1000;
+const DECIMAL_COMMA = /([\t;]\d\d?),(?=\d\d(?:[\t;]|$))/g;
+const HIJRI_DATE = /\b(\d\d?[/.-]\d\d?[/.-]14\d\d|14\d\d[/.-]\d\d?[/.-]\d\d?)\b/g;
+const HEADING_LINES = 30;
 const LONE_DITTO = /(^|[\t,; ])(?:"|''|”|“|„)(?=[\t,; ]|$)/g;
+
+export const isPrinted = (cell: Cell): cell is Printed => typeof cell === 'object';
 
 function cellOf([all, , hour, minute, second, half]: RegExpMatchArray): Cell {
   if (all === '〃') return 'ditto';
@@ -30,9 +37,35 @@ const namesIn = (text: string): Heading[] =>
     .split(' ')
     .flatMap((word) => HEADINGS.get(word) ?? []);
 
+/** The words that are no part of a date. */
+const proseIn = (text: string): string[] =>
+  (searchWords(text).match(/[\p{L}\p{M}]{3,}/gu) ?? []).filter(
+    (word) => !MONTHS.has(word) && !WEEKDAYS.has(word),
+  );
+
 function headingOf(text: string): Heading {
   const names = namesIn(text);
   return names.includes('other') ? 'other' : names.includes('fajr') ? 'fajr' : names[0];
+}
+
+/** Headings may wrap within their quotes, and stand in two tiers. */
+function delimitedHeadings(above: string[], delimiter: string, cells: Cell[]): Heading[] {
+  const parse = (text: string): Papa.ParseResult<string[]> =>
+    Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const whole = parse(above.join('\n'));
+  const lines = whole.errors.length === 0 ? whole.data : above.flatMap((line) => parse(line).data);
+  const tiers = lines.filter((parts) => parts.some((part, at) => at > 0 && part.trim())).slice(-2);
+  // A cell of the upper tier spans the blanks after it.
+  const over = (at: number): string =>
+    tiers
+      .at(-2)
+      ?.slice(0, at + 1)
+      .filter((part) => part.trim())
+      .at(-1) ?? '';
+  const isSpanned = (at: number): boolean => headingOf(over(at)) === 'other';
+  return cells.map((_, at) =>
+    isSpanned(at) ? 'other' : headingOf(tiers.map((parts) => parts[at] ?? '').join(' ')),
+  );
 }
 
 /** `08.02` is a date, and no time, when the rows count up before the dot. */
@@ -48,7 +81,9 @@ export function readSheet(source: string): Sheet {
   const printed = plainDigits(source.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .split(/\r\n?|\n/)
-    .map((line) => line.replace(LONE_DITTO, '$1〃'));
+    .map((line) =>
+      line.slice(0, LONGEST_LINE).replace(LONE_DITTO, '$1〃').replace(DECIMAL_COMMA, '$1.'),
+    );
   const lines = withDottedDates(printed);
   const timed = lines.filter((line) => line.search(TIME) >= 0);
   const sample = timed[timed.length >> 1] ?? '';
@@ -60,7 +95,8 @@ export function readSheet(source: string): Sheet {
   const split = (line: string): string[] =>
     delimiter ? (Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? []) : [line];
 
-  const all = lines.map((text, index): Row => {
+  const all = lines.flatMap((text, index): Row | [] => {
+    if (text.search(TIME) < 0) return [];
     const parts = split(text);
     const cells = delimiter
       ? parts.map((part) => {
@@ -68,7 +104,11 @@ export function readSheet(source: string): Sheet {
           return second || (!first && /[\p{L}\d]/u.test(part)) ? 'unreadable' : first;
         })
       : timesIn(text);
-    return { line: index + 1, cells, rest: parts.join(' ').replace(TIME, '$1 ') };
+    return {
+      line: index + 1,
+      cells,
+      rest: parts.join(' ').replace(TIME, '$1 ').replace(HIJRI_DATE, ' '),
+    };
   });
   const count = ({ cells }: Row): number =>
     cells.filter((cell) => cell && cell !== 'unreadable').length;
@@ -80,26 +120,16 @@ export function readSheet(source: string): Sheet {
   // Titles and footers mention times too.
   const isAside = (row: Row): boolean =>
     count(row) < usual
-      ? (row.rest.match(/\p{L}{3,}/gu) ?? []).length > 2 ||
-        !/\d/.test(row.rest) ||
-        namesIn(row.rest).length > 0
+      ? proseIn(row.rest).length > 1 || !/\d/.test(row.rest) || namesIn(row.rest).length > 0
       : namesIn(row.rest).includes('other') && !/^\s*\d/.test(row.rest);
   const rows = all.filter((row) => count(row) > 0 && !isAside(row));
 
-  const above = lines.slice(0, (rows[0]?.line ?? 1) - 1);
-  const tiers = above.map(split).filter((parts) => parts.filter((part) => part.trim()).length > 1);
+  const above = lines.slice(0, (rows[0]?.line ?? 1) - 1).slice(-HEADING_LINES);
   const headings = delimiter
-    ? (rows[0]?.cells ?? []).map((_, at) =>
-        headingOf(
-          tiers
-            .slice(-2)
-            .map((parts) => parts[at] ?? '')
-            .join(' '),
-        ),
-      )
+    ? delimitedHeadings(above, delimiter, rows[0]?.cells ?? [])
     : (above
         .map(namesIn)
-        .filter((names) => names.length === usual)
+        .filter((names) => names.length === rows[0]?.cells.length)
         .at(-1) ?? []);
   return { rows, headings, title: above.join(' '), isSpaced: !delimiter };
 }
