@@ -128,9 +128,9 @@ export const alarms: typeof english = {
     title: 'Pengingat hari besar',
     count: (amount) => (amount === 0 ? 'Semua mati' : `${amount} aktif`),
     intro:
-      'Semuanya berbunyi pukul 10 pagi. Untuk malam istimewa dan awal Ramadan, harinya dihitung mundur dari petang saat ia dimulai.',
+      'Semuanya berbunyi pukul 10 pagi. Untuk malam istimewa dan awal Ramadan, harinya dihitung mundur dari petang dimulainya.',
     remindMe: 'Ingatkan saya',
-    daysBefore: 'Hari sebelumnya',
+    daysBefore: 'Berapa hari sebelumnya',
     later: 'Ingatkan sehari lebih lambat',
     earlier: 'Ingatkan sehari lebih awal',
   },

@@ -8,7 +8,7 @@ export const editAlarm: typeof english = {
     starters: {
       cooking: 'Mulai memasak',
       lastCall: 'Peringatan terakhir',
-      iftarSoon: 'Buka 15 menit lagi',
+      iftarSoon: 'Berbuka 15 menit lagi',
     },
     label: 'Label',
     labelMissing: 'Beri label agar Anda mengenali alarm ini saat berbunyi.',

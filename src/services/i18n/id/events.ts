@@ -19,15 +19,15 @@ export const events: typeof english = {
     newYear:
       'Tanggal 1 Muharam membuka tahun Hijriah. Tahunnya dihitung sejak hijrah Nabi dari Makkah ke Madinah.',
     ashura:
-      'Banyak muslim Sunni berpuasa pada hari ini, sering ditambah sehari sebelum atau sesudahnya. Muslim Syiah berkabung atas Husain, cucu Nabi, yang terbunuh di Karbala.',
+      'Banyak muslim Sunni berpuasa pada tanggal ini, sering ditambah sehari sebelum atau sesudahnya. Muslim Syiah berkabung atas Husain, cucu Nabi, yang terbunuh di Karbala.',
     mawlid:
-      'Banyak muslim memperingati kelahiran Nabi pada hari ini, dan banyak muslim Syiah pada tanggal 17. Sebagian lain tidak memperingatinya.',
+      'Banyak muslim memperingati kelahiran Nabi pada tanggal ini, dan banyak muslim Syiah pada tanggal 17. Sebagian lain tidak memperingatinya.',
     israMiraj:
       'Mengenang perjalanan malam Nabi ke Baitulmaqdis dan naiknya beliau ke langit. Umat berbeda pendapat tentang tanggalnya dan tentang peringatannya.',
     midShaban:
       'Disebut juga malam Baraah. Banyak yang menghidupkan malam ini dengan ibadah, dan muslim Syiah juga memperingati kelahiran Imam Mahdi. Sebagian lain tidak memperingatinya.',
     ramadan:
-      'Hari pertama bulan puasa. Bulan ini dimulai saat Magrib sehari sebelumnya, dan sahur pertama dilakukan sebelum fajar hari ini.',
+      'Hari pertama bulan puasa. Bulan ini dimulai saat Magrib sehari sebelumnya, dan sahur pertama dilakukan sebelum fajar pada tanggal ini.',
     lastTenNights:
       'Lailatulqadar dicari pada malam-malam ini, terutama malam ganjil. Banyak yang menambah ibadah, dan sebagian beriktikaf di masjid.',
     night27:

@@ -13,7 +13,8 @@ export const moments: typeof english = {
     firstFast: 'Kapan Anda mulai puasa?',
     firstFastWhy: 'Ikuti pengumuman di tempat Anda. Tanggal dan alarm ikut menyesuaikan.',
 
-    eidExpected: 'Menurut kalender, ya. Jika hilal tidak terlihat, puasa bertambah sehari.',
+    eidExpected:
+      'Kalender memperkirakan begitu. Jika hilal tidak terlihat, puasa bertambah sehari.',
     eidNo: 'Tidak, masih puasa ke-30',
     saidShort: (year) => `Anda menetapkan Ramadan ${year} selama 29 hari.`,
     saidLong: (year) => `Anda menetapkan Ramadan ${year} selama 30 hari.`,

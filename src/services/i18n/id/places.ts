@@ -109,6 +109,6 @@ export const places: typeof english = {
     zoneChanged: (zone, place) =>
       `Ponsel Anda kini memakai waktu ${zone}, tetapi jadwal ini untuk ${place}.`,
     useHere: 'Pakai posisi saya',
-    keepPlace: 'Tetap lokasi ini',
+    keepPlace: 'Tetap di lokasi ini',
   },
 };

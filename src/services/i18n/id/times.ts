@@ -24,7 +24,7 @@ export const times: typeof english = {
     noShadow:
       '≈ Perkiraan: matahari di sini terlalu rendah untuk membentuk bayangan, jadi Asar diambil dari lintang terdekat yang ada bayangannya.',
     polar:
-      '≈ Perkiraan: pada hari ini matahari tidak terbit dan terbenam di sini, jadi waktunya diambil dari lintang terdekat yang mengalami keduanya.',
+      '≈ Perkiraan: pada tanggal ini matahari tidak terbit dan terbenam di sini, jadi waktunya diambil dari lintang terdekat yang mengalami keduanya.',
   },
 
   otherClock: (placeZone, phoneZone) =>

@@ -115,7 +115,7 @@ export const alarms: typeof english = {
       no: 'Gerek yok',
     },
     after: {
-      title: 'Gelecek Ramazan’a kadar dursun mu?',
+      title: 'Gelecek Ramazan’a kadar durdurulsun mu?',
       message: 'Sahur ve iftar alarmlarınız yılın her günü geçerli.',
       yes: 'Durdur',
       no: 'Çalmayı sürdür',

@@ -35,8 +35,8 @@ export const editAlarm: typeof english = {
     deleteTitle: (label) => `“${label}” silinsin mi?`,
     deleteBody: 'Artık çalmayacak.',
     deleteConfirm: 'Sil',
-    discardTitle: 'Değişiklikler atılsın mı?',
+    discardTitle: 'Kaydetmeden çıkılsın mı?',
     discardBody: 'Bu alarm kaydedilmedi.',
-    discardConfirm: 'Kaydetme',
+    discardConfirm: 'Çık',
   },
 };

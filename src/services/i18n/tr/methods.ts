@@ -37,7 +37,7 @@ export const methods: typeof english = {
     title: 'Hesaplama yöntemi',
     hint: 'Vakitleri caminizinkine uyanı seçin. Bunlar bugünün vakitleri.',
     noTimetable:
-      'Burada bu ülke için tek bir takvim yok ve camiler arasında yarım saat fark olabilir. Vakitleri caminizinkilerle karşılaştırın.',
+      'Uygulamada bu ülkenin ulusal takvimi yok ve camiler arasında yarım saat fark olabilir. Vakitleri caminizinkilerle karşılaştırın.',
     national: 'Burada çoğu kişi bu takvime uyar.',
     likely: 'Burada yaygın',
     others: 'Diğer yöntemler',

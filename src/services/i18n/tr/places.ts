@@ -9,7 +9,7 @@ export const places: typeof english = {
 
   onboarding: {
     promise: 'Sahurun bitişini, iftarı ve namaz vakitlerini bilin, vaktinde uyanın.',
-    privacy: 'Vakitler bu telefonda hesaplanır. Hesap yok, reklam yok, takip yok.',
+    privacy: 'Vakitler bu telefonda hesaplanır. Üyelik yok, reklam yok, takip yok.',
     gpsNote:
       'Şehrinizin adını bulmak için konumunuz, yaklaşık 1 km’ye yuvarlanarak OpenStreetMap’e gönderilir.',
     useLocation: 'Konumumu kullan',

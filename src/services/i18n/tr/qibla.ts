@@ -23,7 +23,7 @@ export const qibla: typeof english = {
     noNeedle: {
       absent: 'Bu cihazda pusula olmadığı için kadran dönmez. Güneşten ya da haritadan yararlanın.',
       silent:
-        'Pusuladan ölçüm gelmediği için kadran dönmüyor. Telefonu biraz oynatın ve konum hizmetlerinin açık olduğuna bakın.',
+        'Pusuladan ölçüm gelmediği için kadran dönmüyor. Telefonu biraz oynatın ve konum hizmetlerinin açık olduğundan emin olun.',
       invalid:
         'Pusula kuzeyi kaybettiği için kadran dönmüyor. Metal ve mıknatıslardan uzaklaşıp telefonla havada sekiz çizin.',
       weakField:

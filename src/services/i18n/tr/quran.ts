@@ -143,7 +143,7 @@ export const quran: typeof english = {
     laterStart: 'Bir ayet sonra başla',
     earlierEnd: 'Bir ayet önce bitir',
     laterEnd: 'Bir ayet sonra bitir',
-    consentTitle: 'Dinlemek internet kullanır',
+    consentTitle: 'Dinlerken internet kullanılır',
     consent: (host) =>
       `Tilavetler ${host} üzerinden çalınır; bu sunucu IP adresinizi, okuyanı ve dinlediğiniz her ayeti görür. Bir saat yaklaşık 30 MB harcar. Kitaplık’ta başka hiçbir şey internet kullanmaz.`,
     problems: {

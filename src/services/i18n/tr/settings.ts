@@ -4,7 +4,7 @@ export const settings: typeof english = {
   language: {
     title: 'Dil',
     failed: 'Bu dil yüklenemedi. Bağlantınızı kontrol edip uygulamayı yeniden açın.',
-    note: 'Uygulamanın çevirilerini bir yapay zekâ modeli yazdı; ana dili bu olanlar henüz okumadı. Hadis ve duaların anlamları İngilizcedir.',
+    note: 'Uygulamanın çevirilerini bir yapay zekâ modeli yazdı; bu dilleri ana dili olarak konuşanlar henüz okumadı. Hadis ve duaların anlamları İngilizcedir.',
     digits: 'Rakamlar',
     mealWord: 'İmsakten önceki yemek',
   },
@@ -70,7 +70,7 @@ export const settings: typeof english = {
         title: 'Unicode CLDR',
         detail: 'Ülkeler, haftalar ve çoğul kuralları. Unicode lisansı.',
       },
-      magnetism: { title: 'Dünya Manyetik Modeli', detail: 'Gerçek kuzey, magvar ile' },
+      magnetism: { title: 'Dünya Manyetik Modeli', detail: 'Coğrafi kuzey, magvar ile' },
       sun: { title: 'Astronomy Engine', detail: 'Güneşin konumu. MIT lisansı.' },
       zones: {
         title: 'IANA saat dilimi veritabanı',

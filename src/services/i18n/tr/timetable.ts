@@ -38,7 +38,7 @@ export const timetable: typeof english = {
     row: (number, day, sehri, iftar) => `${number}. gün, ${day}: ${sehri} – ${iftar}`,
     rowWithImsak: (number, day, imsak, fajr, iftar) =>
       `${number}. gün, ${day}: ${imsak} (${fajr}) – ${iftar}`,
-    columnsWithImsak: 'Temkinli sahur bitişi (İmsak) – İftar',
+    columnsWithImsak: 'Temkinli sahur bitişi (parantez içinde imsak) – İftar',
     columns: 'Sahur bitişi – İftar',
   },
 
