@@ -1,6 +1,6 @@
 // SCREENSHOTS names a folder for a picture of each stop. EVERY_LOOK adds the slower checks.
 import { expect, test } from './support/app';
-import { changeSettings } from './support/browserStorage';
+import { changeSettings, withSettings } from './support/browserStorage';
 import { isName } from './support/latinNames';
 import { latinWords, layoutFaults, seriousFindings } from './support/pageChecks';
 import { TOUR, visit } from './support/tour';
@@ -30,14 +30,37 @@ async function inspectLanguages(page, size, name, locales) {
   }
 }
 
-for (const [name, stop] of Object.entries(TOUR)) {
+/** A message stays in the language that it was raised in, so such a stop begins in each. */
+function stopsFor(name, stop) {
+  if (!stop.raisesMessage) return [[name, stop, OTHER_SCRIPTS]];
+  const stored = (locale) => ({
+    ...stop.stored,
+    settings: withSettings(stop.stored?.settings, { locale }),
+  });
+  return [
+    [name, stop, []],
+    ...OTHER_SCRIPTS.map((locale) => [
+      `${name}-${locale}`,
+      { ...stop, stored: stored(locale) },
+      [locale],
+    ]),
+  ];
+}
+
+for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stopsFor(...entry))) {
   test(`${name} is accessible and fits, in light and dark`, async ({ app, page, context }) => {
     await visit({ app, page, context }, stop);
     await inspect(page, 'light-390', name);
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.setViewportSize(NARROW);
     await inspect(page, 'dark-320', name);
-    if (EVERY_LOOK) await inspectLanguages(page, '320', name, [...OTHER_SCRIPTS, 'id', 'tr']);
+    if (EVERY_LOOK)
+      await inspectLanguages(
+        page,
+        '320',
+        name,
+        stop.raisesMessage ? locales : [...locales, 'id', 'tr'],
+      );
   });
 
   test(`${name} fits at 200% text, and keeps no English in other scripts`, async ({
@@ -48,7 +71,7 @@ for (const [name, stop] of Object.entries(TOUR)) {
     await page.setViewportSize(NARROW);
     await visit({ app, page, context }, stop, 2);
     await inspect(page, 'large-text-320', name, Boolean(EVERY_LOOK));
-    await inspectLanguages(page, 'large-text-320', name, OTHER_SCRIPTS);
+    await inspectLanguages(page, 'large-text-320', name, locales);
   });
 }
 

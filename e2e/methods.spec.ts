@@ -24,9 +24,11 @@ test.describe('on a small phone in Jakarta', () => {
     await chooseTown(app, 'jakarta');
     for (const id of ['method-Indonesia', 'asr-standard', 'asr-hanafi'])
       await expect(app.get(id)).toBeInViewport({ ratio: 1 });
-    await expect(app.get('method-Indonesia')).toContainText(/Sehri ends 04:2[56] · Iftar 17:5[01]/);
+    await expect(app.get('method-Indonesia')).toContainText(
+      /Suhoor ends 04:2[56] · Iftar 17:5[01]/,
+    );
     await app.tap('onboarding-done');
-    await expect(app.get('today-fajr')).toHaveText(/Fajr04:3[56]Imsak 04:2[56]/);
+    await expect(app.get('today-fajr')).toHaveText(/Fajr04:3[56].*Imsak 04:2[56]/);
     await expect(app.get('open-method')).toContainText('Kemenag');
     expect(nominatim.requests).toEqual([]);
 

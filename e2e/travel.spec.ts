@@ -36,18 +36,18 @@ test.describe('with GPS in Toronto', () => {
     await app.tap('open-method', 'imsak-more', 'imsak-more', 'back', 'back', 'back');
     await app.tap('open-alarms', 'sehri-switch', 'back');
     // By adhan, dawn at 15° is at 05:59 in Toronto, and at 18.2° it is at 05:36 in Dubai.
-    await expect(app.get('fast-fajr')).toContainText('Sehri ends05:57');
+    await expect(app.get('fast-fajr')).toContainText('Suhoor ends05:57');
     await expect.poll(nextAlarm).toBe('2027-02-13T10:27:00.000Z');
 
     await arrive(DUBAI);
     await expect(app.get('method-changed')).toContainText('United Arab Emirates');
-    await expect(app.get('fast-fajr')).toContainText('Sehri ends05:26');
+    await expect(app.get('fast-fajr')).toContainText('Suhoor ends05:26');
     await expect.poll(nextAlarm).toBe('2027-02-13T00:56:00.000Z');
 
     await arrive(TORONTO);
     await expect(app.get('today-place')).toContainText('Home');
     await expect(app.get('open-method')).toContainText('ISNA');
-    await expect(app.get('fast-fajr')).toContainText('Sehri ends05:57');
+    await expect(app.get('fast-fajr')).toContainText('Suhoor ends05:57');
     await expect.poll(nextAlarm).toBe('2027-02-13T10:27:00.000Z');
   });
 

@@ -33,9 +33,14 @@ function compile(script: string): string {
     HERMESC[process.platform] ?? 'linux64-bin/hermesc',
   );
   const bytecode = `${script}.hbc`;
-  execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script], {
-    stdio: 'inherit',
-  });
+  // Both release builds write a source map, which takes the debug tables out of the bytecode.
+  execFileSync(
+    hermesc,
+    ['-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecode, script],
+    {
+      stdio: 'inherit',
+    },
+  );
   return bytecode;
 }
 

@@ -25,10 +25,13 @@ export async function seedStorage(page, url, entries) {
   await access(page, entries);
 }
 
+export function withSettings(text = '{"format":1,"data":{}}', changes) {
+  const { format, data } = JSON.parse(text);
+  return JSON.stringify({ format, data: { ...data, ...changes } });
+}
+
 /** Changes the settings under an open page, as another tab would. */
 export async function changeSettings(page, changes) {
-  const { settings = '{"format":1,"data":{}}' } = await readStorage(page);
-  const { format, data } = JSON.parse(settings);
-  await access(page, { settings: JSON.stringify({ format, data: { ...data, ...changes } }) });
+  await access(page, { settings: withSettings((await readStorage(page)).settings, changes) });
   await page.evaluate(() => new BroadcastChannel('ramadan-prayer-time').postMessage(null));
 }

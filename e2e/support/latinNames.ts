@@ -1,7 +1,20 @@
-// Latin words that may stand on a page in any language.
-const NAMES = `
-`;
+// Latin words that may stand on a page in any language: they are names.
+import moment from 'moment-timezone';
+import { chaptersOf } from '../../tests/support/quranSources';
 
-const KNOWN = new Set(NAMES.split(/\s+/));
+const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
+  London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm`;
+const LANGUAGES = 'English Bahasa Indonesia Türkçe';
+const CREDITED = `OpenStreetMap GeoNames Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
+  JSON Meta MIT SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
+  Moment Timezone CLDR Ionicons`;
+const CODES = 'UTC CSV PDF https';
+const SURAHS = chaptersOf('en').map(({ transliteration }) => transliteration);
 
-export const isName = (word) => KNOWN.has(word);
+const NAMES = new Set(
+  [TOURED, LANGUAGES, CREDITED, CODES, ...SURAHS, ...moment.tz.names()].flatMap((text) =>
+    text.match(/\p{L}+/gu),
+  ),
+);
+
+export const isName = (word) => NAMES.has(word);

@@ -28,5 +28,8 @@ export const DEVOTIONS_TOUR = {
     'tasbeeh-count',
   ),
   dhikrs: stop(['open-tasbeeh', 'choose-dhikr'], 'preset-round'),
-  'new-dhikr': stop(['open-tasbeeh', 'choose-dhikr', 'add-dhikr', 'dhikr-save'], 'dhikr-save'),
+  'new-dhikr': {
+    ...stop(['open-tasbeeh', 'choose-dhikr', 'add-dhikr', 'dhikr-save'], 'dhikr-save'),
+    raisesMessage: true,
+  },
 };

@@ -23,5 +23,6 @@ export const QURAN_TOUR = {
     stored,
     taps: ['tab-library', 'open-bookmarks', 'bookmark-delete'],
     shows: 'bookmark-removed',
+    raisesMessage: true,
   },
 };

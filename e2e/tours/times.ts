@@ -22,6 +22,7 @@ export const TIMES_TOUR = {
   coordinates: {
     taps: ['choose-city', 'enter-coordinates', 'coordinate-save'],
     shows: 'coordinate-lat',
+    raisesMessage: true,
   },
   method: { stored: user({ settings: { onboarded: false } }), shows: 'onboarding-done' },
   'no-place': { stored: user({ places: [] }), shows: 'message-action' },

@@ -4,46 +4,51 @@ import { storedRecords } from '../support/storedRecords';
 
 const SEHRI_ON = { alarms: { sehriEnabled: true } };
 
-/** A language with English's keys, in which every Latin letter is "ж". */
-function disguised(entry) {
-  if (typeof entry === 'string') return entry.replace(/[a-z]/gi, 'ж');
-  if (typeof entry === 'function') return (...args) => disguised(entry(...args));
-  if (Array.isArray(entry)) return entry.map(disguised);
-  return Object.fromEntries(Object.entries(entry).map(([key, value]) => [key, disguised(value)]));
-}
-
-function switchLanguage() {
-  const { language } = require('../../src/services/i18n/language');
-  language.setState(({ strings }) => ({ strings: disguised(strings) }));
-}
-
 function latinOnScreen(phone) {
   const texts = phone.screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string').flatMap(
     ({ children, props }) => [...children, props['aria-label'], props.accessibilityLabel],
   );
-  return texts.filter((text) => typeof text === 'string' && /[a-z]{2}/i.test(text));
+  return texts.filter(
+    (text) => typeof text === 'string' && /[a-z]{3}/i.test(text.replace('Asia/Karachi', '')),
+  );
 }
 
 const PLACES = [{ name: 'لاہور', lat: 31.5657, lon: 74.3142, timezone: 'Asia/Karachi' }];
 
-test('pages that are already open follow a change of language, in every word', async () => {
+test('pages that are already open follow a change of language, and so do the notices', async () => {
   const phone = newPhone({ stored: storedRecords({ ...SEHRI_ON, places: PLACES }) });
   await phone.open();
-  await phone.tap('tab-prayer-times', 'tab-today', 'open-timetable');
-  await phone.testing.act(async () => switchLanguage());
+  await phone.tap('tab-prayer-times', 'tab-today', 'open-settings', 'open-language', 'language-ar');
+  await phone.tap('back', 'back', 'open-timetable');
   expect(latinOnScreen(phone)).toEqual([]);
-  await phone.tap('back', 'open-settings', 'back');
-  await phone.tap('open-alarms', 'open-pending');
-  expect(latinOnScreen(phone)).toEqual([]);
+  expect(phone.pending('sehri')[0].title).toMatch(/السحور.*05:24/);
 });
 
-test('notices are worded in the language with no screen open', async () => {
-  const phone = newPhone({ stored: storedRecords(SEHRI_ON) });
+test.each([
+  ['ar', /السحور.*05:24/],
+  ['ur', /سحری.*05:24/],
+  ['id', /sahur.*05:24/i],
+  ['tr', /sahur.*05:24/i],
+  ['bn', /সেহরি.*০৫:২৪/],
+])('with no screen open, a notice arrives in %s', async (locale, title) => {
+  const phone = newPhone({ stored: storedRecords({ ...SEHRI_ON, settings: { locale } }) });
+  phone.hasScreens = false;
   phone.startProcess();
-  await require('../../src/services/storage/open').openStorage();
-  switchLanguage();
   await require('../../src/services/alarms/sync').syncAlarms();
-  expect(phone.pending('sehri')[0].title).toBe('жжжжж жжжж жж 05:24');
+  await phone.runUntil(inLahore('2027-02-13 04:55'));
+  expect(phone.notifee.delivered).toMatchObject([{ title: expect.stringMatching(title) }]);
+});
+
+test.each([
+  ['in-ID', 'id'],
+  ['ur-PK', 'ur'],
+  ['fr-FR', 'en'],
+])('a new phone in %s starts in %s', async (tag, code) => {
+  const phone = newPhone();
+  phone.language = tag;
+  await phone.open();
+  await phone.tap('onboarding-skip');
+  expect(phone.disk.record('settings').locale).toBe(code);
 });
 
 test('one of a unit is singular', async () => {

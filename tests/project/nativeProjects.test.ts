@@ -104,6 +104,19 @@ describe('iOS', () => {
     });
   });
 
+  test.each(['ar', 'bn', 'id', 'tr', 'ur'])('bundles every permission text in %s', (code) => {
+    const { children } = project.pbxVariantGroupByName('InfoPlist.strings');
+    const { value } = children.find(({ comment }) => comment === code);
+    const keys = read(`ios/${objects.PBXFileReference[value].path}`).match(
+      /NS\w+UsageDescription/g,
+    );
+    expect(keys.sort()).toEqual(
+      Object.keys(info)
+        .filter((key) => /UsageDescription/.test(key))
+        .sort(),
+    );
+  });
+
   test('is entitled to time-sensitive notices in both configurations', () => {
     const paths = Object.values(objects.XCBuildConfiguration).flatMap(
       (entry) => entry.buildSettings?.CODE_SIGN_ENTITLEMENTS ?? [],
@@ -116,7 +129,7 @@ describe('iOS', () => {
   test('writes, then bundles, each sound that its notices name', () => {
     const { files } = project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid);
     const bundled = files.map(
-      ({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path,
+      ({ value }) => objects.PBXFileReference[objects.PBXBuildFile[value].fileRef]?.path,
     );
     expect(bundled).toEqual(
       expect.arrayContaining(

@@ -28,7 +28,6 @@ export function TranslationText(props: Props): ReactElement {
     return <ArabicText lang="ur" size={size * URDU_SCALE} testID={testID} {...text} />;
 
   const fontSize = size * Math.min(MANUAL_TEXT_SCALE, typeScale.body.maxScale);
-  const spoken = { lang: language, accessibilityLanguage: language };
   return (
     <Text
       style={{
@@ -39,7 +38,7 @@ export function TranslationText(props: Props): ReactElement {
       }}
       verbatim
       testID={testID}
-      {...spoken}
+      lang={language}
       {...text}
     />
   );

@@ -3,16 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { Text } from './Text';
 
-type Props = { label: string; testID: string; children: string };
+type Props = {
+  label: string;
+  testID: string;
+  /** Of the value, if it is not the interface's. */
+  lang?: string;
+  children: string;
+};
 
 /** A card's row with a small label over its value. */
-export function Fact({ label, testID, children }: Props): ReactElement {
+export function Fact({ label, testID, lang, children }: Props): ReactElement {
   return (
     <View accessible style={styles.fact}>
       <Text variant="label" color="muted">
         {label}
       </Text>
-      <Text testID={testID}>{children}</Text>
+      <Text testID={testID} lang={lang}>
+        {children}
+      </Text>
     </View>
   );
 }

@@ -60,6 +60,8 @@ type Props = TextProps & {
   centered?: boolean;
   /** Keeps its digits as they are, as scripture must. */
   verbatim?: boolean;
+  /** For text that is not in the interface's language, so that it is spoken in its own. */
+  lang?: string;
 };
 
 export function Text({
@@ -76,6 +78,7 @@ export function Text({
   const type = typeStyles(LANGUAGES[code].lineScale ?? 1)[variant];
   return (
     <NativeText
+      accessibilityLanguage={props.lang}
       maxFontSizeMultiplier={typeScale[variant].maxScale}
       style={[type, inks[color], centered && styles.centered, style]}
       {...props}

@@ -71,7 +71,7 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
               {dua.note}
             </Fact>
           )}
-          <Fact label={t.duas.source} testID="dua-source">
+          <Fact label={t.duas.source} testID="dua-source" lang={dua.source ? 'en' : undefined}>
             {sourceOf(dua)}
           </Fact>
         </Card>
