@@ -33,7 +33,7 @@ export const MOSQUE_TOUR = {
   },
   'mosque-question': {
     ...without('open-import'),
-    prepare: pasting('8 Feb,05:28,05:48,17:05\n9 Feb,05:26,05:46,17:07'),
+    prepare: pasting('2027-02-08,05:28,05:48,17:05\n2027-02-09,05:26,05:46,17:07'),
     shows: 'answer-other',
   },
   'mosque-review': {

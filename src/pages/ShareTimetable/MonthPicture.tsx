@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { TextStyle } from 'react-native';
 import { space } from '../../components/theme';
 import { lightColors } from '../../components/theme/colors';
+import { TEXT_START } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
@@ -94,7 +95,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.sun,
   },
-  print: { fontSize: 15, lineHeight: 20, textAlign: 'left', fontVariant: ['tabular-nums'] },
+  print: { fontSize: 15, lineHeight: 20, textAlign: TEXT_START, fontVariant: ['tabular-nums'] },
   small: { fontSize: 12.5 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', color: colors.onNight },
   place: { fontWeight: '600', color: colors.onNight },
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
   body: { color: colors.text },
   band: { backgroundColor: colors.ground },
   number: { width: 24, fontWeight: '700' },
-  day: { flex: 1.15 },
+  day: { flex: 1.5 },
   time: { flex: 1, fontWeight: '600' },
   notes: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
   note: { fontSize: 11, lineHeight: 15, color: colors.muted },
