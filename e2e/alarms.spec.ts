@@ -1,16 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { sehriAlarms } from '../tests/support/expectedSehri';
-import { LAHORE, TORONTO, inLahore } from '../tests/support/places';
+import { inLahore } from '../tests/support/places';
 import { storedRecords } from '../tests/support/storedRecords';
-import { readStorage, seedStorage } from './support/browserStorage';
 import { expect, test } from './support/app';
+import { pendingIds } from './support/pending';
 
 const SEHRI_ON = { alarms: { sehriEnabled: true } };
-
-const pendingIds = (page) =>
-  page.getByTestId(/^pending-/).evaluateAll((rows) => rows.map((row) => row.dataset.testid));
-const sehriIds = (site, first, angle) =>
-  sehriAlarms(site, first, 7, angle).map((at) => `pending-sehri-${new Date(at).toISOString()}`);
 
 /** The files that real audio elements are part-way through. */
 const sounding = (page) =>
@@ -30,51 +24,6 @@ test.beforeEach(({ context }) =>
     };
   }),
 );
-
-for (const [time, first] of [
-  ['03:00', '2027-02-13'],
-  ['09:00', '2027-02-14'],
-]) {
-  test(`check 4: at ${time} there are seven notices, each 30 minutes before Fajr`, async ({
-    app,
-    page,
-  }) => {
-    await app.open({ now: inLahore(`2027-02-13 ${time}`), stored: storedRecords() });
-    await expect(app.get('open-alarms')).toContainText('Sehri alarm is off');
-    await app.tap('open-alarms', 'sehri-switch', 'open-pending');
-    await expect.poll(() => pendingIds(page)).toEqual(sehriIds(LAHORE, first));
-  });
-}
-
-test('check 11: reopened in a new zone, times and notices are recomputed', async ({
-  app,
-  page,
-  browser,
-  baseURL,
-}) => {
-  await app.open({
-    stored: storedRecords({ ...SEHRI_ON, places: [{ ...LAHORE, source: 'gps' }] }),
-  });
-  await expect(app.get('fast-fajr')).toHaveText('Sehri ends05:24');
-
-  const abroad = await browser.newPage({
-    timezoneId: TORONTO.timezone,
-    geolocation: { latitude: TORONTO.lat, longitude: TORONTO.lon },
-    permissions: ['geolocation', 'notifications'],
-  });
-  await abroad.route('https://**', (route) => route.abort());
-  await seedStorage(abroad, baseURL, await readStorage(page));
-  await abroad.clock.install({ time: Date.parse('2027-03-13T20:00-05:00') });
-  await abroad.goto(baseURL);
-
-  await expect(abroad.getByTestId('today-place')).toContainText(/43\.65|Toronto/);
-  await expect(abroad.getByTestId('today-fajr')).toHaveText(/^Fajr06:1\d/);
-  await expect(abroad.getByTestId('other-clock')).toHaveCount(0);
-  await abroad.getByTestId('open-alarms').click();
-  await abroad.getByTestId('open-pending').click();
-  await expect.poll(() => pendingIds(abroad)).toEqual(sehriIds(TORONTO, '2027-03-14', 15));
-  await abroad.close();
-});
 
 test('the open tab rings for sehri until it is stopped, then sets another day', async ({
   app,

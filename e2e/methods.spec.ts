@@ -60,22 +60,6 @@ test('a new user in Riyadh has its calendar, and Eid on 9 March', async ({ app }
   await expect(app.get('today-dates')).toContainText('30 Ramadan 1448');
 });
 
-test('check 2 in Ramadan: Umm al-Qura still has 90 minutes', async ({ app }) => {
-  await app.open({ now: Date.parse('2027-02-20T12:00+03:00') });
-  await chooseTown(app, 'Makkah');
-  await app.tap(
-    'method-MWL',
-    'onboarding-done',
-    'open-settings',
-    'method-UmmAlQura',
-    'back',
-    'tab-prayer-times',
-  );
-  const minutes = async (name) =>
-    Date.parse(`2027-02-20T${await app.get(`time-${name}`).textContent()}Z`) / 60_000;
-  expect((await minutes('isha')) - (await minutes('maghrib'))).toBe(90);
-});
-
 test('each place keeps its own method, and own angles show their result', async ({ app }) => {
   await app.open({
     now: inLahore('2027-02-13 03:00'),

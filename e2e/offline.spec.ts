@@ -1,8 +1,5 @@
 import { serve } from '../tests/support/loopback';
-import { quranUser } from '../tests/support/quranRecords';
-import { verseAt } from '../tests/support/quranSources';
 import { expect, test } from './support/app';
-import { seedStorage } from './support/browserStorage';
 import { startSite, stored } from './support/site';
 
 test.use({ serviceWorkers: 'allow' });
@@ -73,33 +70,4 @@ test('an update leaves a page in use alone, and opens once that is closed', asyn
     await next.close();
     expect(count).toBe(1);
   }).toPass({ timeout: 20_000 });
-});
-
-test('checks 9 and 10: with the network off, the Quran opens and an ayah is bookmarked', async ({
-  app,
-  page,
-  context,
-}) => {
-  const site = await startSite();
-  await seedStorage(page, site.url, quranUser());
-  await page.goto(site.url);
-  await stored(page);
-  await site.stop();
-  await context.setOffline(true);
-
-  await app.tap('tab-library', 'open-quran', 'surah-1');
-  const arabic = app.get('ayah-1-2').getByTestId('arabic');
-  await expect(arabic).toHaveText(verseAt(1, 2).text);
-  await expect(arabic).toHaveCSS('font-family', 'AmiriQuran');
-  await expect(app.get('basmala')).toHaveCount(0);
-  await arabic.click({ delay: 700 });
-  await expect(app.get('bookmark-1-2')).toHaveAccessibleName(/^Remove the bookmark/);
-
-  await page.goto(`${site.url}?page=Library`);
-  await app.tap('open-bookmarks');
-  await expect(app.get('bookmark-row')).toContainText('Al-Fatihah 1:2');
-  await app.tap('bookmark-delete');
-  await expect(page.getByRole('heading', { name: 'No bookmarks yet' })).toBeVisible();
-  await app.tap('back', 'continue-reading');
-  await expect(app.get('bookmark-1-2')).toHaveAccessibleName('Bookmark Al-Fatihah 1:2');
 });

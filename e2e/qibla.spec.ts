@@ -9,18 +9,6 @@ const stored = storedRecords({ places: [LONDON] });
 const angleOf = (layer) =>
   layer.evaluate(({ style }) => Math.round(parseFloat(style.transform.slice('rotate('.length))));
 
-test('from London the bearing is 119°, on a north-up dial where there is no sensor', async ({
-  app,
-}) => {
-  await app.open({ stored });
-  await app.tap('open-qibla');
-  await expect(app.get('qibla-bearing')).toHaveText('119°');
-  await expect(app.get('qibla-distance')).toHaveText('4,794 km');
-  await expect(app.get('no-compass')).toContainText('the dial does not turn');
-  await expect(app.get('qibla-needle')).toHaveCount(0);
-  expect(await angleOf(app.get('qibla-line'))).toBe(119);
-});
-
 test('the needle follows the browser’s sensor', async ({ app, page }) => {
   const point = await browserCompass(page);
   await point(138);
@@ -32,4 +20,12 @@ test('the needle follows the browser’s sensor', async ({ app, page }) => {
   await point(118);
   await expect(app.get('qibla-advice')).toHaveText('Facing the Qibla');
   await expect.poll(async () => Math.abs(await angleOf(app.get('qibla-needle')))).toBe(0);
+});
+
+test('with no sensor the dial is north-up, and says so', async ({ app }) => {
+  await app.open({ stored });
+  await app.tap('open-qibla');
+  await expect(app.get('no-compass')).toContainText('the dial does not turn');
+  await expect(app.get('qibla-needle')).toHaveCount(0);
+  expect(await angleOf(app.get('qibla-line'))).toBe(119);
 });

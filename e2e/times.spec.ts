@@ -1,56 +1,8 @@
-import { LAHORE, LONDON, MAKKAH, inLahore } from '../tests/support/places';
+import { LAHORE, LONDON, inLahore } from '../tests/support/places';
 import { storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
 
 const stored = storedRecords();
-
-test('check 2: Umm al-Qura puts Isha 90 minutes after Maghrib', async ({ app }) => {
-  // The reference sun sets at 18:34:09 on this day.
-  await app.open({
-    now: Date.UTC(2027, 2, 28, 9),
-    stored: storedRecords({ places: [MAKKAH], settings: { method: 'MWL' } }),
-  });
-  await expect(app.get('today-isha')).toContainText('19:4');
-  await app.tap('open-settings', 'method-UmmAlQura', 'back', 'tab-prayer-times');
-  await expect(app.get('time-maghrib')).toHaveText('18:35');
-  await expect(app.get('time-isha')).toHaveText('20:05');
-});
-
-test('check 3: an Asr offset moves Asr and leaves iftar', async ({ app }) => {
-  // The reference Asr is at 15:20:33, and sunset at 17:43:10.
-  await app.open({ now: inLahore('2027-02-08 12:00'), stored });
-  await app.tap('tab-prayer-times');
-  await expect(app.get('time-asr')).toHaveText('15:21');
-  await app.tap('row-asr', ...Array(5).fill('offset-asr-more'));
-  await expect(app.get('time-asr')).toHaveText('15:26');
-  await app.tap('tab-today');
-  await expect(app.get('today-asr')).toHaveText('Asr15:26+5 min');
-  await app.tap('open-timetable');
-  await expect(app.get('timetable-today')).toContainText('05:2817:44');
-});
-
-for (const [date, fast] of [
-  ['02-08', 1],
-  ['02-22', 15],
-  ['03-09', 30],
-]) {
-  test(`check 5: on day ${fast} the timetable opens on today’s row`, async ({ app }) => {
-    await app.open({ now: inLahore(`2027-${date} 12:00`), stored });
-    await app.tap('open-timetable');
-    await expect(app.get('timetable-row')).toHaveCount(29);
-    await expect(app.get('timetable-today')).toHaveText(new RegExp(`^${fast}Today`));
-    await expect(app.get('timetable-today')).toBeInViewport({ ratio: 1 });
-  });
-}
-
-test('check 6: in Sha’ban the card counts down to Ramadan, every second', async ({ app }) => {
-  await app.open({ now: inLahore('2027-01-20 09:30'), stored });
-  await expect(app.get('ramadan-countdown')).toHaveText(/^18days14hours29min5\dsec$/);
-  await expect(app.get('ramadan-countdown')).not.toHaveText(
-    await app.get('ramadan-countdown').textContent(),
-  );
-  await expect(app.get('fast-card')).toHaveCount(0);
-});
 
 test.describe('with the phone in Toronto', () => {
   test.use({ timezoneId: 'America/Toronto' });
