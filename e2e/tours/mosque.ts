@@ -8,13 +8,14 @@ import {
 } from '../../tests/support/mosqueTable';
 
 const now = inLondon('2027-02-12 12:00');
+const NAME = 'London District';
 const MOSQUE = ['open-method', 'open-mosque'];
 const without = (...taps) => ({ now, stored: inLondonBy(), taps: [...MOSQUE, ...taps] });
-const within = (...taps) => ({ now, stored: withTable(mosqueRows(8, 6)), taps });
+const within = (...taps) => ({ now, stored: withTable(mosqueRows(8, 6), {}, NAME), taps });
 const pasting =
   (text) =>
   async ({ app }) => {
-    await app.get('table-name').fill('Mill Lane Mosque');
+    await app.get('table-name').fill(NAME);
     await app.get('table-text').fill(text);
     await app.tap('check-table');
   };

@@ -30,8 +30,8 @@ export const asDays = (rows) => Object.fromEntries(rows.map(({ date, ...times })
 export const inLondonBy = (records = {}) =>
   storedRecords({ places: [LONDON], settings: { method: 'MWL' }, ...records });
 
-export const withTable = (rows, records) => ({
+export const withTable = (rows, records, name = 'Mill Lane Mosque') => ({
   ...inLondonBy(records),
-  mosques: JSON.stringify({ format: 1, data: { 'place-0': 'Mill Lane Mosque' } }),
+  mosques: JSON.stringify({ format: 1, data: { 'place-0': name } }),
   'table:place-0': JSON.stringify({ format: 1, data: asDays(rows) }),
 });
