@@ -1,4 +1,5 @@
 import reactNative from '@react-native/jest-preset';
+import { availableParallelism } from 'node:os';
 
 const babel = ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }];
 const UNTRANSPILED =
@@ -27,6 +28,7 @@ const phone = (platform) => ({
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',

@@ -1,10 +1,5 @@
 // Every page but Today and Onboarding, which are there from the start.
-import { ALARM_PAGES } from './alarmPages';
-import { CALENDAR_PAGES, CALENDAR_TABS } from './calendarPages';
 import { definePages, defineTabs } from './definePages';
-import { DEVOTION_PAGES } from './devotionPages';
-import { MOSQUE_PAGES } from './mosquePages';
-import { QURAN_PAGES, QURAN_TABS } from './quranPages';
 
 export const TABS = defineTabs({
   PrayerTimes: {
@@ -13,8 +8,18 @@ export const TABS = defineTabs({
     label: (t) => t.prayerTimes.title,
     testID: 'tab-prayer-times',
   },
-  ...CALENDAR_TABS,
-  ...QURAN_TABS,
+  Calendar: {
+    load: () => import('../pages/Calendar'),
+    icon: 'calendar',
+    label: (t) => t.calendar.title,
+    testID: 'tab-calendar',
+  },
+  Library: {
+    load: () => import('../pages/Library'),
+    icon: 'book',
+    label: (t) => t.library.title,
+    testID: 'tab-library',
+  },
 });
 
 export const PAGES = definePages({
@@ -26,9 +31,35 @@ export const PAGES = definePages({
   Method: () => import('../pages/Method'),
   EditPlace: () => import('../pages/EditPlace'),
   ZonePicker: () => import('../pages/ZonePicker'),
-  ...MOSQUE_PAGES,
-  ...ALARM_PAGES,
-  ...CALENDAR_PAGES,
-  ...QURAN_PAGES,
-  ...DEVOTION_PAGES,
+
+  Mosque: () => import('../pages/Mosque'),
+  MosqueDay: () => import('../pages/MosqueDay'),
+  MosqueImport: () => import('../pages/MosqueImport'),
+  MosqueMatch: () => import('../pages/MosqueMatch'),
+  ShareTimetable: () => import('../pages/ShareTimetable'),
+
+  Alarms: () => import('../pages/Alarms'),
+  Pending: () => import('../pages/Pending'),
+  EditAlarm: () => import('../pages/EditAlarm'),
+  EventReminders: () => import('../pages/EventReminders'),
+
+  Qibla: () => import('../pages/Qibla'),
+  Event: () => import('../pages/Event'),
+
+  Quran: () => import('../pages/Quran'),
+  Reader: () => import('../pages/Reader'),
+  Bookmarks: () => import('../pages/Bookmarks'),
+
+  Hadith: () => import('../pages/Hadith'),
+  HadithList: () => import('../pages/HadithList'),
+  HadithDetail: () => import('../pages/HadithDetail'),
+  HadithOfTheDay: () => import('../pages/HadithOfTheDay'),
+  Duas: () => import('../pages/Duas'),
+  DuaList: () => import('../pages/DuaList'),
+  DuaDetail: () => import('../pages/DuaDetail'),
+  Names: () => import('../pages/Names'),
+  NameDetail: () => import('../pages/NameDetail'),
+  Tasbeeh: () => import('../pages/Tasbeeh'),
+  Dhikrs: () => import('../pages/Dhikrs'),
+  EditDhikr: () => import('../pages/EditDhikr'),
 });

@@ -105,7 +105,9 @@ describe('iOS', () => {
   });
 
   test.each(['ar', 'bn', 'id', 'tr', 'ur'])('bundles every permission text in %s', (code) => {
-    const { children } = project.pbxVariantGroupByName('InfoPlist.strings');
+    const { children } = Object.values(objects.PBXVariantGroup).find(
+      ({ name }) => name === 'InfoPlist.strings',
+    );
     const { value } = children.find(({ comment }) => comment === code);
     const keys = read(`ios/${objects.PBXFileReference[value].path}`).match(
       /NS\w+UsageDescription/g,

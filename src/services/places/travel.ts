@@ -1,6 +1,7 @@
 // Where the GPS place goes when the phone moves. Nothing that the user gave a place is lost.
 import { distanceKm } from '../core/geography';
 import type { Point } from '../core/geography';
+import { mappedZone } from '../core/zoneFor';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { methodChoiceOf, newPlace } from './newPlace';
@@ -22,17 +23,20 @@ function nearest(candidates: Place[], point: Point, withinKm: number): Place | u
 /** A place that the phone has not been at, or that held nothing of the user's. */
 function arriveAt(spot: Spot, from: Place | undefined, known: Place[]): Place {
   const place = newPlace(spot);
-  const inCountry = known.filter(({ country }) => country === spot.country);
+  const isInCountry = (other: Place): boolean => other.country === spot.country;
+  // A zone is chosen where the map is wrong about the side of a border, and it stays wrong nearby.
+  const isAlike = (other: Place): boolean =>
+    isInCountry(other) || (other.zoneChosen && mappedZone(other) === mappedZone(spot));
   const neighbour = nearest(
-    inCountry.filter(({ isPersonal }) => isPersonal),
+    known.filter((other) => other.isPersonal && isAlike(other)),
     spot,
     SAME_AREA_KM,
   );
-  const model = neighbour ?? (from && inCountry.includes(from) ? from : undefined);
+  const model = neighbour ?? (from && isInCountry(from) ? from : undefined);
   if (model) Object.assign(place, methodChoiceOf(model), { hasOffer: model.hasOffer });
   if (neighbour) {
-    const { offsets, zoneChosen, timezone } = neighbour;
-    Object.assign(place, { offsets }, zoneChosen && { zoneChosen, timezone });
+    const { offsets, zoneChosen, timezone, country } = neighbour;
+    Object.assign(place, { offsets }, zoneChosen && { zoneChosen, timezone, country });
   }
   // An unanswered line stays through further moves, and goes if its method is back in use.
   const before = from?.before ?? (from && methodChoiceOf(from));
