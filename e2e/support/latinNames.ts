@@ -1,5 +1,6 @@
 // Latin words that may stand on a page in any language: they are names.
 import moment from 'moment-timezone';
+import { NAME_LIST } from '../../src/services/library/names/list';
 import { chaptersOf } from '../../tests/support/quranSources';
 
 const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
@@ -12,9 +13,16 @@ const CODES = 'UTC CSV PDF https';
 const SURAHS = chaptersOf('en').map(({ transliteration }) => transliteration);
 
 const NAMES = new Set(
-  [TOURED, LANGUAGES, CREDITED, CODES, ...SURAHS, ...moment.tz.names()].flatMap((text) =>
-    text.match(/\p{L}+/gu),
-  ),
+  [
+    TOURED,
+    LANGUAGES,
+    CREDITED,
+    CODES,
+    'Yasin',
+    ...SURAHS,
+    ...NAME_LIST.map(([, latin]) => latin),
+    ...moment.tz.names(),
+  ].flatMap((text) => text.match(/\p{L}+/gu)),
 );
 
 export const isName = (word) => NAMES.has(word);

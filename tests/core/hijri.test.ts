@@ -7,9 +7,13 @@ import { datesFrom } from '../support/expectedSehri';
 import { LAHORE } from '../support/places';
 
 const SHORT = { ...TABULAR, shortRamadans: [1448] };
+const UMM_AL_QURA = { ...TABULAR, calendar: 'ummAlQura' };
 
-test('the calendar is ICU’s civil tabular one', () => {
-  const icu = new Intl.DateTimeFormat('en-u-ca-islamic-civil', {
+test.each([
+  ['islamic-civil', TABULAR],
+  ['islamic-umalqura', UMM_AL_QURA],
+])('the calendar is ICU’s %s', (name, calendar) => {
+  const icu = new Intl.DateTimeFormat(`en-u-ca-${name}`, {
     timeZone: 'UTC',
     year: 'numeric',
     month: 'numeric',
@@ -18,7 +22,7 @@ test('the calendar is ICU’s civil tabular one', () => {
   fc.assert(
     fc.property(anyDate, (date) => {
       const [month, day, year] = icu.format(Date.parse(date)).match(/\d+/g).map(Number);
-      expect(toHijri(date, TABULAR)).toEqual({ year, month, day });
+      expect(toHijri(date, calendar)).toEqual({ year, month, day });
     }),
     seeded(3000),
   );
@@ -54,24 +58,6 @@ test('the timetable moves to the next Ramadan on the day after Eid', () => {
   expect(['2027-03-10', '2027-03-11'].map((date) => ramadanFor(date, TABULAR).year)).toEqual([
     1448, 1449,
   ]);
-});
-
-const UMM_AL_QURA = { ...TABULAR, calendar: 'ummAlQura' };
-
-test('the Umm al-Qura calendar is ICU’s', () => {
-  const icu = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', {
-    timeZone: 'UTC',
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-  });
-  fc.assert(
-    fc.property(anyDate, (date) => {
-      const [month, day, year] = icu.format(Date.parse(date)).match(/\d+/g).map(Number);
-      expect(toHijri(date, UMM_AL_QURA)).toEqual({ year, month, day });
-    }),
-    seeded(3000),
-  );
 });
 
 test('by Umm al-Qura, Eid is on 9 March 2027, unless the user says that Ramadan has 30 days', () => {

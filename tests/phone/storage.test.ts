@@ -1,4 +1,6 @@
+import { readdirSync } from 'node:fs';
 import FORMAT_1 from '../fixtures/stored-format-1.json';
+import FORMAT_2 from '../fixtures/stored-format-2.json';
 import { newPhone } from '../support/phone';
 import { LAHORE, TORONTO, inLahore } from '../support/places';
 import { storedRecords } from '../support/storedRecords';
@@ -28,6 +30,45 @@ test('format 1 opens whole', async () => {
   expect(phone.has('storage-damaged')).toBe(false);
   expect(phone.text('fast-card')).toMatch(/Fast 5 .* 05:22 −2 min .* 17:51 \+3 min/);
   expect(phone.pending('sehri')[0].at).toBe(inLahore('2027-02-13 04:37'));
+});
+
+/** Every record that the app declares, by its key. */
+function everyRecord(keys) {
+  const folder = 'src/services/storage/records';
+  const exported = readdirSync(folder).flatMap((file) =>
+    Object.values(require(`../../${folder}/${file}`)),
+  );
+  const { tableRecord } = require('../../src/services/storage/records/mosques');
+  const tables = keys
+    .filter((key) => key.startsWith('table:'))
+    .map((key) => tableRecord(key.slice(6)));
+  return new Map(
+    [...exported, ...tables].filter((each) => each?.isLoaded).map((each) => [each.key, each]),
+  );
+}
+
+// This one is what release 0.2.0 stores, and must not be edited either.
+test('format 2 opens whole', async () => {
+  newPhone({ stored: FORMAT_2 }).startProcess();
+  const records = everyRecord(Object.keys(FORMAT_2));
+  for (const [key, text] of Object.entries(FORMAT_2)) {
+    await records.get(key).load();
+    expect(records.get(key).get()).toMatchObject(JSON.parse(text).data);
+  }
+  const { storageHealth } = require('../../src/services/storage/health');
+  expect(storageHealth.getState()).toMatchObject({ damaged: [], newer: [] });
+});
+
+test('each record of format 2 that is cut short is reported, and left as it was', async () => {
+  const cut = Object.fromEntries(
+    Object.entries(FORMAT_2).map(([key, text]) => [key, text.slice(0, -9)]),
+  );
+  const phone = newPhone({ stored: cut });
+  phone.startProcess();
+  await Promise.all([...everyRecord(Object.keys(cut)).values()].map((record) => record.load()));
+  const { damaged } = require('../../src/services/storage/health').storageHealth.getState();
+  expect(damaged.map(({ key }) => key).sort()).toEqual(Object.keys(cut).sort());
+  expect(phone.disk.entries).toEqual(cut);
 });
 
 test.each([
@@ -79,10 +120,7 @@ test('a failed write is shown, the change still applies, and a retry saves it', 
 
   phone.disk.isFull = false;
   await phone.tap('save-failed-action');
-  expect([phone.has('save-failed'), phone.disk.record('alarms')[0].enabled]).toEqual([
-    false,
-    true,
-  ]);
+  expect([phone.has('save-failed'), phone.disk.record('alarms')[0].enabled]).toEqual([false, true]);
 });
 
 test('a write cut off by the power leaves the last good state', async () => {

@@ -34,7 +34,7 @@ export function HadithRows({ ids, titles, numbered }: Props): ReactElement {
               {t.hadith.place(index + 1)}
             </Text>
           )}
-          <Text numberOfLines={TITLE_LINES} style={styles.title}>
+          <Text lang={t.scriptureIn} verbatim numberOfLines={TITLE_LINES} style={styles.title}>
             {titles[id]}
           </Text>
         </Touchable>

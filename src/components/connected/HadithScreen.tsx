@@ -39,10 +39,10 @@ function Reading({ hadith }: { hadith: Hadith }): ReactElement {
         <Meaning>{hadith.en.text}</Meaning>
       </Card>
       <Card>
-        <Fact label={t.hadith.grade} testID="hadith-grade">
+        <Fact label={t.hadith.grade} lang={t.scriptureIn} testID="hadith-grade">
           {grade}
         </Fact>
-        <Fact label={t.hadith.reference} testID="hadith-reference">
+        <Fact label={t.hadith.reference} lang={t.scriptureIn} testID="hadith-reference">
           {reference}
         </Fact>
         <Row

@@ -17,7 +17,8 @@ export function Reminders(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const hadith = useAlarm(HADITH);
-  const isHadithOffered = useLoaded(hasHadith).value || hadith.enabled;
+  // Shown while that is found out, so that the rows below do not move under a finger.
+  const isHadithOffered = useLoaded(hasHadith).value !== false || hadith.enabled;
   const eventsOn = useSelected(
     alarms,
     (list) => list.filter(({ kind, enabled }) => kind === 'event' && enabled).length,

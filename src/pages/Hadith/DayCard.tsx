@@ -32,7 +32,13 @@ export function DayCard({ index }: { index: HadithIndex }): ReactElement | null 
       <Text variant="label" color="onNightMuted">
         {t.facts([t.hadith.ofTheDay, formatDay(date)])}
       </Text>
-      <Text variant="heading" color="onNight" numberOfLines={TITLE_LINES}>
+      <Text
+        variant="heading"
+        color="onNight"
+        lang={t.scriptureIn}
+        verbatim
+        numberOfLines={TITLE_LINES}
+      >
         {index.titles[id]}
       </Text>
       <View style={styles.foot}>

@@ -20,7 +20,7 @@ export const HEADINGS = byWord<Column | 'iftar' | 'other'>([
   ],
   ['asr', 'asr asar ashar assr ikindi عصر العصر আসর'],
   ['maghrib', 'maghrib magrib maghreb akşam مغرب المغرب মাগরিব'],
-  ['iftar', 'iftar iftaar iftari berbuka افطار الافطار افطاری ইফতার ইফতারের'],
+  ['iftar', 'iftar iftaar iftari berbuka buka افطار الافطار افطاری ইফতার ইফতারের'],
   ['isha', 'isha ishaa esha icha isya isyak yatsı عشاء العشاء عشا এশা ইশা'],
   [
     'other',

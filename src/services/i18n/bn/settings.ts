@@ -50,7 +50,7 @@ export const settings: typeof english = {
     credits: 'কৃতজ্ঞতা',
     creditList: {
       azan: {
-        title: '“The Adhan - Muslim Call to Prayer”',
+        title: '“দ্য আজান - মুসলিম কল টু প্রেয়ার”',
         detail: 'আকিব আজিজ, উইকিমিডিয়া কমন্স। ছোট আজানটি এখান থেকে কেটে নেওয়া।',
       },
       azanLicence: { title: 'CC BY-SA 4.0', detail: 'রেকর্ডিং ও তার কাটা অংশের লাইসেন্স' },
