@@ -1,3 +1,4 @@
+import { quranUser } from '../tests/support/quranRecords';
 import { verseAt } from '../tests/support/quranSources';
 import { storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
@@ -114,3 +115,15 @@ test('English says suhoor in Toronto, but leaves the user’s own words alone', 
   await app.tap('open-language', 'meal-word-sehri', 'back', 'back');
   await expect(app.get('open-alarms')).toContainText('Sehri alarm is off');
 });
+
+for (const locale of ['en', 'ur']) {
+  test(`in ${locale}, Arabic stands at the right and English at the left`, async ({
+    app,
+    page,
+  }) => {
+    await app.open({ stored: quranUser({ settings: { locale }, reader: { translation: 'en' } }) });
+    await page.goto('./?page=Reader&at=1:2');
+    await expect(app.get('arabic').first()).toHaveCSS('text-align', 'right');
+    await expect(app.get('translation').first()).toHaveCSS('text-align', 'left');
+  });
+}

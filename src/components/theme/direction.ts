@@ -15,5 +15,6 @@ export function laidOut(direction: Direction, style?: ViewStyle): ViewProps {
 
 /** Aligns a text to its own start, whichever way the interface runs. */
 export function textSide(text: Direction, layout: Direction): 'left' | 'right' {
+  if (isBrowser) return text === 'rtl' ? 'right' : 'left';
   return text === layout ? TEXT_START : TEXT_END;
 }

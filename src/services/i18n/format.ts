@@ -17,7 +17,9 @@ export function formatTime(at: Instant, zone: string, clock24: boolean): string 
   const hours = wallClock.getUTCHours();
   const minutes = twoDigits(wallClock.getUTCMinutes());
   if (clock24) return `${twoDigits(hours)}:${minutes}`;
-  return strings().time12(`${hours % 12 || 12}:${minutes}`, hours < 12);
+  const time = strings().time12(`${hours % 12 || 12}:${minutes}`, hours < 12);
+  // Urdu writes AM and PM in Latin letters, which would drift from their time.
+  return /[A-Z]/.test(time) ? leftToRight(time) : time;
 }
 
 /** The phone's reading of a place's time, with its weekday if that is another. */
