@@ -22,13 +22,16 @@ const THRESHOLD = isAndroid ? 0 : 1;
 export const compass: Compass = {
   watch(listener) {
     let isWatching = true;
+    let last: number | undefined;
     const start = async (): Promise<void> => {
       if (isAndroid && !(await library.hasCompass())) throw new Error('No compass');
       if (!isWatching) return;
       await library.start(THRESHOLD, ({ heading, accuracy }) => {
-        // Android's accuracy is a constant.
-        if (isAndroid) listener({ magnetic: heading });
-        else listener(accuracy < 0 ? { problem: 'invalid' } : { magnetic: heading, accuracy });
+        if (!isAndroid)
+          return listener(accuracy < 0 ? { problem: 'invalid' } : { magnetic: heading, accuracy });
+        // Android repeats a whole degree a hundred times a second, and its accuracy is a constant.
+        if (heading !== last) listener({ magnetic: heading });
+        last = heading;
       });
     };
     start().catch(() => isWatching && listener({ problem: 'absent' }));

@@ -9,6 +9,10 @@ const EFFECTS = {
 } as const;
 
 export function feel(haptic: Haptic): void {
-  // An old iPhone has only its long buzz, which is too much for a tick.
-  trigger(EFFECTS[haptic], { enableVibrateFallback: haptic !== 'tick' });
+  trigger(EFFECTS[haptic], {
+    // An old iPhone has only its long buzz, which is too much for a tick.
+    enableVibrateFallback: haptic !== 'tick',
+    // Otherwise nothing is felt with the ringer off, as it is in a mosque.
+    ignoreAndroidSystemSettings: true,
+  });
 }

@@ -21,7 +21,10 @@ export function installDevice(phone) {
     deactivateKeepAwake: async (tag) => void phone.awake.delete(tag),
   }));
   jest.doMock('react-native-haptic-feedback', () => ({
-    trigger: (type) => phone.haptics.push(type),
+    trigger(type, { ignoreAndroidSystemSettings }) {
+      const isMuted = phone.isAndroid && phone.isRingerOff && !ignoreAndroidSystemSettings;
+      if (!isMuted) phone.haptics.push(type);
+    },
   }));
   jest.doMock('react-native-localize', () => ({
     getCountry: () => phone.region,
