@@ -3,6 +3,7 @@ import plist from '@expo/plist';
 import { existsSync, readFileSync } from 'node:fs';
 import xcode from 'xcode';
 import { parseStringPromise } from 'xml2js';
+import { packages } from '../../package-lock.json';
 import { version } from '../../package.json';
 import { SOUND_FILES } from '../../src/services/device/soundFiles';
 
@@ -19,16 +20,10 @@ const permissionsOf = (manifest, isRemoved = false) =>
 describe('Android', () => {
   test('asks for the permissions in use and no others, libraries included', async () => {
     const ours = await manifestOf(MAIN);
-    const libraries = [
-      'react-native-notify-kit',
-      'expo-audio',
-      'expo-file-system',
-      'react-native-share',
-      '@react-native-community/geolocation',
-    ];
-    const theirs = await Promise.all(
-      libraries.map((name) => manifestOf(`node_modules/${name}/android/src/main`)),
-    );
+    const libraries = Object.keys(packages)
+      .map((folder) => `${folder}/android/src/main`)
+      .filter((folder) => existsSync(`${folder}/AndroidManifest.xml`));
+    const theirs = await Promise.all(libraries.map(manifestOf));
     const merged = new Set([ours, ...theirs].flatMap((manifest) => permissionsOf(manifest)));
     permissionsOf(ours, true).forEach((name) => merged.delete(name));
 
@@ -61,6 +56,14 @@ describe('Android', () => {
     ];
     for (const route of ['cloud-backup', 'device-transfer'])
       expect(rules[route][0].exclude).toContainEqual({ $: { domain: 'file' } });
+  });
+
+  test('may hand other apps a file from the folder that shared files are written to', async () => {
+    expect(read('src/services/device/shareFile.ts')).toContain('new File(Paths.cache,');
+    const { paths } = await parseStringPromise(
+      read('node_modules/react-native-share/android/src/main/res/xml/share_download_paths.xml'),
+    );
+    expect(paths['cache-path'].map(({ $ }) => $.path)).toEqual(['/']);
   });
 
   test('makes the sehri channel that JavaScript names, on alarm audio, at start-up', () => {
@@ -117,6 +120,13 @@ describe('iOS', () => {
         .filter((key) => /UsageDescription/.test(key))
         .sort(),
     );
+  });
+
+  test('has the pod step write the privacy manifest, which Apple requires', () => {
+    expect(JSON.parse(read('ios/Podfile.properties.json'))).toMatchObject({
+      'apple.privacyManifestAggregationEnabled': 'true',
+    });
+    expect(read('ios/Podfile')).toMatch(/privacy_file_aggregation_enabled.*AggregationEnabled/);
   });
 
   test('is entitled to time-sensitive notices in both configurations', () => {
