@@ -65,7 +65,7 @@ test('a table gives its own times, and what it lacks stays in order', () => {
     '05:48',
     '17:05',
   ]);
-  expect(COLUMNS.filter((name) => times[name].fromTable)).toEqual(['sehriEnd', 'maghrib']);
+  expect(COLUMNS.filter((name) => times[name].fromTable)).toEqual(['sehriEnd', 'fajr', 'maghrib']);
 });
 
 describe('a season across the change of clocks', () => {
@@ -116,6 +116,37 @@ test.each([
   ['tooManyDays', '2027-02-08,05:48,17:05\n'.repeat(401)],
   ['tooLarge', ' '.repeat(205_000)],
 ])('refuses with %s', (kind, text) => expect(parse(text).problem.kind).toBe(kind));
+
+describe('a sheet that names no month', () => {
+  const rows = mosqueRows(8, 30);
+  const sheet = (lead) =>
+    rows.map((row, at) => `${lead(new Date(row.date), at)} ${row.fajr} ${row.maghrib}`).join('\n');
+  const weekday = (date) => date.toUTCString().slice(0, 3);
+
+  test('is dated by its days and weekdays', () => {
+    const text = sheet((date, at) => `${at + 1} ${date.getUTCDate()} ${weekday(date)}`);
+    expect(parse(text).days).toEqual(
+      asDays(rows.map(({ date, fajr, maghrib }) => ({ date, fajr, maghrib }))),
+    );
+  });
+
+  // 1 February and 1 March are Mondays, as 1 Ramadan is.
+  test('is refused when it only counts the fasts', () => {
+    const text = sheet((date, at) => `${at + 1} ${weekday(date)}`);
+    expect(parse(text).problem.kind).toBe('noDates');
+  });
+});
+
+test('a Fajr that is the table’s end of sehri is not called calculated', () => {
+  const fajrWith = (sehriEnd) => {
+    const table = { name: 'Ours', days: { '2027-02-08': { sehriEnd } } };
+    return dayTimes(LONDON, '2027-02-08', { ...MWL, table }).fajr;
+  };
+  // Dawn at 18° is at about 05:35.
+  expect(clock(fajrWith('06:03').at, LONDON)).toBe('06:03');
+  expect(fajrWith('06:03').fromTable).toBe(true);
+  expect(fajrWith('05:20').fromTable).toBeUndefined();
+});
 
 test('an Isha after midnight belongs to its row', () => {
   const table = { name: 'Ours', days: { '2027-06-01': { isha: '00:10' } } };

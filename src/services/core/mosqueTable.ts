@@ -63,6 +63,9 @@ export function withTableDay(
     const at = instantNear(zone, date, clock, exact) + minutes * MINUTE;
     times[name] = { exact, at, estimated: false, fromTable: true };
   }
+  // Fajr cannot come before sehri ends, so it is then the table's time, and not the method's.
+  if (!row.fajr && row.sehriEnd && times.fajr.at < times.sehriEnd.at)
+    times.fajr = { ...times.sehriEnd };
 
   let latest = Infinity;
   for (const name of [...COLUMNS].reverse()) {

@@ -51,7 +51,19 @@ function inColumns(rest: string, month: number, day: number): Parts {
   };
 }
 
-/** A column of days. Their month is in the title, and turns when they start again. */
+/** A column of days, whose month turns when they start again. */
+function daysFrom(first: number | undefined, rows: Row[], column: number): Parts[] {
+  let [turns, lastDay] = [0, 0];
+  return rows.map(({ rest }): Parts => {
+    const day = numberOf(rest.match(/\b\d\d?\b/g)?.[column]);
+    if (day && day < lastDay - 20) turns++;
+    lastDay = day ?? lastDay;
+    return { month: first && ((first + turns - 1) % 12) + 1, day };
+  });
+}
+
+const staysInMonth = (parts: Parts[]): boolean => parts[0]?.month === parts.at(-1)?.month;
+
 function underTitle({ rows, title }: Sheet, column: number): Parts[] {
   const months = new Set(
     searchWords(title)
@@ -59,15 +71,9 @@ function underTitle({ rows, title }: Sheet, column: number): Parts[] {
       .flatMap((word) => MONTHS.get(word) ?? []),
   );
   const [first] = months;
-  let [turns, lastDay] = [0, 0];
-  const parts = rows.map(({ rest }): Parts => {
-    const day = numberOf(rest.match(/\b\d\d?\b/g)?.[column]);
-    if (day && day < lastDay - 20) turns++;
-    lastDay = day ?? lastDay;
-    return { month: first && ((first + turns - 1) % 12) + 1, day };
-  });
+  const parts = daysFrom(first, rows, column);
   // Under two months, a column that never starts again counts the fasts.
-  return months.size > 1 && turns === 0 ? rows.map(() => ({})) : parts;
+  return months.size > 1 && staysInMonth(parts) ? rows.map(() => ({})) : parts;
 }
 
 function dated(rows: Parts[], firstYear: number): DateReading {
@@ -98,11 +104,25 @@ function nearest(rows: Parts[], title: string, today: CalendarDay): DateReading 
   return readings.reduce((best, next) => (distance(next) < distance(best) ? next : best));
 }
 
-export function fitsWeekday({ rest }: Row, date: CalendarDay): boolean {
-  const named = (rest.toLowerCase().match(/[a-z]+/g) ?? []).flatMap(
-    (word) => WEEKDAYS.get(word) ?? [],
-  );
+const weekdaysIn = ({ rest }: Row): number[] =>
+  (rest.toLowerCase().match(/[a-z]+/g) ?? []).flatMap((word) => WEEKDAYS.get(word) ?? []);
+
+export function fitsWeekday(row: Row, date: CalendarDay): boolean {
+  const named = weekdaysIn(row);
   return named.length === 0 || named.includes(new Date(date).getUTCDay());
+}
+
+/** With no month named, the weekdays and the day on which the column starts again tell it. */
+function byWeekdays({ rows, title }: Sheet, column: number, today: CalendarDay): Parts[][] {
+  if (rows.some((row) => weekdaysIn(row).length === 0)) return [];
+  const fits = (parts: Parts[]): boolean => {
+    const dates = nearest(parts, title, today);
+    const [first] = dates;
+    const isInStep = (row: Row, at: number): boolean =>
+      first !== undefined && dates[at] === addDays(first, at) && fitsWeekday(row, dates[at]);
+    return !staysInMonth(parts) && rows.every(isInStep);
+  };
+  return Array.from({ length: 12 }, (_, at) => daysFrom(at + 1, rows, column)).filter(fits);
 }
 
 export function dateReadings(sheet: Sheet, today: CalendarDay): DateReading[] {
@@ -115,6 +135,7 @@ export function dateReadings(sheet: Sheet, today: CalendarDay): DateReading[] {
     () => [each(serial)],
     () => [0, 1].map((column) => underTitle(sheet, column)),
     () => [0, 1].map((month) => each((rest) => inColumns(rest, month, 1 - month))),
+    () => [0, 1].flatMap((column) => byWeekdays(sheet, column, today)),
   ];
   const count = (dates: DateReading): number => dates.filter(Boolean).length;
   for (const kind of kinds) {
