@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
+import { useDirection } from '../../contexts/language';
 import { TOUCH_TARGET, radius, space, themedStyles, typeScale, useColors } from '../theme';
 import { Text, useTypeStyle } from './Text';
 
@@ -23,6 +24,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const type = useTypeStyle('body');
+  const isRightToLeft = useDirection() === 'rtl';
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -40,7 +42,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[type, styles.input]}
+          style={[type, styles.input, isRightToLeft && styles.fromRight]}
           {...input}
         />
         {action}
@@ -76,6 +78,8 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 1,
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  // Unlike a text, a field takes left and right as the screen's own sides.
+  fromRight: { textAlign: 'right' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -16,7 +16,8 @@ export function TimeInput({
   testID,
 }: TimeInputProps): ReactElement {
   const isDark = useContext(IsDarkContext);
-  const [isOpen, setIsOpen] = useState(false);
+  // Kept as it was opened, since a new render would put Android's dialog back to the old time.
+  const [dialog, setDialog] = useState<ReactElement>();
   const time = new Date(`2000-01-01T${value}:00Z`);
   const picker = (
     <DateTimePicker
@@ -27,10 +28,10 @@ export function TimeInput({
       themeVariant={isDark ? 'dark' : 'light'}
       accessibilityLabel={label}
       onValueChange={(_event, picked) => {
-        setIsOpen(false);
+        setDialog(undefined);
         onChange(formatTime(picked.getTime(), 'UTC', true));
       }}
-      onDismiss={() => setIsOpen(false)}
+      onDismiss={() => setDialog(undefined)}
       testID={`${testID}-picker`}
     />
   );
@@ -41,10 +42,10 @@ export function TimeInput({
       <Button
         kind="secondary"
         label={formatTime(time.getTime(), 'UTC', clock24)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setDialog(picker)}
         testID={testID}
       />
-      {isOpen && picker}
+      {dialog}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { Screen } from '../../components/connected/Screen';
 import { Absent } from '../../components/plain/Absent';
 import { Note } from '../../components/plain/Section';
@@ -16,6 +17,12 @@ import { NameTile } from './NameTile';
 import { PlayAllBar } from './PlayAllBar';
 
 const AS_GIVEN = { disabled: true };
+
+/** The list places cells from the left, whichever way the page runs. */
+function Cell({ style, ...props }: ViewProps): ReactElement {
+  const { left, ...rest } = StyleSheet.flatten(style);
+  return <View {...props} style={[rest, { start: left }]} />;
+}
 
 function Grid({ names, hasRecordings, current }: Names & { current?: number }): ReactElement {
   const t = useStrings();
@@ -31,6 +38,7 @@ function Grid({ names, hasRecordings, current }: Names & { current?: number }): 
         ref={list}
         data={names}
         numColumns={useLargeText() ? 1 : 2}
+        CellRendererComponent={Cell}
         maintainVisibleContentPosition={AS_GIVEN}
         renderItem={({ item }) => <NameTile name={item} isCurrent={item.number === current} />}
         ListHeaderComponent={hasRecordings ? undefined : <Absent what="recordings" />}
