@@ -30,7 +30,7 @@ export function TabPager(props: Props): ReactElement {
   return (
     <View>
       <View style={!isLarge && styles.top}>
-        <Text role="heading" variant="heading" numberOfLines={1} style={!isLarge && styles.fill}>
+        <Text role="heading" variant="heading" numberOfLines={2} style={!isLarge && styles.fill}>
           {heading}
         </Text>
         {onBackToToday ? (

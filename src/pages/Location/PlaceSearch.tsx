@@ -89,15 +89,16 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
         testID="place-search"
       />
       {result === 'searching' && <Banner tone="info" message={t.location.searching} />}
-      {problem && !isTypingMistake(problem) && (
-        <Banner message={messageFor(problem)} testID="search-problem" />
-      )}
       {result !== 'searching' && options.length > 0 && (
         <Card>
           {options.map((option, index) => (
             <Row key={index} icon="location-outline" testID="place-result" {...option} />
           ))}
         </Card>
+      )}
+      {/* After the built-in towns, which are the easier way on. */}
+      {problem && !isTypingMistake(problem) && (
+        <Banner message={messageFor(problem)} testID="search-problem" />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { CalculatedNote } from '../../components/connected/TableNotes';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Note } from '../../components/plain/Section';
 import { Swipeable } from '../../components/plain/Swipeable';
+import { useLargeText } from '../../components/theme';
 import { useHasAnyBell, useHasObstacles } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
@@ -51,8 +52,12 @@ export function PrayerTimesPage({ date }: { date?: string }): ReactElement {
   const almanac = useAlmanac();
   const hasAnyBell = useHasAnyBell();
   const isBlocked = useHasObstacles() && hasAnyBell;
+  const banner = isBlocked && <ObstacleBanners gravestOnly />;
+  // Pinned in large text, it would leave room for one prayer.
+  const isLarge = useLargeText();
   return (
-    <Screen inTab footer={isBlocked && <ObstacleBanners gravestOnly />}>
+    <Screen inTab footer={!isLarge && banner}>
+      {isLarge && banner}
       {almanac ? <DayAt almanac={almanac} linked={date} /> : <NoPlace />}
     </Screen>
   );

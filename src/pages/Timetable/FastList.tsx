@@ -15,7 +15,7 @@ import type { Fast } from '../../services/core/ramadan';
 import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
 import { clocksDiffer } from '../../services/core/zones';
 import { formatZoneName, isolate } from '../../services/i18n/format';
-import { hasEstimate, sourceName } from '../../services/i18n/tableText';
+import { hasEstimate, sourceLine } from '../../services/i18n/tableText';
 import { ColumnHeadings, FastRow, LastTenHeading } from './FastRow';
 
 type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
@@ -30,7 +30,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const source = t.facts([
     isolate(site.name),
     formatZoneName(site.timezone),
-    sourceName(calculation, fasts),
+    sourceLine(calculation, fasts),
   ]);
   const phoneZone = usePhoneZone();
   // The clocks may part on only some of these days.

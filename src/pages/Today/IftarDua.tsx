@@ -24,7 +24,7 @@ export function IftarDua(): ReactElement | null {
           {t.duas.iftarDua}
         </Text>
         <DuaText dua={dua} size={20} />
-        <Text lang="en" variant="caption" color="muted" numberOfLines={1}>
+        <Text lang="en" variant="caption" color="muted">
           {dua.source}
         </Text>
       </View>

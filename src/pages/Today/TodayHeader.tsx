@@ -5,7 +5,7 @@ import { Icon } from '../../components/plain/Icon';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
-import { useStrings } from '../../contexts/language';
+import { useDirection, useStrings } from '../../contexts/language';
 import type { PlaceAlmanac } from '../../services/almanac';
 import type { Instant } from '../../services/core/calendarDay';
 import { nightAt } from '../../services/core/evening';
@@ -25,6 +25,9 @@ export function TodayHeader({
   const t = useStrings();
   const navigation = useNavigation();
   const isLarge = useLargeText();
+  const direction = useDirection();
+  // Cut to one line that runs from the right, a Latin name would lose its town.
+  const nameLines = isLarge && direction === 'ltr' ? 1 : 2;
   const { site, calendar } = almanac;
   const today = dateIn(site.timezone, now);
   const night = nightAt(now, almanac);
@@ -37,7 +40,7 @@ export function TodayHeader({
           style={styles.place}
           testID="today-place"
         >
-          <Text variant="heading" numberOfLines={isLarge ? 1 : 2} style={styles.name}>
+          <Text variant="heading" numberOfLines={nameLines} style={styles.name}>
             {placeTitle(site)}
           </Text>
           <Icon name="chevron-down" size={18} />

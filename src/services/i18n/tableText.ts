@@ -16,11 +16,11 @@ function tableNameIn({ table }: Calculation, fasts: Fast[]): string | undefined 
 }
 
 /** The table's name if any of these fasts is from it, or else the method's. */
-export function sourceName(calculation: Calculation, fasts: Fast[]): string {
+function sourceName(calculation: Calculation, fasts: Fast[]): string {
   return tableNameIn(calculation, fasts) ?? strings().methods[calculation.method].name;
 }
 
-/** The same as a line of its own, for what is shared. */
+/** The same, with a word for what it is. */
 export function sourceLine(calculation: Calculation, fasts: Fast[]): string {
   const t = strings();
   const line = tableNameIn(calculation, fasts) ? t.shareMonth.source : t.share.method;
