@@ -18,10 +18,11 @@ async function inspect(page, look, name, withAxe = true) {
 }
 
 /** The page stays open, so this also shows that a change takes effect at once. */
-async function inspectLanguages(page, size, name, locales) {
+async function inspectLanguages({ app, page }, { shows }, size, name, locales) {
   for (const locale of locales) {
     await changeSettings(page, { locale });
     await expect(page.locator('html')).toHaveAttribute('lang', locale);
+    await app.get(shows).first().waitFor();
     if (OTHER_SCRIPTS.includes(locale)) {
       const english = async () => (await latinWords(page)).filter((word) => !isName(word));
       await expect.poll(english, { message: locale, timeout: 3000 }).toEqual([]);
@@ -56,7 +57,8 @@ for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stop
     await inspect(page, 'dark-320', name);
     if (EVERY_LOOK)
       await inspectLanguages(
-        page,
+        { app, page },
+        stop,
         '320',
         name,
         stop.raisesMessage ? locales : [...locales, 'id', 'tr'],
@@ -71,7 +73,7 @@ for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stop
     await page.setViewportSize(NARROW);
     await visit({ app, page, context }, stop, 2);
     await inspect(page, 'large-text-320', name, Boolean(EVERY_LOOK));
-    await inspectLanguages(page, 'large-text-320', name, locales);
+    await inspectLanguages({ app, page }, stop, 'large-text-320', name, locales);
   });
 }
 
