@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions } from './scripts/chromium';
 
 const port = Number(process.env.PORT ?? 4719);
@@ -6,7 +7,7 @@ const port = Number(process.env.PORT ?? 4719);
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
   reporter: 'dot',
   timeout: 60_000,
