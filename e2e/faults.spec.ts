@@ -79,3 +79,15 @@ test('dist/ works when copied elsewhere and served as plain files from a subfold
   await server.close();
   rmSync(root, { recursive: true });
 });
+
+test('a change that a closing page had no time to write is there at the next visit', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: storedRecords() });
+  await app.tap('open-settings');
+  await page.evaluate(() => (navigator.locks.request = () => new Promise(() => {})));
+  await app.tap('method-ISNA');
+  await page.goto('./');
+  await expect(app.get('open-method')).toContainText('ISNA');
+});

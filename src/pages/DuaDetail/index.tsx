@@ -18,11 +18,12 @@ import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { duasIn, loadDuaBook, sourceOf } from '../../services/library/duas/duas';
 import type { Dua, DuaBook } from '../../services/library/duas/files';
-import { chooseDua, loadTallies } from '../../services/library/tasbeeh/counting';
+import { chooseDua } from '../../services/library/tasbeeh/counting';
 import { withBookmarks } from '../../services/library/withBookmarks';
+import { tallies } from '../../services/storage/records/tasbeeh';
 
 async function load(): Promise<DuaBook> {
-  const [book] = await Promise.all([withBookmarks(loadDuaBook()), loadTallies()]);
+  const [book] = await Promise.all([withBookmarks(loadDuaBook()), tallies.load()]);
   return book;
 }
 

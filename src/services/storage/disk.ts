@@ -8,6 +8,7 @@ import type { Condition, Declaration } from './codec';
 import { reportUnread, storageHealth } from './health';
 import { dropOldCopies, keptAsideKey } from './keptAside';
 import type { StoredRecord } from './record';
+import { keepOnClosing, saveWhatWasLeft } from './unsaved';
 
 export type Slot<T> = {
   declaration: Declaration<T>;
@@ -15,12 +16,14 @@ export type Slot<T> = {
   store: StoreApi<T>;
   /** What the device held when it was last read or written. */
   seen?: { text: string | null; condition: Condition };
+  /** The text of the last write that was begun. */
+  sent?: string;
   /** Applied in memory, and yet to reach the device. */
   changes: ((value: T) => T)[];
 };
 
 const inUse = new Set<Slot<unknown>>();
-let lastTask: Promise<unknown> = Promise.resolve();
+let lastTask: Promise<unknown> = saveWhatWasLeft();
 
 /** A read that overlapped a write could bring back what the write replaced. */
 function inTurn<T>(task: () => Promise<T>): Promise<T> {
@@ -59,6 +62,15 @@ function isDue({ seen, changes }: Slot<unknown>): boolean {
   return seen?.condition !== 'newer' && (changes.length > 0 || seen?.condition === 'migrated');
 }
 
+// A repair is left out, since it must land with the copy of what it replaces.
+keepOnClosing(() =>
+  [...inUse].filter(isDue).flatMap(({ declaration, record, seen, sent }) => {
+    if (!seen || seen.condition === 'damaged') return [];
+    const text = encode(declaration, record.get());
+    return [{ key: record.key, text, over: [seen.text, sent ?? seen.text] }];
+  }),
+);
+
 async function write(): Promise<void> {
   const due = [...inUse].filter(isDue);
   // Another tab may have written since, and its work must stay.
@@ -73,7 +85,7 @@ async function write(): Promise<void> {
 
   const batch: Record<string, string> = {};
   for (const { slot, text, damagedText } of writes) {
-    batch[slot.record.key] = text;
+    batch[slot.record.key] = slot.sent = text;
     if (damagedText !== null) batch[keptAsideKey(slot.record.key)] = damagedText;
   }
   await keyValueStore.setMany(batch);

@@ -1,11 +1,10 @@
 // The round, the presets, the user's own adhkar and the duas, in the one form that is counted.
 import { requireContent } from '../../content/loadContent';
 import type { Strings } from '../../i18n/catalogue';
-import { dhikrs, tasbeeh } from '../../storage/records/tasbeeh';
+import { dhikrs, tallies, tasbeeh } from '../../storage/records/tasbeeh';
 import type { OwnDhikr } from '../../storage/records/tasbeeh';
 import { loadDuaBook } from '../duas/duas';
 import type { Dua } from '../duas/files';
-import { loadTallies } from './counting';
 import { PRESETS, PRESET_ARABIC, PRESET_TARGETS, ROUND } from './presets';
 import type { Preset } from './presets';
 
@@ -26,7 +25,7 @@ export async function openTasbeeh(): Promise<TasbeehTexts> {
   const [arabic, { duas }] = await Promise.all([
     requireContent(PRESET_ARABIC),
     loadDuaBook(),
-    loadTallies(),
+    tallies.load(),
     dhikrs.load(),
     tasbeeh.load(),
   ]);

@@ -5,11 +5,8 @@ import { tallies, tasbeeh } from '../../storage/records/tasbeeh';
 import type { Tally } from '../../storage/records/tasbeeh';
 import type { Dua } from '../duas/files';
 import type { Counter } from './counters';
-import { holdUntilSaved, unsavedTally } from './unsavedTally';
 
 const UNCOUNTED = { count: 0, totalAllTime: 0 };
-
-let hasRestored = false;
 
 export function tallyOf(all: Tally[], id: string): Omit<Tally, 'id'> {
   return all.find((tally) => tally.id === id) ?? UNCOUNTED;
@@ -20,15 +17,6 @@ function change(id: string, changed: (tally: Omit<Tally, 'id'>) => Partial<Tally
     const before = tallyOf(all, id);
     return [{ ...before, ...changed(before), id }, ...all.filter((other) => other !== before)];
   });
-  if (tallies.isLoaded()) holdUntilSaved({ ...tallyOf(tallies.get(), id), id });
-}
-
-/** With the last tap of a page that closed before it was written. */
-export async function loadTallies(): Promise<void> {
-  await tallies.load();
-  const unsaved = unsavedTally();
-  if (unsaved && !hasRestored) change(unsaved.id, () => unsaved);
-  hasRestored = true;
 }
 
 export function countTap({ id, steps }: Counter): void {

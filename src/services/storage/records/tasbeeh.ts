@@ -35,7 +35,7 @@ export const dhikrs = defineRecord({
 });
 
 const taps = between(0, Number.MAX_SAFE_INTEGER).integer().default(0);
-export const tallySchema = object({ id: string().required(), count: taps, totalAllTime: taps });
+const tallySchema = object({ id: string().required(), count: taps, totalAllTime: taps });
 
 export type Tally = InferType<typeof tallySchema>;
 
