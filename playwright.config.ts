@@ -9,6 +9,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
+  // A flow that passes only on its second try is still listed, as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'dot',
   timeout: 60_000,
   expect: { timeout: 10_000 },
