@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { isPositionUnchecked, locatePhone } from '../services/places/gps';
@@ -21,6 +21,12 @@ export function useGps(onDone: (problem?: GpsProblem) => void): Gps {
     if (!signal.aborted) onDone(problem);
   };
   return { isLocating, locate };
+}
+
+/** Leaves any problem to the Location page, which has the alternatives. */
+export function useGpsOrLocationPage(): Gps {
+  const navigation = useNavigation();
+  return useGps((gpsProblem) => gpsProblem && navigation.navigate('Location', { gpsProblem }));
 }
 
 export function useIsPositionUnchecked(): boolean {

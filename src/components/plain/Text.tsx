@@ -5,6 +5,7 @@ import type { TextProps, TextStyle } from 'react-native';
 import { useLanguage } from '../../contexts/language';
 import { withDigits } from '../../services/i18n/digits';
 import { LANGUAGES } from '../../services/i18n/languages';
+import type { LanguageCode } from '../../services/i18n/languages';
 import { themedStyles, typeScale } from '../theme';
 import type { ColorName, TypeVariant } from '../theme';
 import { TEXT_START } from '../theme/direction';
@@ -20,7 +21,8 @@ function mapValues<K extends string, V>(
 
 const typeByLineScale = new Map<number, Record<TypeVariant, TextStyle>>();
 
-function typeStyles(lineScale: number): Record<TypeVariant, TextStyle> {
+function typeStyles(code: LanguageCode): Record<TypeVariant, TextStyle> {
+  const { lineScale = 1 } = LANGUAGES[code];
   const styles =
     typeByLineScale.get(lineScale) ??
     StyleSheet.create(
@@ -41,7 +43,7 @@ function typeStyles(lineScale: number): Record<TypeVariant, TextStyle> {
 }
 
 export function useTypeStyle(variant: TypeVariant): TextStyle {
-  return typeStyles(LANGUAGES[useLanguage().code].lineScale ?? 1)[variant];
+  return typeStyles(useLanguage().code)[variant];
 }
 
 function inDigits(children: ReactNode, digits: string): ReactNode {
@@ -75,7 +77,7 @@ export function Text({
 }: Props): ReactElement {
   const inks = useInks();
   const { code, digits } = useLanguage();
-  const type = typeStyles(LANGUAGES[code].lineScale ?? 1)[variant];
+  const type = typeStyles(code)[variant];
   return (
     <NativeText
       accessibilityLanguage={props.lang}

@@ -7,7 +7,7 @@ import { Button } from '../../components/plain/Button';
 import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
-import { useGps } from '../../contexts/gps';
+import { useGpsOrLocationPage } from '../../contexts/gps';
 import { useLanguage, useStrings } from '../../contexts/language';
 import { LANGUAGES } from '../../services/i18n/languages';
 import { finishOnboarding } from '../../services/settings';
@@ -15,7 +15,7 @@ import { finishOnboarding } from '../../services/settings';
 export function WelcomeStep(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const gps = useGps((gpsProblem) => gpsProblem && navigation.navigate('Location', { gpsProblem }));
+  const gps = useGpsOrLocationPage();
   return (
     <Screen>
       <DamageBanner />

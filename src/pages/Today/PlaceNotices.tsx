@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { Suspense } from 'react';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
-import { useGps, useIsPositionUnchecked } from '../../contexts/gps';
+import { useGpsOrLocationPage, useIsPositionUnchecked } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
@@ -18,15 +16,13 @@ import { whereabouts } from '../../services/storage/records/whereabouts';
 
 type Props = { place: Place; now: Instant };
 
-/** Reads the position, and leaves any problem to the page that has the alternatives. */
 function useLocateAction(label: string): { label: string; onPress(): void } {
   const t = useStrings();
-  const navigation = useNavigation();
-  const gps = useGps((gpsProblem) => gpsProblem && navigation.navigate('Location', { gpsProblem }));
+  const gps = useGpsOrLocationPage();
   return { label: gps.isLocating ? t.location.locating : label, onPress: gps.locate };
 }
 
-function Unchecked({ place, now }: Props): ReactElement | null {
+function Unchecked({ place, now }: Props): ReactElement {
   const t = useStrings();
   const { time } = useTimeFormat(place.timezone);
   const since = useField(whereabouts, 'checkedAt') ?? now;
@@ -77,10 +73,8 @@ export function PlaceNotices({ place, now }: Props): ReactElement {
   return (
     <>
       {place.before && <Arrival place={place} before={place.before} />}
-      <Suspense>
-        {follows && isUnchecked && <Unchecked place={place} now={now} />}
-        {!follows && isElsewhere && <SwitchOffer place={place} />}
-      </Suspense>
+      {follows && isUnchecked && <Unchecked place={place} now={now} />}
+      {!follows && isElsewhere && <SwitchOffer place={place} />}
     </>
   );
 }

@@ -64,7 +64,7 @@ async function moveToPhone(
     place = travelTo({ ...point, ...surroundings, source: 'gps' });
     if (!place) return 'full';
   }
-  if (!place.isActive || place.id !== activePlace()?.id) activatePlace(place);
+  if (place.id !== activePlace()?.id) activatePlace(place);
   setFields(whereabouts, { checkedAt: Date.now() });
   isPositionUnchecked.setState(false, true);
   void nameGpsPlace();

@@ -3,7 +3,7 @@ import { locator } from '../device/locator';
 import type { PositionResult } from '../device/types';
 
 /** A phone renews an approximate fix only about every ten minutes. */
-export const FIX_LIFETIME = 15 * MINUTE;
+const FIX_LIFETIME = 15 * MINUTE;
 
 const ATTEMPT = { timeout: 12 * SECOND, maximumAge: FIX_LIFETIME };
 
