@@ -12,7 +12,7 @@ export const mosque: typeof english = {
     recordName: 'jadwal masjid',
     follow: 'Ikuti jadwal masjid saya',
     followDetail: 'Cocokkan dari satu hari, atau tambahkan seluruh tabel',
-    inUse: 'Jadwal ini dipakai. Yang tidak ada dilengkapi metode di bawah.',
+    inUse: 'Jadwal ini dipakai. Kekurangannya dilengkapi dengan metode di bawah.',
     intro:
       'Banyak masjid mencetak waktu yang berbeda dari semua metode. Ambil dari lembar jadwal masjid Anda.',
     match: 'Cocokkan dari satu hari',
@@ -61,7 +61,7 @@ export const mosque: typeof english = {
         : `Ada ${days} hari yang terlewat di antara barisnya, dan akan memakai hasil hisab. Yang pertama ${first}.`,
     dropsOffsets:
       'Koreksi untuk waktu-waktu ini di lokasi ini kembali ke 0, agar sama dengan yang tercetak.',
-    merges: 'Hari-hari ini ditambahkan ke tabel tersimpan, menggantikan yang tanggalnya sama.',
+    merges: 'Baris-baris ini ditambahkan ke tabel tersimpan, menggantikan yang tanggalnya sama.',
   },
 
   tableProblem: {
@@ -69,7 +69,8 @@ export const mosque: typeof english = {
     question: 'Satu pertanyaan',
     line: (line, text) => `Baris ${line}: ${text}`,
     tooLarge: (kilobytes) => `Ukurannya lebih dari ${kilobytes} KB. Tambahkan maksimal setahun.`,
-    tooManyDays: (days) => `Satu tabel memuat maksimal ${days} hari. Tambahkan per tahun.`,
+    tooManyDays: (days) =>
+      `Satu tabel memuat maksimal ${days} hari. Tambahkan satu tahun saja setiap kali.`,
     notText:
       'Ini bukan teks biasa. Simpan tabel sebagai “CSV UTF-8”, atau salin barisnya dan tempel di sini.',
     noTimes: 'Baris waktu salat tidak ditemukan. Contoh baris: 8 Feb, 4:40, 18:18',
@@ -116,8 +117,8 @@ export const mosque: typeof english = {
     schools: { standard: 'Asar standar, di semua lokasi', hanafi: 'Asar Hanafi, di semua lokasi' },
     within: (minutes) =>
       minutes === 0
-        ? 'Hasilnya sama dengan waktu yang Anda ketik. Periksa hari lain sebelum menyimpan.'
-        : `Selisihnya paling banyak ${minutes} mnt dari waktu yang Anda ketik. Periksa hari lain sebelum menyimpan.`,
+        ? 'Hasilnya sama dengan waktu yang Anda ketik. Periksa hari-hari lainnya sebelum menyimpan.'
+        : `Selisihnya paling banyak ${minutes} mnt dari waktu yang Anda ketik. Periksa hari-hari lainnya sebelum menyimpan.`,
     legend: 'Di bawah tiap waktu tertera yang Anda pakai sekarang.',
     compared: (name, time, other) => `${name} ${time}, yang dipakai sekarang ${other}`,
     use: 'Pakai jadwal ini',

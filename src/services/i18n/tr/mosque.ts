@@ -16,7 +16,7 @@ export const mosque: typeof english = {
     intro:
       'Birçok caminin vakitleri hiçbir yönteme uymaz. Vakitlerinizi caminizin takviminden alın.',
     match: 'Bir güne göre eşleştir',
-    matchDetail: 'Bir satırdaki sahur bitişini ve iftarı yazın. Uygulama uyanı bulur.',
+    matchDetail: 'Bir satırdaki sahur bitişini ve iftarı yazın. Uygulama uygun ayarları bulur.',
     import: 'Tüm tabloyu ekle',
     importDetail: 'Yapıştırın ya da bir CSV veya metin dosyası seçin. Dakikası dakikasına uyar.',
     addDays: 'Başka günler ekle',
@@ -84,11 +84,11 @@ export const mosque: typeof english = {
       `${day} günü “${name}” (${time}) sıraya uymuyor: daha erken olması gereken bir vakitten önce geliyor.`,
     ragged: 'Bu satırdaki vakit sayısı üsttekinden farklı. Her satırda aynı sütunlar olmalı.',
     hourOut: (day) =>
-      `${day} vakitleri buradaki güneşe göre bir saat kaymış. Tablodaki yaz saatini ve bu konumun saat dilimini kontrol edin.`,
+      `${day} vakitleri buradaki güneş hesabına göre bir saat kaymış. Tablodaki yaz saatini ve bu konumun saat dilimini kontrol edin.`,
     beforeSunset: (time, day, sunset) =>
       `${day} günü iftar (${time}), buradaki gün batımından (${sunset}) önce. Saati, tarihi ve konumu kontrol edin.`,
     far: (name, time, day) =>
-      `${day} günü “${name}” (${time}) buradaki güneşe uymuyor. Saati, sütununu ve konumu kontrol edin.`,
+      `${day} günü “${name}” (${time}) buradaki güneş hesabına uymuyor. Saati, sütununu ve konumu kontrol edin.`,
     jump: (name, time, day) =>
       `${day} günü “${name}” (${time}) önceki ve sonraki günlerden çok farklı. Takvimle karşılaştırın.`,
     asPrinted: 'Takvimde böyle yazıyor',
@@ -107,7 +107,7 @@ export const mosque: typeof english = {
     removeRow: 'Bu günü kaldır',
     timeMissing: 'Bu vakti yazın.',
     timeInvalid: '5:10 gibi yazın.',
-    find: 'Uyanı bul',
+    find: 'Uygun ayarları bul',
     noFit: (name) =>
       `Hiçbir yöntem ya da açı bu vakitleri vermiyor: “${name}” uymuyor. Yazdıklarınızı kontrol edin ya da tüm tabloyu ekleyin.`,
     fajrAngle: (angle) => `İmsak açısı ${degrees(angle)}`,
