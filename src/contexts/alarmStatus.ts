@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { playableSound } from '../services/alarms/inputs';
 import { alarmStatus, obstacleTo } from '../services/alarms/status';
 import type { AlarmStatus } from '../services/alarms/status';
-import { usableZone } from '../services/alarms/sync';
 import type { Alarm } from '../services/core/alarms';
 import type { Alert } from '../services/core/notices';
 import { nextAlert } from '../services/core/owedAlerts';
@@ -14,7 +13,7 @@ import { rings } from '../services/storage/records/rings';
 import { useMinute } from './clock';
 import { useStrings } from './language';
 import { useAlmanac, useSelected, useSetting } from './records';
-import { usePhoneZone } from './timeFormat';
+import { useUsableZone } from './timeFormat';
 
 export function useAlarmStatus(): AlarmStatus {
   return useStore(alarmStatus);
@@ -45,7 +44,7 @@ export type RingState = 'off' | 'set' | 'waiting' | 'unset' | 'forbidden' | 'mut
 export function useNextRing(alarm: Alarm): { alert?: Alert; state: RingState } {
   const now = useMinute();
   const almanac = useAlmanac();
-  const phoneZone = usableZone(usePhoneZone(), almanac?.site.timezone);
+  const phoneZone = useUsableZone();
   const { pending, obstacles, failed, isCurrent } = useAlarmStatus();
   const log = rings.get();
   const planned = useMemo(
@@ -74,7 +73,7 @@ export function useWhen(): (alert: Pick<Alert, 'anchor' | 'at'>) => When {
   const now = useMinute();
   const clock24 = useSetting('clock24');
   const placeZone = useAlmanac()?.site.timezone;
-  const phoneZone = usableZone(usePhoneZone(), placeZone);
+  const phoneZone = useUsableZone();
   return ({ anchor, at }) => {
     const zone = anchor === 'clock' || anchor === 'hijri' ? phoneZone : (placeZone ?? phoneZone);
     return { day: formatRelativeDay(at, now, zone), time: formatTime(at, zone, clock24) };

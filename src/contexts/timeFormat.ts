@@ -4,9 +4,9 @@ import type { Instant } from '../services/core/calendarDay';
 import type { DayTime } from '../services/core/dayTimes';
 import { clocksDiffer } from '../services/core/zones';
 import { formatMarkedTime, formatPhoneTime, formatTime } from '../services/i18n/format';
-import { phoneZone } from '../services/phoneZone';
+import { phoneZone, usableZone } from '../services/phoneZone';
 import { useStrings } from './language';
-import { useSetting } from './records';
+import { useActivePlace, useSetting } from './records';
 
 export type TimeFormat = {
   /** On the place's clock. */
@@ -20,6 +20,11 @@ export type TimeFormat = {
 
 export function usePhoneZone(): string {
   return useStore(phoneZone);
+}
+
+/** The phone's zone, or the place's if the app does not know that one. */
+export function useUsableZone(): string {
+  return usableZone(usePhoneZone(), useActivePlace()?.timezone);
 }
 
 export function useTimeFormat(zone: string): TimeFormat {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { isKnownZone } from './core/zones';
 import { readPhoneZone } from './device/phoneClock';
 
 export const phoneZone = createStore<string>(readPhoneZone);
@@ -6,4 +7,9 @@ export const phoneZone = createStore<string>(readPhoneZone);
 export function refreshPhoneZone(): string {
   phoneZone.setState(readPhoneZone(), true);
   return phoneZone.getState();
+}
+
+/** For reading a clock by. A phone may name a zone that is newer than the app. */
+export function usableZone(zone: string, placeZone = 'UTC'): string {
+  return isKnownZone(zone) ? zone : placeZone;
 }

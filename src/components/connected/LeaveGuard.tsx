@@ -34,9 +34,9 @@ export function LeaveGuard({
   if (!leaving) return null;
   return (
     <ConfirmSheet
-      title={t.mosque.leaveTitle}
-      message={t.mosque.leaveBody}
-      confirmLabel={t.mosque.leave}
+      title={t.leave.title}
+      message={t.leave.body}
+      confirmLabel={t.leave.confirm}
       onConfirm={() => navigation.dispatch(leaving)}
       onClose={() => setLeaving(undefined)}
     />

@@ -9,7 +9,7 @@ import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
 import { HADITH } from '../../services/core/alarms';
-import { hasHadith } from '../../services/library/hadithPresence';
+import { hasHadith } from '../../services/library/hadith/hadith';
 import { alarms, changeAlarm } from '../../services/storage/records/alarms';
 import { AlarmSwitch } from './AlarmSwitch';
 

@@ -4,12 +4,10 @@ import { IconButton } from '../../components/plain/IconButton';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
+import { present } from '../../services/i18n/present';
 import { openLink } from '../../services/links';
 import type { Bookmark } from '../../services/storage/records/bookmarks';
-import { AYAH_KIND } from './ayahKind';
-import { DEVOTION_KINDS } from './devotionKinds';
-
-const KINDS = { ayah: AYAH_KIND, ...DEVOTION_KINDS };
+import { KINDS } from './kinds';
 
 type Props = { bookmark: Bookmark; onRemove: (bookmark: Bookmark, title: string) => void };
 
@@ -27,7 +25,7 @@ export function BookmarkRow({ bookmark, onRemove }: Props): ReactElement {
       icon={kind.icon}
       title={title}
       titleLines={3}
-      detail={t.facts([t.bookmarks.kinds[type], ...(detail ? [detail] : [])])}
+      detail={t.facts(present(t.bookmarks.kinds[type], detail))}
       end={null}
       onPress={() => !isAbsent && openLink(kind.link(refId))}
       action={

@@ -7,6 +7,7 @@ import { useStrings } from '../../contexts/language';
 import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
 import { dayOfMonth, formatDayOfMonth } from '../../services/i18n/calendarText';
 import { formatFullDate, formatHijri } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import { EventMark } from './EventMark';
 
 type Props = {
@@ -26,11 +27,11 @@ export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): R
   const title = occurrence && t.eventTitles[occurrence.event.id];
   const opensMonth = day === 1 || dayOfMonth(date) === 1;
   const words = isToday ? t.calendar.today : opensMonth ? formatDayOfMonth(date) : undefined;
-  const facts = [
-    ...(isToday ? [t.calendar.today] : []),
+  const facts = present(
+    isToday && t.calendar.today,
     t.calendar.dayLabel(formatHijri({ ...month, day }), formatFullDate(date)),
-    ...(title ? [isEve ? t.calendar.beginsThisEvening(title) : title] : []),
-  ];
+    title && isEve ? t.calendar.beginsThisEvening(title) : title,
+  );
 
   return (
     <Touchable

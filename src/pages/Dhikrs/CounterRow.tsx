@@ -5,6 +5,7 @@ import { RadioRow } from '../../components/plain/RadioRow';
 import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
 import { isolate } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import type { Counter } from '../../services/library/tasbeeh/counters';
 import { chooseCounter, tallyOf } from '../../services/library/tasbeeh/counting';
 import { tallies } from '../../services/storage/records/tasbeeh';
@@ -15,10 +16,10 @@ export function CounterRow({ counter: { id, name, steps }, isOwn, isChosen }: Pr
   const t = useStrings();
   const navigation = useNavigation();
   const { count, totalAllTime } = useSelected(tallies, (all) => tallyOf(all, id));
-  const facts = [
+  const facts = present(
     steps.length > 1 ? t.tasbeeh.roundDetail : t.tasbeeh.progress(count, steps[0].target),
-    ...(totalAllTime > 0 ? [t.tasbeeh.allTime(totalAllTime)] : []),
-  ];
+    totalAllTime > 0 && t.tasbeeh.allTime(totalAllTime),
+  );
   const choose = (): void => {
     chooseCounter(id);
     navigation.navigate('Tasbeeh', undefined, { pop: true });

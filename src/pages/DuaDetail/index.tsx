@@ -16,6 +16,7 @@ import { Unloaded } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
+import { present } from '../../services/i18n/present';
 import { duasIn, loadDuaBook, sourceOf } from '../../services/library/duas/duas';
 import type { Dua, DuaBook } from '../../services/library/duas/files';
 import { chooseDua } from '../../services/library/tasbeeh/counting';
@@ -56,10 +57,12 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
         <DamageBanner />
         <Card padded>
           <Text variant="label" color="muted">
-            {t.facts([
-              t.duas.place(at + 1, among.length),
-              ...(dua.repeat && !dua.note ? [t.duas.repeat(dua.repeat)] : []),
-            ])}
+            {t.facts(
+              present(
+                t.duas.place(at + 1, among.length),
+                dua.repeat && !dua.note && t.duas.repeat(dua.repeat),
+              ),
+            )}
           </Text>
           <Text role="heading" aria-level={2} variant="heading" testID="dua-title">
             {title}

@@ -11,6 +11,7 @@ import { Unloaded } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
+import { present } from '../../services/i18n/present';
 import { duasIn, loadDuaBook } from '../../services/library/duas/duas';
 import { DUA_CATEGORIES } from '../../services/library/duas/files';
 import type { Dua, DuaBook, DuaCategory } from '../../services/library/duas/files';
@@ -23,10 +24,7 @@ const ROUND_BEFORE = 'afterPrayer-ayatAlKursi';
 function DuaRow({ dua: { id, title, ayat, repeat = 1 } }: { dua: Dua }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const facts = [
-    ...(ayat ? [t.duas.ayat(ayat)] : []),
-    ...(repeat > 1 ? [t.duas.repeat(repeat)] : []),
-  ];
+  const facts = present(ayat && t.duas.ayat(ayat), repeat > 1 && t.duas.repeat(repeat));
   return (
     <Row
       title={t.duaTitles[title]}

@@ -1,7 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
@@ -20,10 +20,8 @@ const STARTER_NAMES = Object.keys(STARTERS) as (keyof typeof STARTERS)[];
 export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): ReactElement {
   const t = useStrings();
   const words = t.editAlarm;
-  const navigation = useNavigation();
   const [isDone, setIsDone] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const [leaving, setLeaving] = useState<{ go(): void }>();
   const form = useFormik({
     initialValues: toDraft(alarm),
     validationSchema: draftSchema,
@@ -33,10 +31,6 @@ export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): R
       setIsDone(true);
     },
   });
-  usePreventRemove(form.dirty && !isDone, ({ data }) =>
-    setLeaving({ go: () => navigation.dispatch(data.action) }),
-  );
-  useEffect(() => (isDone ? navigation.goBack() : undefined), [isDone, navigation]);
 
   const startFrom = (name: keyof typeof STARTERS): void => {
     const starter = { ...STARTERS[name], label: words.starters[name], onlyInRamadan: true };
@@ -82,15 +76,7 @@ export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): R
           onClose={() => setIsDeleting(false)}
         />
       )}
-      {leaving && (
-        <ConfirmSheet
-          title={words.discardTitle}
-          message={words.discardBody}
-          confirmLabel={words.discardConfirm}
-          onConfirm={leaving.go}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
+      <LeaveGuard isDirty={form.dirty} isSaved={isDone} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
-import { useHijriOptions, useToday } from '../../contexts/hijriDay';
+import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { findEvent, nextOccurrence, occurrenceIn } from '../../services/core/events';
 import { isCalendarYear } from '../../services/core/monthGrid';

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
-import { usePhoneZone } from '../../contexts/timeFormat';
+import { useUsableZone } from '../../contexts/timeFormat';
 import { ofTheDay } from '../../services/core/ofTheDay';
 import { dateIn } from '../../services/core/zones';
 import { formatDay } from '../../services/i18n/format';
@@ -19,7 +19,7 @@ export function DayCard({ index }: { index: HadithIndex }): ReactElement | null 
   const t = useStrings();
   const styles = useStyles();
   const navigation = useNavigation();
-  const date = dateIn(usePhoneZone(), useMinute());
+  const date = dateIn(useUsableZone(), useMinute());
   const id = ofTheDay(index.lists.daily, date);
   if (id === undefined) return null;
   return (

@@ -5,13 +5,10 @@ import { HadithScreen } from '../../components/connected/HadithScreen';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
-import { fromDayNumber, toDayNumber } from '../../services/core/calendarDay';
+import { isCalendarDay } from '../../services/core/calendarDay';
 import { formatFullDate } from '../../services/i18n/format';
 import { loadHadithOfTheDay } from '../../services/library/hadith/hadith';
 import { withBookmarks } from '../../services/library/withBookmarks';
-
-const isDate = (text: string): boolean =>
-  Number.isInteger(toDayNumber(text)) && fromDayNumber(toDayNumber(text)) === text;
 
 function OnDate({ date }: { date: string }): ReactElement {
   const t = useStrings();
@@ -25,5 +22,5 @@ function OnDate({ date }: { date: string }): ReactElement {
 
 /** A reminder names its own date, so that a late tap still opens that day's hadith. */
 export function HadithOfTheDayPage({ date }: { date: string }): ReactElement {
-  return isDate(date) ? <OnDate key={date} date={date} /> : <Gone />;
+  return isCalendarDay(date) ? <OnDate key={date} date={date} /> : <Gone />;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles } from '../../components/theme';
-import { useMinute } from '../../contexts/clock';
+import { useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
 import { daysBetween } from '../../services/core/calendarDay';
@@ -10,7 +10,7 @@ import { JUZ_COUNT, idOf, partOf, refOf } from '../../services/core/quranOutline
 import type { Outline } from '../../services/core/quranOutline';
 import { ramadanFor } from '../../services/core/ramadan';
 import { juzRead, todaysShare } from '../../services/core/readingPlan';
-import { dayBeganAt, readingDay } from '../../services/library/quran/position';
+import { dayBeganAt } from '../../services/library/quran/position';
 import { ayahName } from '../../services/library/quran/surahName';
 import type { Position } from '../../services/storage/records/reading';
 
@@ -40,7 +40,7 @@ export function ReadingLine({ outline, position }: Props): ReactElement | null {
   const t = useStrings();
   const styles = useStyles();
   const almanac = useAlmanac();
-  const today = readingDay(useMinute());
+  const today = useToday();
   if (!almanac) return null;
   const { start, eid } = ramadanFor(today, almanac.calendar);
   if (today < start || today >= eid) return null;

@@ -10,27 +10,10 @@ import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { openQuran } from '../../services/library/quran/open';
-import { linkTo, openLink } from '../../services/links';
+import { openLink } from '../../services/links';
 import { ContinueReading } from './ContinueReading';
-import { DEVOTION_ENTRIES } from './devotionEntries';
 import { EarlierPlaces } from './EarlierPlaces';
-import type { Entry } from './entries';
-
-const ENTRIES: Entry[] = [
-  {
-    icon: 'book-outline',
-    describe: (t) => ({ title: t.quran.title, detail: t.quran.detail }),
-    link: linkTo('Quran'),
-    testID: 'open-quran',
-  },
-  ...DEVOTION_ENTRIES,
-  {
-    icon: 'bookmarks-outline',
-    describe: (t) => ({ title: t.bookmarks.title, detail: t.bookmarks.detail }),
-    link: linkTo('Bookmarks'),
-    testID: 'open-bookmarks',
-  },
-];
+import { ENTRIES } from './entries';
 
 export function LibraryPage(): ReactElement {
   const t = useStrings();
@@ -45,13 +28,14 @@ export function LibraryPage(): ReactElement {
       {/* The rows wait for the card above them, so that none moves from under a finger. */}
       {outline.state !== 'loading' && (
         <Card>
-          {ENTRIES.map(({ icon, describe, link, testID }) => (
+          {ENTRIES.map(({ icon, words, link, testID }) => (
             <Row
               key={testID}
               icon={icon}
               onPress={() => openLink(link)}
               testID={testID}
-              {...describe(t)}
+              title={words(t).title}
+              detail={words(t).detail}
             />
           ))}
         </Card>

@@ -10,6 +10,7 @@ import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
 import { formatPoint, formatZoneName, leftToRight } from '../../services/i18n/format';
 import { placeTitle } from '../../services/i18n/placeTitle';
+import { present } from '../../services/i18n/present';
 import { followPhone } from '../../services/places/gps';
 import { activatePlace } from '../../services/places/savedPlaces';
 import { places } from '../../services/storage/records/places';
@@ -21,16 +22,16 @@ const SavedPlace = memo(function SavedPlace({ place, hasNamesake }: Props): Reac
   const t = useStrings();
   const navigation = useNavigation();
   const isUnchecked = useIsPositionUnchecked();
-  const facts = [
+  const facts = present(
     place.isActive && t.location.inUse,
     place.source === 'gps' && (isUnchecked ? t.location.unchecked : t.location.followsPhone),
     hasNamesake && leftToRight(formatPoint(place)),
     formatZoneName(place.timezone),
-  ];
+  );
   return (
     <RadioRow
       title={placeTitle(place)}
-      detail={t.facts(facts.filter((fact) => fact !== false))}
+      detail={t.facts(facts)}
       checked={place.isActive}
       onPress={() => {
         activatePlace(place);

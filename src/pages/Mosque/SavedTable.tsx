@@ -14,6 +14,7 @@ import { useRecord } from '../../contexts/records';
 import { columnsIn, datesOf } from '../../services/core/mosqueTable';
 import { oneLine } from '../../services/core/plainText';
 import { isolate } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import { spanOf } from '../../services/i18n/tableText';
 import { removeTable } from '../../services/mosque/removeTable';
 import { renameTable } from '../../services/mosque/saveTable';
@@ -70,9 +71,11 @@ export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }
               testID="saved-table-name"
             />
             <Text variant="caption" color="muted">
-              {[spanOf(dates), owner.id !== placeId && t.mosque.lent, t.mosque.correctHint]
-                .filter(Boolean)
-                .join('\n')}
+              {present(
+                spanOf(dates),
+                owner.id !== placeId && t.mosque.lent,
+                t.mosque.correctHint,
+              ).join('\n')}
             </Text>
           </>
         }

@@ -10,6 +10,7 @@ import { columnsIn, datesOf, gapsIn } from '../../services/core/mosqueTable';
 import type { MosqueTable } from '../../services/core/mosqueTable';
 import { PRAYERS } from '../../services/core/prayers';
 import { formatDayAndYear } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import { spanOf } from '../../services/i18n/tableText';
 import { offsetsBeside } from '../../services/mosque/saveTable';
 import type { Place } from '../../services/storage/records/places';
@@ -23,12 +24,12 @@ export function Review({ place, table, onSave }: Props): ReactElement {
   const dates = datesOf(table.days);
   const gaps = gapsIn(dates);
   const offsets = offsetsBeside(table.days, place);
-  const notes = [
+  const notes = present(
     t.tableImport.legend,
     owner && t.tableImport.merges,
     PRAYERS.some((prayer) => offsets[prayer] !== place.offsets[prayer]) &&
       t.tableImport.dropsOffsets,
-  ];
+  );
   return (
     <Screen
       title={t.tableImport.review}
@@ -53,7 +54,7 @@ export function Review({ place, table, onSave }: Props): ReactElement {
               />
             )}
             <Text variant="caption" color="muted">
-              {notes.filter(Boolean).join(' ')}
+              {notes.join(' ')}
             </Text>
           </>
         }

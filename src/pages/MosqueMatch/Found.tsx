@@ -10,6 +10,7 @@ import type { Calculation } from '../../services/core/dayTimes';
 import type { Column } from '../../services/core/mosqueTable';
 import { PRAYERS } from '../../services/core/prayers';
 import { formatSigned } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 
 export type Finding = { calculation: Calculation; within: number; columns: Column[] };
 type Props = { almanac: PlaceAlmanac; found: Finding; month: CalendarDay[]; onSave: () => void };
@@ -18,7 +19,7 @@ export function Found({ almanac, found, month, onSave }: Props): ReactElement {
   const t = useStrings();
   const { method, ownAngles, imsak, offsets, asrSchool } = found.calculation;
   const own = method === 'Own' ? ownAngles : undefined;
-  const facts = [
+  const facts = present(
     own ? t.tableMatch.fajrAngle(own.fajrAngle) : t.methods[method].name,
     own?.ishaAngle && t.tableMatch.ishaAngle(own.ishaAngle),
     own?.ishaMinutes && t.tableMatch.ishaInterval(own.ishaMinutes),
@@ -27,7 +28,7 @@ export function Found({ almanac, found, month, onSave }: Props): ReactElement {
     ),
     imsak && t.tableMatch.imsak(imsak),
     asrSchool !== almanac.calculation.asrSchool && t.tableMatch.schools[asrSchool],
-  ].filter((fact) => typeof fact === 'string');
+  );
   return (
     <Screen
       title={t.tableImport.review}

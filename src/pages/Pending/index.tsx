@@ -10,8 +10,8 @@ import { useAlarmStatus, useHasAnyAlarm } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
-import { usePhoneZone } from '../../contexts/timeFormat';
-import { flushSync, usableZone } from '../../services/alarms/sync';
+import { useUsableZone } from '../../contexts/timeFormat';
+import { flushSync } from '../../services/alarms/sync';
 import { linesOf } from '../../services/alarms/wording';
 import type { Reader } from '../../services/alarms/wording';
 import { dateIn } from '../../services/core/zones';
@@ -39,7 +39,7 @@ function NoticeRow({ notice: { kind, at, sound, alerts }, zone, reader }: RowPro
 export function PendingPage(): ReactElement {
   const t = useStrings();
   const almanac = useAlmanac();
-  const phoneZone = usableZone(usePhoneZone(), almanac?.site.timezone);
+  const phoneZone = useUsableZone();
   const zone = almanac?.site.timezone ?? phoneZone;
   const reader = { almanac, phoneZone, clock24: useSetting('clock24') };
   const now = useMinute();

@@ -14,6 +14,7 @@ import type { Prayer, TimeName } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import { PlainTimeRow, PrayerRow } from './TimeRow';
 import type { TimeTextProps } from './TimeText';
 
@@ -30,17 +31,17 @@ export function DayCard({ date, times, next, almanac }: Props): ReactElement {
   }, []);
 
   const textOf = (name: TimeName): Omit<TimeTextProps, 'name'> => {
-    const notes = [
+    const notes = present(
       formatMidnightNote(times[name].at, date, zone),
       name === 'fajr' &&
         hasImsak(times) &&
         t.today.prayerAt(t.names.imsak, format.marked(times.sehriEnd)),
       name !== 'sunrise' && formatOffset(almanac.calculation.offsets?.[name]),
-    ];
+    );
     return {
       shown: format.marked(times[name]),
       spoken: format.spoken(times[name]),
-      note: t.facts(notes.filter((note) => typeof note === 'string')),
+      note: t.facts(notes),
       isNext: next.date === date && next.prayer === name,
       testID: `time-${name}`,
     };

@@ -1,13 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { addDays } from '../../services/core/calendarDay';
+import { addDays, isCalendarDay } from '../../services/core/calendarDay';
 import type { CalendarDay } from '../../services/core/calendarDay';
-
-/** Within the years for which zone rules are bundled. */
-function isDay(text: string | undefined): text is CalendarDay {
-  if (!text || !/^20\d\d-\d\d-\d\d$/.test(text) || Number.isNaN(Date.parse(text))) return false;
-  return addDays(text, 0) === text;
-}
 
 type Choice = { date: CalendarDay; madeOn: CalendarDay; isLinked?: boolean };
 
@@ -26,7 +20,7 @@ export function useShownDate(today: CalendarDay, linked: string | undefined): Pa
   const [seen, setSeen] = useState<object>();
   if (params !== seen) {
     setSeen(params);
-    if (isDay(linked)) setChoice({ date: linked, madeOn: today, isLinked: true });
+    if (linked && isCalendarDay(linked)) setChoice({ date: linked, madeOn: today, isLinked: true });
     else if (choice?.isLinked) setChoice(undefined);
   }
 

@@ -8,6 +8,7 @@ import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { partOf, refOf } from '../../services/core/quranOutline';
 import type { AyahRef, Outline, Surah } from '../../services/core/quranOutline';
+import { present } from '../../services/i18n/present';
 import { ayahName, surahName, surahTitle } from '../../services/library/quran/surahName';
 
 export type Open = (ref: AyahRef) => void;
@@ -31,7 +32,7 @@ export function SurahRow({ surah, onOpen }: { surah: Surah; onOpen: Open }): Rea
     <Row
       start={<Badge number={surah.number} />}
       title={name}
-      detail={t.facts([...(title ? [title] : []), t.quran.ayat(surah.ayahCount)])}
+      detail={t.facts(present(title, t.quran.ayat(surah.ayahCount)))}
       end={
         isLarge || name === surah.arabic ? null : (
           <ArabicText size={20} color="accent" testID="surah-name">

@@ -8,7 +8,7 @@ import type { SurahText } from '../../services/library/quran/surahText';
 import { AyahRow } from './AyahRow';
 import { SurahEnd, SurahHead } from './SurahEnds';
 import { HEAD, useAyahScrolling } from './useAyahScrolling';
-import type { Place } from './usePlace';
+import type { ReadingPlace } from './useReadingPlace';
 
 type Props = {
   outline: Outline;
@@ -16,7 +16,7 @@ type Props = {
   text: SurahText;
   textSize: number;
   isMemorising: boolean;
-  place: Place;
+  place: ReadingPlace;
   recited: AyahRef | undefined;
   onListen: (ref: AyahRef) => void;
   onTurn: (surah: number) => void;

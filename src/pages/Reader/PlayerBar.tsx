@@ -13,11 +13,12 @@ import { useLoaded } from '../../contexts/useLoaded';
 import { refText } from '../../services/core/quranOutline';
 import type { Outline } from '../../services/core/quranOutline';
 import type { Recited } from '../../services/core/recitation';
+import { present } from '../../services/i18n/present';
 import { findStreamProblem } from '../../services/library/quran/streamProblem';
 import { reader } from '../../services/storage/records/reader';
 import { ConsentSheet } from './ConsentSheet';
 import { ListeningSheet } from './ListeningSheet';
-import type { Place } from './usePlace';
+import type { ReadingPlace } from './useReadingPlace';
 import { urlOf } from './useRecitation';
 import type { Recitation } from './useRecitation';
 
@@ -28,7 +29,7 @@ function Failure({ item }: { item: Recited }): ReactElement | null {
   return <Banner message={t.recitation.problems[problem]} testID="recitation-problem" />;
 }
 
-type Props = { outline: Outline; place: Place; recitation: Recitation };
+type Props = { outline: Outline; place: ReadingPlace; recitation: Recitation };
 
 export function PlayerBar({ outline, place, recitation }: Props): ReactElement {
   const t = useStrings();
@@ -47,13 +48,11 @@ export function PlayerBar({ outline, place, recitation }: Props): ReactElement {
       ? recitation.resume
       : () => recitation.start(place.current());
   const isCounted = state.item && repeat.mode !== 'off' && Number.isFinite(repeat.times);
-  const details = [
-    ...(ayah ? [refText(ayah)] : []),
-    ...(isCounted
-      ? [t.recitation.round(Math.min(state.item.round, repeat.times), repeat.times)]
-      : []),
+  const details = present(
+    ayah && refText(ayah),
+    isCounted && t.recitation.round(Math.min(state.item.round, repeat.times), repeat.times),
     reciter,
-  ];
+  );
 
   return (
     <View style={styles.player}>

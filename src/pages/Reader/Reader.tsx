@@ -16,14 +16,14 @@ import { AyahList } from './AyahList';
 import { DisplaySheet } from './DisplaySheet';
 import { LookUpBar } from './LookUpBar';
 import { PlayerBar } from './PlayerBar';
-import { usePlace } from './usePlace';
+import { useReadingPlace } from './useReadingPlace';
 import { useRecitation } from './useRecitation';
 
 type Props = { outline: Outline; lookUp: AyahRef | undefined };
 
 export function Reader({ outline, lookUp }: Props): ReactElement {
   const t = useStrings();
-  const place = usePlace(outline, lookUp);
+  const place = useReadingPlace(outline, lookUp);
   const surah = surahOf(outline, place.surah);
   const text = useLoaded(useSurahLoader(surah.number));
   const textSize = useField(reader, 'textSize');

@@ -8,6 +8,7 @@ import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { opensWithBasmala } from '../../services/core/quranOutline';
 import type { Outline, Surah } from '../../services/core/quranOutline';
+import { present } from '../../services/i18n/present';
 import { surahName, surahTitle } from '../../services/library/quran/surahName';
 import { sizesAt } from './textSizes';
 
@@ -25,7 +26,7 @@ export function SurahHead({ surah, basmala, textSize }: HeadProps): ReactElement
           {surah.arabic}
         </ArabicText>
         <Text variant="caption" color="onNightMuted" centered>
-          {t.facts([...(title ? [title] : []), revealed, t.quran.ayat(surah.ayahCount)])}
+          {t.facts(present(title, revealed, t.quran.ayat(surah.ayahCount)))}
         </Text>
       </View>
       {opensWithBasmala(surah.number) && (

@@ -4,7 +4,7 @@ import type { Ref } from 'react';
 import { TOUCH_TARGET } from '../../components/theme';
 import type { Surah } from '../../services/core/quranOutline';
 import { HAS_SCROLL_ANCHOR } from './scrollAnchor';
-import type { Place } from './usePlace';
+import type { ReadingPlace } from './useReadingPlace';
 
 /** The row of the surah's name. Every other row is an ayah's number. */
 export const HEAD = 0;
@@ -24,7 +24,7 @@ type Scrolling = Pick<
 /** Opens a list at the place, moves the place as it scrolls, and follows the recited ayah. */
 export function useAyahScrolling(
   surah: Surah,
-  place: Place,
+  place: ReadingPlace,
   recited: number | undefined,
 ): Scrolling {
   const list = useRef<FlashListRef<number>>(null);

@@ -7,7 +7,7 @@ import type { Recited, Repeat } from '../../services/core/recitation';
 import type { PlaybackState } from '../../services/library/playback';
 import { setFields } from '../../services/storage/record';
 import { reader } from '../../services/storage/records/reader';
-import type { Place } from './usePlace';
+import type { ReadingPlace } from './useReadingPlace';
 
 export type Recitation = {
   state: PlaybackState<Recited>;
@@ -30,7 +30,7 @@ export function urlOf(item: Recited): string {
   return recordingUrl(recitationUrl, reciter, item);
 }
 
-export function useRecitation(outline: Outline, place: Place): Recitation {
+export function useRecitation(outline: Outline, place: ReadingPlace): Recitation {
   const [state, playback] = usePlayback<Recited>();
   const [repeat, showRepeat] = useState(NO_REPEAT);
   // The player asks between ayat, long after the render that started it.

@@ -4,19 +4,18 @@ import { Card } from '../../components/plain/Card';
 import { Choices } from '../../components/plain/Choices';
 import { Section } from '../../components/plain/Section';
 import { SwitchRow } from '../../components/plain/SwitchRow';
-import { useMinute } from '../../contexts/clock';
+import { useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
-import { useActivePlace, useRecord } from '../../contexts/records';
+import { useRecord } from '../../contexts/records';
 import { HIJRI_CALENDARS } from '../../services/core/hijri';
 import { ramadanFor } from '../../services/core/ramadan';
-import { dateIn } from '../../services/core/zones';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 
 export function ClockAndCalendar(): ReactElement {
   const t = useStrings();
   const chosen = useRecord(settings);
-  const today = dateIn(useActivePlace()?.timezone ?? 'UTC', useMinute());
+  const today = useToday();
   return (
     <>
       <Section title={t.settings.display}>

@@ -11,6 +11,7 @@ import { hasImsak } from '../../services/core/dayTimes';
 import type { Fast, Ramadan } from '../../services/core/ramadan';
 import { withDigits } from '../../services/i18n/digits';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import { monthNotes, sourceLine } from '../../services/i18n/tableText';
 
 type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<View> };
@@ -31,7 +32,7 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
   const showsFajr = fasts.some(({ times }) => hasImsak(times));
   const size = showsFajr ? styles.small : styles.print;
   const heading = (name: string, minutes?: number): string =>
-    [name, formatOffset(minutes)].filter(Boolean).join('\n');
+    present(name, formatOffset(minutes)).join('\n');
   const cells = (number: string, day: string, times: string[], style: TextStyle): ReactElement => (
     <>
       <Print style={[styles.number, style, styles.small]}>{number}</Print>

@@ -6,6 +6,7 @@ import { radius, space, themedStyles, useLargeText } from '../../components/them
 import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
 import { progressOf } from '../../services/core/tasbeeh';
+import { present } from '../../services/i18n/present';
 import type { Counter } from '../../services/library/tasbeeh/counters';
 import { countTap, tallyOf } from '../../services/library/tasbeeh/counting';
 import { tallies } from '../../services/storage/records/tasbeeh';
@@ -25,11 +26,11 @@ export function Counting({ counter }: { counter: Counter }): ReactElement {
   const step = steps[at] ?? steps[0];
   const tap = (): void => countTap(counter);
   const overlappingTaps = useOverlappingTaps(tap);
-  const facts = [
-    ...(count === 0 ? [t.tasbeeh.start] : []),
-    ...(steps.length > 1 && completed !== 'round' ? [t.tasbeeh.part(at + 1, steps.length)] : []),
-    ...(rounds > 0 ? [t.tasbeeh.reached(rounds)] : []),
-  ];
+  const facts = present(
+    count === 0 && t.tasbeeh.start,
+    steps.length > 1 && completed !== 'round' && t.tasbeeh.part(at + 1, steps.length),
+    rounds > 0 && t.tasbeeh.reached(rounds),
+  );
 
   return (
     <>

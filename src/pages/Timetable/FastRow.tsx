@@ -6,22 +6,20 @@ import { space, themedStyles, useLargeText } from '../../components/theme';
 import { TEXT_END } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
 import type { TimeFormat } from '../../contexts/timeFormat';
+import { FRIDAY, weekdayOf } from '../../services/core/calendarDay';
 import { hasImsak } from '../../services/core/dayTimes';
 import type { DayTime } from '../../services/core/dayTimes';
-import { FRIDAY, weekdayOf } from '../../services/core/monthGrid';
 import type { Offsets } from '../../services/core/prayers';
-import type { Fast } from '../../services/core/ramadan';
 import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
+import type { Fast } from '../../services/core/ramadan';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 
 const COLUMNS = [
   { prayer: 'fajr', time: 'sehriEnd', name: 'sehri' },
   { prayer: 'maghrib', time: 'maghrib', name: 'iftar' },
 ] as const;
-
-const present = (texts: (string | false | undefined)[]): string[] =>
-  texts.filter((text) => typeof text === 'string');
 
 export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement {
   const t = useStrings();
@@ -33,7 +31,7 @@ export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement
       </Text>
       {COLUMNS.map(({ prayer, name }) => (
         <Text key={prayer} variant="tag" color="onNight" style={styles.time}>
-          {[t.names[name], formatOffset(offsets?.[prayer])].filter(Boolean).join('\n')}
+          {present(t.names[name], formatOffset(offsets?.[prayer])).join('\n')}
         </Text>
       ))}
     </View>
@@ -57,10 +55,10 @@ export const FastRow = memo(function FastRow({
   const spokenDay = isToday ? t.timetable.todayIs(day) : day;
   const isFriday = weekdayOf(date) === FRIDAY;
   const isLastTen = number >= FIRST_OF_LAST_TEN;
-  const marks = present([isFriday && t.moments.friday, isLastTen && t.moments.lastTen]);
+  const marks = present(isFriday && t.moments.friday, isLastTen && t.moments.lastTen);
 
   const midnight = (time: DayTime): string | undefined => formatMidnightNote(time.at, date, zone);
-  const spoken = (time: DayTime): string => t.list(present([format.spoken(time), midnight(time)]));
+  const spoken = (time: DayTime): string => t.list(present(format.spoken(time), midnight(time)));
   const [sehri, iftar] = [spoken(times.sehriEnd), spoken(times.maghrib)];
   const fullDay = t.list([spokenDay, ...marks]);
   const label = hasImsak(times)
@@ -68,7 +66,7 @@ export const FastRow = memo(function FastRow({
     : t.timetable.rowLabel(number, fullDay, sehri, iftar);
   const fajr = hasImsak(times) && t.timetable.timeOf(t.names.fajr, format.marked(times.fajr));
   const notesOn = (time: 'sehriEnd' | 'maghrib'): string[] =>
-    present([midnight(times[time]), time === 'sehriEnd' && fajr]);
+    present(midnight(times[time]), time === 'sehriEnd' && fajr);
 
   return (
     <View
@@ -85,11 +83,11 @@ export const FastRow = memo(function FastRow({
           </Text>
           {COLUMNS.map(({ prayer, time, name }) => (
             <Text key={prayer} variant="caption">
-              {present([
+              {present(
                 t.timetable.timeOf(t.names[name], format.marked(times[time])),
                 ...notesOn(time),
                 formatOffset(offsets?.[prayer]),
-              ]).join('\n')}
+              ).join('\n')}
             </Text>
           ))}
         </>

@@ -9,6 +9,7 @@ import { hasImsak } from '../../services/core/dayTimes';
 import type { Fast } from '../../services/core/ramadan';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatOffset } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 
 export type FastEnd = { fast: Fast; prayer: 'fajr' | 'maghrib'; label: string; isMain: boolean };
 
@@ -26,14 +27,14 @@ export function FastTimes({ ends, almanac, isDay }: Props): ReactElement {
     <View style={[styles.ends, !isLarge && styles.sideBySide]}>
       {ends.map(({ fast, prayer, label, isMain }) => {
         const time = fast.times[prayer === 'fajr' ? 'sehriEnd' : prayer];
-        const notes = [
-          prayer === 'fajr' && hasImsak(fast.times)
-            ? t.today.imsakBefore(format.marked(fast.times.fajr))
-            : undefined,
+        const notes = present(
+          prayer === 'fajr' &&
+            hasImsak(fast.times) &&
+            t.today.imsakBefore(format.marked(fast.times.fajr)),
           formatMidnightNote(time.at, fast.date, almanac.site.timezone),
           formatOffset(almanac.calculation.offsets?.[prayer]),
           format.onPhone(time.at),
-        ].filter(Boolean);
+        );
         return (
           <View key={prayer} accessible style={!isLarge && styles.end} testID={`fast-${prayer}`}>
             <Text variant="caption" color={soft}>

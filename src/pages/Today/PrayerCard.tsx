@@ -14,6 +14,7 @@ import { TIME_NAMES } from '../../services/core/prayers';
 import { dateIn } from '../../services/core/zones';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 
 type Props = {
   next: NextPrayer;
@@ -61,10 +62,10 @@ export function PrayerCard({ next, almanac, now, isCounted }: Props): ReactEleme
         )}
         {TIME_NAMES.map((name) => {
           const isNext = name === next.prayer;
-          const notes = [
+          const notes = present(
             formatMidnightNote(next.times[name].at, next.date, site.timezone),
-            name === 'sunrise' ? undefined : formatOffset(calculation.offsets?.[name]),
-          ].filter(Boolean);
+            name !== 'sunrise' && formatOffset(calculation.offsets?.[name]),
+          );
           return (
             <View
               key={name}

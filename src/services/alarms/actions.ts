@@ -5,11 +5,11 @@ import { dateIn } from '../core/zones';
 import type { Obstacle } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
 import { RING_TIME } from '../device/ringTime';
-import { phoneZone } from '../phoneZone';
+import { phoneZone, usableZone } from '../phoneZone';
 import { changeAlarm } from '../storage/records/alarms';
 import { alarmInputs } from './inputs';
 import { alarmStatus, forbidsNotices } from './status';
-import { syncAlarms, usableZone } from './sync';
+import { syncAlarms } from './sync';
 import { worded } from './wording';
 
 export type TestOutcome = 'set' | 'forbidden' | 'failed';

@@ -3,11 +3,10 @@ import type { Alert, Sound } from '../core/notices';
 import { findRung, narrowedTo, observed } from '../core/ringLog';
 import type { Entry } from '../core/ringLog';
 import { gapsIn, setUntil } from '../core/runOut';
-import { isKnownZone } from '../core/zones';
 import type { SystemNotice } from '../device/noticeTypes';
 import { notifications } from '../device/notifications';
 import { oneAtATime } from '../oneAtATime';
-import { refreshPhoneZone } from '../phoneZone';
+import { refreshPhoneZone, usableZone } from '../phoneZone';
 import { saveRecords } from '../storage/disk';
 import { openStorage } from '../storage/open';
 import { rings } from '../storage/records/rings';
@@ -51,11 +50,6 @@ function soundsOf({ alarms }: AlarmInputs): Sound[] {
   const sounds = new Set(alarms.map(({ sound }) => sound));
   // A reminder to open the app is lost without its channel.
   return [...(notifications.system === 'android' ? sounds.add('chime') : sounds)];
-}
-
-/** A phone may name a zone that is newer than the app. */
-export function usableZone(zone: string, placeZone = 'UTC'): string {
-  return isKnownZone(zone) ? zone : placeZone;
 }
 
 function report(listed: SystemNotice[], { toSet, untouched, unset }: Wanted): Partial<AlarmStatus> {

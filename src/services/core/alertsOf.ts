@@ -1,7 +1,7 @@
 // When an alarm rings, by the almanac alone.
 import type { Alarm } from './alarms';
 import type { Almanac } from './almanac';
-import { DAY, HOUR, MINUTE, addDays, toDayNumber } from './calendarDay';
+import { DAY, HOUR, MINUTE, addDays, weekdayOf } from './calendarDay';
 import type { CalendarDay, Instant } from './calendarDay';
 import { dayTimes } from './dayTimes';
 import type { DayTimes } from './dayTimes';
@@ -16,8 +16,6 @@ export const GRACE = 5 * MINUTE;
 /** The hour is a waking one even for those who sleep after Fajr. */
 const EVENT_TIME_OF_DAY = 10 * HOUR;
 const READING_GRACE = 12 * HOUR;
-/** 1 January 1970 was a Thursday. */
-const FIRST_WEEKDAY = 4;
 
 export type Moment = {
   now: Instant;
@@ -89,7 +87,7 @@ function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing, never> {
     if (alarm.onlyInRamadan) {
       date = addDays(firstFastFrom(addDays(date, shift), almanac.calendar), -shift);
     }
-    if (!alarm.weekdays.includes((toDayNumber(date) + FIRST_WEEKDAY) % 7)) continue;
+    if (!alarm.weekdays.includes(weekdayOf(date))) continue;
     if (!isForFasting || !isDeclaredEid(date, almanac)) yield timingOn(date, alarm, moment);
   }
 }

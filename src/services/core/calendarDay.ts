@@ -25,3 +25,17 @@ export function addDays(date: CalendarDay, days: number): CalendarDay {
 export function daysBetween(from: CalendarDay, to: CalendarDay): number {
   return toDayNumber(to) - toDayNumber(from);
 }
+
+/** For text from outside: a real day from 1970 to 2099, past which no zone rules are bundled. */
+export function isCalendarDay(text: string): boolean {
+  return (
+    /^(19|20)\d\d-\d\d-\d\d$/.test(text) && toDayNumber(text) >= 0 && addDays(text, 0) === text
+  );
+}
+
+export const FRIDAY = 5;
+
+/** Sunday is 0. */
+export function weekdayOf(date: CalendarDay): number {
+  return new Date(date).getUTCDay();
+}

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, toDayNumber } from './calendarDay';
+import { addDays, daysBetween, weekdayOf } from './calendarDay';
 import type { CalendarDay } from './calendarDay';
 import { EVENTS, occurrenceIn } from './events';
 import type { Occurrence } from './events';
@@ -18,13 +18,6 @@ export function isCalendarYear(year: number): boolean {
 export function addMonths({ year, month }: HijriMonth, months: number): HijriMonth {
   const count = year * 12 + month - 1 + months;
   return { year: Math.floor(count / 12), month: (count % 12) + 1 };
-}
-
-export const FRIDAY = 5;
-
-/** Sunday is 0. */
-export function weekdayOf(date: CalendarDay): number {
-  return (((toDayNumber(date) + 4) % 7) + 7) % 7;
 }
 
 export type GridDay = {

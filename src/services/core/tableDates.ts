@@ -1,5 +1,5 @@
 // Every way in which a table's dates can be read. The sun chooses among them.
-import { DAY, addDays, daysBetween, fromDayNumber } from './calendarDay';
+import { DAY, addDays, daysBetween, fromDayNumber, weekdayOf } from './calendarDay';
 import type { CalendarDay } from './calendarDay';
 import { searchWords } from './searchKey';
 import type { Row, Sheet } from './tableRows';
@@ -109,7 +109,7 @@ const weekdaysIn = ({ rest }: Row): number[] =>
 
 export function fitsWeekday(row: Row, date: CalendarDay): boolean {
   const named = weekdaysIn(row);
-  return named.length === 0 || named.includes(new Date(date).getUTCDay());
+  return named.length === 0 || named.includes(weekdayOf(date));
 }
 
 /** With no month named, the weekdays and the day on which the column starts again tell it. */

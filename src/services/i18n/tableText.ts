@@ -6,6 +6,7 @@ import type { Column } from '../core/mosqueTable';
 import type { Fast } from '../core/ramadan';
 import { formatDayAndYear, isolate } from './format';
 import { strings } from './language';
+import { present } from './present';
 
 export function columnName(column: Column): string {
   return strings().names[column === 'sehriEnd' ? 'sehri' : column];
@@ -72,11 +73,11 @@ export function hasEstimate({ times }: Fast): boolean {
 /** What goes under these fasts wherever they are shared. */
 export function monthNotes(calculation: Calculation, fasts: Fast[]): string[] {
   const t = strings();
-  return [
+  return present(
     calculatedFastsNote(calculation, fasts),
-    fasts.some(hasEstimate) ? t.timetable.estimated : undefined,
+    fasts.some(hasEstimate) && t.timetable.estimated,
     t.timetable.moonSighting,
-  ].filter((note) => note !== undefined);
+  );
 }
 
 /** "30 days: Mon 8 Feb 2027 to Tue 9 Mar 2027" */

@@ -7,6 +7,7 @@ import { formatMidnightNote } from './calendarText';
 import { withDigits } from './digits';
 import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } from './format';
 import { strings } from './language';
+import { present } from './present';
 import { monthNotes, sourceLine } from './tableText';
 
 /** One short line a fast and no columns, because chats wrap lines and use proportional type. */
@@ -38,7 +39,7 @@ export function timetableText(
     t.share.heading(ramadan.year, isolate(site.name)),
     t.share.zone(formatZoneName(site.timezone)),
     sourceLine(calculation, fasts),
-    ...(offsets.length > 0 ? [t.share.offsets(t.list(offsets))] : []),
+    ...present(offsets.length > 0 && t.share.offsets(t.list(offsets))),
     '',
     showsImsak ? t.share.columnsWithImsak : t.share.columns,
     ...fasts.map(line),

@@ -30,8 +30,6 @@ export const calendar: typeof english = {
     tomorrow: 'غدًا',
     inDays: (days) => `بعد ${ofDays(days)}`,
     forecast: 'هذه التواريخ حسابية، وقد تختلف رؤية الهلال في بلدك بيوم أو يومين.',
-    failedTitle: 'تعذّر فتح التقويم',
-    failedBody: 'تحقق من اتصالك، ثم أعد المحاولة.',
 
     nightOf: (hijri) => `ليلة ${hijri}`,
     nightBegins: 'تبدأ الليلة من مغرب اليوم السابق لتاريخها.',

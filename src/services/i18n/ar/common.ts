@@ -10,6 +10,11 @@ export const common: typeof english = {
   stop: 'إيقاف',
   tryAgain: 'أعد المحاولة',
   next: 'التالي',
+  leave: {
+    title: 'الخروج دون حفظ؟',
+    body: 'سيضيع ما أدخلته هنا.',
+    confirm: 'خروج',
+  },
   tooLong: (limit) => `النص طويل: لا تزد على ${ofLetters(limit)}.`,
   urlInvalid: 'أدخل عنوانًا أوله \u2066https://\u2069، بلا مسافات ولا «?» ولا «#».',
   list: (items) => items.join('، '),

@@ -41,8 +41,5 @@ export const editAlarm: typeof english = {
     deleteTitle: (label) => `حذف «${label}»؟`,
     deleteBody: 'لن يرنّ بعد الآن.',
     deleteConfirm: 'حذف',
-    discardTitle: 'تجاهل التغييرات؟',
-    discardBody: 'لم يُحفظ هذا المنبّه.',
-    discardConfirm: 'تجاهل',
   },
 };

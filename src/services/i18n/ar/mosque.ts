@@ -6,9 +6,6 @@ const dayCount = counted('يوم واحد', 'يومان', 'أيام', 'يومً�
 export const mosque: typeof english = {
   mosque: {
     title: 'جدول المسجد',
-    leaveTitle: 'الخروج دون حفظ؟',
-    leaveBody: 'سيضيع ما أدخلته هنا.',
-    leave: 'خروج',
     recordName: 'جداول المساجد',
     follow: 'اتباع جدول مسجدي',
     followDetail: 'طابق يومًا واحدًا من جدوله، أو أضف الجدول كاملًا',

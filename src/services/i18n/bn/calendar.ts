@@ -29,8 +29,6 @@ export const calendar: typeof english = {
     tomorrow: 'আগামীকাল',
     inDays: (days) => `${days} দিন পর`,
     forecast: 'তারিখগুলো হিসাব করে পাওয়া। স্থানীয়ভাবে চাঁদ দেখা সাপেক্ষে দু-এক দিন এদিক-ওদিক হতে পারে।',
-    failedTitle: 'ক্যালেন্ডার খোলা যায়নি',
-    failedBody: 'ইন্টারনেট সংযোগ দেখে আবার চেষ্টা করুন।',
 
     nightOf: (hijri) => `${hijri}-এর রাত`,
     nightBegins: 'কোনো তারিখের রাত শুরু হয় তার আগের দিনের মাগরিব থেকে।',

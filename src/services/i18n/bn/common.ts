@@ -9,6 +9,11 @@ export const common: typeof english = {
   stop: 'থামান',
   tryAgain: 'আবার চেষ্টা করুন',
   next: 'পরবর্তী',
+  leave: {
+    title: 'সেভ না করেই বের হবেন?',
+    body: 'এখানে যা লিখেছেন তা হারিয়ে যাবে।',
+    confirm: 'বের হন',
+  },
   tooLong: (limit) => `বেশি লম্বা: সর্বোচ্চ ${limit} অক্ষর লিখুন।`,
   urlInvalid: 'https:// দিয়ে শুরু হওয়া ঠিকানা লিখুন, যাতে স্পেস, ? বা # নেই।',
   list: (items) => items.join(', '),

@@ -35,8 +35,5 @@ export const editAlarm: typeof english = {
     deleteTitle: (label) => `“${label}” মুছবেন?`,
     deleteBody: 'এটি আর বাজবে না।',
     deleteConfirm: 'মুছুন',
-    discardTitle: 'পরিবর্তনগুলো বাদ দেবেন?',
-    discardBody: 'এই অ্যালার্ম সেভ করা হয়নি।',
-    discardConfirm: 'বাদ দিন',
   },
 };

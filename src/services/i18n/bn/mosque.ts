@@ -4,9 +4,6 @@ import { plural } from './plural';
 export const mosque: typeof english = {
   mosque: {
     title: 'মসজিদের সময়সূচি',
-    leaveTitle: 'সেভ না করেই বের হবেন?',
-    leaveBody: 'এখানে যা লিখেছেন তা হারিয়ে যাবে।',
-    leave: 'বের হন',
     recordName: 'মসজিদের সময়সূচি',
     follow: 'নিজের মসজিদের সময়সূচি মেনে চলুন',
     followDetail: 'এক দিনের সময় মেলান, বা পুরো সময়সূচি যোগ করুন',

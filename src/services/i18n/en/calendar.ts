@@ -30,8 +30,6 @@ export const calendar = {
     tomorrow: 'Tomorrow',
     inDays: (days: number) => plural(days, { one: `In ${days} day`, other: `In ${days} days` }),
     forecast: 'These dates are calculated. Local moon sighting may differ by a day or two.',
-    failedTitle: 'The calendar could not be opened',
-    failedBody: 'Check your connection, then try again.',
 
     nightOf: (hijri: string) => `Night of ${hijri}`,
     nightBegins: 'A night begins at the Maghrib before its date.',

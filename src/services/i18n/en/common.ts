@@ -9,6 +9,11 @@ export const common = {
   stop: 'Stop',
   tryAgain: 'Try again',
   next: 'Next',
+  leave: {
+    title: 'Leave without saving?',
+    body: 'What you entered here will be lost.',
+    confirm: 'Leave',
+  },
   tooLong: (limit: number) =>
     plural(limit, {
       one: `Too long: use at most ${limit} character.`,

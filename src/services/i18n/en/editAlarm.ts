@@ -38,8 +38,5 @@ export const editAlarm = {
     deleteTitle: (label: string) => `Delete “${label}”?`,
     deleteBody: 'It will no longer ring.',
     deleteConfirm: 'Delete',
-    discardTitle: 'Discard your changes?',
-    discardBody: 'This alarm has not been saved.',
-    discardConfirm: 'Discard',
   },
 };

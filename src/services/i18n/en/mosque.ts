@@ -3,9 +3,6 @@ import { plural } from './plural';
 export const mosque = {
   mosque: {
     title: 'Mosque timetable',
-    leaveTitle: 'Leave without saving?',
-    leaveBody: 'What you entered here will be lost.',
-    leave: 'Leave',
     recordName: 'mosque timetables',
     follow: 'Follow my mosque’s timetable',
     followDetail: 'Match one day of its sheet, or add the whole table',

@@ -29,8 +29,6 @@ export const calendar: typeof english = {
     tomorrow: 'Besok',
     inDays: (days) => `${days} hari lagi`,
     forecast: 'Tanggal ini hasil hisab. Rukyat setempat bisa berbeda satu atau dua hari.',
-    failedTitle: 'Kalender tidak bisa dibuka',
-    failedBody: 'Periksa koneksi, lalu coba lagi.',
 
     nightOf: (hijri) => `Malam ${hijri}`,
     nightBegins: 'Malam dimulai saat Magrib sebelum tanggalnya.',

@@ -9,6 +9,11 @@ export const common: typeof english = {
   stop: 'Hentikan',
   tryAgain: 'Coba lagi',
   next: 'Lanjut',
+  leave: {
+    title: 'Keluar tanpa menyimpan?',
+    body: 'Yang Anda masukkan di sini akan hilang.',
+    confirm: 'Keluar',
+  },
   tooLong: (limit) => `Terlalu panjang: maksimal ${limit} karakter.`,
   urlInvalid: 'Masukkan alamat yang diawali https://, tanpa spasi, ? atau #.',
   list: (items) => items.join(', '),

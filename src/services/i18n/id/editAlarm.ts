@@ -40,8 +40,5 @@ export const editAlarm: typeof english = {
     deleteTitle: (label) => `Hapus “${label}”?`,
     deleteBody: 'Alarm ini tidak akan berbunyi lagi.',
     deleteConfirm: 'Hapus',
-    discardTitle: 'Buang perubahan?',
-    discardBody: 'Alarm ini belum disimpan.',
-    discardConfirm: 'Buang',
   },
 };

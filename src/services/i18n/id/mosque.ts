@@ -6,9 +6,6 @@ const { degrees } = methods.method;
 export const mosque: typeof english = {
   mosque: {
     title: 'Jadwal masjid',
-    leaveTitle: 'Keluar tanpa menyimpan?',
-    leaveBody: 'Yang Anda masukkan di sini akan hilang.',
-    leave: 'Keluar',
     recordName: 'jadwal masjid',
     follow: 'Ikuti jadwal masjid saya',
     followDetail: 'Cocokkan dari satu hari, atau tambahkan seluruh tabel',

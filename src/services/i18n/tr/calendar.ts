@@ -29,8 +29,6 @@ export const calendar: typeof english = {
     tomorrow: 'Yarın',
     inDays: (days) => `${days} gün sonra`,
     forecast: 'Bu tarihler hesapla bulunur. Yerel hilal gözlemi bir iki gün farklı olabilir.',
-    failedTitle: 'Takvim açılamadı',
-    failedBody: 'Bağlantınızı kontrol edip yeniden deneyin.',
 
     nightOf: (hijri) => `${hijri} gecesi`,
     nightBegins: 'Gece, tarihinden önceki akşam ezanıyla başlar.',

@@ -9,6 +9,11 @@ export const common: typeof english = {
   stop: 'Durdur',
   tryAgain: 'Tekrar dene',
   next: 'İleri',
+  leave: {
+    title: 'Kaydetmeden çıkılsın mı?',
+    body: 'Buraya girdikleriniz kaybolacak.',
+    confirm: 'Çık',
+  },
   tooLong: (limit) => `Çok uzun: en çok ${limit} karakter kullanın.`,
   urlInvalid: 'https:// ile başlayan; boşluk, ? ya da # içermeyen bir adres girin.',
   list: (items) => items.join(', '),

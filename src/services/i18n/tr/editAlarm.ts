@@ -35,8 +35,5 @@ export const editAlarm: typeof english = {
     deleteTitle: (label) => `“${label}” silinsin mi?`,
     deleteBody: 'Artık çalmayacak.',
     deleteConfirm: 'Sil',
-    discardTitle: 'Kaydetmeden çıkılsın mı?',
-    discardBody: 'Bu alarm kaydedilmedi.',
-    discardConfirm: 'Çık',
   },
 };

@@ -6,9 +6,6 @@ const { degrees } = methods.method;
 export const mosque: typeof english = {
   mosque: {
     title: 'Cami takvimi',
-    leaveTitle: 'Kaydetmeden çıkılsın mı?',
-    leaveBody: 'Buraya girdikleriniz kaybolacak.',
-    leave: 'Çık',
     recordName: 'cami takvimleri',
     follow: 'Camimin takvimine uy',
     followDetail: 'Bir gününe göre eşleştirin ya da tüm tabloyu ekleyin',

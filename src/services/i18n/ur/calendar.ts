@@ -29,8 +29,6 @@ export const calendar: typeof english = {
     tomorrow: 'آئندہ کل',
     inDays: (days) => `${days} دن بعد`,
     forecast: 'یہ تاریخیں حساب سے نکالی گئی ہیں۔ مقامی رویتِ ہلال سے ایک دو دن کا فرق ہو سکتا ہے۔',
-    failedTitle: 'کیلنڈر نہیں کھل سکا',
-    failedBody: 'انٹرنیٹ دیکھ لیں، پھر دوبارہ کوشش کریں۔',
 
     nightOf: (hijri) => `${hijri} کی شب`,
     nightBegins: 'رات اپنی تاریخ سے پہلے والی مغرب سے شروع ہوتی ہے۔',

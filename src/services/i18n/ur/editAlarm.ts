@@ -39,8 +39,5 @@ export const editAlarm: typeof english = {
     deleteTitle: (label) => `کیا ”${label}“ حذف کر دیں؟`,
     deleteBody: 'یہ پھر نہیں بجے گا۔',
     deleteConfirm: 'حذف کریں',
-    discardTitle: 'تبدیلیاں رد کر دیں؟',
-    discardBody: 'یہ الارم محفوظ نہیں ہوا۔',
-    discardConfirm: 'رد کریں',
   },
 };

@@ -4,9 +4,6 @@ import { plural } from './plural';
 export const mosque: typeof english = {
   mosque: {
     title: 'مسجد کا نقشۂ اوقات',
-    leaveTitle: 'محفوظ کیے بغیر چھوڑ دیں؟',
-    leaveBody: 'آپ نے یہاں جو لکھا ہے وہ ضائع ہو جائے گا۔',
-    leave: 'چھوڑ دیں',
     recordName: 'مسجدوں کے نقشۂ اوقات',
     follow: 'اپنی مسجد کا نقشۂ اوقات اپنائیں',
     followDetail: 'اس کے ایک دن سے ملائیں، یا پورا نقشہ شامل کریں',

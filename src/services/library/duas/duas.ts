@@ -1,5 +1,6 @@
 import { requireContent } from '../../content/loadContent';
 import { strings } from '../../i18n/language';
+import { present } from '../../i18n/present';
 import { DUA_BOOK } from './files';
 import type { Dua, DuaBook, DuaCategory } from './files';
 
@@ -13,8 +14,7 @@ export async function loadDua(id: string): Promise<Dua | undefined> {
 
 export function sourceOf({ ayat, source, hadithId }: Dua): string {
   const t = strings();
-  const parts = [ayat && t.duas.ayat(ayat), source, hadithId && t.hadith.number(hadithId)];
-  return t.facts(parts.filter((part) => typeof part === 'string'));
+  return t.facts(present(ayat && t.duas.ayat(ayat), source, hadithId && t.hadith.number(hadithId)));
 }
 
 export function duasIn({ duas }: DuaBook, category: DuaCategory): Dua[] {

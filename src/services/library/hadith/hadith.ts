@@ -1,4 +1,4 @@
-// Each of these gives undefined in a build without the hadith.
+// Each load gives undefined in a build without the hadith.
 import { loadContent } from '../../content/loadContent';
 import type { CalendarDay } from '../../core/calendarDay';
 import { findHadith, parseQuery } from '../../core/hadithSearch';
@@ -10,6 +10,11 @@ import type { HadithLanguage, HadithLists, HadithText } from './files';
 
 export type Hadith = Record<HadithLanguage, HadithText> & { id: number };
 export type HadithIndex = { lists: HadithLists; titles: Record<number, string> };
+
+/** Reads only the lists of numbers, about 20 KB. */
+export async function hasHadith(): Promise<boolean> {
+  return (await loadContent(HADITH_LISTS)) !== undefined;
+}
 
 export async function loadHadithIndex(language: HadithLanguage): Promise<HadithIndex | undefined> {
   const [lists, titles] = await Promise.all([

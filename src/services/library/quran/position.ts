@@ -4,7 +4,7 @@ import type { CalendarDay } from '../../core/calendarDay';
 import { exists, idOf, partOf } from '../../core/quranOutline';
 import type { AyahRef, Outline } from '../../core/quranOutline';
 import { dateIn } from '../../core/zones';
-import { phoneZone } from '../../phoneZone';
+import { phoneZone, usableZone } from '../../phoneZone';
 import { reading } from '../../storage/records/reading';
 import type { Position } from '../../storage/records/reading';
 
@@ -14,8 +14,8 @@ const NEARBY_PAGES = 1;
 
 export const FIRST_AYAH: AyahRef = { surah: 1, ayah: 1 };
 
-export function readingDay(now: number): CalendarDay {
-  return dateIn(activePlace()?.timezone ?? phoneZone.getState(), now);
+function readingDay(now: number): CalendarDay {
+  return dateIn(activePlace()?.timezone ?? usableZone(phoneZone.getState()), now);
 }
 
 export function soundPositions(outline: Outline, positions: Position[]): Position[] {

@@ -1,5 +1,6 @@
 // Each table's days are a record of their own, so that opening reads only the active place's.
 import { string } from 'yup';
+import { isCalendarDay } from '../../core/calendarDay';
 import type { TableDays } from '../../core/mosqueTable';
 import { strings } from '../../i18n/language';
 import { defineRecord } from '../record';
@@ -11,7 +12,6 @@ export const tableNameSchema = string()
   .required(() => strings().mosque.nameMissing)
   .max(MAX_NAME_LENGTH, () => strings().tooLong(MAX_NAME_LENGTH));
 
-const DATE = /^\d{4}-\d\d-\d\d$/;
 const CLOCK = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 const isObject = (data: unknown): data is Record<string, unknown> =>
@@ -40,8 +40,7 @@ export const mosques = defineRecord({
 
 const daysShape: Shape<TableDays> = entriesOf(
   (date, day) =>
-    DATE.test(date) &&
-    !Number.isNaN(Date.parse(date)) &&
+    isCalendarDay(date) &&
     isObject(day) &&
     Object.values(day).every((clock) => typeof clock === 'string' && CLOCK.test(clock)),
 );

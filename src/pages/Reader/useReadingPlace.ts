@@ -9,7 +9,7 @@ import {
 } from '../../services/library/quran/position';
 import { reading } from '../../services/storage/records/reading';
 
-export type Place = {
+export type ReadingPlace = {
   surah: number;
   /** The ayah at the top of the page. Reading on renders nothing, so this is asked for. */
   current(): AyahRef;
@@ -18,7 +18,7 @@ export type Place = {
   keep?: () => void;
 };
 
-export function usePlace(outline: Outline, lookUp: AyahRef | undefined): Place {
+export function useReadingPlace(outline: Outline, lookUp: AyahRef | undefined): ReadingPlace {
   const navigation = useNavigation();
   const [kept] = useState(() => soundPositions(outline, reading.get())[0]);
   const place = useRef(lookUp ?? kept ?? FIRST_AYAH);

@@ -1,12 +1,35 @@
+import type { IconName } from '../../components/plain/Icon';
+import { exists, idOf, parseRefText, partOf } from '../../services/core/quranOutline';
 import { strings } from '../../services/i18n/language';
 import { loadDua } from '../../services/library/duas/duas';
 import { loadHadithIndex } from '../../services/library/hadith/hadith';
 import { loadNames } from '../../services/library/names/names';
+import { ayahName } from '../../services/library/quran/surahName';
+import { loadOutline } from '../../services/library/quran/text';
 import { linkTo } from '../../services/links';
 import type { BookmarkType } from '../../services/storage/records/bookmarks';
-import type { BookmarkKind } from './kind';
 
-export const DEVOTION_KINDS: Record<Exclude<BookmarkType, 'ayah'>, BookmarkKind> = {
+type Described = { title: string; detail?: string };
+
+type BookmarkKind = {
+  icon: IconName;
+  /** Undefined if this build lacks the item. Only the rows in view ask. */
+  describe(refId: string): Promise<Described | undefined>;
+  /** From `linkTo`. */
+  link(refId: string): string;
+};
+
+export const KINDS: Record<BookmarkType, BookmarkKind> = {
+  ayah: {
+    icon: 'book-outline',
+    async describe(refId) {
+      const [outline, ref] = [await loadOutline(), parseRefText(refId)];
+      if (!exists(outline, ref)) return undefined;
+      const juz = partOf(outline.juzStarts, idOf(outline, ref));
+      return { title: ayahName(outline, ref), detail: strings().quran.juz(juz) };
+    },
+    link: (refId) => linkTo('Reader', { at: refId }),
+  },
   hadith: {
     icon: 'chatbox-ellipses-outline',
     async describe(refId) {

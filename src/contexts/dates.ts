@@ -1,11 +1,11 @@
 // For pages that show dates, and so work with no place too.
 import type { CalendarDay } from '../services/core/calendarDay';
 import type { HijriOptions } from '../services/core/hijri';
-import { dateIn, isKnownZone } from '../services/core/zones';
+import { dateIn } from '../services/core/zones';
 import { settings } from '../services/storage/records/settings';
 import { useMinute } from './clock';
 import { useActivePlace, useRecord } from './records';
-import { usePhoneZone } from './timeFormat';
+import { useUsableZone } from './timeFormat';
 
 export function useHijriOptions(): HijriOptions {
   return useRecord(settings);
@@ -13,7 +13,6 @@ export function useHijriOptions(): HijriOptions {
 
 /** On the place's clock, or without a place on the phone's. */
 export function useToday(): CalendarDay {
-  const phoneZone = usePhoneZone();
-  const zone = useActivePlace()?.timezone ?? (isKnownZone(phoneZone) ? phoneZone : 'UTC');
-  return dateIn(zone, useMinute());
+  const phoneZone = useUsableZone();
+  return dateIn(useActivePlace()?.timezone ?? phoneZone, useMinute());
 }
