@@ -42,6 +42,28 @@ test('the open tab rings for sehri until it is stopped, then sets another day', 
   await expect(app.get('open-pending')).toContainText('Set until Sat 20 Feb');
 });
 
+test('a ring whose sound cannot be loaded says so, and lets the system sound', async ({
+  app,
+  page,
+}) => {
+  await page.route('**/sehri-*.wav', (route) => route.abort());
+  await page.addInitScript(() => {
+    window.silences = [];
+    window.Notification = class {
+      constructor(_title, { silent }) {
+        window.silences.push(silent);
+      }
+      close() {}
+    };
+  });
+  await app.open({ stored: storedRecords(SEHRI_ON) });
+  await app.tap('open-alarms');
+  await expect(app.get('open-pending')).toContainText('Set until Fri 19 Feb');
+  await app.jumpTo(inLahore('2027-02-13 04:54'));
+  await expect(app.get('ring-mute')).toContainText('could not be played');
+  expect(await page.evaluate(() => window.silences)).toEqual([true, false]);
+});
+
 test('a tab that slept through sehri does not ring late', async ({ app, page }) => {
   await app.open({ stored: storedRecords(SEHRI_ON) });
   await app.tap('open-alarms');

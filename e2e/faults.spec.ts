@@ -56,6 +56,17 @@ test('a page whose code cannot be loaded offers a way back', async ({ app, page 
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   await app.tap('message-action');
   await expect(app.get('fast-card')).toBeVisible();
+
+  await page.unroute('**/Timetable-*');
+  await app.tap('open-timetable');
+  await expect(app.get('timetable-today')).toBeVisible();
+});
+
+test('a text that failed to load is fetched again on a retry', async ({ app, page }) => {
+  await page.route('**/outline.text-*', (route) => route.abort(), { times: 1 });
+  await app.open({ stored: storedRecords() });
+  await app.tap('tab-library', 'message-action');
+  await expect(app.get('continue-reading')).toContainText('Al-Fatihah');
 });
 
 test('dist/ works when copied elsewhere and served as plain files from a subfolder', async ({

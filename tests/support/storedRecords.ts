@@ -57,3 +57,10 @@ export function storedRecords({
     Object.entries(records).map(([key, data]) => [key, JSON.stringify({ format: 1, data })]),
   );
 }
+
+/** The places as today's release stores them, so that opening has nothing to migrate. */
+export function currentPlaces(places, method = 'Karachi') {
+  const { data } = JSON.parse(storedRecords({ places }).places);
+  const own = { method, offsets: fivePrayers(0) };
+  return JSON.stringify({ format: 2, data: data.map((place) => ({ ...place, ...own })) });
+}

@@ -24,7 +24,6 @@ import { BookmarkButton } from './BookmarkButton';
 import { Gone } from './Gone';
 import { Meaning } from './Meaning';
 import { Screen } from './Screen';
-import { DamageBanner } from './StorageBanners';
 
 const AT_SOURCE = 'https://hadeethenc.com';
 
@@ -109,7 +108,6 @@ export function HadithScreen({ title, loaded, children }: Props): ReactElement {
         (outcome === 'failed' && <Banner message={t.hadith.shareFailed} />)
       }
     >
-      <DamageBanner />
       {children}
       <Reading hadith={hadith} />
     </Screen>

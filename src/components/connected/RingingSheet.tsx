@@ -4,6 +4,7 @@ import { useStrings } from '../../contexts/language';
 import { canSnooze, snoozeRing, stopRing } from '../../services/alarms/answers';
 import { isReminder } from '../../services/core/notices';
 import { openLink } from '../../services/links';
+import { Banner } from '../plain/Banner';
 import { Button } from '../plain/Button';
 import { Sheet } from '../plain/Sheet';
 import { Text } from '../plain/Text';
@@ -22,6 +23,7 @@ export function RingingSheet(): ReactElement | null {
     // A half-asleep tap beside the sheet is no proof of being up.
     <Sheet title={notice.title} onClose={snooze ?? stop}>
       <Text color="muted">{notice.body}</Text>
+      {notice.isMute && <Banner message={t.settings.previewFailed} testID="ring-mute" />}
       {isReminder(notice) && <Button label={t.alarms.open} onPress={open} testID="open-ringing" />}
       <Button
         kind={isReminder(notice) ? 'secondary' : 'primary'}

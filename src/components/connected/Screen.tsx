@@ -7,7 +7,7 @@ import { IconButton } from '../plain/IconButton';
 import { FormScrollView } from '../plain/keyboard';
 import { Text } from '../plain/Text';
 import { MAX_CONTENT_WIDTH, space, themedStyles } from '../theme';
-import { SaveFailedBanner } from './StorageBanners';
+import { DamageBanner, SaveFailedBanner } from './StorageBanners';
 
 type Props = {
   /** Gives the page a bar with a way back. */
@@ -60,9 +60,13 @@ export function Screen({
       <View style={styles.column}>
         {title !== undefined && <TitleBar title={title} action={titleAction} />}
         {body === 'list' ? (
-          <View style={styles.list}>{children}</View>
+          <View style={styles.list}>
+            <DamageBanner />
+            {children}
+          </View>
         ) : (
           <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <DamageBanner />
             {children}
           </Scroller>
         )}

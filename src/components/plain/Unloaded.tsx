@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/language';
 import type { Loaded } from '../../contexts/useLoaded';
 import { useColors } from '../theme';
+import { Banner } from './Banner';
 import { Message } from './Message';
 
 /** Most content is there sooner, and a spinner would only flash. */
@@ -32,6 +33,20 @@ export function Unloaded({ loaded }: { loaded: Loaded<unknown> }): ReactElement 
       body={t.library.loadFailed}
       actionLabel={t.tryAgain}
       onAction={loaded.retry}
+    />
+  );
+}
+
+/** The same failure, on a page that has something else to show. */
+export function LoadFailedBanner({ loaded }: { loaded: Loaded<unknown> }): ReactElement | null {
+  const t = useStrings();
+  if (loaded.state !== 'failed') return null;
+  return (
+    <Banner
+      title={t.library.loadFailedTitle}
+      message={t.library.loadFailed}
+      action={{ label: t.tryAgain, onPress: loaded.retry }}
+      testID="load-failed"
     />
   );
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
@@ -32,7 +31,6 @@ function AlarmsIn({ zone }: { zone: string }): ReactElement {
 
   return (
     <Screen title={t.alarms.title} footer={test.result}>
-      <DamageBanner />
       <AgainBanner />
       {(hasAnyAlarm || test.wasTried) && <ObstacleBanners />}
       <FastingCard />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { Banner } from '../../components/plain/Banner';
 import { ListCard } from '../../components/plain/ListCard';
 import { Message } from '../../components/plain/Message';
@@ -51,7 +50,6 @@ export function BookmarksPage(): ReactElement {
         )
       }
     >
-      <DamageBanner />
       {all.length === 0 ? (
         <Message
           icon="bookmarks-outline"

@@ -6,7 +6,6 @@ import { BookmarkButton } from '../../components/connected/BookmarkButton';
 import { DuaText } from '../../components/connected/DuaText';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Fact } from '../../components/plain/Fact';
@@ -54,7 +53,6 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
       }
     >
       <ScrollView key={dua.id} tabIndex={0} contentContainerStyle={styles.content}>
-        <DamageBanner />
         <Card padded>
           <Text variant="label" color="muted">
             {t.facts(

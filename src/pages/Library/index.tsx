@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Text } from '../../components/plain/Text';
@@ -23,7 +22,6 @@ export function LibraryPage(): ReactElement {
       <Text role="heading" variant="title" style={styles.title}>
         {t.library.title}
       </Text>
-      <DamageBanner />
       {outline.value ? <ContinueReading outline={outline.value} /> : <Unloaded loaded={outline} />}
       {/* The rows wait for the card above them, so that none moves from under a finger. */}
       {outline.state !== 'loading' && (

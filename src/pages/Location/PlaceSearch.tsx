@@ -1,19 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { Card } from '../../components/plain/Card';
 import { IconButton } from '../../components/plain/IconButton';
 import { Row } from '../../components/plain/Row';
 import { TextField } from '../../components/plain/TextField';
+import { LoadFailedBanner } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
 import { strings } from '../../services/i18n/language';
-import { MAX_QUERY_LENGTH } from '../../services/places/search';
 import type { Spot } from '../../services/places/newPlace';
-import { searchPlaces } from '../../services/places/search';
+import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
 import type { FoundPlace, SearchProblem, SearchResult } from '../../services/places/search';
 import { surroundingsOfNamed } from '../../services/places/surroundings';
 import { fullName } from '../../services/towns/gazetteer';
-import { useTownSuggestions } from './useTownSuggestions';
+import { loadTownIndex, searchTowns } from '../../services/towns/townSearch';
 
 type Props = { onPick: (spot: Spot) => void; onFailure: () => void };
 
@@ -31,7 +32,12 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const t = useStrings();
   const [text, setText] = useState('');
   const [result, setResult] = useState<SearchResult | 'searching'>();
-  const towns = useTownSuggestions(text);
+  // Nothing leaves the phone for these.
+  const index = useLoaded(loadTownIndex);
+  const towns = useMemo(
+    () => (index.value && text.length <= MAX_QUERY_LENGTH ? searchTowns(index.value, text) : []),
+    [index, text],
+  );
   const request = useRef<AbortController>(undefined);
   useEffect(() => () => request.current?.abort(), []);
 
@@ -96,6 +102,7 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
           ))}
         </Card>
       )}
+      {text !== '' && !result && <LoadFailedBanner loaded={index} />}
       {/* After the built-in towns, which are the easier way on. */}
       {problem && !isTypingMistake(problem) && (
         <Banner message={messageFor(problem)} testID="search-problem" />

@@ -10,14 +10,14 @@ import { Button } from '../../components/plain/Button';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { useTableContext, useTableOwner } from '../../contexts/mosque';
-import { usePlace } from '../../contexts/records';
-import { MAX_TABLE_BYTES } from '../../services/core/mosqueTable';
+import { usePlace, useRecord } from '../../contexts/records';
+import { MAX_TABLE_BYTES, hasRoomFor } from '../../services/core/mosqueTable';
 import { parseTimetable } from '../../services/core/parseTimetable';
 import type { ParsedTable } from '../../services/core/parseTimetable';
 import { oneLine } from '../../services/core/plainText';
 import { pickFile } from '../../services/device/pickFile';
 import { addTableDays } from '../../services/mosque/saveTable';
-import { tableNameSchema } from '../../services/storage/records/mosques';
+import { tableNameSchema, tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
 import { Problem } from './Problem';
 import { Review } from './Review';
@@ -31,8 +31,12 @@ function Import({ place }: { place: Place }): ReactElement {
   const [read, setRead] = useState<{ result: ParsedTable; answers: Record<string, string> }>();
   const [fileFailed, setFileFailed] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const check = (text: string, answers: Record<string, string> = {}): void =>
-    setRead({ result: parseTimetable(text, { ...context, answers }), answers });
+  const saved = useRecord(tableRecord(owner?.id ?? place.id));
+  const check = (text: string, answers: Record<string, string> = {}): void => {
+    const result = parseTimetable(text, { ...context, answers });
+    const fits = !('days' in result) || hasRoomFor(result.days, saved, context.today);
+    setRead({ result: fits ? result : { problem: { kind: 'noRoom' } }, answers });
+  };
   const form = useFormik({
     initialValues: { name: owner?.name ?? '', text: '' },
     validationSchema: schema,

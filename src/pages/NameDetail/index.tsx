@@ -8,7 +8,6 @@ import { BookmarkButton } from '../../components/connected/BookmarkButton';
 import { Gone } from '../../components/connected/Gone';
 import { PlayButton, PlayFailure } from '../../components/connected/NamePlayer';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { Absent } from '../../components/plain/Absent';
 import { Pager } from '../../components/plain/Pager';
 import { Text } from '../../components/plain/Text';
@@ -59,7 +58,6 @@ function Detail({ name, names, hasRecordings }: Names & { name: DivineName }): R
         </Pager>
       }
     >
-      <DamageBanner />
       <PlayFailure state={state} />
       <View style={styles.card} testID="name-detail">
         <ArabicText centered size={52} color="onNight">

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { AsrChoices } from '../../components/connected/AsrChoices';
 import { AllMethodsRow, MethodChoices } from '../../components/connected/MethodChoices';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { ZoneRow } from '../../components/connected/ZoneRow';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
@@ -32,7 +31,6 @@ export function MethodStep({ almanac }: { almanac: PlaceAlmanac }): ReactElement
         <Button label={t.onboarding.finish} onPress={finishOnboarding} testID="onboarding-done" />
       }
     >
-      <DamageBanner />
       <Text role="heading" variant="title" style={styles.title}>
         {t.onboarding.title}
       </Text>

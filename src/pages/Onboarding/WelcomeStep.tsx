@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { Button } from '../../components/plain/Button';
 import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
@@ -18,7 +17,6 @@ export function WelcomeStep(): ReactElement {
   const gps = useGpsOrLocationPage();
   return (
     <Screen>
-      <DamageBanner />
       <View style={styles.language}>
         <Button
           kind="plain"

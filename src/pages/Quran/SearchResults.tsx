@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from '../../components/plain/ListCard';
 import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
-import { Unloaded } from '../../components/plain/Unloaded';
+import { LoadFailedBanner, Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { refText } from '../../services/core/quranOutline';
@@ -63,6 +63,7 @@ export function SearchResults({ outline, query, translation }: Props): ReactElem
   }
   return (
     <>
+      <LoadFailedBanner loaded={hits} />
       {hits.value?.[0] && <Note testID="found-count">{t.quran.found(hits.value.length)}</Note>}
       <ListCard
         key={query}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { IconButton } from '../../components/plain/IconButton';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
@@ -58,7 +57,6 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
       body="list"
       footer={<PlayerBar outline={outline} place={place} recitation={recitation} />}
     >
-      <DamageBanner />
       {place.keep && <LookUpBar onKeep={place.keep} />}
       {text.value ? (
         <AyahList

@@ -47,7 +47,7 @@ export function AzanSoundChoices(): ReactElement {
     >
       <Note>{t.settings.creditList.azan.detail}</Note>
       {!hasAzanRecording() && <Note testID="no-recording">{t.settings.noRecording}</Note>}
-      {failed && <Banner message={t.settings.previewFailed} />}
+      {failed && <Banner message={t.settings.previewFailed} testID="preview-failed" />}
     </Choices>
   );
 }

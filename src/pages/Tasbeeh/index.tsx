@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { IconButton } from '../../components/plain/IconButton';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
@@ -39,7 +38,6 @@ export function TasbeehPage(): ReactElement {
       }
       body="list"
     >
-      <DamageBanner />
       {texts.value ? <Chosen texts={texts.value} /> : <Unloaded loaded={texts} />}
     </Screen>
   );

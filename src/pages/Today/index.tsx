@@ -4,7 +4,6 @@ import { JumpNote } from '../../components/connected/JumpNote';
 import { MethodRow } from '../../components/connected/MethodRow';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { Screen } from '../../components/connected/Screen';
-import { DamageBanner } from '../../components/connected/StorageBanners';
 import { CalculatedNote } from '../../components/connected/TableNotes';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
@@ -101,7 +100,6 @@ export function TodayPage(): ReactElement {
   const almanac = useAlmanac();
   return (
     <Screen inTab>
-      <DamageBanner />
       {almanac ? (
         <TodayAt almanac={almanac} />
       ) : (

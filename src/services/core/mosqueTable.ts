@@ -85,6 +85,12 @@ export function datesOf(days: TableDays): CalendarDay[] {
   return Object.keys(days).sort();
 }
 
+/** Only days that are past may be given up for new ones. */
+export function hasRoomFor(added: TableDays, saved: TableDays, today: CalendarDay): boolean {
+  const coming = datesOf(saved).filter((date) => date >= today);
+  return new Set([...coming, ...datesOf(added)]).size <= MAX_TABLE_DAYS;
+}
+
 /** The last day before calculated times take over, if that is within a few days. */
 export function runsOutOn({ days }: MosqueTable, today: CalendarDay): CalendarDay | undefined {
   if (!days[today]) return undefined;

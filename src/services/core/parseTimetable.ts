@@ -14,7 +14,7 @@ import type { Heading, Row, Sheet } from './tableRows';
 
 export type TableProblem =
   | RowProblem
-  | { kind: 'tooLarge' | 'tooManyDays' | 'notText' | 'noTimes' | 'noDates' }
+  | { kind: 'tooLarge' | 'tooManyDays' | 'noRoom' | 'notText' | 'noTimes' | 'noDates' }
   | { kind: 'badDate' | 'ragged'; line: number }
   | { kind: 'weekday'; line: number; date: CalendarDay }
   | { kind: 'badTime'; line: number; date: CalendarDay; column: Column }

@@ -9,7 +9,11 @@ export type SystemNotice = Notice & {
   link: string;
 };
 
-export type ShownNotice = SystemNotice & { shownAt: Instant };
+export type ShownNotice = SystemNotice & {
+  shownAt: Instant;
+  /** A browser could not play its sound. */
+  isMute?: boolean;
+};
 
 export type Obstacle =
   | { kind: 'unasked' | 'denied' | 'soundOff' | 'inexact' | 'battery' }

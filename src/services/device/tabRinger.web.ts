@@ -15,16 +15,16 @@ export function stopRinging(id: string): void {
   ringing.delete(id);
 }
 
-function showOutsideTab(notice: SystemNotice, handle: NoticeHandler): Notification | undefined {
-  const { id, title, body, sound } = notice;
-  // A page that has never been tapped may not play, so the system's sound stands in.
-  const silent = sound === 'silent' || navigator.userActivation?.hasBeenActive;
+function showOutsideTab(notice: ShownNotice, handle: NoticeHandler): Notification | undefined {
+  const { id, title, body, sound, isMute = false } = notice;
+  // Where the page cannot play, as before its first tap, the system's sound stands in.
+  const options = { body, tag: id, silent: sound === 'silent' || !isMute, renotify: isMute };
   const onclick = (): void => {
     window.focus();
     void handle({ type: 'opened', notice });
   };
   try {
-    return Object.assign(new Notification(title, { body, tag: id, silent }), { onclick });
+    return Object.assign(new Notification(title, options), { onclick });
   } catch {
     // Phones' browsers refuse this. The page's own sheet and sound remain.
     return undefined;
@@ -37,8 +37,16 @@ export function ring(notice: SystemNotice, handle: NoticeHandler): void {
   const shownAt = Date.now();
   // Nothing cuts off the alarm that wakes the user.
   const isQuiet = sound === 'silent' || (!wakes(notice) && shownNotices().some(wakes));
-  const stopSound = isQuiet ? undefined : playSound(sound, () => {});
-  const outside = showOutsideTab(notice, handle);
+  const shown: ShownNotice = { ...notice, shownAt };
+  let outside = showOutsideTab(shown, handle);
+  const afterSound = (played: boolean): void => {
+    if (played) return;
+    const mute = { ...shown, isMute: true };
+    outside = showOutsideTab(mute, handle);
+    ringing.set(id, { notice: mute, silence });
+    void handle({ type: 'changed' });
+  };
+  const stopSound = isQuiet ? undefined : playSound(sound, afterSound);
   const runOut = (): void => {
     stopRinging(id);
     void handle({ type: 'changed' });
@@ -49,5 +57,5 @@ export function ring(notice: SystemNotice, handle: NoticeHandler): void {
     stopSound?.();
     outside?.close();
   };
-  ringing.set(id, { notice: { ...notice, shownAt }, silence });
+  ringing.set(id, { notice: shown, silence });
 }

@@ -13,7 +13,8 @@ export function tableProblemText(problem: TableProblem, clock24: boolean): strin
     case 'tooLarge':
       return t.tooLarge(MAX_TABLE_KB);
     case 'tooManyDays':
-      return t.tooManyDays(MAX_TABLE_DAYS);
+    case 'noRoom':
+      return t[problem.kind](MAX_TABLE_DAYS);
     case 'whichColumn':
       return t.whichColumn(clockOf(problem.minutes));
     case 'weekday':

@@ -18,15 +18,13 @@ export function removeBookmark(item: Bookmarkable): void {
   bookmarks.update((all) => all.filter((bookmark) => !isIt(bookmark)));
 }
 
-/** Puts a bookmark in its place by age. Returns false if there is no room for it. */
-export function restoreBookmark(bookmark: Bookmark): boolean {
-  if (bookmarks.get().length >= MAX_BOOKMARKS) return false;
+/** Puts a bookmark in its place by age. An undo always has room. */
+export function restoreBookmark(bookmark: Bookmark): void {
   bookmarks.update((all) => {
     if (isBookmarked(all, bookmark)) return all;
     const isNewer = ({ createdAt }: Bookmark): boolean => createdAt > bookmark.createdAt;
     return [...all.filter(isNewer), bookmark, ...all.filter((other) => !isNewer(other))];
   });
-  return true;
 }
 
 export function toggleBookmark({ type, refId }: Bookmarkable): 'added' | 'removed' | 'full' {
@@ -34,6 +32,7 @@ export function toggleBookmark({ type, refId }: Bookmarkable): 'added' | 'remove
     removeBookmark({ type, refId });
     return 'removed';
   }
-  const createdAt = new Date().toISOString();
-  return restoreBookmark({ id: newId(), type, refId, createdAt }) ? 'added' : 'full';
+  if (bookmarks.get().length >= MAX_BOOKMARKS) return 'full';
+  restoreBookmark({ id: newId(), type, refId, createdAt: new Date().toISOString() });
+  return 'added';
 }

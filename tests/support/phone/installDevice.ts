@@ -3,6 +3,18 @@ import { audioLibrary } from './FakeAudio';
 import { fileSystem } from './FakeFiles';
 import { installSensors } from './FakeSensors';
 
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
+
+/** The build's own content, but for the files that match `phone.unreadableContent`. */
+function contentOn(phone) {
+  const fallible = (load, name) => () =>
+    phone.unreadableContent?.test(name) ? Promise.reject(new Error('Read failed')) : load();
+  return mapValues(jest.requireActual('../../../content').sources, (loadIndex) => async () => ({
+    files: mapValues((await loadIndex()).files, fallible),
+  }));
+}
+
 /** Returns what the app registers with the system as it loads. */
 export function installDevice(phone) {
   const process = { headlessTasks: new Map(), appStateListeners: new Set() };
@@ -15,6 +27,7 @@ export function installDevice(phone) {
   jest.doMock('../../../sounds', () => ({
     sources: Object.fromEntries(soundFiles.map((file) => [file, file])),
   }));
+  jest.doMock('../../../content', () => ({ sources: contentOn(phone) }));
   jest.doMock('expo-font', () => ({ loadAsync: async (family) => void phone.fonts.add(family) }));
   jest.doMock('expo-keep-awake', () => ({
     activateKeepAwakeAsync: async (tag) => void phone.awake.add(tag),

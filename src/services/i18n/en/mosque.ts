@@ -64,6 +64,8 @@ export const mosque = {
     question: 'One question',
     line: (line: number, text: string) => `Line ${line}: ${text}`,
     tooLarge: (kilobytes: number) => `That is more than ${kilobytes} KB. Add a year at most.`,
+    noRoom: (limit: number) =>
+      `With the saved days that are still to come, the table would hold more than ${limit} days. Add fewer now, and the rest later.`,
     tooManyDays: (days: number) =>
       plural(days, {
         one: `A table can have at most ${days} day.`,

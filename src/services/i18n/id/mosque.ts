@@ -66,6 +66,8 @@ export const mosque: typeof english = {
     question: 'Satu pertanyaan',
     line: (line, text) => `Baris ${line}: ${text}`,
     tooLarge: (kilobytes) => `Ukurannya lebih dari ${kilobytes} KB. Tambahkan maksimal setahun.`,
+    noRoom: (limit) =>
+      `Bersama hari tersimpan yang belum lewat, tabel akan berisi lebih dari ${limit} hari. Tambahkan lebih sedikit sekarang, dan sisanya nanti.`,
     tooManyDays: (days) =>
       `Satu tabel memuat maksimal ${days} hari. Tambahkan satu tahun saja setiap kali.`,
     notText:

@@ -66,6 +66,8 @@ export const mosque: typeof english = {
     question: 'Bir soru',
     line: (line, text) => `${line}. satır: ${text}`,
     tooLarge: (kilobytes) => `Bu, ${kilobytes} KB sınırını aşıyor. En çok bir yıl ekleyin.`,
+    noRoom: (limit) =>
+      `Henüz gelmemiş kayıtlı günlerle birlikte tablo ${limit} günü aşıyor. Şimdi daha az gün, kalanını sonra ekleyin.`,
     tooManyDays: (days) =>
       `Bir tabloda en çok ${days} gün olabilir. Her seferinde bir yıl ekleyin.`,
     notText:
