@@ -50,6 +50,8 @@ export default defineConfig(({ mode }) => ({
     extensions,
     alias: {
       'react-native': 'react-native-web',
+      // The icons' own way to this takes in the whole of react-native-web.
+      './asset-registry.js': 'react-native-web/dist/modules/AssetRegistry',
       // The icons and the gesture handler use these only if they are there.
       'expo-font': empty,
       'react-native-reanimated': empty,

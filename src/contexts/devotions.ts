@@ -8,11 +8,6 @@ import { useStrings } from './language';
 import { useLoaded } from './useLoaded';
 import type { Loaded } from './useLoaded';
 
-/** Whether the interface is in Arabic, whose readers need no transliteration or meaning. */
-export function useArabicAlone(): boolean {
-  return useStrings().scriptureIn === 'ar';
-}
-
 export function useHadithIndex(): Loaded<HadithIndex | undefined> {
   const { scriptureIn } = useStrings();
   return useLoaded(useCallback(() => loadHadithIndex(scriptureIn), [scriptureIn]));

@@ -17,3 +17,8 @@ export function useLanguage(): LanguageState {
 export function useDirection(): Direction {
   return useStore(language, ({ code }) => LANGUAGES[code].direction);
 }
+
+/** Whether the interface is in Arabic, whose readers need no transliteration or meaning. */
+export function useArabicAlone(): boolean {
+  return useStrings().scriptureIn === 'ar';
+}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useArabicAlone } from '../../contexts/devotions';
-import { useStrings } from '../../contexts/language';
+import { useArabicAlone, useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Loaded } from '../../contexts/useLoaded';
 import type { ShareOutcome } from '../../services/device/types';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useArabicAlone } from '../../contexts/devotions';
+import { useArabicAlone } from '../../contexts/language';
 import type { ColorName } from '../theme';
 import { TranslationText } from './TranslationText';
 

@@ -1,10 +1,14 @@
 // An alarm as the form holds it: its offset is typed, as a side and a number of minutes.
-import { object, string } from 'yup';
-import { MAX_ALARM_OFFSET_MINUTES, PLAIN_ALARM } from '../../services/core/alarms';
+import { array, object, string } from 'yup';
+import {
+  MAX_ALARM_OFFSET_MINUTES,
+  MAX_LABEL_LENGTH,
+  PLAIN_ALARM,
+} from '../../services/core/alarms';
 import type { Alarm } from '../../services/core/alarms';
 import { plainDigits } from '../../services/core/plainDigits';
 import { strings } from '../../services/i18n/language';
-import { labelSchema, weekdaysSchema } from '../../services/storage/records/alarms';
+import { upTo } from '../../services/nameRules';
 
 export const SIDES = ['before', 'after'] as const;
 
@@ -40,8 +44,10 @@ export function isTimed({ anchor, minutes, weekdays }: Draft): boolean {
 }
 
 export const draftSchema = object({
-  label: labelSchema.trim().required(() => strings().editAlarm.labelMissing),
-  weekdays: weekdaysSchema,
+  label: upTo(MAX_LABEL_LENGTH)
+    .trim()
+    .required(() => strings().editAlarm.labelMissing),
+  weekdays: array().min(1, () => strings().editAlarm.daysMissing),
   minutes: string().test(
     'minutes',
     () => strings().editAlarm.minutesInvalid(MAX_ALARM_OFFSET_MINUTES),

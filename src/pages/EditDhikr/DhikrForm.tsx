@@ -9,16 +9,17 @@ import { useStrings } from '../../contexts/language';
 import { MAX_TARGET, parseTarget } from '../../services/core/tasbeeh';
 import { strings } from '../../services/i18n/language';
 import type { DhikrFields } from '../../services/library/tasbeeh/ownDhikrs';
-import { DHIKR_WORDS } from '../../services/storage/records/tasbeeh';
+import { dhikrNameSchema, upTo } from '../../services/nameRules';
 import type { OwnDhikr } from '../../services/storage/records/tasbeeh';
 
 type Values = Record<keyof DhikrFields, string>;
 
+const MAX_ARABIC_LENGTH = 1000;
 const MAX_TARGET_LENGTH = 20;
 
 const schema = object({
-  name: DHIKR_WORDS.name.trim(),
-  arabic: DHIKR_WORDS.arabic.trim(),
+  name: dhikrNameSchema.trim(),
+  arabic: upTo(MAX_ARABIC_LENGTH).trim(),
   target: string().test(
     'target',
     () => strings().tasbeeh.targetInvalid(MAX_TARGET),

@@ -13,8 +13,8 @@ import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
 import { oneLine } from '../../services/core/plainText';
 import { formatPoint, isolate, leftToRight } from '../../services/i18n/format';
+import { placeNameSchema } from '../../services/nameRules';
 import { deletePlace, renamePlace } from '../../services/places/savedPlaces';
-import { placeNameSchema } from '../../services/storage/records/places';
 
 export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
   const t = useStrings();

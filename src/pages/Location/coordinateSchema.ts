@@ -10,7 +10,7 @@ import {
 } from '../../services/core/parseCoordinate';
 import type { Axis } from '../../services/core/parseCoordinate';
 import { strings } from '../../services/i18n/language';
-import { placeNameSchema } from '../../services/storage/records/places';
+import { placeNameSchema } from '../../services/nameRules';
 
 export const AXES = ['lat', 'lon'] as const;
 

@@ -19,7 +19,8 @@ import { spanOf } from '../../services/i18n/tableText';
 import { removeTable } from '../../services/mosque/removeTable';
 import { renameTable } from '../../services/mosque/saveTable';
 import type { TableOwner } from '../../services/mosque/tableOwner';
-import { tableNameSchema, tableRecord } from '../../services/storage/records/mosques';
+import { tableNameSchema } from '../../services/nameRules';
+import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
 
 export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }): ReactElement {

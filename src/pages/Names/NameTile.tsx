@@ -7,8 +7,7 @@ import { Icon } from '../../components/plain/Icon';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
-import { useArabicAlone } from '../../contexts/devotions';
-import { useStrings } from '../../contexts/language';
+import { useArabicAlone, useStrings } from '../../contexts/language';
 import type { DivineName } from '../../services/library/names/names';
 
 type Props = { name: DivineName; isCurrent: boolean };

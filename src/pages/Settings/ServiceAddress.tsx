@@ -4,8 +4,16 @@ import { Card } from '../../components/plain/Card';
 import { SavedField } from '../../components/plain/SavedField';
 import { Section } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
+import { strings } from '../../services/i18n/language';
+import { upTo } from '../../services/nameRules';
 import { tidySearchUrl } from '../../services/settings';
-import { serviceUrlSchema } from '../../services/storage/records/settings';
+import { SERVICE_URL } from '../../services/storage/records/settings';
+
+const MAX_URL_LENGTH = 200;
+
+const schema = upTo(MAX_URL_LENGTH)
+  .required(() => strings().urlInvalid)
+  .matches(SERVICE_URL, () => strings().urlInvalid);
 
 type Props = {
   title: string;
@@ -26,7 +34,7 @@ export function ServiceAddress({ title, address, usual, ...field }: Props): Reac
       <Card padded>
         <SavedField
           saved={address}
-          schema={serviceUrlSchema}
+          schema={schema}
           tidy={tidySearchUrl}
           keyboardType="url"
           autoCapitalize="none"

@@ -5,7 +5,7 @@ import { ArabicText } from '../../components/connected/ArabicText';
 import { Meaning } from '../../components/connected/Meaning';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
-import { useArabicAlone } from '../../contexts/devotions';
+import { useArabicAlone } from '../../contexts/language';
 import type { Step } from '../../services/library/tasbeeh/counters';
 
 /** With its vowels, about what two lines hold. */

@@ -1,53 +1,65 @@
 // How a record is read: whatever is still sound is kept.
-import { boolean, number, string } from 'yup';
-import type {
-  AnyObjectSchema,
-  BooleanSchema,
-  InferType,
-  NumberSchema,
-  Schema,
-  StringSchema,
-} from 'yup';
+// Forms have Yup, which is too slow for thousands of items at an opening.
+import {
+  getDefault,
+  getDefaults,
+  integer,
+  is,
+  maxValue,
+  minValue,
+  nonEmpty,
+  number,
+  pipe,
+  regex,
+  string,
+} from 'valibot';
+import type { GenericSchema, InferOutput, ObjectEntries, ObjectSchema } from 'valibot';
 
 export type Reading<T> = { value: T; damaged: boolean };
 export type Shape<T> = { initial(): T; read(data: unknown): Reading<T> };
+type Fields = ObjectSchema<ObjectEntries, undefined>;
 
-const STRICT = { strict: true };
+export const text = pipe(string(), nonEmpty());
 
-export const flag = (): BooleanSchema<boolean> => boolean().required();
+/** `HH:mm` */
+export const clockTime = pipe(string(), regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
-export function between(min: number, max: number): NumberSchema<number> {
-  return number().min(min).max(max).required();
+export function between(min: number, max: number): GenericSchema<number> {
+  return pipe(number(), minValue(min), maxValue(max));
 }
 
-export function oneOf<T extends string>(values: readonly T[]): StringSchema<T> {
-  return string().oneOf(values).required();
+export function wholeBetween(min: number, max: number): GenericSchema<number> {
+  return pipe(between(min, max), integer());
+}
+
+function isObject(data: unknown): data is Record<string, unknown> {
+  return typeof data === 'object' && data !== null && !Array.isArray(data);
 }
 
 /**
  * A field that is absent is new, and one that is unknown is from a later release: neither is
  * damage. A bad field takes its default. Without one, there is nothing to return.
  */
-function readFields<T>(schema: AnyObjectSchema, data: unknown): Reading<T> | undefined {
-  if (typeof data !== 'object' || data === null || Array.isArray(data)) return undefined;
-  const value: Record<string, unknown> = { ...data };
+function readFields<T>({ entries }: Fields, data: unknown): Reading<T> | undefined {
+  if (!isObject(data)) return undefined;
+  const value = { ...data };
   let damaged = false;
-  for (const [name, field] of Object.entries(schema.fields as Record<string, Schema>)) {
-    if (name in value) {
-      if (field.isValidSync(value[name], STRICT)) continue;
+  for (const name in entries) {
+    const field = entries[name] as GenericSchema;
+    if (value[name] !== undefined) {
+      if (is(field, value[name])) continue;
       damaged = true;
     }
-    value[name] = field.getDefault();
-    if (value[name] !== undefined) continue;
-    if (!field.spec.optional) return undefined;
-    delete value[name];
+    if (field.type !== 'optional') return undefined;
+    value[name] = getDefault(field);
+    if (value[name] === undefined) delete value[name];
   }
   return { value: value as T, damaged };
 }
 
-/** One object, each of whose fields is optional or has a default. */
-export function fieldsOf<S extends AnyObjectSchema>(schema: S): Shape<InferType<S>> {
-  const initial = (): InferType<S> => schema.getDefault();
+/** One object, each of whose fields is optional, with a default or without. */
+export function fieldsOf<S extends Fields>(schema: S): Shape<InferOutput<S>> {
+  const initial = (): InferOutput<S> => getDefaults(schema) as InferOutput<S>;
   return {
     initial,
     read: (data) => readFields(schema, data) ?? { value: initial(), damaged: true },
@@ -55,15 +67,34 @@ export function fieldsOf<S extends AnyObjectSchema>(schema: S): Shape<InferType<
 }
 
 /** A list of objects. One that is beyond repair costs only itself. */
-export function listOf<S extends AnyObjectSchema>(schema: S): Shape<InferType<S>[]> {
+export function listOf<S extends Fields>(schema: S): Shape<InferOutput<S>[]> {
   return {
     initial: () => [],
     read(data) {
       if (!Array.isArray(data)) return { value: [], damaged: true };
-      const items = data.map((item) => readFields<InferType<S>>(schema, item));
+      const items = data.map((item) => readFields<InferOutput<S>>(schema, item));
       return {
         value: items.flatMap((item) => (item ? [item.value] : [])),
         damaged: items.some((item) => item?.damaged ?? true),
+      };
+    },
+  };
+}
+
+/** Values by their keys. A bad entry costs only itself. */
+export function entriesOf<T>(
+  key: GenericSchema<string>,
+  entry: GenericSchema<unknown, T>,
+): Shape<Record<string, T>> {
+  return {
+    initial: () => ({}),
+    read(data) {
+      if (!isObject(data)) return { value: {}, damaged: true };
+      const all = Object.entries(data);
+      const sound = all.filter(([name, value]) => is(key, name) && is(entry, value));
+      return {
+        value: Object.fromEntries(sound) as Record<string, T>,
+        damaged: sound.length < all.length,
       };
     },
   };

@@ -1,12 +1,12 @@
-import { number, object } from 'yup';
+import { boolean, integer, number, object, optional, pipe } from 'valibot';
 import { defineRecord } from '../record';
-import { fieldsOf, flag } from '../shapes';
+import { fieldsOf } from '../shapes';
 
-const hijriYear = number().integer().required().default(0);
+const hijriYear = optional(pipe(number(), integer()), 0);
 
 const schema = object({
   /** iOS only: the other systems always do. */
-  ringsAgain: flag().default(false),
+  ringsAgain: optional(boolean(), false),
   /** The last years in which Today's two questions were answered. */
   answeredBefore: hijriYear,
   answeredAfter: hijriYear,

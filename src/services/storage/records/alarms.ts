@@ -1,52 +1,37 @@
-import { array, object, string } from 'yup';
+import { array, boolean, nonEmpty, object, optional, picklist, pipe, string } from 'valibot';
 import * as rules from '../../core/alarms';
 import type { Alarm } from '../../core/alarms';
 import { SOUNDS } from '../../core/notices';
-import { strings } from '../../i18n/language';
 import type { Migration } from '../codec';
 import { defineRecord } from '../record';
-import { between, fieldsOf, flag, listOf, oneOf } from '../shapes';
+import { clockTime, fieldsOf, listOf, text, wholeBetween } from '../shapes';
 
-const { PLAIN_ALARM, SEHRI, IFTAR, MAX_LABEL_LENGTH, MAX_ALARM_OFFSET_MINUTES } = rules;
-
-export const labelSchema = string().max(MAX_LABEL_LENGTH, () =>
-  strings().tooLong(MAX_LABEL_LENGTH),
-);
-
-export const weekdaysSchema = array()
-  .required()
-  .test(
-    'days',
-    () => strings().editAlarm.daysMissing,
-    (days) => days?.length > 0 && days.every((day) => rules.WEEKDAYS.includes(day)),
-  );
+const { PLAIN_ALARM, SEHRI, IFTAR, MAX_ALARM_OFFSET_MINUTES } = rules;
 
 /** A damaged field takes the value that is likelier to ring, and to ring early. */
 const alarmSchema = object({
-  id: string().required(),
-  kind: oneOf(rules.ALARM_KINDS),
-  enabled: flag().default(true),
-  label: labelSchema.defined().default(''),
-  anchor: oneOf(rules.ANCHORS).default('sehriEnd'),
-  offsetMin: between(-MAX_ALARM_OFFSET_MINUTES, MAX_ALARM_OFFSET_MINUTES)
-    .integer()
-    .default(SEHRI.offsetMin),
-  clockTime: string()
-    .required()
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/)
-    .default(PLAIN_ALARM.clockTime),
-  daysBefore: between(0, rules.MAX_DAYS_BEFORE).integer().default(PLAIN_ALARM.daysBefore),
-  weekdays: weekdaysSchema.default(rules.WEEKDAYS),
-  onlyInRamadan: flag().default(false),
-  sound: oneOf(SOUNDS).default('sehri'),
+  id: text,
+  kind: picklist(rules.ALARM_KINDS),
+  enabled: optional(boolean(), true),
+  label: optional(string(), ''),
+  anchor: optional(picklist(rules.ANCHORS), 'sehriEnd'),
+  offsetMin: optional(
+    wholeBetween(-MAX_ALARM_OFFSET_MINUTES, MAX_ALARM_OFFSET_MINUTES),
+    SEHRI.offsetMin,
+  ),
+  clockTime: optional(clockTime, PLAIN_ALARM.clockTime),
+  daysBefore: optional(wholeBetween(0, rules.MAX_DAYS_BEFORE), PLAIN_ALARM.daysBefore),
+  weekdays: optional(pipe(array(picklist(rules.WEEKDAYS)), nonEmpty()), rules.WEEKDAYS),
+  onlyInRamadan: optional(boolean(), false),
+  sound: optional(picklist(SOUNDS), 'sehri'),
 });
 
 const fourSettings = fieldsOf(
   object({
-    sehriEnabled: flag().default(false),
-    sehriMinutesBefore: between(0, rules.MAX_SEHRI_LEAD_MINUTES).integer().default(30),
-    sehriOnlyInRamadan: flag().default(false),
-    iftarEnabled: flag().default(false),
+    sehriEnabled: optional(boolean(), false),
+    sehriMinutesBefore: optional(wholeBetween(0, rules.MAX_SEHRI_LEAD_MINUTES), 30),
+    sehriOnlyInRamadan: optional(boolean(), false),
+    iftarEnabled: optional(boolean(), false),
   }),
 );
 

@@ -1,12 +1,12 @@
-import { object } from 'yup';
+import { object, optional, picklist } from 'valibot';
 import { ALERT_MODES } from '../../core/notices';
 import type { AlertMode } from '../../core/notices';
 import { byPrayer } from '../../core/prayers';
 import type { Prayer } from '../../core/prayers';
 import { defineRecord } from '../record';
-import { fieldsOf, oneOf } from '../shapes';
+import { fieldsOf } from '../shapes';
 
-const mode = oneOf(ALERT_MODES).default('off');
+const mode = optional(picklist(ALERT_MODES), 'off');
 
 export const bells = defineRecord({
   key: 'bells',

@@ -1,22 +1,22 @@
-import { object } from 'yup';
+import { object, optional, picklist } from 'valibot';
 import type { Site } from '../../core/dayTimes';
 import { defaultsFor, nationalMethod } from '../../core/defaultsFor';
 import { METHOD_NAMES } from '../../core/methods';
 import { MAX_OFFSET_MINUTES, byPrayer } from '../../core/prayers';
 import { countryOfZone } from '../../core/zones';
 import type { Migration } from '../codec';
-import { between, fieldsOf, oneOf } from '../shapes';
+import { fieldsOf, wholeBetween } from '../shapes';
 
-const minutes = between(-MAX_OFFSET_MINUTES, MAX_OFFSET_MINUTES).integer().default(0);
-export const offsetsSchema = object(byPrayer(() => minutes));
+export const offset = wholeBetween(-MAX_OFFSET_MINUTES, MAX_OFFSET_MINUTES);
 
-const OLD_SETTINGS = fieldsOf(object({ method: oneOf(METHOD_NAMES).default('MWL') }));
+const OLD_OFFSETS = fieldsOf(object(byPrayer(() => optional(offset, 0))));
+const OLD_SETTINGS = fieldsOf(object({ method: optional(picklist(METHOD_NAMES), 'MWL') }));
 const COORDINATES = /^-?[\d.]+, -?[\d.]+$/;
 
 /** Format 1 had one method and one set of offsets for all places. Each keeps its times. */
 export const givePlacesTheirMethod: Migration = async (data, borrow) => {
   const { method } = await borrow('settings', OLD_SETTINGS);
-  const offsets = await borrow('offsets', fieldsOf(offsetsSchema));
+  const offsets = await borrow('offsets', OLD_OFFSETS);
   return (data as unknown[]).map((item) => {
     const place = Object(item) as Site & { name: string; zoneChosen: boolean };
     const national = nationalMethod(place);

@@ -1,62 +1,61 @@
-import { number, object, string } from 'yup';
-import type { InferType } from 'yup';
+import { boolean, check, number, object, optional, picklist, pipe, string } from 'valibot';
+import type { InferOutput } from 'valibot';
 import { COORDINATE_LIMITS } from '../../core/geography';
 import { MAX_IMSAK_MINUTES, METHOD_NAMES, OWN_ANGLES, OWN_ISHA_MINUTES } from '../../core/methods';
+import { byPrayer } from '../../core/prayers';
 import { isKnownZone } from '../../core/zones';
-import { strings } from '../../i18n/language';
 import { defineRecord } from '../record';
-import { between, flag, listOf, oneOf } from '../shapes';
-import { givePlacesTheirMethod, offsetsSchema } from './placeMigrations';
+import { between, listOf, text, wholeBetween } from '../shapes';
+import { givePlacesTheirMethod, offset } from './placeMigrations';
 
 export const MAX_PLACES = 200;
 export const MAX_NAME_LENGTH = 100;
 
-export const placeNameSchema = string()
-  .required(() => strings().location.nameMissing)
-  .max(MAX_NAME_LENGTH, () => strings().tooLong(MAX_NAME_LENGTH));
-
 const angle = between(OWN_ANGLES.min, OWN_ANGLES.max);
-const ownAngles = object({
-  fajrAngle: angle,
-  ishaAngle: angle.optional(),
-  ishaMinutes: between(OWN_ISHA_MINUTES.min, OWN_ISHA_MINUTES.max).integer().optional(),
-})
-  .test((own) => !own || (own.ishaAngle === undefined) !== (own.ishaMinutes === undefined))
-  .optional()
-  .default(undefined);
+const ownAngles = pipe(
+  object({
+    fajrAngle: angle,
+    ishaAngle: optional(angle),
+    ishaMinutes: optional(wholeBetween(OWN_ISHA_MINUTES.min, OWN_ISHA_MINUTES.max)),
+  }),
+  check((own) => (own.ishaAngle === undefined) !== (own.ishaMinutes === undefined)),
+);
 
 const methodChoice = {
-  method: oneOf(METHOD_NAMES),
-  ownAngles,
-  imsak: between(0, MAX_IMSAK_MINUTES).integer().optional(),
+  method: picklist(METHOD_NAMES),
+  ownAngles: optional(ownAngles),
+  imsak: optional(wholeBetween(0, MAX_IMSAK_MINUTES)),
 };
 
 const schema = object({
-  id: string().required(),
-  name: placeNameSchema,
+  id: text,
+  name: text,
   /** The nearest town, for as long as the name is only coordinates. */
-  near: string().optional(),
+  near: optional(string()),
   lat: between(-COORDINATE_LIMITS.lat, COORDINATE_LIMITS.lat),
   lon: between(-COORDINATE_LIMITS.lon, COORDINATE_LIMITS.lon),
-  timezone: string().required().test(isKnownZone),
-  zoneChosen: flag(),
-  country: string().optional(),
-  elevation: number().optional(),
+  timezone: pipe(string(), check(isKnownZone)),
+  zoneChosen: boolean(),
+  country: optional(string()),
+  elevation: optional(number()),
   /** One place at most is `gps`, and follows the phone. Those that it has left are `visited`. */
-  source: oneOf(['gps', 'visited', 'search', 'manual'] as const),
-  isActive: flag(),
+  source: picklist(['gps', 'visited', 'search', 'manual']),
+  isActive: boolean(),
   /** The user has given it something, so the GPS place may not just move on from it. */
-  isPersonal: flag().default(false),
-  createdAt: string().required(),
+  isPersonal: optional(boolean(), false),
+  createdAt: text,
   ...methodChoice,
-  offsets: offsetsSchema.required(),
+  offsets: optional(
+    object(byPrayer(() => offset)),
+    byPrayer(() => 0),
+  ),
   /** Its country's timetable has yet to be offered. */
-  hasOffer: flag().optional(),
+  hasOffer: optional(boolean()),
   /** What was in use before a journey changed the method, until the user has been told. */
-  before: object(methodChoice).optional().default(undefined),
+  before: optional(object(methodChoice)),
 });
 
-export type Place = InferType<typeof schema>;
+export type Place = InferOutput<typeof schema>;
 
 export const places = defineRecord({
   key: 'places',

@@ -1,10 +1,10 @@
-import { object, string } from 'yup';
-import type { InferType } from 'yup';
+import { boolean, object, optional, picklist, string } from 'valibot';
+import type { InferOutput } from 'valibot';
 import { TRANSLATIONS } from '../../core/quranOutline';
 import { RECITERS } from '../../core/recitation';
 import { defineRecord } from '../record';
-import { between, fieldsOf, flag, oneOf } from '../shapes';
-import { serviceUrlSchema } from './settings';
+import { fieldsOf, wholeBetween } from '../shapes';
+import { serviceUrl } from './settings';
 
 export const DEFAULT_RECITATION_URL = 'https://cdn.islamic.network/quran/audio/64';
 export const TRANSLATION_CHOICES = [...TRANSLATIONS, 'off'] as const;
@@ -12,16 +12,16 @@ export const MAX_TEXT_SIZE = 7;
 
 const schema = object({
   /** Absent until the user chooses. */
-  translation: oneOf(TRANSLATION_CHOICES).optional(),
-  transliteration: flag().default(false),
-  textSize: between(1, MAX_TEXT_SIZE).integer().default(3),
-  reciter: oneOf(RECITERS).default('alafasy'),
-  recitationUrl: serviceUrlSchema.default(DEFAULT_RECITATION_URL),
+  translation: optional(picklist(TRANSLATION_CHOICES)),
+  transliteration: optional(boolean(), false),
+  textSize: optional(wholeBetween(1, MAX_TEXT_SIZE), 3),
+  reciter: optional(picklist(RECITERS), 'alafasy'),
+  recitationUrl: optional(serviceUrl, DEFAULT_RECITATION_URL),
   /** The address that the user has agreed to stream from. */
-  agreedUrl: string().optional(),
+  agreedUrl: optional(string()),
 });
 
-export type ReaderSettings = InferType<typeof schema>;
+export type ReaderSettings = InferOutput<typeof schema>;
 
 export const reader = defineRecord({
   key: 'reader',

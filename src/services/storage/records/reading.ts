@@ -1,19 +1,19 @@
-import { object, string } from 'yup';
-import type { InferType } from 'yup';
+import { object } from 'valibot';
+import type { InferOutput } from 'valibot';
 import { AYAH_COUNT, SURAH_COUNT } from '../../core/quranOutline';
 import { defineRecord } from '../record';
-import { between, listOf } from '../shapes';
+import { listOf, text, wholeBetween } from '../shapes';
 
 const schema = object({
-  surah: between(1, SURAH_COUNT).integer(),
-  ayah: between(1, AYAH_COUNT).integer(),
-  updatedAt: string().required(),
+  surah: wholeBetween(1, SURAH_COUNT),
+  ayah: wholeBetween(1, AYAH_COUNT),
+  updatedAt: text,
   /** The day on which it last moved, and the id of the ayah at which it began that day. */
-  day: string().required(),
-  dayBeganAt: between(1, AYAH_COUNT).integer(),
+  day: text,
+  dayBeganAt: wholeBetween(1, AYAH_COUNT),
 });
 
-export type Position = InferType<typeof schema>;
+export type Position = InferOutput<typeof schema>;
 
 /** The latest first. */
 export const reading = defineRecord({

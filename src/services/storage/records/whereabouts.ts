@@ -1,4 +1,4 @@
-import { number, object, string } from 'yup';
+import { number, object, optional, string } from 'valibot';
 import { defineRecord } from '../record';
 import { fieldsOf } from '../shapes';
 
@@ -8,9 +8,9 @@ export const whereabouts = defineRecord({
   shape: fieldsOf(
     object({
       /** When the GPS place was last known to be right. */
-      checkedAt: number().optional(),
+      checkedAt: optional(number()),
       /** The phone's zone when the user last chose a place, or chose to keep it. */
-      phoneZone: string().optional(),
+      phoneZone: optional(string()),
     }),
   ),
   version: 1,
