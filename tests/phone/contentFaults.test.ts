@@ -1,5 +1,6 @@
 import { follow, openAt, phoneWith } from '../support/devotionsOnPhone';
 import { inLahore } from '../support/places';
+import { quranUser } from '../support/quranRecords';
 import { storedRecords } from '../support/storedRecords';
 
 const FAILED = 'This could not be loaded';
@@ -13,6 +14,7 @@ const CONTENT = [
   [/^calendar/, '?page=Calendar', [], 'month-grid'],
   [/^quran\/outline/, '?page=Library', [], 'continue-reading'],
   [/^quran\/outline/, '?page=Quran', [], 'surah-1'],
+  [/^quran\/outline/, '?page=Bookmarks', [], 'bookmark-row'],
   [/^quran\/arabic-1/, '?page=Reader', [], 'ayah-1-1'],
   [/^quran\/en-1/, '?page=Reader', [], 'ayah-1-1'],
   [/^quran\/en-4/, '?page=Quran', ['quran-search', 'those who'], 'found-count'],
@@ -34,7 +36,10 @@ const share = CONTENT.filter((_, index) => index % 2 === Number(globalThis.PLATF
 test.each(share)(
   '%s failing at %s is said, and a retry loads it',
   async (files, link, typed, id) => {
-    const phone = await openAt(phoneFailing(files), link);
+    const phone = await openAt(
+      phoneFailing(files, { stored: quranUser({ marked: ['2:255'] }) }),
+      link,
+    );
     if (typed.length > 0) await phone.type(...typed);
     await phone.wait();
     expect([phone.has(id), phone.screen.queryAllByText(FAILED).length]).toEqual([false, 1]);

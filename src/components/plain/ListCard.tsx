@@ -1,25 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../theme';
+import { List } from './List';
+import type { ListProps } from './List';
 
 function Line(): ReactElement {
   return <View style={useStyles().line} />;
 }
 
-const AS_GIVEN = { disabled: true };
-
-/** A card of rows that fills the rest of a page, for lists of any length. */
-export function ListCard<T>(props: FlashListProps<T>): ReactElement {
+/** A card of rows that fills the rest of a page. */
+export function ListCard<T>(props: ListProps<T>): ReactElement {
   return (
     <View style={useStyles().card}>
-      <FlashList
-        ItemSeparatorComponent={Line}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={AS_GIVEN}
-        {...props}
-      />
+      <List ItemSeparatorComponent={Line} {...props} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Screen } from '../../components/connected/Screen';
 import { Banner } from '../../components/plain/Banner';
 import { ListCard } from '../../components/plain/ListCard';
 import { Message } from '../../components/plain/Message';
+import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { coverLastTap } from '../../contexts/lastTap';
 import { useRecord } from '../../contexts/records';
@@ -12,6 +13,7 @@ import { removeBookmark, restoreBookmark } from '../../services/library/bookmark
 import { bookmarks } from '../../services/storage/records/bookmarks';
 import type { Bookmark } from '../../services/storage/records/bookmarks';
 import { BookmarkRow } from './BookmarkRow';
+import { useDescribers } from './useDescribers';
 
 type Removal = { bookmark: Bookmark; title: string };
 
@@ -19,6 +21,7 @@ export function BookmarksPage(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const all = useRecord(bookmarks);
+  const describers = useDescribers(all);
   // Each can be undone, the latest first, until the page is left.
   const [removals, setRemovals] = useState<Removal[]>([]);
   useEffect(() => navigation.addListener('blur', () => setRemovals([])), [navigation]);
@@ -58,11 +61,19 @@ export function BookmarksPage(): ReactElement {
           actionLabel={t.bookmarks.openQuran}
           onAction={() => navigation.navigate('Quran')}
         />
+      ) : !describers.value ? (
+        <Unloaded loaded={describers} />
       ) : (
         <ListCard
           data={all}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <BookmarkRow bookmark={item} onRemove={remove} />}
+          renderItem={({ item }) => (
+            <BookmarkRow
+              bookmark={item}
+              describe={describers.value.get(item.type)}
+              onRemove={remove}
+            />
+          )}
           testID="bookmarks"
         />
       )}

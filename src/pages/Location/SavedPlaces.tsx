@@ -8,6 +8,7 @@ import { Section } from '../../components/plain/Section';
 import { useIsPositionUnchecked } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
+import { useIsDrawn } from '../../contexts/useIsDrawn';
 import { formatPoint, formatZoneName, leftToRight } from '../../services/i18n/format';
 import { placeTitle } from '../../services/i18n/placeTitle';
 import { present } from '../../services/i18n/present';
@@ -15,6 +16,8 @@ import { followPhone } from '../../services/places/gps';
 import { activatePlace } from '../../services/places/savedPlaces';
 import { places } from '../../services/storage/records/places';
 import type { Place } from '../../services/storage/records/places';
+
+const FIRST_ROWS = 10;
 
 type Props = { place: Place; hasNamesake: boolean };
 
@@ -54,12 +57,13 @@ const SavedPlace = memo(function SavedPlace({ place, hasNamesake }: Props): Reac
 export function SavedPlaces(): ReactElement | null {
   const t = useStrings();
   const saved = useRecord(places);
+  const shown = useIsDrawn() ? saved : saved.slice(0, FIRST_ROWS);
   if (saved.length === 0) return null;
   const names = saved.map(({ name }) => name);
   return (
     <Section title={t.location.saved}>
       <Card role="radiogroup" aria-label={t.location.saved}>
-        {saved.map((place) => (
+        {shown.map((place) => (
           <SavedPlace
             key={place.id}
             place={place}

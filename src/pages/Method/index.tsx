@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Gone } from '../../components/connected/Gone';
 import { MethodChoices } from '../../components/connected/MethodChoices';
@@ -6,6 +6,7 @@ import { Screen } from '../../components/connected/Screen';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
+import { useIsDrawn } from '../../contexts/useIsDrawn';
 import { almanacOf } from '../../services/almanac';
 import { likelyMethods, nationalMethod } from '../../services/core/defaultsFor';
 import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/methods';
@@ -28,8 +29,7 @@ export function MethodPage({ placeId }: { placeId: string }): ReactElement {
   const place = usePlace(placeId);
   // The rows stay where they are while the user compares them.
   const [atFirst] = useState(place?.method);
-  // The long list is below the fold, so the page need not wait for it.
-  const showsCountries = useDeferredValue(true, false);
+  const showsCountries = useIsDrawn();
   if (!place || !atFirst) return <Gone />;
 
   const almanac = almanacOf(place);

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ViewProps } from 'react-native';
 import { Screen } from '../../components/connected/Screen';
 import { Absent } from '../../components/plain/Absent';
+import { List } from '../../components/plain/List';
 import { Note } from '../../components/plain/Section';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { space, useLargeText } from '../../components/theme';
@@ -15,8 +15,6 @@ import { usePlayback } from '../../contexts/usePlayback';
 import type { DivineName, Names } from '../../services/library/names/names';
 import { NameTile } from './NameTile';
 import { PlayAllBar } from './PlayAllBar';
-
-const AS_GIVEN = { disabled: true };
 
 /** The list places cells from the left, whichever way the page runs. */
 function Cell({ style, ...props }: ViewProps): ReactElement {
@@ -34,12 +32,12 @@ function Grid({ names, hasRecordings, current }: Names & { current?: number }): 
 
   return (
     <View style={styles.grid}>
-      <FlashList
+      <List
         ref={list}
         data={names}
         numColumns={useLargeText() ? 1 : 2}
         CellRendererComponent={Cell}
-        maintainVisibleContentPosition={AS_GIVEN}
+
         renderItem={({ item }) => <NameTile name={item} isCurrent={item.number === current} />}
         ListHeaderComponent={hasRecordings ? undefined : <Absent what="recordings" />}
         ListHeaderComponentStyle={styles.end}

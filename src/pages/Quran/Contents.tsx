@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ListCard } from '../../components/plain/ListCard';
 import { Segments } from '../../components/plain/Segments';
@@ -14,7 +14,8 @@ const LISTS = ['surahs', 'juz'] as const;
 export function Contents({ outline }: { outline: Outline }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const [list, setList] = useState<(typeof LISTS)[number]>('surahs');
+  const [chosen, choose] = useState<(typeof LISTS)[number]>('surahs');
+  const list = useDeferredValue(chosen);
   const read: Open = (ref) => {
     startReading(outline, ref);
     navigation.navigate('Reader');
@@ -27,8 +28,8 @@ export function Contents({ outline }: { outline: Outline }): ReactElement {
         name="list"
         options={LISTS}
         describe={(option) => t.quran.lists[option]}
-        value={list}
-        onChange={setList}
+        value={chosen}
+        onChange={choose}
       />
       {list === 'surahs' ? (
         <ListCard

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { List } from '../../components/plain/List';
 import { radius, themedStyles } from '../../components/theme';
 import type { AyahRef, Outline, Surah } from '../../services/core/quranOutline';
 import type { SurahText } from '../../services/library/quran/surahText';
@@ -37,7 +37,8 @@ export function AyahList(props: Props): ReactElement {
 
   return (
     <View style={styles.page}>
-      <FlashList
+      <List
+        holdsStill
         {...scrolling}
         keyExtractor={String}
         getItemType={(row) => (row === HEAD ? 'head' : 'ayah')}

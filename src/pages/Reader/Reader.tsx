@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { IconButton } from '../../components/plain/IconButton';
@@ -25,9 +25,11 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
   const place = useReadingPlace(outline, lookUp);
   const surah = surahOf(outline, place.surah);
   const text = useLoaded(useSurahLoader(surah.number));
-  const textSize = useField(reader, 'textSize');
   const recitation = useRecitation(outline, place);
   const [isMemorising, setIsMemorising] = useState(false);
+  // A control answers its tap at once, and the ayat follow.
+  const textSize = useDeferredValue(useField(reader, 'textSize'));
+  const hidesAyat = useDeferredValue(isMemorising);
   const [isChoosing, setIsChoosing] = useState(false);
 
   const turnTo = (number: number): void => {
@@ -61,12 +63,12 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
       {text.value ? (
         <AyahList
           // Rows of a new height are laid out afresh, from the ayah that was being read.
-          key={`${textSize} ${isMemorising}`}
+          key={`${textSize} ${hidesAyat}`}
           outline={outline}
           surah={surah}
           text={text.value}
           textSize={textSize}
-          isMemorising={isMemorising}
+          isMemorising={hidesAyat}
           place={place}
           recited={recitation.ayah}
           onListen={recitation.start}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { JumpNote } from '../../components/connected/JumpNote';
 import { CalculatedNote } from '../../components/connected/TableNotes';
 import { OtherClockNote } from '../../components/connected/TimeNotes';
+import { List } from '../../components/plain/List';
 import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
@@ -11,8 +11,8 @@ import { useStrings } from '../../contexts/language';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import type { PlaceAlmanac } from '../../services/almanac';
 import type { CalendarDay } from '../../services/core/calendarDay';
-import type { Fast } from '../../services/core/ramadan';
 import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
+import type { Fast } from '../../services/core/ramadan';
 import { clocksDiffer } from '../../services/core/zones';
 import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate, sourceLine } from '../../services/i18n/tableText';
@@ -59,7 +59,8 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
       )}
       <View style={styles.table}>
         {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
-        <FlashList
+        <List
+          holdsStill
           data={fasts}
           keyExtractor={({ number }) => String(number)}
           tabIndex={0}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
+import { List } from '../../components/plain/List';
 import { RadioRow } from '../../components/plain/RadioRow';
 import { Note } from '../../components/plain/Section';
 import { TextField } from '../../components/plain/TextField';
@@ -21,7 +21,6 @@ import { loadTownIndex } from '../../services/towns/townSearch';
 const MAX_FILTER_LENGTH = 60;
 // A browser would also drop the focus whenever typing moves the list.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
-const STAY_AT_TOP = { disabled: true };
 
 export function ZonePickerPage({ placeId }: { placeId: string }): ReactElement {
   const t = useStrings();
@@ -48,12 +47,11 @@ export function ZonePickerPage({ placeId }: { placeId: string }): ReactElement {
         maxLength={MAX_FILTER_LENGTH}
         testID="zone-search"
       />
-      <FlashList
+      <List
         data={zones}
         keyExtractor={String}
         keyboardDismissMode={DISMISS_KEYBOARD}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_AT_TOP}
+
         ListHeaderComponent={
           place.zoneChosen && filter === '' ? (
             <RadioRow

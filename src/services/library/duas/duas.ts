@@ -8,10 +8,6 @@ export function loadDuaBook(): Promise<DuaBook> {
   return requireContent(DUA_BOOK);
 }
 
-export async function loadDua(id: string): Promise<Dua | undefined> {
-  return (await loadDuaBook()).duas.find((dua) => dua.id === id);
-}
-
 export function sourceOf({ ayat, source, hadithId }: Dua): string {
   const t = strings();
   return t.facts(present(ayat && t.duas.ayat(ayat), source, hadithId && t.hadith.number(hadithId)));
