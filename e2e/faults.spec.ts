@@ -62,6 +62,16 @@ test('a page whose code cannot be loaded offers a way back', async ({ app, page 
   await expect(app.get('timetable-today')).toBeVisible();
 });
 
+test('a tab whose code failed to load opens once it can', async ({ app, page }) => {
+  await page.route('**/Calendar-*', (route) => route.abort());
+  await app.open({ stored: storedRecords() });
+  await app.tap('tab-calendar');
+  await expect(app.get('message-action')).toBeVisible();
+  await page.unroute('**/Calendar-*');
+  await app.tap('message-action', 'tab-calendar');
+  await expect(app.get('month-grid')).toBeVisible();
+});
+
 test('a text that failed to load is fetched again on a retry', async ({ app, page }) => {
   await page.route('**/outline.text-*', (route) => route.abort(), { times: 1 });
   await app.open({ stored: storedRecords() });

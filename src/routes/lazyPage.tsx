@@ -21,11 +21,16 @@ export function lazyPage(name: string, load: () => Promise<object>): ComponentTy
   return function LazyPage(): ReactElement {
     const navigation = useNavigation();
     const { params } = useRoute();
-    const [Page] = useState(() => latest);
+    const [Page, setPage] = useState(() => latest);
+    // A tab stays mounted, so it takes the new attempt itself.
+    const leave = (): void => {
+      setPage(() => latest);
+      navigation.goBack();
+    };
     // React holds a fallback for 300 ms once it has shown it. A deferred render never shows it.
     const isMounted = useDeferredValue(true, false);
     return (
-      <ErrorBoundary onBack={navigation.goBack}>
+      <ErrorBoundary onBack={leave}>
         <Suspense>{isMounted && <Page {...params} />}</Suspense>
       </ErrorBoundary>
     );

@@ -21,7 +21,7 @@ export function setRamadanLength(year: number, days: 29 | 30 | undefined): void 
 }
 
 /** People leave out the scheme, and paste the address with its last slash or search path. */
-export function tidySearchUrl(typed: string): string {
+export function tidyServiceUrl(typed: string): string {
   const address = typed.trim().replace(/(\/search)?\/*$/, '');
   return address === '' || address.includes('://') ? address : `https://${address}`;
 }

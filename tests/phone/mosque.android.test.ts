@@ -36,6 +36,12 @@ test('a file sets the times and the alarm as printed, until the table is removed
   expect([isSetFor(phone, wakeUp(13)), phone.disk.record('table:place-0')]).toEqual([false, {}]);
 });
 
+test('Settings names the table that stands in for its methods', async () => {
+  const phone = await open(withTable(MONTH));
+  await phone.tap('open-settings');
+  expect(phone.text('open-mosque')).toContain('Mill Lane Mosque');
+});
+
 test('only the active place’s table is read, and deleting a place deletes its table', async () => {
   const phone = await open(
     withTable(MONTH, {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Gone } from '../../components/connected/Gone';
 import { MethodChoices } from '../../components/connected/MethodChoices';
+import { MosqueRow } from '../../components/connected/MosqueRow';
 import { Screen } from '../../components/connected/Screen';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
@@ -13,7 +14,6 @@ import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/methods';
 import type { MethodName } from '../../services/core/methods';
 import { isolate } from '../../services/i18n/format';
 import { Imsak } from './Imsak';
-import { MosqueRow } from './MosqueRow';
 import { OwnAngles } from './OwnAngles';
 
 const EVERYWHERE: MethodName[] = [

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { AllMethodsRow, MethodChoices } from '../../components/connected/MethodChoices';
+import { MosqueRow } from '../../components/connected/MosqueRow';
 import { useStrings } from '../../contexts/language';
+import { useTableOwner } from '../../contexts/mosque';
 import type { PlaceAlmanac } from '../../services/almanac';
 import { defaultsFor } from '../../services/core/defaultsFor';
 import { STANDARD_METHODS } from '../../services/core/methods';
@@ -10,13 +12,17 @@ export function Methods({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
   const { site } = almanac;
   const methods = new Set([defaultsFor(site).method, ...STANDARD_METHODS, site.method]);
+  const hasTable = useTableOwner(site) !== undefined;
   return (
-    <MethodChoices
-      title={t.settings.methodAt(isolate(site.name))}
-      methods={[...methods]}
-      almanac={almanac}
-    >
-      <AllMethodsRow place={site} />
-    </MethodChoices>
+    <>
+      {hasTable && <MosqueRow place={site} />}
+      <MethodChoices
+        title={t.settings.methodAt(isolate(site.name))}
+        methods={[...methods]}
+        almanac={almanac}
+      >
+        <AllMethodsRow place={site} />
+      </MethodChoices>
+    </>
   );
 }

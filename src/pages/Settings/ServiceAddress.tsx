@@ -6,7 +6,7 @@ import { Section } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { strings } from '../../services/i18n/language';
 import { upTo } from '../../services/nameRules';
-import { tidySearchUrl } from '../../services/settings';
+import { tidyServiceUrl } from '../../services/settings';
 import { SERVICE_URL } from '../../services/storage/records/settings';
 
 const MAX_URL_LENGTH = 200;
@@ -35,7 +35,7 @@ export function ServiceAddress({ title, address, usual, ...field }: Props): Reac
         <SavedField
           saved={address}
           schema={schema}
-          tidy={tidySearchUrl}
+          tidy={tidyServiceUrl}
           keyboardType="url"
           autoCapitalize="none"
           {...field}

@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
   body: { color: colors.text },
   band: { backgroundColor: colors.ground },
   number: { width: 24, fontWeight: '700' },
-  day: { flex: 1.5 },
-  time: { flex: 1, fontWeight: '600' },
+  day: { flex: 1.3 },
+  time: { flex: 1, paddingEnd: space.xs, fontWeight: '600' },
   notes: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
   note: { fontSize: 11, lineHeight: 15, color: colors.muted },
 });

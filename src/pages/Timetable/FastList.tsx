@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CalculatedNote } from '../../components/connected/CalculatedNote';
 import { JumpNote } from '../../components/connected/JumpNote';
-import { CalculatedNote } from '../../components/connected/TableNotes';
 import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { List } from '../../components/plain/List';
 import { Note } from '../../components/plain/Section';
@@ -9,6 +9,7 @@ import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
+import { useIsDrawn } from '../../contexts/useIsDrawn';
 import type { PlaceAlmanac } from '../../services/almanac';
 import type { CalendarDay } from '../../services/core/calendarDay';
 import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
@@ -18,12 +19,16 @@ import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate, sourceLine } from '../../services/i18n/tableText';
 import { ColumnHeadings, FastRow, LastTenHeading } from './FastRow';
 
+/** So that a screen reader, and a browser’s search, find every fast. */
+const WHOLE_MONTH = 2000;
+
 type Props = { fasts: Fast[]; almanac: PlaceAlmanac; today: CalendarDay };
 
 export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
+  const drawDistance = useIsDrawn() ? WHOLE_MONTH : 0;
   const { site, calculation } = almanac;
   const format = useTimeFormat(site.timezone);
   const todayIndex = fasts.findIndex(({ date }) => date === today);
@@ -61,6 +66,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
         {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
         <List
           holdsStill
+          drawDistance={drawDistance}
           data={fasts}
           keyExtractor={({ number }) => String(number)}
           tabIndex={0}

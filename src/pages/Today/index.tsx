@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { CalculatedNote } from '../../components/connected/CalculatedNote';
 import { JumpNote } from '../../components/connected/JumpNote';
 import { MethodRow } from '../../components/connected/MethodRow';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { Screen } from '../../components/connected/Screen';
-import { CalculatedNote } from '../../components/connected/TableNotes';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';

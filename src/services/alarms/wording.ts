@@ -9,7 +9,7 @@ import type { SystemNotice } from '../device/noticeTypes';
 import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
-import { formatLink } from '../links';
+import { linkTo } from '../links';
 
 export type Reader = { almanac?: PlaceAlmanac; phoneZone: string; clock24: boolean };
 
@@ -48,10 +48,10 @@ function whereOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string[
 }
 
 function linkOf({ kind, alarm, anchor, date }: Alert): string {
-  if (kind === 'hadith') return formatLink('HadithOfTheDay', { date });
-  if (kind === 'event') return formatLink('Event', { eventId: alarm });
-  if (anchor === 'sehriEnd' || anchor === 'iftar') return formatLink('Today');
-  return formatLink(anchor === 'clock' ? 'Alarms' : 'PrayerTimes');
+  if (kind === 'hadith') return linkTo('HadithOfTheDay', { date });
+  if (kind === 'event') return linkTo('Event', { eventId: alarm });
+  if (anchor === 'sehriEnd' || anchor === 'iftar') return linkTo('Today');
+  return anchor === 'clock' ? linkTo('Alarms') : linkTo('PrayerTimes');
 }
 
 export function worded(notice: Notice, reader: Reader): SystemNotice {
