@@ -70,3 +70,11 @@ test('a place added in each of two tabs stays, and shows in the other', async ({
   await page.reload();
   await expect(app.get('saved-place')).toHaveCount(4);
 });
+
+test('a double click opens one page, and selects none of its text', async ({ app, page }) => {
+  await app.open({ stored: storedRecords() });
+  await app.tap('tab-library');
+  await app.get('continue-reading').dblclick();
+  await expect(app.get('ayah-1-1')).toBeVisible();
+  expect(await page.evaluate(() => getSelection().toString())).toBe('');
+});

@@ -25,7 +25,14 @@ export function TapCover(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', top: 0, width: TOUCH_TARGET, height: TOUCH_TARGET },
+  // A double click on it would otherwise select the whole page.
+  cover: {
+    position: 'absolute',
+    top: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    userSelect: 'none',
+  },
   start: { start: 0 },
   end: { end: 0 },
 });
