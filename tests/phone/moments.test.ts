@@ -84,7 +84,7 @@ test('a date paged to at night is still shown before dawn, and is not left behin
 
 test('a link with a date that does not exist opens today', async () => {
   const phone = await openAt('02-12 23:00');
-  for (const date of ['2027-02-30', '2027-13-01', '9999-01-01', 'soon']) {
+  for (const date of ['2027-02-30', '2027-13-01', '1999-12-31', '9999-01-01', 'soon']) {
     const { openLink } = require('../../src/services/links');
     await phone.testing.act(async () => openLink(`?page=PrayerTimes&date=${date}`));
     await phone.wait();

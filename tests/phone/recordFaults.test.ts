@@ -146,6 +146,17 @@ describe('a record past its limit opens whole, and takes no more', () => {
   });
 });
 
+test.each([
+  ['places', currentPlaces([{ ...LONDON, name: 'x'.repeat(101) }]), ''],
+  ['alarms', stored([custom({ label: 'x'.repeat(41) })], 2), ''],
+  ['settings', stored({ searchUrl: `https://${'x'.repeat(193)}` }), ''],
+  ['dhikrs', stored([{ ...dhikr('a'), name: 'x'.repeat(101) }]), '?page=Tasbeeh'],
+  ['dhikrs', stored([{ ...dhikr('a'), arabic: 'x'.repeat(1001) }]), '?page=Tasbeeh'],
+  ['table:place-0', stored({ '2027-02-08': [] }), ''],
+])('%s with a field that no form could have saved is damaged', async (key, text, link) => {
+  expect((await open(link, { [key]: text })).has('storage-damaged')).toBe(true);
+});
+
 test('with the ring log damaged or unwritable, sehri still rings once each morning', async () => {
   const phone = await open('?page=Alarms', { rings: '{"format":1,"data":[{"at"' });
   await phone.tap('sehri-switch');

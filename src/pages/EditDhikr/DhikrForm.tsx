@@ -10,11 +10,11 @@ import { MAX_TARGET, parseTarget } from '../../services/core/tasbeeh';
 import { strings } from '../../services/i18n/language';
 import type { DhikrFields } from '../../services/library/tasbeeh/ownDhikrs';
 import { dhikrNameSchema, upTo } from '../../services/nameRules';
+import { MAX_ARABIC_LENGTH } from '../../services/storage/records/tasbeeh';
 import type { OwnDhikr } from '../../services/storage/records/tasbeeh';
 
 type Values = Record<keyof DhikrFields, string>;
 
-const MAX_ARABIC_LENGTH = 1000;
 const MAX_TARGET_LENGTH = 20;
 
 const schema = object({

@@ -3,6 +3,11 @@ import { useCallback, useState } from 'react';
 import { addDays, isCalendarDay } from '../../services/core/calendarDay';
 import type { CalendarDay } from '../../services/core/calendarDay';
 
+/** Within the years for which zone rules are bundled. */
+function hasTimes(text = ''): text is CalendarDay {
+  return text.startsWith('20') && isCalendarDay(text);
+}
+
 type Choice = { date: CalendarDay; madeOn: CalendarDay; isLinked?: boolean };
 
 /** A chosen date stays across midnight, until today has caught up with it. */
@@ -20,7 +25,7 @@ export function useShownDate(today: CalendarDay, linked: string | undefined): Pa
   const [seen, setSeen] = useState<object>();
   if (params !== seen) {
     setSeen(params);
-    if (linked && isCalendarDay(linked)) setChoice({ date: linked, madeOn: today, isLinked: true });
+    if (hasTimes(linked)) setChoice({ date: linked, madeOn: today, isLinked: true });
     else if (choice?.isLinked) setChoice(undefined);
   }
 

@@ -7,9 +7,7 @@ import { useStrings } from '../../contexts/language';
 import { strings } from '../../services/i18n/language';
 import { upTo } from '../../services/nameRules';
 import { tidyServiceUrl } from '../../services/settings';
-import { SERVICE_URL } from '../../services/storage/records/settings';
-
-const MAX_URL_LENGTH = 200;
+import { MAX_URL_LENGTH, SERVICE_URL } from '../../services/storage/records/settings';
 
 const schema = upTo(MAX_URL_LENGTH)
   .required(() => strings().urlInvalid)

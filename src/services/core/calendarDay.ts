@@ -26,11 +26,10 @@ export function daysBetween(from: CalendarDay, to: CalendarDay): number {
   return toDayNumber(to) - toDayNumber(from);
 }
 
-/** For text from outside: a real day from 1970 to 2099, past which no zone rules are bundled. */
+/** For text from outside: whether it names a real day. */
 export function isCalendarDay(text: string): boolean {
-  return (
-    /^(19|20)\d\d-\d\d-\d\d$/.test(text) && toDayNumber(text) >= 0 && addDays(text, 0) === text
-  );
+  const isDated = /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(toDayNumber(text));
+  return isDated && addDays(text, 0) === text;
 }
 
 export const FRIDAY = 5;

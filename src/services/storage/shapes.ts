@@ -5,6 +5,7 @@ import {
   getDefaults,
   integer,
   is,
+  maxLength,
   maxValue,
   minValue,
   nonEmpty,
@@ -21,6 +22,10 @@ type Fields = ObjectSchema<ObjectEntries, undefined>;
 
 export const text = pipe(string(), nonEmpty());
 
+export function textUpTo(length: number): GenericSchema<string> {
+  return pipe(text, maxLength(length));
+}
+
 /** `HH:mm` */
 export const clockTime = pipe(string(), regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
@@ -32,7 +37,7 @@ export function wholeBetween(min: number, max: number): GenericSchema<number> {
   return pipe(between(min, max), integer());
 }
 
-function isObject(data: unknown): data is Record<string, unknown> {
+export function isObject(data: unknown): data is Record<string, unknown> {
   return typeof data === 'object' && data !== null && !Array.isArray(data);
 }
 

@@ -1,4 +1,14 @@
-import { array, boolean, nonEmpty, object, optional, picklist, pipe, string } from 'valibot';
+import {
+  array,
+  boolean,
+  maxLength,
+  nonEmpty,
+  object,
+  optional,
+  picklist,
+  pipe,
+  string,
+} from 'valibot';
 import * as rules from '../../core/alarms';
 import type { Alarm } from '../../core/alarms';
 import { SOUNDS } from '../../core/notices';
@@ -13,7 +23,7 @@ const alarmSchema = object({
   id: text,
   kind: picklist(rules.ALARM_KINDS),
   enabled: optional(boolean(), true),
-  label: optional(string(), ''),
+  label: optional(pipe(string(), maxLength(rules.MAX_LABEL_LENGTH)), ''),
   anchor: optional(picklist(rules.ANCHORS), 'sehriEnd'),
   offsetMin: optional(
     wholeBetween(-MAX_ALARM_OFFSET_MINUTES, MAX_ALARM_OFFSET_MINUTES),

@@ -1,10 +1,10 @@
 // Each table's days are a record of their own, so that opening reads only the active place's.
-import { check, pipe, record, string } from 'valibot';
+import { check, custom, pipe, record, string } from 'valibot';
 import { isCalendarDay } from '../../core/calendarDay';
 import type { TableDays } from '../../core/mosqueTable';
 import { defineRecord } from '../record';
 import type { StoredRecord } from '../record';
-import { clockTime, entriesOf, text } from '../shapes';
+import { clockTime, entriesOf, isObject, text } from '../shapes';
 import type { Shape } from '../shapes';
 
 /** By the id of its place, the name of each table. */
@@ -17,7 +17,8 @@ export const mosques = defineRecord({
 
 const daysShape: Shape<TableDays> = entriesOf(
   pipe(string(), check(isCalendarDay)),
-  record(string(), clockTime),
+  // By itself `record` would take a list too.
+  pipe(custom<object>(isObject), record(string(), clockTime)),
 );
 
 const tables = new Map<string, StoredRecord<TableDays>>();

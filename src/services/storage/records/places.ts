@@ -5,7 +5,7 @@ import { MAX_IMSAK_MINUTES, METHOD_NAMES, OWN_ANGLES, OWN_ISHA_MINUTES } from '.
 import { byPrayer } from '../../core/prayers';
 import { isKnownZone } from '../../core/zones';
 import { defineRecord } from '../record';
-import { between, listOf, text, wholeBetween } from '../shapes';
+import { between, listOf, text, textUpTo, wholeBetween } from '../shapes';
 import { givePlacesTheirMethod, offset } from './placeMigrations';
 
 export const MAX_PLACES = 200;
@@ -29,7 +29,7 @@ const methodChoice = {
 
 const schema = object({
   id: text,
-  name: text,
+  name: textUpTo(MAX_NAME_LENGTH),
   /** The nearest town, for as long as the name is only coordinates. */
   near: optional(string()),
   lat: between(-COORDINATE_LIMITS.lat, COORDINATE_LIMITS.lat),

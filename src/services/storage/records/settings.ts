@@ -1,15 +1,4 @@
-import {
-  array,
-  boolean,
-  integer,
-  number,
-  object,
-  optional,
-  picklist,
-  pipe,
-  regex,
-  string,
-} from 'valibot';
+import { array, boolean, integer, number, object, optional, picklist, pipe, regex } from 'valibot';
 import type { InferOutput } from 'valibot';
 import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/hijri';
 import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/methods';
@@ -19,15 +8,16 @@ import { phoneLanguages } from '../../device/phoneLanguages';
 import { LANGUAGE_CODES, languageAmong } from '../../i18n/languages';
 import { MEAL_WORDS } from '../../i18n/mealWord';
 import { defineRecord } from '../record';
-import { fieldsOf, wholeBetween } from '../shapes';
+import { fieldsOf, textUpTo, wholeBetween } from '../shapes';
 
 export const DEFAULT_SEARCH_URL = 'https://nominatim.openstreetmap.org';
 
+export const MAX_URL_LENGTH = 200;
 /** Plain HTTP would show requests to the network, so it is for this device only. */
 export const SERVICE_URL =
   /^(https:\/\/[\w.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d+)?(\/[^\s?#]*)?$/i;
 
-export const serviceUrl = pipe(string(), regex(SERVICE_URL));
+export const serviceUrl = pipe(textUpTo(MAX_URL_LENGTH), regex(SERVICE_URL));
 
 const years = optional(array(pipe(number(), integer())), []);
 

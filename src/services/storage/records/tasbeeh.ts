@@ -1,16 +1,18 @@
-import { boolean, object, optional, string } from 'valibot';
+import { boolean, maxLength, object, optional, pipe, string } from 'valibot';
 import type { InferOutput } from 'valibot';
 import { MAX_TARGET } from '../../core/tasbeeh';
 import { ROUND } from '../../library/tasbeeh/presets';
 import { defineRecord } from '../record';
-import { fieldsOf, listOf, text, wholeBetween } from '../shapes';
+import { fieldsOf, listOf, text, textUpTo, wholeBetween } from '../shapes';
+import { MAX_NAME_LENGTH } from './places';
 
 export const MAX_DHIKRS = 200;
+export const MAX_ARABIC_LENGTH = 1000;
 
 const dhikrSchema = object({
   id: text,
-  name: text,
-  arabic: optional(string(), ''),
+  name: textUpTo(MAX_NAME_LENGTH),
+  arabic: optional(pipe(string(), maxLength(MAX_ARABIC_LENGTH)), ''),
   target: optional(wholeBetween(1, MAX_TARGET), 33),
 });
 
