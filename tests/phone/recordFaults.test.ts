@@ -3,9 +3,8 @@ import { asCsv, inLondon, mosqueRows, withTable } from '../support/mosqueTable';
 import { LAHORE, LONDON } from '../support/places';
 import { quranUser } from '../support/quranRecords';
 import { custom, manyCustom } from '../support/storedAlarms';
-import { currentPlaces } from '../support/storedRecords';
+import { currentPlaces, storedText } from '../support/storedRecords';
 
-const stored = (data, format = 1) => JSON.stringify({ format, data });
 const dhikr = (id) => ({ id, name: `Dhikr ${id}`, arabic: '', target: 33 });
 const numbered = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
@@ -14,12 +13,12 @@ const USER = {
   ...quranUser({ at: '2:1', marked: ['2:255'] }),
   ...withTable(mosqueRows(1, 30)),
   places: currentPlaces([LONDON], 'MWL'),
-  alarms: stored([custom({ id: 'mine', enabled: false })], 2),
-  alarmOptions: stored({ ringsAgain: false }),
-  whereabouts: stored({ phoneZone: LONDON.timezone }),
-  dhikrs: stored([dhikr('a')]),
-  tallies: stored([{ id: 'a', count: 5, totalAllTime: 5 }]),
-  tasbeeh: stored({ chosenId: 'a' }),
+  alarms: storedText([custom({ id: 'mine', enabled: false })], 2),
+  alarmOptions: storedText({ ringsAgain: false }),
+  whereabouts: storedText({ phoneZone: LONDON.timezone }),
+  dhikrs: storedText([dhikr('a')]),
+  tallies: storedText([{ id: 'a', count: 5, totalAllTime: 5 }]),
+  tasbeeh: storedText({ chosenId: 'a' }),
 };
 
 const open = (link, records = {}) =>
@@ -97,7 +96,7 @@ describe.each(share)('%s', (key, name, link, taps) => {
 // Two tabs can each add the last item that there is room for.
 describe('a record past its limit opens whole, and takes no more', () => {
   test('22 alarms of one’s own', async () => {
-    const phone = await open('?page=Alarms', { alarms: stored(manyCustom(22), 2) });
+    const phone = await open('?page=Alarms', { alarms: storedText(manyCustom(22), 2) });
     expect(phone.screen.getAllByTestId('custom-alarm')).toHaveLength(22);
     expect(phone.text('alarms-full')).toContain('20');
     await follow(phone, '?page=EditAlarm');
@@ -118,7 +117,7 @@ describe('a record past its limit opens whole, and takes no more', () => {
 
   test('202 adhkar', async () => {
     const all = numbered(202, (index) => dhikr(`own-${index}`));
-    const phone = await open('?page=EditDhikr', { dhikrs: stored(all) });
+    const phone = await open('?page=EditDhikr', { dhikrs: storedText(all) });
     await phone.type('dhikr-name-field', 'One more');
     await phone.tap('dhikr-save');
     expect(phone.text('dhikrs-full')).toContain('200');
@@ -148,11 +147,11 @@ describe('a record past its limit opens whole, and takes no more', () => {
 
 test.each([
   ['places', currentPlaces([{ ...LONDON, name: 'x'.repeat(101) }]), ''],
-  ['alarms', stored([custom({ label: 'x'.repeat(41) })], 2), ''],
-  ['settings', stored({ searchUrl: `https://${'x'.repeat(193)}` }), ''],
-  ['dhikrs', stored([{ ...dhikr('a'), name: 'x'.repeat(101) }]), '?page=Tasbeeh'],
-  ['dhikrs', stored([{ ...dhikr('a'), arabic: 'x'.repeat(1001) }]), '?page=Tasbeeh'],
-  ['table:place-0', stored({ '2027-02-08': [] }), ''],
+  ['alarms', storedText([custom({ label: 'x'.repeat(41) })], 2), ''],
+  ['settings', storedText({ searchUrl: `https://${'x'.repeat(193)}` }), ''],
+  ['dhikrs', storedText([{ ...dhikr('a'), name: 'x'.repeat(101) }]), '?page=Tasbeeh'],
+  ['dhikrs', storedText([{ ...dhikr('a'), arabic: 'x'.repeat(1001) }]), '?page=Tasbeeh'],
+  ['table:place-0', storedText({ '2027-02-08': [] }), ''],
 ])('%s with a field that no form could have saved is damaged', async (key, text, link) => {
   expect((await open(link, { [key]: text })).has('storage-damaged')).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { contentWithoutDownloads, madeUpContent } from './madeUpDevotions';
 import { newPhone } from './phone';
-import { storedRecords } from './storedRecords';
+import { storedRecords, storedText } from './storedRecords';
 
 const BUILDS = {
   madeUp: () => madeUpContent((number) => `recording-${number}`),
@@ -16,10 +16,7 @@ export function phoneWith(build, { records = {}, stored = storedRecords(), ...op
   jest.doMock('../../content/devotions/index.js', () => ({
     files: Object.fromEntries(content.map(([name, data]) => [name, loader(name, data)])),
   }));
-  const added = Object.entries(records).map(([key, data]) => [
-    key,
-    JSON.stringify({ format: 1, data }),
-  ]);
+  const added = Object.entries(records).map(([key, data]) => [key, storedText(data)]);
   const phone = newPhone({ ...options, stored: { ...stored, ...Object.fromEntries(added) } });
   return Object.assign(phone, { loaded });
 }

@@ -2,7 +2,7 @@
 import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
 import { clock, instantAt } from './almanac';
 import { LONDON } from './places';
-import { storedRecords } from './storedRecords';
+import { storedRecords, storedText } from './storedRecords';
 
 export const inLondon = (wallClock) => instantAt(wallClock, LONDON);
 
@@ -32,6 +32,6 @@ export const inLondonBy = (records = {}) =>
 
 export const withTable = (rows, records, name = 'Mill Lane Mosque') => ({
   ...inLondonBy(records),
-  mosques: JSON.stringify({ format: 1, data: { 'place-0': name } }),
-  'table:place-0': JSON.stringify({ format: 1, data: asDays(rows) }),
+  mosques: storedText({ 'place-0': name }),
+  'table:place-0': storedText(asDays(rows)),
 });

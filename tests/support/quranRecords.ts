@@ -1,6 +1,4 @@
-import { storedRecords } from './storedRecords';
-
-const stored = (data) => JSON.stringify({ format: 1, data });
+import { storedRecords, storedText } from './storedRecords';
 
 /** A user in Lahore who is reading `at` an ayah, and has `marked` others, each written as `2:255`. */
 export function quranUser({ at, marked = [], reader = {}, ...others } = {}) {
@@ -17,8 +15,8 @@ export function quranUser({ at, marked = [], reader = {}, ...others } = {}) {
   }));
   return {
     ...storedRecords(others),
-    reading: stored(positions),
-    reader: stored(reader),
-    bookmarks: stored(bookmarks),
+    reading: storedText(positions),
+    reader: storedText(reader),
+    bookmarks: storedText(bookmarks),
   };
 }

@@ -1,4 +1,4 @@
-import { storedRecords } from './storedRecords';
+import { storedRecords, storedText } from './storedRecords';
 
 const PLAIN = {
   enabled: true,
@@ -40,5 +40,5 @@ export const manyCustom = (count) =>
 
 export const storedAlarms = (list, others) => ({
   ...storedRecords(others),
-  alarms: JSON.stringify({ format: 2, data: list }),
+  alarms: storedText(list, 2),
 });

@@ -1,5 +1,8 @@
 import { LAHORE } from './places';
 
+/** A record as the device holds it. */
+export const storedText = (data, format = 1) => JSON.stringify({ format, data });
+
 export const fivePrayers = (value) => ({
   fajr: value,
   dhuhr: value,
@@ -53,14 +56,15 @@ export function storedRecords({
       ...alarms,
     },
   };
-  return Object.fromEntries(
-    Object.entries(records).map(([key, data]) => [key, JSON.stringify({ format: 1, data })]),
-  );
+  return Object.fromEntries(Object.entries(records).map(([key, data]) => [key, storedText(data)]));
 }
 
 /** The places as today's release stores them, so that opening has nothing to migrate. */
 export function currentPlaces(places, method = 'Karachi') {
   const { data } = JSON.parse(storedRecords({ places }).places);
   const own = { method, offsets: fivePrayers(0) };
-  return JSON.stringify({ format: 2, data: data.map((place) => ({ ...place, ...own })) });
+  return storedText(
+    data.map((place) => ({ ...place, ...own })),
+    2,
+  );
 }

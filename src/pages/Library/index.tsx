@@ -32,8 +32,8 @@ export function LibraryPage(): ReactElement {
               icon={icon}
               onPress={() => openLink(link)}
               testID={testID}
-              title={words(t).title}
-              detail={words(t).detail}
+              title={t[words].title}
+              detail={t[words].detail}
             />
           ))}
         </Card>

@@ -37,7 +37,6 @@ function Grid({ names, hasRecordings, current }: Names & { current?: number }): 
         data={names}
         numColumns={useLargeText() ? 1 : 2}
         CellRendererComponent={Cell}
-
         renderItem={({ item }) => <NameTile name={item} isCurrent={item.number === current} />}
         ListHeaderComponent={hasRecordings ? undefined : <Absent what="recordings" />}
         ListHeaderComponentStyle={styles.end}

@@ -51,7 +51,6 @@ export function ZonePickerPage({ placeId }: { placeId: string }): ReactElement {
         data={zones}
         keyExtractor={String}
         keyboardDismissMode={DISMISS_KEYBOARD}
-
         ListHeaderComponent={
           place.zoneChosen && filter === '' ? (
             <RadioRow

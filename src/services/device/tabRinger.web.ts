@@ -16,9 +16,9 @@ export function stopRinging(id: string): void {
 }
 
 function showOutsideTab(notice: ShownNotice, handle: NoticeHandler): Notification | undefined {
-  const { id, title, body, sound, isMute = false } = notice;
+  const { id, title, body, isMute = false } = notice;
   // Where the page cannot play, as before its first tap, the system's sound stands in.
-  const options = { body, tag: id, silent: sound === 'silent' || !isMute, renotify: isMute };
+  const options = { body, tag: id, silent: !isMute, renotify: isMute };
   const onclick = (): void => {
     window.focus();
     void handle({ type: 'opened', notice });
