@@ -14,9 +14,9 @@ import { useStorageHealth } from './src/contexts/records';
 import { IsDarkContext } from './src/contexts/theme';
 import { Routes } from './src/routes/Routes';
 import { handleNoticeEvent } from './src/services/alarms/answers';
-import { notifications } from './src/services/device/notifications';
-import { keepCurrent } from './src/services/lifecycle';
-import { openStorage } from './src/services/storage/open';
+import { notifications } from './src/services/device/notifications/notifications';
+import { keepCurrent } from './src/services/lifecycle/keepCurrent';
+import { openStorage } from './src/services/startup/openStorage';
 
 // Reading starts at once, so that it overlaps the first render.
 void openStorage();

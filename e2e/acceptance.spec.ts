@@ -3,6 +3,7 @@ import { HAS_DEVOTIONS } from '../tests/support/madeUpDevotions';
 import { LAHORE, LONDON, MAKKAH, TORONTO, inLahore } from '../tests/support/places';
 import { quranUser } from '../tests/support/quranRecords';
 import { verseAt } from '../tests/support/quranSources';
+import { sehri } from '../tests/support/storedAlarms';
 import { storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
 import { readStorage, seedStorage } from './support/browserStorage';
@@ -12,7 +13,7 @@ import { startSite, stored as isStored } from './support/site';
 import { isSilent, secondsHeard, watchOutput } from './support/speaker';
 
 const stored = storedRecords();
-const SEHRI_ON = { alarms: { sehriEnabled: true } };
+const SEHRI_ON = { alarms: [sehri()] };
 
 test.beforeEach(watchOutput);
 

@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { inLahore } from '../tests/support/places';
+import { sehri } from '../tests/support/storedAlarms';
 import { storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
 import { pendingIds } from './support/pending';
 
-const SEHRI_ON = { alarms: { sehriEnabled: true } };
+const SEHRI_ON = { alarms: [sehri()] };
 
 /** The files that real audio elements are part-way through. */
 const sounding = (page) =>

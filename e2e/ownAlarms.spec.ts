@@ -1,5 +1,6 @@
 import { inLahore } from '../tests/support/places';
-import { sehri, storedAlarms } from '../tests/support/storedAlarms';
+import { sehri } from '../tests/support/storedAlarms';
+import { storedAlarms } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
 import { ensureDevotions } from './support/devotions';
 

@@ -1,10 +1,10 @@
-// Cuts Moment Timezone's IANA data down to this century, for src/services/core/zones.ts.
+// Cuts Moment Timezone's IANA data down to this century, for src/services/core/basics/zones.ts.
 // The whole of it would be a sixth of the app's bytecode, and slow every start.
 import moment from 'moment-timezone';
 import iana from 'moment-timezone/data/packed/latest.json';
 import meta from 'moment-timezone/data/meta/latest.json';
 import { writeFileSync } from 'node:fs';
-import { MINUTE } from '../src/services/core/calendarDay';
+import { MINUTE } from '../src/services/core/basics/calendarDay';
 
 const FROM = Date.UTC(2000, 0, 1);
 const UNTIL = Date.UTC(2101, 0, 1);
@@ -44,4 +44,4 @@ const data = {
   aliases: Object.fromEntries(iana.links.map((link) => link.split('|').reverse())),
   countries: Object.fromEntries(iana.countries.map(ownZones)),
 };
-writeFileSync('src/services/core/zoneRules.json', `${JSON.stringify(data, null, 1)}\n`);
+writeFileSync('src/services/core/basics/zoneRules.json', `${JSON.stringify(data, null, 1)}\n`);

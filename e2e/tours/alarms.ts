@@ -1,5 +1,5 @@
-import { hadith, manyCustom, sehri, storedAlarms } from '../../tests/support/storedAlarms';
-import { EVERY_ALARM, storedRecords } from '../../tests/support/storedRecords';
+import { hadith, manyCustom, sehri } from '../../tests/support/storedAlarms';
+import { EVERY_ALARM, storedAlarms, storedRecords } from '../../tests/support/storedRecords';
 
 const stored = storedRecords({ ...EVERY_ALARM, settings: { clock24: false } });
 

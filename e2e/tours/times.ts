@@ -59,9 +59,17 @@ export const TIMES_TOUR = {
   timetable: { stored, taps: ['open-timetable'], shows: 'timetable-today' },
   'moon-sighting': { stored, taps: ['open-timetable', 'moon-sighting'], shows: 'short-ramadan' },
   methods: { stored, taps: ['open-method', 'method-Own'], shows: 'own-fajr' },
-  offer: today('2027-02-13 02:00', 'timetable-offer', user({ places: [JAKARTA] })),
+  offer: today(
+    '2027-02-13 02:00',
+    'timetable-offer',
+    user({ places: [{ ...JAKARTA, hasOffer: true }] }),
+  ),
   imsak: {
-    ...today('2027-02-13 02:00', 'timetable-today', user({ places: [JAKARTA] })),
+    ...today(
+      '2027-02-13 02:00',
+      'timetable-today',
+      user({ places: [{ ...JAKARTA, hasOffer: true }] }),
+    ),
     taps: ['timetable-offer-action', 'open-timetable'],
   },
   unchecked: today(

@@ -1,9 +1,9 @@
 // No context holds the time. Each reader subscribes by itself, so a tick renders only that reader.
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { MINUTE, SECOND } from '../services/core/calendarDay';
-import type { Instant } from '../services/core/calendarDay';
-import { isAppVisible, onVisibilityChange } from '../services/device/appVisibility';
+import { MINUTE, SECOND } from '../services/core/basics/calendarDay';
+import type { Instant } from '../services/core/basics/calendarDay';
+import { isAppVisible, onVisibilityChange } from '../services/device/screen/appVisibility';
 
 function useClock(unit: number): Instant {
   const navigation = useNavigation();

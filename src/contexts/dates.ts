@@ -1,7 +1,7 @@
 // For pages that show dates, and so work with no place too.
-import type { CalendarDay } from '../services/core/calendarDay';
-import type { HijriOptions } from '../services/core/hijri';
-import { dateIn } from '../services/core/zones';
+import type { CalendarDay } from '../services/core/basics/calendarDay';
+import { dateIn } from '../services/core/basics/zones';
+import type { HijriOptions } from '../services/core/calendar/hijri';
 import { settings } from '../services/storage/records/settings';
 import { useMinute } from './clock';
 import { useActivePlace, useRecord } from './records';

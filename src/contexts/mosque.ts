@@ -1,11 +1,11 @@
-import { almanacOf } from '../services/almanac';
-import type { TableContext } from '../services/core/parseTimetable';
-import { dateIn } from '../services/core/zones';
-import { tableOwner } from '../services/mosque/tableOwner';
-import type { TableOwner } from '../services/mosque/tableOwner';
+import { dateIn } from '../services/core/basics/zones';
+import type { TableContext } from '../services/core/mosque/parseTimetable';
 import { mosques } from '../services/storage/records/mosques';
 import { places } from '../services/storage/records/places';
 import type { Place } from '../services/storage/records/places';
+import { almanacOf } from '../services/times/almanac';
+import { tableOwner } from '../services/times/tableOwner';
+import type { TableOwner } from '../services/times/tableOwner';
 import { useMinute } from './clock';
 import { useRecord } from './records';
 

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import type { Outline, Translation } from '../services/core/quranOutline';
+import type { Outline, Translation } from '../services/core/quran/quranOutline';
 import { chosenTranslation } from '../services/library/quran/editions';
 import { soundPositions } from '../services/library/quran/position';
 import { loadSurahText } from '../services/library/quran/surahText';

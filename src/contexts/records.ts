@@ -1,14 +1,14 @@
 import { use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { activeAlmanac, activePlace, onAlmanacChange } from '../services/almanac';
-import type { PlaceAlmanac } from '../services/almanac';
 import { storageHealth } from '../services/storage/health';
 import type { StorageHealth } from '../services/storage/health';
-import type { StoredRecord } from '../services/storage/record';
 import { places } from '../services/storage/records/places';
 import type { Place } from '../services/storage/records/places';
 import { settings } from '../services/storage/records/settings';
 import type { Settings } from '../services/storage/records/settings';
+import type { StoredRecord } from '../services/storage/storedRecord';
+import { activeAlmanac, activePlace, onAlmanacChange } from '../services/times/almanac';
+import type { PlaceAlmanac } from '../services/times/almanac';
 
 /** Suspends until the record has loaded. `select` must not build a new object. */
 export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T) => Part): Part {

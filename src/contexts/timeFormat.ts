@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Instant } from '../services/core/calendarDay';
-import type { DayTime } from '../services/core/dayTimes';
-import { clocksDiffer } from '../services/core/zones';
+import type { Instant } from '../services/core/basics/calendarDay';
+import { clocksDiffer } from '../services/core/basics/zones';
+import type { DayTime } from '../services/core/times/types';
 import { formatMarkedTime, formatPhoneTime, formatTime } from '../services/i18n/format';
-import { phoneZone, usableZone } from '../services/phoneZone';
+import { phoneZone, usableZone } from '../services/times/phoneZone';
 import { useStrings } from './language';
 import { useActivePlace, useSetting } from './records';
 

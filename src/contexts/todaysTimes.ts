@@ -1,7 +1,7 @@
-import type { Almanac } from '../services/core/almanac';
-import { dayTimes } from '../services/core/dayTimes';
-import type { Calculation, DayTimes } from '../services/core/dayTimes';
-import { dateIn } from '../services/core/zones';
+import { dateIn } from '../services/core/basics/zones';
+import type { Almanac } from '../services/core/times/almanac';
+import { dayTimes } from '../services/core/times/dayTimes';
+import type { Calculation, DayTimes } from '../services/core/times/types';
 import { useMinute } from './clock';
 
 /** Today's calculated times at a place, as they would be after these changes. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { onVisibilityChange } from '../services/device/appVisibility';
-import { notifications } from '../services/device/notifications';
+import { notifications } from '../services/device/notifications/notifications';
+import { onVisibilityChange } from '../services/device/screen/appVisibility';
 import { createPlayback } from '../services/library/playback';
 import type { Playback, PlaybackState } from '../services/library/playback';
 

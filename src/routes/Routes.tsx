@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useColors } from '../components/theme';
 import { useDirection } from '../contexts/language';
-import { coverLastTap } from '../contexts/lastTap';
 import { useSetting } from '../contexts/records';
 import { OnboardingPage } from '../pages/Onboarding';
 import { ADDRESS_BAR } from './addressBar';
@@ -12,6 +11,7 @@ import { lazyPage } from './lazyPage';
 import { navigator, openRequestedLink, useRequestedLinks } from './linkedState';
 import { PAGES } from './pages';
 import { usePreloadedPages } from './preload';
+import { SCREEN_LISTENERS } from './screenListeners';
 import { Tabs } from './Tabs';
 import type {} from './types';
 
@@ -23,7 +23,6 @@ const SCREENS = Object.entries(PAGES).map(([name, load]) => (
 
 // Without a height of its own, a card in the browser grows past the window instead of scrolling.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-const STACK_LISTENERS = { focus: coverLastTap };
 const KEEP_TITLE = { enabled: false };
 
 function Home(): ReactElement {
@@ -47,7 +46,7 @@ export function Routes(): ReactElement {
       documentTitle={KEEP_TITLE}
       onReady={openRequestedLink}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={STACK_LISTENERS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
         <Stack.Screen name="Home" component={Home} />
         {SCREENS}
       </Stack.Navigator>

@@ -1,6 +1,6 @@
 import { findFocusedRoute } from '@react-navigation/native';
 import type { LinkingOptions } from '@react-navigation/native';
-import { formatLink } from '../services/links';
+import { formatLink } from '../services/navigation/links';
 import { stateFor } from './linkedState';
 
 /** The page is in the query, so a reload finds the app on any server and in any folder. */

@@ -1,7 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import type { PartialState, NavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { parseLink, requestedLink } from '../services/links';
+import { parseLink, requestedLink } from '../services/navigation/links';
 import { PAGES, TABS } from './pages';
 
 export const navigator = createNavigationContainerRef();

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { calendarFile } from '../../src/services/core/calendarFile';
+import { calendarFile } from '../../src/services/core/calendar/calendarFile';
 
 const place = `${'مسجد النور; '.repeat(8)}a\\b, c`;
 const event = {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { dayTimes } from '../../src/services/core/dayTimes';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
 import { MWL, clock } from '../support/almanac';
 import {
   anyCalculation,

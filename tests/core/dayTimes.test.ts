@@ -1,5 +1,5 @@
 import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
-import { dayTimes, estimateReason } from '../../src/services/core/dayTimes';
+import { dayTimes, estimateReason } from '../../src/services/core/times/dayTimes';
 import { MWL, clock, instantAt } from '../support/almanac';
 import { LAHORE, LONDON, LONGYEARBYEN, MAKKAH, TORONTO } from '../support/places';
 import { REFERENCE_DAYS } from '../support/referenceSun';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { findEvent, nextOccurrence, upcomingEvents } from '../../src/services/core/events';
-import { daysOfMonth, inWeeks } from '../../src/services/core/monthGrid';
+import { findEvent, nextOccurrence, upcomingEvents } from '../../src/services/core/calendar/events';
+import { daysOfMonth, inWeeks } from '../../src/services/core/calendar/monthGrid';
 import { TABULAR } from '../support/almanac';
 
 const icu = (calendar) =>

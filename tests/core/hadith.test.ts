@@ -1,5 +1,5 @@
-import { findHadith, parseQuery, searchLine } from '../../src/services/core/hadithSearch';
-import { ofTheDay } from '../../src/services/core/ofTheDay';
+import { findHadith, parseQuery, searchLine } from '../../src/services/core/devotions/hadithSearch';
+import { ofTheDay } from '../../src/services/core/devotions/ofTheDay';
 
 const LINES = {
   en: [

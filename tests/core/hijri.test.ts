@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { firstOfMonth, toHijri } from '../../src/services/core/hijri';
-import { fastsOf, ramadanFor } from '../../src/services/core/ramadan';
+import { firstOfMonth, toHijri } from '../../src/services/core/calendar/hijri';
+import { fastsOf, ramadanFor } from '../../src/services/core/fasts/ramadan';
 import { TABULAR, almanacFor } from '../support/almanac';
 import { anyDate, seeded } from '../support/arbitraries';
 import { datesFrom } from '../support/expectedSehri';

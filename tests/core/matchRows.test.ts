@@ -1,6 +1,6 @@
 import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
-import { dayTimes } from '../../src/services/core/dayTimes';
-import { matchRows } from '../../src/services/core/matchRows';
+import { matchRows } from '../../src/services/core/mosque/matchRows';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
 import { MWL, clock } from '../support/almanac';
 import { LONDON } from '../support/places';
 

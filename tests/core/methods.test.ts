@@ -1,6 +1,6 @@
-import { dayTimes } from '../../src/services/core/dayTimes';
-import { calendarFor, defaultsFor, likelyMethods } from '../../src/services/core/defaultsFor';
-import { summerJump } from '../../src/services/core/summerJump';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
+import { calendarFor, defaultsFor, likelyMethods } from '../../src/services/core/times/defaultsFor';
+import { summerJump } from '../../src/services/core/times/summerJump';
 import { MWL, almanacFor, clock, instantAt } from '../support/almanac';
 import { LONDON, MAKKAH } from '../support/places';
 import { secondsOff, sunAt } from '../support/trueSun';

@@ -1,5 +1,9 @@
-import { fastJustEnded, nightAt } from '../../src/services/core/evening';
-import { asksFirstFast, eidPrompt, firstFastChoices } from '../../src/services/core/sighting';
+import { fastJustEnded, nightAt } from '../../src/services/core/fasts/afterMaghrib';
+import {
+  asksFirstFast,
+  eidPrompt,
+  firstFastChoices,
+} from '../../src/services/core/fasts/moonSighting';
 import { TABULAR, almanacFor, instantAt } from '../support/almanac';
 import { LAHORE, REYKJAVIK, inLahore } from '../support/places';
 

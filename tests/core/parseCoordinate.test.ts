@@ -1,4 +1,4 @@
-import { parseCoordinate, parsePoint } from '../../src/services/core/parseCoordinate';
+import { parseCoordinate, parsePoint } from '../../src/services/core/places/parseCoordinate';
 
 test.each([
   '31.52',

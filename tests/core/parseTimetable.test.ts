@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { dayTimes } from '../../src/services/core/dayTimes';
-import { COLUMNS } from '../../src/services/core/mosqueTable';
-import { parseTimetable } from '../../src/services/core/parseTimetable';
+import { parseTimetable } from '../../src/services/core/mosque/parseTimetable';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
+import { COLUMNS } from '../../src/services/core/times/tableDay';
 import { MWL, clock } from '../support/almanac';
 import { asCsv, asDays, mosqueRows } from '../support/mosqueTable';
 import { JAKARTA, LONDON } from '../support/places';

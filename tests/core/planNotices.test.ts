@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { bellAlarm } from '../../src/services/core/alarms';
-import { dayTimes } from '../../src/services/core/dayTimes';
-import { toHijri } from '../../src/services/core/hijri';
-import { owedAlerts } from '../../src/services/core/owedAlerts';
-import { planNotices } from '../../src/services/core/planNotices';
+import { bellAlarm } from '../../src/services/core/alarms/alarms';
+import { owedAlerts } from '../../src/services/core/alarms/owedAlerts';
+import { planNotices } from '../../src/services/core/alarms/planNotices';
+import { toHijri } from '../../src/services/core/calendar/hijri';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
 import { almanacFor, clock } from '../support/almanac';
 import {
   anyCalculation,

@@ -1,9 +1,14 @@
 import { Coordinates, Qibla } from 'adhan';
 import { Equator, Horizon, Observer } from 'astronomy-engine';
 import fc from 'fast-check';
-import { moveNeedle } from '../../src/services/core/needle';
-import { compassWorksAt, isElsewhere, qibla, trueHeading } from '../../src/services/core/qibla';
-import { sunCheck, sunPosition } from '../../src/services/core/sunCheck';
+import { moveNeedle } from '../../src/services/core/qibla/compassNeedle';
+import {
+  compassWorksAt,
+  isElsewhere,
+  qibla,
+  trueHeading,
+} from '../../src/services/core/qibla/qibla';
+import { sunCheck, sunPosition } from '../../src/services/core/qibla/sunDirection';
 import { clock, instantAt } from '../support/almanac';
 import { LAHORE, LONDON, LONGYEARBYEN, MAKKAH } from '../support/places';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { firstWord, runOf } from '../../src/services/core/ayahText';
-import { juzRead, todaysShare } from '../../src/services/core/readingPlan';
-import { firstRecited, nextRecited } from '../../src/services/core/recitation';
+import { firstWord, runOf } from '../../src/services/core/quran/ayahText';
+import { juzRead, todaysShare } from '../../src/services/core/quran/readingPlan';
+import { firstRecited, nextRecited } from '../../src/services/core/quran/recitation';
 import { OUTLINE } from '../../src/services/library/quran/files';
 import { shipped, verseAt } from '../support/quranSources';
 

@@ -1,21 +1,21 @@
 import fc from 'fast-check';
-import { arabicKey } from '../../src/services/core/arabicKey';
-import { refOf, refText } from '../../src/services/core/quranOutline';
+import { searchWords } from '../../src/services/core/basics/searchKey';
+import { arabicKey } from '../../src/services/core/quran/arabicKey';
+import { refOf, refText } from '../../src/services/core/quran/quranOutline';
 import {
   arabicMatcher,
   findAyat,
   isSearchable,
   markMatches,
   translationMatcher,
-} from '../../src/services/core/quranSearch';
-import { searchWords } from '../../src/services/core/searchKey';
-import { placeFinder } from '../../src/services/core/surahSearch';
+} from '../../src/services/core/quran/quranSearch';
+import { referenceFinder } from '../../src/services/core/quran/surahSearch';
 import { ARABIC_KEYS, OUTLINE } from '../../src/services/library/quran/files';
 import { VERSES, chaptersOf, requireModule, shipped, verseAt } from '../support/quranSources';
 
 const outline = shipped(OUTLINE);
 const arabicKeys = shipped(ARABIC_KEYS).split('\n');
-const find = placeFinder(outline);
+const find = referenceFinder(outline);
 const refs = (ids) => ids.map((id) => refText(refOf(outline, id)));
 
 describe('places', () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseTarget, progressOf } from '../../src/services/core/tasbeeh';
+import { parseTarget, progressOf } from '../../src/services/core/devotions/tasbeeh';
 
 test.each([
   [0, { step: 0, shown: 0, rounds: 0 }],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { fastStatus } from '../../src/services/core/fastStatus';
-import { nextPrayer } from '../../src/services/core/nextPrayer';
+import { fastStatus } from '../../src/services/core/fasts/fastStatus';
+import { nextPrayer } from '../../src/services/core/times/nextPrayer';
 import { almanacFor, clock, instantAt } from '../support/almanac';
 import {
   anyCalculation,

@@ -1,6 +1,6 @@
+import { fullName, nearestTown } from '../../src/services/places/towns/gazetteer';
+import { loadTownIndex, searchTowns } from '../../src/services/places/towns/townSearch';
 import { searchZones } from '../../src/services/places/zoneSearch';
-import { fullName, nearestTown } from '../../src/services/towns/gazetteer';
-import { loadTownIndex, searchTowns } from '../../src/services/towns/townSearch';
 
 let index;
 beforeAll(async () => (index = await loadTownIndex()));

@@ -1,12 +1,12 @@
 import moment from 'moment-timezone';
-import { dayTimes } from '../../src/services/core/dayTimes';
-import { zoneFor } from '../../src/services/core/zoneFor';
 import {
   ZONE_DATA_VERSION,
   instantIn,
   isKnownZone,
   zoneOffset,
-} from '../../src/services/core/zones';
+} from '../../src/services/core/basics/zones';
+import { zoneFor } from '../../src/services/core/places/zoneFor';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
 import { MWL, clock } from '../support/almanac';
 
 test('the bundled rules are the library’s current ones (if not, run `npm run zones`)', () => {

@@ -2,7 +2,8 @@
 import { phoneWith } from '../support/devotionsOnPhone';
 import { isAndroid, newPhone } from '../support/phone';
 import { inLahore } from '../support/places';
-import { iftar, manyCustom, sehri, storedAlarms } from '../support/storedAlarms';
+import { iftar, manyCustom, sehri } from '../support/storedAlarms';
+import { storedAlarms } from '../support/storedRecords';
 
 const IN_RAMADAN = { onlyInRamadan: true };
 

@@ -1,10 +1,11 @@
 // Random nights on a fake phone. `NIGHTS=500 SEED=7 npx jest alarmModel` looks further.
 import fc from 'fast-check';
-import { HADITH, IFTAR, PLAIN_ALARM, SEHRI } from '../../src/services/core/alarms';
+import { HADITH, IFTAR, PLAIN_ALARM, SEHRI } from '../../src/services/core/alarms/alarms';
 import { datesFrom } from '../support/expectedSehri';
 import { newPhone } from '../support/phone';
 import { LAHORE, MAKKAH, TORONTO, inLahore } from '../support/places';
 import { Sleeper } from '../support/sleeper';
+import { sehri } from '../support/storedAlarms';
 import { storedRecords } from '../support/storedRecords';
 
 const MINUTE = 60_000;
@@ -76,7 +77,7 @@ class Trial {
   home = LAHORE;
 
   constructor(firstDate) {
-    const stored = storedRecords({ alarms: { sehriEnabled: true } });
+    const stored = storedRecords({ alarms: [sehri()] });
     this.phone = newPhone({ stored, now: inLahore(`${firstDate} 00:00`) - 6 * 60 * MINUTE });
     this.phone.hasScreens = false;
     this.phone.notifee.deletesLate = true;
@@ -97,7 +98,7 @@ class Trial {
     if (!(await this.survived())) return;
     change?.();
     const choices = {
-      almanac: app('almanac').activeAlmanac(),
+      almanac: app('times/almanac').activeAlmanac(),
       sehri: alarms().asStored(alarms().alarms.get(), SEHRI),
     };
     await phone.wait(700);

@@ -1,7 +1,8 @@
 import { sehriAlarms } from '../support/expectedSehri';
 import { newPhone } from '../support/phone';
 import { LAHORE, inLahore } from '../support/places';
-import { iftar, sehri, storedAlarms } from '../support/storedAlarms';
+import { iftar, sehri } from '../support/storedAlarms';
+import { storedAlarms } from '../support/storedRecords';
 
 async function opened(list, time) {
   const phone = newPhone({ stored: storedAlarms(list), now: inLahore(time) });

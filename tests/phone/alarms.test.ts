@@ -1,9 +1,10 @@
 import { sehriAlarms } from '../support/expectedSehri';
 import { isAndroid, newPhone } from '../support/phone';
 import { LAHORE, TORONTO, inLahore } from '../support/places';
+import { iftar, sehri } from '../support/storedAlarms';
 import { EVERY_ALARM, storedRecords } from '../support/storedRecords';
 
-const SEHRI_ON = { alarms: { sehriEnabled: true } };
+const SEHRI_ON = { alarms: [sehri()] };
 const instants = (notices) => notices.map(({ at }) => at);
 
 async function openWith(records, options = {}) {
@@ -86,18 +87,18 @@ test('the sehri notice is a wake-up alarm that carries its time', async () => {
 
 test('iftar and the Maghrib azan are one notice, and a silent bell has no sound', async () => {
   const phone = await openWith({
-    alarms: { iftarEnabled: true },
+    alarms: [iftar()],
     bells: { maghrib: 'azan', asr: 'notify' },
   });
   const soundOf = ({ android, ios }) =>
     isAndroid ? phone.notifee.channels.get(android.channelId).sound : ios.sound;
-  const [iftar] = phone.pending('iftar');
+  const [notice] = phone.pending('iftar');
   expect(phone.pending('maghrib')).toEqual([]);
-  expect([iftar.title, iftar.body]).toEqual([
+  expect([notice.title, notice.body]).toEqual([
     'Iftar at 17:48',
     'Maghrib at 17:48 · Lahore, Punjab, Pakistan',
   ]);
-  expect([soundOf(iftar), soundOf(phone.pending('asr')[0])]).toEqual([
+  expect([soundOf(notice), soundOf(phone.pending('asr')[0])]).toEqual([
     isAndroid ? 'azan_full' : 'azan_short.wav',
     undefined,
   ]);

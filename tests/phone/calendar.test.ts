@@ -11,7 +11,9 @@ async function openCalendar({ region = 'PK', ...options } = {}) {
 }
 
 async function follow(phone, link) {
-  await phone.testing.act(async () => require('../../src/services/links').openLink(link));
+  await phone.testing.act(async () =>
+    require('../../src/services/navigation/links').openLink(link),
+  );
   await phone.wait();
 }
 

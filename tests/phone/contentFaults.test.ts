@@ -1,6 +1,7 @@
 import { follow, openAt, phoneWith } from '../support/devotionsOnPhone';
 import { inLahore } from '../support/places';
 import { quranUser } from '../support/quranRecords';
+import { sehri } from '../support/storedAlarms';
 import { storedRecords } from '../support/storedRecords';
 
 const FAILED = 'This could not be loaded';
@@ -52,7 +53,7 @@ test.each(share)(
 );
 
 test('with no content at all, Today has its times and the alarms are set', async () => {
-  const stored = storedRecords({ settings: { locale: 'ur' }, alarms: { sehriEnabled: true } });
+  const stored = storedRecords({ settings: { locale: 'ur' }, alarms: [sehri()] });
   const phone = phoneFailing(/./, { stored, now: inLahore('2027-02-12 17:50') });
   await phone.open();
   expect(phone.text('fast-card')).toContain('Next sehri ends 05:24');

@@ -1,7 +1,8 @@
 import { DAILY } from '../../scripts/content/devotions/hadithLists';
 import { phoneWith } from '../support/devotionsOnPhone';
 import { inLahore } from '../support/places';
-import { hadith, storedAlarms } from '../support/storedAlarms';
+import { hadith } from '../support/storedAlarms';
+import { storedAlarms } from '../support/storedRecords';
 
 test('a tap on the reminder, a day late, starts the app on that day’s hadith', async () => {
   const phone = phoneWith('madeUp', { stored: storedAlarms([hadith()]) });

@@ -1,8 +1,9 @@
 import { newPhone } from '../support/phone';
 import { inLahore } from '../support/places';
+import { sehri } from '../support/storedAlarms';
 import { storedRecords } from '../support/storedRecords';
 
-const SEHRI_ON = { alarms: { sehriEnabled: true } };
+const SEHRI_ON = { alarms: [sehri()] };
 
 function latinOnScreen(phone) {
   const texts = phone.screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string').flatMap(

@@ -1,7 +1,7 @@
 import { newPhone } from '../support/phone';
 import { storedRecords } from '../support/storedRecords';
 
-const open = (link) => require('../../src/services/links').openLink(link);
+const open = (link) => require('../../src/services/navigation/links').openLink(link);
 
 test('a link that comes before the screens opens its page, with a way back', async () => {
   const phone = newPhone({ stored: storedRecords() });

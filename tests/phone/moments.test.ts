@@ -1,6 +1,7 @@
 import { instantAt } from '../support/almanac';
 import { newPhone } from '../support/phone';
 import { inLahore } from '../support/places';
+import { sehri } from '../support/storedAlarms';
 import { storedRecords } from '../support/storedRecords';
 
 const TROMSO = { name: 'Tromsø', lat: 69.65, lon: 18.96, timezone: 'Europe/Oslo' };
@@ -39,7 +40,7 @@ test('the first fast is chosen by its date, and can be chosen again', async () =
 
 test('a mistaken Eid is undone on its card, and late in Shawwal', async () => {
   const phone = await openAt('03-08 19:00', {
-    alarms: { sehriEnabled: true, sehriOnlyInRamadan: true },
+    alarms: [sehri({ onlyInRamadan: true })],
   });
   await phone.tap('eid-question-action');
   expect(phone.text('eid-card')).toContain('You set Ramadan 1448 to 29 days. Undo');
@@ -85,7 +86,7 @@ test('a date paged to at night is still shown before dawn, and is not left behin
 test('a link with a date that does not exist opens today', async () => {
   const phone = await openAt('02-12 23:00');
   for (const date of ['2027-02-30', '2027-13-01', '1999-12-31', '9999-01-01', 'soon']) {
-    const { openLink } = require('../../src/services/links');
+    const { openLink } = require('../../src/services/navigation/links');
     await phone.testing.act(async () => openLink(`?page=PrayerTimes&date=${date}`));
     await phone.wait();
     expect(phone.text('pager-date')).toContain('Fri 12 Feb 2027');

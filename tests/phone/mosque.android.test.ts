@@ -9,9 +9,10 @@ import {
 } from '../support/mosqueTable';
 import { newPhone } from '../support/phone';
 import { LAHORE, LONDON } from '../support/places';
+import { sehri } from '../support/storedAlarms';
 
 const MONTH = mosqueRows(8, 30);
-const SEHRI_ON = { alarms: { sehriEnabled: true } };
+const SEHRI_ON = { alarms: [sehri()] };
 const wakeUp = (day) => inLondon(`${mosqueRow(day).date} ${mosqueRow(day).fajr}`) - 30 * 60_000;
 const isSetFor = (phone, at) => phone.pending().some((notice) => notice.at === at);
 

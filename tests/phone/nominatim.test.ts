@@ -11,7 +11,7 @@ beforeEach(async () => {
   newPhone({ stored: storedRecords({ settings: { searchUrl: standIn.url } }) }).startProcess();
   jest.useRealTimers();
   globalThis.fetch = realFetch;
-  await require('../../src/services/storage/open').openStorage();
+  await require('../../src/services/startup/openStorage').openStorage();
   service = require('../../src/services/places/search');
 });
 afterEach(() => standIn.close());

@@ -10,7 +10,9 @@ async function openQibla(place, { prepare, ...options } = {}) {
   const phone = newPhone({ stored, zone: place?.timezone, ...options });
   await phone.open();
   prepare?.(phone);
-  await phone.testing.act(async () => require('../../src/services/links').openLink('?page=Qibla'));
+  await phone.testing.act(async () =>
+    require('../../src/services/navigation/links').openLink('?page=Qibla'),
+  );
   await phone.wait(500);
   return phone;
 }
@@ -136,7 +138,9 @@ test('a position that is already allowed outranks the clock', async () => {
 
   await phone.tap('back');
   phone.gps.point = { lat: 24.86, lon: 67.01 };
-  await phone.testing.act(async () => require('../../src/services/links').openLink('?page=Qibla'));
+  await phone.testing.act(async () =>
+    require('../../src/services/navigation/links').openLink('?page=Qibla'),
+  );
   await phone.wait(500);
   expect(phone.text('qibla-elsewhere')).toMatch(/your phone is 1,03\d km from there/);
 });

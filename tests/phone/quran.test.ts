@@ -55,7 +55,7 @@ test('a surah is read, shared and bookmarked, and the place outlives a kill and 
   expect(phone.disk.record('bookmarks')).toEqual([]);
   expect(phone.disk.record('reading')).toMatchObject([{ surah: 2, ayah: 6 }]);
 
-  phone.testing.act(() => require('../../src/services/links').openLink('?page=Library'));
+  phone.testing.act(() => require('../../src/services/navigation/links').openLink('?page=Library'));
   await phone.wait(1000);
   expect(phone.text('continue-reading')).toMatch(/Al-Baqarah Ayah 6 · Juz 1/);
   expect(phone.awake.size).toBe(0);
@@ -88,7 +88,9 @@ test('words are found in the chosen translation, and a run of Turkish is shown o
 test('a prostration is marked, a screen reader can show a hidden ayah, and bookmarks have a limit', async () => {
   const marked = Array.from({ length: 5000 }, (_, index) => `2:${index + 1}`);
   const phone = await openLibrary({ at: '1:1', marked });
-  phone.testing.act(() => require('../../src/services/links').openLink('?page=Reader&at=96:19'));
+  phone.testing.act(() =>
+    require('../../src/services/navigation/links').openLink('?page=Reader&at=96:19'),
+  );
   await phone.wait(1000);
   // The fake list does not hold its place as the earlier rows arrive.
   await scrollToRow(phone, 19);
@@ -135,7 +137,7 @@ describe('listening', () => {
       theAzan: () => phone.runUntil(inLahore('2027-02-12 19:15')),
       anotherSound: () =>
         phone.testing.act(async () =>
-          require('../../src/services/device/playSound').playSound('chime', () => {})(),
+          require('../../src/services/device/audio/playSound').playSound('chime', () => {})(),
         ),
     };
     for (const [cause, interrupt] of Object.entries(interruptions)) {

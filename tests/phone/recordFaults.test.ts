@@ -3,7 +3,7 @@ import { asCsv, inLondon, mosqueRows, withTable } from '../support/mosqueTable';
 import { LAHORE, LONDON } from '../support/places';
 import { quranUser } from '../support/quranRecords';
 import { custom, manyCustom } from '../support/storedAlarms';
-import { currentPlaces, storedText } from '../support/storedRecords';
+import { storedRecords, storedText } from '../support/storedRecords';
 
 const dhikr = (id) => ({ id, name: `Dhikr ${id}`, arabic: '', target: 33 });
 const numbered = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -12,7 +12,7 @@ const numbered = (count, make) => Array.from({ length: count }, (_, index) => ma
 const USER = {
   ...quranUser({ at: '2:1', marked: ['2:255'] }),
   ...withTable(mosqueRows(1, 30)),
-  places: currentPlaces([LONDON], 'MWL'),
+  places: storedRecords({ places: [LONDON], settings: { method: 'MWL' } }).places,
   alarms: storedText([custom({ id: 'mine', enabled: false })], 2),
   alarmOptions: storedText({ ringsAgain: false }),
   whereabouts: storedText({ phoneZone: LONDON.timezone }),
@@ -146,7 +146,7 @@ describe('a record past its limit opens whole, and takes no more', () => {
 });
 
 test.each([
-  ['places', currentPlaces([{ ...LONDON, name: 'x'.repeat(101) }]), ''],
+  ['places', storedRecords({ places: [{ ...LONDON, name: 'x'.repeat(101) }] }).places, ''],
   ['alarms', storedText([custom({ label: 'x'.repeat(41) })], 2), ''],
   ['settings', storedText({ searchUrl: `https://${'x'.repeat(193)}` }), ''],
   ['dhikrs', storedText([{ ...dhikr('a'), name: 'x'.repeat(101) }]), '?page=Tasbeeh'],

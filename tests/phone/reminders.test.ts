@@ -1,6 +1,7 @@
 import { isAndroid, newPhone } from '../support/phone';
 import { inLahore } from '../support/places';
-import { event, hadith, manyCustom, sehri, storedAlarms } from '../support/storedAlarms';
+import { event, hadith, manyCustom, sehri } from '../support/storedAlarms';
+import { storedAlarms } from '../support/storedRecords';
 
 // The dates are those of ICU's islamic-civil calendar. A night, and Ramadan, count from the eve.
 const DAY_BEFORE = {
@@ -92,7 +93,7 @@ test.each([
   await phone.runUntil(phone.pending(alarm.kind)[0].at + 26 * 3_600_000);
   await phone.kill();
   await phone.tapNotice(id);
-  expect(require('../../src/services/links').requestedLink.getState()).toEqual({ link });
+  expect(require('../../src/services/navigation/links').requestedLink.getState()).toEqual({ link });
 });
 
 test('a tap on a bell’s notice starts the app on Prayer Times', async () => {

@@ -3,8 +3,8 @@ import firstRelease from '../fixtures/stored-format-1.json';
 import { sehriAlarms } from '../support/expectedSehri';
 import { isAndroid, newPhone } from '../support/phone';
 import { LAHORE, MAKKAH, inLahore } from '../support/places';
-import { iftar, manyCustom, sehri, storedAlarms } from '../support/storedAlarms';
-import { storedRecords } from '../support/storedRecords';
+import { iftar, manyCustom, sehri } from '../support/storedAlarms';
+import { storedAlarms, storedRecords } from '../support/storedRecords';
 
 const at = (time) => inLahore(`2027-02-13 ${time}`);
 const app = (path) => require(`../../src/services/${path}`);
@@ -134,7 +134,7 @@ describe('after release 0.1', () => {
 
   test('the notices that it left ring once each, also one whose minute then moves past', async () => {
     const phone = newPhone({
-      stored: storedRecords({ alarms: { sehriEnabled: true, sehriMinutesBefore: 35 } }),
+      stored: storedRecords({ alarms: [sehri({ offsetMin: -35 })] }),
       now: at('04:50'),
     });
     phone.hasScreens = false;

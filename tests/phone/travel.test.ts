@@ -1,6 +1,8 @@
+import FORMAT_1 from '../fixtures/stored-format-1.json';
 import { newPhone } from '../support/phone';
 import { DUBAI, JAKARTA, LAHORE, LONDON, TORONTO, inLahore } from '../support/places';
-import { storedRecords } from '../support/storedRecords';
+import { sehri } from '../support/storedAlarms';
+import { storedRecords, storedText } from '../support/storedRecords';
 
 const active = (phone) => phone.disk.record('places').find(({ isActive }) => isActive);
 const north = (place, km) => ({ ...place, lat: place.lat + km / 111.2 });
@@ -111,12 +113,15 @@ test.each([
 ])(
   'a user of 0.1 in Bandung is offered its timetable once: %s',
   async (answer, method, maghrib) => {
-    const bandung = { ...JAKARTA, lat: -6.9175, lon: 107.6191 };
-    const phone = await openAt(
-      bandung,
-      { settings: { method: 'MWL' }, offsets: { maghrib: 2 } },
-      'search',
-    );
+    const [saved] = JSON.parse(FORMAT_1.places).data;
+    const bandung = { ...saved, lat: -6.9175, lon: 107.6191, timezone: JAKARTA.timezone };
+    const stored = {
+      places: storedText([bandung]),
+      settings: storedText({ method: 'MWL', methodChosen: true, clock24: true, onboarded: true }),
+      offsets: storedText({ maghrib: 2 }),
+    };
+    const phone = newPhone({ stored, zone: JAKARTA.timezone });
+    await phone.open();
     await phone.wait();
     expect(phone.text('timetable-offer')).toMatch(
       /Kemenag\): sehri ends \d\d:\d\d.*\nMuslim World League: sehri ends/,
@@ -130,7 +135,7 @@ test.each([
 );
 
 test('imsak moves the countdown and the sehri alarm, and not the Fajr azan', async () => {
-  const records = { alarms: { sehriEnabled: true }, bells: { fajr: 'azan' } };
+  const records = { alarms: [sehri()], bells: { fajr: 'azan' } };
   const phone = await openAt(LAHORE, records, 'search');
   await phone.tap('open-method', 'imsak-more', 'imsak-more', 'back');
   expect(phone.text('fast-fajr')).toBe('Sehri ends 05:22 Imsak · Fajr is at 05:24');

@@ -2,9 +2,10 @@ import { sehriAlarms } from '../support/expectedSehri';
 import { newPhone } from '../support/phone';
 import { ALARM_CLOCK } from '../support/phone/FakeNotifee';
 import { LAHORE, TORONTO, inLahore } from '../support/places';
+import { sehri } from '../support/storedAlarms';
 import { EVERY_ALARM, fivePrayers, storedRecords } from '../support/storedRecords';
 
-const SEHRI_ON = { alarms: { sehriEnabled: true } };
+const SEHRI_ON = { alarms: [sehri()] };
 
 const thatMorning = (time) => inLahore(`2027-02-13 ${time}`);
 
@@ -20,7 +21,7 @@ async function openedOnce(records, time, prepare = () => {}) {
 test.each([LAHORE, TORONTO])(
   'in $name every sehri of Ramadan rings once, on its minute, with the app never opened',
   async (place) => {
-    const alarms = { ...EVERY_ALARM.alarms, sehriOnlyInRamadan: true };
+    const alarms = EVERY_ALARM.alarms.map((alarm) => ({ ...alarm, onlyInRamadan: true }));
     const phone = await openedOnce({ ...EVERY_ALARM, alarms, places: [place] }, '2027-01-28 12:00');
 
     await phone.runUntil(inLahore('2027-02-14 20:00'));
@@ -59,7 +60,7 @@ test.each([
 
 test('opening the app neither cancels a late alarm nor silences a ringing one', async () => {
   const phone = await openedOnce(
-    { alarms: { sehriEnabled: true, sehriMinutesBefore: 90 } },
+    { alarms: [sehri({ offsetMin: -90 })] },
     '2027-02-12 22:00',
     (notifee) => (notifee.exactAlarms = false),
   );

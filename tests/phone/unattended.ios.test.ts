@@ -1,6 +1,7 @@
 import { sehriAlarms } from '../support/expectedSehri';
 import { newPhone } from '../support/phone';
 import { LAHORE, inLahore } from '../support/places';
+import { sehri } from '../support/storedAlarms';
 import { EVERY_ALARM, storedRecords } from '../support/storedRecords';
 
 const ringsOf = (phone, kind) => phone.notifee.delivered.filter(({ data }) => data.kind === kind);
@@ -48,7 +49,7 @@ test('a plan that replaces a full one loses nothing to the limit of 64', async (
 });
 
 test('with "only in Ramadan", one opening carries sehri through the month', async () => {
-  const alarms = { sehriEnabled: true, sehriOnlyInRamadan: true };
+  const alarms = [sehri({ onlyInRamadan: true })];
   const phone = newPhone({ stored: storedRecords({ alarms }), now: inLahore('2027-01-05 12:00') });
   await openAndClose(phone);
   await phone.runUntil(inLahore('2028-01-27 12:00'));

@@ -1,7 +1,8 @@
 // Lahore, 13 February 2027: the alarm is at 04:54, and sehri ends at 05:24.
 import { isAndroid, newPhone } from '../support/phone';
 import { inLahore } from '../support/places';
-import { custom, sehri, storedAlarms } from '../support/storedAlarms';
+import { custom, sehri } from '../support/storedAlarms';
+import { storedAlarms } from '../support/storedRecords';
 
 const at = (time) => inLahore(`2027-02-13 ${time}`);
 const FIRST = 'sehri-2027-02-13';

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { RECORDINGS } from '../../scripts/content/devotions/downloads';
 import { withGain } from '../../scripts/content/devotions/mp3Gain';
-import { nameMeanings } from '../../src/services/i18n/en/nameMeanings';
+import { nameMeanings } from '../../src/services/i18n/locales/en/nameMeanings';
 import { NAME_LIST } from '../../src/services/library/names/list';
 import { withDownloads } from '../support/devotionSources';
 

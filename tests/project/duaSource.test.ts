@@ -1,9 +1,10 @@
 import { gunzipSync } from 'node:zlib';
 import { DUA_PLAN } from '../../scripts/content/devotions/duaPlan';
-import { DUA_BOOK, IFTAR_DUA } from '../../src/services/library/duas/files';
-import { PRESETS, PRESET_ARABIC } from '../../src/services/library/tasbeeh/presets';
-import { original, shipped, withDownloads } from '../support/devotionSources';
 import { packageJson } from '../../scripts/content/source';
+import { PRESETS } from '../../src/services/core/devotions/tasbeehPresets';
+import { DUA_BOOK, IFTAR_DUA } from '../../src/services/library/duas/files';
+import { PRESET_ARABIC } from '../../src/services/library/tasbeeh/files';
+import { original, shipped, withDownloads } from '../support/devotionSources';
 import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
 
 if (!HAS_DEVOTIONS) {

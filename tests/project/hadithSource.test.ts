@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { findHadith, parseQuery } from '../../src/services/core/hadithSearch';
+import { findHadith, parseQuery } from '../../src/services/core/devotions/hadithSearch';
 import {
   HADITH_LISTS,
   HADITH_PARTS,

@@ -5,7 +5,7 @@ import xcode from 'xcode';
 import { parseStringPromise } from 'xml2js';
 import { packages } from '../../package-lock.json';
 import { version } from '../../package.json';
-import { SOUND_FILES } from '../../src/services/device/soundFiles';
+import { SOUND_FILES } from '../../src/services/device/audio/soundFiles';
 
 const MAIN = 'android/app/src/main';
 const KOTLIN = `${MAIN}/java/org/ramadanprayertime/app`;
@@ -41,7 +41,9 @@ describe('Android', () => {
       'VIBRATE',
       'WAKE_LOCK',
     ]);
-    const named = read('src/services/device/locator.ts').match(/(?<=android\.permission\.)\w+/g);
+    const named = read('src/services/device/sensors/locator.ts').match(
+      /(?<=android\.permission\.)\w+/g,
+    );
     expect(permissionsOf(ours)).toEqual(expect.arrayContaining(named));
   });
 
@@ -59,7 +61,7 @@ describe('Android', () => {
   });
 
   test('may hand other apps a file from the folder that shared files are written to', async () => {
-    expect(read('src/services/device/shareFile.ts')).toContain('new File(Paths.cache,');
+    expect(read('src/services/device/sharing/shareFile.ts')).toContain('new File(Paths.cache,');
     const { paths } = await parseStringPromise(
       read('node_modules/react-native-share/android/src/main/res/xml/share_download_paths.xml'),
     );
@@ -67,7 +69,9 @@ describe('Android', () => {
   });
 
   test('makes the sehri channel that JavaScript names, on alarm audio, at start-up', () => {
-    const [, id] = read('src/services/device/androidChannels.ts').match(/sehri: '(.+?)'/);
+    const [, id] = read('src/services/device/notifications/androidChannels.ts').match(
+      /sehri: '(.+?)'/,
+    );
     const channel = read(`${KOTLIN}/SehriChannel.kt`);
     for (const part of [`ID = "${id}"`, `/raw/${SOUND_FILES.sehri}"`, 'USAGE_ALARM'])
       expect(channel).toContain(part);
@@ -75,7 +79,9 @@ describe('Android', () => {
   });
 
   test('has the notification icon, the version and the step that writes the sounds', () => {
-    const [, icon] = read('src/services/device/nativeNotice.ts').match(/smallIcon: '(.+?)'/);
+    const [, icon] = read('src/services/device/notifications/nativeNotice.ts').match(
+      /smallIcon: '(.+?)'/,
+    );
     expect(existsSync(`${MAIN}/res/drawable/${icon}.xml`)).toBe(true);
     expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
     expect(read('android/app/build.gradle')).toMatch(/scripts\/content\/index\.ts.*--release/);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { endMark } from '../../src/services/core/ayahText';
-import { partOf, refOf, refText } from '../../src/services/core/quranOutline';
+import { endMark } from '../../src/services/core/quran/ayahText';
+import { partOf, refOf, refText } from '../../src/services/core/quran/quranOutline';
 import { FONTS } from '../../src/services/library/fontFiles';
 import { MANZIL_STARTS, OUTLINE, manzilFile } from '../../src/services/library/quran/files';
 import { VERSES, chaptersOf, requireModule, shipped, verseAt } from '../support/quranSources';

@@ -5,11 +5,11 @@ import ts from 'typescript';
 const PRELUDE = `
 import { useNavigation } from '@react-navigation/native';
 import type { Strings } from '../services/i18n/catalogue';
-import { en } from '../services/i18n/en';
-import { linkTo } from '../services/links';
+import { linkTo } from '../services/navigation/links';
 import { setBell } from '../services/storage/records/bells';
 import { definePages } from './definePages';
 import type {} from './types';
+declare const en: Strings;
 const { navigate } = useNavigation();
 `;
 

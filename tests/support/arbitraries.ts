@@ -1,6 +1,6 @@
 import lookUpZone from '@photostructure/tz-lookup';
 import fc from 'fast-check';
-import { METHOD_NAMES } from '../../src/services/core/methods';
+import { METHOD_NAMES } from '../../src/services/core/times/methods';
 
 export const seeded = (numRuns) => ({ seed: 1448, numRuns });
 

@@ -22,7 +22,9 @@ export function phoneWith(build, { records = {}, stored = storedRecords(), ...op
 }
 
 export async function follow(phone, link) {
-  await phone.testing.act(async () => require('../../src/services/links').openLink(link));
+  await phone.testing.act(async () =>
+    require('../../src/services/navigation/links').openLink(link),
+  );
   await phone.wait();
 }
 

@@ -1,6 +1,6 @@
 // What someone who has turned the sehri alarm on may count on, kept apart from the app's own log.
-import { dayTimes } from '../../src/services/core/dayTimes';
-import { toHijri } from '../../src/services/core/hijri';
+import { toHijri } from '../../src/services/core/calendar/hijri';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
 
 const MINUTE = 60_000;
 /** The app needs this long to ring an alarm whose minute has passed. */

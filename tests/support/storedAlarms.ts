@@ -1,5 +1,3 @@
-import { storedRecords, storedText } from './storedRecords';
-
 const PLAIN = {
   enabled: true,
   label: '',
@@ -37,8 +35,3 @@ export const manyCustom = (count) =>
       offsetMin: -1 - index,
     }),
   );
-
-export const storedAlarms = (list, others) => ({
-  ...storedRecords(others),
-  alarms: storedText(list, 2),
-});

@@ -1,4 +1,5 @@
 import { LAHORE } from './places';
+import { iftar, sehri } from './storedAlarms';
 
 /** A record as the device holds it. */
 export const storedText = (data, format = 1) => JSON.stringify({ format, data });
@@ -12,59 +13,43 @@ export const fivePrayers = (value) => ({
 });
 
 export const EVERY_ALARM = {
-  alarms: { sehriEnabled: true, iftarEnabled: true },
+  alarms: [sehri(), iftar()],
   bells: fivePrayers('azan'),
 };
 
-/** What the device holds for someone who has finished onboarding. The first place is active. */
+/** What today's release stores for someone who has finished onboarding. The first place is active. */
 export function storedRecords({
   places = [LAHORE],
   settings = {},
   offsets = {},
   bells = {},
-  alarms = {},
+  alarms = [],
 } = {}) {
-  const records = {
-    places: places.map((place, index) => ({
-      id: `place-${index}`,
-      source: 'search',
-      zoneChosen: false,
-      isActive: index === 0,
-      createdAt: '2027-01-05T10:00:00.000Z',
-      ...place,
-    })),
-    settings: {
-      method: 'Karachi',
+  const method = settings.method ?? 'Karachi';
+  const saved = places.map((place, index) => ({
+    id: `place-${index}`,
+    source: 'search',
+    zoneChosen: false,
+    isActive: index === 0,
+    isPersonal: true,
+    createdAt: '2027-01-05T10:00:00.000Z',
+    method,
+    offsets: { ...fivePrayers(0), ...offsets },
+    ...place,
+  }));
+  return {
+    places: storedText(saved, 2),
+    settings: storedText({
+      method,
       methodChosen: true,
       asrSchool: 'standard',
-      highLatRule: 'angle',
-      hijriAdjust: 0,
-      shortRamadans: [],
       clock24: true,
-      azanSound: 'full',
-      searchUrl: 'https://nominatim.openstreetmap.org',
       onboarded: true,
       ...settings,
-    },
-    offsets: { ...fivePrayers(0), ...offsets },
-    bells: { ...fivePrayers('off'), ...bells },
-    alarms: {
-      sehriEnabled: false,
-      sehriMinutesBefore: 30,
-      sehriOnlyInRamadan: false,
-      iftarEnabled: false,
-      ...alarms,
-    },
+    }),
+    bells: storedText({ ...fivePrayers('off'), ...bells }),
+    alarms: storedText(alarms, 2),
   };
-  return Object.fromEntries(Object.entries(records).map(([key, data]) => [key, storedText(data)]));
 }
 
-/** The places as today's release stores them, so that opening has nothing to migrate. */
-export function currentPlaces(places, method = 'Karachi') {
-  const { data } = JSON.parse(storedRecords({ places }).places);
-  const own = { method, offsets: fivePrayers(0) };
-  return storedText(
-    data.map((place) => ({ ...place, ...own })),
-    2,
-  );
-}
+export const storedAlarms = (alarms, others) => storedRecords({ ...others, alarms });

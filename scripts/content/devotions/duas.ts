@@ -1,4 +1,4 @@
-import { endMark } from '../../../src/services/core/ayahText';
+import { endMark } from '../../../src/services/core/quran/ayahText';
 import { DUA_BOOK, DUA_CATEGORIES, IFTAR_DUA } from '../../../src/services/library/duas/files';
 import type { Dua, DuaTitle } from '../../../src/services/library/duas/files';
 import { json, packageJson } from '../source';

@@ -1,4 +1,4 @@
-import { searchLine } from '../../../src/services/core/hadithSearch';
+import { searchLine } from '../../../src/services/core/devotions/hadithSearch';
 import {
   HADITH_LISTS,
   HADITH_PARTS,

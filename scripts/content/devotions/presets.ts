@@ -1,5 +1,5 @@
-import { PRESET_ARABIC } from '../../../src/services/library/tasbeeh/presets';
-import type { Preset } from '../../../src/services/library/tasbeeh/presets';
+import type { Preset } from '../../../src/services/core/devotions/tasbeehPresets';
+import { PRESET_ARABIC } from '../../../src/services/library/tasbeeh/files';
 import { json } from '../source';
 import type { Output } from '../source';
 import { cutWords, duaEntry } from './cuts';

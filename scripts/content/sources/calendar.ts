@@ -1,4 +1,4 @@
-import { WEEK_STARTS } from '../../../src/services/weekStarts';
+import { WEEK_STARTS } from '../../../src/services/calendar/files';
 import { json, packageJson } from '../source';
 import type { Source } from '../source';
 

@@ -1,6 +1,6 @@
-import { arabicKey } from '../../../src/services/core/arabicKey';
-import { AYAH_COUNT, TRANSLATIONS } from '../../../src/services/core/quranOutline';
-import type { Outline, Surah } from '../../../src/services/core/quranOutline';
+import { arabicKey } from '../../../src/services/core/quran/arabicKey';
+import { AYAH_COUNT, TRANSLATIONS } from '../../../src/services/core/quran/quranOutline';
+import type { Outline, Surah } from '../../../src/services/core/quran/quranOutline';
 import {
   ARABIC_KEYS,
   MANZIL_STARTS,

@@ -1,6 +1,6 @@
 // Notifications open these by name from the native projects, so they are not loaded as content.
 import { join, parse } from 'node:path';
-import { SOUND_FILES } from '../../../src/services/device/soundFiles';
+import { SOUND_FILES } from '../../../src/services/device/audio/soundFiles';
 import { shortClip } from '../../sounds/shortClip';
 import { chime, sehriTone } from '../../sounds/tones';
 import type { Output, Source } from '../source';

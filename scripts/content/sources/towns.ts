@@ -1,7 +1,7 @@
 // GeoNames' towns and provinces (CC BY 4.0), and CLDR's names for countries.
-import { searchKey } from '../../../src/services/core/searchKey';
-import { ASCII_NAMES, OTHER_NAMES, TOWNS, isAscii } from '../../../src/services/towns/files';
-import type { Country, TownTable } from '../../../src/services/towns/files';
+import { searchKey } from '../../../src/services/core/basics/searchKey';
+import { ASCII_NAMES, OTHER_NAMES, TOWNS, isAscii } from '../../../src/services/places/towns/files';
+import type { Country, TownTable } from '../../../src/services/places/towns/files';
 import { json, packageFile, packageJson, text } from '../source';
 import type { Source } from '../source';
 

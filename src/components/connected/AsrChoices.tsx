@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import { ASR_SCHOOLS } from '../../services/core/methods';
+import { ASR_SCHOOLS } from '../../services/core/times/methods';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 import { Choices } from '../plain/Choices';

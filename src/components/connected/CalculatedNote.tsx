@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
-import type { Calculation, DayTimes } from '../../services/core/dayTimes';
-import type { Fast } from '../../services/core/ramadan';
-import { calculatedFastsNote, calculatedTimesNote } from '../../services/i18n/tableText';
+import type { Fast } from '../../services/core/fasts/ramadan';
+import type { Calculation, DayTimes } from '../../services/core/times/types';
+import { calculatedFastsNote, calculatedTimesNote } from '../../services/mosque/tableText';
 import { Note } from '../plain/Section';
 
 type Props = { calculation: Calculation } & ({ times: DayTimes } | { fasts: Fast[] });

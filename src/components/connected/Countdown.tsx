@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSecond } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
-import type { Instant } from '../../services/core/calendarDay';
+import type { Instant } from '../../services/core/basics/calendarDay';
 import { formatCountdown, splitDuration } from '../../services/i18n/format';
 import { Text } from '../plain/Text';
-import { laidOut } from '../theme/direction';
 import type { ColorName, TypeVariant } from '../theme';
+import { laidOut } from '../theme/direction';
 
 const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
 

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { useArabicAlone, useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Loaded } from '../../contexts/useLoaded';
-import type { ShareOutcome } from '../../services/device/types';
+import type { ShareOutcome } from '../../services/device/sharing/shareTypes';
 import { HADITH_VERSION } from '../../services/library/hadith/files';
 import { hasHadith } from '../../services/library/hadith/hadith';
 import type { Hadith } from '../../services/library/hadith/hadith';

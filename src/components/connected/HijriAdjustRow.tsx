@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { MAX_HIJRI_ADJUST } from '../../services/core/hijri';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { MAX_HIJRI_ADJUST } from '../../services/core/calendar/hijri';
 import { formatDay, formatSigned } from '../../services/i18n/format';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';

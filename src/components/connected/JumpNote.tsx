@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { summerJump } from '../../services/core/summerJump';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { summerJump } from '../../services/core/times/summerJump';
 import { formatDay } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { Banner } from '../plain/Banner';
 
 type Props = { almanac: PlaceAlmanac; first: CalendarDay; last?: CalendarDay };

@@ -4,7 +4,7 @@ import { useAlarmStatus } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { remedyFor } from '../../services/alarms/actions';
 import { syncAlarms } from '../../services/alarms/sync';
-import type { Obstacle } from '../../services/device/noticeTypes';
+import type { Obstacle } from '../../services/device/notifications/noticeTypes';
 import { Banner } from '../plain/Banner';
 
 function ObstacleBanner({ obstacle }: { obstacle: Obstacle }): ReactElement {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,12 +25,15 @@ function TitleBar({ title, action }: { title: string; action: ReactNode }): Reac
   const t = useStrings();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { key } = useRoute();
+  const isOverAnotherPage = useNavigationState(({ routes }) => routes[1]?.key !== key);
   return (
     <View style={styles.bar}>
       <IconButton
         icon="arrow-back"
         label={t.back}
         onPress={() => navigation.goBack()}
+        leadsToItself={isOverAnotherPage}
         testID="back"
       />
       <Text role="heading" variant="title" style={styles.fill}>

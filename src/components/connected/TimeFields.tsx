@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/language';
-import type { Column } from '../../services/core/mosqueTable';
-import { isBlank, isTypedTime } from '../../services/core/typedDays';
-import type { TypedDay } from '../../services/core/typedDays';
-import { columnName } from '../../services/i18n/tableText';
+import { isBlank, isTypedTime } from '../../services/core/mosque/typedDays';
+import type { TypedDay } from '../../services/core/mosque/typedDays';
+import type { Column } from '../../services/core/times/tableDay';
+import { columnName } from '../../services/mosque/tableText';
 import { TextField } from '../plain/TextField';
 import { space, useLargeText } from '../theme';
 

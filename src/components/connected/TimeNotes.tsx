@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
 import { usePhoneZone } from '../../contexts/timeFormat';
-import type { Instant } from '../../services/core/calendarDay';
-import { estimateReason } from '../../services/core/dayTimes';
-import type { DayTimes } from '../../services/core/dayTimes';
-import { clocksDiffer } from '../../services/core/zones';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { clocksDiffer } from '../../services/core/basics/zones';
+import { estimateReason } from '../../services/core/times/dayTimes';
+import type { DayTimes } from '../../services/core/times/types';
 import { formatZone } from '../../services/i18n/format';
 import { Note } from '../plain/Section';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useDirection } from '../../contexts/language';
-import type { Translation } from '../../services/core/quranOutline';
+import type { Translation } from '../../services/core/quran/quranOutline';
 import { Text } from '../plain/Text';
 import { typeScale } from '../theme';
 import type { ColorName } from '../theme';

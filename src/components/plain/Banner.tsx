@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { radius, space, themedStyles, useLargeText } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, space, themedStyles, useLargeText } from '../theme';
 import { Touchable } from './Touchable';
 
 type Action = { label: string; onPress: () => void };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { radius, space, themedStyles, useColors } from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { radius, space, themedStyles, useColors } from '../theme';
 import { Touchable } from './Touchable';
 
 type Props = {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './Icon';
 import { radius, space, themedStyles, useLargeText } from '../theme';
+import { Icon } from './Icon';
 
 const SUN_SIZE = 36;
 

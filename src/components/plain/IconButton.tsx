@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { radius } from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { radius } from '../theme';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -10,6 +10,7 @@ type Props = {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  leadsToItself?: boolean;
   testID?: string;
 };
 

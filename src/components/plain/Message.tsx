@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { MAX_CONTENT_WIDTH, space } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, space } from '../theme';
 
 type Props = {
   icon: IconName;

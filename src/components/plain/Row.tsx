@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { space, useLargeText } from '../theme';
+import type { ColorName } from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { space, useLargeText } from '../theme';
-import type { ColorName } from '../theme';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
 

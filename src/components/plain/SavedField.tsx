@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Schema, ValidationError } from 'yup';
-import { onVisibilityChange } from '../../services/device/appVisibility';
+import { onVisibilityChange } from '../../services/device/screen/appVisibility';
 import { TextField } from './TextField';
 import type { TextFieldProps } from './TextField';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text';
 import { space } from '../theme';
+import { Text } from './Text';
 
 /** Small print that lines up with the text inside a card. */
 export function Note({ children, testID }: { children: string; testID?: string }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { space, useLargeText } from '../theme';
 import { Stepper } from './Stepper';
 import type { StepperProps } from './Stepper';
 import { Text } from './Text';
-import { space, useLargeText } from '../theme';
 
 export function StepperRow({
   detail,

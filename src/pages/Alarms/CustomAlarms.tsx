@@ -12,8 +12,8 @@ import { useRingLine } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
 import { switchAlarm } from '../../services/alarms/actions';
-import { MAX_CUSTOM_ALARMS, customOnly } from '../../services/core/alarms';
-import type { Alarm } from '../../services/core/alarms';
+import { MAX_CUSTOM_ALARMS, customOnly } from '../../services/core/alarms/alarms';
+import type { Alarm } from '../../services/core/alarms/alarms';
 import { isolate } from '../../services/i18n/format';
 import { alarms } from '../../services/storage/records/alarms';
 

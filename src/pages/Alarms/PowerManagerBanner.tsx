@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
-import { notifications } from '../../services/device/notifications';
+import { notifications } from '../../services/device/notifications/notifications';
 
 /** A maker's battery manager does not reveal its state, so this is advice and stays. */
 export function PowerManagerBanner(): ReactElement | null {

@@ -8,7 +8,7 @@ import { useAlarm } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
-import { HADITH } from '../../services/core/alarms';
+import { HADITH } from '../../services/core/alarms/alarms';
 import { hasHadith } from '../../services/library/hadith/hadith';
 import { alarms, changeAlarm } from '../../services/storage/records/alarms';
 import { AlarmSwitch } from './AlarmSwitch';

@@ -4,7 +4,7 @@ import { Row } from '../../components/plain/Row';
 import { useAlarmStatus, useWhen } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { forbidsNotices } from '../../services/alarms/status';
-import type { Instant } from '../../services/core/calendarDay';
+import type { Instant } from '../../services/core/basics/calendarDay';
 
 /** Goes by what the system reports, not by what was asked of it. */
 export function UpcomingRow(): ReactElement {

@@ -13,7 +13,7 @@ import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useActivePlace } from '../../contexts/records';
 import { syncAlarms } from '../../services/alarms/sync';
-import { notifications } from '../../services/device/notifications';
+import { notifications } from '../../services/device/notifications/notifications';
 import { AgainBanner } from './AgainBanner';
 import { CustomAlarms } from './CustomAlarms';
 import { FastingCard } from './FastingCard';

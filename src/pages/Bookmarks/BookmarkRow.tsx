@@ -3,7 +3,7 @@ import { IconButton } from '../../components/plain/IconButton';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
 import { present } from '../../services/i18n/present';
-import { openLink } from '../../services/links';
+import { openLink } from '../../services/navigation/links';
 import type { Bookmark } from '../../services/storage/records/bookmarks';
 import { KINDS } from './kinds';
 import type { Describe } from './kinds';
@@ -31,6 +31,8 @@ export function BookmarkRow({ bookmark, describe, onRemove }: Props): ReactEleme
       onPress={() => described && openLink(kind.link(refId))}
       action={
         <IconButton
+          // The list reuses this row for the next bookmark, whose button must be another.
+          key={bookmark.id}
           icon="trash-outline"
           label={t.bookmarks.remove(title)}
           onPress={() => onRemove(bookmark, title)}

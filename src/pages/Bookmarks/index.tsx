@@ -7,7 +7,6 @@ import { ListCard } from '../../components/plain/ListCard';
 import { Message } from '../../components/plain/Message';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
-import { coverLastTap } from '../../contexts/lastTap';
 import { useRecord } from '../../contexts/records';
 import { removeBookmark, restoreBookmark } from '../../services/library/bookmarks';
 import { bookmarks } from '../../services/storage/records/bookmarks';
@@ -28,8 +27,6 @@ export function BookmarksPage(): ReactElement {
   const [latest, ...earlier] = removals;
 
   const remove = (bookmark: Bookmark, title: string): void => {
-    // The next row's button takes this one's place.
-    coverLastTap();
     removeBookmark(bookmark);
     setRemovals([{ bookmark, title }, ...removals]);
   };

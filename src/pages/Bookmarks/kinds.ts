@@ -1,12 +1,12 @@
 import type { IconName } from '../../components/plain/Icon';
-import { exists, idOf, parseRefText, partOf } from '../../services/core/quranOutline';
+import { exists, idOf, parseRefText, partOf } from '../../services/core/quran/quranOutline';
 import type { Strings } from '../../services/i18n/catalogue';
 import { loadDuaBook } from '../../services/library/duas/duas';
 import { loadHadithIndex } from '../../services/library/hadith/hadith';
 import { loadNames } from '../../services/library/names/names';
 import { ayahName } from '../../services/library/quran/surahName';
 import { loadOutline } from '../../services/library/quran/text';
-import { linkTo } from '../../services/links';
+import { linkTo } from '../../services/navigation/links';
 import type { BookmarkType } from '../../services/storage/records/bookmarks';
 
 type Described = { title: string; detail?: string };

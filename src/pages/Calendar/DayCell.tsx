@@ -4,7 +4,7 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
+import type { GridDay, HijriMonth } from '../../services/core/calendar/monthGrid';
 import { dayOfMonth, formatDayOfMonth } from '../../services/i18n/calendarText';
 import { formatFullDate, formatHijri } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';

@@ -3,8 +3,8 @@ import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Section } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import type { Occurrence } from '../../services/core/events';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import type { Occurrence } from '../../services/core/calendar/events';
 import { formatEventDate, formatTimeToEvent } from '../../services/i18n/calendarText';
 
 type Props = {

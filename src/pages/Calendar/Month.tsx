@@ -7,17 +7,16 @@ import { Note } from '../../components/plain/Section';
 import { TabPager } from '../../components/plain/TabPager';
 import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
-import { coverLastTap } from '../../contexts/lastTap';
-import { addDays } from '../../services/core/calendarDay';
-import { upcomingEvents } from '../../services/core/events';
-import type { Occurrence } from '../../services/core/events';
-import { firstOfMonth, toHijri } from '../../services/core/hijri';
-import { addMonths, daysOfMonth, isCalendarYear } from '../../services/core/monthGrid';
-import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
-import { ramadanFor } from '../../services/core/ramadan';
+import { addDays } from '../../services/core/basics/calendarDay';
+import { upcomingEvents } from '../../services/core/calendar/events';
+import type { Occurrence } from '../../services/core/calendar/events';
+import { firstOfMonth, toHijri } from '../../services/core/calendar/hijri';
+import { addMonths, daysOfMonth, isCalendarYear } from '../../services/core/calendar/monthGrid';
+import type { GridDay, HijriMonth } from '../../services/core/calendar/monthGrid';
+import { ramadanFor } from '../../services/core/fasts/ramadan';
 import { formatHijriMonth, formatMonthSpan } from '../../services/i18n/calendarText';
 import { formatHijri } from '../../services/i18n/format';
-import { linkTo, openLink } from '../../services/links';
+import { linkTo, openLink } from '../../services/navigation/links';
 import { EventList } from './EventList';
 import { MonthGrid } from './MonthGrid';
 
@@ -52,7 +51,6 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
     navigation.navigate('Event', { eventId: event.id, year: String(year) });
   const openDay = ({ date, occurrence }: GridDay): void => {
     if (occurrence) return openEvent(occurrence);
-    coverLastTap();
     openLink(linkTo('PrayerTimes', { date }));
   };
 

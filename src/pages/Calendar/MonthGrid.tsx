@@ -4,10 +4,10 @@ import { Swipeable } from '../../components/plain/Swipeable';
 import { Text } from '../../components/plain/Text';
 import { TOUCH_TARGET, radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { FRIDAY } from '../../services/core/calendarDay';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { inWeeks } from '../../services/core/monthGrid';
-import type { GridDay, HijriMonth } from '../../services/core/monthGrid';
+import { FRIDAY } from '../../services/core/basics/calendarDay';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { inWeeks } from '../../services/core/calendar/monthGrid';
+import type { GridDay, HijriMonth } from '../../services/core/calendar/monthGrid';
 import { DayCell } from './DayCell';
 import { EventMark } from './EventMark';
 

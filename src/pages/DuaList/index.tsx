@@ -11,12 +11,12 @@ import { Unloaded } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
+import { ROUND } from '../../services/core/devotions/tasbeehPresets';
 import { present } from '../../services/i18n/present';
 import { duasIn, loadDuaBook } from '../../services/library/duas/duas';
 import { DUA_CATEGORIES } from '../../services/library/duas/files';
 import type { Dua, DuaBook, DuaCategory } from '../../services/library/duas/files';
 import { chooseCounter } from '../../services/library/tasbeeh/counting';
-import { ROUND } from '../../services/library/tasbeeh/presets';
 
 /** Among the duas after prayer, the round of a hundred stands before this one. */
 const ROUND_BEFORE = 'afterPrayer-ayatAlKursi';

@@ -7,7 +7,7 @@ import { Button } from '../../components/plain/Button';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { useStrings } from '../../contexts/language';
 import { switchAlarm } from '../../services/alarms/actions';
-import type { Alarm } from '../../services/core/alarms';
+import type { Alarm } from '../../services/core/alarms/alarms';
 import { isolate } from '../../services/i18n/format';
 import { changeAlarm, deleteAlarm } from '../../services/storage/records/alarms';
 import { Chips } from './Chips';

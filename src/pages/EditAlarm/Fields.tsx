@@ -8,8 +8,12 @@ import { SwitchRow } from '../../components/plain/SwitchRow';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { playableSound } from '../../services/alarms/inputs';
-import { CUSTOM_ANCHORS, MAX_ALARM_OFFSET_MINUTES, WEEKDAYS } from '../../services/core/alarms';
-import { SOUNDS } from '../../services/core/notices';
+import {
+  CUSTOM_ANCHORS,
+  MAX_ALARM_OFFSET_MINUTES,
+  WEEKDAYS,
+} from '../../services/core/alarms/alarms';
+import { SOUNDS } from '../../services/core/alarms/sounds';
 import { Chips } from './Chips';
 import { SIDES } from './draft';
 import type { Draft } from './draft';

@@ -4,11 +4,11 @@ import {
   MAX_ALARM_OFFSET_MINUTES,
   MAX_LABEL_LENGTH,
   PLAIN_ALARM,
-} from '../../services/core/alarms';
-import type { Alarm } from '../../services/core/alarms';
-import { plainDigits } from '../../services/core/plainDigits';
+} from '../../services/core/alarms/alarms';
+import type { Alarm } from '../../services/core/alarms/alarms';
+import { plainDigits } from '../../services/core/basics/plainDigits';
+import { upTo } from '../../services/forms/nameRules';
 import { strings } from '../../services/i18n/language';
-import { upTo } from '../../services/nameRules';
 
 export const SIDES = ['before', 'after'] as const;
 

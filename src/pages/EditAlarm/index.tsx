@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
-import { MAX_CUSTOM_ALARMS, customOnly } from '../../services/core/alarms';
-import type { Alarm } from '../../services/core/alarms';
-import { newId } from '../../services/newId';
+import { MAX_CUSTOM_ALARMS, customOnly } from '../../services/core/alarms/alarms';
+import type { Alarm } from '../../services/core/alarms/alarms';
+import { newId } from '../../services/storage/newId';
 import { alarms } from '../../services/storage/records/alarms';
 import { AlarmForm } from './AlarmForm';
 import { newAlarm } from './draft';

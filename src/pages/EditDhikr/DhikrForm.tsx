@@ -6,10 +6,10 @@ import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
-import { MAX_TARGET, parseTarget } from '../../services/core/tasbeeh';
+import { MAX_TARGET, parseTarget } from '../../services/core/devotions/tasbeeh';
+import { dhikrNameSchema, upTo } from '../../services/forms/nameRules';
 import { strings } from '../../services/i18n/language';
 import type { DhikrFields } from '../../services/library/tasbeeh/ownDhikrs';
-import { dhikrNameSchema, upTo } from '../../services/nameRules';
 import { MAX_ARABIC_LENGTH } from '../../services/storage/records/tasbeeh';
 import type { OwnDhikr } from '../../services/storage/records/tasbeeh';
 

@@ -11,9 +11,9 @@ import { Row } from '../../components/plain/Row';
 import { SavedField } from '../../components/plain/SavedField';
 import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
-import { oneLine } from '../../services/core/plainText';
+import { oneLine } from '../../services/core/basics/plainText';
+import { placeNameSchema } from '../../services/forms/nameRules';
 import { formatPoint, isolate, leftToRight } from '../../services/i18n/format';
-import { placeNameSchema } from '../../services/nameRules';
 import { deletePlace, renamePlace } from '../../services/places/savedPlaces';
 
 export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {

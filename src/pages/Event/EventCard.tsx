@@ -5,9 +5,9 @@ import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { dayTimes } from '../../services/core/dayTimes';
-import type { Occurrence } from '../../services/core/events';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import type { Occurrence } from '../../services/core/calendar/events';
+import { dayTimes } from '../../services/core/times/dayTimes';
 import { formatEventDate, formatTimeToEvent } from '../../services/i18n/calendarText';
 import { formatFullDate, formatHijri, formatMarkedTime } from '../../services/i18n/format';
 

@@ -8,10 +8,10 @@ import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
 import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
-import { findEvent, nextOccurrence, occurrenceIn } from '../../services/core/events';
-import { isCalendarYear } from '../../services/core/monthGrid';
+import { findEvent, nextOccurrence, occurrenceIn } from '../../services/core/calendar/events';
+import { isCalendarYear } from '../../services/core/calendar/monthGrid';
 import { formatDayAndYear } from '../../services/i18n/format';
-import { linkTo, openLink } from '../../services/links';
+import { linkTo, openLink } from '../../services/navigation/links';
 import { EventCard } from './EventCard';
 
 /** Without a Hijri `year`, it is the event's next occurrence. */

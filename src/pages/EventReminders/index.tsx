@@ -7,8 +7,8 @@ import { useHasAnyAlarm, useHasObstacles } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
-import { EVENT_IDS, upcomingEvents } from '../../services/core/events';
-import { dateIn } from '../../services/core/zones';
+import { dateIn } from '../../services/core/basics/zones';
+import { EVENT_IDS, upcomingEvents } from '../../services/core/calendar/events';
 
 export function EventRemindersPage(): ReactElement {
   const t = useStrings();

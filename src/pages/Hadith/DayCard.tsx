@@ -8,8 +8,8 @@ import { radius, space, themedStyles } from '../../components/theme';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useUsableZone } from '../../contexts/timeFormat';
-import { ofTheDay } from '../../services/core/ofTheDay';
-import { dateIn } from '../../services/core/zones';
+import { dateIn } from '../../services/core/basics/zones';
+import { ofTheDay } from '../../services/core/devotions/ofTheDay';
 import { formatDay } from '../../services/i18n/format';
 import type { HadithIndex } from '../../services/library/hadith/hadith';
 

@@ -6,7 +6,7 @@ import { SearchField } from '../../components/plain/SearchField';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useHadithIndex } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
-import { MAX_HADITH_QUERY } from '../../services/core/hadithSearch';
+import { MAX_HADITH_QUERY } from '../../services/core/devotions/hadithSearch';
 import type { HadithIndex } from '../../services/library/hadith/hadith';
 import { Collections } from './Collections';
 import { Found } from './Found';

@@ -5,7 +5,7 @@ import { HadithScreen } from '../../components/connected/HadithScreen';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
-import { isCalendarDay } from '../../services/core/calendarDay';
+import { isCalendarDay } from '../../services/core/basics/calendarDay';
 import { formatFullDate } from '../../services/i18n/format';
 import { loadHadithOfTheDay } from '../../services/library/hadith/hadith';
 import { withBookmarks } from '../../services/library/withBookmarks';

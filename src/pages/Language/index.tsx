@@ -10,7 +10,7 @@ import { useLanguage, useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { LANGUAGES, LANGUAGE_CODES } from '../../services/i18n/languages';
 import type { LanguageCode } from '../../services/i18n/languages';
-import { MEAL_WORDS, MEAL_WORD_NAMES } from '../../services/i18n/mealWord';
+import { MEAL_SPELLINGS, MEAL_WORDS } from '../../services/i18n/mealWord';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 
@@ -25,7 +25,7 @@ export function LanguagePage(): ReactElement {
 
   // Loaded first, so that a language which cannot be had is never stored.
   const choose = (locale: LanguageCode): void =>
-    void LANGUAGES[locale].load().then(
+    void LANGUAGES[locale].load(MEAL_SPELLINGS[mealWord]).then(
       () => {
         setFailed(false);
         setFields(settings, { locale });
@@ -66,7 +66,7 @@ export function LanguagePage(): ReactElement {
           title={t.language.mealWord}
           name="meal-word"
           options={MEAL_WORDS}
-          describe={(word) => ({ title: MEAL_WORD_NAMES[word] })}
+          describe={(word) => ({ title: MEAL_SPELLINGS[word].Meal })}
           value={mealWord}
           onChange={(word) => setFields(settings, { mealWord: word })}
         />

@@ -8,8 +8,8 @@ import { radius, space, themedStyles, useLargeText } from '../../components/them
 import { useStrings } from '../../contexts/language';
 import { usePositions, useSurahLoader } from '../../contexts/quran';
 import { useAhead } from '../../contexts/useAhead';
-import { idOf, partOf, surahOf } from '../../services/core/quranOutline';
-import type { Outline } from '../../services/core/quranOutline';
+import { idOf, partOf, surahOf } from '../../services/core/quran/quranOutline';
+import type { Outline } from '../../services/core/quran/quranOutline';
 import { FIRST_AYAH } from '../../services/library/quran/position';
 import { surahName } from '../../services/library/quran/surahName';
 import { ReadingLine } from './ReadingLine';
@@ -20,12 +20,12 @@ export function ContinueReading({ outline }: { outline: Outline }): ReactElement
   const navigation = useNavigation();
   const isLarge = useLargeText();
   const [position] = usePositions(outline);
-  const place = position ?? FIRST_AYAH;
-  const surah = surahOf(outline, place.surah);
+  const start = position ?? FIRST_AYAH;
+  const surah = surahOf(outline, start.surah);
   const name = surahName(surah);
-  const juz = partOf(outline.juzStarts, idOf(outline, place));
+  const juz = partOf(outline.juzStarts, idOf(outline, start));
 
-  useAhead(useSurahLoader(place.surah));
+  useAhead(useSurahLoader(start.surah));
 
   return (
     <View style={styles.card}>
@@ -42,7 +42,7 @@ export function ContinueReading({ outline }: { outline: Outline }): ReactElement
           <Text variant="title" color="onNight">
             {name}
           </Text>
-          <Text color="onNightMuted">{t.facts([t.quran.ayah(place.ayah), t.quran.juz(juz)])}</Text>
+          <Text color="onNightMuted">{t.facts([t.quran.ayah(start.ayah), t.quran.juz(juz)])}</Text>
         </View>
         {!isLarge && name !== surah.arabic && (
           <View aria-hidden>

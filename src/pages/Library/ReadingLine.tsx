@@ -5,11 +5,11 @@ import { radius, space, themedStyles } from '../../components/theme';
 import { useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
-import { daysBetween } from '../../services/core/calendarDay';
-import { JUZ_COUNT, idOf, partOf, refOf } from '../../services/core/quranOutline';
-import type { Outline } from '../../services/core/quranOutline';
-import { ramadanFor } from '../../services/core/ramadan';
-import { juzRead, todaysShare } from '../../services/core/readingPlan';
+import { daysBetween } from '../../services/core/basics/calendarDay';
+import { ramadanFor } from '../../services/core/fasts/ramadan';
+import { JUZ_COUNT, idOf, partOf, refOf } from '../../services/core/quran/quranOutline';
+import type { Outline } from '../../services/core/quran/quranOutline';
+import { juzRead, todaysShare } from '../../services/core/quran/readingPlan';
 import { dayBeganAt } from '../../services/library/quran/position';
 import { ayahName } from '../../services/library/quran/surahName';
 import type { Position } from '../../services/storage/records/reading';
@@ -35,7 +35,7 @@ function JuzBars({ read, day }: { read: number; day: number }): ReactElement {
 
 type Props = { outline: Outline; position: Position | undefined };
 
-/** In Ramadan: the reader's place beside a juz a day, and today's share. */
+/** In Ramadan: the reader's position beside a juz a day, and today's share. */
 export function ReadingLine({ outline, position }: Props): ReactElement | null {
   const t = useStrings();
   const styles = useStyles();

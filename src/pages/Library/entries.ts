@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/plain/Icon';
-import { linkTo } from '../../services/links';
+import { linkTo } from '../../services/navigation/links';
 
 type Entry = {
   icon: IconName;

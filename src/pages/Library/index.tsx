@@ -9,9 +9,9 @@ import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { openQuran } from '../../services/library/quran/open';
-import { openLink } from '../../services/links';
+import { openLink } from '../../services/navigation/links';
 import { ContinueReading } from './ContinueReading';
-import { EarlierPlaces } from './EarlierPlaces';
+import { EarlierPositions } from './EarlierPositions';
 import { ENTRIES } from './entries';
 
 export function LibraryPage(): ReactElement {
@@ -38,7 +38,7 @@ export function LibraryPage(): ReactElement {
           ))}
         </Card>
       )}
-      {outline.value && <EarlierPlaces outline={outline.value} />}
+      {outline.value && <EarlierPositions outline={outline.value} />}
     </Screen>
   );
 }

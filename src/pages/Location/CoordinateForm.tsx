@@ -6,7 +6,7 @@ import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
-import { oneLine } from '../../services/core/plainText';
+import { oneLine } from '../../services/core/basics/plainText';
 import type { Spot } from '../../services/places/newPlace';
 import { surroundingsOfPoint } from '../../services/places/surroundings';
 import { AXES, coordinateSchema, pastedPoint, typedPoint } from './coordinateSchema';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
-import type { Point } from '../../services/core/geography';
-import { fullName, loadTowns, nearestTown } from '../../services/towns/gazetteer';
+import type { Point } from '../../services/core/basics/geography';
+import { fullName, loadTowns, nearestTown } from '../../services/places/towns/gazetteer';
 
 /** Further than this from any town, a swap or a lost minus is likelier than a home. */
 const DOUBTFUL_KM = 100;

@@ -13,8 +13,8 @@ import type { Spot } from '../../services/places/newPlace';
 import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
 import type { FoundPlace, SearchProblem, SearchResult } from '../../services/places/search';
 import { surroundingsOfNamed } from '../../services/places/surroundings';
-import { fullName } from '../../services/towns/gazetteer';
-import { loadTownIndex, searchTowns } from '../../services/towns/townSearch';
+import { fullName } from '../../services/places/towns/gazetteer';
+import { loadTownIndex, searchTowns } from '../../services/places/towns/townSearch';
 
 type Props = { onPick: (spot: Spot) => void; onFailure: () => void };
 

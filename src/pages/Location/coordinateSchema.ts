@@ -1,16 +1,16 @@
 import { object, string } from 'yup';
 import type { StringSchema } from 'yup';
-import type { Point } from '../../services/core/geography';
-import { isLink } from '../../services/core/mapLinks';
+import type { Point } from '../../services/core/basics/geography';
+import { isLink } from '../../services/core/places/mapLinks';
 import {
   MAX_COORDINATE_LENGTH,
   MAX_LINK_LENGTH,
   parseCoordinate,
   parsePoint,
-} from '../../services/core/parseCoordinate';
-import type { Axis } from '../../services/core/parseCoordinate';
+} from '../../services/core/places/parseCoordinate';
+import type { Axis } from '../../services/core/places/parseCoordinate';
+import { placeNameSchema } from '../../services/forms/nameRules';
 import { strings } from '../../services/i18n/language';
-import { placeNameSchema } from '../../services/nameRules';
 
 export const AXES = ['lat', 'lon'] as const;
 

@@ -6,10 +6,10 @@ import { StepperRow } from '../../components/plain/StepperRow';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { hasImsak } from '../../services/core/dayTimes';
-import { MAX_IMSAK_MINUTES, imsakOf, methodOf } from '../../services/core/methods';
+import { hasImsak } from '../../services/core/times/dayTimes';
+import { MAX_IMSAK_MINUTES, imsakOf, methodOf } from '../../services/core/times/methods';
 import { personalisePlace } from '../../services/places/savedPlaces';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export function Imsak({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();

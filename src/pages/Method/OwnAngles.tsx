@@ -5,10 +5,10 @@ import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { METHODS, OWN_ANGLES, OWN_ISHA_MINUTES, methodOf } from '../../services/core/methods';
-import type { Angles } from '../../services/core/methods';
+import { METHODS, OWN_ANGLES, OWN_ISHA_MINUTES, methodOf } from '../../services/core/times/methods';
+import type { Angles } from '../../services/core/times/methods';
 import { personalisePlace } from '../../services/places/savedPlaces';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 const ANGLE_STEP = 0.5;
 const MINUTES_STEP = 5;

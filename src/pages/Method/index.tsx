@@ -8,11 +8,11 @@ import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
 import { useIsDrawn } from '../../contexts/useIsDrawn';
-import { almanacOf } from '../../services/almanac';
-import { likelyMethods, nationalMethod } from '../../services/core/defaultsFor';
-import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/methods';
-import type { MethodName } from '../../services/core/methods';
+import { likelyMethods, nationalMethod } from '../../services/core/times/defaultsFor';
+import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/times/methods';
+import type { MethodName } from '../../services/core/times/methods';
 import { isolate } from '../../services/i18n/format';
+import { almanacOf } from '../../services/times/almanac';
 import { Imsak } from './Imsak';
 import { OwnAngles } from './OwnAngles';
 

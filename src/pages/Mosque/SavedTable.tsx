@@ -11,17 +11,16 @@ import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useTableContext } from '../../contexts/mosque';
 import { useRecord } from '../../contexts/records';
-import { columnsIn, datesOf } from '../../services/core/mosqueTable';
-import { oneLine } from '../../services/core/plainText';
+import { oneLine } from '../../services/core/basics/plainText';
+import { columnsIn, datesOf } from '../../services/core/mosque/mosqueTable';
+import { tableNameSchema } from '../../services/forms/nameRules';
 import { isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
-import { spanOf } from '../../services/i18n/tableText';
-import { removeTable } from '../../services/mosque/removeTable';
 import { renameTable } from '../../services/mosque/saveTable';
-import type { TableOwner } from '../../services/mosque/tableOwner';
-import { tableNameSchema } from '../../services/nameRules';
-import { tableRecord } from '../../services/storage/records/mosques';
+import { spanOf } from '../../services/mosque/tableText';
+import { removeTable, tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
+import type { TableOwner } from '../../services/times/tableOwner';
 
 export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }): ReactElement {
   const t = useStrings();

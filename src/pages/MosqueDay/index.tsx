@@ -11,13 +11,13 @@ import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useTableContext, useTableOwner } from '../../contexts/mosque';
 import { usePlace, useRecord, useSetting } from '../../contexts/records';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { COLUMNS } from '../../services/core/mosqueTable';
-import type { TableProblem } from '../../services/core/parseTimetable';
-import { isBlank, parseTypedDays } from '../../services/core/typedDays';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import type { TableProblem } from '../../services/core/mosque/parseTimetable';
+import { isBlank, parseTypedDays } from '../../services/core/mosque/typedDays';
+import { COLUMNS } from '../../services/core/times/tableDay';
 import { formatDayAndYear } from '../../services/i18n/format';
-import { tableProblemText } from '../../services/i18n/tableProblemText';
 import { correctDay } from '../../services/mosque/saveTable';
+import { tableProblemText } from '../../services/mosque/tableProblemText';
 import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
 

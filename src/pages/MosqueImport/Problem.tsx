@@ -4,11 +4,11 @@ import { Sheet } from '../../components/plain/Sheet';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import type { TableProblem } from '../../services/core/parseTimetable';
-import { jumpKey } from '../../services/core/tableChecks';
+import type { TableProblem } from '../../services/core/mosque/parseTimetable';
+import { jumpKey } from '../../services/core/mosque/tableChecks';
 import { formatDayAndYear, isolate } from '../../services/i18n/format';
-import { tableProblemText } from '../../services/i18n/tableProblemText';
-import { columnName } from '../../services/i18n/tableText';
+import { tableProblemText } from '../../services/mosque/tableProblemText';
+import { columnName } from '../../services/mosque/tableText';
 
 type Props = {
   problem: TableProblem;

@@ -6,13 +6,13 @@ import { Button } from '../../components/plain/Button';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useTableContext, useTableOwner } from '../../contexts/mosque';
-import { columnsIn, datesOf, gapsIn } from '../../services/core/mosqueTable';
-import type { MosqueTable } from '../../services/core/mosqueTable';
-import { PRAYERS } from '../../services/core/prayers';
+import { columnsIn, datesOf, missingDays } from '../../services/core/mosque/mosqueTable';
+import { PRAYERS } from '../../services/core/times/prayers';
+import type { MosqueTable } from '../../services/core/times/tableDay';
 import { formatDayAndYear } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
-import { spanOf } from '../../services/i18n/tableText';
 import { offsetsBeside } from '../../services/mosque/saveTable';
+import { spanOf } from '../../services/mosque/tableText';
 import type { Place } from '../../services/storage/records/places';
 
 type Props = { place: Place; table: MosqueTable; onSave: () => void };
@@ -22,7 +22,7 @@ export function Review({ place, table, onSave }: Props): ReactElement {
   const { calculation, today } = useTableContext(place);
   const owner = useTableOwner(place);
   const dates = datesOf(table.days);
-  const gaps = gapsIn(dates);
+  const gaps = missingDays(dates);
   const offsets = offsetsBeside(table.days, place);
   const notes = present(
     t.tableImport.legend,

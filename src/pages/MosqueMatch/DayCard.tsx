@@ -7,9 +7,9 @@ import { Card } from '../../components/plain/Card';
 import { IconButton } from '../../components/plain/IconButton';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import { addDays } from '../../services/core/calendarDay';
-import { PRAYERS } from '../../services/core/prayers';
-import type { TypedDay } from '../../services/core/typedDays';
+import { addDays } from '../../services/core/basics/calendarDay';
+import type { TypedDay } from '../../services/core/mosque/typedDays';
+import { PRAYERS } from '../../services/core/times/prayers';
 import { formatDay } from '../../services/i18n/format';
 
 export const REQUIRED = ['sehriEnd', 'maghrib'] as const;

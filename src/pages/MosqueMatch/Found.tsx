@@ -4,13 +4,13 @@ import { TableDays } from '../../components/connected/TableDays';
 import { Button } from '../../components/plain/Button';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import type { Calculation } from '../../services/core/dayTimes';
-import type { Column } from '../../services/core/mosqueTable';
-import { PRAYERS } from '../../services/core/prayers';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { PRAYERS } from '../../services/core/times/prayers';
+import type { Column } from '../../services/core/times/tableDay';
+import type { Calculation } from '../../services/core/times/types';
 import { formatSigned } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export type Finding = { calculation: Calculation; within: number; columns: Column[] };
 type Props = { almanac: PlaceAlmanac; found: Finding; month: CalendarDay[]; onSave: () => void };

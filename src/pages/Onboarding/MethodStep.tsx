@@ -12,11 +12,11 @@ import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { defaultsFor, likelyMethods, nationalMethod } from '../../services/core/defaultsFor';
-import { STANDARD_METHODS } from '../../services/core/methods';
-import { placeTitle } from '../../services/i18n/placeTitle';
-import { finishOnboarding } from '../../services/settings';
+import { defaultsFor, likelyMethods, nationalMethod } from '../../services/core/times/defaultsFor';
+import { STANDARD_METHODS } from '../../services/core/times/methods';
+import { finishOnboarding } from '../../services/places/finishOnboarding';
+import { placeTitle } from '../../services/places/placeTitle';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export function MethodStep({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();

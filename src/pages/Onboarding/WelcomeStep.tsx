@@ -9,7 +9,7 @@ import { space } from '../../components/theme';
 import { useGpsOrLocationPage } from '../../contexts/gps';
 import { useLanguage, useStrings } from '../../contexts/language';
 import { LANGUAGES } from '../../services/i18n/languages';
-import { finishOnboarding } from '../../services/settings';
+import { finishOnboarding } from '../../services/places/finishOnboarding';
 
 export function WelcomeStep(): ReactElement {
   const t = useStrings();

@@ -14,8 +14,8 @@ import { useUsableZone } from '../../contexts/timeFormat';
 import { flushSync } from '../../services/alarms/sync';
 import { linesOf } from '../../services/alarms/wording';
 import type { Reader } from '../../services/alarms/wording';
-import { dateIn } from '../../services/core/zones';
-import type { SystemNotice } from '../../services/device/noticeTypes';
+import { dateIn } from '../../services/core/basics/zones';
+import type { SystemNotice } from '../../services/device/notifications/noticeTypes';
 import { formatDayAndYear, formatTime } from '../../services/i18n/format';
 
 type RowProps = { notice: SystemNotice; zone: string; reader: Reader };

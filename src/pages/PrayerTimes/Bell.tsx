@@ -8,7 +8,7 @@ import { radius } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { askPermissionAndSync } from '../../services/alarms/actions';
-import type { Prayer } from '../../services/core/prayers';
+import type { Prayer } from '../../services/core/times/prayers';
 import { bells, setBell } from '../../services/storage/records/bells';
 
 const MODES = {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { TabPager } from '../../components/plain/TabPager';
 import { useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { toHijri } from '../../services/core/hijri';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { toHijri } from '../../services/core/calendar/hijri';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
-import { placeTitle } from '../../services/i18n/placeTitle';
+import { placeTitle } from '../../services/places/placeTitle';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = {
   date: CalendarDay;

@@ -2,19 +2,18 @@ import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/plain/Card';
 import { useStrings } from '../../contexts/language';
-import { coverLastTap } from '../../contexts/lastTap';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { hasImsak } from '../../services/core/dayTimes';
-import type { DayTimes } from '../../services/core/dayTimes';
-import type { NextPrayer } from '../../services/core/nextPrayer';
-import { TIME_NAMES } from '../../services/core/prayers';
-import type { Prayer, TimeName } from '../../services/core/prayers';
-import { dateIn } from '../../services/core/zones';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
+import { hasImsak } from '../../services/core/times/dayTimes';
+import type { NextPrayer } from '../../services/core/times/nextPrayer';
+import { TIME_NAMES } from '../../services/core/times/prayers';
+import type { Prayer, TimeName } from '../../services/core/times/prayers';
+import type { DayTimes } from '../../services/core/times/types';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { PlainTimeRow, PrayerRow } from './TimeRow';
 import type { TimeTextProps } from './TimeText';
 
@@ -26,7 +25,6 @@ export function DayCard({ date, times, next, almanac }: Props): ReactElement {
   const format = useTimeFormat(zone);
   const [open, setOpen] = useState<Prayer>();
   const toggle = useCallback((prayer: Prayer) => {
-    coverLastTap();
     setOpen((last) => (last === prayer ? undefined : prayer));
   }, []);
 

@@ -4,12 +4,12 @@ import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { Stepper } from '../../components/plain/Stepper';
 import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
-import { activePlace } from '../../services/almanac';
-import { MAX_OFFSET_MINUTES, shortensFast } from '../../services/core/prayers';
-import type { Prayer } from '../../services/core/prayers';
+import { MAX_OFFSET_MINUTES, shortensFast } from '../../services/core/times/prayers';
+import type { Prayer } from '../../services/core/times/prayers';
 import { formatSigned } from '../../services/i18n/format';
 import { setOffset } from '../../services/places/placeMethod';
 import { places } from '../../services/storage/records/places';
+import { activePlace } from '../../services/times/almanac';
 
 export const OffsetStepper = memo(function OffsetStepper({
   prayer,

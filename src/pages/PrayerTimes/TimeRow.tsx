@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/plain/Icon';
 import { Touchable } from '../../components/plain/Touchable';
 import { space, themedStyles, useLargeText } from '../../components/theme';
-import type { Prayer } from '../../services/core/prayers';
+import type { Prayer } from '../../services/core/times/prayers';
 import { Bell } from './Bell';
 import { OffsetStepper } from './OffsetStepper';
 import { TimeText } from './TimeText';

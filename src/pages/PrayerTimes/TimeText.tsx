@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import type { TimeName } from '../../services/core/prayers';
+import type { TimeName } from '../../services/core/times/prayers';
 
 export type TimeTextProps = {
   name: TimeName;

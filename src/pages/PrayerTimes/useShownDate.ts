@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { addDays, isCalendarDay } from '../../services/core/calendarDay';
-import type { CalendarDay } from '../../services/core/calendarDay';
+import { addDays, isCalendarDay } from '../../services/core/basics/calendarDay';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
 
 /** Within the years for which zone rules are bundled. */
 function hasTimes(text = ''): text is CalendarDay {

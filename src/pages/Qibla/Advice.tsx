@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import { announce } from '../../services/device/announce';
+import { announce } from '../../services/device/screen/announce';
 import type { Strings } from '../../services/i18n/catalogue';
-import type { CompassState } from '../../services/qiblaCompass';
+import type { CompassState } from '../../services/qibla/followQibla';
 import type { CompassStore } from './useCompass';
 
 /** A screen reader waits for the phone to settle, or it would recite every step of a turn. */

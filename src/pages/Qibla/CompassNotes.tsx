@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { Banner } from '../../components/plain/Banner';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
-import { ROUGH_ACCURACY } from '../../services/core/needle';
-import { compass as sensor } from '../../services/device/compass';
+import { ROUGH_ACCURACY } from '../../services/core/qibla/compassNeedle';
+import { compass as sensor } from '../../services/device/sensors/compass';
 import type { CompassStore } from './useCompass';
 
 /** Why there is no needle, or how far to trust it. */

@@ -4,7 +4,7 @@ import { Animated, Easing, Platform, StyleSheet, View, useWindowDimensions } fro
 import { useStore } from 'zustand';
 import { laidOut } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
-import { onCircle } from '../../services/core/angles';
+import { onCircle } from '../../services/core/basics/angles';
 import { Face, Pointer, Rose, SunMark } from './DialArt';
 import type { CompassStore } from './useCompass';
 

@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Text } from '../../components/plain/Text';
 import { useColors } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { RADIANS_PER_DEGREE } from '../../services/core/crossing';
+import { RADIANS_PER_DEGREE } from '../../services/core/basics/angles';
 
 function ticks(every: number, inner: number): string {
   return Array.from({ length: 360 / every }, (_, index) => {

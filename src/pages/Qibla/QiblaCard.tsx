@@ -4,7 +4,7 @@ import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { onCircle } from '../../services/core/angles';
+import { onCircle } from '../../services/core/basics/angles';
 import { isolate } from '../../services/i18n/format';
 
 function Figure(props: Record<'label' | 'value' | 'testID', string>): ReactElement {

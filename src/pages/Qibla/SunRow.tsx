@@ -3,9 +3,9 @@ import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import { turnBetween } from '../../services/core/angles';
-import type { Instant } from '../../services/core/calendarDay';
-import type { SunCheck } from '../../services/core/sunCheck';
+import { turnBetween } from '../../services/core/basics/angles';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import type { SunCheck } from '../../services/core/qibla/sunDirection';
 import { formatRelativeDay } from '../../services/i18n/format';
 
 type Props = { sun: SunCheck | undefined; bearing: number; zone: string; now: Instant };

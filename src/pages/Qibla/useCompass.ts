@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Point } from '../../services/core/geography';
-import { STARTING, followQibla } from '../../services/qiblaCompass';
-import type { CompassState } from '../../services/qiblaCompass';
+import type { Point } from '../../services/core/basics/geography';
+import { STARTING, followQibla } from '../../services/qibla/followQibla';
+import type { CompassState } from '../../services/qibla/followQibla';
 
 export type CompassStore = StoreApi<CompassState>;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from '../../components/plain/ListCard';
 import { Segments } from '../../components/plain/Segments';
 import { useStrings } from '../../contexts/language';
-import type { Outline } from '../../services/core/quranOutline';
+import type { Outline } from '../../services/core/quran/quranOutline';
 import { startReading } from '../../services/library/quran/position';
 import { JuzRow, SurahRow } from './rows';
 import type { Open } from './rows';

@@ -7,9 +7,9 @@ import { Note } from '../../components/plain/Section';
 import { LoadFailedBanner, Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
-import { refText } from '../../services/core/quranOutline';
-import type { AyahRef, Outline, Surah, Translation } from '../../services/core/quranOutline';
-import { placeFinder } from '../../services/core/surahSearch';
+import { refText } from '../../services/core/quran/quranOutline';
+import type { AyahRef, Outline, Surah, Translation } from '../../services/core/quran/quranOutline';
+import { referenceFinder } from '../../services/core/quran/surahSearch';
 import { searchQuran } from '../../services/library/quran/search';
 import type { Hit } from '../../services/library/quran/search';
 import { ayahName } from '../../services/library/quran/surahName';
@@ -28,18 +28,18 @@ type Props = { outline: Outline; query: string; translation: Translation };
 export function SearchResults({ outline, query, translation }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const findPlaces = useMemo(() => placeFinder(outline), [outline]);
+  const findReferences = useMemo(() => referenceFinder(outline), [outline]);
   const hits = useLoaded(useCallback(() => searchQuran(query, translation), [query, translation]));
 
   const results = useMemo((): Result[] => {
-    const { ayah, juz, surahs } = findPlaces(query);
+    const { ayah, juz, surahs } = findReferences(query);
     return [
       ...(ayah ? [{ kind: 'ayah', ayah } as const] : []),
       ...(juz ? [{ kind: 'juz', juz } as const] : []),
       ...surahs.map((surah) => ({ kind: 'surah', surah }) as const),
       ...(hits.value ?? []).map((hit) => ({ kind: 'hit', hit }) as const),
     ];
-  }, [findPlaces, query, hits.value]);
+  }, [findReferences, query, hits.value]);
 
   const lookUp: Open = (ref) => navigation.navigate('Reader', { at: refText(ref) });
 

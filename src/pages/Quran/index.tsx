@@ -9,7 +9,7 @@ import { useTranslation } from '../../contexts/quran';
 import { useSetting } from '../../contexts/records';
 import { useAhead } from '../../contexts/useAhead';
 import { useLoaded } from '../../contexts/useLoaded';
-import type { Outline } from '../../services/core/quranOutline';
+import type { Outline } from '../../services/core/quran/quranOutline';
 import { translationFor } from '../../services/library/quran/editions';
 import { openQuran } from '../../services/library/quran/open';
 import { MAX_QUERY_LENGTH, prepareSearch } from '../../services/library/quran/search';

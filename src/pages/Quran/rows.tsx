@@ -6,8 +6,8 @@ import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import { partOf, refOf } from '../../services/core/quranOutline';
-import type { AyahRef, Outline, Surah } from '../../services/core/quranOutline';
+import { partOf, refOf } from '../../services/core/quran/quranOutline';
+import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import { present } from '../../services/i18n/present';
 import { ayahName, surahName, surahTitle } from '../../services/library/quran/surahName';
 

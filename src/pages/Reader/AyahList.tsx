@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { List } from '../../components/plain/List';
 import { radius, themedStyles } from '../../components/theme';
-import type { AyahRef, Outline, Surah } from '../../services/core/quranOutline';
+import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { AyahRow } from './AyahRow';
 import { SurahEnd, SurahHead } from './SurahEnds';
 import { HEAD, useAyahScrolling } from './useAyahScrolling';
-import type { ReadingPlace } from './useReadingPlace';
+import type { ReadingCursor } from './useReadingCursor';
 
 type Props = {
   outline: Outline;
@@ -16,19 +16,19 @@ type Props = {
   text: SurahText;
   textSize: number;
   isMemorising: boolean;
-  place: ReadingPlace;
+  cursor: ReadingCursor;
   recited: AyahRef | undefined;
   onListen: (ref: AyahRef) => void;
   onTurn: (surah: number) => void;
 };
 
 export function AyahList(props: Props): ReactElement {
-  const { outline, surah, text, textSize, isMemorising, place, recited, onListen, onTurn } = props;
+  const { outline, surah, text, textSize, isMemorising, cursor, recited, onListen, onTurn } = props;
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const [shown, setShown] = useState<ReadonlySet<number>>(new Set());
   const recitedAyah = recited?.surah === surah.number ? recited.ayah : undefined;
-  const scrolling = useAyahScrolling(surah, place, recitedAyah);
+  const scrolling = useAyahScrolling(surah, cursor, recitedAyah);
 
   const toggleShown = (ayah: number): void => {
     const others = [...shown].filter((other) => other !== ayah);
@@ -61,7 +61,7 @@ export function AyahList(props: Props): ReactElement {
             />
           )
         }
-        // It leaves room for the last ayah to reach the top, where it can be the place that is kept.
+        // It leaves room for the last ayah to reach the top, where it can be the position that is kept.
         ListFooterComponentStyle={{ minHeight: height }}
         ListFooterComponent={<SurahEnd outline={outline} surah={surah} onTurn={onTurn} />}
         testID="ayat"

@@ -6,7 +6,7 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { endMark, firstWord, runOf } from '../../services/core/ayahText';
+import { endMark, firstWord, runOf } from '../../services/core/quran/ayahText';
 import { joinsAyat } from '../../services/library/quran/editions';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { sizesAt } from './textSizes';

@@ -19,7 +19,7 @@ export function LookUpBar({ onKeep }: { onKeep: () => void }): ReactElement {
   return (
     <View style={styles.bar}>
       <Text variant="caption" color="muted" style={styles.note}>
-        {t.quran.placeKept}
+        {t.quran.positionKept}
       </Text>
       {button}
     </View>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { idOf } from '../../services/core/quranOutline';
-import type { AyahRef, Outline } from '../../services/core/quranOutline';
+import { idOf } from '../../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
 
 type Props = { outline: Outline; at: AyahRef };
 

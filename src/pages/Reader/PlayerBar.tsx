@@ -10,15 +10,15 @@ import { radius, space, themedStyles, useColors, useLargeText } from '../../comp
 import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
-import { refText } from '../../services/core/quranOutline';
-import type { Outline } from '../../services/core/quranOutline';
-import type { Recited } from '../../services/core/recitation';
+import { refText } from '../../services/core/quran/quranOutline';
+import type { Outline } from '../../services/core/quran/quranOutline';
+import type { Recited } from '../../services/core/quran/recitation';
 import { present } from '../../services/i18n/present';
 import { findStreamProblem } from '../../services/library/quran/streamProblem';
 import { reader } from '../../services/storage/records/reader';
 import { ConsentSheet } from './ConsentSheet';
 import { ListeningSheet } from './ListeningSheet';
-import type { ReadingPlace } from './useReadingPlace';
+import type { ReadingCursor } from './useReadingCursor';
 import { urlOf } from './useRecitation';
 import type { Recitation } from './useRecitation';
 
@@ -29,9 +29,9 @@ function Failure({ item }: { item: Recited }): ReactElement | null {
   return <Banner message={t.recitation.problems[problem]} testID="recitation-problem" />;
 }
 
-type Props = { outline: Outline; place: ReadingPlace; recitation: Recitation };
+type Props = { outline: Outline; cursor: ReadingCursor; recitation: Recitation };
 
-export function PlayerBar({ outline, place, recitation }: Props): ReactElement {
+export function PlayerBar({ outline, cursor, recitation }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { accent } = useColors();
@@ -46,7 +46,7 @@ export function PlayerBar({ outline, place, recitation }: Props): ReactElement {
     ? recitation.pause
     : ayah
       ? recitation.resume
-      : () => recitation.start(place.current());
+      : () => recitation.start(cursor.current());
   const isCounted = state.item && repeat.mode !== 'off' && Number.isFinite(repeat.times);
   const details = present(
     ayah && refText(ayah),
@@ -91,7 +91,7 @@ export function PlayerBar({ outline, place, recitation }: Props): ReactElement {
       {isChoosing && (
         <ListeningSheet
           outline={outline}
-          at={ayah ?? place.current()}
+          at={ayah ?? cursor.current()}
           recitation={recitation}
           onClose={() => setIsChoosing(false)}
         />

@@ -7,25 +7,25 @@ import { useStrings } from '../../contexts/language';
 import { useSurahLoader } from '../../contexts/quran';
 import { useField } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
-import { surahOf } from '../../services/core/quranOutline';
-import type { AyahRef, Outline } from '../../services/core/quranOutline';
+import { surahOf } from '../../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
 import { surahName } from '../../services/library/quran/surahName';
 import { reader } from '../../services/storage/records/reader';
 import { AyahList } from './AyahList';
 import { DisplaySheet } from './DisplaySheet';
 import { LookUpBar } from './LookUpBar';
 import { PlayerBar } from './PlayerBar';
-import { useReadingPlace } from './useReadingPlace';
+import { useReadingCursor } from './useReadingCursor';
 import { useRecitation } from './useRecitation';
 
 type Props = { outline: Outline; lookUp: AyahRef | undefined };
 
 export function Reader({ outline, lookUp }: Props): ReactElement {
   const t = useStrings();
-  const place = useReadingPlace(outline, lookUp);
-  const surah = surahOf(outline, place.surah);
+  const cursor = useReadingCursor(outline, lookUp);
+  const surah = surahOf(outline, cursor.surah);
   const text = useLoaded(useSurahLoader(surah.number));
-  const recitation = useRecitation(outline, place);
+  const recitation = useRecitation(outline, cursor);
   const [isMemorising, setIsMemorising] = useState(false);
   // A control answers its tap at once, and the ayat follow.
   const textSize = useDeferredValue(useField(reader, 'textSize'));
@@ -34,7 +34,7 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
 
   const turnTo = (number: number): void => {
     recitation.stop();
-    place.moveTo({ surah: number, ayah: 1 });
+    cursor.moveTo({ surah: number, ayah: 1 });
   };
 
   return (
@@ -57,9 +57,9 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
         </>
       }
       body="list"
-      footer={<PlayerBar outline={outline} place={place} recitation={recitation} />}
+      footer={<PlayerBar outline={outline} cursor={cursor} recitation={recitation} />}
     >
-      {place.keep && <LookUpBar onKeep={place.keep} />}
+      {cursor.keep && <LookUpBar onKeep={cursor.keep} />}
       {text.value ? (
         <AyahList
           // Rows of a new height are laid out afresh, from the ayah that was being read.
@@ -69,7 +69,7 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
           text={text.value}
           textSize={textSize}
           isMemorising={hidesAyat}
-          place={place}
+          cursor={cursor}
           recited={recitation.ayah}
           onListen={recitation.start}
           onTurn={turnTo}

@@ -5,12 +5,12 @@ import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { useKeepAwake } from '../../contexts/useKeepAwake';
 import { useLoaded } from '../../contexts/useLoaded';
-import { exists, parseRefText } from '../../services/core/quranOutline';
+import { exists, parseRefText } from '../../services/core/quran/quranOutline';
 import { openQuran } from '../../services/library/quran/open';
 import { Reader } from './Reader';
 
 type Props = {
-  /** An ayah to look up, as in `2:255`. Without it, reading goes on from the kept place. */
+  /** An ayah to look up, as in `2:255`. Without it, reading goes on from the kept position. */
   at?: string;
 };
 

@@ -2,9 +2,9 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { Ref } from 'react';
 import { TOUCH_TARGET } from '../../components/theme';
-import type { Surah } from '../../services/core/quranOutline';
+import type { Surah } from '../../services/core/quran/quranOutline';
 import { HAS_SCROLL_ANCHOR } from './scrollAnchor';
-import type { ReadingPlace } from './useReadingPlace';
+import type { ReadingCursor } from './useReadingCursor';
 
 /** The row of the surah's name. Every other row is an ayah's number. */
 export const HEAD = 0;
@@ -21,16 +21,16 @@ type Scrolling = Pick<
   ref: Ref<FlashListRef<number>>;
 };
 
-/** Opens a list at the place, moves the place as it scrolls, and follows the recited ayah. */
+/** Opens a list at the position, moves the position as it scrolls, and follows the recited ayah. */
 export function useAyahScrolling(
   surah: Surah,
-  place: ReadingPlace,
+  cursor: ReadingCursor,
   recited: number | undefined,
 ): Scrolling {
   const list = useRef<FlashListRef<number>>(null);
-  // A list can only guess where a far row lies. So it is first drawn from the place onward, and
+  // A list can only guess where a far row lies. So it is first drawn from the position onward, and
   // holds still while the earlier rows are put above.
-  const [firstRow, setFirstRow] = useState(() => rowOf(place.current().ayah));
+  const [firstRow, setFirstRow] = useState(() => rowOf(cursor.current().ayah));
   const rows = useMemo(
     () => Array.from({ length: surah.ayahCount + 1 - firstRow }, (_, index) => firstRow + index),
     [surah, firstRow],
@@ -65,7 +65,7 @@ export function useAyahScrolling(
 
       const top = topOf(row) ?? 0;
       anchor.current = { row, top, scrolled: contentOffset.y - top };
-      if (recited === undefined) place.moveTo({ surah: surah.number, ayah: Math.max(1, row) });
+      if (recited === undefined) cursor.moveTo({ surah: surah.number, ayah: Math.max(1, row) });
     },
     onCommitLayoutEffect() {
       const { row, top, scrolled } = anchor.current;

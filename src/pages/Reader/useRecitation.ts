@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { usePlayback } from '../../contexts/usePlayback';
-import { idOf, refOf } from '../../services/core/quranOutline';
-import type { AyahRef, Outline } from '../../services/core/quranOutline';
-import { firstRecited, nextRecited, recordingUrl } from '../../services/core/recitation';
-import type { Recited, Repeat } from '../../services/core/recitation';
+import { idOf, refOf } from '../../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
+import { firstRecited, nextRecited, recordingUrl } from '../../services/core/quran/recitation';
+import type { Recited, Repeat } from '../../services/core/quran/recitation';
 import type { PlaybackState } from '../../services/library/playback';
 import { setFields } from '../../services/storage/record';
 import { reader } from '../../services/storage/records/reader';
-import type { ReadingPlace } from './useReadingPlace';
+import type { ReadingCursor } from './useReadingCursor';
 
 export type Recitation = {
   state: PlaybackState<Recited>;
@@ -30,7 +30,7 @@ export function urlOf(item: Recited): string {
   return recordingUrl(recitationUrl, reciter, item);
 }
 
-export function useRecitation(outline: Outline, place: ReadingPlace): Recitation {
+export function useRecitation(outline: Outline, cursor: ReadingCursor): Recitation {
   const [state, playback] = usePlayback<Recited>();
   const [repeat, showRepeat] = useState(NO_REPEAT);
   // The player asks between ayat, long after the render that started it.
@@ -38,7 +38,7 @@ export function useRecitation(outline: Outline, place: ReadingPlace): Recitation
   const [waiting, setWaiting] = useState<AyahRef>();
 
   const id = state.item?.id;
-  const follow = useEffectEvent((to: number) => place.moveTo(refOf(outline, to)));
+  const follow = useEffectEvent((to: number) => cursor.moveTo(refOf(outline, to)));
   useEffect(() => (id === undefined ? undefined : follow(id)), [id]);
 
   function start(ref: AyahRef): void {

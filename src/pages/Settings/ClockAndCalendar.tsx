@@ -7,8 +7,8 @@ import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
-import { HIJRI_CALENDARS } from '../../services/core/hijri';
-import { ramadanFor } from '../../services/core/ramadan';
+import { HIJRI_CALENDARS } from '../../services/core/calendar/hijri';
+import { ramadanFor } from '../../services/core/fasts/ramadan';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 

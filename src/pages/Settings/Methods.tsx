@@ -3,10 +3,10 @@ import { AllMethodsRow, MethodChoices } from '../../components/connected/MethodC
 import { MosqueRow } from '../../components/connected/MosqueRow';
 import { useStrings } from '../../contexts/language';
 import { useTableOwner } from '../../contexts/mosque';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { defaultsFor } from '../../services/core/defaultsFor';
-import { STANDARD_METHODS } from '../../services/core/methods';
+import { defaultsFor } from '../../services/core/times/defaultsFor';
+import { STANDARD_METHODS } from '../../services/core/times/methods';
 import { isolate } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export function Methods({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();

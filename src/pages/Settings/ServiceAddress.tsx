@@ -4,9 +4,9 @@ import { Card } from '../../components/plain/Card';
 import { SavedField } from '../../components/plain/SavedField';
 import { Section } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
+import { upTo } from '../../services/forms/nameRules';
+import { tidyServiceUrl } from '../../services/forms/serviceUrl';
 import { strings } from '../../services/i18n/language';
-import { upTo } from '../../services/nameRules';
-import { tidyServiceUrl } from '../../services/settings';
 import { MAX_URL_LENGTH, SERVICE_URL } from '../../services/storage/records/settings';
 
 const schema = upTo(MAX_URL_LENGTH)

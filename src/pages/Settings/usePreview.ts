@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { AzanSound } from '../../services/core/notices';
-import { onVisibilityChange } from '../../services/device/appVisibility';
-import { playSound } from '../../services/device/playSound';
+import type { AzanSound } from '../../services/core/alarms/sounds';
+import { playSound } from '../../services/device/audio/playSound';
+import { onVisibilityChange } from '../../services/device/screen/appVisibility';
 
 type State = { playing?: AzanSound; failed?: boolean };
 

@@ -6,13 +6,13 @@ import { lightColors } from '../../components/theme/colors';
 import { TEXT_START } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { hasImsak } from '../../services/core/dayTimes';
-import type { Fast, Ramadan } from '../../services/core/ramadan';
+import type { Fast, Ramadan } from '../../services/core/fasts/ramadan';
+import { hasImsak } from '../../services/core/times/dayTimes';
 import { withDigits } from '../../services/i18n/digits';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
-import { monthNotes, sourceLine } from '../../services/i18n/tableText';
+import { monthNotes, sourceLine } from '../../services/mosque/tableText';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<View> };
 

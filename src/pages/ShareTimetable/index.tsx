@@ -9,12 +9,12 @@ import { Note } from '../../components/plain/Section';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { fastsOf, ramadanOf } from '../../services/core/ramadan';
-import { capturePicture } from '../../services/device/capturePicture';
-import { shareFile } from '../../services/device/shareFile';
-import type { FileOutcome } from '../../services/device/shareTypes';
-import { SEHRI_ALERT_MINUTES, fastCalendar } from '../../services/mosque/fastCalendar';
+import { fastsOf, ramadanOf } from '../../services/core/fasts/ramadan';
+import { capturePicture } from '../../services/device/sharing/capturePicture';
+import { shareFile } from '../../services/device/sharing/shareFile';
+import type { FileOutcome } from '../../services/device/sharing/shareTypes';
+import { SEHRI_ALERT_MINUTES, fastCalendar } from '../../services/fasts/fastCalendar';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { MonthPicture } from './MonthPicture';
 
 const FORMS = ['picture', 'calendar'] as const;

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
-import { progressOf } from '../../services/core/tasbeeh';
+import { progressOf } from '../../services/core/devotions/tasbeeh';
 import { present } from '../../services/i18n/present';
 import type { Counter } from '../../services/library/tasbeeh/counters';
 import { countTap, tallyOf } from '../../services/library/tasbeeh/counting';

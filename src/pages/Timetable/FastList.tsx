@@ -10,13 +10,13 @@ import { radius, space, themedStyles, useLargeText } from '../../components/them
 import { useStrings } from '../../contexts/language';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import { useIsDrawn } from '../../contexts/useIsDrawn';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import { FIRST_OF_LAST_TEN } from '../../services/core/ramadan';
-import type { Fast } from '../../services/core/ramadan';
-import { clocksDiffer } from '../../services/core/zones';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { clocksDiffer } from '../../services/core/basics/zones';
+import { FIRST_OF_LAST_TEN } from '../../services/core/fasts/ramadan';
+import type { Fast } from '../../services/core/fasts/ramadan';
 import { formatZoneName, isolate } from '../../services/i18n/format';
-import { hasEstimate, sourceLine } from '../../services/i18n/tableText';
+import { hasEstimate, sourceLine } from '../../services/mosque/tableText';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { ColumnHeadings, FastRow, LastTenHeading } from './FastRow';
 
 /** So that a screen reader, and a browser’s search, find every fast. */

@@ -10,12 +10,12 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import type { HijriOptions } from '../../services/core/hijri';
-import { ramadanOf } from '../../services/core/ramadan';
-import { isShort, ramadanToSettle } from '../../services/core/sighting';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import type { HijriOptions } from '../../services/core/calendar/hijri';
+import { isShort, ramadanToSettle } from '../../services/core/fasts/moonSighting';
+import { ramadanOf } from '../../services/core/fasts/ramadan';
+import { setRamadanLength } from '../../services/fasts/ramadanLength';
 import { formatDay } from '../../services/i18n/format';
-import { setRamadanLength } from '../../services/settings';
 
 type Props = { start: CalendarDay; today: CalendarDay; calendar: HijriOptions };
 

@@ -6,10 +6,10 @@ import { useAlarm, useAlarmStatus, useHasAnyAlarm, useNextRing } from '../../con
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { obstacleTo } from '../../services/alarms/status';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { SEHRI } from '../../services/core/alarms';
-import type { Instant } from '../../services/core/calendarDay';
+import { SEHRI } from '../../services/core/alarms/alarms';
+import type { Instant } from '../../services/core/basics/calendarDay';
 import { formatRelativeDay } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 /** The next sehri alarm, or what blocks it. */
 export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instant }): ReactElement {

@@ -8,15 +8,15 @@ import { useAlarm } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
 import { switchAlarm } from '../../services/alarms/actions';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { alarmQuestion } from '../../services/core/alarmQuestion';
-import { IFTAR, SEHRI } from '../../services/core/alarms';
-import type { Instant } from '../../services/core/calendarDay';
-import { fastStatus } from '../../services/core/fastStatus';
-import { dateIn } from '../../services/core/zones';
+import { alarmQuestion } from '../../services/core/alarms/alarmQuestion';
+import { IFTAR, SEHRI } from '../../services/core/alarms/alarms';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
+import { fastStatus } from '../../services/core/fasts/fastStatus';
 import { setFields } from '../../services/storage/record';
 import { alarmOptions } from '../../services/storage/records/alarmOptions';
 import { setOnlyInRamadan } from '../../services/storage/records/alarms';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { almanac: PlaceAlmanac; now: Instant };
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
-import { HOUR } from '../../services/core/calendarDay';
-import type { Instant } from '../../services/core/calendarDay';
-import { isShort } from '../../services/core/sighting';
-import type { EidPrompt } from '../../services/core/sighting';
-import { instantIn } from '../../services/core/zones';
+import { HOUR } from '../../services/core/basics/calendarDay';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { instantIn } from '../../services/core/basics/zones';
+import { isShort } from '../../services/core/fasts/moonSighting';
+import type { EidPrompt } from '../../services/core/fasts/moonSighting';
+import { setRamadanLength } from '../../services/fasts/ramadanLength';
 import { formatRelativeDay } from '../../services/i18n/format';
-import { setRamadanLength } from '../../services/settings';
 
 type Props = { prompt: EidPrompt; zone: string; now: Instant };
 

@@ -4,9 +4,9 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import type { Ramadan } from '../../services/core/ramadan';
-import { isShort } from '../../services/core/sighting';
-import { setRamadanLength } from '../../services/settings';
+import { isShort } from '../../services/core/fasts/moonSighting';
+import type { Ramadan } from '../../services/core/fasts/ramadan';
+import { setRamadanLength } from '../../services/fasts/ramadanLength';
 
 export function EidUndo({
   ramadan,

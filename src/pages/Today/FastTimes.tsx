@@ -4,12 +4,12 @@ import { Text } from '../../components/plain/Text';
 import { space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { PlaceAlmanac } from '../../services/almanac';
-import { hasImsak } from '../../services/core/dayTimes';
-import type { Fast } from '../../services/core/ramadan';
+import type { Fast } from '../../services/core/fasts/ramadan';
+import { hasImsak } from '../../services/core/times/dayTimes';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export type FastEnd = { fast: Fast; prayer: 'fajr' | 'maghrib'; label: string; isMain: boolean };
 

@@ -6,11 +6,10 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { coverLastTap } from '../../contexts/lastTap';
-import { weekdayOf } from '../../services/core/calendarDay';
-import type { CalendarDay } from '../../services/core/calendarDay';
-import type { HijriOptions } from '../../services/core/hijri';
-import { asksFirstFast, firstFastChoices } from '../../services/core/sighting';
+import { weekdayOf } from '../../services/core/basics/calendarDay';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import type { HijriOptions } from '../../services/core/calendar/hijri';
+import { asksFirstFast, firstFastChoices } from '../../services/core/fasts/moonSighting';
 import { formatDayOfMonth } from '../../services/i18n/calendarText';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
@@ -26,7 +25,6 @@ export function FirstFastQuestion({ today, calendar }: Props): ReactElement | nu
   if (answeredOn !== today && !asksFirstFast(today, calendar)) return null;
 
   const choose = (hijriAdjust: number): void => {
-    coverLastTap();
     setAnsweredOn(today);
     setFields(settings, { hijriAdjust });
   };

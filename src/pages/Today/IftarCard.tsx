@@ -4,9 +4,9 @@ import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { Fast } from '../../services/core/ramadan';
+import type { Fast } from '../../services/core/fasts/ramadan';
 import { formatDay } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { FastTimes } from './FastTimes';
 import type { FastEnd } from './FastTimes';
 

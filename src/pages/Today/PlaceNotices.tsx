@@ -4,9 +4,9 @@ import { useGpsOrLocationPage, useIsPositionUnchecked } from '../../contexts/gps
 import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
-import type { Instant } from '../../services/core/calendarDay';
-import type { MethodChoice } from '../../services/core/methods';
-import { clocksDiffer, dateIn, isSameZone } from '../../services/core/zones';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { clocksDiffer, dateIn, isSameZone } from '../../services/core/basics/zones';
+import type { MethodChoice } from '../../services/core/times/methods';
 import { formatDay, formatZoneName, isolate } from '../../services/i18n/format';
 import { methodChoiceOf } from '../../services/places/newPlace';
 import { chooseMethod } from '../../services/places/placeMethod';

@@ -6,15 +6,15 @@ import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { Instant } from '../../services/core/calendarDay';
-import { hasImsak } from '../../services/core/dayTimes';
-import type { NextPrayer } from '../../services/core/nextPrayer';
-import { TIME_NAMES } from '../../services/core/prayers';
-import { dateIn } from '../../services/core/zones';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
+import { hasImsak } from '../../services/core/times/dayTimes';
+import type { NextPrayer } from '../../services/core/times/nextPrayer';
+import { TIME_NAMES } from '../../services/core/times/prayers';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = {
   next: NextPrayer;

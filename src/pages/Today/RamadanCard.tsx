@@ -3,12 +3,12 @@ import { Countdown } from '../../components/connected/Countdown';
 import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { Instant } from '../../services/core/calendarDay';
-import type { FastStatus } from '../../services/core/fastStatus';
-import type { Fast } from '../../services/core/ramadan';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import type { FastStatus } from '../../services/core/fasts/fastStatus';
+import type { Fast } from '../../services/core/fasts/ramadan';
 import { formatDay, formatFullDate } from '../../services/i18n/format';
 import { strings } from '../../services/i18n/language';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { FastTimes } from './FastTimes';
 
 type Props = { status: FastStatus; almanac: PlaceAlmanac; now: Instant; eidUndo?: ReactNode };

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { Instant } from '../../services/core/calendarDay';
-import { runsOutOn } from '../../services/core/mosqueTable';
-import { dateIn } from '../../services/core/zones';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
+import { runsOutOn } from '../../services/core/mosque/mosqueTable';
 import { formatDay, isolate } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { almanac: PlaceAlmanac; now: Instant };
 

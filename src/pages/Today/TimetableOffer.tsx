@@ -4,8 +4,8 @@ import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
-import type { PlaceAlmanac } from '../../services/almanac';
 import { answerOffer, learnHeightFor, withNationalMethod } from '../../services/places/placeMethod';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 
 /** Those who came from release 0.1 keep their times until they say otherwise. */
 export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {

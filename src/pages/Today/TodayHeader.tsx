@@ -6,13 +6,13 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
 import { useDirection, useStrings } from '../../contexts/language';
-import type { PlaceAlmanac } from '../../services/almanac';
-import type { Instant } from '../../services/core/calendarDay';
-import { nightAt } from '../../services/core/evening';
-import { toHijri } from '../../services/core/hijri';
-import { dateIn } from '../../services/core/zones';
+import type { Instant } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
+import { toHijri } from '../../services/core/calendar/hijri';
+import { nightAt } from '../../services/core/fasts/afterMaghrib';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
-import { placeTitle } from '../../services/i18n/placeTitle';
+import { placeTitle } from '../../services/places/placeTitle';
+import type { PlaceAlmanac } from '../../services/times/almanac';
 import { SettingsButton } from './SettingsButton';
 
 export function TodayHeader({

@@ -15,8 +15,8 @@ import { usePhoneZone } from '../../contexts/timeFormat';
 import { useLoaded } from '../../contexts/useLoaded';
 import { formatTime, formatUtcOffset, formatZoneName } from '../../services/i18n/format';
 import { chooseZone, resetZone } from '../../services/places/savedPlaces';
+import { loadTownIndex } from '../../services/places/towns/townSearch';
 import { searchZones } from '../../services/places/zoneSearch';
-import { loadTownIndex } from '../../services/towns/townSearch';
 
 const MAX_FILTER_LENGTH = 60;
 // A browser would also drop the focus whenever typing moves the list.

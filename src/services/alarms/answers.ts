@@ -1,12 +1,12 @@
 // What follows a delivery, a tap, Stop or Snooze, whether or not a screen is open.
-import { wakes } from '../core/notices';
-import { snoozeEnd } from '../core/repeats';
-import { answered } from '../core/ringLog';
-import type { Answer } from '../core/ringLog';
-import type { NoticeEvent, SystemNotice } from '../device/noticeTypes';
-import { notifications } from '../device/notifications';
+import { wakes } from '../core/alarms/notices';
+import { snoozeEnd } from '../core/alarms/repeats';
+import { answered } from '../core/alarms/ringLog';
+import type { Answer } from '../core/alarms/ringLog';
+import type { NoticeEvent, SystemNotice } from '../device/notifications/noticeTypes';
+import { notifications } from '../device/notifications/notifications';
 import { strings } from '../i18n/language';
-import { openLink } from '../links';
+import { openLink } from '../navigation/links';
 import { rings } from '../storage/records/rings';
 import { alarmStatus } from './status';
 import { noteDelivery, syncAlarms } from './sync';

@@ -1,8 +1,8 @@
-import { SECOND } from '../core/calendarDay';
-import { wakes } from '../core/notices';
-import { MAX_NOTICES } from '../core/planNotices';
-import type { SystemNotice } from '../device/noticeTypes';
-import { notifications } from '../device/notifications';
+import { wakes } from '../core/alarms/notices';
+import { MAX_NOTICES } from '../core/alarms/planNotices';
+import { SECOND } from '../core/basics/calendarDay';
+import type { SystemNotice } from '../device/notifications/noticeTypes';
+import { notifications } from '../device/notifications/notifications';
 import type { Wanted } from './plan';
 
 /** Setting a notice again just as it fires could ring it twice. */

@@ -1,18 +1,18 @@
 // All that the plan is made from. A change of anything else starts no sync.
-import { ALMANAC_RECORDS, activeAlmanac, isTableInDoubt, onAlmanacChange } from '../almanac';
-import type { PlaceAlmanac } from '../almanac';
-import { bellAlarm } from '../core/alarms';
-import type { Alarm } from '../core/alarms';
-import type { Sound } from '../core/notices';
-import { PRAYERS } from '../core/prayers';
-import { playableAzan } from '../device/bundledSounds';
-import { notifications } from '../device/notifications';
+import { bellAlarm } from '../core/alarms/alarms';
+import type { Alarm } from '../core/alarms/alarms';
+import type { Sound } from '../core/alarms/sounds';
+import { PRAYERS } from '../core/times/prayers';
+import { playableAzan } from '../device/audio/bundledSounds';
+import { notifications } from '../device/notifications/notifications';
 import { language } from '../i18n/language';
 import { isInDoubt, storageHealth } from '../storage/health';
 import { alarmOptions } from '../storage/records/alarmOptions';
 import { alarms } from '../storage/records/alarms';
 import { bells } from '../storage/records/bells';
 import { settings } from '../storage/records/settings';
+import { ALMANAC_RECORDS, activeAlmanac, isTableInDoubt, onAlmanacChange } from '../times/almanac';
+import type { PlaceAlmanac } from '../times/almanac';
 
 export type AlarmInputs = {
   /** Undefined while there is no place. */

@@ -1,15 +1,15 @@
 // What the system should hold, given what it holds now.
-import { HOUR, SECOND } from '../core/calendarDay';
-import type { Instant } from '../core/calendarDay';
-import type { Alert } from '../core/notices';
-import { owedAlerts, repeatsAfter } from '../core/owedAlerts';
-import type { Situation } from '../core/owedAlerts';
-import { planNotices } from '../core/planNotices';
-import { findRung } from '../core/ringLog';
-import type { Entry } from '../core/ringLog';
-import { isAppVisible } from '../device/appVisibility';
-import type { Obstacle, SystemNotice } from '../device/noticeTypes';
-import { notifications } from '../device/notifications';
+import type { Alert } from '../core/alarms/notices';
+import { owedAlerts, repeatsAfter } from '../core/alarms/owedAlerts';
+import type { Situation } from '../core/alarms/owedAlerts';
+import { planNotices } from '../core/alarms/planNotices';
+import { findRung } from '../core/alarms/ringLog';
+import type { Entry } from '../core/alarms/ringLog';
+import { HOUR, SECOND } from '../core/basics/calendarDay';
+import type { Instant } from '../core/basics/calendarDay';
+import type { Obstacle, SystemNotice } from '../device/notifications/noticeTypes';
+import { notifications } from '../device/notifications/notifications';
+import { isAppVisible } from '../device/screen/appVisibility';
 import type { AlarmInputs } from './inputs';
 import { alertsIn, forbidsNotices } from './status';
 import { worded } from './wording';

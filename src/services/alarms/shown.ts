@@ -1,12 +1,12 @@
 // Notices that the system has delivered, and still shows.
-import { SECOND } from '../core/calendarDay';
-import type { Instant } from '../core/calendarDay';
-import { wakes } from '../core/notices';
-import { CLOCK_NUDGE, findRung } from '../core/ringLog';
-import type { Entry } from '../core/ringLog';
-import type { ShownNotice } from '../device/noticeTypes';
-import { notifications } from '../device/notifications';
-import { RING_TIME, loopTime } from '../device/ringTime';
+import { wakes } from '../core/alarms/notices';
+import { CLOCK_NUDGE, findRung } from '../core/alarms/ringLog';
+import type { Entry } from '../core/alarms/ringLog';
+import { SECOND } from '../core/basics/calendarDay';
+import type { Instant } from '../core/basics/calendarDay';
+import type { ShownNotice } from '../device/notifications/noticeTypes';
+import { notifications } from '../device/notifications/notifications';
+import { RING_TIME, loopTime } from '../device/notifications/ringTime';
 
 const NOTICEABLY_LATE = 15 * SECOND;
 

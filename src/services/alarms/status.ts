@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import type { Alert, Sound } from '../core/notices';
-import type { SetUntil } from '../core/runOut';
-import type { Obstacle, ShownNotice, SystemNotice } from '../device/noticeTypes';
+import type { SetUntil } from '../core/alarms/endOfPlan';
+import type { Alert } from '../core/alarms/notices';
+import type { Sound } from '../core/alarms/sounds';
+import type { Obstacle, ShownNotice, SystemNotice } from '../device/notifications/noticeTypes';
 
 /** What the system reported at the end of the last sync. */
 export type AlarmStatus = {

@@ -1,15 +1,16 @@
-import { byTime } from '../core/notices';
-import type { Alert, Sound } from '../core/notices';
-import { findRung, narrowedTo, observed } from '../core/ringLog';
-import type { Entry } from '../core/ringLog';
-import { gapsIn, setUntil } from '../core/runOut';
-import type { SystemNotice } from '../device/noticeTypes';
-import { notifications } from '../device/notifications';
-import { oneAtATime } from '../oneAtATime';
-import { refreshPhoneZone, usableZone } from '../phoneZone';
+import { firstUnset, setUntil } from '../core/alarms/endOfPlan';
+import { byTime } from '../core/alarms/notices';
+import type { Alert } from '../core/alarms/notices';
+import { findRung, narrowedTo, observed } from '../core/alarms/ringLog';
+import type { Entry } from '../core/alarms/ringLog';
+import type { Sound } from '../core/alarms/sounds';
+import { oneAtATime } from '../core/basics/oneAtATime';
+import type { SystemNotice } from '../device/notifications/noticeTypes';
+import { notifications } from '../device/notifications/notifications';
+import { openStorage } from '../startup/openStorage';
 import { saveRecords } from '../storage/disk';
-import { openStorage } from '../storage/open';
 import { rings } from '../storage/records/rings';
+import { refreshPhoneZone, usableZone } from '../times/phoneZone';
 import { applyPlan, isAmong } from './apply';
 import { alarmInputs } from './inputs';
 import type { AlarmInputs } from './inputs';
@@ -60,7 +61,7 @@ function report(listed: SystemNotice[], { toSet, untouched, unset }: Wanted): Pa
     notice.kind !== 'test' && !isAmong(toSet, notice) && !isAmong(untouched, notice);
   return {
     pending,
-    setUntil: setUntil(alertsIn(pending), gapsIn([...unset, ...alertsIn(missing)])),
+    setUntil: setUntil(alertsIn(pending), firstUnset([...unset, ...alertsIn(missing)])),
     again: pending.find(
       ({ kind, alerts }) => kind === 'repeat' && findRung(rings.get(), alerts[0]),
     ),

@@ -1,4 +1,4 @@
-import { onVisibilityChange } from '../device/appVisibility';
+import { onVisibilityChange } from '../device/screen/appVisibility';
 import { rings } from '../storage/records/rings';
 import { onAlarmInputsChange } from './inputs';
 import { flushSync, syncAlarms, syncAlarmsSoon } from './sync';

@@ -1,15 +1,15 @@
 // What a notice says and opens. Each text carries its time or date, so it stays true.
-import type { PlaceAlmanac } from '../almanac';
-import { DAY } from '../core/calendarDay';
-import { findEvent } from '../core/events';
-import { isReminder } from '../core/notices';
-import type { Alert, Notice } from '../core/notices';
-import { clocksDiffer, dateIn } from '../core/zones';
-import type { SystemNotice } from '../device/noticeTypes';
+import { isReminder } from '../core/alarms/notices';
+import type { Alert, Notice } from '../core/alarms/notices';
+import { DAY } from '../core/basics/calendarDay';
+import { clocksDiffer, dateIn } from '../core/basics/zones';
+import { findEvent } from '../core/calendar/events';
+import type { SystemNotice } from '../device/notifications/noticeTypes';
 import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
-import { linkTo } from '../links';
+import { linkTo } from '../navigation/links';
+import type { PlaceAlmanac } from '../times/almanac';
 
 export type Reader = { almanac?: PlaceAlmanac; phoneZone: string; clock24: boolean };
 

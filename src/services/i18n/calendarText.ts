@@ -1,8 +1,8 @@
-import { daysBetween } from '../core/calendarDay';
-import type { CalendarDay, Instant } from '../core/calendarDay';
-import type { Occurrence } from '../core/events';
-import type { HijriMonth } from '../core/monthGrid';
-import { dateIn } from '../core/zones';
+import { daysBetween } from '../core/basics/calendarDay';
+import type { CalendarDay, Instant } from '../core/basics/calendarDay';
+import { dateIn } from '../core/basics/zones';
+import type { Occurrence } from '../core/calendar/events';
+import type { HijriMonth } from '../core/calendar/monthGrid';
 import { formatDayAndYear } from './format';
 import { strings } from './language';
 

@@ -1,8 +1,8 @@
 import type { DateWords } from './dateWords';
-import type { en } from './en';
+import type { english } from './locales/en';
 
 /** What every language provides: English's keys and arguments, with any wording. */
-export type Strings = typeof en;
+export type Strings = ReturnType<typeof english>;
 
 /** What a translator writes. The rest is CLDR's. */
 export type Catalogue = Omit<Strings, keyof DateWords>;

@@ -1,11 +1,11 @@
 // Written without Intl, which is unreliable in Hermes.
-import { DAY, HOUR, MINUTE, SECOND, daysBetween, toDayNumber } from '../core/calendarDay';
-import type { CalendarDay, Instant } from '../core/calendarDay';
-import type { DayTime } from '../core/dayTimes';
-import type { Point } from '../core/geography';
-import type { HijriDate } from '../core/hijri';
-import { oneLine } from '../core/plainText';
-import { dateIn, zoneOffset } from '../core/zones';
+import { DAY, HOUR, MINUTE, SECOND, daysBetween, toDayNumber } from '../core/basics/calendarDay';
+import type { CalendarDay, Instant } from '../core/basics/calendarDay';
+import type { Point } from '../core/basics/geography';
+import { oneLine } from '../core/basics/plainText';
+import { dateIn, zoneOffset } from '../core/basics/zones';
+import type { HijriDate } from '../core/calendar/hijri';
+import type { DayTime } from '../core/times/types';
 import { isRightToLeft, strings } from './language';
 
 function twoDigits(value: number): string {

@@ -1,10 +1,9 @@
 // The language in use. It is a store, so that notices can be worded with no screen open.
 import { createStore } from 'zustand/vanilla';
-import { declareLanguage } from '../device/pageLanguage';
 import type { Strings } from './catalogue';
 import { LANGUAGES } from './languages';
 import type { LanguageCode } from './languages';
-import { sayingSuhoor } from './mealWord';
+import { MEAL_SPELLINGS } from './mealWord';
 import type { MealWord } from './mealWord';
 
 export type LanguageChoice = {
@@ -31,14 +30,13 @@ export function applyLanguage({ locale, ownDigits, mealWord }: LanguageChoice): 
   const choice = JSON.stringify([locale, ownDigits, mealWord]);
   if (latest?.choice === choice) return latest.applied;
 
-  const { load, direction, prefersOwnDigits } = LANGUAGES[locale];
-  const applied = load().then(
+  const { load, prefersOwnDigits } = LANGUAGES[locale];
+  const applied = load(MEAL_SPELLINGS[mealWord]).then(
     (loaded) => {
       if (latest?.choice !== choice) return;
-      declareLanguage(locale, direction, loaded.appName);
       language.setState({
         code: locale,
-        strings: locale === 'en' && mealWord === 'suhoor' ? sayingSuhoor(loaded) : loaded,
+        strings: loaded,
         digits: (ownDigits ?? prefersOwnDigits) ? loaded.digits : undefined,
       });
     },

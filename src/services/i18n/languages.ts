@@ -2,6 +2,7 @@
 import { requireContent } from '../content/loadContent';
 import type { Catalogue, Strings } from './catalogue';
 import { cldrDatesFile, dateWordsFrom } from './dateWords';
+import type { MealWords } from './mealWord';
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -13,7 +14,7 @@ type Language = {
   lineScale?: number;
   /** Whether its own digits are the usual ones, as CLDR has it. */
   prefersOwnDigits?: boolean;
-  load(): Promise<Strings>;
+  load(words: MealWords): Promise<Strings>;
 };
 
 async function withDates(
@@ -25,27 +26,35 @@ async function withDates(
 }
 
 const TABLE = {
-  en: { name: 'English', direction: 'ltr', load: async () => (await import('./en')).en },
+  en: {
+    name: 'English',
+    direction: 'ltr',
+    load: async (words) => (await import('./locales/en')).english(words),
+  },
   ar: {
     name: 'العربية',
     direction: 'rtl',
     lineScale: 1.1,
-    load: () => withDates('ar', import('./ar')),
+    load: () => withDates('ar', import('./locales/ar')),
   },
   ur: {
     name: 'اردو',
     direction: 'rtl',
     lineScale: 1.2,
-    load: () => withDates('ur', import('./ur')),
+    load: () => withDates('ur', import('./locales/ur')),
   },
-  id: { name: 'Bahasa Indonesia', direction: 'ltr', load: () => withDates('id', import('./id')) },
-  tr: { name: 'Türkçe', direction: 'ltr', load: () => withDates('tr', import('./tr')) },
+  id: {
+    name: 'Bahasa Indonesia',
+    direction: 'ltr',
+    load: () => withDates('id', import('./locales/id')),
+  },
+  tr: { name: 'Türkçe', direction: 'ltr', load: () => withDates('tr', import('./locales/tr')) },
   bn: {
     name: 'বাংলা',
     direction: 'ltr',
     lineScale: 1.1,
     prefersOwnDigits: true,
-    load: () => withDates('bn', import('./bn')),
+    load: () => withDates('bn', import('./locales/bn')),
   },
 } satisfies Record<string, Language>;
 

@@ -1,4 +1,4 @@
-import { newId } from '../newId';
+import { newId } from '../storage/newId';
 import { MAX_BOOKMARKS, bookmarks } from '../storage/records/bookmarks';
 import type { Bookmark, BookmarkType } from '../storage/records/bookmarks';
 

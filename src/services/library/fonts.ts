@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { requireContent } from '../content/loadContent';
-import { installFont } from '../device/installFont';
+import { installFont } from '../device/screen/installFont';
 import { FONTS } from './fontFiles';
 import type { Face } from './fontFiles';
 

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Asset } from '../content/files';
-import { SECOND } from '../core/calendarDay';
-import { releaseSpeaker, takeSpeaker } from '../device/speaker';
-import { openTrack } from '../device/track';
-import type { Track } from '../device/trackTypes';
+import { SECOND } from '../core/basics/calendarDay';
+import { releaseSpeaker, takeSpeaker } from '../device/audio/speaker';
+import { openTrack } from '../device/audio/track';
+import type { Track } from '../device/audio/trackTypes';
 
 const QUIET_BEFORE_LOADING = 2 * SECOND;
 const QUIET_BEFORE_GIVING_UP = 15 * SECOND;

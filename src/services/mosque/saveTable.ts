@@ -1,16 +1,16 @@
-import type { CalendarDay } from '../core/calendarDay';
-import type { Calculation } from '../core/dayTimes';
-import { MAX_TABLE_DAYS, datesOf } from '../core/mosqueTable';
-import type { TableDay, TableDays } from '../core/mosqueTable';
-import { byPrayer } from '../core/prayers';
-import type { Prayer } from '../core/prayers';
+import type { CalendarDay } from '../core/basics/calendarDay';
+import { MAX_TABLE_DAYS, datesOf } from '../core/mosque/mosqueTable';
+import { byPrayer } from '../core/times/prayers';
+import type { Prayer } from '../core/times/prayers';
+import type { TableDay, TableDays } from '../core/times/tableDay';
+import type { Calculation } from '../core/times/types';
 import { chooseMethod } from '../places/placeMethod';
 import { personalisePlace } from '../places/savedPlaces';
 import { setFields } from '../storage/record';
 import { mosques, tableRecord } from '../storage/records/mosques';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
-import { tableOwner } from './tableOwner';
+import { tableOwner } from '../times/tableOwner';
 
 /** The place's offsets, without those that would move these days from what is printed. */
 export function offsetsBeside(days: TableDays, { offsets }: Place): Place['offsets'] {

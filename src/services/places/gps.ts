@@ -1,18 +1,18 @@
 // There is one GPS place, and it follows the phone.
 import { createStore } from 'zustand/vanilla';
-import { activePlace } from '../almanac';
-import { distanceKm } from '../core/geography';
-import { zoneFor } from '../core/zoneFor';
-import { clocksDiffer, isSameZone } from '../core/zones';
-import { onVisibilityChange } from '../device/appVisibility';
-import { onReconnect } from '../device/network';
-import type { PositionProblem } from '../device/types';
+import { distanceKm } from '../core/basics/geography';
+import { oneAtATime } from '../core/basics/oneAtATime';
+import { clocksDiffer, isSameZone } from '../core/basics/zones';
+import { zoneFor } from '../core/places/zoneFor';
+import { onReconnect } from '../device/network/network';
+import { onVisibilityChange } from '../device/screen/appVisibility';
+import type { PositionProblem } from '../device/sensors/locatorTypes';
 import { formatPoint } from '../i18n/format';
-import { oneAtATime } from '../oneAtATime';
-import { refreshPhoneZone } from '../phoneZone';
 import { setFields } from '../storage/record';
 import type { Place } from '../storage/records/places';
 import { whereabouts } from '../storage/records/whereabouts';
+import { activePlace } from '../times/almanac';
+import { refreshPhoneZone } from '../times/phoneZone';
 import { readPosition } from './readPosition';
 import { activatePlace, findPlace, resetZone, updatePlace } from './savedPlaces';
 import { lookUpName } from './search';

@@ -1,13 +1,13 @@
-import { activePlace } from '../almanac';
-import { defaultsFor, isShiaMethod } from '../core/defaultsFor';
-import type { Point } from '../core/geography';
-import type { MethodChoice } from '../core/methods';
-import { byPrayer } from '../core/prayers';
+import type { Point } from '../core/basics/geography';
+import { defaultsFor, isShiaMethod } from '../core/times/defaultsFor';
+import type { MethodChoice } from '../core/times/methods';
+import { byPrayer } from '../core/times/prayers';
 import { formatPoint } from '../i18n/format';
-import { newId } from '../newId';
+import { newId } from '../storage/newId';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
+import { activePlace } from '../times/almanac';
 import type { Surroundings } from './surroundings';
 
 export type Spot = Point & Surroundings & Pick<Place, 'source'> & { name?: string };

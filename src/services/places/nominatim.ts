@@ -1,7 +1,7 @@
 // Keeps to https://operations.osmfoundation.org/policies/nominatim/
-import { SECOND } from '../core/calendarDay';
-import type { Point } from '../core/geography';
-import { IDENTIFYING_HEADERS } from '../device/userAgent';
+import { SECOND } from '../core/basics/calendarDay';
+import type { Point } from '../core/basics/geography';
+import { IDENTIFYING_HEADERS } from '../device/network/userAgent';
 import { language } from '../i18n/language';
 
 export type ServiceProblem = 'offline' | 'unavailable' | 'badAnswer';

@@ -1,13 +1,13 @@
 // What a place owns of its times: the method, imsak and offsets.
-import { activePlace } from '../almanac';
-import { defaultsFor } from '../core/defaultsFor';
-import { METHODS } from '../core/methods';
-import type { MethodChoice, MethodName } from '../core/methods';
-import type { Prayer } from '../core/prayers';
+import { defaultsFor } from '../core/times/defaultsFor';
+import { METHODS } from '../core/times/methods';
+import type { MethodChoice, MethodName } from '../core/times/methods';
+import type { Prayer } from '../core/times/prayers';
 import { setFields } from '../storage/record';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
+import { activePlace } from '../times/almanac';
 import { NO_OFFSETS } from './newPlace';
 import { personalisePlace, updatePlace } from './savedPlaces';
 import { surroundingsOfNamed } from './surroundings';

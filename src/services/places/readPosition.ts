@@ -1,6 +1,6 @@
-import { MINUTE, SECOND } from '../core/calendarDay';
-import { locator } from '../device/locator';
-import type { PositionResult } from '../device/types';
+import { MINUTE, SECOND } from '../core/basics/calendarDay';
+import { locator } from '../device/sensors/locator';
+import type { PositionResult } from '../device/sensors/locatorTypes';
 
 /** A phone renews an approximate fix only about every ten minutes. */
 const FIX_LIFETIME = 15 * MINUTE;

@@ -1,13 +1,13 @@
-import { activePlace } from '../almanac';
-import { calendarFor, defaultsFor } from '../core/defaultsFor';
+import { calendarFor, defaultsFor } from '../core/times/defaultsFor';
 import { mealWordIn } from '../i18n/mealWord';
-import { removeTable } from '../mosque/removeTable';
-import { refreshPhoneZone } from '../phoneZone';
 import { setFields } from '../storage/record';
+import { removeTable } from '../storage/records/mosques';
 import { MAX_PLACES, places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { whereabouts } from '../storage/records/whereabouts';
+import { activePlace } from '../times/almanac';
+import { refreshPhoneZone } from '../times/phoneZone';
 import { newPlace } from './newPlace';
 import type { Spot } from './newPlace';
 import { surroundingsOfNamed, surroundingsOfPoint } from './surroundings';

@@ -1,7 +1,7 @@
-import type { Point } from '../core/geography';
-import { parseCoordinate } from '../core/parseCoordinate';
-import { plainDigits } from '../core/plainDigits';
-import { oneLine } from '../core/plainText';
+import type { Point } from '../core/basics/geography';
+import { plainDigits } from '../core/basics/plainDigits';
+import { oneLine } from '../core/basics/plainText';
+import { parseCoordinate } from '../core/places/parseCoordinate';
 import { MAX_NAME_LENGTH } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { MAX_RESULTS, askReverse, askSearch } from './nominatim';

@@ -1,12 +1,12 @@
 // A point's clock, country and height, from the zone map and the nearest town.
-import type { Point } from '../core/geography';
-import { mappedZone, zoneFor } from '../core/zoneFor';
-import { clocksDiffer, countryOfZone, isSameZone } from '../core/zones';
-import { refreshPhoneZone } from '../phoneZone';
+import type { Point } from '../core/basics/geography';
+import { clocksDiffer, countryOfZone, isSameZone } from '../core/basics/zones';
+import { mappedZone, zoneFor } from '../core/places/zoneFor';
 import type { Place } from '../storage/records/places';
-import type { TownTable } from '../towns/files';
-import { countryNamed, loadTowns, nearestTown } from '../towns/gazetteer';
-import type { NearTown } from '../towns/gazetteer';
+import { refreshPhoneZone } from '../times/phoneZone';
+import type { TownTable } from './towns/files';
+import { countryNamed, loadTowns, nearestTown } from './towns/gazetteer';
+import type { NearTown } from './towns/gazetteer';
 
 /** This close, a town says more than the map, which errs near borders. */
 const IN_TOWN_KM = 10;

@@ -1,7 +1,7 @@
 // Where the GPS place goes when the phone moves. Nothing that the user gave a place is lost.
-import { distanceKm } from '../core/geography';
-import type { Point } from '../core/geography';
-import { mappedZone } from '../core/zoneFor';
+import { distanceKm } from '../core/basics/geography';
+import type { Point } from '../core/basics/geography';
+import { mappedZone } from '../core/places/zoneFor';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { methodChoiceOf, newPlace } from './newPlace';

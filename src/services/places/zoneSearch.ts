@@ -1,11 +1,11 @@
-import { HOUR, MINUTE } from '../core/calendarDay';
-import type { Instant } from '../core/calendarDay';
-import { plainDigits } from '../core/plainDigits';
-import { searchKey } from '../core/searchKey';
-import { isKnownZone, zoneOffset, zonesOf } from '../core/zones';
-import { countryNamed } from '../towns/gazetteer';
-import { searchTowns } from '../towns/townSearch';
-import type { TownIndex } from '../towns/townSearch';
+import { HOUR, MINUTE } from '../core/basics/calendarDay';
+import type { Instant } from '../core/basics/calendarDay';
+import { plainDigits } from '../core/basics/plainDigits';
+import { searchKey } from '../core/basics/searchKey';
+import { isKnownZone, zoneOffset, zonesOf } from '../core/basics/zones';
+import { countryNamed } from './towns/gazetteer';
+import { searchTowns } from './towns/townSearch';
+import type { TownIndex } from './towns/townSearch';
 
 const UTC_OFFSET = /^(?:utc|gmt)?([+-])(\d\d?)(?:[:.]?(\d\d))?$/;
 

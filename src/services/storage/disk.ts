@@ -1,13 +1,13 @@
 // Keeps the records in memory and those on the device in step.
 import type { StoreApi } from 'zustand/vanilla';
-import { keyValueStore } from '../device/keyValueStore';
-import { otherTabs } from '../device/otherTabs';
-import { oneAtATime } from '../oneAtATime';
+import { oneAtATime } from '../core/basics/oneAtATime';
+import { keyValueStore } from '../device/storage/keyValueStore';
+import { otherTabs } from '../device/storage/otherTabs';
 import { decode, encode } from './codec';
 import type { Condition, Declaration } from './codec';
 import { reportUnread, storageHealth } from './health';
 import { dropOldCopies, keptAsideKey } from './keptAside';
-import type { StoredRecord } from './record';
+import type { StoredRecord } from './storedRecord';
 import { keepOnClosing, saveWhatWasLeft } from './unsaved';
 
 export type Slot<T> = {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { StoredRecord } from './record';
+import type { StoredRecord } from './storedRecord';
 
 export type StorageHealth = {
   phase: 'loading' | 'ready' | 'unreadable';

@@ -1,5 +1,5 @@
 // The text of a damaged record is copied aside when it is repaired.
-import { keyValueStore } from '../device/keyValueStore';
+import { keyValueStore } from '../device/storage/keyValueStore';
 
 const COPIES_OF_EACH = 3;
 const COPY = /^damaged:(.+):(\d+)$/;

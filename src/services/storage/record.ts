@@ -2,20 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Declaration } from './codec';
 import { loadSlots, queueChange } from './disk';
 import type { Slot } from './disk';
-
-export type StoredRecord<T> = Pick<Declaration<T>, 'key' | 'name'> & {
-  /** The defaults, until it has loaded. */
-  get(): T;
-  subscribe(listener: () => void): () => void;
-  isLoaded(): boolean;
-  /** Never rejects: a failure shows in the storage's health. */
-  load(): Promise<unknown>;
-  /**
-   * Applies at once, and is saved in one batch with other changes of the same tick.
-   * `change` must be pure, as it runs again if another tab has written meanwhile.
-   */
-  update(change: (value: T) => T): void;
-};
+import type { StoredRecord } from './storedRecord';
 
 export function defineRecord<T>(declaration: Declaration<T>): StoredRecord<T> {
   const { key, name, shape, version, migrations = [] } = declaration;

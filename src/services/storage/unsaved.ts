@@ -1,6 +1,6 @@
 // Changes that a closing page had no time to write are written by the next one to open.
-import { closingPage } from '../device/closingPage';
-import { keyValueStore } from '../device/keyValueStore';
+import { closingPage } from '../device/storage/closingPage';
+import { keyValueStore } from '../device/storage/keyValueStore';
 
 /** `over` lists the texts that it may replace. Any other is a later tab's work. */
 export type Unsaved = { key: string; text: string; over: (string | null)[] };

@@ -59,7 +59,7 @@ class Phone {
     this.process = installDevice(this);
     jest.doMock('@react-native-community/datetimepicker', () => 'DateTimePicker');
     if (this.hasScreens) return void require('../../../index');
-    const { notifications } = require('../../../src/services/device/notifications');
+    const { notifications } = require('../../../src/services/device/notifications/notifications');
     notifications.listen(require('../../../src/services/alarms/answers').handleNoticeEvent);
   }
 
@@ -69,10 +69,10 @@ class Phone {
 
   async openWithoutScreens() {
     require('react-native').AppState.currentState = 'active';
-    void require('../../../src/services/storage/open')
+    void require('../../../src/services/startup/openStorage')
       .openStorage()
       .then(() => {
-        this.process.stop ??= require('../../../src/services/lifecycle').keepCurrent();
+        this.process.stop ??= require('../../../src/services/lifecycle/keepCurrent').keepCurrent();
       });
     await this.wait(0);
   }

@@ -1,10 +1,10 @@
 // Each load gives undefined in a build without the hadith.
 import { loadContent } from '../../content/loadContent';
-import type { CalendarDay } from '../../core/calendarDay';
-import { findHadith, parseQuery } from '../../core/hadithSearch';
-import type { Script } from '../../core/hadithSearch';
-import { ofTheDay } from '../../core/ofTheDay';
-import { plainDigits } from '../../core/plainDigits';
+import type { CalendarDay } from '../../core/basics/calendarDay';
+import { plainDigits } from '../../core/basics/plainDigits';
+import { findHadith, parseQuery } from '../../core/devotions/hadithSearch';
+import type { Script } from '../../core/devotions/hadithSearch';
+import { ofTheDay } from '../../core/devotions/ofTheDay';
 import { HADITH_LISTS, keysFile, textsFile, titlesFile } from './files';
 import type { HadithLanguage, HadithLists, HadithText } from './files';
 

@@ -1,5 +1,5 @@
-import { shareText } from '../../device/share';
-import type { ShareOutcome } from '../../device/types';
+import { shareText } from '../../device/sharing/share';
+import type { ShareOutcome } from '../../device/sharing/shareTypes';
 import { strings } from '../../i18n/language';
 import { HADITH_VERSION } from './files';
 import type { Hadith } from './hadith';

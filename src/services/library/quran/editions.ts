@@ -1,5 +1,5 @@
-import { TRANSLATIONS } from '../../core/quranOutline';
-import type { Translation } from '../../core/quranOutline';
+import { TRANSLATIONS } from '../../core/quran/quranOutline';
+import type { Translation } from '../../core/quran/quranOutline';
 import type { ReaderSettings } from '../../storage/records/reader';
 
 /** The translation in the language of the interface, or else English. */

@@ -1,6 +1,6 @@
 import { jsonFile, textFile } from '../../content/files';
 import type { ContentFile } from '../../content/files';
-import type { Outline, Translation } from '../../core/quranOutline';
+import type { Outline, Translation } from '../../core/quran/quranOutline';
 
 export type Edition = 'arabic' | 'transliteration' | Translation;
 

@@ -1,4 +1,4 @@
-import type { Outline } from '../../core/quranOutline';
+import type { Outline } from '../../core/quran/quranOutline';
 import { reader } from '../../storage/records/reader';
 import { reading } from '../../storage/records/reading';
 import { loadFont } from '../fonts';

@@ -1,15 +1,15 @@
-// The places where the user has been reading. The first is the one that reading moves.
-import { activePlace } from '../../almanac';
-import type { CalendarDay } from '../../core/calendarDay';
-import { exists, idOf, partOf } from '../../core/quranOutline';
-import type { AyahRef, Outline } from '../../core/quranOutline';
-import { dateIn } from '../../core/zones';
-import { phoneZone, usableZone } from '../../phoneZone';
+// The positions where the user has been reading. The first is the one that reading moves.
+import type { CalendarDay } from '../../core/basics/calendarDay';
+import { dateIn } from '../../core/basics/zones';
+import { exists, idOf, partOf } from '../../core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../core/quran/quranOutline';
 import { reading } from '../../storage/records/reading';
 import type { Position } from '../../storage/records/reading';
+import { activePlace } from '../../times/almanac';
+import { phoneZone, usableZone } from '../../times/phoneZone';
 
 const MAX_POSITIONS = 3;
-/** Opening the Quran this close to a kept place goes on from it. */
+/** Opening the Quran this close to a kept position goes on from it. */
 const NEARBY_PAGES = 1;
 
 export const FIRST_AYAH: AyahRef = { surah: 1, ayah: 1 };
@@ -22,7 +22,7 @@ export function soundPositions(outline: Outline, positions: Position[]): Positio
   return positions.filter((position) => exists(outline, position));
 }
 
-/** The id of the ayah at which this place stood when `today` began. */
+/** The id of the ayah at which this position stood when `today` began. */
 export function dayBeganAt(outline: Outline, position: Position, today: CalendarDay): number {
   return position.day === today ? position.dayBeganAt : idOf(outline, position);
 }
@@ -48,9 +48,9 @@ function keep(
   });
 }
 
-/** Reading starts here. The place that is left stays among the recent ones. */
+/** Reading starts here. The position that is left stays among the recent ones. */
 export function startReading(outline: Outline, ref: AyahRef): void {
-  const pageOf = (place: AyahRef): number => partOf(outline.pageStarts, idOf(outline, place));
+  const pageOf = (ref: AyahRef): number => partOf(outline.pageStarts, idOf(outline, ref));
   keep(outline, ref, (position) => Math.abs(pageOf(position) - pageOf(ref)) <= NEARBY_PAGES);
 }
 

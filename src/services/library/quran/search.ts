@@ -1,8 +1,13 @@
 import { requireContent } from '../../content/loadContent';
-import type { Translation } from '../../core/quranOutline';
-import { arabicMatcher, findAyat, isSearchable, translationMatcher } from '../../core/quranSearch';
-import type { Matcher } from '../../core/quranSearch';
-import { searchWords } from '../../core/searchKey';
+import { searchWords } from '../../core/basics/searchKey';
+import type { Translation } from '../../core/quran/quranOutline';
+import {
+  arabicMatcher,
+  findAyat,
+  isSearchable,
+  translationMatcher,
+} from '../../core/quran/quranSearch';
+import type { Matcher } from '../../core/quran/quranSearch';
 import { ARABIC_KEYS } from './files';
 import { loadEdition } from './text';
 

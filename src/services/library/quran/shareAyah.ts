@@ -1,8 +1,8 @@
-import { runOf } from '../../core/ayahText';
-import { surahOf } from '../../core/quranOutline';
-import type { AyahRef, Translation } from '../../core/quranOutline';
-import { shareText } from '../../device/share';
-import type { ShareOutcome } from '../../device/types';
+import { runOf } from '../../core/quran/ayahText';
+import { surahOf } from '../../core/quran/quranOutline';
+import type { AyahRef, Translation } from '../../core/quran/quranOutline';
+import { shareText } from '../../device/sharing/share';
+import type { ShareOutcome } from '../../device/sharing/shareTypes';
 import { strings } from '../../i18n/language';
 import { joinsAyat } from './editions';
 import { surahName } from './surahName';

@@ -1,4 +1,4 @@
-import { SECOND } from '../../core/calendarDay';
+import { SECOND } from '../../core/basics/calendarDay';
 
 export type StreamProblem = 'offline' | 'slow' | 'missing' | 'refused' | 'unplayable';
 

@@ -1,6 +1,6 @@
-import { surahOf } from '../../core/quranOutline';
-import type { AyahRef, Outline, Surah } from '../../core/quranOutline';
-import { searchKey } from '../../core/searchKey';
+import { searchKey } from '../../core/basics/searchKey';
+import { surahOf } from '../../core/quran/quranOutline';
+import type { AyahRef, Outline, Surah } from '../../core/quran/quranOutline';
 import { language, strings } from '../../i18n/language';
 import { translationFor } from './editions';
 

@@ -1,4 +1,4 @@
-import type { Translation } from '../../core/quranOutline';
+import type { Translation } from '../../core/quran/quranOutline';
 import { bookmarks } from '../../storage/records/bookmarks';
 import { loadFont } from '../fonts';
 import { FIRST_AYAH } from './position';

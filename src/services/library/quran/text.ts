@@ -1,6 +1,6 @@
 import { requireContent } from '../../content/loadContent';
-import { partOf } from '../../core/quranOutline';
-import type { AyahRef, Outline } from '../../core/quranOutline';
+import { partOf } from '../../core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../core/quran/quranOutline';
 import { MANZIL_STARTS, OUTLINE, manzilFile } from './files';
 import type { Edition } from './files';
 

@@ -1,12 +1,13 @@
 // The round, the presets, the user's own adhkar and the duas, in the one form that is counted.
 import { requireContent } from '../../content/loadContent';
+import { PRESETS, PRESET_TARGETS, ROUND } from '../../core/devotions/tasbeehPresets';
+import type { Preset } from '../../core/devotions/tasbeehPresets';
 import type { Strings } from '../../i18n/catalogue';
 import { dhikrs, tallies, tasbeeh } from '../../storage/records/tasbeeh';
 import type { OwnDhikr } from '../../storage/records/tasbeeh';
 import { loadDuaBook } from '../duas/duas';
 import type { Dua } from '../duas/files';
-import { PRESETS, PRESET_ARABIC, PRESET_TARGETS, ROUND } from './presets';
-import type { Preset } from './presets';
+import { PRESET_ARABIC } from './files';
 
 export type Step = {
   name: string;

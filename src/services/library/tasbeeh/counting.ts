@@ -1,5 +1,5 @@
-import { progressOf } from '../../core/tasbeeh';
-import { feel } from '../../device/haptics';
+import { progressOf } from '../../core/devotions/tasbeeh';
+import { feel } from '../../device/screen/haptics';
 import { setFields } from '../../storage/record';
 import { tallies, tasbeeh } from '../../storage/records/tasbeeh';
 import type { Tally } from '../../storage/records/tasbeeh';

@@ -1,4 +1,4 @@
-import { newId } from '../../newId';
+import { newId } from '../../storage/newId';
 import { MAX_DHIKRS, dhikrs, tallies } from '../../storage/records/tasbeeh';
 import type { OwnDhikr } from '../../storage/records/tasbeeh';
 import { chooseCounter } from './counting';

@@ -9,9 +9,9 @@ import {
   pipe,
   string,
 } from 'valibot';
-import * as rules from '../../core/alarms';
-import type { Alarm } from '../../core/alarms';
-import { SOUNDS } from '../../core/notices';
+import * as rules from '../../core/alarms/alarms';
+import type { Alarm } from '../../core/alarms/alarms';
+import { SOUNDS } from '../../core/alarms/sounds';
 import type { Migration } from '../codec';
 import { defineRecord } from '../record';
 import { clockTime, fieldsOf, listOf, text, wholeBetween } from '../shapes';

@@ -1,8 +1,8 @@
 import { object, optional, picklist } from 'valibot';
-import { ALERT_MODES } from '../../core/notices';
-import type { AlertMode } from '../../core/notices';
-import { byPrayer } from '../../core/prayers';
-import type { Prayer } from '../../core/prayers';
+import { ALERT_MODES } from '../../core/alarms/sounds';
+import type { AlertMode } from '../../core/alarms/sounds';
+import { byPrayer } from '../../core/times/prayers';
+import type { Prayer } from '../../core/times/prayers';
 import { defineRecord } from '../record';
 import { fieldsOf } from '../shapes';
 

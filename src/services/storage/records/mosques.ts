@@ -1,11 +1,11 @@
 // Each table's days are a record of their own, so that opening reads only the active place's.
 import { check, custom, pipe, record, string } from 'valibot';
-import { isCalendarDay } from '../../core/calendarDay';
-import type { TableDays } from '../../core/mosqueTable';
+import { isCalendarDay } from '../../core/basics/calendarDay';
+import type { TableDays } from '../../core/times/tableDay';
 import { defineRecord } from '../record';
-import type { StoredRecord } from '../record';
 import { clockTime, entriesOf, isObject, text } from '../shapes';
 import type { Shape } from '../shapes';
+import type { StoredRecord } from '../storedRecord';
 
 /** By the id of its place, the name of each table. */
 export const mosques = defineRecord({
@@ -41,4 +41,10 @@ export function tableRecord(placeId: string): StoredRecord<TableDays> {
 export function onTableChange(listener: () => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
+}
+
+export function removeTable(placeId: string): void {
+  if (!mosques.get()[placeId]) return;
+  tableRecord(placeId).update(() => ({}));
+  mosques.update((all) => Object.fromEntries(Object.entries(all).filter(([id]) => id !== placeId)));
 }

@@ -1,9 +1,9 @@
 import { object, optional, picklist } from 'valibot';
-import type { Site } from '../../core/dayTimes';
-import { defaultsFor, nationalMethod } from '../../core/defaultsFor';
-import { METHOD_NAMES } from '../../core/methods';
-import { MAX_OFFSET_MINUTES, byPrayer } from '../../core/prayers';
-import { countryOfZone } from '../../core/zones';
+import { countryOfZone } from '../../core/basics/zones';
+import { defaultsFor, nationalMethod } from '../../core/times/defaultsFor';
+import { METHOD_NAMES } from '../../core/times/methods';
+import { MAX_OFFSET_MINUTES, byPrayer } from '../../core/times/prayers';
+import type { Site } from '../../core/times/types';
 import type { Migration } from '../codec';
 import { fieldsOf, wholeBetween } from '../shapes';
 

@@ -1,9 +1,14 @@
 import { boolean, check, number, object, optional, picklist, pipe, string } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { COORDINATE_LIMITS } from '../../core/geography';
-import { MAX_IMSAK_MINUTES, METHOD_NAMES, OWN_ANGLES, OWN_ISHA_MINUTES } from '../../core/methods';
-import { byPrayer } from '../../core/prayers';
-import { isKnownZone } from '../../core/zones';
+import { COORDINATE_LIMITS } from '../../core/basics/geography';
+import { isKnownZone } from '../../core/basics/zones';
+import {
+  MAX_IMSAK_MINUTES,
+  METHOD_NAMES,
+  OWN_ANGLES,
+  OWN_ISHA_MINUTES,
+} from '../../core/times/methods';
+import { byPrayer } from '../../core/times/prayers';
 import { defineRecord } from '../record';
 import { between, listOf, text, textUpTo, wholeBetween } from '../shapes';
 import { givePlacesTheirMethod, offset } from './placeMigrations';

@@ -1,7 +1,7 @@
 import { boolean, object, optional, picklist, string } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { TRANSLATIONS } from '../../core/quranOutline';
-import { RECITERS } from '../../core/recitation';
+import { TRANSLATIONS } from '../../core/quran/quranOutline';
+import { RECITERS } from '../../core/quran/recitation';
 import { defineRecord } from '../record';
 import { fieldsOf, wholeBetween } from '../shapes';
 import { serviceUrl } from './settings';

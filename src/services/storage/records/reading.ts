@@ -1,6 +1,6 @@
 import { object } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { AYAH_COUNT, SURAH_COUNT } from '../../core/quranOutline';
+import { AYAH_COUNT, SURAH_COUNT } from '../../core/quran/quranOutline';
 import { defineRecord } from '../record';
 import { listOf, text, wholeBetween } from '../shapes';
 

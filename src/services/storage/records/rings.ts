@@ -1,4 +1,4 @@
-import type { Entry } from '../../core/ringLog';
+import type { Entry } from '../../core/alarms/ringLog';
 import { defineRecord } from '../record';
 
 function isEntry(item: Partial<Entry> | null): item is Entry {

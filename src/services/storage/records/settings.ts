@@ -1,10 +1,10 @@
 import { array, boolean, integer, number, object, optional, picklist, pipe, regex } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/hijri';
-import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/methods';
-import { AZAN_SOUNDS } from '../../core/notices';
-import { phoneUses24Hours } from '../../device/phoneClock';
-import { phoneLanguages } from '../../device/phoneLanguages';
+import { AZAN_SOUNDS } from '../../core/alarms/sounds';
+import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/calendar/hijri';
+import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/times/methods';
+import { phoneUses24Hours } from '../../device/locale/phoneClock';
+import { phoneLanguages } from '../../device/locale/phoneLanguages';
 import { LANGUAGE_CODES, languageAmong } from '../../i18n/languages';
 import { MEAL_WORDS } from '../../i18n/mealWord';
 import { defineRecord } from '../record';

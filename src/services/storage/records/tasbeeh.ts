@@ -1,7 +1,7 @@
 import { boolean, maxLength, object, optional, pipe, string } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { MAX_TARGET } from '../../core/tasbeeh';
-import { ROUND } from '../../library/tasbeeh/presets';
+import { MAX_TARGET } from '../../core/devotions/tasbeeh';
+import { ROUND } from '../../core/devotions/tasbeehPresets';
 import { defineRecord } from '../record';
 import { fieldsOf, listOf, text, textUpTo, wholeBetween } from '../shapes';
 import { MAX_NAME_LENGTH } from './places';

@@ -1,0 +1,3 @@
+import { coverLastTap } from '../contexts/lastTap';
+
+export const SCREEN_LISTENERS = { focus: coverLastTap };

@@ -1,0 +1,76 @@
+// What the user has asked to be told of. The app's own alarms have fixed ids.
+import { EVENT_IDS } from '../calendar/events';
+import type { EventId } from '../calendar/events';
+import type { Prayer } from '../times/prayers';
+import type { Sound } from './sounds';
+
+export const MAX_CUSTOM_ALARMS = 20;
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_SEHRI_LEAD_MINUTES = 120;
+export const MAX_ALARM_OFFSET_MINUTES = 180;
+export const MAX_DAYS_BEFORE = 3;
+
+/** Sunday is 0. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+export const ALARM_KINDS = ['sehri', 'iftar', 'custom', 'event', 'hadith'] as const;
+
+/** `iftar` is Maghrib, but for a fast: like `sehriEnd`, it passes over Eid. */
+// prettier-ignore
+export const CUSTOM_ANCHORS = [
+  'sehriEnd', 'iftar', 'fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha', 'clock',
+] as const;
+export const ANCHORS = [...CUSTOM_ANCHORS, 'hijri'] as const;
+export type Anchor = (typeof ANCHORS)[number];
+
+export type Alarm = {
+  id: string;
+  /** A prayer's bell is stored apart, and becomes an alarm of its prayer's kind to be planned. */
+  kind: (typeof ALARM_KINDS)[number] | Prayer;
+  enabled: boolean;
+  label: string;
+  anchor: Anchor;
+  /** From a time of the sun. Negative is before it. */
+  offsetMin: number;
+  /** `HH:mm` on the phone's clock, for the anchor `clock`. */
+  clockTime: string;
+  /** For the anchor `hijri`, whose event the id names. */
+  daysBefore: number;
+  weekdays: number[];
+  onlyInRamadan: boolean;
+  sound: Sound;
+};
+
+export const PLAIN_ALARM: Omit<Alarm, 'id' | 'kind'> = {
+  enabled: false,
+  label: '',
+  anchor: 'sehriEnd',
+  offsetMin: 0,
+  clockTime: '09:00',
+  daysBefore: 1,
+  weekdays: WEEKDAYS,
+  onlyInRamadan: false,
+  sound: 'chime',
+};
+
+export const SEHRI: Alarm = {
+  ...PLAIN_ALARM,
+  id: 'sehri',
+  kind: 'sehri',
+  offsetMin: -30,
+  sound: 'sehri',
+};
+export const IFTAR: Alarm = { ...PLAIN_ALARM, id: 'iftar', kind: 'iftar', anchor: 'iftar' };
+export const HADITH: Alarm = { ...PLAIN_ALARM, id: 'hadith', kind: 'hadith', anchor: 'clock' };
+
+export const EVENT_ALARMS = Object.fromEntries(
+  EVENT_IDS.map((id) => [id, { ...PLAIN_ALARM, id, kind: 'event', anchor: 'hijri' }]),
+) as Record<EventId, Alarm>;
+
+export function bellAlarm(prayer: Prayer, sound: Sound): Alarm {
+  return { ...PLAIN_ALARM, id: prayer, kind: prayer, enabled: true, anchor: prayer, sound };
+}
+
+export function customOnly(alarms: Alarm[]): Alarm[] {
+  return alarms.filter(({ kind }) => kind === 'custom');
+}

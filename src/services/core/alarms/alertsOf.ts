@@ -1,0 +1,127 @@
+// When an alarm rings, by the almanac alone.
+import { DAY, HOUR, MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
+import type { CalendarDay, Instant } from '../basics/calendarDay';
+import { dateIn, instantIn } from '../basics/zones';
+import { findEvent, nextOccurrence } from '../calendar/events';
+import { firstFastFrom, ramadanFor } from '../fasts/ramadan';
+import type { Almanac } from '../times/almanac';
+import { dayTimes } from '../times/dayTimes';
+import type { DayTimes } from '../times/types';
+import type { Alarm } from './alarms';
+import { wakes } from './notices';
+import type { Alert } from './notices';
+
+/** How late an alert may still ring, where the system is exact. */
+export const GRACE = 5 * MINUTE;
+/** The hour is a waking one even for those who sleep after Fajr. */
+const EVENT_TIME_OF_DAY = 10 * HOUR;
+const READING_GRACE = 12 * HOUR;
+
+export type Moment = {
+  now: Instant;
+  almanac: Almanac;
+  /** Clock times are the phone's, wherever the place is. */
+  phoneZone: string;
+  /** How late the system may be with a notice. */
+  lateness: number;
+};
+
+type Timing = Pick<Alert, 'date' | 'at' | 'eventAt' | 'staleAt' | 'sound'>;
+
+const knownDays = new WeakMap<Almanac, Map<CalendarDay, DayTimes>>();
+
+/** Every alarm asks for the same few days. */
+function timesOn(date: CalendarDay, almanac: Almanac): DayTimes {
+  const days = knownDays.get(almanac) ?? new Map<CalendarDay, DayTimes>();
+  const times = days.get(date) ?? dayTimes(almanac.site, date, almanac.calculation);
+  knownDays.set(almanac, days.set(date, times));
+  return times;
+}
+
+function anchorOn(date: CalendarDay, { anchor, clockTime }: Alarm, moment: Moment): Instant {
+  if (anchor === 'clock' || anchor === 'hijri') {
+    const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
+    return instantIn(moment.phoneZone, date, hours * HOUR + minutes * MINUTE);
+  }
+  return timesOn(date, moment.almanac)[anchor === 'iftar' ? 'maghrib' : anchor].at;
+}
+
+/** The end of the sehri in whose night `at` falls. Undefined in the hours of fasting. */
+function sehriEndAfter(at: Instant, almanac: Almanac): Instant | undefined {
+  // Yesterday's Maghrib can fall after midnight.
+  for (let date = addDays(dateIn(almanac.site.timezone, at), -1); ; date = addDays(date, 1)) {
+    const { sehriEnd, maghrib } = timesOn(date, almanac);
+    if (at <= sehriEnd.at) return sehriEnd.at;
+    if (at < maghrib.at) return undefined;
+  }
+}
+
+function timingOn(date: CalendarDay, alarm: Alarm, moment: Moment): Timing {
+  const eventAt = anchorOn(date, alarm, moment);
+  const at = eventAt + (alarm.anchor === 'clock' ? 0 : alarm.offsetMin * MINUTE);
+  const grace = alarm.kind === 'hadith' ? READING_GRACE : Math.max(GRACE, moment.lateness);
+  const timing = { date, at, eventAt, staleAt: Math.max(eventAt, at + grace), sound: alarm.sound };
+  if (alarm.kind !== 'sehri' && alarm.kind !== 'custom') return timing;
+
+  // After sehri has ended, nothing may sound like time to eat.
+  const sehriEnd = alarm.kind === 'sehri' ? eventAt : sehriEndAfter(at, moment.almanac);
+  if (sehriEnd === undefined) return wakes(alarm) ? { ...timing, sound: 'chime' } : timing;
+  const useful = wakes(alarm) ? Math.max(timing.staleAt, at + HOUR) : timing.staleAt;
+  return { ...timing, staleAt: Math.max(Math.min(useful, sehriEnd), at + MINUTE) };
+}
+
+/** A forecast can be a day out, so only the user's word on the month's length silences a day. */
+function isDeclaredEid(date: CalendarDay, { calendar }: Almanac): boolean {
+  const declared = [...calendar.shortRamadans, ...(calendar.longRamadans ?? [])];
+  if (declared.length === 0) return false;
+  const { year, eid } = ramadanFor(date, calendar);
+  return date === eid && declared.includes(year);
+}
+
+function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing, never> {
+  const { now, almanac } = moment;
+  const isForFasting = alarm.anchor === 'sehriEnd' || alarm.anchor === 'iftar';
+  // Isha is of the night, and a night belongs to the day after it.
+  const shift = alarm.anchor === 'isha' ? 1 : 0;
+  for (let date = dateIn(almanac.site.timezone, now - DAY); ; date = addDays(date, 1)) {
+    if (alarm.onlyInRamadan) {
+      date = addDays(firstFastFrom(addDays(date, shift), almanac.calendar), -shift);
+    }
+    if (!alarm.weekdays.includes(weekdayOf(date))) continue;
+    if (!isForFasting || !isDeclaredEid(date, almanac)) yield timingOn(date, alarm, moment);
+  }
+}
+
+function* eventTimings(alarm: Alarm, { now, almanac, phoneZone }: Moment): Generator<Timing> {
+  const event = findEvent(alarm.id);
+  if (!event) return;
+  const zone = almanac.site.timezone;
+  // The first fast starts before anyone reads that morning's reminder.
+  const beginsOnEve = event.isNight || event.id === 'ramadan';
+  for (let from = dateIn(zone, now); ;) {
+    const { date } = nextOccurrence(event, from, almanac.calendar);
+    from = addDays(date, 1);
+    const lastDay = beginsOnEve ? addDays(date, -1) : date;
+    const eventAt = beginsOnEve ? timesOn(lastDay, almanac).maghrib.at : instantIn(zone, from);
+    const on = (before: number): Instant =>
+      instantIn(phoneZone, addDays(lastDay, -before), EVENT_TIME_OF_DAY);
+    // A phone far west of the place wakes too late on the last day.
+    const fewest = on(0) < eventAt ? 0 : 1;
+    // Switched on after its day, it rings on the next that is left.
+    let before = Math.max(alarm.daysBefore, fewest);
+    while (before > fewest && on(before) <= now) before--;
+    const at = on(before);
+    yield { date, at, eventAt, staleAt: Math.min(eventAt, at + READING_GRACE), sound: alarm.sound };
+  }
+}
+
+/** Without end, from the first that is not yet stale. Whether the alarm is on is not asked. */
+export function* alertsOf(alarm: Alarm, moment: Moment): Generator<Alert> {
+  const { id, kind, anchor, label } = alarm;
+  const timings = anchor === 'hijri' ? eventTimings(alarm, moment) : dailyTimings(alarm, moment);
+  for (const timing of timings) {
+    if (timing.staleAt <= moment.now) continue;
+    const alert = { id: `${id}-${timing.date}`, alarm: id, kind, anchor, ...timing };
+    yield label ? { ...alert, label } : alert;
+  }
+}

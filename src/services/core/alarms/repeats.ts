@@ -1,0 +1,41 @@
+// Ringing again for a sleeper who has not answered, or who has snoozed.
+import { MINUTE } from '../basics/calendarDay';
+import type { Instant } from '../basics/calendarDay';
+import type { Alert } from './notices';
+import type { Entry } from './ringLog';
+
+export const SNOOZE_MINUTES = 5;
+const REPEAT_GAP = 6 * MINUTE;
+const MAX_REPEATS = 4;
+
+/** Nothing rings again with less than this left to eat. */
+const LAST_CHANCE = 5 * MINUTE;
+
+function againAt(from: Instant, gap: number, staleAt: Instant): Instant | undefined {
+  const at = Math.min(from + gap, staleAt - LAST_CHANCE);
+  return at - from >= MINUTE ? at : undefined;
+}
+
+/** Undefined when too little of sehri is left. */
+export function snoozeEnd(from: Instant, { staleAt }: { staleAt: Instant }): Instant | undefined {
+  const minute = Math.round(from / MINUTE) * MINUTE;
+  return againAt(minute, SNOOZE_MINUTES * MINUTE, staleAt);
+}
+
+/** `rung` is the alert's entry in the log, if it has rung. A snooze rings even without `insists`. */
+export function repeatsOf(alert: Alert, rung: Entry | undefined, insists: boolean): Alert[] {
+  if (rung?.state === 'stopped') return [];
+  const times: Instant[] = [];
+  let last: Instant | undefined = (rung ?? alert).at;
+  if (rung?.state === 'snoozed') {
+    last = snoozeEnd(rung.snoozedAt, alert);
+    if (last !== undefined) times.push(last);
+  }
+  for (let count = 0; insists && last !== undefined && count < MAX_REPEATS; count++) {
+    last = againAt(last, REPEAT_GAP, alert.staleAt);
+    if (last !== undefined) times.push(last);
+  }
+  const { id, alarm, anchor, label, date, eventAt, staleAt, sound } = alert;
+  const shared = { alarm, anchor, label, date, eventAt, staleAt, sound };
+  return times.map((at) => ({ ...shared, id: `${id}-again-${at}`, kind: 'repeat', at }));
+}

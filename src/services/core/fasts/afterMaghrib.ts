@@ -1,0 +1,38 @@
+// What Maghrib begins: the iftar, and the night of the next date.
+import { MINUTE, addDays } from '../basics/calendarDay';
+import type { CalendarDay, Instant } from '../basics/calendarDay';
+import { dateIn } from '../basics/zones';
+import { RAMADAN, toHijri } from '../calendar/hijri';
+import type { HijriDate } from '../calendar/hijri';
+import type { Almanac } from '../times/almanac';
+import { dayTimes } from '../times/dayTimes';
+import type { Fast } from './ramadan';
+
+const IFTAR_HOLD = 30 * MINUTE;
+
+/** The date whose Maghrib is the next to come. */
+export function dateBegun(now: Instant, { site, calculation }: Almanac): CalendarDay {
+  // Yesterday's Maghrib can fall after midnight.
+  let date = addDays(dateIn(site.timezone, now), -1);
+  while (dayTimes(site, date, calculation).maghrib.at <= now) date = addDays(date, 1);
+  return date;
+}
+
+/** From Maghrib until Fajr, the Hijri date whose night it is. */
+export function nightAt(now: Instant, almanac: Almanac): HijriDate | undefined {
+  const date = dateBegun(now, almanac);
+  const { fajr } = dayTimes(almanac.site, date, almanac.calculation);
+  return now < fajr.at ? toHijri(date, almanac.calendar) : undefined;
+}
+
+/** The fast that ended within the last half hour, unless the next has already begun. */
+export function fastJustEnded(now: Instant, almanac: Almanac): Fast | undefined {
+  const { site, calculation, calendar } = almanac;
+  const next = dateBegun(now, almanac);
+  const date = addDays(next, -1);
+  const times = dayTimes(site, date, calculation);
+  if (now >= times.maghrib.at + IFTAR_HOLD) return undefined;
+  if (now >= dayTimes(site, next, calculation).sehriEnd.at) return undefined;
+  const { month, day } = toHijri(date, calendar);
+  return month === RAMADAN ? { number: day, date, times } : undefined;
+}

@@ -1,0 +1,41 @@
+import { addDays, daysBetween } from '../basics/calendarDay';
+import type { CalendarDay } from '../basics/calendarDay';
+import { RAMADAN, SHAWWAL, firstOfMonth, toHijri } from '../calendar/hijri';
+import type { HijriOptions } from '../calendar/hijri';
+import type { Almanac } from '../times/almanac';
+import { dayTimes } from '../times/dayTimes';
+import type { DayTimes } from '../times/types';
+
+/** Its night begins at the iftar of the fast before it. */
+export const FIRST_OF_LAST_TEN = 21;
+
+export type Ramadan = { year: number; start: CalendarDay; eid: CalendarDay };
+
+/** Sehri ends at `times.sehriEnd`, and iftar is at `times.maghrib`. */
+export type Fast = { number: number; date: CalendarDay; times: DayTimes };
+
+export function ramadanOf(year: number, calendar: HijriOptions): Ramadan {
+  return {
+    year,
+    start: firstOfMonth(year, RAMADAN, calendar),
+    eid: firstOfMonth(year, SHAWWAL, calendar),
+  };
+}
+
+/** The current or next Ramadan. It stays current on Eid. */
+export function ramadanFor(date: CalendarDay, calendar: HijriOptions): Ramadan {
+  const thisYears = ramadanOf(toHijri(date, calendar).year, calendar);
+  return date <= thisYears.eid ? thisYears : ramadanOf(thisYears.year + 1, calendar);
+}
+
+export function firstFastFrom(date: CalendarDay, calendar: HijriOptions): CalendarDay {
+  if (toHijri(date, calendar).month === RAMADAN) return date;
+  return ramadanFor(addDays(date, 1), calendar).start;
+}
+
+export function fastsOf({ start, eid }: Ramadan, { site, calculation }: Almanac): Fast[] {
+  return Array.from({ length: daysBetween(start, eid) }, (_, index) => {
+    const date = addDays(start, index);
+    return { number: index + 1, date, times: dayTimes(site, date, calculation) };
+  });
+}

@@ -1,0 +1,5 @@
+import type { HijriOptions } from '../calendar/hijri';
+import type { Calculation, Site } from './types';
+
+/** Everything that decides a user's dates and times. */
+export type Almanac = { site: Site; calculation: Calculation; calendar: HijriOptions };

@@ -1,0 +1,36 @@
+// A day's times as a mosque's table prints them.
+import { DAY, MINUTE } from '../basics/calendarDay';
+import type { CalendarDay, Instant } from '../basics/calendarDay';
+import { instantIn } from '../basics/zones';
+import { TIME_NAMES } from './prayers';
+
+/** In the order of the day. */
+export const COLUMNS = ['sehriEnd', ...TIME_NAMES] as const;
+export type Column = (typeof COLUMNS)[number];
+
+/** `HH:mm` on the place's clock. */
+export type TableDay = Partial<Record<Column, string>>;
+export type TableDays = Record<CalendarDay, TableDay>;
+export type MosqueTable = { name: string; days: TableDays };
+
+export function minutesOf(clock: string): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+}
+
+export function clockOf(minutes: number): string {
+  const inDay = ((minutes % 1440) + 1440) % 1440;
+  return [Math.floor(inDay / 60), inDay % 60].map((part) => `${part}`.padStart(2, '0')).join(':');
+}
+
+/** A summer Isha can fall after midnight, and still belongs to its row. */
+export function instantNear(
+  zone: string,
+  date: CalendarDay,
+  clock: string,
+  near: Instant,
+): Instant {
+  const sinceMidnight = minutesOf(clock) * MINUTE;
+  const at = instantIn(zone, date, sinceMidnight);
+  const days = Math.round((near - at) / DAY);
+  return days === 0 ? at : instantIn(zone, date, sinceMidnight + days * DAY);
+}

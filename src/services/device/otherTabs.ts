@@ -1,8 +1,0 @@
-import type { OtherTabs } from './types';
-
-/** A phone runs one copy of the app. */
-export const otherTabs: OtherTabs = {
-  keepOut: (task) => task(),
-  announceWrite() {},
-  onWrite: () => () => {},
-};

@@ -1,9 +1,0 @@
-import Share from 'react-native-share';
-import type { ShareOutcome } from './types';
-
-export function shareText(message: string): Promise<ShareOutcome> {
-  return Share.open({ message, failOnCancel: false }).then(
-    () => 'shared',
-    () => 'failed',
-  );
-}

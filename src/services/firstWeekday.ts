@@ -1,9 +1,0 @@
-import { requireContent } from './content/loadContent';
-import { WEEK_STARTS } from './weekStarts';
-import { readPhoneRegion } from './device/phoneRegion';
-
-/** The day on which the phone's region starts its week. Sunday is 0. */
-export async function firstWeekday(): Promise<number> {
-  const starts = await requireContent(WEEK_STARTS);
-  return starts[readPhoneRegion()] ?? (starts['001'] as number);
-}

@@ -1,4 +1,0 @@
-import { bn } from 'make-plural/cardinals';
-import { pluralsBy } from '../plurals';
-
-export const plural = pluralsBy(bn);

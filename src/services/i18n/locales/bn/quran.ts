@@ -1,0 +1,158 @@
+import type { quran as english } from '../en/quran';
+
+export const quran: typeof english = {
+  library: {
+    title: 'পাঠাগার',
+    loading: 'লোড হচ্ছে',
+    loadFailedTitle: 'এটি লোড করা যায়নি',
+    loadFailed: 'ব্রাউজারে প্রথমবার সবকিছু সেভ না হওয়া পর্যন্ত অ্যাপটির ইন্টারনেট লাগে।',
+  },
+
+  bookmarks: {
+    title: 'বুকমার্ক',
+    detail: 'যা চিহ্নিত করে রেখেছেন',
+    recordName: 'বুকমার্ক',
+    add: (name) => `${name} বুকমার্ক করুন`,
+    remove: (name) => `${name} থেকে বুকমার্ক সরান`,
+    removed: (name) => `সরানো হয়েছে: ${name}`,
+    undo: 'ফিরিয়ে আনুন',
+    kinds: { ayah: 'আয়াত', hadith: 'হাদিস', dua: 'দোয়া', name: 'আল্লাহর নাম' },
+    absent: 'অ্যাপের এই সংস্করণে নেই',
+    emptyTitle: 'এখনো কোনো বুকমার্ক নেই',
+    empty: 'পাঠাগারের যেকোনো কিছুর বুকমার্ক চিহ্নে চাপলে বা কোনো আয়াত চেপে ধরলে তা এখানে পাবেন।',
+    openQuran: 'কুরআন খুলুন',
+    fullTitle: 'আর বুকমার্কের জায়গা নেই',
+    full: (limit) => `সর্বোচ্চ ${limit}টি বুকমার্ক রাখা যায়। এটি যোগ করতে পাঠাগার থেকে একটি সরান।`,
+  },
+
+  quran: {
+    title: 'কুরআন',
+    detail: 'পড়ুন, শুনুন ও মুখস্থ করুন',
+    recordNames: { reading: 'পড়ার জায়গা', reader: 'কুরআনের সেটিংস' },
+    reference: (name, surah, ayah) => `${name} ${surah}:${ayah}`,
+    ayah: (ayah) => `আয়াত ${ayah}`,
+    juz: (juz) => `পারা ${juz}`,
+    page: (page) => `পৃষ্ঠা ${page}`,
+    ayat: (count) => `${count} আয়াত`,
+    meccan: 'মাক্কি',
+    medinan: 'মাদানি',
+
+    continueReading: 'পড়া চালিয়ে যান',
+    startReading: 'পড়া শুরু করুন',
+    earlier: 'আগে যেখানে ছিলেন',
+    pace: (day, juz) => `আপনি ${juz} নম্বর পারায় আছেন। দিনে এক পারা হিসাবে আজ ${day} নম্বর পারা।`,
+    share: {
+      open: (pages, reference) =>
+        `মাসের মধ্যে খতম করতে আজ ${reference} পর্যন্ত পড়ুন: আর ${pages} পৃষ্ঠা বাকি।`,
+      read: 'আজকের অংশ পড়া হয়েছে।',
+      finished: 'আপনি কুরআনের শেষে পৌঁছেছেন।',
+    },
+
+    lists: { label: 'তালিকার ধরন', surahs: 'সূরা', juz: 'পারা' },
+    search: 'কুরআনে খুঁজুন',
+    searchExample: 'Yasin, 2:255 বা যেকোনো শব্দ',
+    clearSearch: 'খোঁজার ঘর খালি করুন',
+    found: (count) => `${count}টি আয়াতে এই শব্দগুলো আছে`,
+    nothingFound: 'কিছু পাওয়া যায়নি। কম শব্দ, ইংরেজি হরফে সূরার নাম বা 2:255-এর মতো নম্বর লিখে দেখুন।',
+
+    positionKept: 'আপনার পড়ার জায়গা আগের মতোই আছে।',
+    readFromHere: 'এখান থেকে পড়ুন',
+    prostration: 'সিজদা',
+    prostrationNote: 'এর কয়েকটি নিয়ে মাজহাবভেদে মতভেদ আছে।',
+    nextSurah: (name) => `পরের সূরা: ${name}`,
+    previousSurah: (name) => `আগের সূরা: ${name}`,
+    startAgain: 'আবার শুরু করুন',
+    run: (first, last) => `আয়াত ${first} থেকে ${last}, একসঙ্গে অনুবাদ`,
+    inRun: (first) => `ওপরে ${first} নম্বর আয়াতের সঙ্গে অনুবাদ করা হয়েছে।`,
+    shareAyah: (reference) => `${reference} শেয়ার করুন`,
+    sharedReference: (name, surah, ayah) => `কুরআন, ${name} ${surah}:${ayah}`,
+    translatedBy: (translator) => `অনুবাদ: ${translator}`,
+    runTranslatedBy: (first, last, translator) =>
+      `${first} থেকে ${last} নম্বর আয়াতের অনুবাদ: ${translator}`,
+    copied: 'আয়াতটি কপি হয়েছে। যেকোনো চ্যাটে পেস্ট করুন।',
+    shareFailed: 'এখান থেকে আয়াতটি শেয়ার করা যায়নি।',
+
+    memorise: 'মুখস্থ করতে আয়াত লুকান',
+    stopMemorising: 'সব আয়াত দেখান',
+    tapToShow: 'তিলাওয়াত করুন, তারপর চেপে মিলিয়ে নিন',
+    show: (reference) => `${reference} দেখান`,
+    hide: (reference) => `${reference} লুকান`,
+
+    display: 'লেখা ও অনুবাদ',
+    textSize: 'লেখার আকার',
+    smaller: 'লেখা ছোট করুন',
+    larger: 'লেখা বড় করুন',
+    transliteration: 'উচ্চারণ (ইংরেজি হরফে)',
+    translation: 'অনুবাদ',
+    translations: {
+      en: { title: 'ইংরেজি', detail: 'সহিহ ইন্টারন্যাশনাল' },
+      ur: { title: 'উর্দু', detail: 'আবুল আলা মওদুদী' },
+      id: { title: 'ইন্দোনেশীয়', detail: 'ইন্দোনেশিয়ার ধর্ম মন্ত্রণালয়' },
+      tr: { title: 'তুর্কি', detail: 'দিয়ানেত ইশলেরি' },
+      bn: { title: 'বাংলা', detail: 'মুহিউদ্দীন খান' },
+    },
+    noTranslation: 'শুধু আরবি',
+
+    credits: {
+      text: {
+        title: 'তানজিল',
+        detail: 'অপরিবর্তিত উসমানি পাঠ (তারতিলের কিউইউএল হয়ে পাওয়া) এবং উচ্চারণ',
+      },
+      translations: {
+        title: 'তানজিলের অনুবাদসমূহ',
+        detail:
+          'সহিহ ইন্টারন্যাশনাল, আবুল আলা মওদুদী, দিয়ানেত ইশলেরি ও মুহিউদ্দীন খান। অবাণিজ্যিক ব্যবহারের জন্য।',
+      },
+      indonesian: { title: 'QuranEnc', detail: 'ইন্দোনেশিয়ার ধর্ম মন্ত্রণালয়ের অনুবাদ' },
+      collection: {
+        title: 'Quran JSON',
+        detail: 'অনুবাদ ও সূরার নাম, রিসান বাগজা প্রাদানার সংগ্রহ। CC BY-SA 4.0।',
+      },
+      outline: { title: 'Quran Meta', detail: 'পারা, পৃষ্ঠা ও সিজদা। এমআইটি লাইসেন্স।' },
+      fonts: { title: 'আমিরি কুরআন ও নোটো নাসখ অ্যারাবিক', detail: 'এসআইএল ওপেন ফন্ট লাইসেন্স' },
+      recitation: { title: 'ইসলামিক নেটওয়ার্ক', detail: 'তিলাওয়াত স্ট্রিম করে' },
+    },
+  },
+
+  recitation: {
+    title: 'তিলাওয়াত',
+    listen: 'শুনুন',
+    listenFrom: (reference) => `${reference} থেকে শুনুন`,
+    pause: 'বিরতি',
+    resume: 'চালান',
+    options: 'কারি ও পুনরাবৃত্তি',
+    reciter: 'কারি',
+    reciters: {
+      alafasy: 'মিশারি আল-আফাসি',
+      husary: 'মাহমুদ খলিল আল-হুসারি',
+      mahermuaiqly: 'মাহের আল-মুআইকলি',
+      hudhaify: 'আলী আল-হুজাইফি',
+    },
+    repeat: 'পুনরাবৃত্তি',
+    repeatModes: { off: 'বন্ধ', ayah: 'প্রতি আয়াত', range: 'নির্দিষ্ট অংশ' },
+    times: 'কতবার',
+    fewer: 'কম বার',
+    more: 'বেশি বার',
+    endless: 'না থামানো পর্যন্ত',
+    round: (round, times) => `${times} বারের মধ্যে ${round}`,
+    from: 'শুরুর আয়াত',
+    to: 'শেষ আয়াত',
+    earlierStart: 'এক আয়াত আগে শুরু করুন',
+    laterStart: 'এক আয়াত পরে শুরু করুন',
+    earlierEnd: 'এক আয়াত আগে শেষ করুন',
+    laterEnd: 'এক আয়াত পরে শেষ করুন',
+    consentTitle: 'শুনতে ইন্টারনেট লাগে',
+    consent: (host) =>
+      `তিলাওয়াত ${host} থেকে স্ট্রিম হয়। তারা আপনার আইপি ঠিকানা, কারির নাম ও আপনার চালানো প্রতিটি আয়াত জানতে পারে। এক ঘণ্টায় প্রায় 30 এমবি লাগে। পাঠাগারের আর কিছুতে ইন্টারনেট লাগে না।`,
+    problems: {
+      offline: 'শুনতে ইন্টারনেট লাগে, কিন্তু তিলাওয়াত সার্ভিসে সংযোগ করা যায়নি।',
+      slow: 'তিলাওয়াত লোড হতে বেশি সময় লাগছে। ভালো সংযোগে আবার চেষ্টা করুন।',
+      missing: 'সার্ভিসে এই কারির কণ্ঠে এই আয়াতের রেকর্ডিং নেই। অন্য কারি বেছে নিন।',
+      refused: 'তিলাওয়াত সার্ভিস অনুরোধটি নেয়নি। পরে আবার চেষ্টা করুন।',
+      unplayable: 'রেকর্ডিং চালানো যায়নি। আবার চেষ্টা করুন, বা অন্য কারি বেছে নিন।',
+    },
+    url: 'তিলাওয়াত সার্ভিসের ঠিকানা',
+    urlHint:
+      'ইসলামিক নেটওয়ার্কের মতো সাজানো যেকোনো সার্ভার। কারির নাম ও আপনার চালানো প্রতিটি আয়াতের তথ্য সেখানে যায়।',
+  },
+};

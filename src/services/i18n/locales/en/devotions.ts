@@ -1,0 +1,44 @@
+import { divineNames } from './divineNames';
+import { duas } from './duas';
+import { hadith } from './hadith';
+import { tasbeeh } from './tasbeeh';
+
+export const devotions = {
+  ...duas,
+  ...hadith,
+  ...divineNames,
+  ...tasbeeh,
+
+  /** Hadith and duas come with English meanings. `ar` shows their Arabic alone. */
+  scriptureIn: 'en' as 'en' | 'ar',
+
+  absent: {
+    hadith: 'This build has no hadith',
+    duas: 'This build lacks some of these duas',
+    recordings: 'This build has no recordings',
+    howToGet:
+      'Install a release of the app. If you built it yourself, run “npm run content” with a connection, and build it again.',
+  },
+
+  devotionCredits: {
+    hadith: (version: string) => ({
+      title: 'HadeethEnc.com',
+      detail: `The hadith, with their translations, grades and explanations, unchanged. Version ${version}.`,
+    }),
+    duas: { title: 'Dua & Dhikr, by Fitrahive', detail: 'The duas and adhkar. MIT licence.' },
+    riyad: {
+      title: 'AhmedBaset’s hadith-json',
+      detail: 'The Arabic of the dua for Laylat al-Qadr, from Riyad as-Salihin',
+    },
+    recordings: {
+      title: 'Recordings of the 99 Names',
+      detail:
+        'Mohammed Sadiq, Mirza Abid Ali Baig and Graphic Junction, from Wikimedia Commons. CC BY-SA 4.0. Their loudness is evened out.',
+    },
+    modelWritten: {
+      title: 'Model-written parts',
+      detail:
+        'An AI model wrote the names’ and presets’ meanings and transliterations, those of four duas, and all the duas’ titles. It also chose the duas, the hadith on fasting and the hadith of the day.',
+    },
+  },
+};

@@ -1,0 +1,31 @@
+// Every string that the user reads. Sentences are whole, so that they can be translated.
+import type { MealWords } from '../../mealWord';
+import { alarms } from './alarms';
+import { calendar } from './calendar';
+import { common } from './common';
+import { dates } from './dates';
+import { dateWords } from './dateWords';
+import { devotions } from './devotions';
+import { methods } from './methods';
+import { mosque } from './mosque';
+import { places } from './places';
+import { quran } from './quran';
+import { settings } from './settings';
+import { times } from './times';
+import { timetable } from './timetable';
+
+export const english = (words: MealWords) => ({
+  ...alarms(words),
+  ...calendar(words),
+  ...common,
+  ...dates,
+  ...dateWords,
+  ...devotions,
+  ...methods(words),
+  ...mosque(words),
+  ...places(words),
+  ...quran,
+  ...settings,
+  ...times(words),
+  ...timetable(words),
+});

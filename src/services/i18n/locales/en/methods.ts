@@ -1,0 +1,75 @@
+import type { MethodName } from '../../../core/times/methods';
+import type { MealWords } from '../../mealWord';
+
+const names: Record<MethodName, { name: string; note: string }> = {
+  MWL: { name: 'Muslim World League', note: 'Europe and much of the world' },
+  ISNA: { name: 'ISNA', note: 'United States and Canada' },
+  Egypt: { name: 'Egyptian General Authority', note: 'Egypt and parts of Africa' },
+  UmmAlQura: { name: 'Umm al-Qura', note: 'Isha 90 minutes after Maghrib all year' },
+  Karachi: { name: 'Karachi', note: 'Pakistan, India, Afghanistan and Nepal' },
+  Moonsighting: { name: 'Moonsighting Committee', note: 'Seasonal, with no jump in summer' },
+  DiyanetEurope: {
+    name: 'Diyanet in Europe',
+    note: 'Seasonal, with no jump in summer. Approximate.',
+  },
+  Jafari: { name: 'Jafari', note: 'Shia: Maghrib comes after sunset' },
+  Algeria: { name: 'Algeria', note: 'Follows the Ministry of Religious Affairs' },
+  Bahrain: { name: 'Bahrain', note: 'Follows the Ministry of Islamic Affairs' },
+  Bangladesh: { name: 'Bangladesh', note: 'Follows the Islamic Foundation' },
+  Indonesia: { name: 'Indonesia (Kemenag)', note: 'Follows the Ministry of Religious Affairs' },
+  Tehran: { name: 'Iran (Tehran)', note: 'Shia: Maghrib comes after sunset' },
+  Iraq: { name: 'Iraq', note: 'Follows the Sunni Endowment' },
+  Jordan: { name: 'Jordan and Palestine', note: 'Follows Jordan’s Ministry of Awqaf' },
+  Kuwait: { name: 'Kuwait', note: 'Follows the timetable in common use' },
+  Malaysia: { name: 'Malaysia (JAKIM)', note: 'Follows JAKIM, which publishes by zone' },
+  Morocco: { name: 'Morocco', note: 'Follows the Ministry of Habous' },
+  Oman: { name: 'Oman', note: 'Follows the Ministry of Endowments' },
+  Qatar: { name: 'Qatar', note: 'Follows the Qatar Calendar House' },
+  SaudiArabia: { name: 'Saudi Arabia', note: 'Follows Umm al-Qura, with a later Isha in Ramadan' },
+  Singapore: { name: 'Singapore (MUIS)', note: 'Follows MUIS. Also used for Brunei.' },
+  Tunisia: { name: 'Tunisia', note: 'Follows the National Institute of Meteorology' },
+  Turkey: { name: 'Türkiye (Diyanet)', note: 'Follows Diyanet' },
+  UAE: { name: 'United Arab Emirates', note: 'Follows Awqaf' },
+  Own: { name: 'Own angles', note: 'Set Fajr and Isha yourself' },
+};
+
+export const methods = ({ meal, Meal }: MealWords) => ({
+  methods: names,
+
+  method: {
+    title: 'Calculation method',
+    hint: 'Choose the one whose times match your mosque’s. These are today’s.',
+    noTimetable:
+      'The app has no national timetable for this country, and mosques can differ by half an hour. Compare the times with your mosque’s.',
+    national: 'This is the timetable that most people here follow.',
+    likely: 'Likely here',
+    others: 'Other methods',
+    countries: 'Other countries',
+    all: 'All methods, and imsak',
+    times: (sehri: string, iftar: string) => `${Meal} ends ${sehri} · Iftar ${iftar}`,
+    imsak: 'Imsak',
+    imsakMinutes: 'Minutes before Fajr',
+    imsakNone: (fajr: string) => `${Meal} ends at Fajr, ${fajr}`,
+    imsakAt: (imsak: string, fajr: string) => `${Meal} ends ${imsak} · Fajr ${fajr}`,
+    imsakLess: `End ${meal} one minute later`,
+    imsakMore: `End ${meal} one minute earlier`,
+    imsakReset: 'Use the method’s own imsak',
+    degrees: (angle: number) => `${angle}°`,
+    fajrAngle: 'Fajr angle',
+    ishaAngle: 'Isha angle',
+    ishaMinutes: 'Minutes after Maghrib',
+    ishaByInterval: 'Isha by the clock',
+    ishaByIntervalDetail: 'A fixed time after Maghrib',
+    earlier: (name: string) => `Make ${name} earlier`,
+    later: (name: string) => `Make ${name} later`,
+    offerTitle: 'Your country’s timetable is now in the app',
+    offerTimes: (method: string, sehri: string, iftar: string) =>
+      `${method}: ${meal} ends ${sehri}, iftar ${iftar}`,
+    offerDropsOffsets: 'Switching sets this place’s offsets back to 0.',
+    offerAccept: 'Switch',
+    offerDecline: 'Keep my times',
+    jump: (name: string, from: string, to: string, day: string) =>
+      `${name} jumps from ${from} to ${to} on ${day}. In summer the sky here does not get dark enough for this method, so an estimate takes over. Seasonal methods have no such jump.`,
+    seeSeasonal: 'Compare methods',
+  },
+});

@@ -1,0 +1,28 @@
+import type { moments as english } from '../en/moments';
+
+export const moments: ReturnType<typeof english> = {
+  moments: {
+    iftarNow: 'Saatnya berbuka',
+    nextSehri: 'Batas sahur berikutnya',
+    nightOf: (day, month) => `Malam ${day} ${month}`,
+    isNext: 'Berikutnya',
+    afterMidnight: 'Lewat tengah malam',
+    beforeMidnight: 'Sebelum tengah malam',
+    belongsTo: (day) => `Untuk ${day}`,
+
+    firstFast: 'Kapan Anda mulai puasa?',
+    firstFastWhy: 'Ikuti pengumuman di tempat Anda. Tanggal dan alarm ikut menyesuaikan.',
+
+    eidExpected:
+      'Kalender memperkirakan begitu. Jika hilal tidak terlihat, puasa bertambah sehari.',
+    eidNo: 'Tidak, masih puasa ke-30',
+    saidShort: (year) => `Anda menetapkan Ramadan ${year} selama 29 hari.`,
+    saidLong: (year) => `Anda menetapkan Ramadan ${year} selama 30 hari.`,
+    undo: 'Urungkan',
+
+    friday: 'Jumat',
+    lastTen: 'Sepuluh malam terakhir',
+    lastTenFrom: (day) => `Sepuluh malam terakhir dimulai saat berbuka pada ${day}`,
+    notPhoneClock: 'Waktu ini tidak mengikuti jam ponsel Anda.',
+  },
+};

@@ -1,0 +1,28 @@
+import type { Catalogue } from '../../catalogue';
+import { alarms } from './alarms';
+import { calendar } from './calendar';
+import { common } from './common';
+import { dates } from './dates';
+import { devotions } from './devotions';
+import { methods } from './methods';
+import { mosque } from './mosque';
+import { places } from './places';
+import { quran } from './quran';
+import { settings } from './settings';
+import { times } from './times';
+import { timetable } from './timetable';
+
+export const catalogue: Catalogue = {
+  ...alarms,
+  ...calendar,
+  ...common,
+  ...dates,
+  ...devotions,
+  ...methods,
+  ...mosque,
+  ...places,
+  ...quran,
+  ...settings,
+  ...times,
+  ...timetable,
+};

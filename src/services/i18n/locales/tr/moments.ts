@@ -1,0 +1,27 @@
+import type { moments as english } from '../en/moments';
+
+export const moments: ReturnType<typeof english> = {
+  moments: {
+    iftarNow: 'İftar vakti geldi',
+    nextSehri: 'Sonraki sahur bitişi',
+    nightOf: (day, month) => `${day} ${month} gecesi`,
+    isNext: 'Sıradaki',
+    afterMidnight: 'Gece yarısından sonra',
+    beforeMidnight: 'Gece yarısından önce',
+    belongsTo: (day) => `${day} için`,
+
+    firstFast: 'İlk orucunuz ne zaman?',
+    firstFastWhy: 'Yaşadığınız yerdeki ilana uyun. Tarihler ve alarmlar buna göre değişir.',
+
+    eidExpected: 'Takvime göre bekleniyor. Hilal görülmediyse bir gün daha oruç tutulur.',
+    eidNo: 'Hayır, 30. oruç var',
+    saidShort: (year) => `Ramazan ${year} için 29 gün seçtiniz.`,
+    saidLong: (year) => `Ramazan ${year} için 30 gün seçtiniz.`,
+    undo: 'Geri al',
+
+    friday: 'Cuma',
+    lastTen: 'Son on gece',
+    lastTenFrom: (day) => `Son on gece, ${day} günü iftarla başlar`,
+    notPhoneClock: 'Bu vakitler telefonunuzun saatine göre değil.',
+  },
+};

@@ -1,0 +1,51 @@
+import type { timetable as english } from '../en/timetable';
+
+export const timetable: ReturnType<typeof english> = {
+  timetable: {
+    title: 'Ramazan İmsakiyesi',
+    share: 'İmsakiyeyi paylaş',
+    fast: 'Gün',
+    today: 'Bugün',
+    todayIs: (day) => `Bugün, ${day}`,
+    timeOf: (name, time) => `${name} ${time}`,
+    rowLabel: (number, day, sehri, iftar) =>
+      `${number}. oruç, ${day}. Sahur bitişi ${sehri}. İftar ${iftar}.`,
+    rowLabelWithImsak: (number, day, imsak, fajr, iftar) =>
+      `${number}. oruç, ${day}. Temkinli sahur bitişi ${imsak}. İmsak ${fajr}. İftar ${iftar}.`,
+    estimated: '≈ işareti, güneşin burada olağan açıya ulaşmadığı günlerdeki tahmini gösterir.',
+    moonSighting: 'Yerel hilal gözlemi farklı olabilir.',
+    adjust: 'Ayarla',
+    adjustTitle: 'Hilal gözlemi',
+    adjustIntro: 'Bu tarihler hesapla bulunur. Yaşadığınız yerdeki ilana uyun.',
+    shortRamadan: (year) => `Ramazan ${year}, 29 gün sürüyor`,
+    eidOn: (day) => `Bayram: ${day}`,
+    copied: 'İmsakiye kopyalandı. İstediğiniz sohbete yapıştırın.',
+    shareFailed: 'İmsakiye buradan paylaşılamadı.',
+  },
+
+  share: {
+    heading: (year, place) => `Ramazan ${year} · ${place}`,
+    zone: (zone) => `Saat dilimi: ${zone}`,
+    method: (method) => `Yöntem: ${method}`,
+    offsets: (list) => `Düzeltmeler: ${list}`,
+    offsetNames: {
+      fajr: 'İmsak ve sahur',
+      dhuhr: 'Öğle',
+      asr: 'İkindi',
+      maghrib: 'Akşam ve iftar',
+      isha: 'Yatsı',
+    },
+    row: (number, day, sehri, iftar) => `${number}. gün, ${day}: ${sehri} – ${iftar}`,
+    rowWithImsak: (number, day, imsak, fajr, iftar) =>
+      `${number}. gün, ${day}: ${imsak} (${fajr}) – ${iftar}`,
+    columnsWithImsak: 'Temkinli sahur bitişi (parantez içinde imsak) – İftar',
+    columns: 'Sahur bitişi – İftar',
+  },
+
+  hijriAdjust: {
+    label: 'Hicri tarih düzeltmesi (gün)',
+    begins: (day) => `Ramazan’ın ilk günü: ${day}`,
+    less: 'Ramazan’ı bir gün geç başlat',
+    more: 'Ramazan’ı bir gün erken başlat',
+  },
+};

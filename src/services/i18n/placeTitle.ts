@@ -1,8 +1,0 @@
-import type { Place } from '../storage/records/places';
-import { isolate } from './format';
-import { strings } from './language';
-
-/** A place's name, with the nearest town beside one that is only coordinates. */
-export function placeTitle({ name, near }: Pick<Place, 'name' | 'near'>): string {
-  return near ? strings().location.near(isolate(name), isolate(near)) : isolate(name);
-}

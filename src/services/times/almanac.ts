@@ -1,0 +1,87 @@
+// The one path from what is stored to a place's times and dates.
+import type { HijriOptions } from '../core/calendar/hijri';
+import type { Almanac } from '../core/times/almanac';
+import type { TableDays } from '../core/times/tableDay';
+import { loadSlots } from '../storage/disk';
+import { isInDoubt } from '../storage/health';
+import { mosques, onTableChange, tableRecord } from '../storage/records/mosques';
+import { places } from '../storage/records/places';
+import type { Place } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
+import type { StoredRecord } from '../storage/storedRecord';
+import { tableOwner } from './tableOwner';
+
+export type PlaceAlmanac = Almanac & { site: Place };
+
+/** Every record that an almanac is made from, but for the days of a mosque's table. */
+export const ALMANAC_RECORDS = [settings, places, mosques];
+
+export function activePlace(): Place | undefined {
+  return places.get().find((place) => place.isActive);
+}
+
+export function hijriOptions(): HijriOptions {
+  const { hijriAdjust, shortRamadans, longRamadans, calendar } = settings.get();
+  return { hijriAdjust, shortRamadans, longRamadans, calendar };
+}
+
+/** By calculation alone, whatever table the place has. */
+export function almanacOf(site: Place): PlaceAlmanac {
+  const { asrSchool, highLatRule } = settings.get();
+  const { method, ownAngles, imsak, offsets } = site;
+  return {
+    site,
+    calculation: { method, ownAngles, imsak, offsets, asrSchool, highLatRule },
+    calendar: hijriOptions(),
+  };
+}
+
+function activeTable(): StoredRecord<TableDays> | undefined {
+  const place = activePlace();
+  const owner = place && tableOwner(place);
+  return owner && tableRecord(owner.id);
+}
+
+/** Returns whether the device could be read. No other place's table is read. */
+export async function loadActiveTable(): Promise<boolean> {
+  // The place can change while its table is being read.
+  for (let table; (table = activeTable()) && !table.isLoaded();) {
+    void table.load();
+    if (!(await loadSlots([]))) return false;
+  }
+  return true;
+}
+
+/** Whether calculated times may be standing in for the mosque's, unknown to the user. */
+export function isTableInDoubt(): boolean {
+  const table = activeTable();
+  return table !== undefined && (!table.isLoaded() || isInDoubt(table));
+}
+
+type Made = { sources: unknown[]; table?: StoredRecord<TableDays>; days?: TableDays };
+let last: Made & { almanac?: PlaceAlmanac } = { sources: [] };
+
+/** Undefined until a place is chosen. It is the same object until a record changes. */
+export function activeAlmanac(): PlaceAlmanac | undefined {
+  const sources = ALMANAC_RECORDS.map((record) => record.get());
+  const isSame = sources.every((source, index) => source === last.sources[index]);
+  if (isSame && last.table?.get() === last.days) return last.almanac;
+
+  const place = activePlace();
+  const almanac = place && almanacOf(place);
+  const owner = place && tableOwner(place);
+  const table = activeTable();
+  void table?.load();
+  if (almanac && owner && table)
+    almanac.calculation.table = { name: owner.name, days: table.get() };
+  last = { sources, table, days: table?.get(), almanac };
+  return almanac;
+}
+
+export function onAlmanacChange(listener: () => void): () => void {
+  const stops = [
+    ...ALMANAC_RECORDS.map((record) => record.subscribe(listener)),
+    onTableChange(listener),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
