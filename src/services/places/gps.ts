@@ -9,10 +9,12 @@ import { onVisibilityChange } from '../device/screen/appVisibility';
 import type { PositionProblem } from '../device/sensors/locatorTypes';
 import { formatPoint } from '../i18n/format';
 import { setFields } from '../storage/record';
+import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { whereabouts } from '../storage/records/whereabouts';
 import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
+import { learnNearestTown } from './learnNearestTown';
 import { readPosition } from './readPosition';
 import { activatePlace, findPlace, resetZone, updatePlace } from './savedPlaces';
 import { lookUpName } from './search';
@@ -98,6 +100,11 @@ export function keepPlaceCurrent(): () => void {
     void followPhone();
   };
   catchUp();
-  const stops = [onVisibilityChange((visible) => visible && catchUp()), onReconnect(nameGpsPlace)];
+  void learnNearestTown();
+  const stops = [
+    onVisibilityChange((visible) => visible && catchUp()),
+    onReconnect(nameGpsPlace),
+    places.subscribe(() => void learnNearestTown()),
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,7 +1,6 @@
-import { calendarFor, defaultsFor } from '../core/times/defaultsFor';
-import { mealWordIn } from '../i18n/mealWord';
+import type { TableDays } from '../core/times/tableDay';
 import { setFields } from '../storage/record';
-import { removeTable } from '../storage/records/mosques';
+import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
 import { MAX_PLACES, places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
@@ -10,6 +9,7 @@ import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
 import { newPlace } from './newPlace';
 import type { Spot } from './newPlace';
+import { preselectFor } from './preselections';
 import { surroundingsOfNamed, surroundingsOfPoint } from './surroundings';
 
 export function findPlace(matches: (place: Place) => boolean): Place | undefined {
@@ -29,26 +29,42 @@ export function renamePlace(id: string, name: string): void {
   personalisePlace(id, { name, near: undefined });
 }
 
-/** No other place takes over from the active one: its times would be for somewhere else. */
-export function deletePlace(id: string): void {
-  places.update((all) => all.filter((place) => place.id !== id));
+/** Returns how to put it back. */
+function takeTable(id: string): () => void {
+  const entry = mosques.get()[id];
+  if (!entry) return () => undefined;
+  // A change runs again once its record has been read, so this sees days that are not yet loaded.
+  let days: TableDays = {};
+  tableRecord(id).update((stored) => (days = stored));
   removeTable(id);
+  return () => {
+    tableRecord(id).update(() => days);
+    setFields(mosques, { [id]: entry });
+  };
 }
 
-/** The first place sets what belongs to the person, but for what they have already chosen. */
-function preselectFor(place: Place, previous: Place | undefined): void {
-  const { methodChosen, onboarded, asrSchool, calendar, mealWord } = settings.get();
-  if (methodChosen) return;
-  const isSchoolUntouched = asrSchool === (previous ? defaultsFor(previous).asrSchool : 'standard');
-  const isCalendarUntouched = calendar === (previous ? calendarFor(previous) : 'tabular');
-  const isWordUntouched = mealWord === (previous ? mealWordIn(previous.country) : 'sehri');
-  setFields(settings, {
-    mealWord: isWordUntouched ? mealWordIn(place.country) : mealWord,
-    method: place.method,
-    methodChosen: onboarded,
-    asrSchool: isSchoolUntouched ? defaultsFor(place).asrSchool : asrSchool,
-    calendar: isCalendarUntouched ? calendarFor(place) : calendar,
-  });
+/**
+ * No other place takes over from the active one: its times would be for somewhere else.
+ * Returns how to undo it.
+ */
+export function deletePlace(id: string): () => void {
+  const position = places.get().findIndex((place) => place.id === id);
+  const deleted = places.get()[position];
+  if (!deleted) return () => undefined;
+  const { method, methodChosen, asrSchool, calendar, mealWord } = settings.get();
+  if (deleted.isActive) preselectFor(undefined, deleted);
+  places.update((all) => all.filter((place) => place.id !== id));
+  const restoreTable = takeTable(id);
+
+  return () => {
+    if (findPlace((place) => place.id === id)) return;
+    const isActive = deleted.isActive && !activePlace();
+    const isSucceeded = deleted.source === 'gps' && findPlace(({ source }) => source === 'gps');
+    const place: Place = { ...deleted, isActive, source: isSucceeded ? 'visited' : deleted.source };
+    restoreTable();
+    places.update((all) => [...all.slice(0, position), place, ...all.slice(position)]);
+    if (isActive && !methodChosen) setFields(settings, { method, asrSchool, calendar, mealWord });
+  };
 }
 
 export function activatePlace(chosen: Place): void {

@@ -42,7 +42,7 @@ const COMMON: Record<string, MethodName | undefined> = {
 };
 
 const HANAFI = ['AF', 'BD', 'IN', 'NP', 'PK'];
-const UMM_AL_QURA = ['AE', 'BH', 'KW', 'QA', 'SA'];
+const UMM_AL_QURA = 'AE AL BH EG ET KW KZ MK QA SA SD SY TJ TR UZ YE'.split(' ');
 const LARGE_SHIA_COMMUNITY = ['BH', 'IQ', 'IR'];
 
 /** From here on, summer nights are too light for a fixed angle. */

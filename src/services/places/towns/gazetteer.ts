@@ -69,3 +69,13 @@ export function nearestTown(
   }
   return { ...townAt(table, nearest), km };
 }
+
+/** This close, a point is in the town. */
+export const IN_TOWN_KM = 10;
+const NEAR_KM = 50;
+
+/** The town by which people would say where a point is, if there is one. */
+export function townNear(table: TownTable, site: Point & { country?: string }): Town | undefined {
+  const town = nearestTown(table, site, { country: site.country, closeEnoughKm: IN_TOWN_KM });
+  return town.km < NEAR_KM ? town : undefined;
+}

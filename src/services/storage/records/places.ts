@@ -35,7 +35,7 @@ const methodChoice = {
 const schema = object({
   id: text,
   name: textUpTo(MAX_NAME_LENGTH),
-  /** The nearest town, for as long as the name is only coordinates. */
+  /** The nearest town, for as long as the name is only coordinates. Empty if none is near. */
   near: optional(string()),
   lat: between(-COORDINATE_LIMITS.lat, COORDINATE_LIMITS.lat),
   lon: between(-COORDINATE_LIMITS.lon, COORDINATE_LIMITS.lon),
