@@ -6,7 +6,7 @@ import { RingingSheet } from './src/components/connected/RingingSheet';
 import { ErrorBoundary } from './src/components/plain/ErrorBoundary';
 import { KeyboardProvider } from './src/components/plain/keyboard';
 import { Message } from './src/components/plain/Message';
-import { TapCover } from './src/components/plain/TapCover';
+import { SheetHost } from './src/components/plain/SheetHost';
 import { themedStyles } from './src/components/theme';
 import { laidOut } from './src/components/theme/direction';
 import { useDirection, useLanguage, useStrings } from './src/contexts/language';
@@ -44,10 +44,11 @@ function Content(): ReactElement {
 
   return (
     <View {...laidOut(useDirection(), styles.app)}>
-      <ErrorBoundary>{phase === 'ready' && <Routes />}</ErrorBoundary>
-      {phase === 'unreadable' && hasWords && <Unreadable />}
-      {hasWords && <RingingSheet />}
-      <TapCover />
+      <SheetHost>
+        <ErrorBoundary>{phase === 'ready' && <Routes />}</ErrorBoundary>
+        {phase === 'unreadable' && hasWords && <Unreadable />}
+        {hasWords && <RingingSheet />}
+      </SheetHost>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { use, useSyncExternalStore } from 'react';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { storageHealth } from '../services/storage/health';
 import type { StorageHealth } from '../services/storage/health';
@@ -9,6 +9,8 @@ import type { Settings } from '../services/storage/records/settings';
 import type { StoredRecord } from '../services/storage/storedRecord';
 import { activeAlmanac, activePlace, onAlmanacChange } from '../services/times/almanac';
 import type { PlaceAlmanac } from '../services/times/almanac';
+import { useLoaded } from './useLoaded';
+import type { Loaded } from './useLoaded';
 
 /** Suspends until the record has loaded. `select` must not build a new object. */
 export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T) => Part): Part {
@@ -20,6 +22,14 @@ export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T)
 
 export function useRecord<T>(record: StoredRecord<T>): T {
   return useSelected(record, (value) => value);
+}
+
+/** For a record that is one of many, as a place's table is, and so is read only when shown. */
+export function useLoadedRecord<T>(record: StoredRecord<T>): Loaded<T> {
+  const loaded = useLoaded(useCallback(() => record.load(), [record]));
+  const value = useSyncExternalStore(record.subscribe, record.get);
+  if (record.isLoaded()) return { state: 'ready', value };
+  return loaded.state === 'failed' ? loaded : { state: 'loading' };
 }
 
 export function useField<T, F extends keyof T>(record: StoredRecord<T>, field: F): T[F] {

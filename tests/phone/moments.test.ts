@@ -68,8 +68,9 @@ test('on 10 March the 29-day switch stays with this year, and can be undone late
   const phone = await openAt('03-10 12:00');
   await phone.tap('open-timetable', 'moon-sighting', 'short-ramadan');
   expect(phone.text('short-ramadan')).toContain('Ramadan 1448 has 29 days Eid is on Tue 9 Mar');
+  await phone.tap('sheet-done');
   expect(phone.screen.getByText('Ramadan 1448')).toBeTruthy();
-  await phone.tap('sheet-done', 'back', 'open-timetable', 'moon-sighting', 'short-ramadan');
+  await phone.tap('back', 'open-timetable', 'moon-sighting', 'short-ramadan');
   expect(phone.text('short-ramadan')).toContain('Ramadan 1448 has 29 days Eid is on Wed 10 Mar');
   expect(phone.disk.record('settings').shortRamadans).toEqual([]);
 });

@@ -101,7 +101,7 @@ test('a prostration is marked, a screen reader can show a hidden ayah, and bookm
   expect(phone.text('bookmarks-full')).toContain('5000 bookmarks');
   expect(phone.disk.record('bookmarks')).toHaveLength(5000);
 
-  await phone.tap('next-surah', 'memorise');
+  await phone.tap('sheet-done', 'next-surah', 'memorise');
   expect(phone.has('arabic')).toBe(false);
   const show = phone.screen.getByRole('button', { name: 'Show Al-Qadr 97:1' });
   await phone.tap(show.props.testID);
@@ -143,6 +143,7 @@ describe('listening', () => {
     for (const [cause, interrupt] of Object.entries(interruptions)) {
       await interrupt();
       expect([cause, sounding(phone), phone.has('recitation-problem')]).toEqual([cause, [], false]);
+      if (phone.has('stop-ringing')) await phone.tap('stop-ringing');
       await phone.tap('listen');
       expect(ids(sounding(phone))).toEqual([4]);
     }

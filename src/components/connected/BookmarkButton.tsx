@@ -44,7 +44,7 @@ export function BookmarkButton({
       {isRefused && (
         <Sheet title={t.bookmarks.fullTitle} onClose={() => setIsRefused(false)}>
           <Text testID="bookmarks-full">{t.bookmarks.full(MAX_BOOKMARKS)}</Text>
-          <Button label={t.ok} onPress={() => setIsRefused(false)} />
+          <Button label={t.ok} onPress={() => setIsRefused(false)} testID="sheet-done" />
         </Sheet>
       )}
     </>

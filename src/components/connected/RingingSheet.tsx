@@ -21,7 +21,7 @@ export function RingingSheet(): ReactElement | null {
   };
   return (
     // A half-asleep tap beside the sheet is no proof of being up.
-    <Sheet title={notice.title} onClose={snooze ?? stop}>
+    <Sheet isUrgent title={notice.title} onClose={snooze ?? stop}>
       <Text color="muted">{notice.body}</Text>
       {notice.isMute && <Banner message={t.settings.previewFailed} testID="ring-mute" />}
       {isReminder(notice) && <Button label={t.alarms.open} onPress={open} testID="open-ringing" />}

@@ -20,6 +20,7 @@ export function TapCover(): ReactElement | null {
       collapsable={false}
       onStartShouldSetResponder={() => true}
       style={[styles.cover, edge, { transform }]}
+      testID="tap-cover"
     />
   );
 }

@@ -1,6 +1,7 @@
 // Connects a freshly loaded React Native to a fake phone. Nothing of the app's own is replaced.
 import { audioLibrary } from './FakeAudio';
 import { fileSystem } from './FakeFiles';
+import { installScreen } from './FakeScreen';
 import { installSensors } from './FakeSensors';
 
 const mapValues = (object, change) =>
@@ -20,6 +21,7 @@ export function installDevice(phone) {
   const process = { headlessTasks: new Map(), appStateListeners: new Set() };
   const soundFiles = ['sehri', 'chime', ...(phone.hasRecording ? ['azan_full', 'azan_short'] : [])];
 
+  installScreen(phone);
   // The stack navigator touches a deprecated API, and each new process would say so.
   jest.doMock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
   jest.doMock('expo', () => ({ registerRootComponent: (App) => (process.App = App) }));
