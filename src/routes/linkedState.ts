@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import type { PartialState, NavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { closeSheets } from '../components/plain/openSheets';
 import { parseLink, requestedLink } from '../services/navigation/links';
 import { PAGES, TABS } from './pages';
 
@@ -21,6 +22,7 @@ export function openRequestedLink(): void {
   const { link } = requestedLink.getState();
   if (link === undefined || !navigator.isReady()) return;
   requestedLink.setState({ link: undefined });
+  closeSheets();
   const { page, params } = parseLink(link);
   const payload = isPage(page)
     ? { name: page, params }

@@ -30,7 +30,7 @@ test('a dhikr of one’s own vibrates at its target, counts on, and resets only 
 
   await phone.type('dhikr-name-field', ' My dhikr ');
   await phone.type('dhikr-target-field', '٣٣');
-  await phone.tap('back', 'add-dhikr', 'dhikr-save');
+  await phone.tap('back', 'cancel', 'dhikr-save');
   expect(phone.disk.record('dhikrs')).toMatchObject([{ name: 'My dhikr', target: 33 }]);
 
   await count(phone, 35);

@@ -10,13 +10,13 @@ import { hasHadith } from '../../services/library/hadith/hadith';
 import type { Hadith } from '../../services/library/hadith/hadith';
 import { shareHadith } from '../../services/library/hadith/shareHadith';
 import { Absent } from '../plain/Absent';
-import { Banner } from '../plain/Banner';
 import { Card } from '../plain/Card';
 import { Fact } from '../plain/Fact';
 import { Icon } from '../plain/Icon';
 import { IconButton } from '../plain/IconButton';
 import { Row } from '../plain/Row';
 import { Section } from '../plain/Section';
+import { ShareBanner } from '../plain/ShareBanner';
 import { Unloaded } from '../plain/Unloaded';
 import { ArabicText } from './ArabicText';
 import { BookmarkButton } from './BookmarkButton';
@@ -102,10 +102,7 @@ export function HadithScreen({ title, loaded, children }: Props): ReactElement {
           />
         </>
       }
-      footer={
-        (outcome === 'copied' && <Banner tone="info" message={t.hadith.copied} />) ||
-        (outcome === 'failed' && <Banner message={t.hadith.shareFailed} />)
-      }
+      footer={outcome && outcome !== 'shared' && <ShareBanner outcome={outcome} words={t.hadith} />}
     >
       {children}
       <Reading hadith={hadith} />

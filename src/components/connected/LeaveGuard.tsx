@@ -11,6 +11,8 @@ type Props = {
   isSaved: boolean;
   /** How many pages then close. */
   closes?: number;
+  /** Or the page that it goes back to. */
+  returnsTo?: keyof LinkablePages;
   /** Takes the place of leaving, while the page shows a later step. */
   onStepBack?: () => void;
 };
@@ -20,6 +22,7 @@ export function LeaveGuard({
   isDirty,
   isSaved,
   closes = 1,
+  returnsTo,
   onStepBack,
 }: Props): ReactElement | null {
   const t = useStrings();
@@ -29,8 +32,9 @@ export function LeaveGuard({
     onStepBack ? onStepBack() : setLeaving(data.action),
   );
   useEffect(() => {
-    if (isSaved) navigation.dispatch(StackActions.pop(closes));
-  }, [isSaved, closes, navigation]);
+    if (!isSaved) return;
+    navigation.dispatch(returnsTo ? StackActions.popTo(returnsTo) : StackActions.pop(closes));
+  }, [isSaved, closes, returnsTo, navigation]);
   if (!leaving) return null;
   return (
     <ConfirmSheet

@@ -21,27 +21,39 @@ function problemWith(value: string, schema: Schema<string>): string | undefined 
   }
 }
 
-const TYPING_PAUSE = 400;
+type Edit = {
+  text: string;
+  /** What was saved when the edit began. */
+  before: string;
+  /** What it last knew to be saved. */
+  over: string;
+};
 
-/** Saves itself at each pause, so nothing valid that was typed is lost, however the app ends. */
+/**
+ * Saves itself when the edit ends, and never while it is typed: most of a refused text's first
+ * letters are acceptable. An app that is hidden may be ended, so that saves too, until the edit's
+ * end says otherwise.
+ */
 export function SavedField({ saved, schema, tidy, onSave, ...field }: Props): ReactElement {
-  // A draft gives way when the value is changed from elsewhere, as by a reset.
-  const [typed, setTyped] = useState<{ text: string; over: string }>();
-  const draft = typed && [typed.over, tidy(typed.text)].includes(saved) ? typed.text : undefined;
-  const error = draft === undefined ? undefined : problemWith(tidy(draft), schema);
+  const [latest, setEdit] = useState<Edit>();
+  // An edit gives way when the value is changed from elsewhere, as by a reset.
+  const edit = latest?.over === saved ? latest : undefined;
+  const error = edit && problemWith(tidy(edit.text), schema);
 
   const save = (): void => {
-    if (draft === undefined || error !== undefined || tidy(draft) === saved) return;
-    onSave(tidy(draft));
-    setTyped({ text: draft, over: tidy(draft) });
+    if (!edit) return;
+    const value = error === undefined ? tidy(edit.text) : edit.before;
+    if (value !== saved) onSave(value);
+    setEdit({ ...edit, over: value });
   };
+  const finish = (): void => {
+    save();
+    if (error === undefined) setEdit(undefined);
+  };
+
   const saveNow = useEffectEvent(save);
   useEffect(() => {
-    const timer = setTimeout(() => saveNow(), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [draft]);
-  useEffect(() => {
-    const stop = onVisibilityChange(() => saveNow());
+    const stop = onVisibilityChange((isVisible) => isVisible || saveNow());
     return () => {
       stop();
       saveNow();
@@ -50,13 +62,11 @@ export function SavedField({ saved, schema, tidy, onSave, ...field }: Props): Re
 
   return (
     <TextField
-      value={draft ?? saved}
+      value={edit?.text ?? saved}
       error={error}
-      onChangeText={(text) => setTyped({ text, over: saved })}
-      onBlur={() => {
-        save();
-        if (error === undefined) setTyped(undefined);
-      }}
+      onChangeText={(text) => setEdit({ text, before: edit?.before ?? saved, over: saved })}
+      onBlur={finish}
+      onSubmitEditing={finish}
       returnKeyType="done"
       {...field}
     />

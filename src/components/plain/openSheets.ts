@@ -28,3 +28,8 @@ export function showSheet(sheet: OpenSheet): void {
 export function removeSheet(id: string): void {
   openSheets.setState((open) => open.filter((sheet) => sheet.id !== id), true);
 }
+
+/** For when their page is left. A ringing alarm belongs to none. */
+export function closeSheets(): void {
+  openSheets.getState().forEach(({ isUrgent, onClose }) => isUrgent || onClose());
+}

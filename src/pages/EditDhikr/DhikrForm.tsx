@@ -1,7 +1,8 @@
 import { useFormik } from 'formik';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
+import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { TextField } from '../../components/plain/TextField';
@@ -27,9 +28,6 @@ const schema = object({
   ),
 });
 
-/** What was typed outlives the page, by the dhikr's id. */
-const drafts = new Map<string | undefined, Values>();
-
 type Props = {
   dhikr?: OwnDhikr;
   /** Returns whether it was saved. */
@@ -38,22 +36,21 @@ type Props = {
 
 export function DhikrForm({ dhikr, onSubmit }: Props): ReactElement {
   const t = useStrings();
-  const { id, name = '', arabic = '', target = 33 } = dhikr ?? {};
+  const { name = '', arabic = '', target = 33 } = dhikr ?? {};
   const isSaved = useRef(false);
   const form = useFormik<Values>({
-    initialValues: drafts.get(id) ?? { name, arabic, target: `${target}` },
+    initialValues: { name, arabic, target: `${target}` },
     validationSchema: schema,
-    onSubmit: async (values) => {
+    onSubmit: async (values, { setStatus }) => {
       const typed = parseTarget(values.target);
       // The page stays in view as it closes, and a second Enter must not add a second dhikr.
       if (typed === undefined || isSaved.current) return;
       const words = { name: values.name.trim(), arabic: values.arabic.trim() };
       isSaved.current = onSubmit({ ...words, target: typed });
-      if (isSaved.current) drafts.delete(id);
+      setStatus(isSaved.current);
     },
   });
   const { values } = form;
-  useEffect(() => void drafts.set(id, values), [id, values]);
 
   const submit = (): void => void form.submitForm();
   const field = (key: keyof Values) => ({
@@ -77,6 +74,11 @@ export function DhikrForm({ dhikr, onSubmit }: Props): ReactElement {
         {...field('target')}
       />
       <Button label={t.tasbeeh.save} onPress={submit} testID="dhikr-save" />
+      <LeaveGuard
+        isDirty={form.dirty}
+        isSaved={form.status === true}
+        returnsTo={dhikr ? undefined : 'Tasbeeh'}
+      />
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
@@ -17,12 +16,10 @@ import { DhikrForm } from './DhikrForm';
 
 function Adding(): ReactElement {
   const t = useStrings();
-  const navigation = useNavigation();
   const [isRefused, setIsRefused] = useState(false);
   const add = (fields: DhikrFields): boolean => {
     const isAdded = addDhikr(fields);
     setIsRefused(!isAdded);
-    if (isAdded) navigation.navigate('Tasbeeh', undefined, { pop: true });
     return isAdded;
   };
   return (
@@ -35,11 +32,9 @@ function Adding(): ReactElement {
 
 function Editing({ dhikr }: { dhikr: OwnDhikr }): ReactElement {
   const t = useStrings();
-  const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
   const edit = (fields: DhikrFields): boolean => {
     editDhikr(dhikr.id, fields);
-    navigation.goBack();
     return true;
   };
   return (

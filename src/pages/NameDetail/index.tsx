@@ -30,7 +30,7 @@ function Detail({ name, names, hasRecordings }: Names & { name: DivineName }): R
 
   return (
     <Screen
-      title={t.divineNames.place(number, names.length)}
+      title={t.divineNames.position(number, names.length)}
       titleAction={
         <BookmarkButton
           type="name"

@@ -29,7 +29,7 @@ export function PlayAllBar({ names, state, playback }: Props): ReactElement {
       {name && (
         <Text variant="label" color="accent" centered testID="names-place">
           {t.facts([
-            t.divineNames.place(name.number, names.length),
+            t.divineNames.position(name.number, names.length),
             isArabic ? name.arabic : name.transliteration,
           ])}
         </Text>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { BookmarkButton } from '../../components/connected/BookmarkButton';
 import type { BookmarkControl } from '../../components/connected/BookmarkButton';
-import { Banner } from '../../components/plain/Banner';
 import { IconButton } from '../../components/plain/IconButton';
+import { ShareBanner } from '../../components/plain/ShareBanner';
 import { Text } from '../../components/plain/Text';
 import { space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
@@ -100,8 +100,7 @@ export function AyahRow({
         />
       </View>
       <View style={styles.body}>
-        {outcome === 'copied' && <Banner tone="info" message={t.quran.copied} />}
-        {outcome === 'failed' && <Banner message={t.quran.shareFailed} />}
+        <ShareBanner outcome={outcome} words={t.quran} />
         {cover?.isOn ? (
           <AyahCover
             text={text}

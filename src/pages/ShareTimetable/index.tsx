@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
-import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Note } from '../../components/plain/Section';
+import { ShareBanner } from '../../components/plain/ShareBanner';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
@@ -55,8 +55,7 @@ function ShareAt({ almanac, year }: { almanac: PlaceAlmanac; year: number }): Re
       title={t.shareMonth.title}
       footer={
         <View style={styles.footer}>
-          {outcome === 'saved' && <Banner tone="info" message={t.shareMonth.saved} />}
-          {outcome === 'failed' && <Banner message={t.timetable.shareFailed} />}
+          <ShareBanner outcome={outcome} words={t.timetable} />
           <View style={styles.forms}>
             {FORMS.map((form) => (
               <View key={form} style={styles.form}>

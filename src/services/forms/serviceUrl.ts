@@ -1,5 +1,6 @@
 /** People leave out the scheme, and paste the address with its last slash or search path. */
 export function tidyServiceUrl(typed: string): string {
   const address = typed.trim().replace(/(\/search)?\/*$/, '');
-  return address === '' || address.includes('://') ? address : `https://${address}`;
+  // A bare word, such as the `http` that begins an address, is no host.
+  return /^([\w-]+\.\w|localhost\b)/i.test(address) ? `https://${address}` : address;
 }

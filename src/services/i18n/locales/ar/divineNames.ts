@@ -6,7 +6,7 @@ export const divineNames: typeof english = {
     detail: 'أسماء الله ومعانيها',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
     number: (number) => `${number}`,
-    place: (number, count) => `${number} من ${count}`,
+    position: (number, count) => `${number} من ${count}`,
     play: 'تشغيل',
     playAll: 'تشغيل الكل',
     pause: 'إيقاف مؤقت',

@@ -6,7 +6,7 @@ export const divineNames: typeof english = {
     detail: 'অর্থসহ আল্লাহর নামসমূহ',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
     number: (number) => `${number}`,
-    place: (number, count) => `${count}টির মধ্যে ${number}`,
+    position: (number, count) => `${count}টির মধ্যে ${number}`,
     play: 'শুনুন',
     playAll: 'সব শুনুন',
     pause: 'বিরতি',

@@ -5,7 +5,7 @@ export const divineNames = {
     /** A file of its own, which is read only when the names are shown. */
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
     number: (number: number) => `${number}`,
-    place: (number: number, count: number) => `${number} of ${count}`,
+    position: (number: number, count: number) => `${number} of ${count}`,
     play: 'Play',
     playAll: 'Play all',
     pause: 'Pause',

@@ -6,7 +6,7 @@ export const divineNames: typeof english = {
     detail: '99 nama Allah beserta artinya',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
     number: (number) => `${number}`,
-    place: (number, count) => `${number} dari ${count}`,
+    position: (number, count) => `${number} dari ${count}`,
     play: 'Putar',
     playAll: 'Putar semua',
     pause: 'Jeda',

@@ -6,7 +6,7 @@ export const divineNames: typeof english = {
     detail: 'Allah’ın 99 ismi ve anlamları',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
     number: (number) => `${number}`,
-    place: (number, count) => `${number} / ${count}`,
+    position: (number, count) => `${number} / ${count}`,
     play: 'Dinle',
     playAll: 'Tümünü dinle',
     pause: 'Duraklat',

@@ -6,7 +6,7 @@ export const divineNames: typeof english = {
     detail: 'اللہ کے 99 نام، معنی کے ساتھ',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
     number: (number) => `${number}`,
-    place: (number, count) => `${count} میں سے ${number}`,
+    position: (number, count) => `${count} میں سے ${number}`,
     play: 'سنیں',
     playAll: 'سب سنیں',
     pause: 'وقفہ',

@@ -1,0 +1,25 @@
+import { storedRecords } from '../tests/support/storedRecords';
+import { expect, test } from './support/app';
+
+test.beforeEach(({ app }) => app.open({ stored: storedRecords() }));
+
+test('a rename is kept if the page closes while the field has focus', async ({ app, page }) => {
+  await app.tap('today-place', 'edit-place');
+  await app.get('place-name').fill('Home');
+  await page.reload();
+  await expect(app.get('place-name')).toHaveValue('Home');
+});
+
+test('the search address is saved by Enter, and its error goes with the reset', async ({
+  app,
+  page,
+}) => {
+  await app.tap('open-settings');
+  await app.get('search-url').fill('search.example');
+  await app.get('search-url').press('Enter');
+  await expect(app.get('search-url')).toHaveValue('https://search.example');
+  await app.get('search-url').fill('not an address');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.tap('search-url-reset');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
