@@ -18,6 +18,10 @@ export type Declaration<T> = {
   migrations?: Migration[];
   /** For defaults that the device must be asked for. */
   onFirstUse?(initial: T): T;
+  /** It would be untrue on another device, so a backup leaves it out. */
+  belongsToDevice?: boolean;
+  /** Its numbers are counts, so what two tabs added to them adds up. */
+  counts?: boolean;
 };
 
 export type Condition = 'sound' | 'migrated' | 'damaged' | 'newer';
@@ -25,11 +29,18 @@ export type Decoded<T> = { value: T; condition: Condition };
 
 type ReadText = (key: string) => Promise<string | null>;
 
-export function encode<T>({ version }: Declaration<T>, data: T): string {
-  return JSON.stringify({ format: version, data });
+/** Begins the keys of the storage's own notes, which are no record's and stay on the device. */
+export const DEVICE_KEYS = 'device:';
+
+export function wrap(format: number, data: unknown): string {
+  return JSON.stringify({ format, data });
 }
 
-function unwrap(text: string): { format: number; data: unknown } | undefined {
+export function encode<T>({ version }: Declaration<T>, data: T): string {
+  return wrap(version, data);
+}
+
+export function unwrap(text: string): { format: number; data: unknown } | undefined {
   try {
     const { format, data } = JSON.parse(text) as { format: number; data: unknown };
     return Number.isInteger(format) && format > 0 ? { format, data } : undefined;

@@ -7,8 +7,10 @@ import { decode, encode } from './codec';
 import type { Condition, Declaration } from './codec';
 import { reportUnread, storageHealth } from './health';
 import { dropOldCopies, keptAsideKey } from './keptAside';
+import { newId } from './newId';
 import type { StoredRecord } from './storedRecord';
-import { keepOnClosing, saveWhatWasLeft } from './unsaved';
+import { keepOnClosing, receiptFor, saveWhatWasLeft } from './unsaved';
+import type { Sent } from './unsaved';
 
 export type Slot<T> = {
   declaration: Declaration<T>;
@@ -16,8 +18,8 @@ export type Slot<T> = {
   store: StoreApi<T>;
   /** What the device held when it was last read or written. */
   seen?: { text: string | null; condition: Condition };
-  /** The text of the last write that was begun. */
-  sent?: string;
+  /** The write that is under way. */
+  sent?: Sent;
   /** Applied in memory, and yet to reach the device. */
   changes: ((value: T) => T)[];
 };
@@ -67,7 +69,7 @@ keepOnClosing(() =>
   [...inUse].filter(isDue).flatMap(({ declaration, record, seen, sent }) => {
     if (!seen || seen.condition === 'damaged') return [];
     const text = encode(declaration, record.get());
-    return [{ key: record.key, text, over: [seen.text, sent ?? seen.text] }];
+    return [{ key: record.key, seen: seen.text, sent, text, counts: declaration.counts }];
   }),
 );
 
@@ -75,17 +77,18 @@ async function write(): Promise<void> {
   const due = [...inUse].filter(isDue);
   // Another tab may have written since, and its work must stay.
   await read(due);
+  if (!due.some(isDue)) return;
+  const id = newId();
+  const batch = await receiptFor(id);
   const writes = due.filter(isDue).map((slot) => ({
     slot,
     text: encode(slot.declaration, slot.store.getState()),
     changes: slot.changes.length,
     damagedText: slot.seen?.condition === 'damaged' ? slot.seen.text : null,
   }));
-  if (writes.length === 0) return;
-
-  const batch: Record<string, string> = {};
   for (const { slot, text, damagedText } of writes) {
-    batch[slot.record.key] = slot.sent = text;
+    batch[slot.record.key] = text;
+    slot.sent = { id, text };
     if (damagedText !== null) batch[keptAsideKey(slot.record.key)] = damagedText;
   }
   await keyValueStore.setMany(batch);
@@ -93,6 +96,7 @@ async function write(): Promise<void> {
   for (const { slot, text, changes } of writes) {
     slot.changes.splice(0, changes);
     slot.seen = { text, condition: 'sound' };
+    slot.sent = undefined;
   }
   otherTabs.announceWrite();
   if (writes.some(({ damagedText }) => damagedText !== null)) await dropOldCopies();

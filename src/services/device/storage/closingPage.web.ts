@@ -1,19 +1,36 @@
 // A page that closes takes its unfinished IndexedDB writes with it. localStorage writes at once.
 import type { ClosingPage } from './tabTypes';
 
-const KEY = 'ramadan-prayer-time:unsaved';
+const PREFIX = 'ramadan-prayer-time:unsaved:';
 
 export const closingPage: ClosingPage = {
+  losesWrites: true,
+
   leave(lastWords) {
-    addEventListener('pagehide', () => {
+    let key = '';
+    const keep = (): void => {
       const text = lastWords();
-      if (text !== undefined) localStorage.setItem(KEY, text);
+      if (text !== undefined) localStorage.setItem(key, text);
+    };
+    addEventListener('pagehide', () => {
+      key = `${PREFIX}${Date.now()}-${Math.random()}`;
+      keep();
+      // A field saves itself as the page is hidden, which Chrome says only after this.
+      addEventListener('visibilitychange', keep);
+    });
+    // A page that comes back from the browser's memory makes its own writes.
+    addEventListener('pageshow', () => {
+      removeEventListener('visibilitychange', keep);
+      localStorage.removeItem(key);
     });
   },
 
-  take() {
-    const text = localStorage.getItem(KEY);
-    localStorage.removeItem(KEY);
-    return text;
-  },
+  left: () =>
+    Object.fromEntries(
+      Object.entries<string>(localStorage)
+        .filter(([key]) => key.startsWith(PREFIX))
+        .map(([key, text]) => [key.slice(PREFIX.length), text]),
+    ),
+
+  forget: (id) => localStorage.removeItem(PREFIX + id),
 };

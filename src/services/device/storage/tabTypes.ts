@@ -1,7 +1,11 @@
 export type ClosingPage = {
-  /** Asks for a text as the page closes, and keeps it for the next to `take`. */
+  /** Whether a write that has begun can be lost as the app closes. */
+  losesWrites: boolean;
+  /** Asks for a text as the page closes, and keeps it for the next pages. */
   leave(lastWords: () => string | undefined): void;
-  take(): string | null;
+  /** What closed pages have left, by an id of each. */
+  left(): Record<string, string>;
+  forget(id: string): void;
 };
 
 export type OtherTabs = {

@@ -35,6 +35,7 @@ export const tallies = defineRecord({
   key: 'tallies',
   name: (t) => t.tasbeeh.recordNames.tallies,
   shape: listOf(tallySchema),
+  counts: true,
   version: 1,
 });
 
