@@ -80,6 +80,7 @@ test('where times are an hour apart, an offset moves its own prayer and nothing 
       anyOffsets,
       (site, date, calculation, offsets) => {
         const plain = dayTimes(site, date, calculation);
+        fc.pre(plain.isha.at - plain.maghrib.at > 60 * MINUTE);
         const moved = dayTimes(site, date, { ...calculation, offsets });
         for (const name of NAMES) {
           expect(moved[name]).toEqual({

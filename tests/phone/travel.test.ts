@@ -134,6 +134,28 @@ test.each([
   },
 );
 
+test.each([
+  ['action', 'Uzbekistan'],
+  ['dismiss', 'ISNA'],
+])(
+  'someone who was in Tashkent before its timetable is offered it once: %s',
+  async (answer, method) => {
+    const tashkent = {
+      name: 'Tashkent',
+      lat: 41.3,
+      lon: 69.24,
+      timezone: 'Asia/Tashkent',
+      country: 'UZ',
+    };
+    const phone = await openAt({ ...tashkent, method: 'ISNA', hasOffer: false });
+    await goTo(phone, north(tashkent, -30));
+    expect(phone.text('timetable-offer')).toMatch(/Uzbekistan: sehri ends.*Hanafi Asr/s);
+    await phone.tap(`timetable-offer-${answer}`);
+    await goTo(phone, tashkent);
+    expect([active(phone).method, phone.has('timetable-offer')]).toEqual([method, false]);
+  },
+);
+
 test('imsak moves the countdown and the sehri alarm, and not the Fajr azan', async () => {
   const records = { alarms: [sehri()], bells: { fajr: 'azan' } };
   const phone = await openAt(LAHORE, records, 'search');

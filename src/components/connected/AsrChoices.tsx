@@ -5,6 +5,7 @@ import { ASR_SCHOOLS } from '../../services/core/times/methods';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 import { Choices } from '../plain/Choices';
+import { Note } from '../plain/Section';
 
 export function AsrChoices(): ReactElement {
   const t = useStrings();
@@ -16,6 +17,8 @@ export function AsrChoices(): ReactElement {
       describe={(school) => t.settings.asrSchools[school]}
       value={useSetting('asrSchool')}
       onChange={(asrSchool) => setFields(settings, { asrSchool })}
-    />
+    >
+      <Note>{t.method.asrExplained}</Note>
+    </Choices>
   );
 }

@@ -8,7 +8,7 @@ import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { usePlace } from '../../contexts/records';
 import { useIsDrawn } from '../../contexts/useIsDrawn';
-import { likelyMethods, nationalMethod } from '../../services/core/times/defaultsFor';
+import { likelyMethods, standingOfDefault } from '../../services/core/times/defaultsFor';
 import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/times/methods';
 import type { MethodName } from '../../services/core/times/methods';
 import { isolate } from '../../services/i18n/format';
@@ -33,6 +33,7 @@ export function MethodPage({ placeId }: { placeId: string }): ReactElement {
   if (!place || !atFirst) return <Gone />;
 
   const almanac = almanacOf(place);
+  const standing = standingOfDefault(place);
   const likely = [...new Set([...likelyMethods(place), atFirst])];
   const others = EVERYWHERE.filter((method) => !likely.includes(method));
   const countries = METHOD_NAMES.filter((method) => ![...likely, ...others].includes(method));
@@ -45,7 +46,7 @@ export function MethodPage({ placeId }: { placeId: string }): ReactElement {
       <MosqueRow place={place} />
       <MethodChoices title={t.method.likely} methods={likely} almanac={almanac}>
         {ownAnglesIn(likely)}
-        {!nationalMethod(place) && <Note>{t.method.noTimetable}</Note>}
+        {standing !== 'national' && <Note>{t.method[standing]}</Note>}
       </MethodChoices>
       <Imsak almanac={almanac} />
       <MethodChoices title={t.method.others} methods={others} almanac={almanac}>

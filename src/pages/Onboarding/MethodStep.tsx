@@ -12,7 +12,11 @@ import { Note } from '../../components/plain/Section';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { defaultsFor, likelyMethods, nationalMethod } from '../../services/core/times/defaultsFor';
+import {
+  defaultsFor,
+  likelyMethods,
+  standingOfDefault,
+} from '../../services/core/times/defaultsFor';
 import { STANDARD_METHODS } from '../../services/core/times/methods';
 import { finishOnboarding } from '../../services/places/finishOnboarding';
 import { placeTitle } from '../../services/places/placeTitle';
@@ -43,7 +47,7 @@ export function MethodStep({ almanac }: { almanac: PlaceAlmanac }): ReactElement
         />
       </Card>
       <MethodChoices title={t.method.title} methods={[preselected]} almanac={almanac}>
-        <Note>{nationalMethod(place) ? t.method.national : t.method.noTimetable}</Note>
+        <Note>{t.method[standingOfDefault(place)]}</Note>
       </MethodChoices>
       <AsrChoices />
       <Card>

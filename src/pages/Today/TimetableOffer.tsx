@@ -4,11 +4,13 @@ import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
+import { defaultsFor } from '../../services/core/times/defaultsFor';
 import { answerOffer, learnHeightFor, withNationalMethod } from '../../services/places/placeMethod';
+import { awaitsOffer } from '../../services/places/timetableOffer';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-/** Those who came from release 0.1 keep their times until they say otherwise. */
-export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+/** Those who were here before their country's timetable keep their times until they say otherwise. */
+function Offer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
   const { site } = almanac;
   const { marked } = useTimeFormat(site.timezone);
@@ -21,6 +23,8 @@ export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactEle
     return t.method.offerTimes(t.methods[method].name, marked(sehriEnd), marked(maghrib));
   });
   if (Object.values(site.offsets).some(Boolean)) lines.push(t.method.offerDropsOffsets);
+  if (defaultsFor(site).asrSchool === 'hanafi' && almanac.calculation.asrSchool !== 'hanafi')
+    lines.push(t.method.offerHanafi);
   return (
     <Banner
       tone="info"
@@ -31,4 +35,8 @@ export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactEle
       testID="timetable-offer"
     />
   );
+}
+
+export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactElement | null {
+  return awaitsOffer(almanac.site) ? <Offer almanac={almanac} /> : null;
 }

@@ -1,5 +1,10 @@
 import type { Point } from '../core/basics/geography';
-import { defaultsFor, isShiaMethod } from '../core/times/defaultsFor';
+import {
+  defaultsFor,
+  isShiaMethod,
+  nationalMethod,
+  sharesTimetable,
+} from '../core/times/defaultsFor';
 import type { MethodChoice } from '../core/times/methods';
 import { byPrayer } from '../core/times/prayers';
 import { formatPoint } from '../i18n/format';
@@ -9,6 +14,7 @@ import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { activePlace } from '../times/almanac';
 import type { Surroundings } from './surroundings';
+import { awaitsOffer } from './timetableOffer';
 
 export type Spot = Point & Surroundings & Pick<Place, 'source'> & { name?: string };
 
@@ -23,7 +29,7 @@ function startingMethod(spot: Spot): MethodChoice {
   if (methodChosen && isShiaMethod(method)) return { method };
   // A method that has yet to meet its country's timetable says nothing of what the user prefers.
   const atHome = [activePlace(), ...places.get()].find(
-    (place) => spot.country && place?.country === spot.country && !place.hasOffer,
+    (place) => place && sharesTimetable(place, spot) && !awaitsOffer(place),
   );
   return atHome ? methodChoiceOf(atHome) : { method: defaultsFor(spot).method };
 }
@@ -45,6 +51,7 @@ export function newPlace({
     id: newId(),
     ...(name ? { name } : { name: formatPoint(site), near }),
     offsets: NO_OFFSETS,
+    offered: nationalMethod(site),
     zoneChosen: false,
     isActive: false,
     isPersonal: false,

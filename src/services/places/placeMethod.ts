@@ -1,5 +1,5 @@
 // What a place owns of its times: the method, imsak and offsets.
-import { defaultsFor } from '../core/times/defaultsFor';
+import { defaultsFor, sharesTimetable } from '../core/times/defaultsFor';
 import { METHODS } from '../core/times/methods';
 import type { MethodChoice, MethodName } from '../core/times/methods';
 import type { Prayer } from '../core/times/prayers';
@@ -11,6 +11,7 @@ import { activePlace } from '../times/almanac';
 import { NO_OFFSETS } from './newPlace';
 import { personalisePlace, updatePlace } from './savedPlaces';
 import { surroundingsOfNamed } from './surroundings';
+import { awaitsOffer, offerSettled } from './timetableOffer';
 
 /** A place that was saved by release 0.1 has no height until a method needs it. */
 export async function learnHeightFor(method: MethodName, place: Place): Promise<void> {
@@ -20,7 +21,12 @@ export async function learnHeightFor(method: MethodName, place: Place): Promise<
 }
 
 export function chooseMethod(place: Place, choice: MethodChoice): void {
-  personalisePlace(place.id, { ...choice, hasOffer: false, before: undefined });
+  personalisePlace(place.id, {
+    ...choice,
+    ...offerSettled(place),
+    before: undefined,
+    matched: undefined,
+  });
   setFields(settings, { method: choice.method });
   void learnHeightFor(choice.method, place);
 }
@@ -43,10 +49,11 @@ export function withNationalMethod(place: Place): Place {
 }
 
 /** One answer serves every place in the country. */
-export function answerOffer({ country }: Place, accepts: boolean): void {
-  for (const place of places.get().filter((each) => each.hasOffer && each.country === country)) {
+export function answerOffer(asked: Place, accepts: boolean): void {
+  const alike = places.get().filter((each) => each.id === asked.id || sharesTimetable(each, asked));
+  for (const place of alike.filter(awaitsOffer)) {
     const { method, offsets } = accepts ? withNationalMethod(place) : place;
-    updatePlace(place.id, { method, offsets, hasOffer: false });
+    updatePlace(place.id, { method, offsets, ...offerSettled(place) });
     void learnHeightFor(method, place);
   }
 }

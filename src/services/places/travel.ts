@@ -2,6 +2,7 @@
 import { distanceKm } from '../core/basics/geography';
 import type { Point } from '../core/basics/geography';
 import { mappedZone } from '../core/places/zoneFor';
+import { sharesTimetable } from '../core/times/defaultsFor';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { methodChoiceOf, newPlace } from './newPlace';
@@ -23,7 +24,7 @@ function nearest(candidates: Place[], point: Point, withinKm: number): Place | u
 /** A place that the phone has not been at, or that held nothing of the user's. */
 function arriveAt(spot: Spot, from: Place | undefined, known: Place[]): Place {
   const place = newPlace(spot);
-  const isInCountry = (other: Place): boolean => other.country === spot.country;
+  const isInCountry = (other: Place): boolean => sharesTimetable(other, spot);
   // A zone is chosen where the map is wrong about the side of a border, and it stays wrong nearby.
   const isAlike = (other: Place): boolean =>
     isInCountry(other) || (other.zoneChosen && mappedZone(other) === mappedZone(spot));
@@ -33,7 +34,11 @@ function arriveAt(spot: Spot, from: Place | undefined, known: Place[]): Place {
     SAME_AREA_KM,
   );
   const model = neighbour ?? (from && isInCountry(from) ? from : undefined);
-  if (model) Object.assign(place, methodChoiceOf(model), { hasOffer: model.hasOffer });
+  if (model)
+    Object.assign(place, methodChoiceOf(model), {
+      hasOffer: model.hasOffer,
+      offered: model.offered,
+    });
   if (neighbour) {
     const { offsets, zoneChosen, timezone, country } = neighbour;
     Object.assign(place, { offsets }, zoneChosen && { zoneChosen, timezone, country });

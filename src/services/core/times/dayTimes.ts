@@ -2,10 +2,10 @@ import { DAY, HOUR, MINUTE, toDayNumber } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { zoneOffset } from '../basics/zones';
 import { isUmmAlQuraRamadan } from '../calendar/hijri';
-import { ASR_SHADOW_LENGTHS, imsakOf, methodOf } from './methods';
-import type { HighLatRule, Method } from './methods';
+import { ASR_SHADOW_LENGTHS, imsakOf, methodOf, minutesAt } from './methods';
+import type { HighLatRule, Method, Minutes } from './methods';
 import { EVENING, MORNING } from './sunCrossing';
-import { neighbourOf, sunDay, twilight } from './twilight';
+import { methodTwilight, neighbourOf, sunDay, twilight } from './twilight';
 import type { SunDay, Twilight } from './twilight';
 import type { Calculation, DayTimes, Site } from './types';
 import { withTableDay } from './withTableDay';
@@ -13,7 +13,6 @@ import { withTableDay } from './withTableDay';
 type Morning = Pick<DayTimes, 'sehriEnd' | 'fajr' | 'sunrise'>;
 
 const HORIZON = -0.833;
-const NO_MINUTES = [0, 0, 0, 0, 0, 0] as const;
 
 /** A time nearer noon than this is too far from midnight to meet the next day's or the last. */
 const NEAR_MIDNIGHT = 11 * HOUR;
@@ -33,11 +32,20 @@ function horizonAt({ elevation = 0 }: Site, { highland }: Method): number {
 
 // Below, times are whole minutes since 1970. A margin or an offset stops short of the next time.
 
-function morningOf(day: SunDay, method: Method, calculation: Calculation): Morning {
+function morningOf(
+  day: SunDay,
+  method: Method,
+  minutes: Minutes,
+  calculation: Calculation,
+): Morning {
   const { sun, light } = day;
-  const minutes = method.minutes ?? NO_MINUTES;
-  const rule = method.season ?? calculation.highLatRule;
-  const { exact, estimated } = twilight(day, MORNING, method.fajrAngle, rule);
+  const { exact, estimated } = methodTwilight(
+    day,
+    MORNING,
+    method.fajrAngle,
+    method,
+    calculation.highLatRule,
+  );
 
   const plainSunrise = floor(light.sunrise / MINUTE);
   const plainFajr = min(floor(exact / MINUTE), plainSunrise - 1);
@@ -65,7 +73,7 @@ function ishaAfter(
   dayNumber: number,
 ): Twilight {
   const { ishaAngle, ishaMinutes = 0, ramadanIshaMinutes } = method;
-  if (ishaAngle !== undefined) return twilight(day, EVENING, ishaAngle, method.season ?? rule);
+  if (ishaAngle !== undefined) return methodTwilight(day, EVENING, ishaAngle, method, rule);
   const minutes =
     ramadanIshaMinutes && isUmmAlQuraRamadan(dayNumber) ? ramadanIshaMinutes : ishaMinutes;
   return { exact: maghrib.exact + minutes * MINUTE, estimated: maghrib.estimated };
@@ -75,7 +83,7 @@ function ishaAfter(
 export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation): DayTimes {
   const { asrSchool, highLatRule, offsets } = calculation;
   const method = methodOf(calculation);
-  const minutes = method.minutes ?? NO_MINUTES;
+  const minutes = minutesAt(site, method);
   const dayNumber = toDayNumber(date);
   const day = sunDay(
     meanNoonOn(dayNumber, site),
@@ -85,7 +93,7 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
   );
   const { sun, light } = day;
 
-  const { sehriEnd, fajr, sunrise } = morningOf(day, method, calculation);
+  const { sehriEnd, fajr, sunrise } = morningOf(day, method, minutes, calculation);
   const dusk = method.maghribAngle
     ? twilight(day, EVENING, method.maghribAngle, 'angle')
     : { exact: light.sunset, estimated: sunrise.estimated };
@@ -99,7 +107,7 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
 
   // The next morning can itself be an hour and a half early, by an offset and imsak.
   if ((isha + 90) * MINUTE > sun.noon + NEAR_MIDNIGHT) {
-    const next = morningOf(neighbourOf(day, EVENING), method, calculation);
+    const next = morningOf(neighbourOf(day, EVENING), method, minutes, calculation);
     maghrib = min(maghrib, next.sehriEnd.at / MINUTE - 1);
     isha = min(isha, next.fajr.at / MINUTE);
     night.estimated ||= night.exact > next.fajr.exact;

@@ -2,7 +2,7 @@
 import { DAY, MINUTE } from '../basics/calendarDay';
 import type { Instant } from '../basics/calendarDay';
 import type { Daylight } from './daylight';
-import type { Method } from './methods';
+import type { Season } from './methods';
 import type { SolarDay } from './solarDay';
 import { MORNING } from './sunCrossing';
 import type { Side } from './sunCrossing';
@@ -17,7 +17,9 @@ const FAJR_SLOPES = [28.65, 19.44, 32.74, 48.1, 32.74, 19.44, 28.65];
 const ISHA_SLOPES = [25.6, 2.05, -9.21, 6.14, -9.21, 2.05, 25.6];
 const SEVENTH_FROM_LATITUDE = 55;
 
-const DIYANET_SHARES = { fajr: 0.214, isha: 0.19 };
+function diyanetShare(side: Side, lat: number): number {
+  return side === MORNING ? 0.243 + 0.01 * Math.max(0, 48 - Math.abs(lat)) : 0.19;
+}
 
 function moonsightingMinutes(noon: Instant, lat: number, slopes: number[]): number {
   const years = (noon / DAY - (lat < 0 ? WINTER.south : WINTER.north)) / YEAR_DAYS;
@@ -32,14 +34,14 @@ function moonsightingMinutes(noon: Instant, lat: number, slopes: number[]): numb
 
 /** In milliseconds, before sunrise or after sunset. `isFixed` means that the angle has no say. */
 export function longestTwilight(
-  season: NonNullable<Method['season']>,
+  season: Season,
   { sun, light, lat }: { sun: SolarDay; light: Daylight; lat: number },
   side: Side,
+  angle: number,
 ): { length: number; isFixed: boolean } {
   const night = sun.length - (light.sunset - light.sunrise);
-  if (season === 'diyanet') {
-    return { length: night * DIYANET_SHARES[side === MORNING ? 'fajr' : 'isha'], isFixed: false };
-  }
+  if (season === 'capped') return { length: (night * angle) / 60, isFixed: false };
+  if (season === 'diyanet') return { length: night * diyanetShare(side, lat), isFixed: false };
   const slopes = side === MORNING ? FAJR_SLOPES : ISHA_SLOPES;
   const length = moonsightingMinutes(sun.noon, lat, slopes) * MINUTE;
   const isFixed = Math.abs(lat) >= SEVENTH_FROM_LATITUDE;

@@ -1,9 +1,9 @@
 // When the sun is a given angle below the horizon, and what stands in when it never is.
-import { DAY } from '../basics/calendarDay';
+import { DAY, MINUTE } from '../basics/calendarDay';
 import type { Instant } from '../basics/calendarDay';
 import { daylight } from './daylight';
 import type { Daylight } from './daylight';
-import type { HighLatRule, Method } from './methods';
+import type { HighLatRule, Method, Season } from './methods';
 import { longestTwilight } from './seasonalTwilight';
 import { solarDay } from './solarDay';
 import type { SolarDay } from './solarDay';
@@ -55,7 +55,7 @@ export function twilight(
   day: SunDay,
   side: Side,
   angle: number,
-  rule: HighLatRule | NonNullable<Method['season']>,
+  rule: HighLatRule | Season,
 ): Twilight {
   const { sun, light } = day;
   const edge = side === MORNING ? light.sunrise : light.sunset;
@@ -63,8 +63,8 @@ export function twilight(
   const crossed = sunCrossing(sun, day.lat, -angle, side);
   const own = crossed !== undefined && side * (crossed - edge) > 0 ? crossed : undefined;
 
-  if (rule === 'moonsighting' || rule === 'diyanet') {
-    const { length, isFixed } = longestTwilight(rule, day, side);
+  if (rule === 'moonsighting' || rule === 'diyanet' || rule === 'capped') {
+    const { length, isFixed } = longestTwilight(rule, day, side, angle);
     const isByAngle = !isFixed && own !== undefined && side * (own - edge) < length;
     return { exact: isByAngle ? own : edge + side * length, estimated };
   }
@@ -75,4 +75,21 @@ export function twilight(
   const neighbour = neighbourOf(day, side).light;
   const farEdge = side === MORNING ? neighbour.sunset : neighbour.sunrise;
   return { exact: edge + (farEdge - edge) * nightShare(rule, angle), estimated: true };
+}
+
+/** Fajr or Isha. A method's own rule for light nights comes before the user's. */
+export function methodTwilight(
+  day: SunDay,
+  side: Side,
+  angle: number,
+  { season, lightNights, fajrAngle }: Method,
+  rule: HighLatRule,
+): Twilight {
+  if (!lightNights || sunCrossing(day.sun, day.lat, -fajrAngle, side) !== undefined) {
+    return twilight(day, side, angle, season ?? rule);
+  }
+  const { sunrise, sunset } = day.light;
+  const exact =
+    side === MORNING ? sunrise - lightNights.fajr * MINUTE : sunset + lightNights.isha * MINUTE;
+  return { exact, estimated: day.light.borrowed === 'all' };
 }

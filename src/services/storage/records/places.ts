@@ -1,5 +1,6 @@
-import { boolean, check, number, object, optional, picklist, pipe, string } from 'valibot';
+import { boolean, check, number, object, optional, picklist, pipe, record, string } from 'valibot';
 import type { InferOutput } from 'valibot';
+import { isCalendarDay } from '../../core/basics/calendarDay';
 import { COORDINATE_LIMITS } from '../../core/basics/geography';
 import { isKnownZone } from '../../core/basics/zones';
 import {
@@ -10,7 +11,7 @@ import {
 } from '../../core/times/methods';
 import { byPrayer } from '../../core/times/prayers';
 import { defineRecord } from '../record';
-import { between, listOf, text, textUpTo, wholeBetween } from '../shapes';
+import { between, clockTime, listOf, text, textUpTo, wholeBetween } from '../shapes';
 import { givePlacesTheirMethod, offset } from './placeMigrations';
 
 export const MAX_PLACES = 200;
@@ -54,8 +55,20 @@ const schema = object({
     object(byPrayer(() => offset)),
     byPrayer(() => 0),
   ),
+  /** The offsets that a mosque's table set to 0, which come back when it is removed. */
+  offsetsBeforeTable: optional(object(byPrayer(() => offset))),
+  /** The rows of a mosque's sheet that gave `method`, and the day from which they no longer tell. */
+  matched: optional(
+    object({
+      method: picklist(METHOD_NAMES),
+      rows: record(pipe(string(), check(isCalendarDay)), record(string(), clockTime)),
+      partsOn: pipe(string(), check(isCalendarDay)),
+    }),
+  ),
   /** Its country's timetable has yet to be offered. */
   hasOffer: optional(boolean()),
+  /** The national method that the app had here when the user last settled on one. */
+  offered: optional(picklist(METHOD_NAMES)),
   /** What was in use before a journey changed the method, until the user has been told. */
   before: optional(object(methodChoice)),
 });
