@@ -61,6 +61,23 @@ test('a surah is read, shared and bookmarked, and the place outlives a kill and 
   expect(phone.awake.size).toBe(0);
 });
 
+test.each([
+  ['only opened', 0],
+  ['each read a little', 5],
+])('a long reading outlives six surahs that were %s', async (_case, row) => {
+  const phone = await openLibrary({ at: '3:106' });
+  await phone.tap('open-quran');
+  for (const surah of [1, 5, 6, 7, 8, 9]) {
+    await phone.tap(`surah-${surah}`);
+    await scrollToRow(phone, row);
+    await phone.tap('back');
+  }
+  await phone.tap('back');
+  const earlier = phone.screen.getAllByTestId('earlier-place');
+  expect(earlier).toHaveLength(row === 0 ? 2 : 4);
+  expect(phone.disk.record('reading').at(-1)).toMatchObject({ surah: 3, ayah: 106 });
+});
+
 test('the reading line shares out what is left, anew each day, and only in Ramadan', async () => {
   // Ramadan 1448 runs from 8 February to 9 March. 4:24 begins juz 5, on page 82.
   const phone = await openLibrary({ at: '4:24' }, { now: inLahore('2027-02-12 23:50') });
@@ -116,6 +133,20 @@ describe('listening', () => {
     await phone.testing.act(async () => sounding(phone)[0][event]());
     await phone.wait(0);
   };
+
+  test.each([
+    ['paused', (phone) => phone.tap('listen')],
+    ['failed', (phone) => report(phone, 'fail')],
+  ])('reading on after a recitation has %s moves the position', async (_case, halt) => {
+    const phone = await openLibrary({ at: '2:1', reader });
+    await phone.tap('continue-reading', 'listen-2-3');
+    await report(phone, 'sound');
+    await scrollToRow(phone, 10);
+    expect(phone.disk.record('reading')).toMatchObject([{ surah: 2, ayah: 3 }]);
+    await halt(phone);
+    await scrollToRow(phone, 49);
+    expect(phone.disk.record('reading')).toMatchObject([{ surah: 2, ayah: 49 }]);
+  });
 
   test('loads the next ayah ahead, gives way, and frees every player on leaving', async () => {
     const phone = await openLibrary(

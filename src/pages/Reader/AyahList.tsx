@@ -18,6 +18,7 @@ type Props = {
   isMemorising: boolean;
   cursor: ReadingCursor;
   recited: AyahRef | undefined;
+  isReciting: boolean;
   onListen: (ref: AyahRef) => void;
   onTurn: (surah: number) => void;
 };
@@ -28,7 +29,7 @@ export function AyahList(props: Props): ReactElement {
   const { height } = useWindowDimensions();
   const [shown, setShown] = useState<ReadonlySet<number>>(new Set());
   const recitedAyah = recited?.surah === surah.number ? recited.ayah : undefined;
-  const scrolling = useAyahScrolling(surah, cursor, recitedAyah);
+  const scrolling = useAyahScrolling(surah, cursor, props.isReciting ? recitedAyah : undefined);
 
   const toggleShown = (ayah: number): void => {
     const others = [...shown].filter((other) => other !== ayah);

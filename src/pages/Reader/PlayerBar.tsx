@@ -38,8 +38,7 @@ export function PlayerBar({ outline, cursor, recitation }: Props): ReactElement 
   const isLarge = useLargeText();
   const reciter = t.recitation.reciters[useField(reader, 'reciter')];
   const [isChoosing, setIsChoosing] = useState(false);
-  const { state, ayah, repeat } = recitation;
-  const isOn = state.phase === 'playing' || state.phase === 'loading';
+  const { state, ayah, repeat, isUnderWay: isOn } = recitation;
 
   const action = isOn ? t.recitation.pause : ayah ? t.recitation.resume : t.recitation.listen;
   const press = isOn

@@ -71,6 +71,7 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
           isMemorising={hidesAyat}
           cursor={cursor}
           recited={recitation.ayah}
+          isReciting={recitation.isUnderWay}
           onListen={recitation.start}
           onTurn={turnTo}
         />

@@ -13,6 +13,8 @@ export type Recitation = {
   state: PlaybackState<Recited>;
   /** The ayah being recited, or at which the recitation halted. */
   ayah: AyahRef | undefined;
+  /** False once it is paused or has failed, and the user reads on alone. */
+  isUnderWay: boolean;
   repeat: Repeat;
   setRepeat(repeat: Repeat): void;
   start(ref: AyahRef): void;
@@ -53,6 +55,7 @@ export function useRecitation(outline: Outline, cursor: ReadingCursor): Recitati
   return {
     state,
     ayah: id === undefined ? undefined : refOf(outline, id),
+    isUnderWay: state.phase === 'playing' || state.phase === 'loading',
     repeat,
     setRepeat: (chosen) => showRepeat((latestRepeat.current = chosen)),
     start,

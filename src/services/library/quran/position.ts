@@ -8,7 +8,7 @@ import type { Position } from '../../storage/records/reading';
 import { activePlace } from '../../times/almanac';
 import { phoneZone, usableZone } from '../../times/phoneZone';
 
-const MAX_POSITIONS = 3;
+const MAX_POSITIONS = 5;
 /** Opening the Quran this close to a kept position goes on from it. */
 const NEARBY_PAGES = 1;
 
@@ -27,6 +27,22 @@ export function dayBeganAt(outline: Outline, position: Position, today: Calendar
   return position.day === today ? position.dayBeganAt : idOf(outline, position);
 }
 
+function beganAt(outline: Outline, position: AyahRef & { beganAt?: number }): number {
+  return position.beganAt ?? idOf(outline, { surah: position.surah, ayah: 1 });
+}
+
+/** The two latest stay. Of the rest, a surah that was only opened goes, and then the shortest. */
+function worthKeeping(outline: Outline, positions: Position[]): Position[] {
+  const ayatRead = (position: Position): number =>
+    Math.max(position.ayah - 1, Math.abs(idOf(outline, position) - beganAt(outline, position)));
+  const longest = positions
+    .slice(2)
+    .filter((position) => ayatRead(position) > 0)
+    .sort((a, b) => ayatRead(b) - ayatRead(a))
+    .slice(0, MAX_POSITIONS - 2);
+  return positions.filter((position, index) => index < 2 || longest.includes(position));
+}
+
 function keep(
   outline: Outline,
   ref: AyahRef,
@@ -43,14 +59,15 @@ function keep(
       updatedAt,
       day,
       dayBeganAt: moved ? dayBeganAt(outline, moved, day) : idOf(outline, ref),
+      beganAt: beganAt(outline, moved ?? ref),
     };
-    return [position, ...positions.filter((other) => other !== moved)].slice(0, MAX_POSITIONS);
+    return worthKeeping(outline, [position, ...positions.filter((other) => other !== moved)]);
   });
 }
 
 /** Reading starts here. The position that is left stays among the recent ones. */
 export function startReading(outline: Outline, ref: AyahRef): void {
-  const pageOf = (ref: AyahRef): number => partOf(outline.pageStarts, idOf(outline, ref));
+  const pageOf = (at: AyahRef): number => partOf(outline.pageStarts, idOf(outline, at));
   keep(outline, ref, (position) => Math.abs(pageOf(position) - pageOf(ref)) <= NEARBY_PAGES);
 }
 

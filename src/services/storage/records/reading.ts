@@ -1,4 +1,4 @@
-import { object } from 'valibot';
+import { object, optional } from 'valibot';
 import type { InferOutput } from 'valibot';
 import { AYAH_COUNT, SURAH_COUNT } from '../../core/quran/quranOutline';
 import { defineRecord } from '../record';
@@ -11,6 +11,8 @@ const schema = object({
   /** The day on which it last moved, and the id of the ayah at which it began that day. */
   day: text,
   dayBeganAt: wholeBetween(1, AYAH_COUNT),
+  /** The id of the ayah from which this reading has come. Without it, its surah's first. */
+  beganAt: optional(wholeBetween(1, AYAH_COUNT)),
 });
 
 export type Position = InferOutput<typeof schema>;
