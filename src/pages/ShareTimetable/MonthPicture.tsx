@@ -12,6 +12,7 @@ import { withDigits } from '../../services/i18n/digits';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { monthNotes, sourceLine } from '../../services/mosque/tableText';
+import { outsideName } from '../../services/places/placeTitle';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<View> };
@@ -57,7 +58,7 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
     <View ref={ref} collapsable={false} style={styles.sheet} testID="month-picture">
       <View style={styles.sky}>
         <Print style={[styles.title]}>{t.today.ramadanOf(ramadan.year)}</Print>
-        <Print style={[styles.place]}>{isolate(site.name)}</Print>
+        <Print style={[styles.place]}>{isolate(outsideName(site))}</Print>
         <Print style={[styles.source]}>{sourceLine(calculation, fasts)}</Print>
       </View>
       <View style={[styles.row, styles.headings]}>

@@ -6,6 +6,7 @@ import { dayTimes } from '../core/times/dayTimes';
 import { withDigits } from '../i18n/digits';
 import { strings } from '../i18n/language';
 import { monthNotes, sourceLine } from '../mosque/tableText';
+import { outsideName } from '../places/placeTitle';
 import type { PlaceAlmanac } from '../times/almanac';
 
 export const SEHRI_ALERT_MINUTES = 30;
@@ -23,7 +24,7 @@ export function fastCalendar(
     const { number, times } = fast;
     const id = (kind: string): string => `${kind}-${ramadan.year}-${number}@ramadan-prayer-time`;
     const notes = [sourceLine(calculation, [fast]), ...monthNotes(calculation, [fast])];
-    const shared = { place: site.name, notes: notes.map((note) => withDigits(note)) };
+    const shared = { place: outsideName(site), notes: notes.map((note) => withDigits(note)) };
     return [
       {
         ...shared,
@@ -48,5 +49,5 @@ export function fastCalendar(
     const withdrawn = eventsOf({ number: LONGEST_RAMADAN, date: ramadan.eid, times });
     events.push(...withdrawn.map((event) => ({ ...event, alertMinutesBefore: undefined })));
   }
-  return calendarFile(withDigits(t.share.heading(ramadan.year, site.name)), events, now);
+  return calendarFile(withDigits(t.share.heading(ramadan.year, outsideName(site))), events, now);
 }

@@ -8,6 +8,7 @@ import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } fr
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
 import { monthNotes, sourceLine } from '../mosque/tableText';
+import { outsideName } from '../places/placeTitle';
 import type { PlaceAlmanac } from '../times/almanac';
 
 /** One short line a fast and no columns, because chats wrap lines and use proportional type. */
@@ -36,7 +37,7 @@ export function timetableText(
   });
 
   const lines = [
-    t.share.heading(ramadan.year, isolate(site.name)),
+    t.share.heading(ramadan.year, isolate(outsideName(site))),
     t.share.zone(formatZoneName(site.timezone)),
     sourceLine(calculation, fasts),
     ...present(offsets.length > 0 && t.share.offsets(t.list(offsets))),
