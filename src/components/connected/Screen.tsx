@@ -8,6 +8,7 @@ import { FormScrollView } from '../plain/keyboard';
 import { Text } from '../plain/Text';
 import { MAX_CONTENT_WIDTH, space, themedStyles } from '../theme';
 import { DamageBanner, SaveFailedBanner } from './StorageBanners';
+import { UndoBanner } from './UndoBanner';
 
 type Props = {
   /** Gives the page a bar with a way back. */
@@ -75,6 +76,7 @@ export function Screen({
         )}
         <View style={styles.pinned}>
           <SaveFailedBanner />
+          <UndoBanner />
         </View>
         {footer && <View style={[styles.pinned, styles.footer]}>{footer}</View>}
       </View>

@@ -11,6 +11,8 @@ type Props = {
   tone?: 'warning' | 'info';
   title?: string;
   message: string;
+  /** For a message that quotes what may be a paragraph. */
+  maxLines?: number;
   action?: Action;
   /** The other answer, where the banner asks something. */
   dismiss?: Action;
@@ -21,6 +23,7 @@ export function Banner({
   tone = 'warning',
   title,
   message,
+  maxLines,
   action,
   dismiss,
   testID,
@@ -56,7 +59,9 @@ export function Banner({
       )}
       <View style={styles.texts}>
         {title !== undefined && <Text variant="strong">{title}</Text>}
-        <Text variant="caption">{message}</Text>
+        <Text variant="caption" numberOfLines={maxLines}>
+          {message}
+        </Text>
         {action && (
           <View style={styles.actions}>
             {button('action', action)}

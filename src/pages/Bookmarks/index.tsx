@@ -43,8 +43,9 @@ export function BookmarksPage(): ReactElement {
         latest && (
           <Banner
             tone="info"
-            message={t.bookmarks.removed(latest.title)}
-            action={{ label: t.bookmarks.undo, onPress: undo }}
+            message={t.removed(latest.title)}
+            maxLines={2}
+            action={{ label: t.undo, onPress: undo }}
             testID="bookmark-removed"
           />
         )

@@ -10,17 +10,28 @@ import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { Row } from '../../components/plain/Row';
 import { SavedField } from '../../components/plain/SavedField';
 import { useStrings } from '../../contexts/language';
-import { usePlace } from '../../contexts/records';
+import { usePlace, useSelected } from '../../contexts/records';
+import { offerUndo } from '../../contexts/undoOffer';
 import { oneLine } from '../../services/core/basics/plainText';
 import { placeNameSchema } from '../../services/forms/nameRules';
 import { formatPoint, isolate, leftToRight } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
 import { deletePlace, renamePlace } from '../../services/places/savedPlaces';
+import { mosques } from '../../services/storage/records/mosques';
 
 export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
   const t = useStrings();
   const place = usePlace(placeId);
+  const table = useSelected(mosques, (names) => names[placeId]);
   const [isConfirming, setIsConfirming] = useState(false);
   if (!place) return <Gone />;
+
+  const losses = present(
+    place.isActive && t.location.deleteActiveBody,
+    table && t.deletesTable(isolate(table)),
+  );
+  const remove = (): void =>
+    offerUndo({ message: t.removed(isolate(place.name)), undo: deletePlace(place.id) });
 
   return (
     <Screen title={t.location.editTitle} body="form">
@@ -51,9 +62,9 @@ export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
       {isConfirming && (
         <ConfirmSheet
           title={t.location.deleteTitle(isolate(place.name))}
-          message={place.isActive ? t.location.deleteActiveBody : t.location.deleteBody}
+          message={losses.join(' ') || t.location.deleteBody}
           confirmLabel={t.location.deleteConfirm}
-          onConfirm={() => deletePlace(place.id)}
+          onConfirm={remove}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -10,6 +10,9 @@ export const common: typeof english = {
   stop: 'إيقاف',
   tryAgain: 'أعد المحاولة',
   next: 'التالي',
+  removed: (name) => `تمت الإزالة: ${name}`,
+  undo: 'تراجع',
+  deletesTable: (name) => `سيُحذف معه جدول المسجد: ${name}.`,
   leave: {
     title: 'الخروج دون حفظ؟',
     body: 'سيضيع ما أدخلته هنا.',

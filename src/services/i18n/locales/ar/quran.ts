@@ -15,8 +15,6 @@ export const quran: typeof english = {
     recordName: 'المحفوظات',
     add: (name) => `إضافة ${name} إلى المحفوظات`,
     remove: (name) => `إزالة ${name} من المحفوظات`,
-    removed: (name) => `تمت الإزالة: ${name}`,
-    undo: 'تراجع',
     kinds: { ayah: 'آية', hadith: 'حديث', dua: 'دعاء', name: 'من أسماء الله' },
     absent: 'غير متاح في هذا الإصدار',
     emptyTitle: 'لا محفوظات بعد',

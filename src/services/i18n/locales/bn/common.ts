@@ -9,6 +9,9 @@ export const common: typeof english = {
   stop: 'থামান',
   tryAgain: 'আবার চেষ্টা করুন',
   next: 'পরবর্তী',
+  removed: (name) => `সরানো হয়েছে: ${name}`,
+  undo: 'ফিরিয়ে আনুন',
+  deletesTable: (name) => `এর সঙ্গে মসজিদের সময়সূচি, ${name}, মুছে যাবে।`,
   leave: {
     title: 'সেভ না করেই বের হবেন?',
     body: 'এখানে যা লিখেছেন তা হারিয়ে যাবে।',

@@ -14,8 +14,6 @@ export const quran: typeof english = {
     recordName: 'বুকমার্ক',
     add: (name) => `${name} বুকমার্ক করুন`,
     remove: (name) => `${name} থেকে বুকমার্ক সরান`,
-    removed: (name) => `সরানো হয়েছে: ${name}`,
-    undo: 'ফিরিয়ে আনুন',
     kinds: { ayah: 'আয়াত', hadith: 'হাদিস', dua: 'দোয়া', name: 'আল্লাহর নাম' },
     absent: 'অ্যাপের এই সংস্করণে নেই',
     emptyTitle: 'এখনো কোনো বুকমার্ক নেই',

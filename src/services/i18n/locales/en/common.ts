@@ -9,6 +9,9 @@ export const common = {
   stop: 'Stop',
   tryAgain: 'Try again',
   next: 'Next',
+  removed: (name: string) => `Removed: ${name}`,
+  undo: 'Undo',
+  deletesTable: (name: string) => `Its mosque timetable, ${name}, is deleted with it.`,
   leave: {
     title: 'Leave without saving?',
     body: 'What you entered here will be lost.',

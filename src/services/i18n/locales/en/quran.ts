@@ -14,8 +14,6 @@ export const quran = {
     recordName: 'bookmarks',
     add: (name: string) => `Bookmark ${name}`,
     remove: (name: string) => `Remove the bookmark from ${name}`,
-    removed: (name: string) => `Removed: ${name}`,
-    undo: 'Undo',
     kinds: { ayah: 'Ayah', hadith: 'Hadith', dua: 'Dua', name: 'Name of Allah' },
     absent: 'Not in this version of the app',
     emptyTitle: 'No bookmarks yet',

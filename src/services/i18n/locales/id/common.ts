@@ -9,6 +9,9 @@ export const common: typeof english = {
   stop: 'Hentikan',
   tryAgain: 'Coba lagi',
   next: 'Lanjut',
+  removed: (name) => `Dihapus: ${name}`,
+  undo: 'Urungkan',
+  deletesTable: (name) => `Jadwal masjidnya, ${name}, ikut dihapus.`,
   leave: {
     title: 'Keluar tanpa menyimpan?',
     body: 'Yang Anda masukkan di sini akan hilang.',

@@ -15,8 +15,6 @@ export const quran: typeof english = {
     recordName: 'penanda',
     add: (name) => `Tandai ${name}`,
     remove: (name) => `Hapus penanda ${name}`,
-    removed: (name) => `Dihapus: ${name}`,
-    undo: 'Urungkan',
     kinds: { ayah: 'Ayat', hadith: 'Hadis', dua: 'Doa', name: 'Asma Allah' },
     absent: 'Tidak ada di versi aplikasi ini',
     emptyTitle: 'Belum ada penanda',

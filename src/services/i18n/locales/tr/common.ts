@@ -9,6 +9,9 @@ export const common: typeof english = {
   stop: 'Durdur',
   tryAgain: 'Tekrar dene',
   next: 'İleri',
+  removed: (name) => `Kaldırıldı: ${name}`,
+  undo: 'Geri al',
+  deletesTable: (name) => `Cami takvimi (${name}) de onunla birlikte silinir.`,
   leave: {
     title: 'Kaydetmeden çıkılsın mı?',
     body: 'Buraya girdikleriniz kaybolacak.',

@@ -14,8 +14,6 @@ export const quran: typeof english = {
     recordName: 'yer imleri',
     add: (name) => `Yer imi ekle: ${name}`,
     remove: (name) => `Yer imini kaldır: ${name}`,
-    removed: (name) => `Kaldırıldı: ${name}`,
-    undo: 'Geri al',
     kinds: { ayah: 'Ayet', hadith: 'Hadis', dua: 'Dua', name: 'Allah’ın ismi' },
     absent: 'Uygulamanın bu sürümünde yok',
     emptyTitle: 'Henüz yer imi yok',

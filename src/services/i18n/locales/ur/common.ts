@@ -9,6 +9,9 @@ export const common: typeof english = {
   stop: 'روکیں',
   tryAgain: 'پھر کوشش کریں',
   next: 'آگے',
+  removed: (name) => `ہٹا دیا: ${name}`,
+  undo: 'واپس لیں',
+  deletesTable: (name) => `اس کے ساتھ مسجد کا نقشۂ اوقات، ${name}، بھی حذف ہو جائے گا۔`,
   leave: {
     title: 'محفوظ کیے بغیر چھوڑ دیں؟',
     body: 'آپ نے یہاں جو لکھا ہے وہ ضائع ہو جائے گا۔',

@@ -15,8 +15,6 @@ export const quran: typeof english = {
     recordName: 'بک مارکس',
     add: (name) => `${name} کو بک مارک کریں`,
     remove: (name) => `${name} سے بک مارک ہٹائیں`,
-    removed: (name) => `ہٹا دیا: ${name}`,
-    undo: 'واپس لیں',
     kinds: { ayah: 'آیت', hadith: 'حدیث', dua: 'دعا', name: 'اللہ کا نام' },
     absent: 'ایپ کے اس ورژن میں نہیں',
     emptyTitle: 'ابھی کوئی بک مارک نہیں',
