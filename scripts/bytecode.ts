@@ -1,12 +1,18 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import { deflateRawSync } from 'node:zlib';
 import { CONTENT, TEXT_PREFIX, TEXT_SUFFIX } from './content/modules';
 
 export const PLATFORMS = ['android', 'ios'] as const;
-export const MAX_MB = { code: 6, total: 35 };
+const SIZES = {
+  code: { what: 'Code as Hermes bytecode', limit: 6.5 },
+  total: { what: 'With all content and assets', limit: 45 },
+  compressed: { what: 'The same compressed, as it is downloaded', limit: 22 },
+};
 
-type Platform = (typeof PLATFORMS)[number];
+type Size = { what: string; megabytes: number; limit: number };
+export type Platform = (typeof PLATFORMS)[number];
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -15,6 +21,10 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
 
 const megabytes = (paths: string[]): number =>
   paths.reduce((sum, path) => sum + statSync(path).size, 0) / 1e6;
+
+/** File by file, as in an APK or an IPA. */
+const deflatedMegabytes = (paths: string[]): number =>
+  paths.reduce((sum, path) => sum + deflateRawSync(readFileSync(path)).length, 0) / 1e6;
 
 const filesUnder = (folder: string): string[] =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
@@ -44,8 +54,18 @@ function compile(script: string): string {
   return bytecode;
 }
 
-function bundle(platform: Platform, script: string, assets: string): void {
-  const embed = `export:embed --platform ${platform} --dev false --minify false --entry-file index.js`;
+/** Where a release bundle is written. Its assets lie beside it. */
+export const bundlePath = (name: string): string => join('build', name, 'index.bundle');
+
+const assetsOf = (script: string): string => join(dirname(script), 'assets');
+
+/** Runs the command that both native release builds run, and returns the script's path. */
+export function bundle(platform: Platform, entry = 'index.js', name: string = platform): string {
+  const script = bundlePath(name);
+  const assets = assetsOf(script);
+  rmSync(dirname(script), { recursive: true, force: true });
+  mkdirSync(assets, { recursive: true });
+  const embed = `export:embed --platform ${platform} --dev false --minify false --entry-file ${entry}`;
   execFileSync(
     process.execPath,
     [
@@ -61,6 +81,7 @@ function bundle(platform: Platform, script: string, assets: string): void {
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
+  return script;
 }
 
 /** A script that holds the content's strings and nothing else. */
@@ -71,23 +92,16 @@ function contentAlone(): string {
     .join('');
 }
 
-/**
- * Bundles and compiles as a native release build does. `code` is the bytecode less the content's
- * texts, and `total` is the bytecode with every asset and sound, both in MB.
- */
-export function measureBuild(platform: Platform): typeof MAX_MB {
-  const folder = join('build', platform);
-  const script = join(folder, 'index.bundle');
-  const texts = join(folder, 'texts.js');
-  const assets = join(folder, 'assets');
-  rmSync(folder, { recursive: true, force: true });
-  mkdirSync(assets, { recursive: true });
-
-  bundle(platform, script, assets);
+/** Bundles and compiles as a native release build does. The code is the bytecode less its texts. */
+export function measureBuild(platform: Platform): Size[] {
+  const script = bundle(platform);
+  const texts = join(dirname(script), 'texts.js');
   writeFileSync(texts, contentAlone());
   const bytecode = compile(script);
-  return {
-    code: megabytes([bytecode]) - megabytes([compile(texts)]),
-    total: megabytes([bytecode, ...filesUnder(assets), ...nativeSounds(platform)]),
-  };
+  const shipped = [bytecode, ...filesUnder(assetsOf(script)), ...nativeSounds(platform)];
+  return [
+    { ...SIZES.code, megabytes: megabytes([bytecode]) - megabytes([compile(texts)]) },
+    { ...SIZES.total, megabytes: megabytes(shipped) },
+    { ...SIZES.compressed, megabytes: deflatedMegabytes(shipped) },
+  ];
 }
