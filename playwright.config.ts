@@ -9,8 +9,9 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
-  // A flow that passes only on its second try is still listed, as flaky.
+  // A second try only tells a flaky flow from a broken one. Both fail the run.
   retries: process.env.CI ? 1 : 0,
+  failOnFlakyTests: true,
   reporter: 'dot',
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -19,7 +20,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Asia/Karachi',
-    // Each test has a new profile, and would store the whole build again. offline.spec.ts allows it.
+    // Each test has a new profile, and would store the whole build again. Tests of it allow it.
     serviceWorkers: 'block',
     permissions: ['notifications'],
     baseURL: `http://127.0.0.1:${port}/`,

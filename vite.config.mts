@@ -5,11 +5,13 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-const empty = fileURLToPath(new URL('web/empty.ts', import.meta.url));
+const fromRoot = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+const empty = fromRoot('web/empty.ts');
 
 const offline = VitePWA({
-  // An update waits until every tab of the old release is closed.
-  registerType: 'prompt',
+  strategies: 'injectManifest',
+  srcDir: fromRoot('web/worker'),
+  filename: 'sw.ts',
   injectRegister: 'inline',
   includeManifestIcons: false,
   manifest: {
@@ -24,15 +26,11 @@ const offline = VitePWA({
       { src: 'icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
     ],
   },
-  workbox: {
+  injectManifest: {
     globPatterns: ['**/*'],
     globIgnores: ['manifest.webmanifest'],
     maximumFileSizeToCacheInBytes: 35e6,
-    // The first visit then loads its content from the store too, should the network go.
-    clientsClaim: true,
-    // Pages are linked by query, and no other address of the site is the app's.
-    ignoreURLParametersMatching: [/./],
-    navigateFallback: null,
+    rollupFormat: 'iife',
   },
 });
 
@@ -45,7 +43,15 @@ const OPENING = {
   screens: /src\//,
 };
 
+/** A part of the Quran that is named for a language's code. */
+const TRANSLATION = /content[\\/]quran[\\/]([a-z]{2})-\d/;
+
 const output = {
+  // The service worker tells a translation's files by their folder.
+  chunkFileNames({ facadeModuleId }: { facadeModuleId?: string | null }): string {
+    const code = facadeModuleId?.match(TRANSLATION)?.[1];
+    return `${code ? `translations/${code}` : 'assets'}/[name]-[hash].js`;
+  },
   codeSplitting: {
     groups: Object.entries(OPENING).map(([name, test]) => ({
       name,

@@ -1,6 +1,6 @@
 import { serve } from '../tests/support/loopback';
 import { expect, test } from './support/app';
-import { startSite, stored } from './support/site';
+import { reopenAsNext, startSite, stored, update } from './support/site';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -42,7 +42,6 @@ test('it can be installed, and requests to other hosts pass by its worker', asyn
 test('an update leaves a page in use alone, and opens once that is closed', async ({
   app,
   page,
-  context,
 }) => {
   const site = await startSite();
   await page.goto(site.url);
@@ -50,24 +49,11 @@ test('an update leaves a page in use alone, and opens once that is closed', asyn
   await app.tap('choose-city');
   await app.get('place-search').fill('half a wo');
 
-  site.rewrite = (path, body) => {
-    if (path === 'sw.js') return String(body).replace(/("index\.html",revision:")/, '$1next');
-    return path === 'index.html' ? String(body).replace('<head>', '<head data-next>') : body;
-  };
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-    .toBe('installed');
+  site.isNext = true;
+  expect(await update(page)).toBe('installed');
   await site.stop();
   await expect(app.get('place-search')).toHaveValue('half a wo');
   await expect(page.locator('head[data-next]')).toHaveCount(0);
 
-  await page.goto('about:blank');
-  await expect(async () => {
-    const next = await context.newPage();
-    await next.goto(site.url);
-    const count = await next.locator('head[data-next]').count();
-    await next.close();
-    expect(count).toBe(1);
-  }).toPass({ timeout: 20_000 });
+  await reopenAsNext(page, site.url);
 });

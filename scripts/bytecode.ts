@@ -59,6 +59,12 @@ export const bundlePath = (name: string): string => join('build', name, 'index.b
 
 const assetsOf = (script: string): string => join(dirname(script), 'assets');
 
+/** Every file that a build holds beside its code. */
+export const shippedWith = (platform: Platform, script: string): string[] => [
+  ...filesUnder(assetsOf(script)),
+  ...nativeSounds(platform),
+];
+
 /** Runs the command that both native release builds run, and returns the script's path. */
 export function bundle(platform: Platform, entry = 'index.js', name: string = platform): string {
   const script = bundlePath(name);
@@ -98,7 +104,7 @@ export function measureBuild(platform: Platform): Size[] {
   const texts = join(dirname(script), 'texts.js');
   writeFileSync(texts, contentAlone());
   const bytecode = compile(script);
-  const shipped = [bytecode, ...filesUnder(assetsOf(script)), ...nativeSounds(platform)];
+  const shipped = [bytecode, ...shippedWith(platform, script)];
   return [
     { ...SIZES.code, megabytes: megabytes([bytecode]) - megabytes([compile(texts)]) },
     { ...SIZES.total, megabytes: megabytes(shipped) },

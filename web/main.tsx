@@ -6,3 +6,11 @@ import { App } from '../App';
 enableScreens();
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
+
+// As the service worker is registered, and no part of the first screen's code.
+addEventListener('load', () =>
+  import('../src/services/library/quran/keepTranslationsStored').then(
+    ({ keepTranslationsStored }) => keepTranslationsStored(),
+    () => undefined,
+  ),
+);

@@ -1,6 +1,7 @@
 import { DAILY } from '../../scripts/content/devotions/hadithLists';
 import { follow, openAt, phoneWith } from '../support/devotionsOnPhone';
 import { inLahore } from '../support/places';
+import { storedRecords } from '../support/storedRecords';
 
 describe('on made-up files', () => {
   test('a hadith shows its grade and reference from either layout, and is shared whole', async () => {
@@ -122,11 +123,8 @@ describe('on made-up files', () => {
   });
 
   test('in Arabic, the Arabic stands alone', async () => {
-    const phone = await openAt(phoneWith('madeUp'), '?page=HadithDetail&id=4563');
-    const { language } = require('../../src/services/i18n/language');
-    await phone.testing.act(async () =>
-      language.setState(({ strings }) => ({ strings: { ...strings, scriptureIn: 'ar' } })),
-    );
+    const stored = storedRecords({ settings: { locale: 'ar' } });
+    const phone = await openAt(phoneWith('madeUp', { stored }), '?page=HadithDetail&id=4563');
     expect(phone.has('meaning')).toBe(false);
     expect(
       ['grade', 'reference', 'explanation'].map((part) => phone.text(`hadith-${part}`)),

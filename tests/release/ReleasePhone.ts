@@ -1,11 +1,12 @@
 // Runs Metro's release output in a JavaScript realm of its own, which has nothing of Node's.
 // Every library's JavaScript is the real one: only the native side is stood in for.
 import { createClock } from '@sinonjs/fake-timers';
-import { existsSync, readFileSync, readdirSync } from 'node:fs';
-import { dirname, join, parse } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { parse } from 'node:path';
 import { setImmediate as nextTask } from 'node:timers/promises';
 import { Script, constants, createContext } from 'node:vm';
 import REANIMATED_FLAGS from 'react-native-reanimated/src/featureFlags/staticFlags.json';
+import { shippedWith } from '../../scripts/bytecode';
 import { FakeDisk } from '../support/phone/FakeDisk';
 import { FakeNotifee } from '../support/phone/FakeNotifee';
 import { Life } from '../support/phone/Life';
@@ -34,7 +35,7 @@ export class ReleasePhone {
     Object.assign(this, { platform, hasScreen, isAndroid: platform === 'android' });
     this.clock = createClock(now);
     this.screen = new Screen(this.clock);
-    this.assets = join(dirname(bundle), 'assets');
+    this.assets = shippedWith(platform, bundle);
     this.disk = new FakeDisk(stored);
     this.script = new Script(readFileSync(bundle, 'utf8'), { filename: bundle });
     this.realm = Object.assign(createContext(constants.DONT_CONTEXTIFY), this.#host());
@@ -68,7 +69,10 @@ export class ReleasePhone {
         { synchronizableGetBlocking: () => false },
         () => new this.realm.Object(),
       ),
-      __reanimatedModuleProxy: standIn({ getStaticFeatureFlag: (name) => REANIMATED_FLAGS[name], getSettledUpdates: () => [] }),
+      __reanimatedModuleProxy: standIn({
+        getStaticFeatureFlag: (name) => REANIMATED_FLAGS[name],
+        getSettledUpdates: () => [],
+      }),
     };
   }
 
@@ -82,10 +86,12 @@ export class ReleasePhone {
 
   /** The file that the build ships for an asset's address. Android names it as a resource. */
   assetAt(uri) {
-    const { name } = parse(uri);
-    const inRaw = () => readdirSync(join(this.assets, 'raw')).find((file) => parse(file).name === name);
-    const path = this.isAndroid ? `raw/${inRaw()}` : uri.replace('file:///app/', '');
-    if (!existsSync(join(this.assets, path))) this.fail({ message: `The build lacks ${uri}` });
+    const isIt = (path) =>
+      this.isAndroid
+        ? parse(path).name === uri
+        : path.endsWith(`/${uri.replace(/^file:\/+app\//, '')}`);
+    const path = this.assets.find(isIt);
+    if (!path) this.fail({ message: `The build lacks ${uri}` });
     return path;
   }
 
@@ -93,7 +99,11 @@ export class ReleasePhone {
   start() {
     this.script.runInContext(this.realm);
     if (this.hasScreen)
-      this.realm.RN$AppRegistry.runApplication('main', { rootTag: 11, initialProps: {}, fabric: true });
+      this.realm.RN$AppRegistry.runApplication('main', {
+        rootTag: 11,
+        initialProps: {},
+        fabric: true,
+      });
   }
 
   /** Lets this much time pass on the phone's own clock, however busy the machine is. */
@@ -109,13 +119,16 @@ export class ReleasePhone {
   /** Tells the app of a notice. With no screen, Android does it through a headless task. */
   #raise(event) {
     if (this.hasScreen)
-      this.#callable.get('RCTDeviceEventEmitter')().emit(NOTIFEE_EVENT, { ...event, foreground: true });
+      this.#callable
+        .get('RCTDeviceEventEmitter')()
+        .emit(NOTIFEE_EVENT, { ...event, foreground: true });
     else this.#callable.get('AppRegistry')().startHeadlessTask(1, NOTIFEE_EVENT, event);
   }
 
   get(testID) {
     const node = this.screen.find(testID);
-    if (!node) throw new Error(`Nothing has the test id ${testID}, in: ${this.screen.text().slice(-400)}`);
+    if (!node)
+      throw new Error(`Nothing has the test id ${testID}, in: ${this.screen.text().slice(-400)}`);
     return node;
   }
 
@@ -126,7 +139,13 @@ export class ReleasePhone {
   async tap(...testIDs) {
     for (const testID of testIDs) {
       const node = this.get(testID);
-      const touch = { identifier: 0, target: node.tag, pageX: 9, pageY: 9, timestamp: this.clock.now };
+      const touch = {
+        identifier: 0,
+        target: node.tag,
+        pageX: 9,
+        pageY: 9,
+        timestamp: this.clock.now,
+      };
       const event = { ...touch, changedTouches: [touch] };
       this.screen.send(node, 'topTouchStart', { ...event, touches: [touch] });
       this.screen.send(node, 'topTouchEnd', { ...event, touches: [] });

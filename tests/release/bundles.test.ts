@@ -69,7 +69,11 @@ for (const platform of PLATFORMS) {
   describe(`the release bundle for ${platform}`, () => {
     const onPhone = (name, use, { skip, ...options } = {}) =>
       test(name, { skip }, async (context) => {
-        const phone = new ReleasePhone(platform, bundlePath(platform), { now: NOW, stored: USER, ...options });
+        const phone = new ReleasePhone(platform, bundlePath(platform), {
+          now: NOW,
+          stored: USER,
+          ...options,
+        });
         phone.start();
         await phone.wait();
         assertSound(phone);

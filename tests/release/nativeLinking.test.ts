@@ -14,7 +14,8 @@ const run = (script, args) =>
 
 /** Those that bring code for the system: a Gradle project, or a pod. */
 function nativeDependencies(platform) {
-  const isNative = (file) => (platform === 'android' ? file === 'android' : /^ios$|\.podspec$/.test(file));
+  const isNative = (file) =>
+    platform === 'android' ? file === 'android' : /^ios$|\.podspec$/.test(file);
   return DEPENDENCIES.filter(
     (name) => name !== 'react-native' && readdirSync(join('node_modules', name)).some(isNative),
   );
@@ -48,7 +49,15 @@ for (const platform of ['android', 'ios']) {
     const output = mkdtempSync(join(tmpdir(), 'codegen-'));
     context.after(() => rmSync(output, { recursive: true }));
     // Without -f it writes a part into node_modules.
-    run('react-native/scripts/generate-codegen-artifacts.js', ['-p', '.', '-t', platform, '-o', output, '-f']);
+    run('react-native/scripts/generate-codegen-artifacts.js', [
+      '-p',
+      '.',
+      '-t',
+      platform,
+      '-o',
+      output,
+      '-f',
+    ]);
 
     const written = readdirSync(output, { recursive: true }).map((path) => basename(path));
     const interfaces = nativeDependencies(platform)

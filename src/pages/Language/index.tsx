@@ -8,9 +8,11 @@ import { RadioRow } from '../../components/plain/RadioRow';
 import { Note } from '../../components/plain/Section';
 import { useLanguage, useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
+import { useTranslationChoice } from '../../contexts/useTranslationChoice';
 import { LANGUAGES, LANGUAGE_CODES } from '../../services/i18n/languages';
 import type { LanguageCode } from '../../services/i18n/languages';
 import { MEAL_SPELLINGS, MEAL_WORDS } from '../../services/i18n/mealWord';
+import { translationFor } from '../../services/library/quran/editions';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 
@@ -24,7 +26,7 @@ export function LanguagePage(): ReactElement {
   const [failed, setFailed] = useState(false);
 
   // Loaded first, so that a language which cannot be had is never stored.
-  const choose = (locale: LanguageCode): void =>
+  const apply = (locale: LanguageCode): void =>
     void LANGUAGES[locale].load(MEAL_SPELLINGS[mealWord]).then(
       () => {
         setFailed(false);
@@ -32,6 +34,7 @@ export function LanguagePage(): ReactElement {
       },
       () => setFailed(true),
     );
+  const { choose, noteOn } = useTranslationChoice<LanguageCode>('language', translationFor, apply);
 
   return (
     <Screen title={t.language.title}>
@@ -41,6 +44,7 @@ export function LanguagePage(): ReactElement {
           <RadioRow
             key={each}
             title={LANGUAGES[each].name}
+            detail={noteOn(each)}
             checked={each === code}
             onPress={() => choose(each)}
             testID={`language-${each}`}

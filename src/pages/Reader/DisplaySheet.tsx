@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { ArabicText } from '../../components/connected/ArabicText';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
-import { Choices } from '../../components/plain/Choices';
 import { Sheet } from '../../components/plain/Sheet';
 import { StepperRow } from '../../components/plain/StepperRow';
 import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useStrings } from '../../contexts/language';
-import { useTranslation } from '../../contexts/quran';
 import { useRecord } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
 import { FIRST_AYAH } from '../../services/library/quran/position';
 import { loadAyah } from '../../services/library/quran/text';
 import { setFields } from '../../services/storage/record';
-import { MAX_TEXT_SIZE, TRANSLATION_CHOICES, reader } from '../../services/storage/records/reader';
+import { MAX_TEXT_SIZE, reader } from '../../services/storage/records/reader';
 import { sizesAt } from './textSizes';
+import { TranslationChoices } from './TranslationChoices';
 
 const loadSample = (): Promise<string> => loadAyah('arabic', FIRST_AYAH);
 
@@ -45,16 +44,7 @@ export function DisplaySheet({ onClose }: { onClose: () => void }): ReactElement
           testID="transliteration-switch"
         />
       </Card>
-      <Choices
-        title={t.quran.translation}
-        name="translation"
-        options={TRANSLATION_CHOICES}
-        describe={(code) =>
-          code === 'off' ? { title: t.quran.noTranslation } : t.quran.translations[code]
-        }
-        value={useTranslation()}
-        onChange={(translation) => setFields(reader, { translation })}
-      />
+      <TranslationChoices />
       <Button label={t.done} onPress={onClose} testID="sheet-done" />
     </Sheet>
   );

@@ -45,7 +45,9 @@ export class Screen {
   /** Whether a component of this name has drawn anything. Release bundles keep their names. */
   isDrawnBy(component) {
     const isWithin = (fiber) => fiber && (fiber.type?.name === component || isWithin(fiber.return));
-    return this.roots.flatMap(reachable).some(({ name, fiber }) => name === 'RCTText' && isWithin(fiber));
+    return this.roots
+      .flatMap(reachable)
+      .some(({ name, fiber }) => name === 'RCTText' && isWithin(fiber));
   }
 
   send({ fiber, tag }, type, event) {
@@ -70,6 +72,8 @@ export class Screen {
         props: { ...props },
         fiber,
         children: [],
+        // How Reanimated knows a native object, which it must not try to copy.
+        REANIMATED_MAGIC_KEY: true,
       }),
       cloneNodeWithNewProps: (node, props) => clone(node, props),
       cloneNodeWithNewChildren: (node, children = []) => clone(node, {}, children),

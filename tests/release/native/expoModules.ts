@@ -58,6 +58,7 @@ function fileSystem(phone) {
   return standIn({
     FileSystemFile: class extends Entry {},
     FileSystemDirectory: class extends Entry {},
+    bundleDirectory: 'file:///app/',
     cacheDirectory: 'file:///cache/',
   });
 }

@@ -26,8 +26,7 @@ const SILENT = [
 ];
 
 /** Each question is answered "no" through its first callback. */
-const accessibility = () =>
-  standIn({}, (answer) => typeof answer === 'function' && answer(false));
+const accessibility = () => standIn({}, (answer) => typeof answer === 'function' && answer(false));
 
 function ofReactNative(phone) {
   const { platform, clock } = phone;

@@ -6,6 +6,7 @@ import { common } from './common';
 import { dates } from './dates';
 import { dateWords } from './dateWords';
 import { devotions } from './devotions';
+import { download } from './download';
 import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
@@ -21,6 +22,7 @@ export const english = (words: MealWords) => ({
   ...dates,
   ...dateWords,
   ...devotions,
+  ...download,
   ...methods(words),
   ...mosque(words),
   ...places(words),

@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { common } from './common';
 import { dates } from './dates';
 import { devotions } from './devotions';
+import { download } from './download';
 import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
@@ -18,6 +19,7 @@ export const catalogue: Catalogue = {
   ...common,
   ...dates,
   ...devotions,
+  ...download,
   ...methods,
   ...mosque,
   ...places,
