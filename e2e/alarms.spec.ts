@@ -74,6 +74,24 @@ test('a tab that slept through sehri does not ring late', async ({ app, page }) 
   expect(await page.evaluate(() => window.started.length)).toBe(0);
 });
 
+test('a lead raised past now still rings after a reload', async ({ app, page }) => {
+  await app.open({ stored: storedRecords(SEHRI_ON), now: inLahore('2027-02-13 04:50') });
+  await app.tap('open-alarms');
+  await expect(app.get('open-pending')).toContainText('Set until');
+  await app.tap('sehri-lead-more', 'sehri-lead-more', 'sehri-lead-more');
+  await page.reload();
+  await expect(app.get('sehri-lead')).toHaveText('45');
+  await expect(app.get('open-pending')).toContainText('Set until');
+  await expect(app.get('sehri-switch')).toContainText('Rings today 04:54');
+  await app.jumpTo(inLahore('2027-02-13 04:54'));
+  await expect(page.getByRole('dialog')).toContainText('Sehri ends at 05:24');
+
+  await app.tap('stop-ringing');
+  await expect(app.get('open-pending')).toContainText('Set until Sat 20 Feb');
+  await page.reload();
+  await expect(app.get('open-pending')).toContainText('Set until Sat 20 Feb');
+});
+
 test('the test alarm rings after ten seconds, and gives up after five minutes', async ({
   app,
   page,
@@ -98,10 +116,27 @@ test('a bell steps through silent, azan and off', async ({ app, page }) => {
     .toEqual(Array(7).fill('asr'));
 });
 
+test('a double tap on a pause sets it once, and Today resumes it', async ({ app }) => {
+  await app.open({ stored: storedRecords(SEHRI_ON), now: inLahore('2027-02-13 12:00') });
+  await app.tap('open-alarms', 'azan-switch');
+  await app.doubleTap('open-quiet');
+  await expect(app.get('quiet-date')).toBeVisible();
+  await app.tap('quiet-hours-8', 'back');
+  await expect(app.get('quiet-until')).toContainText('Quiet until today 20:00');
+  await app.tap('quiet-resume');
+  await expect(app.get('quiet-until')).toHaveCount(0);
+});
+
 test('a preview really plays, alone, and stops on leaving', async ({ app, page }) => {
-  const hasRecording = readFileSync('sounds/index.js', 'utf8').includes('azan');
+  const index = readFileSync('sounds/index.js', 'utf8');
+  const hasRecording = index.includes('azan_full');
   const previews = hasRecording
-    ? { full: 'azan_full', short: 'azan_short', chime: 'chime' }
+    ? {
+        full: 'azan_full',
+        ...(index.includes('azan_fajr') && { fajr: 'azan_fajr' }),
+        short: 'azan_short',
+        chime: 'chime',
+      }
     : { chime: 'chime' };
   await app.open({ stored: storedRecords() });
   await app.tap('open-settings');
@@ -117,6 +152,15 @@ test('a preview really plays, alone, and stops on leaving', async ({ app, page }
 
 test.describe('with notifications refused', () => {
   test.use({ permissions: [] });
+
+  test('allowing them without leaving the page sets the alarm', async ({ app, context }) => {
+    await app.open({ stored: storedRecords(SEHRI_ON) });
+    await app.tap('open-alarms');
+    await expect(app.get(/^obstacle-(denied|unasked)$/)).toBeVisible();
+    await context.grantPermissions(['notifications']);
+    await expect(app.get('open-pending')).toContainText('Set until Fri 19 Feb');
+    await expect(app.get(/^obstacle-/)).toHaveCount(0);
+  });
 
   test('nothing is set, and every page that matters says so', async ({ app }) => {
     await app.open({ stored: storedRecords() });

@@ -53,3 +53,8 @@ export function sehriTone(): Uint8Array {
   );
   return render(notes, 28, 0.97);
 }
+
+/** An iPhone vibrates only for a notice that has a sound. */
+export function silence(): Uint8Array {
+  return toWav(new Float32Array(SAMPLE_RATE), SAMPLE_RATE);
+}

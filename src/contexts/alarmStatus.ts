@@ -1,18 +1,23 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { playableSound } from '../services/alarms/inputs';
-import { alarmStatus, obstacleTo } from '../services/alarms/status';
+import { situationOf } from '../services/alarms/plan';
+import { alarmStatus, silencerOf } from '../services/alarms/status';
 import type { AlarmStatus } from '../services/alarms/status';
+import type { Reader } from '../services/alarms/wording';
 import type { Alarm } from '../services/core/alarms/alarms';
 import type { Alert } from '../services/core/alarms/notices';
 import { nextAlert } from '../services/core/alarms/owedAlerts';
+import { MINUTE } from '../services/core/basics/calendarDay';
+import type { Instant } from '../services/core/basics/calendarDay';
 import { formatRelativeDay, formatTime } from '../services/i18n/format';
+import { alarmOptions } from '../services/storage/records/alarmOptions';
 import { alarms, asStored } from '../services/storage/records/alarms';
 import { bells } from '../services/storage/records/bells';
 import { rings } from '../services/storage/records/rings';
 import { useMinute } from './clock';
 import { useStrings } from './language';
-import { useAlmanac, useSelected, useSetting } from './records';
+import { useAlmanac, useField, useRecord, useSelected, useSetting } from './records';
 import { useUsableZone } from './timeFormat';
 
 export function useAlarmStatus(): AlarmStatus {
@@ -40,30 +45,54 @@ export function useHasObstacles(): boolean {
 /** `waiting`: it lies beyond what the system has room for. */
 export type RingState = 'off' | 'set' | 'waiting' | 'unset' | 'forbidden' | 'muted';
 
-/** The alarm's next ring: the one that the system holds, where it holds one. */
-export function useNextRing(alarm: Alarm): { alert?: Alert; state: RingState } {
+/** The next ring that the plan would give this alarm, were it on and saved as it is. */
+export function usePlannedRing(alarm: Alarm): Alert | undefined {
   const now = useMinute();
   const almanac = useAlmanac();
   const phoneZone = useUsableZone();
-  const { pending, obstacles, failed, isCurrent } = useAlarmStatus();
+  const options = useRecord(alarmOptions);
+  const { pending, obstacles } = useAlarmStatus();
   const log = rings.get();
-  const planned = useMemo(
-    () => almanac && nextAlert(alarm, { now, almanac, phoneZone, lateness: 0 }, log),
-    [alarm, now, almanac, phoneZone, log],
-  );
+  return useMemo(() => {
+    const situation = situationOf(options, { now, phoneZone, obstacles, pending, log });
+    return almanac && nextAlert(alarm, { ...situation, almanac });
+  }, [alarm, almanac, options, now, phoneZone, obstacles, pending, log]);
+}
+
+/** The alarm's next ring: the one that the system holds, where it holds one. */
+export function useNextRing(alarm: Alarm): { alert?: Alert; state: RingState } {
+  const now = useMinute();
+  const planned = usePlannedRing(alarm);
+  const { pending, obstacles, failed, isCurrent } = useAlarmStatus();
   if (!alarm.enabled) return { alert: planned, state: 'off' };
 
   const isOurs = (alert: Alert): boolean =>
     alert.alarm === alarm.id && alert.kind !== 'repeat' && alert.at > now;
   const notice = isCurrent ? pending.find(({ alerts }) => alerts.some(isOurs)) : undefined;
   const alert = notice?.alerts.find(isOurs) ?? planned;
-  const sound = notice?.sound ?? playableSound(alarm);
-  const obstacle = obstacleTo(sound, obstacles)?.kind;
-  if (obstacle === 'denied' || obstacle === 'unasked') return { alert, state: 'forbidden' };
-  if (obstacle === 'channel' || (obstacle === 'soundOff' && sound !== 'silent')) {
-    return { alert, state: 'muted' };
-  }
-  return { alert, state: notice || !isCurrent ? 'set' : failed ? 'unset' : 'waiting' };
+  const silencer = silencerOf(notice?.sound ?? playableSound(alarm), obstacles);
+  return {
+    alert,
+    state: silencer ?? (notice || !isCurrent ? 'set' : failed ? 'unset' : 'waiting'),
+  };
+}
+
+/** The next repeat of a snoozed or missed ring, if it can be heard. */
+export function useRingAgain(): Alert | undefined {
+  const { again, obstacles } = useAlarmStatus();
+  return again && !silencerOf(again.sound, obstacles) ? again : undefined;
+}
+
+/** When the bells and own alarms resume, while they are paused. */
+export function useQuietUntil(): Instant | undefined {
+  const quietUntil = useField(alarmOptions, 'quietUntil') ?? 0;
+  // A pause ends on a whole minute. Resuming stores an instant within the present one.
+  return quietUntil >= useMinute() + MINUTE ? quietUntil : undefined;
+}
+
+/** What a notice's words depend on. */
+export function useReader(): Reader {
+  return { almanac: useAlmanac(), phoneZone: useUsableZone(), clock24: useSetting('clock24') };
 }
 
 export type When = { day: string; time: string };
@@ -89,6 +118,9 @@ export function useRingLine(alarm: Alarm): string {
   if (state === 'forbidden' || state === 'muted' || state === 'unset')
     return t.alarms.cannot[state];
   const { day, time } = when(alert);
-  if (state !== 'set' || alarm.kind !== 'sehri') return t.alarms.next[state](day, time);
-  return t.alarms.sehriRings(day, time, when({ ...alert, at: alert.eventAt }).time);
+  const line =
+    state === 'set' && alarm.kind === 'sehri'
+      ? t.alarms.sehriRings(day, time, when({ ...alert, at: alert.eventAt }).time)
+      : t.alarms.next[state](day, time);
+  return alert.isUnsure && state !== 'off' ? t.facts([line, t.alarms.inCase]) : line;
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { firstOfMonth, toHijri } from '../../src/services/core/calendar/hijri';
-import { fastsOf, ramadanFor } from '../../src/services/core/fasts/ramadan';
+import { firstDayChoices } from '../../src/services/core/fasts/moonSighting';
+import { fastsOf, ramadanFor, ramadanOf } from '../../src/services/core/fasts/ramadan';
 import { TABULAR, almanacFor } from '../support/almanac';
 import { anyDate, seeded } from '../support/arbitraries';
 import { datesFrom } from '../support/expectedSehri';
@@ -79,4 +80,50 @@ test.each(['shortRamadans', 'longRamadans'])('with %s, every month has 29 or 30 
     days.forEach((day, index) => days[index + 1] === 1 && lengths.add(day));
   }
   expect([...lengths].sort()).toEqual([29, 30]);
+});
+
+test('it needs no more than an adjustment', () => {
+  expect(toHijri('2027-02-08', { hijriAdjust: 0 })).toEqual({ year: 1448, month: 9, day: 1 });
+});
+
+test('a first fast on 9 February moves Ramadan 1448, and no other month', () => {
+  const late = { ...TABULAR, announced: [{ year: 1448, month: 9, first: '2027-02-09' }] };
+  const moved = datesFrom('2026-01-01', 1200).filter(
+    (date) => toHijri(date, late).day !== toHijri(date, TABULAR).day,
+  );
+  expect(moved).toEqual(datesFrom('2027-02-08', 30));
+});
+
+test('a stored first day that is far from its month is passed over', () => {
+  const announced = [{ year: 1448, month: 9, first: '2031-01-01' }];
+  expect(firstOfMonth(1448, 9, { ...TABULAR, announced })).toBe('2027-02-08');
+});
+
+test('an announced month begins on its day, and moves no other Ramadan', () => {
+  const anyAnswer = fc.record({
+    calendar: fc.constantFrom('tabular', 'ummAlQura'),
+    hijriAdjust: fc.integer({ min: -2, max: 2 }),
+    year: fc.integer({ min: 1445, max: 1480 }),
+    month: fc.constantFrom(9, 12),
+    choice: fc.nat(4),
+  });
+  fc.assert(
+    fc.property(fc.noBias(anyAnswer), ({ year, month, choice, ...forecast }) => {
+      const first = firstDayChoices(year, month, forecast)[choice];
+      const calendar = { ...forecast, announced: [{ year, month, first }] };
+      expect(toHijri(first, calendar)).toEqual({ year, month, day: 1 });
+      for (const other of month === 9 ? [year - 1, year + 1] : [year, year + 1]) {
+        expect(ramadanOf(other, calendar)).toEqual(ramadanOf(other, forecast));
+      }
+      // Only Shawwal gives way, where an Eid al-Adha cannot be reached from Eid al-Fitr.
+      const months = month === 9 ? [6, 7, 8, 9, 10, 11, 12] : [9, 11, 12, 13, 14];
+      for (const each of months) {
+        const [start, next] = [each, each + 1].map((one) =>
+          Date.parse(firstOfMonth(year, one, calendar)),
+        );
+        expect([29, 30]).toContain((next - start) / 86_400_000);
+      }
+    }),
+    seeded(500),
+  );
 });

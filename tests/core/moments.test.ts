@@ -1,10 +1,12 @@
 import { fastJustEnded, nightAt } from '../../src/services/core/fasts/afterMaghrib';
+import { dayKind } from '../../src/services/core/fasts/dayKind';
 import {
   asksFirstFast,
   eidPrompt,
-  firstFastChoices,
+  firstDayChoices,
 } from '../../src/services/core/fasts/moonSighting';
 import { TABULAR, almanacFor, instantAt } from '../support/almanac';
+import { datesFrom } from '../support/expectedSehri';
 import { LAHORE, REYKJAVIK, inLahore } from '../support/places';
 
 const lahore = (calendar) => almanacFor(LAHORE, { method: 'Karachi' }, calendar);
@@ -44,14 +46,9 @@ test('it is never time for iftar once the next sehri has ended', () => {
 });
 
 test('the first fast can be two days either side of the forecast', () => {
-  const choices = firstFastChoices('2027-02-05', { ...TABULAR, hijriAdjust: -1 });
-  expect(choices.map(({ date, hijriAdjust }) => `${date.slice(5)} ${hijriAdjust}`)).toEqual([
-    '02-06 2',
-    '02-07 1',
-    '02-08 0',
-    '02-09 -1',
-    '02-10 -2',
-  ]);
+  expect(firstDayChoices(1448, 9, { ...TABULAR, hijriAdjust: -1 })).toEqual(
+    datesFrom('2027-02-06', 5),
+  );
 });
 
 test.each([
@@ -67,6 +64,7 @@ test.each([
 });
 
 // Ramadan 1448 has 30 days in the tabular calendar, and 29 in Umm al-Qura.
+const began = (first) => ({ announced: [{ year: 1448, month: 9, first }] });
 const TIMES = [
   '03-08 17:00',
   '03-08 19:00',
@@ -76,7 +74,9 @@ const TIMES = [
   '04-09 12:00',
 ];
 test.each([
-  [{}, '- ask ask - - -'],
+  [{}, '- ask ask ask - -'],
+  [began('2027-02-08'), '- ask ask - - -'],
+  [{ longRamadans: [1448] }, '- undo undo undo - -'],
   [{ shortRamadans: [1448] }, '- undo undo undo undo -'],
   [{ calendar: 'ummAlQura' }, '- ask ask - - -'],
   [{ calendar: 'ummAlQura', shortRamadans: [1448] }, '- undo undo - - -'],
@@ -86,4 +86,27 @@ test.each([
     (time) => eidPrompt(inLahore(`2027-${time}`), lahore(calendar))?.kind ?? '-',
   );
   expect(kinds.join(' ')).toBe(expected);
+});
+
+test.each([
+  [{}, 'ramadan ramadan perhaps ordinary'],
+  [began('2027-02-08'), 'ramadan ramadan eid ordinary'],
+  [began('2027-02-09'), 'ramadan ramadan perhaps ordinary'],
+  [{ ...began('2027-02-09'), longRamadans: [1448] }, 'ramadan ramadan ramadan eid'],
+  [{ shortRamadans: [1448] }, 'ramadan eid ordinary ordinary'],
+  [{ longRamadans: [1448] }, 'ramadan ramadan eid ordinary'],
+  [{ calendar: 'ummAlQura' }, 'ramadan perhaps ordinary ordinary'],
+  [{ calendar: 'ummAlQura', ...began('2027-02-08') }, 'ramadan perhaps ordinary ordinary'],
+  [{ calendar: 'ummAlQura', longRamadans: [1448] }, 'ramadan ramadan eid ordinary'],
+])('with %j, 8 to 11 March are: %s', (calendar, kinds) => {
+  const kindOf = (date) => dayKind(date, { ...TABULAR, ...calendar });
+  expect(datesFrom('2027-03-08', 4).map(kindOf).join(' ')).toBe(kinds);
+});
+
+test('Eid al-Adha has three days of tashriq after it', () => {
+  expect(
+    datesFrom('2027-05-16', 6)
+      .map((date) => dayKind(date, TABULAR))
+      .join(' '),
+  ).toBe('ordinary eid tashriq tashriq tashriq ordinary');
 });

@@ -42,9 +42,9 @@ test.each([
   expect(plan(time, [sehri()]).map(({ at }) => at)).toEqual(sehriAlarms(LAHORE, first, 7));
 });
 
-test('"only in Ramadan" reaches the whole month, however far off', () => {
+test('"only in Ramadan" reaches the whole month and its forecast Eid, however far off', () => {
   expect(datesOf(plan('2026-08-01 12:00', [sehri(IN_RAMADAN)]))).toEqual(
-    datesFrom('2027-02-08', 30),
+    datesFrom('2027-02-08', 31),
   );
 });
 
@@ -85,8 +85,9 @@ test('a custom alarm keeps to its weekdays and its clock time', () => {
 test('an alarm at Isha, only in Ramadan, follows its nights', () => {
   const alarms = [custom({ anchor: 'isha', ...IN_RAMADAN })];
   expect(datesOf(plan('2027-02-01 12:00', alarms))[0]).toBe('2027-02-07');
-  expect(datesOf(plan('2027-03-08 12:00', alarms)).slice(0, 2)).toEqual([
+  expect(datesOf(plan('2027-03-08 12:00', alarms)).slice(0, 3)).toEqual([
     '2027-03-08',
+    '2027-03-09',
     '2028-01-27',
   ]);
 });
@@ -162,9 +163,9 @@ test('no plan is over 60, in the past, doubled or missing a sehri', () => {
           .filter((date) => {
             const { year, month, day } = toHijri(date, almanac.calendar);
             const { shortRamadans, longRamadans = [] } = almanac.calendar;
-            const isEid =
-              month === 10 && day === 1 && [...shortRamadans, ...longRamadans].includes(year);
-            return onlyInRamadan ? month === 9 : !isEid;
+            if (month === 10 && day === 1)
+              return ![...shortRamadans, ...longRamadans].includes(year);
+            return month === 9 || !onlyInRamadan;
           })
           .map(
             (date) =>

@@ -1,10 +1,16 @@
 // Random nights on a fake phone. `NIGHTS=500 SEED=7 npx jest alarmModel` looks further.
 import fc from 'fast-check';
-import { HADITH, IFTAR, PLAIN_ALARM, SEHRI } from '../../src/services/core/alarms/alarms';
+import {
+  EVENT_ALARMS,
+  HADITH,
+  IFTAR,
+  PLAIN_ALARM,
+  SEHRI,
+} from '../../src/services/core/alarms/alarms';
 import { datesFrom } from '../support/expectedSehri';
 import { newPhone } from '../support/phone';
 import { LAHORE, MAKKAH, TORONTO, inLahore } from '../support/places';
-import { Sleeper } from '../support/sleeper';
+import { Sleeper, alertsOf } from '../support/sleeper';
 import { sehri } from '../support/storedAlarms';
 import { storedRecords } from '../support/storedRecords';
 
@@ -18,12 +24,14 @@ const alarms = () => app('storage/records/alarms');
 const setFields = (name, fields) =>
   app('storage/record').setFields(app(`storage/records/${name}`)[name], fields);
 const movePlace = (fields) => app('places/savedPlaces').updatePlace('place-0', fields);
+const actions = () => app('alarms/actions');
+const announcements = () => app('fasts/announcements');
 const pick = (options, n) => options[n % options.length];
 
 /** Each takes any whole number. Together they move the end of sehri by under an hour. */
 const CHANGES = {
   lead: (n) =>
-    alarms().changeAlarm(SEHRI, { offsetMin: -pick([0, 5, 10, 20, 25, 30, 35, 40, 120], n) }),
+    alarms().changeAlarm(SEHRI, { offsetMin: -pick([0, 5, 10, 20, 25, 30, 35, 45, 120], n) }),
   nudgeLead(n) {
     const { offsetMin } = alarms().asStored(alarms().alarms.get(), SEHRI);
     alarms().changeAlarm(SEHRI, {
@@ -34,8 +42,21 @@ const CHANGES = {
   iftar: (n) => alarms().changeAlarm(IFTAR, { enabled: n % 2 > 0 }),
   hadith: (n) => alarms().changeAlarm(HADITH, { enabled: n % 2 > 0, clockTime: '04:54' }),
   onlyInRamadan: (n) => alarms().setOnlyInRamadan(n % 2 > 0),
-  ringsAgain: (n) => setFields('alarmOptions', { ringsAgain: n % 2 > 0 }),
-  bell: (n) => app('storage/records/bells').setBell('fajr', pick(['off', 'notify', 'azan'], n)),
+  ringsOnce: (n) => setFields('alarmOptions', { ringsOnce: n % 2 > 0 }),
+  bell: (n) =>
+    app('storage/records/bells').setBell('fajr', pick(['off', 'notify', 'vibrate', 'azan'], n)),
+  everyAzan: (n) => app('storage/records/bells').setEveryBell(pick(['off', 'azan'], n)),
+  quiet: (n) => actions().beQuietUntil(Date.now() + pick([0, 10, 60, 3000], n) * MINUTE),
+  question: (n) => (n % 2 > 0 ? actions().wakeForRamadan() : actions().stopUntilRamadan()),
+  event: (n) =>
+    alarms().changeAlarm(EVENT_ALARMS[pick(['ramadan', 'eidAlFitr'], n)], { enabled: true }),
+  /** Within a snooze of sehri's own minute, so that their rings and repeats share notices. */
+  ownWaking(n) {
+    const { offsetMin } = alarms().asStored(alarms().alarms.get(), SEHRI);
+    const alarm = { ...PLAIN_ALARM, id: 'own', kind: 'custom', label: 'Own', sound: 'sehri' };
+    const fields = { enabled: true, offsetMin: offsetMin + pick([-6, -5, 0, 5, 6], n) };
+    alarms().changeAlarm(alarm, fields);
+  },
   customs(n) {
     for (let index = 0; index < 20; index++) {
       const alarm = { ...PLAIN_ALARM, id: `c${index}`, kind: 'custom', label: `${index}` };
@@ -51,15 +72,35 @@ const CHANGES = {
   offset: (n) => app('places/placeMethod').setOffset('fajr', (n % 11) - 5),
   imsak: (n) => movePlace({ imsak: pick([0, 5], n) }),
   hijri: (n) => setFields('settings', { hijriAdjust: (n % 5) - 2 }),
+  calendar: (n) => setFields('settings', { calendar: pick(['tabular', 'ummAlQura'], n) }),
+  firstFast: (n) =>
+    announcements().setFirstDay(1448, 9, pick([undefined, ...datesFrom('2027-02-06', 5)], n)),
+  eid: (n) => announcements().setRamadanLength(1448, pick([undefined, 29, 30], n)),
   clock24: (n) => setFields('settings', { clock24: n % 2 > 0 }),
   drive: (n, home) => movePlace({ lon: home.lon + ((n % 9) - 4) / 4 }),
 };
 const MISHAPS =
-  'open close deny allow allow damage restart forceStop clock stop snooze swipe'.split(' ');
+  'open close deny allow allow damage restart forceStop clock stop snooze snooze swipe imUp tile lookEast'.split(
+    ' ',
+  );
+
+/** For each home, a place six hours ahead, whose sehri is over before any step. */
+const FAR_EAST = {
+  PK: { lon: 164, timezone: 'Pacific/Noumea' },
+  SA: { lon: 135, timezone: 'Asia/Tokyo' },
+  CA: { lon: 15, timezone: 'Europe/Berlin' },
+};
 
 const anyStep = fc.record({
   action: fc.oneof(
-    fc.constantFrom(...Object.keys(CHANGES), 'lead', 'nudgeLead', 'nudgeLead', 'drive'),
+    fc.constantFrom(
+      ...Object.keys(CHANGES),
+      'lead',
+      'nudgeLead',
+      'nudgeLead',
+      'drive',
+      'ownWaking',
+    ),
     fc.constantFrom(...MISHAPS),
   ),
   n: fc.nat(999),
@@ -113,14 +154,33 @@ class Trial {
 
   async answer(how) {
     const { notifee } = this.phone;
-    const ringing = [...notifee.displayed.values()].findLast(({ id }) =>
-      id.startsWith(`sehri-${this.sleeper.date}`),
+    const holds = (notice, alarms) =>
+      alertsOf(notice).some(
+        ({ alarm, date }) => alarms.includes(alarm) && date === this.sleeper.date,
+      );
+    const isWaking = ({ data }) => JSON.parse(data.notice).sound === 'sehri';
+    const ringing = [...notifee.displayed.values()].findLast(
+      (notice) => isWaking(notice) && holds(notice, ['sehri', 'own']),
     );
     if (!ringing || (how === 'snooze' && !notifee.actionsOf(ringing).includes(how))) return;
     if (how === 'swipe') notifee.dismiss(ringing.id);
-    else notifee.press(ringing.id, how);
-    await this.phone.wait(0);
-    this.sleeper.isUp = (await this.survived()) && how === 'stop';
+    await (how === 'swipe' ? this.phone.wait(0) : this.phone.tapNotice(ringing.id, how));
+    const wasHeard = await this.survived();
+    if (holds(ringing, ['sehri'])) this.sleeper.isUp = wasHeard && how === 'stop';
+  }
+
+  /** Another place is chosen for a moment, and then this one again. It costs no ring. */
+  async lookEast(seconds) {
+    const { phone, sleeper } = this;
+    if (phone.notifee.permission !== 'granted') return;
+    phone.life.dieAfter(Infinity);
+    await this.open();
+    const { lon, timezone } = sleeper.choices.at(-1).almanac.site;
+    movePlace(FAR_EAST[this.home.country]);
+    await phone.wait(700);
+    await this.passUntil(Date.now() + seconds * 1000);
+    if (Date.now() > sleeper.end - MINUTE) sleeper.promise = 'none';
+    await this.open(() => movePlace({ lon, timezone }));
   }
 
   async suffer(mishap, n) {
@@ -130,6 +190,13 @@ class Trial {
         return this.open();
       case 'close':
         return phone.kill();
+      case 'imUp':
+        return this.open(() => void app('alarms/answers').stopRepeats());
+      case 'tile':
+        if (phone.isAndroid) phone.notifee.pressNextAlarm();
+        return this.open();
+      case 'lookEast':
+        return this.lookEast(n % 300);
       case 'deny':
       case 'allow':
         phone.notifee.setPermission(mishap === 'deny' ? 'denied' : 'granted');

@@ -35,7 +35,10 @@ test('the first fast is chosen by its date, and can be chosen again', async () =
   await phone.tap('first-fast-2027-02-06');
   expect(phone.text('fast-card')).toContain('Fast 2 ');
   await phone.tap('first-fast-2027-02-08');
-  expect(phone.disk.record('settings').hijriAdjust).toBe(0);
+  expect(phone.disk.record('settings')).toMatchObject({
+    hijriAdjust: 0,
+    announced: [{ year: 1448, month: 9, first: '2027-02-08' }],
+  });
 });
 
 test('a mistaken Eid is undone on its card, and late in Shawwal', async () => {

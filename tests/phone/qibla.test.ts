@@ -1,3 +1,4 @@
+import { TICK } from '../support/felt';
 import { newPhone } from '../support/phone';
 import { LAHORE, LONDON, MAKKAH, inLahore } from '../support/places';
 import { storedRecords } from '../support/storedRecords';
@@ -63,7 +64,7 @@ test('facing the Qibla ticks once however the hand trembles, and a turn is spoke
   const { announceForAccessibility } = require('react-native').AccessibilityInfo;
   for (const heading of [10, 30, 48, 54, 46, 51, 60, 70]) await phone.compass.point(heading);
   await phone.wait(1000);
-  expect(phone.haptics).toEqual(['impactLight']);
+  expect(phone.haptics).toEqual([TICK]);
   expect(announceForAccessibility.mock.calls).toEqual([['Turn 20° left']]);
 });
 

@@ -79,6 +79,23 @@ test('switched on after its day, it rings on the next day left, and only on that
   expect(phone.rings('event')).toEqual([inLahore('2027-03-08 10:00')]);
 });
 
+test.each([
+  ['eidAlFitr', '2027-03-08 12:00', '2027-03-08 12:05'],
+  ['eidAlFitr', '2027-03-08 22:30', '2027-03-08 22:35'],
+  ['night27', '2027-03-03 15:00', '2027-03-03 15:05'],
+])(
+  '%s, brought forward at %s to that same day, is still reminded of',
+  async (id, time, ringsAt) => {
+    const phone = await openedOnce(storedAlarms([event({ id })]), time);
+    await phone.open();
+    const { settings } = require('../../src/services/storage/records/settings');
+    settings.update((chosen) => ({ ...chosen, hijriAdjust: 2 }));
+    await phone.wait();
+    await phone.runUntil(inLahore('2027-03-12 12:00'));
+    expect(phone.rings('event')).toEqual([inLahore(ringsAt)]);
+  },
+);
+
 test('a phone far west of its place is reminded while awake, before the night begins', async () => {
   const stored = storedAlarms([event({ id: 'night27', daysBefore: 0 })]);
   const phone = await openedOnce(stored, '2027-02-12 22:00', 'America/Toronto');

@@ -3,7 +3,7 @@ import firstRelease from '../fixtures/stored-format-1.json';
 import { sehriAlarms } from '../support/expectedSehri';
 import { isAndroid, newPhone } from '../support/phone';
 import { LAHORE, MAKKAH, inLahore } from '../support/places';
-import { iftar, manyCustom, sehri } from '../support/storedAlarms';
+import { custom, iftar, manyCustom, sehri } from '../support/storedAlarms';
 import { storedAlarms, storedRecords } from '../support/storedRecords';
 
 const at = (time) => inLahore(`2027-02-13 ${time}`);
@@ -11,6 +11,7 @@ const app = (path) => require(`../../src/services/${path}`);
 const setLead = (lead) => app('storage/records/alarms').changeAlarm(sehri(), { offsetMin: -lead });
 const move = (fields) => app('places/savedPlaces').updatePlace('place-0', fields);
 const FORTY_KM = 0.42;
+const DHAKA = { lat: 23.71, lon: 90.41, timezone: 'Asia/Dhaka' };
 
 async function openedOnce(stored = storedAlarms([sehri()]), now = inLahore('2027-02-12 22:00')) {
   const phone = newPhone({ stored, now });
@@ -33,7 +34,7 @@ async function change(phone, time, action) {
 test.each([
   ['the lead is raised past now', '04:50', () => setLead(35), '04:54'],
   ['the phone is 40 km further east', '04:53', () => move({ lon: LAHORE.lon + FORTY_KM }), '04:54'],
-  ['the lead is raised far', '04:00', () => setLead(120), '04:05:11'],
+  ['the lead is raised far', '04:00', () => setLead(120), '04:05'],
 ])('it still rings when %s', async (_case, time, action, ringsAt) => {
   const phone = await openedOnce();
   await change(phone, time, action);
@@ -71,6 +72,42 @@ test('a traveller woken hours early for the place they left is woken again for t
   await change(phone, '04:56', () => move(MAKKAH));
   await phone.runUntil(at('12:00'));
   expect(phone.rings('sehri')).toEqual([at('04:54'), ...sehriAlarms(MAKKAH, '2027-02-13', 1)]);
+});
+
+test.each([
+  ['04:53:40', '04:54'],
+  ['04:54:20', '04:54:31'],
+  ['05:15', '05:15:11'],
+])('after a look at Dhaka from 04:53 until %s, it rings at %s', async (back, ringsAt) => {
+  const phone = await openedOnce();
+  await change(phone, '04:53', () => move(DHAKA));
+  await change(phone, back, () => move(LAHORE));
+  await phone.runUntil(at('09:00'));
+  expect(phone.rings('sehri')).toEqual([at(ringsAt)]);
+});
+
+test('switched off over its minute, it is not owed', async () => {
+  const phone = await openedOnce();
+  const turn = (enabled) => () => app('storage/records/alarms').changeAlarm(sehri(), { enabled });
+  await change(phone, '04:53', turn(false));
+  await change(phone, '05:00', turn(true));
+  await phone.runUntil(at('09:00'));
+  expect(phone.rings('sehri')).toEqual([]);
+});
+
+test.each([
+  [{ offsetMin: -10 }, ['04:24', '05:14']],
+  [{ anchor: 'fajr', offsetMin: 5 }, ['04:24', '05:29']],
+  [{ anchor: 'clock', clockTime: '04:45' }, ['04:24', '04:45']],
+  [{ offsetMin: -62 }, ['04:24']],
+  [{ label: 'Renamed' }, ['04:24']],
+])('an own alarm that has rung, and is then given %j, rings at %j', async (fields, times) => {
+  const mine = custom({ offsetMin: -60 });
+  const phone = await openedOnce(storedAlarms([mine]));
+  await change(phone, '04:25', () => app('storage/records/alarms').changeAlarm(mine, fields));
+  await change(phone, '04:26', () => {});
+  await phone.runUntil(at('09:00'));
+  expect(phone.rings('custom')).toEqual(times.map(at));
 });
 
 test('switched on after its minute, it waits for tomorrow', async () => {

@@ -1,3 +1,4 @@
+import { FINISH, SUCCESS, TICK } from '../support/felt';
 import { newPhone } from '../support/phone';
 
 function startPhone() {
@@ -6,11 +7,11 @@ function startPhone() {
   return phone;
 }
 
-test('a vibration is felt with the ringer off', () => {
+test.each(['isRingerOff', 'isTouchFeedbackOff'])('every vibration is felt when %s', (setting) => {
   const phone = startPhone();
-  phone.isRingerOff = true;
-  require('../../src/services/device/screen/haptics').feel('success');
-  expect(phone.haptics).toEqual(['notificationSuccess']);
+  phone[setting] = true;
+  ['tick', 'success', 'finish'].forEach(require('../../src/services/device/screen/haptics').feel);
+  expect(phone.haptics).toEqual([TICK, SUCCESS, FINISH]);
 });
 
 test('a heading is reported once, however often its sensor repeats it', async () => {

@@ -1,7 +1,7 @@
 import { follow, openAt, phoneWith } from '../support/devotionsOnPhone';
+import { FINISH, SUCCESS, TICK } from '../support/felt';
 import { EVERY_ALARM, storedRecords } from '../support/storedRecords';
 
-const [TICK, SUCCESS, FINISH] = ['impactLight', 'notificationSuccess', 'notificationError'];
 const TASBEEH = '?page=Tasbeeh';
 const own = (index) => ({ id: `own-${index}`, name: `Mine ${index}`, arabic: '', target: 3 });
 

@@ -36,7 +36,8 @@ test.each([LAHORE, TORONTO])(
     jest.setSystemTime(inLahore('2027-02-26 19:00'));
     await phone.runUntil(inLahore('2027-03-20 00:00'));
 
-    expect(phone.rings('sehri')).toEqual(sehriAlarms(place, '2027-02-08', 30));
+    // The last is for the forecast Eid, as neither end of the month was answered.
+    expect(phone.rings('sehri')).toEqual(sehriAlarms(place, '2027-02-08', 31));
     expect(phone.rings('reminder')).toEqual([]);
   },
 );
@@ -220,4 +221,27 @@ test('the sehri channel takes its name from the app’s language, and keeps its 
     name: 'Sehri alarm',
     soundURI: 'raw/sehri',
   });
+});
+
+test.each([
+  ['closed', () => {}],
+  ['in the background', (phone) => phone.open().then(() => phone.setAppState('background'))],
+])('a tap on the system’s “next alarm” tile, with the app %s, is no Stop', async (_case, leave) => {
+  const phone = await openedOnce(SEHRI_ON, '2027-02-13 04:45');
+  await leave(phone);
+  phone.notifee.pressNextAlarm();
+  await phone.comeForward();
+  await phone.runUntil(thatMorning('05:01'));
+  expect(phone.rings('sehri')).toEqual([thatMorning('04:54')]);
+  expect(phone.rings('repeat')).toEqual([thatMorning('05:00')]);
+});
+
+test('a ring that runs out has rung, though the process died before its trigger was deleted', async () => {
+  const phone = await openedOnce(SEHRI_ON, '2027-02-12 22:00');
+  phone.notifee.deletesLate = true;
+  phone.life.dieAfter(0);
+  await phone.runUntil(thatMorning('04:54'));
+  phone.life.dieAfter(Infinity);
+  await phone.runUntil(thatMorning('09:00'));
+  expect(phone.rings('sehri')).toEqual([thatMorning('04:54')]);
 });

@@ -44,7 +44,7 @@ test('a plan that replaces a full one loses nothing to the limit of 64', async (
   await openAndClose(phone);
   jest.setSystemTime(inLahore('2027-01-10 22:00'));
   await phone.open();
-  expect(phone.pending()).toHaveLength(43);
+  expect(phone.pending()).toHaveLength(55);
   expect(phone.pending('sehri').map(({ at }) => at)).toEqual(sehriAlarms(LAHORE, '2027-01-11', 7));
 });
 
@@ -53,6 +53,6 @@ test('with "only in Ramadan", one opening carries sehri through the month', asyn
   const phone = newPhone({ stored: storedRecords({ alarms }), now: inLahore('2027-01-05 12:00') });
   await openAndClose(phone);
   await phone.runUntil(inLahore('2028-01-27 12:00'));
-  expect(phone.rings('sehri')).toEqual(sehriAlarms(LAHORE, '2027-02-08', 30));
+  expect(phone.rings('sehri')).toEqual(sehriAlarms(LAHORE, '2027-02-08', 31));
   expect(phone.rings('reminder')).toEqual([inLahore('2028-01-26 12:00')]);
 });

@@ -47,7 +47,7 @@ const runStep = (...flags) => runTypeScript(resolve('scripts/content/index.ts'),
 test('without downloads the step says what is absent, repeats no work, and stops a release', async () => {
   const first = await runStep('--offline');
   expect(first.failed).toBe(false);
-  expect(first.stderr).toContain('the chime plays in its place');
+  expect(first.stderr).toContain('the chime plays in their place');
   expect(requests).toBe(0);
   expect(readdirSync(join(folder, RAW))).toEqual(['chime.wav', 'sehri.wav']);
   expect(readFileSync(join(folder, 'sounds/index.js'), 'utf8')).not.toContain('azan');
@@ -74,10 +74,14 @@ test('with the recording, every sound is written, and those for iOS are PCM unde
     const { writeFiles } = require(${JSON.stringify(resolve('scripts/content/stamp.ts'))});
     const frame = Buffer.concat([Buffer.from([0xff, 0xfb, 0x90, 0x00]), Buffer.alloc(413)]);
     sounds
-      .build(new Map([['aaqib-azeez.mp3', Buffer.concat(Array(1150).fill(frame))]]))
+      .build(new Map([
+        ['aaqib-azeez.mp3', Buffer.concat(Array(1150).fill(frame))],
+        ['fajr-malmo.mp3', Buffer.alloc(1464264)],
+      ]))
       .then((outputs) => writeFiles(new Map(outputs.map(({ name, data }) => [name, data]))));`;
   expect(await runTypeScript('--eval', script)).toMatchObject({ failed: false });
   expect(readdirSync(join(folder, RAW))).toEqual([
+    'azan_fajr.mp3',
     'azan_full.mp3',
     'azan_short.wav',
     'chime.wav',
@@ -95,10 +99,33 @@ test('with the recording, every sound is written, and those for iOS are PCM unde
       seconds: data.chunkSize / fmt.byteRate,
     };
   };
-  expect(['azan_short.wav', 'chime.wav', 'sehri.wav'].map(describeWav)).toEqual(
-    [27.4, 3, 28].map((seconds) => ({ format: '1/16', seconds })),
+  expect(['azan_short.wav', 'chime.wav', 'sehri.wav', 'silence.wav'].map(describeWav)).toEqual(
+    [27.4, 3, 28, 1].map((seconds) => ({ format: '1/16', seconds })),
   );
 });
+
+const FAJR = '../shared/content/fajr-malmo.mp3';
+(existsSync(FAJR) ? test : test.skip)(
+  'the Fajr azan plays for 231 s, and ends in a pause (needs its recording)',
+  async () => {
+    const script = `
+      const { fajrAzan } = require(${JSON.stringify(resolve('scripts/sounds/fajrAzan.ts'))});
+      const { MPEGDecoder } = require(${JSON.stringify(resolve('node_modules/mpg123-decoder/index.js'))});
+      const decoder = new MPEGDecoder();
+      decoder.ready.then(() => {
+        const mp3 = fajrAzan(require('node:fs').readFileSync(${JSON.stringify(resolve(FAJR))}));
+        const { channelData: [samples], sampleRate, errors } = decoder.decode(mp3);
+        const power = (part) => part.reduce((sum, sample) => sum + sample ** 2, 0) / part.length;
+        const lastDecibels = 10 * Math.log10(power(samples.slice(-sampleRate / 4)) / power(samples));
+        console.log(JSON.stringify({ seconds: samples.length / sampleRate, lastDecibels, errors }));
+      });`;
+    const { seconds, lastDecibels, errors } = JSON.parse(
+      (await runTypeScript('--eval', script)).stdout,
+    );
+    expect([Math.round(seconds), errors]).toEqual([231, []]);
+    expect(lastDecibels).toBeLessThan(-20);
+  },
+);
 
 test.each([
   ['mostly ASCII', { note: `${'a'.repeat(40)} “é” \\ \u2028 😀` }],

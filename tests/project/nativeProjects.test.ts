@@ -1,11 +1,14 @@
 // No native build runs here, so this holds the projects' files against what the code names.
 import plist from '@expo/plist';
-import { existsSync, readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 import xcode from 'xcode';
 import { parseStringPromise } from 'xml2js';
 import { packages } from '../../package-lock.json';
 import { version } from '../../package.json';
-import { SOUND_FILES } from '../../src/services/device/audio/soundFiles';
+import { SILENCE_FILE, SOUND_FILES } from '../../src/services/device/audio/soundFiles';
 
 const MAIN = 'android/app/src/main';
 const KOTLIN = `${MAIN}/java/org/ramadanprayertime/app`;
@@ -144,6 +147,44 @@ describe('iOS', () => {
     );
   });
 
+  test('keeps the folder of its records out of backups, before anything is stored', () => {
+    const delegate = read('ios/RamadanPrayerTime/AppDelegate.swift');
+    expect(delegate).toMatch(/keepRecordsOutOfBackups\(\)\n[^]*ExpoReactNativeFactory\(/);
+    expect(delegate).toMatch(/applicationSupportDirectory[^]*isExcludedFromBackup = true/);
+  });
+
+  test('has its source map still, once React Native’s script has bundled a release', () => {
+    const folder = mkdtempSync(join(tmpdir(), 'release-'));
+    const inside = (...parts) => join(folder, ...parts);
+    ['ios', 'built/App.app'].forEach((name) => mkdirSync(inside(name), { recursive: true }));
+    // One stand-in for the bundler, the compiler and the map's composer: it writes what is asked for.
+    const tool = `#!/usr/bin/env node
+      process.argv.forEach((flag, index) => {
+        if (!/^(--bundle-output|--sourcemap-output|-out|-o)$/.test(flag)) return;
+        const ends = flag === '-out' ? ['', '.map'] : [''];
+        ends.forEach((end) => require('fs').writeFileSync(process.argv[index + 1] + end, ''));
+      });`;
+    writeFileSync(inside('tool.js'), tool, { mode: 0o755 });
+    const tools = ['CLI_PATH', 'HERMES_CLI_PATH', 'COMPOSE_SOURCEMAP_PATH'];
+    const env = {
+      PATH: process.env.PATH,
+      ...Object.fromEntries(tools.map((name) => [name, inside('tool.js')])),
+      CONFIGURATION: 'Release',
+      PLATFORM_NAME: 'iphoneos',
+      PROJECT_DIR: inside('ios'),
+      CONFIGURATION_BUILD_DIR: inside('built'),
+      UNLOCALIZED_RESOURCES_FOLDER_PATH: 'App.app',
+    };
+    const script = resolve('node_modules/react-native/scripts/react-native-xcode.sh');
+    const steps = `. "${resolve('ios/.xcode.env')}" && bash "${script}" >&2 && ls "$SOURCEMAP_FILE"`;
+    try {
+      const listed = execFileSync('bash', ['-c', steps], { env, encoding: 'utf8', stdio: 'pipe' });
+      expect(listed).toContain('release.jsbundle.map');
+    } finally {
+      rmSync(folder, { recursive: true });
+    }
+  });
+
   test('writes, then bundles, each sound that its notices name', () => {
     const { files } = project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid);
     const bundled = files.map(
@@ -151,7 +192,9 @@ describe('iOS', () => {
     );
     expect(bundled).toEqual(
       expect.arrayContaining(
-        ['sehri', 'short', 'chime'].map((sound) => `${SOUND_FILES[sound]}.wav`),
+        [SOUND_FILES.sehri, SOUND_FILES.short, SOUND_FILES.chime, SILENCE_FILE].map(
+          (file) => `${file}.wav`,
+        ),
       ),
     );
     expect(project.pbxGroupByName('Sounds').path).toBe('../sounds');

@@ -34,10 +34,14 @@ export class Sleeper {
     return this.end + this.choices.at(-1).sehri.offsetMin * MINUTE;
   }
 
-  covers({ almanac, sehri }) {
-    return (
-      sehri.enabled && (!sehri.onlyInRamadan || toHijri(this.date, almanac.calendar).month === 9)
-    );
+  covers({ almanac: { calendar }, sehri }) {
+    if (!sehri.enabled) return false;
+    const { month, day } = toHijri(this.date, calendar);
+    if (month !== 10 || day !== 1) return month === 9 || !sehri.onlyInRamadan;
+    // Eid is covered until the user's answers rule out a fast.
+    if (calendar.shortRamadans.length + calendar.longRamadans.length > 0) return false;
+    const eve = new Date(Date.parse(this.date) - MINUTE).toISOString().slice(0, 10);
+    return toHijri(eve, calendar).day === 29 || !calendar.announced?.length;
   }
 
   /** When the system will deliver this morning's alarm, if it holds it. */

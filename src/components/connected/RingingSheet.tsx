@@ -1,8 +1,11 @@
+import { useEffect, useReducer } from 'react';
 import type { ReactElement } from 'react';
 import { useAlarmStatus } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { canSnooze, snoozeRing, stopRing } from '../../services/alarms/answers';
 import { isReminder } from '../../services/core/alarms/notices';
+import { isAudible } from '../../services/core/alarms/sounds';
+import { MINUTE } from '../../services/core/basics/calendarDay';
 import { openLink } from '../../services/navigation/links';
 import { Banner } from '../plain/Banner';
 import { Button } from '../plain/Button';
@@ -12,6 +15,12 @@ import { Text } from '../plain/Text';
 export function RingingSheet(): ReactElement | null {
   const t = useStrings();
   const { ringing: notice } = useAlarmStatus();
+  // Snooze is lost as a minute begins. The pages' clock needs a navigator, which this has not.
+  const [, drawAgain] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const timer = notice && setTimeout(drawAgain, MINUTE - (Date.now() % MINUTE));
+    return () => clearTimeout(timer);
+  });
   if (!notice) return null;
   const stop = (): void => void stopRing(notice);
   const snooze = canSnooze(notice) ? (): void => void snoozeRing(notice) : undefined;
@@ -27,7 +36,7 @@ export function RingingSheet(): ReactElement | null {
       {isReminder(notice) && <Button label={t.alarms.open} onPress={open} testID="open-ringing" />}
       <Button
         kind={isReminder(notice) ? 'secondary' : 'primary'}
-        label={notice.sound === 'silent' || isReminder(notice) ? t.ok : t.stop}
+        label={!isAudible(notice.sound) || isReminder(notice) ? t.ok : t.stop}
         onPress={stop}
         testID="stop-ringing"
       />

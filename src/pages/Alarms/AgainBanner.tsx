@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
-import { useAlarmStatus, useWhen } from '../../contexts/alarmStatus';
+import { useReader, useRingAgain, useWhen } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
-import { stopRing } from '../../services/alarms/answers';
+import { stopRepeats } from '../../services/alarms/answers';
+import { linesOf } from '../../services/alarms/wording';
 
 /** The way to stop an alarm between its rings. */
 export function AgainBanner(): ReactElement | null {
   const t = useStrings();
   const when = useWhen();
-  const { again } = useAlarmStatus();
+  const reader = useReader();
+  const again = useRingAgain();
   if (!again) return null;
   return (
     <Banner
       tone="info"
-      title={t.alarmLine.again(when(again.alerts[0]).time)}
-      message={again.title}
-      action={{ label: t.alarms.imUp, onPress: () => void stopRing(again) }}
+      title={t.alarmLine.again(when(again).time)}
+      message={linesOf(again, reader)[0]}
+      action={{ label: t.alarms.imUp, onPress: () => void stopRepeats() }}
       testID="rings-again"
     />
   );

@@ -12,6 +12,7 @@ import { useRingLine } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
 import { switchAlarm } from '../../services/alarms/actions';
+import { labelOf } from '../../services/alarms/labelOf';
 import { MAX_CUSTOM_ALARMS, customOnly } from '../../services/core/alarms/alarms';
 import type { Alarm } from '../../services/core/alarms/alarms';
 import { isolate } from '../../services/i18n/format';
@@ -22,7 +23,7 @@ const CustomRow = memo(function CustomRow({ alarm }: { alarm: Alarm }): ReactEle
   const navigation = useNavigation();
   return (
     <Row
-      title={alarm.label}
+      title={labelOf(alarm)}
       detail={useRingLine(alarm)}
       onPress={() => navigation.navigate('EditAlarm', { alarmId: alarm.id })}
       end={null}
@@ -30,7 +31,7 @@ const CustomRow = memo(function CustomRow({ alarm }: { alarm: Alarm }): ReactEle
         <Touchable
           role="switch"
           aria-checked={alarm.enabled}
-          aria-label={t.alarms.switchLabel(isolate(alarm.label))}
+          aria-label={t.alarms.switchLabel(isolate(labelOf(alarm)))}
           onPress={() => switchAlarm(alarm, !alarm.enabled)}
           style={styles.switch}
           testID="custom-switch"

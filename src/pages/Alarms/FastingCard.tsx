@@ -18,7 +18,8 @@ export function FastingCard(): ReactElement {
   const t = useStrings();
   const sehri = useAlarm(SEHRI);
   const iftar = useAlarm(IFTAR);
-  const ringsAgain = useField(alarmOptions, 'ringsAgain');
+  const ringsOnce = useField(alarmOptions, 'ringsOnce');
+  const season = sehri.onlyInRamadan ? t.alarms.onlyInRamadanOn : t.alarms.onlyInRamadanOff;
   return (
     <Card>
       <AlarmSwitch alarm={sehri} title={t.alarms.sehri} />
@@ -37,15 +38,15 @@ export function FastingCard(): ReactElement {
         <SwitchRow
           title={t.alarms.ringsAgain}
           detail={t.alarms.ringsAgainDetail}
-          value={ringsAgain}
-          onChange={(isOn) => setFields(alarmOptions, { ringsAgain: isOn })}
+          value={!ringsOnce}
+          onChange={(isOn) => setFields(alarmOptions, { ringsOnce: !isOn })}
           testID="ring-again"
         />
       )}
       <AlarmSwitch alarm={iftar} title={t.alarms.iftar} />
       <SwitchRow
         title={t.alarms.onlyInRamadan}
-        detail={sehri.onlyInRamadan ? t.alarms.onlyInRamadanOn : t.alarms.onlyInRamadanOff}
+        detail={sehri.onlyInRamadan && !iftar.onlyInRamadan ? t.alarms.onlySehriInRamadan : season}
         value={sehri.onlyInRamadan}
         onChange={setOnlyInRamadan}
         testID="only-in-ramadan"

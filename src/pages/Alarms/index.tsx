@@ -7,7 +7,7 @@ import { OtherClockNote } from '../../components/connected/TimeNotes';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
-import { Note, Section } from '../../components/plain/Section';
+import { Section } from '../../components/plain/Section';
 import { useHasAnyAlarm } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
@@ -15,6 +15,7 @@ import { useActivePlace } from '../../contexts/records';
 import { syncAlarms } from '../../services/alarms/sync';
 import { notifications } from '../../services/device/notifications/notifications';
 import { AgainBanner } from './AgainBanner';
+import { BellsCard } from './BellsCard';
 import { CustomAlarms } from './CustomAlarms';
 import { FastingCard } from './FastingCard';
 import { PowerManagerBanner } from './PowerManagerBanner';
@@ -35,7 +36,7 @@ function AlarmsIn({ zone }: { zone: string }): ReactElement {
       {(hasAnyAlarm || test.wasTried) && <ObstacleBanners />}
       <FastingCard />
       <OtherClockNote zone={zone} at={now} />
-      <Note>{t.alarms.bellsHint}</Note>
+      <BellsCard />
       <CustomAlarms />
       <Reminders />
       <Section title={t.alarms.check}>

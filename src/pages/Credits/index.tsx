@@ -18,6 +18,7 @@ function creditsIn(t: Strings): [credit: Credit, url: string][] {
       'https://commons.wikimedia.org/wiki/File:The_Adhan_-_Muslim_Call_to_Prayer_-_Aaqib_Azeez.mp3',
     ],
     [app.azanLicence, 'https://creativecommons.org/licenses/by-sa/4.0/'],
+    [t.fajrAzan.credit, 'https://creativecommons.org/licenses/by/3.0/'],
     [app.places, 'https://www.openstreetmap.org/copyright'],
     [app.towns, 'https://www.geonames.org'],
     [quran.text, 'https://tanzil.net'],

@@ -7,15 +7,15 @@ import { Button } from '../../components/plain/Button';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { useStrings } from '../../contexts/language';
 import { switchAlarm } from '../../services/alarms/actions';
+import { labelOf } from '../../services/alarms/labelOf';
+import { STARTER_NAMES } from '../../services/core/alarms/alarms';
 import type { Alarm } from '../../services/core/alarms/alarms';
 import { isolate } from '../../services/i18n/format';
 import { changeAlarm, deleteAlarm } from '../../services/storage/records/alarms';
 import { Chips } from './Chips';
-import { STARTERS, draftSchema, fromDraft, toDraft } from './draft';
+import { draftSchema, fromDraft, startedFrom, toDraft } from './draft';
 import { Fields } from './Fields';
 import { SaveBar } from './SaveBar';
-
-const STARTER_NAMES = Object.keys(STARTERS) as (keyof typeof STARTERS)[];
 
 export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): ReactElement {
   const t = useStrings();
@@ -32,10 +32,6 @@ export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): R
     },
   });
 
-  const startFrom = (name: keyof typeof STARTERS): void => {
-    const starter = { ...STARTERS[name], label: words.starters[name], onlyInRamadan: true };
-    void form.setValues(toDraft({ ...alarm, ...starter }));
-  };
   const remove = (): void => {
     deleteAlarm(alarm.id);
     setIsDone(true);
@@ -54,7 +50,7 @@ export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): R
           role="button"
           options={STARTER_NAMES}
           describe={(name) => words.starters[name]}
-          onPress={startFrom}
+          onPress={(name) => void form.setValues(startedFrom(form.values, name))}
         />
       )}
       <Fields form={form} />
@@ -69,7 +65,7 @@ export function AlarmForm({ alarm, isNew }: { alarm: Alarm; isNew: boolean }): R
       )}
       {isDeleting && (
         <ConfirmSheet
-          title={words.deleteTitle(isolate(alarm.label))}
+          title={words.deleteTitle(isolate(labelOf(alarm)))}
           message={words.deleteBody}
           confirmLabel={words.deleteConfirm}
           onConfirm={remove}

@@ -35,7 +35,7 @@ export function Fields({ form }: { form: FormikProps<Draft> }): ReactElement {
         label={words.label}
         value={values.label}
         error={errorOf('label')}
-        onChangeText={(label) => set({ label })}
+        onChangeText={(label) => set({ label, starter: undefined })}
         testID="alarm-label"
       />
       <Chips

@@ -4,19 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/plain/Button';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
-import { useNextRing, useWhen } from '../../contexts/alarmStatus';
+import { useAlarmStatus, usePlannedRing, useWhen } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
+import { playableSound } from '../../services/alarms/inputs';
+import { silencerOf } from '../../services/alarms/status';
 import { fromDraft, isTimed } from './draft';
 import type { Draft } from './draft';
 
 function NextRing({ draft }: { draft: Draft }): ReactElement | null {
   const t = useStrings();
   const when = useWhen();
-  const { alert } = useNextRing({ ...fromDraft(draft), enabled: false });
+  const alert = usePlannedRing(fromDraft(draft));
+  const silencer = silencerOf(playableSound(draft), useAlarmStatus().obstacles);
   if (!alert) return null;
   return (
-    <Text aria-live="polite" variant="label" color="muted" centered testID="alarm-next">
-      {t.editAlarm.wouldRing(when(alert).day, when(alert).time)}
+    <Text
+      aria-live="polite"
+      variant="label"
+      color={silencer ? 'warning' : 'muted'}
+      centered
+      testID="alarm-next"
+    >
+      {silencer
+        ? t.editAlarm.cannot[silencer]
+        : t.editAlarm.wouldRing(when(alert).day, when(alert).time)}
     </Text>
   );
 }

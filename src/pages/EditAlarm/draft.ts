@@ -1,11 +1,12 @@
 // An alarm as the form holds it: its offset is typed, as a side and a number of minutes.
 import { array, object, string } from 'yup';
+import { labelOf } from '../../services/alarms/labelOf';
 import {
   MAX_ALARM_OFFSET_MINUTES,
   MAX_LABEL_LENGTH,
   PLAIN_ALARM,
 } from '../../services/core/alarms/alarms';
-import type { Alarm } from '../../services/core/alarms/alarms';
+import type { Alarm, StarterName } from '../../services/core/alarms/alarms';
 import { plainDigits } from '../../services/core/basics/plainDigits';
 import { upTo } from '../../services/forms/nameRules';
 import { strings } from '../../services/i18n/language';
@@ -14,18 +15,24 @@ export const SIDES = ['before', 'after'] as const;
 
 export type Draft = Omit<Alarm, 'offsetMin'> & { side: (typeof SIDES)[number]; minutes: string };
 
-export const STARTERS = {
+const STARTERS: Record<StarterName, Pick<Alarm, 'anchor' | 'offsetMin' | 'sound'>> = {
   cooking: { anchor: 'sehriEnd', offsetMin: -75, sound: 'sehri' },
   lastCall: { anchor: 'sehriEnd', offsetMin: -10, sound: 'chime' },
+  iftarCooking: { anchor: 'iftar', offsetMin: -90, sound: 'chime' },
   iftarSoon: { anchor: 'iftar', offsetMin: -15, sound: 'chime' },
-} satisfies Record<string, Partial<Alarm>>;
+};
 
 export function newAlarm(id: string): Alarm {
   return { ...PLAIN_ALARM, id, kind: 'custom', offsetMin: -10 };
 }
 
 export function toDraft({ offsetMin, ...alarm }: Alarm): Draft {
-  return { ...alarm, side: offsetMin > 0 ? 'after' : 'before', minutes: `${Math.abs(offsetMin)}` };
+  return {
+    ...alarm,
+    label: labelOf(alarm),
+    side: offsetMin > 0 ? 'after' : 'before',
+    minutes: `${Math.abs(offsetMin)}`,
+  };
 }
 
 function minutesIn(typed = ''): number | undefined {
@@ -36,6 +43,11 @@ function minutesIn(typed = ''): number | undefined {
 export function fromDraft({ side, minutes, ...alarm }: Draft): Alarm {
   const size = minutesIn(minutes) ?? 0;
   return { ...alarm, label: alarm.label.trim(), offsetMin: side === 'after' ? size : -size };
+}
+
+/** It keeps the weekdays already chosen. */
+export function startedFrom(draft: Draft, starter: StarterName): Draft {
+  return toDraft({ ...fromDraft(draft), ...STARTERS[starter], starter, onlyInRamadan: true });
 }
 
 /** Whether it says enough to tell when it would ring. */

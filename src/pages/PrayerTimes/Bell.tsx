@@ -14,6 +14,7 @@ import { bells, setBell } from '../../services/storage/records/bells';
 const MODES = {
   off: { icon: 'notifications-off-outline', color: 'muted', following: 'notify' },
   notify: { icon: 'notifications-outline', color: 'accent', following: 'azan' },
+  vibrate: { icon: 'phone-portrait-outline', color: 'accent', following: 'azan' },
   azan: { icon: 'volume-high', color: 'accent', following: 'off' },
 } as const;
 

@@ -9,6 +9,7 @@ import { Bell } from './Bell';
 import { OffsetStepper } from './OffsetStepper';
 import { TimeText } from './TimeText';
 import type { TimeTextProps } from './TimeText';
+import { VibrationSwitch } from './VibrationSwitch';
 
 /** A time with nothing to set. */
 export function PlainTimeRow({ rowID, ...text }: TimeTextProps & { rowID: string }): ReactElement {
@@ -22,7 +23,7 @@ export function PlainTimeRow({ rowID, ...text }: TimeTextProps & { rowID: string
 
 type Props = TimeTextProps & { name: Prayer; isOpen: boolean; onToggle: (prayer: Prayer) => void };
 
-/** A tap shows the prayer's stepper. */
+/** A tap shows the prayer's stepper, and its switch for vibration. */
 export const PrayerRow = memo(function PrayerRow({
   isOpen,
   onToggle,
@@ -48,6 +49,7 @@ export const PrayerRow = memo(function PrayerRow({
         <Bell prayer={name} />
       </View>
       {isLarge && stepper}
+      {isOpen && <VibrationSwitch prayer={name} />}
     </View>
   );
 });

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
+import { Card } from '../../components/plain/Card';
 import { Choices } from '../../components/plain/Choices';
 import { IconButton } from '../../components/plain/IconButton';
+import { Row } from '../../components/plain/Row';
 import type { RowProps } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
+import { playableSound } from '../../services/alarms/inputs';
 import { AZAN_SOUNDS } from '../../services/core/alarms/sounds';
-import type { AzanSound } from '../../services/core/alarms/sounds';
+import type { AudibleSound, AzanSound } from '../../services/core/alarms/sounds';
 import { hasAzanRecording, playableAzan } from '../../services/device/audio/bundledSounds';
 import { notifications } from '../../services/device/notifications/notifications';
 import { setFields } from '../../services/storage/record';
@@ -17,22 +20,23 @@ import { usePreview } from './usePreview';
 export function AzanSoundChoices(): ReactElement {
   const t = useStrings();
   const { playing, failed, toggle } = usePreview();
+  const chosen = playableAzan(useSetting('azanSound'));
 
+  const previewButton = (sound: AudibleSound, title: string): ReactElement => (
+    <IconButton
+      icon={playing === sound ? 'stop-circle' : 'play-circle-outline'}
+      label={playing === sound ? t.settings.stopPreview(title) : t.settings.preview(title)}
+      onPress={() => toggle(sound)}
+      testID={`preview-${sound}`}
+    />
+  );
   const describe = (sound: AzanSound): RowProps => {
     const { title, detail } = t.settings.azanSounds[sound];
-    const isPlaying = playing === sound;
     return {
       title,
       detail:
         sound === 'full' && !notifications.playsLongSounds ? t.settings.fullAzanOnIos : detail,
-      action: (
-        <IconButton
-          icon={isPlaying ? 'stop-circle' : 'play-circle-outline'}
-          label={isPlaying ? t.settings.stopPreview(title) : t.settings.preview(title)}
-          onPress={() => toggle(sound)}
-          testID={`preview-${sound}`}
-        />
-      ),
+      action: previewButton(sound, title),
     };
   };
 
@@ -42,9 +46,20 @@ export function AzanSoundChoices(): ReactElement {
       name="sound"
       options={AZAN_SOUNDS.filter((sound) => playableAzan(sound) === sound)}
       describe={describe}
-      value={playableAzan(useSetting('azanSound'))}
+      value={chosen}
       onChange={(azanSound) => hasAzanRecording() && setFields(settings, { azanSound })}
     >
+      {playableSound({ sound: chosen, anchor: 'fajr' }) === 'fajr' && (
+        <Card>
+          <Row
+            title={t.channels.fajr}
+            detail={t.fajrAzan.detail}
+            onPress={() => toggle('fajr')}
+            end={null}
+            action={previewButton('fajr', t.channels.fajr)}
+          />
+        </Card>
+      )}
       <Note>{t.settings.creditList.azan.detail}</Note>
       {!hasAzanRecording() && <Note testID="no-recording">{t.settings.noRecording}</Note>}
       {failed && <Banner message={t.settings.previewFailed} testID="preview-failed" />}

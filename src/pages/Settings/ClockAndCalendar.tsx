@@ -35,7 +35,7 @@ export function ClockAndCalendar(): ReactElement {
         options={HIJRI_CALENDARS}
         describe={(calendar) => t.settings.calendars[calendar]}
         value={chosen.calendar}
-        onChange={(calendar) => setFields(settings, { calendar })}
+        onChange={(calendar) => setFields(settings, { calendar, calendarChosen: true })}
       />
     </>
   );

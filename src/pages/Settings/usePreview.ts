@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { AzanSound } from '../../services/core/alarms/sounds';
+import type { AudibleSound } from '../../services/core/alarms/sounds';
 import { playSound } from '../../services/device/audio/playSound';
 import { onVisibilityChange } from '../../services/device/screen/appVisibility';
 
-type State = { playing?: AzanSound; failed?: boolean };
+type State = { playing?: AudibleSound; failed?: boolean };
 
 /** Plays one sound at a time, and stops on leaving the page or the app. */
-export function usePreview(): State & { toggle(sound: AzanSound): void } {
+export function usePreview(): State & { toggle(sound: AudibleSound): void } {
   const navigation = useNavigation();
   const [state, setState] = useState<State>({});
   const { playing } = state;

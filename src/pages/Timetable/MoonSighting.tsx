@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AnnouncedDate } from '../../components/connected/AnnouncedDate';
 import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
@@ -11,10 +12,11 @@ import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { RAMADAN } from '../../services/core/calendar/hijri';
 import type { HijriOptions } from '../../services/core/calendar/hijri';
-import { isShort, ramadanToSettle } from '../../services/core/fasts/moonSighting';
-import { ramadanOf } from '../../services/core/fasts/ramadan';
-import { setRamadanLength } from '../../services/fasts/ramadanLength';
+import { ramadanToSettle } from '../../services/core/fasts/moonSighting';
+import { isShort, ramadanOf } from '../../services/core/fasts/ramadan';
+import { setRamadanLength } from '../../services/fasts/announcements';
 import { formatDay } from '../../services/i18n/format';
 
 type Props = { start: CalendarDay; today: CalendarDay; calendar: HijriOptions };
@@ -42,7 +44,11 @@ export function MoonSighting({ start, today, calendar }: Props): ReactElement {
       </Touchable>
       {ramadan && (
         <Sheet title={t.timetable.adjustTitle} onClose={close}>
-          <Text color="muted">{t.timetable.adjustIntro}</Text>
+          <AnnouncedDate
+            title={t.moments.firstFastOf(ramadan.year)}
+            hijri={{ year: ramadan.year, month: RAMADAN, day: 1 }}
+            name="ramadan-start"
+          />
           <Card>
             <HijriAdjustRow ramadanStart={start} />
             <SwitchRow

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { Screen } from '../../components/connected/Screen';
-import { Banner } from '../../components/plain/Banner';
 import { IconButton } from '../../components/plain/IconButton';
+import { ShareBanner } from '../../components/plain/ShareBanner';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
@@ -63,8 +63,7 @@ function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
       body="list"
       footer={<MoonSighting start={ramadan.start} today={today} calendar={almanac.calendar} />}
     >
-      {outcome === 'copied' && <Banner tone="info" message={t.timetable.copied} />}
-      {outcome === 'failed' && <Banner message={t.timetable.shareFailed} />}
+      <ShareBanner outcome={outcome} words={t.timetable} />
       <FastList fasts={fasts} almanac={almanac} today={today} />
     </Screen>
   );

@@ -2,11 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/plain/Row';
 import type { RowProps } from '../../components/plain/Row';
-import { useAlarm, useAlarmStatus, useHasAnyAlarm, useNextRing } from '../../contexts/alarmStatus';
+import {
+  useAlarm,
+  useAlarmStatus,
+  useHasAnyAlarm,
+  useNextRing,
+  useRingAgain,
+} from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { obstacleTo } from '../../services/alarms/status';
 import { SEHRI } from '../../services/core/alarms/alarms';
+import type { Alert } from '../../services/core/alarms/notices';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { formatRelativeDay } from '../../services/i18n/format';
 import type { PlaceAlmanac } from '../../services/times/almanac';
@@ -19,7 +26,8 @@ export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instan
   const format = useTimeFormat(zone);
   const { alert, state } = useNextRing(useAlarm(SEHRI));
   const hasAnyAlarm = useHasAnyAlarm();
-  const { obstacles, failed, again } = useAlarmStatus();
+  const { obstacles, failed } = useAlarmStatus();
+  const again = useRingAgain();
 
   const describe = (): RowProps => {
     const obstacle = hasAnyAlarm ? obstacleTo('sehri', obstacles) : undefined;
@@ -28,15 +36,15 @@ export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instan
     const blocker = obstacle?.kind === 'battery' ? undefined : warning;
     if (blocker || failed)
       return { icon: 'warning', color: 'warning', title: blocker ?? t.alarmLine.failed };
-    const upcoming = (title: string, at: Instant): RowProps => ({
+    const upcoming = (title: string, { at, isUnsure }: Alert): RowProps => ({
       icon: 'alarm',
       title,
-      detail: warning ?? format.onPhone(at),
+      detail: warning ?? format.onPhone(at) ?? (isUnsure ? t.alarms.inCase : undefined),
     });
-    if (again) return upcoming(t.alarmLine.again(format.time(again.at)), again.at);
+    if (again) return upcoming(t.alarmLine.again(format.time(again.at)), again);
     if (state === 'off' || !alert) return { icon: 'alarm-outline', title: t.alarmLine.off };
     const day = formatRelativeDay(alert.at, now, zone);
-    return upcoming(t.alarmLine.next(day, format.time(alert.at)), alert.at);
+    return upcoming(t.alarmLine.next(day, format.time(alert.at)), alert);
   };
 
   return <Row {...describe()} onPress={() => navigation.navigate('Alarms')} testID="open-alarms" />;

@@ -7,26 +7,25 @@ import { space } from '../../components/theme';
 import { useAlarm } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
-import { switchAlarm } from '../../services/alarms/actions';
+import { stopUntilRamadan, wakeForRamadan } from '../../services/alarms/actions';
 import { alarmQuestion } from '../../services/core/alarms/alarmQuestion';
-import { IFTAR, SEHRI } from '../../services/core/alarms/alarms';
+import { SEHRI } from '../../services/core/alarms/alarms';
 import type { Instant } from '../../services/core/basics/calendarDay';
-import { dateIn } from '../../services/core/basics/zones';
-import { fastStatus } from '../../services/core/fasts/fastStatus';
+import type { EidPrompt } from '../../services/core/fasts/moonSighting';
+import { answerEid } from '../../services/fasts/announcements';
 import { setFields } from '../../services/storage/record';
 import { alarmOptions } from '../../services/storage/records/alarmOptions';
-import { setOnlyInRamadan } from '../../services/storage/records/alarms';
+import { alarms } from '../../services/storage/records/alarms';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-type Props = { almanac: PlaceAlmanac; now: Instant };
+type Props = { almanac: PlaceAlmanac; now: Instant; eid?: EidPrompt };
 
 /** Offers the sehri alarm as Ramadan nears, and to stop it afterwards. Each is asked once a year. */
-export function AlarmQuestion({ almanac, now }: Props): ReactElement | null {
+export function AlarmQuestion({ almanac, now, eid }: Props): ReactElement | null {
   const t = useStrings();
-  const fasting = { sehri: useAlarm(SEHRI), iftar: useAlarm(IFTAR) };
+  const sehri = useAlarm(SEHRI);
   const { answeredBefore, answeredAfter } = useRecord(alarmOptions);
-  const today = dateIn(almanac.site.timezone, now);
-  const question = alarmQuestion(fasting, fastStatus(now, almanac), today, almanac.calendar);
+  const question = alarmQuestion(useRecord(alarms), now, almanac);
   if (!question) return null;
   const { when, year } = question;
   if (year === (when === 'before' ? answeredBefore : answeredAfter)) return null;
@@ -35,8 +34,10 @@ export function AlarmQuestion({ almanac, now }: Props): ReactElement | null {
     setFields(alarmOptions, when === 'before' ? { answeredBefore: year } : { answeredAfter: year });
   const accept = (): void => {
     close();
-    setOnlyInRamadan(true);
-    if (when === 'before') switchAlarm(SEHRI, true);
+    if (when === 'before') return wakeForRamadan();
+    stopUntilRamadan();
+    // Otherwise they would ring once more, in case this Eid proved a fast.
+    if (eid?.kind === 'ask') answerEid(eid, true);
   };
   const { before, after } = t.alarmQuestions;
   const { title, yes, no } = t.alarmQuestions[when];
@@ -44,7 +45,7 @@ export function AlarmQuestion({ almanac, now }: Props): ReactElement | null {
     <Card padded testID={`alarm-question-${when}`}>
       <Text variant="strong">{title}</Text>
       <Text variant="caption" color="muted">
-        {when === 'before' ? before.message(-fasting.sehri.offsetMin) : after.message}
+        {when === 'before' ? before.message(-sehri.offsetMin) : after.message}
       </Text>
       <View style={styles.answers}>
         <Button kind="plain" label={no} onPress={close} testID="alarm-question-no" />

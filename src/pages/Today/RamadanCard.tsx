@@ -3,9 +3,12 @@ import { Countdown } from '../../components/connected/Countdown';
 import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import type { Instant } from '../../services/core/basics/calendarDay';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import type { CalendarDay, Instant } from '../../services/core/basics/calendarDay';
+import { dayKind } from '../../services/core/fasts/dayKind';
 import type { FastStatus } from '../../services/core/fasts/fastStatus';
 import type { Fast } from '../../services/core/fasts/ramadan';
+import { dayTimes } from '../../services/core/times/dayTimes';
 import { formatDay, formatFullDate } from '../../services/i18n/format';
 import { strings } from '../../services/i18n/language';
 import type { PlaceAlmanac } from '../../services/times/almanac';
@@ -15,6 +18,18 @@ type Props = { status: FastStatus; almanac: PlaceAlmanac; now: Instant; eidUndo?
 
 function fastTitle({ number, date }: Fast): string {
   return strings().today.fastOn(number, formatDay(date));
+}
+
+/** For a forecast Eid that may prove a fast. */
+function IfFasting({ date, almanac }: { date: CalendarDay; almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
+  const { marked } = useTimeFormat(almanac.site.timezone);
+  const { sehriEnd, maghrib } = dayTimes(almanac.site, date, almanac.calculation);
+  return (
+    <Text color="onNight" testID="if-fasting">
+      {t.moments.ifFasting(marked(sehriEnd), marked(maghrib))}
+    </Text>
+  );
 }
 
 export function RamadanCard({ status, almanac, now, eidUndo }: Props): ReactElement {
@@ -100,12 +115,14 @@ export function RamadanCard({ status, almanac, now, eidUndo }: Props): ReactElem
       );
     }
 
-    case 'eid':
+    case 'eid': {
+      const isUnsure = dayKind(ramadan.eid, almanac.calendar) === 'perhaps';
       return (
         <Horizon
           ground={
             <>
               <Text color="onNightMuted">{t.today.eidOn(formatDay(ramadan.eid))}</Text>
+              {isUnsure && <IfFasting date={ramadan.eid} almanac={almanac} />}
               {eidUndo}
             </>
           }
@@ -119,5 +136,6 @@ export function RamadanCard({ status, almanac, now, eidUndo }: Props): ReactElem
           </Text>
         </Horizon>
       );
+    }
   }
 }

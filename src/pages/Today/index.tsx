@@ -4,10 +4,12 @@ import { CalculatedNote } from '../../components/connected/CalculatedNote';
 import { JumpNote } from '../../components/connected/JumpNote';
 import { MethodRow } from '../../components/connected/MethodRow';
 import { NoPlace } from '../../components/connected/NoPlace';
+import { QuietRow } from '../../components/connected/QuietRow';
 import { Screen } from '../../components/connected/Screen';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
+import { useQuietUntil } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
@@ -19,6 +21,7 @@ import { nextPrayer } from '../../services/core/times/nextPrayer';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { AlarmLine } from './AlarmLine';
 import { AlarmQuestion } from './AlarmQuestion';
+import { CalendarOffer } from './CalendarOffer';
 import { ClockWarning } from './ClockWarning';
 import { EidQuestion } from './EidQuestion';
 import { EidUndo } from './EidUndo';
@@ -38,6 +41,8 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
   const zone = almanac.site.timezone;
+  const today = dateIn(zone, now);
+  const quietUntil = useQuietUntil();
   const status = fastStatus(now, almanac);
   const next = nextPrayer(now, almanac);
   const ended = fastJustEnded(now, almanac);
@@ -57,18 +62,22 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
           status={status}
           almanac={almanac}
           now={now}
-          eidUndo={undoable && <EidUndo ramadan={undoable} onNight />}
+          eidUndo={undoable && <EidUndo ramadan={undoable} on="night" />}
         />
       )}
       <Card>
         <AlarmLine almanac={almanac} now={now} />
+        {quietUntil !== undefined && (
+          <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
+        )}
       </Card>
       {ended && <IftarDua />}
-      <AlarmQuestion almanac={almanac} now={now} />
-      <FirstFastQuestion today={dateIn(zone, now)} calendar={almanac.calendar} />
+      <AlarmQuestion almanac={almanac} now={now} eid={eid} />
+      <FirstFastQuestion today={today} calendar={almanac.calendar} />
       {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
-      {undoable && !showsEid && <EidUndo ramadan={undoable} />}
-      {almanac.site.hasOffer && <TimetableOffer almanac={almanac} />}
+      {undoable && !showsEid && <EidUndo ramadan={undoable} on="page" />}
+      <TimetableOffer almanac={almanac} />
+      {!eid && <CalendarOffer almanac={almanac} today={today} />}
       <TableEnding almanac={almanac} now={now} />
       <CalculatedNote calculation={almanac.calculation} times={next.times} />
       <OtherClockNote zone={zone} at={now} />

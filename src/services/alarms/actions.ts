@@ -1,13 +1,18 @@
+import { ringsForFastsAllYear } from '../core/alarms/alarmQuestion';
+import { IFTAR, SEHRI } from '../core/alarms/alarms';
 import type { Alarm } from '../core/alarms/alarms';
 import { noticeOf } from '../core/alarms/planNotices';
 import { SECOND } from '../core/basics/calendarDay';
+import type { Instant } from '../core/basics/calendarDay';
 import { dateIn } from '../core/basics/zones';
 import type { Obstacle } from '../device/notifications/noticeTypes';
 import { notifications } from '../device/notifications/notifications';
 import { RING_TIME } from '../device/notifications/ringTime';
-import { changeAlarm } from '../storage/records/alarms';
+import { setFields } from '../storage/record';
+import { alarmOptions } from '../storage/records/alarmOptions';
+import { alarms, asStored, changeAlarm, setOnlyInRamadan } from '../storage/records/alarms';
 import { phoneZone, usableZone } from '../times/phoneZone';
-import { alarmInputs } from './inputs';
+import { alarmInputs, overruleDoubt } from './inputs';
 import { alarmStatus, forbidsNotices } from './status';
 import { syncAlarms } from './sync';
 import { worded } from './wording';
@@ -26,6 +31,26 @@ export async function askPermissionAndSync(): Promise<void> {
 export function switchAlarm(alarm: Alarm, enabled: boolean): void {
   changeAlarm(alarm, { enabled });
   if (enabled) void askPermissionAndSync();
+}
+
+/** An iftar alert that is on is left as it is. One that is off follows the switch that they share. */
+export function wakeForRamadan(): void {
+  if (!asStored(alarms.get(), IFTAR).enabled) changeAlarm(IFTAR, { onlyInRamadan: true });
+  changeAlarm(SEHRI, { onlyInRamadan: true });
+  switchAlarm(SEHRI, true);
+}
+
+export function stopUntilRamadan(): void {
+  setOnlyInRamadan(true);
+  for (const alarm of alarms.get().filter(ringsForFastsAllYear)) {
+    changeAlarm(alarm, { onlyInRamadan: true });
+  }
+}
+
+/** To resume, give the present: what was passed over then stays so. */
+export function beQuietUntil(quietUntil: Instant): void {
+  overruleDoubt();
+  setFields(alarmOptions, { quietUntil });
 }
 
 /** What a tap on an obstacle's banner does, where anything can be done. */

@@ -1,9 +1,11 @@
 // All that the plan is made from. A change of anything else starts no sync.
 import { bellAlarm } from '../core/alarms/alarms';
 import type { Alarm } from '../core/alarms/alarms';
+import { isWholeAzan } from '../core/alarms/sounds';
 import type { Sound } from '../core/alarms/sounds';
+import type { Instant } from '../core/basics/calendarDay';
 import { PRAYERS } from '../core/times/prayers';
-import { playableAzan } from '../device/audio/bundledSounds';
+import { isBundled, playableAzan } from '../device/audio/bundledSounds';
 import { notifications } from '../device/notifications/notifications';
 import { language } from '../i18n/language';
 import { isInDoubt, storageHealth } from '../storage/health';
@@ -13,13 +15,15 @@ import { bells } from '../storage/records/bells';
 import { settings } from '../storage/records/settings';
 import { ALMANAC_RECORDS, activeAlmanac, isTableInDoubt, onAlmanacChange } from '../times/almanac';
 import type { PlaceAlmanac } from '../times/almanac';
+import { labelOf } from './labelOf';
 
 export type AlarmInputs = {
   /** Undefined while there is no place. */
   almanac?: PlaceAlmanac;
   /** Those that are on, the bells among them. */
   alarms: Alarm[];
-  ringsAgain: boolean;
+  ringsOnce: boolean;
+  quietUntil?: Instant;
   clock24: boolean;
   /** Defaults may be standing in for what the user chose. */
   areInDoubt: boolean;
@@ -30,23 +34,37 @@ const RECORDS = [...ALMANAC_RECORDS, alarms, bells];
 /** The user has changed an alarm since the damage was found, and means what the page shows. */
 let isDoubtOverruled = false;
 
+export function overruleDoubt(): void {
+  isDoubtOverruled = true;
+}
+
 export function playableSound({ sound, anchor }: Pick<Alarm, 'sound' | 'anchor'>): Sound {
-  if (sound !== 'full' && sound !== 'short') return sound;
-  // The full recording lacks the line that a Fajr azan adds.
-  return playableAzan(notifications.playsLongSounds && anchor !== 'fajr' ? sound : 'short');
+  if (!isWholeAzan(sound) && sound !== 'short') return sound;
+  // A Fajr azan has a line that the others lack, so neither recording can stand in for the other.
+  const whole = anchor === 'fajr' ? 'fajr' : 'full';
+  const playsWhole = sound !== 'short' && notifications.playsLongSounds && isBundled(whole);
+  return playsWhole ? whole : playableAzan('short');
 }
 
 export function alarmInputs(): AlarmInputs {
   const { clock24, azanSound } = settings.get();
   const modes = bells.get();
-  const ringingBells = PRAYERS.filter((prayer) => modes[prayer] !== 'off').map((prayer) =>
-    bellAlarm(prayer, modes[prayer] === 'azan' ? azanSound : 'silent'),
-  );
+  const sounds = { notify: 'silent', vibrate: 'vibrate', azan: azanSound } as const;
+  const ringingBells = PRAYERS.flatMap((prayer) => {
+    const mode = modes[prayer];
+    return mode === 'off' ? [] : bellAlarm(prayer, sounds[mode]);
+  });
+  const { ringsOnce, quietUntil } = alarmOptions.get();
   const chosen = [...alarms.get().filter(({ enabled }) => enabled), ...ringingBells];
   return {
     almanac: activeAlmanac(),
-    alarms: chosen.map((alarm) => ({ ...alarm, sound: playableSound(alarm) })),
-    ringsAgain: alarmOptions.get().ringsAgain,
+    alarms: chosen.map((alarm) => ({
+      ...alarm,
+      label: labelOf(alarm),
+      sound: playableSound(alarm),
+    })),
+    ringsOnce,
+    quietUntil,
     clock24,
     areInDoubt: !isDoubtOverruled && (RECORDS.some(isInDoubt) || isTableInDoubt()),
   };
@@ -60,7 +78,7 @@ export function onAlarmInputsChange(listener: () => void): () => void {
     known = current;
   };
   const stops = [
-    ...[alarms, bells].map((record) => record.subscribe(() => (isDoubtOverruled = true))),
+    ...[alarms, bells].map((record) => record.subscribe(overruleDoubt)),
     onAlmanacChange(compare),
     ...[alarms, bells, alarmOptions, storageHealth].map((store) => store.subscribe(compare)),
     language.subscribe(listener),

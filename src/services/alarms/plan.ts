@@ -3,7 +3,7 @@ import type { Alert } from '../core/alarms/notices';
 import { owedAlerts, repeatsAfter } from '../core/alarms/owedAlerts';
 import type { Situation } from '../core/alarms/owedAlerts';
 import { planNotices } from '../core/alarms/planNotices';
-import { findRung } from '../core/alarms/ringLog';
+import { findRung, hasRung } from '../core/alarms/ringLog';
 import type { Entry } from '../core/alarms/ringLog';
 import { HOUR, SECOND } from '../core/basics/calendarDay';
 import type { Instant } from '../core/basics/calendarDay';
@@ -34,24 +34,32 @@ export type Wanted = {
   unset: Alert[];
 };
 
-function repeatsFor({ ringsAgain }: AlarmInputs): Situation['repeats'] {
+function repeatsFor(ringsOnce: boolean): Situation['repeats'] {
   if (notifications.system !== 'ios') return 'afterRing';
-  return ringsAgain ? 'ahead' : 'never';
+  return ringsOnce ? 'never' : 'ahead';
+}
+
+/** What the plan is made in, for the sync and for every line that foretells a ring. */
+export function situationOf(
+  inputs: Pick<AlarmInputs, 'ringsOnce' | 'quietUntil'>,
+  { now, phoneZone, obstacles, pending, log }: Run,
+): Omit<Situation, 'almanac'> {
+  const lateness = LATENESS[obstacles.some(({ kind }) => kind === 'inexact') ? 'inexact' : 'exact'];
+  const [held, repeats] = [alertsIn(pending), repeatsFor(inputs.ringsOnce)];
+  return { now, phoneZone, lateness, held, log, repeats, quietUntil: inputs.quietUntil };
 }
 
 export function wantedNotices(inputs: AlarmInputs, run: Run): Wanted {
   const { almanac, alarms, areInDoubt } = inputs;
   const { now, phoneZone, obstacles, pending, log } = run;
-  const held = alertsIn(pending);
-  const isHeld = ({ id }: Alert): boolean => held.some((alert) => alert.id === id);
-  const lateness = LATENESS[obstacles.some(({ kind }) => kind === 'inexact') ? 'inexact' : 'exact'];
-  const situation = { now, phoneZone, lateness, held, log, repeats: repeatsFor(inputs) };
+  const situation = situationOf(inputs, run);
+  const isHeld = ({ id }: Alert): boolean => situation.held.some((alert) => alert.id === id);
   let owed = almanac ? owedAlerts(alarms, { ...situation, almanac }) : { alerts: [], beyond: [] };
 
   // What is set was planned from sound records, so it outranks a plan made from defaults. That
   // plan may only fill gaps, and only for a user who can see the warning.
   if (areInDoubt) {
-    const rung = log.filter(({ state }) => state !== 'set');
+    const rung = log.filter(hasRung);
     const missing = owed.alerts.filter((alert) => alert.kind !== 'repeat' && !isHeld(alert));
     const repeats = rung.flatMap((entry) => repeatsAfter(entry, entry, situation));
     owed = { alerts: [...repeats, ...(isAppVisible() ? missing : [])], beyond: [] };

@@ -2,6 +2,7 @@
 import { wakes } from '../core/alarms/notices';
 import { CLOCK_NUDGE, findRung } from '../core/alarms/ringLog';
 import type { Entry } from '../core/alarms/ringLog';
+import { isWholeAzan } from '../core/alarms/sounds';
 import { SECOND } from '../core/basics/calendarDay';
 import type { Instant } from '../core/basics/calendarDay';
 import type { ShownNotice } from '../device/notifications/noticeTypes';
@@ -42,7 +43,7 @@ function isAnswered(notice: ShownNotice, log: Entry[]): boolean {
 
 function awaitsStop(notice: ShownNotice, now: Instant): boolean {
   if (wakes(notice) || notifications.system === 'browser') return true;
-  return notice.sound === 'full' && now < notice.shownAt + RING_TIME;
+  return isWholeAzan(notice.sound) && now < notice.shownAt + RING_TIME;
 }
 
 /** Clears what has been answered, perhaps on one of its repeats, and returns what most needs it. */

@@ -13,7 +13,7 @@ export type AlarmStatus = {
   /** What is sounding, or still waits for an answer. */
   ringing?: ShownNotice;
   /** The next repeat of a ring that has been snoozed or missed. */
-  again?: SystemNotice;
+  again?: Alert;
   /** The system refused or lost a notice, or could not be asked. */
   failed: boolean;
   /** False from a change until the system has been told of it. */
@@ -35,6 +35,15 @@ export function forbidsNotices({ kind }: Obstacle): boolean {
 /** The gravest obstacle that bears on a sound. */
 export function obstacleTo(sound: Sound, obstacles: Obstacle[]): Obstacle | undefined {
   return obstacles.find((obstacle) => obstacle.kind !== 'channel' || obstacle.sound === sound);
+}
+
+/** Why nothing would be heard of this sound, if that is so. */
+export function silencerOf(sound: Sound, obstacles: Obstacle[]): 'forbidden' | 'muted' | undefined {
+  const obstacle = obstacleTo(sound, obstacles);
+  if (obstacle && forbidsNotices(obstacle)) return 'forbidden';
+  const isMuted =
+    obstacle?.kind === 'channel' || (obstacle?.kind === 'soundOff' && sound !== 'silent');
+  return isMuted ? 'muted' : undefined;
 }
 
 export function alertsIn(notices: SystemNotice[]): Alert[] {

@@ -1,8 +1,8 @@
 import { firstUnset, setUntil } from '../core/alarms/endOfPlan';
 import { byTime } from '../core/alarms/notices';
 import type { Alert } from '../core/alarms/notices';
-import { findRung, narrowedTo, observed } from '../core/alarms/ringLog';
-import type { Entry } from '../core/alarms/ringLog';
+import { narrowedTo, observed, repeatsUnderWay } from '../core/alarms/ringLog';
+import type { Entry, Evidence } from '../core/alarms/ringLog';
 import type { Sound } from '../core/alarms/sounds';
 import { oneAtATime } from '../core/basics/oneAtATime';
 import type { SystemNotice } from '../device/notifications/noticeTypes';
@@ -40,8 +40,13 @@ async function changeLog(change: (log: Entry[]) => Entry[]): Promise<void> {
 
 function observing(pending: SystemNotice[], shown: Alert[]): (log: Entry[]) => Entry[] {
   // A tab's notices go when it closes, so their going proves nothing.
-  const held = notifications.system === 'browser' ? [] : alertsIn(pending).sort(byTime);
-  const evidence = { now: Date.now(), held, shown };
+  const heldAs = notifications.system === 'browser' ? 'owed' : 'set';
+  const evidence: Evidence = {
+    now: Date.now(),
+    held: alertsIn(pending).sort(byTime),
+    heldAs,
+    shown,
+  };
   return (log) => observed(log, evidence);
 }
 
@@ -53,7 +58,8 @@ function soundsOf({ alarms }: AlarmInputs): Sound[] {
   return [...(notifications.system === 'android' ? sounds.add('chime') : sounds)];
 }
 
-function report(listed: SystemNotice[], { toSet, untouched, unset }: Wanted): Partial<AlarmStatus> {
+function report(listed: SystemNotice[], wanted: Wanted, zone: string): Partial<AlarmStatus> {
+  const { toSet, untouched, unset } = wanted;
   const isAhead = ({ at }: SystemNotice): boolean => at > Date.now();
   const pending = listed.filter(isAhead).sort(byTime);
   const missing = toSet.filter((notice) => isAhead(notice) && !isAmong(pending, notice));
@@ -61,10 +67,8 @@ function report(listed: SystemNotice[], { toSet, untouched, unset }: Wanted): Pa
     notice.kind !== 'test' && !isAmong(toSet, notice) && !isAmong(untouched, notice);
   return {
     pending,
-    setUntil: setUntil(alertsIn(pending), firstUnset([...unset, ...alertsIn(missing)])),
-    again: pending.find(
-      ({ kind, alerts }) => kind === 'repeat' && findRung(rings.get(), alerts[0]),
-    ),
+    setUntil: setUntil(alertsIn(pending), firstUnset([...unset, ...alertsIn(missing)]), zone),
+    again: repeatsUnderWay(alertsIn(pending), rings.get())[0],
     failed: missing.length > 0 || pending.some(isStray),
   };
 }
@@ -86,12 +90,19 @@ async function reconcile(): Promise<Partial<AlarmStatus>> {
 
   // The log lists an alert as set only while it is: a kill between the two can then only ring more.
   const staying = alertsIn([...wanted.toSet, ...wanted.untouched]);
-  await changeLog((stored) => narrowedTo(observe(stored), staying));
+  const isOn = (alarm: string): boolean =>
+    inputs.areInDoubt || inputs.alarms.some(({ id }) => id === alarm);
+  await changeLog((stored) => narrowedTo(observe(stored), staying, isOn));
   await applyPlan(pending, wanted);
   const listed = await notifications.pending();
   await changeLog(observing(listed, []));
 
-  return { obstacles, ringing: await findRinging(rings.get()), ...report(listed, wanted) };
+  const ringing = await findRinging(rings.get());
+  return {
+    obstacles,
+    ringing,
+    ...report(listed, wanted, inputs.almanac?.site.timezone ?? phoneZone),
+  };
 }
 
 /** Makes the system's pending notices equal the plan. The next run mends an interrupted one. */

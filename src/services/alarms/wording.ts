@@ -1,4 +1,5 @@
 // What a notice says and opens. Each text carries its time or date, so it stays true.
+import { isForFasting } from '../core/alarms/alarms';
 import { isReminder } from '../core/alarms/notices';
 import type { Alert, Notice } from '../core/alarms/notices';
 import { DAY } from '../core/basics/calendarDay';
@@ -9,15 +10,20 @@ import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { linkTo } from '../navigation/links';
+import { outsideName } from '../places/placeTitle';
 import type { PlaceAlmanac } from '../times/almanac';
 
 export type Reader = { almanac?: PlaceAlmanac; phoneZone: string; clock24: boolean };
 
-function momentOf({ anchor, eventAt }: Alert, { almanac, phoneZone, clock24 }: Reader): string {
+function momentOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string {
+  const { anchor, eventAt, isUnsure } = alert;
   const t = strings();
   if (anchor === 'clock' || anchor === 'hijri') return formatTime(eventAt, phoneZone, clock24);
   const time = formatTime(eventAt, almanac?.site.timezone ?? phoneZone, clock24);
-  return anchor === 'sehriEnd' ? t.notice.sehri(time) : t.notice.event(t.names[anchor], time);
+  if (anchor === 'sehriEnd') return (isUnsure ? t.notice.sehriIf : t.notice.sehri)(time);
+  return anchor === 'iftar' && isUnsure
+    ? t.notice.iftarIf(time)
+    : t.notice.event(t.names[anchor], time);
 }
 
 /** The first is the heading. */
@@ -36,12 +42,14 @@ export function linesOf(alert: Alert, reader: Reader): [string, ...string[]] {
     const lastDay = formatDay(dateIn(reader.phoneZone, eventAt));
     return [at > eventAt + DAY ? t.notice.lapsed : t.notice.reminder(lastDay)];
   }
-  return label ? [isolate(label), momentOf(alert, reader)] : [momentOf(alert, reader)];
+  const doubt = alert.isUnsure && !isForFasting(alert) ? [t.notice.ifRamadan] : [];
+  const moment = momentOf(alert, reader);
+  return label ? [isolate(label), moment, ...doubt] : [moment];
 }
 
 function whereOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string[] {
   if (!almanac || alert.anchor === 'clock' || isReminder(alert)) return [];
-  const { name, timezone } = almanac.site;
+  const [name, { timezone }] = [outsideName(almanac.site), almanac.site];
   if (!clocksDiffer(timezone, phoneZone, alert.eventAt)) return [isolate(name)];
   const onPhone = formatPhoneTime(alert.eventAt, timezone, phoneZone, clock24);
   return [strings().notice.otherClock(isolate(name), onPhone)];
@@ -50,7 +58,7 @@ function whereOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string[
 function linkOf({ kind, alarm, anchor, date }: Alert): string {
   if (kind === 'hadith') return linkTo('HadithOfTheDay', { date });
   if (kind === 'event') return linkTo('Event', { eventId: alarm });
-  if (anchor === 'sehriEnd' || anchor === 'iftar') return linkTo('Today');
+  if (isForFasting({ anchor })) return linkTo('Today');
   return anchor === 'clock' ? linkTo('Alarms') : linkTo('PrayerTimes');
 }
 

@@ -21,8 +21,8 @@ export function activePlace(): Place | undefined {
 }
 
 export function hijriOptions(): HijriOptions {
-  const { hijriAdjust, shortRamadans, longRamadans, calendar } = settings.get();
-  return { hijriAdjust, shortRamadans, longRamadans, calendar };
+  const { hijriAdjust, announced, shortRamadans, longRamadans, calendar } = settings.get();
+  return { hijriAdjust, announced, shortRamadans, longRamadans, calendar };
 }
 
 /** By calculation alone, whatever table the place has. */

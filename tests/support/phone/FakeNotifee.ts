@@ -85,32 +85,53 @@ export class FakeNotifee {
     this.beingDeleted = isAndroid && this.deletesLate ? entry : undefined;
   }
 
-  /** A swipe, and on Android also a loop that has run out. iOS tells only of one with a category. */
+  /**
+   * A swipe, and on Android also a loop that has run out. iOS tells only of one with a category,
+   * and gives an app that is not in front no time to hear it.
+   */
   dismiss(id) {
     const notification = this.displayed.get(id);
     this.displayed.delete(id);
-    if (this.phone.isAndroid || notification.ios.categoryId)
+    if (this.phone.isAndroid || (notification.ios.categoryId && this.phone.isInFront()))
       this.raise('DISMISSED', { notification });
   }
 
-  actionsOf({ android, ios }) {
+  buttonsOf({ android, ios }) {
     return this.phone.isAndroid
-      ? (android.actions ?? []).map(({ pressAction }) => pressAction.id)
-      : (this.categories.find(({ id }) => id === ios.categoryId)?.actions ?? []).map(
-          ({ id }) => id,
-        );
+      ? (android.actions ?? []).map(({ pressAction }) => pressAction)
+      : (this.categories.find(({ id }) => id === ios.categoryId)?.actions ?? []);
   }
 
-  /** A tap on the notice, or on one of its buttons. */
+  actionsOf(notification) {
+    return this.buttonsOf(notification).map(({ id }) => id);
+  }
+
+  /** Android may start the app from a tap, and have raised the event before the app listens. */
+  raisePress(detail) {
+    if (this.phone.isAndroid && !this.phone.process) this.initial = detail;
+    else this.raise('PRESS', detail);
+  }
+
+  /** A tap on the notice, or on one of its buttons. Returns whether it opens the app. */
   press(id, action = 'default') {
     const notification = this.displayed.get(id);
-    if (action !== 'default' && !this.actionsOf(notification).includes(action))
-      throw new Error(`${id} has no "${action}" button`);
+    const button = this.buttonsOf(notification).find((each) => each.id === action);
+    if (action !== 'default' && !button) throw new Error(`${id} has no "${action}" button`);
     this.displayed.delete(id);
     const detail = { notification, pressAction: { id: action } };
-    // Android may start the app from a tap, and have raised the event before the app listens.
-    if (action === 'default' && this.phone.isAndroid && !this.phone.process) this.initial = detail;
-    else this.raise(action === 'default' ? 'PRESS' : 'ACTION_PRESS', detail);
+    if (!button) this.raisePress(detail);
+    // iOS is told at once that a button has been dealt with, so only an app in front hears of it.
+    else if (this.phone.isAndroid || button.foreground || this.phone.isInFront())
+      this.raise('ACTION_PRESS', detail);
+    return !button || Boolean(button.foreground);
+  }
+
+  /** Android's "next alarm" tile: a press of a notice that is still to come, with no action. */
+  pressNextAlarm() {
+    const [next] = [...this.triggers.values()]
+      .filter(({ trigger, isArmed }) => isArmed && trigger.alarmManager?.type === ALARM_CLOCK)
+      .sort((a, b) => a.trigger.timestamp - b.trigger.timestamp);
+    if (next) this.raisePress({ notification: next.notification });
   }
 
   /** As in the system's settings. Android tells the app. */

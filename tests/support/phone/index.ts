@@ -148,14 +148,14 @@ class Phone {
     await this.wait(0);
   }
 
-  /** Taps a notice that is showing, which opens the app, or one of its buttons, which does not. */
+  async comeForward() {
+    if (this.isInFront()) return this.wait(0);
+    return this.screen || this.process?.stop ? this.setAppState('active') : this.open();
+  }
+
+  /** Taps a notice that is showing, or one of its buttons. */
   async tapNotice(id, action) {
-    this.notifee.press(id, action);
-    await (action || this.isInFront()
-      ? this.wait(0)
-      : this.screen
-        ? this.setAppState('active')
-        : this.open());
+    await (this.notifee.press(id, action) ? this.comeForward() : this.wait(0));
   }
 
   async setAppState(state) {

@@ -19,7 +19,11 @@ function contentOn(phone) {
 /** Returns what the app registers with the system as it loads. */
 export function installDevice(phone) {
   const process = { headlessTasks: new Map(), appStateListeners: new Set() };
-  const soundFiles = ['sehri', 'chime', ...(phone.hasRecording ? ['azan_full', 'azan_short'] : [])];
+  const soundFiles = [
+    'sehri',
+    'chime',
+    ...(phone.hasRecording ? ['azan_full', 'azan_short', 'azan_fajr'] : []),
+  ];
 
   installScreen(phone);
   // The stack navigator touches a deprecated API, and each new process would say so.
@@ -38,7 +42,8 @@ export function installDevice(phone) {
   jest.doMock('react-native-haptic-feedback', () => ({
     trigger(type, { ignoreAndroidSystemSettings }) {
       const isMuted = phone.isAndroid && phone.isRingerOff && !ignoreAndroidSystemSettings;
-      if (!isMuted) phone.haptics.push(type);
+      // On Android it vibrates as touch feedback, whatever its options.
+      if (!isMuted && !(phone.isAndroid && phone.isTouchFeedbackOff)) phone.haptics.push(type);
     },
   }));
   jest.doMock('react-native-localize', () => ({
@@ -67,6 +72,7 @@ export function installDevice(phone) {
     Linking,
     NativeModules,
     PermissionsAndroid,
+    Vibration,
   } = require('react-native');
   NativeModules.NotifeeApiModule = phone.notifee.nativeModule();
   NativeModules.RNAsyncStorage = phone.disk.nativeModule();
@@ -74,6 +80,11 @@ export function installDevice(phone) {
   Linking.openSettings = async () => void phone.notifee.openedSettings.push('app');
   PermissionsAndroid.check = async () => phone.gps.permission === 'granted';
   PermissionsAndroid.requestMultiple = async () => phone.gps.prompt();
+  Vibration.vibrate = (pattern) => {
+    // Android takes a short vibration of up to three steps for touch feedback.
+    const isAsTouch = [pattern].flat().length <= 3;
+    if (!(isAsTouch && phone.isTouchFeedbackOff)) phone.haptics.push(String(pattern));
+  };
   installSensors(phone);
   AppState.currentState = 'background';
   AppState.addEventListener = (_event, listener) => {

@@ -1,6 +1,7 @@
 // What the user has asked to be told of. The app's own alarms have fixed ids.
 import { EVENT_IDS } from '../calendar/events';
 import type { EventId } from '../calendar/events';
+import { PRAYERS } from '../times/prayers';
 import type { Prayer } from '../times/prayers';
 import type { Sound } from './sounds';
 
@@ -23,12 +24,18 @@ export const CUSTOM_ANCHORS = [
 export const ANCHORS = [...CUSTOM_ANCHORS, 'hijri'] as const;
 export type Anchor = (typeof ANCHORS)[number];
 
+/** What a new alarm of the user's own can start from. */
+export const STARTER_NAMES = ['cooking', 'lastCall', 'iftarCooking', 'iftarSoon'] as const;
+export type StarterName = (typeof STARTER_NAMES)[number];
+
 export type Alarm = {
   id: string;
   /** A prayer's bell is stored apart, and becomes an alarm of its prayer's kind to be planned. */
   kind: (typeof ALARM_KINDS)[number] | Prayer;
   enabled: boolean;
   label: string;
+  /** Until its label is edited, the alarm goes by this starter's name in the app's language. */
+  starter?: StarterName;
   anchor: Anchor;
   /** From a time of the sun. Negative is before it. */
   offsetMin: number;
@@ -73,4 +80,13 @@ export function bellAlarm(prayer: Prayer, sound: Sound): Alarm {
 
 export function customOnly(alarms: Alarm[]): Alarm[] {
   return alarms.filter(({ kind }) => kind === 'custom');
+}
+
+export function isForFasting({ anchor }: Pick<Alarm, 'anchor'>): boolean {
+  return anchor === 'sehriEnd' || anchor === 'iftar';
+}
+
+/** Whether "Quiet until…" holds it back. */
+export function canBeQuieted({ kind }: Pick<Alarm, 'kind'>): boolean {
+  return kind === 'custom' || PRAYERS.some((prayer) => prayer === kind);
 }

@@ -3,10 +3,11 @@ import { DAY, HOUR, MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { dateIn, instantIn } from '../basics/zones';
 import { findEvent, nextOccurrence } from '../calendar/events';
-import { firstFastFrom, ramadanFor } from '../fasts/ramadan';
+import { dayKind, isCertainEid, possibleFastFrom } from '../fasts/dayKind';
 import type { Almanac } from '../times/almanac';
 import { dayTimes } from '../times/dayTimes';
 import type { DayTimes } from '../times/types';
+import { canBeQuieted, isForFasting } from './alarms';
 import type { Alarm } from './alarms';
 import { wakes } from './notices';
 import type { Alert } from './notices';
@@ -24,9 +25,11 @@ export type Moment = {
   phoneZone: string;
   /** How late the system may be with a notice. */
   lateness: number;
+  /** Bells and own alarms that fall before this are passed over. */
+  quietUntil?: Instant;
 };
 
-type Timing = Pick<Alert, 'date' | 'at' | 'eventAt' | 'staleAt' | 'sound'>;
+type Timing = Pick<Alert, 'date' | 'at' | 'eventAt' | 'staleAt' | 'sound' | 'isUnsure'>;
 
 const knownDays = new WeakMap<Almanac, Map<CalendarDay, DayTimes>>();
 
@@ -70,25 +73,22 @@ function timingOn(date: CalendarDay, alarm: Alarm, moment: Moment): Timing {
   return { ...timing, staleAt: Math.max(Math.min(useful, sehriEnd), at + MINUTE) };
 }
 
-/** A forecast can be a day out, so only the user's word on the month's length silences a day. */
-function isDeclaredEid(date: CalendarDay, { calendar }: Almanac): boolean {
-  const declared = [...calendar.shortRamadans, ...(calendar.longRamadans ?? [])];
-  if (declared.length === 0) return false;
-  const { year, eid } = ramadanFor(date, calendar);
-  return date === eid && declared.includes(year);
-}
-
 function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing, never> {
-  const { now, almanac } = moment;
-  const isForFasting = alarm.anchor === 'sehriEnd' || alarm.anchor === 'iftar';
+  const { now, quietUntil = 0, almanac } = moment;
+  const { site, calendar } = almanac;
+  const from = canBeQuieted(alarm) ? quietUntil : 0;
+  const followsFasts = isForFasting(alarm) || alarm.onlyInRamadan;
   // Isha is of the night, and a night belongs to the day after it.
   const shift = alarm.anchor === 'isha' ? 1 : 0;
-  for (let date = dateIn(almanac.site.timezone, now - DAY); ; date = addDays(date, 1)) {
-    if (alarm.onlyInRamadan) {
-      date = addDays(firstFastFrom(addDays(date, shift), almanac.calendar), -shift);
-    }
+  for (let date = dateIn(site.timezone, Math.max(now, from) - DAY); ; date = addDays(date, 1)) {
+    if (alarm.onlyInRamadan)
+      date = addDays(possibleFastFrom(addDays(date, shift), calendar), -shift);
     if (!alarm.weekdays.includes(weekdayOf(date))) continue;
-    if (!isForFasting || !isDeclaredEid(date, almanac)) yield timingOn(date, alarm, moment);
+    const kind = followsFasts ? dayKind(addDays(date, shift), calendar) : 'ordinary';
+    if (kind === 'eid' && isCertainEid(date, calendar)) continue;
+    const timing = timingOn(date, alarm, moment);
+    if (timing.at < from) continue;
+    yield kind === 'ramadan' || kind === 'ordinary' ? timing : { ...timing, isUnsure: true };
   }
 }
 
@@ -111,17 +111,19 @@ function* eventTimings(alarm: Alarm, { now, almanac, phoneZone }: Moment): Gener
     let before = Math.max(alarm.daysBefore, fewest);
     while (before > fewest && on(before) <= now) before--;
     const at = on(before);
-    yield { date, at, eventAt, staleAt: Math.min(eventAt, at + READING_GRACE), sound: alarm.sound };
+    const staleAt = before > fewest ? Math.min(eventAt, at + READING_GRACE) : eventAt;
+    yield { date, at, eventAt, staleAt, sound: alarm.sound };
   }
 }
 
 /** Without end, from the first that is not yet stale. Whether the alarm is on is not asked. */
 export function* alertsOf(alarm: Alarm, moment: Moment): Generator<Alert> {
   const { id, kind, anchor, label } = alarm;
+  const offsetMin = anchor === 'clock' ? 0 : alarm.offsetMin;
   const timings = anchor === 'hijri' ? eventTimings(alarm, moment) : dailyTimings(alarm, moment);
   for (const timing of timings) {
     if (timing.staleAt <= moment.now) continue;
     const alert = { id: `${id}-${timing.date}`, alarm: id, kind, anchor, ...timing };
-    yield label ? { ...alert, label } : alert;
+    yield { ...alert, ...(label && { label }), ...(kind === 'custom' && { offsetMin }) };
   }
 }

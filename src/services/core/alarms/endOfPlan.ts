@@ -63,9 +63,10 @@ export function reminders(
   });
 }
 
-/** The last ring before a gap, or before the long wait for another Ramadan. */
-function endOfRun(alerts: Alert[], gap: Instant): Instant | undefined {
-  const run = alerts.filter(({ at }) => at < gap).sort(byTime);
+/** The last ring before the day of a gap, or before the long wait for another Ramadan. */
+function endOfRun(alerts: Alert[], gap: Instant, zone: string): Instant | undefined {
+  const end = gap === Infinity ? gap : instantIn(zone, dateIn(zone, gap));
+  const run = alerts.filter(({ at }) => at < end).sort(byTime);
   const isLast = ({ at }: Alert, index: number): boolean =>
     (run[index + 1]?.at ?? Infinity) - at > 8 * DAY;
   return run.find(isLast)?.at;
@@ -77,12 +78,14 @@ export type SetUntil = {
   sehri?: Instant;
 };
 
-export function setUntil(held: Alert[], gaps: FirstUnset): SetUntil {
+/** Each instant falls on the last day, in the zone, that has all its rings. */
+export function setUntil(held: Alert[], gaps: FirstUnset, zone: string): SetUntil {
   const daily = held.filter(({ kind }) => !['event', 'reminder', 'test'].includes(kind));
-  const all = endOfRun(daily, gaps.any);
+  const all = endOfRun(daily, gaps.any, zone);
   const sehri = endOfRun(
     held.filter(({ kind }) => kind === 'sehri'),
     gaps.sehri,
+    zone,
   );
   return all && sehri && sehri > all + 2 * DAY ? { all, sehri } : { all };
 }

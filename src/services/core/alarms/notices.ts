@@ -13,6 +13,10 @@ export type Alert = {
   kind: NoticeKind;
   anchor: Anchor;
   label?: string;
+  /** For an own alarm, which rings anew once the user has moved it. */
+  offsetMin?: number;
+  /** Its day may be no fast, so its words say "if". */
+  isUnsure?: boolean;
   date: CalendarDay;
   at: Instant;
   /** The moment that it tells of: for the sehri alarm, the end of sehri. */

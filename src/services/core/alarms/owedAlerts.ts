@@ -9,7 +9,7 @@ import type { Moment } from './alertsOf';
 import { wakes } from './notices';
 import type { Alert } from './notices';
 import { repeatsOf } from './repeats';
-import { findRung } from './ringLog';
+import { findRung, isSamePromise } from './ringLog';
 import type { Entry } from './ringLog';
 
 export const RINGS_AHEAD = 7;
@@ -33,15 +33,20 @@ export type Owed = {
 };
 
 /** Undefined if its minute has passed and nothing is owed. */
-function ringTime(alert: Alert, { now, held, lateness }: Situation): Instant | undefined {
+function ringTime(alert: Alert, { now, held, log, lateness }: Situation): Instant | undefined {
   if (alert.at > now) return alert.at;
-  const heldAt = held.find(({ id }) => id === alert.id)?.at;
-  if (heldAt === undefined) return undefined;
+  const isOurs = (other: Alert): boolean => isSamePromise(alert, other);
+  const heldAt = held.find(isOurs)?.at;
   // The system may be about to deliver it, and setting it anew would only delay that.
-  if (heldAt <= now && now - heldAt <= lateness) return heldAt;
+  if (heldAt !== undefined && heldAt <= now && now - heldAt <= lateness) return heldAt;
+  const promisedAt = heldAt ?? log.find((entry) => entry.state === 'owed' && isOurs(entry))?.at;
+  if (promisedAt === undefined) return undefined;
+
   const soon = Math.ceil(now / SECOND) * SECOND + SOON;
-  const latest = Math.max(soon, Math.min(soon + CATCH_UP, alert.staleAt - CATCH_UP));
-  const at = heldAt > now ? Math.min(heldAt, latest) : soon;
+  // On a whole minute, so that a form can say beforehand which.
+  const caughtUp = Math.floor(now / MINUTE) * MINUTE + CATCH_UP;
+  const latest = Math.max(soon, Math.min(caughtUp, alert.staleAt - CATCH_UP));
+  const at = promisedAt > now ? Math.min(promisedAt, latest) : soon;
   return at < alert.staleAt ? at : undefined;
 }
 
@@ -60,25 +65,31 @@ function isEnough(alarm: Alarm, firsts: Alert[], next: Alert, { almanac }: Situa
   if (!first || alarm.kind === 'event') return first !== undefined;
   if (firsts.length < RINGS_AHEAD) return false;
   const carriesOn = alarm.kind === 'sehri' && alarm.onlyInRamadan;
-  return !carriesOn || next.date >= ramadanFor(first.date, almanac.calendar).eid;
+  return !carriesOn || next.date > ramadanFor(first.date, almanac.calendar).eid;
+}
+
+/** Without end: each ring that is still to come, and the repeats of one that has begun. */
+function* ringsOf(alarm: Alarm, situation: Situation): Generator<Alert> {
+  for (const planned of alertsOf(alarm, situation)) {
+    const rung = findRung(situation.log, planned);
+    if (rung) yield* repeatsAfter(planned, rung, situation);
+    const at = rung ? undefined : ringTime(planned, situation);
+    if (at !== undefined) yield { ...planned, at };
+  }
 }
 
 /** The next rings of every alarm that is given. */
 export function owedAlerts(alarms: Alarm[], situation: Situation): Owed {
   const { alerts, beyond }: Owed = { alerts: [], beyond: [] };
-  const log = situation.log.filter(({ state }) => state !== 'set');
   for (const alarm of alarms) {
     const firsts: Alert[] = [];
-    for (const planned of alertsOf(alarm, situation)) {
-      const rung = findRung(log, planned);
-      if (rung) alerts.push(...repeatsAfter(planned, rung, situation));
-      const at = rung ? undefined : ringTime(planned, situation);
-      if (at === undefined) continue;
-      if (isEnough(alarm, firsts, planned, situation)) {
-        beyond.push(planned);
+    for (const alert of ringsOf(alarm, situation)) {
+      if (alert.kind === 'repeat') alerts.push(alert);
+      else if (!isEnough(alarm, firsts, alert, situation)) firsts.push(alert);
+      else {
+        beyond.push(alert);
         break;
       }
-      firsts.push({ ...planned, at });
     }
     alerts.push(...firsts);
     if (situation.repeats !== 'ahead') continue;
@@ -89,10 +100,10 @@ export function owedAlerts(alarms: Alarm[], situation: Situation): Owed {
   return { alerts, beyond };
 }
 
-/** When an alarm would next ring, whether or not it is on. */
-export function nextAlert(alarm: Alarm, moment: Moment, log: Entry[]): Alert | undefined {
-  for (const alert of alertsOf(alarm, moment)) {
-    if (alert.at > moment.now && !findRung(log, alert)) return alert;
+/** When the plan would next have an alarm ring, whether or not it is on. */
+export function nextAlert(alarm: Alarm, situation: Situation): Alert | undefined {
+  for (const alert of ringsOf(alarm, situation)) {
+    if (alert.kind !== 'repeat' && alert.at > situation.now) return alert;
   }
   return undefined;
 }

@@ -33,7 +33,8 @@ function byImportance(alerts: Alert[], now: Instant): Alert[] {
 
 function rank(alert: Alert): number {
   if (alert.kind === 'sehri') return 0;
-  return wakes(alert) ? 1 : alert.kind === 'iftar' ? 2 : 3;
+  if (wakes(alert)) return alert.kind === 'repeat' ? 2 : 1;
+  return alert.kind === 'iftar' ? 3 : 4;
 }
 
 export function noticeOf(sharing: Alert[]): Notice {

@@ -16,8 +16,10 @@ function againAt(from: Instant, gap: number, staleAt: Instant): Instant | undefi
   return at - from >= MINUTE ? at : undefined;
 }
 
-/** Undefined when too little of sehri is left. */
+/** Undefined when too little of sehri is left. That changes only as a minute begins. */
 export function snoozeEnd(from: Instant, { staleAt }: { staleAt: Instant }): Instant | undefined {
+  const nextMinute = (Math.floor(from / MINUTE) + 1) * MINUTE;
+  if (nextMinute >= staleAt - LAST_CHANCE) return undefined;
   const minute = Math.round(from / MINUTE) * MINUTE;
   return againAt(minute, SNOOZE_MINUTES * MINUTE, staleAt);
 }
@@ -25,17 +27,24 @@ export function snoozeEnd(from: Instant, { staleAt }: { staleAt: Instant }): Ins
 /** `rung` is the alert's entry in the log, if it has rung. A snooze rings even without `insists`. */
 export function repeatsOf(alert: Alert, rung: Entry | undefined, insists: boolean): Alert[] {
   if (rung?.state === 'stopped') return [];
+  // An alarm at the very end of sehri is given a minute past it, which its repeats are not.
+  const staleAt =
+    alert.staleAt - alert.at > MINUTE ? alert.staleAt : Math.min(alert.staleAt, alert.at);
   const times: Instant[] = [];
   let last: Instant | undefined = (rung ?? alert).at;
   if (rung?.state === 'snoozed') {
-    last = snoozeEnd(rung.snoozedAt, alert);
+    last = snoozeEnd(rung.snoozedAt, { staleAt });
     if (last !== undefined) times.push(last);
   }
   for (let count = 0; insists && last !== undefined && count < MAX_REPEATS; count++) {
-    last = againAt(last, REPEAT_GAP, alert.staleAt);
+    last = againAt(last, REPEAT_GAP, staleAt);
     if (last !== undefined) times.push(last);
   }
-  const { id, alarm, anchor, label, date, eventAt, staleAt, sound } = alert;
-  const shared = { alarm, anchor, label, date, eventAt, staleAt, sound };
+  const { id, alarm, anchor, label, offsetMin, isUnsure, date, eventAt, sound } = alert;
+  const shared = { alarm, anchor, label, offsetMin, isUnsure, date, eventAt, staleAt, sound };
   return times.map((at) => ({ ...shared, id: `${id}-again-${at}`, kind: 'repeat', at }));
+}
+
+export function isRepeatOf(ring: Alert, other: Alert): boolean {
+  return other.id.startsWith(`${ring.id}-again-`);
 }

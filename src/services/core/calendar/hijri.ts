@@ -5,6 +5,7 @@ import type { CalendarDay } from '../basics/calendarDay';
 
 export const RAMADAN = 9;
 export const SHAWWAL = 10;
+export const DHUL_HIJJAH = 12;
 export const MAX_HIJRI_ADJUST = 2;
 
 export const HIJRI_CALENDARS = ['tabular', 'ummAlQura'] as const;
@@ -12,10 +13,14 @@ export type HijriCalendar = (typeof HIJRI_CALENDARS)[number];
 
 export type HijriDate = { year: number; month: number; day: number };
 
+/** By its civil date, so that no change of calendar or adjustment moves it. */
+export type AnnouncedMonth = { year: number; month: number; first: CalendarDay };
+
 export type HijriOptions = {
   hijriAdjust: number;
+  announced?: readonly AnnouncedMonth[];
   /** The Hijri years whose Ramadan has 29 days, whatever the calendar says. */
-  shortRamadans: readonly number[];
+  shortRamadans?: readonly number[];
   /** And those whose Ramadan has 30. */
   longRamadans?: readonly number[];
   calendar?: HijriCalendar;
@@ -25,6 +30,8 @@ export type HijriOptions = {
 const EPOCH = -492148;
 const JULIAN_DAY_OF_1970 = 2440588;
 const MEAN_MONTH = 10631 / 360;
+/** No choice of date, calendar and adjustment lies further than this from the forecast. */
+const FURTHEST_DAYS = 7;
 
 // Months are counted from Muharram of the year 1, and days from 1970-01-01.
 const monthNumber = (year: number, month: number): number => 12 * (year - 1) + month - 1;
@@ -53,20 +60,67 @@ function ummAlQuraStart(months: number): number {
   return start;
 }
 
-/** A Ramadan of another length moves the months after it, until one of them has room. */
+function forecastStart(months: number, { calendar, hijriAdjust }: HijriOptions): number {
+  return (calendar === 'ummAlQura' ? ummAlQuraStart : tabularStart)(months) - hijriAdjust;
+}
+
+/** A month whose first day the user has settled. */
+type Settled = { months: number; start: number };
+
+const settledBy = new WeakMap<HijriOptions, Settled[]>();
+
+/** Earliest first. */
+function settledMonths(options: HijriOptions): Settled[] {
+  const known = settledBy.get(options);
+  if (known) return known;
+  const { announced = [], shortRamadans = [], longRamadans = [] } = options;
+  const firsts = announced
+    .map(({ year, month, first }) => ({
+      months: monthNumber(year, month),
+      start: toDayNumber(first),
+    }))
+    .filter(
+      ({ months, start }) => Math.abs(start - forecastStart(months, options)) <= FURTHEST_DAYS,
+    );
+  const eids = [...shortRamadans, ...longRamadans].map((year) => {
+    const months = monthNumber(year, RAMADAN);
+    const start =
+      firsts.find((one) => one.months === months)?.start ?? forecastStart(months, options);
+    return { months: months + 1, start: start + (shortRamadans.includes(year) ? 29 : 30) };
+  });
+  const settled = [...firsts, ...eids].sort((a, b) => a.months - b.months);
+  settledBy.set(options, settled);
+  return settled;
+}
+
+/** The nearest day to `start` that leaves 29 or 30 days for each month up to the settled one. */
+function fitting(start: number, months: number, settled: Settled): number {
+  const bounds = [29, 30].map((days) => settled.start + days * (months - settled.months));
+  return Math.max(Math.min(...bounds), Math.min(Math.max(...bounds), start));
+}
+
+/** Counts the years that run from one Ramadan to the next. */
+const fastingYearOf = (months: number): number => Math.floor((months - RAMADAN + 1) / 12);
+
+/**
+ * A settled month moves those beside it only until one has room. It never moves the start or the
+ * end of a Ramadan but its own.
+ */
 function monthStart(months: number, options: HijriOptions): number {
-  const forecastOf = options.calendar === 'ummAlQura' ? ummAlQuraStart : tabularStart;
-  const year = yearOf(months - RAMADAN);
-  const isShort = options.shortRamadans.includes(year);
-  if (!isShort && !options.longRamadans?.includes(year)) {
-    return forecastOf(months) - options.hijriAdjust;
+  const settled = settledMonths(options);
+  const after = settled.find((one) => one.months > months);
+  const before = settled[(after ? settled.indexOf(after) : settled.length) - 1];
+  const year = fastingYearOf(months);
+  const boundsRamadan = monthOf(months) === RAMADAN || monthOf(months) === SHAWWAL;
+  let start = forecastStart(months, options);
+  if (after && !boundsRamadan && fastingYearOf(after.months - 1) === year) {
+    start = fitting(start, months, after);
   }
-  const ramadan = monthNumber(year, RAMADAN);
-  let start = forecastOf(ramadan) + (isShort ? 29 : 30);
-  for (let later = ramadan + 2; later <= months; later++) {
-    start = Math.max(start + 29, Math.min(start + 30, forecastOf(later)));
-  }
-  return start - options.hijriAdjust;
+  return before && fastingYearOf(before.months) === year ? fitting(start, months, before) : start;
+}
+
+export function isAnnounced(year: number, month: number, { announced }: HijriOptions): boolean {
+  return announced?.some((one) => one.year === year && one.month === month) ?? false;
 }
 
 export function toHijri(date: CalendarDay, options: HijriOptions): HijriDate {

@@ -1,36 +1,40 @@
 // A calendar is only a forecast, so the user is asked at both ends of Ramadan.
-import { addDays, daysBetween } from '../basics/calendarDay';
+import { addDays } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { dateIn } from '../basics/zones';
 import { MAX_HIJRI_ADJUST, RAMADAN, SHAWWAL, firstOfMonth, toHijri } from '../calendar/hijri';
 import type { HijriOptions } from '../calendar/hijri';
 import type { Almanac } from '../times/almanac';
 import { dateBegun } from './afterMaghrib';
-import { ramadanOf } from './ramadan';
+import { dayKind } from './dayKind';
+import { isLengthStated, ramadanOf } from './ramadan';
 import type { Ramadan } from './ramadan';
 
 const DAYS_OF_NOTICE = 4;
 
-export type FirstFast = { date: CalendarDay; hijriAdjust: number };
+function forecastFirst(year: number, month: number, { calendar }: HijriOptions): CalendarDay {
+  return firstOfMonth(year, month, { calendar, hijriAdjust: 0 });
+}
 
-/** Each date on which this Hijri year's Ramadan can be made to begin, earliest first. */
-export function firstFastChoices(today: CalendarDay, calendar: HijriOptions): FirstFast[] {
-  const { year } = toHijri(today, calendar);
-  return Array.from({ length: 2 * MAX_HIJRI_ADJUST + 1 }, (_, index) => {
-    const hijriAdjust = MAX_HIJRI_ADJUST - index;
-    return { date: firstOfMonth(year, RAMADAN, { ...calendar, hijriAdjust }), hijriAdjust };
-  });
+/** Each date on which a month can be said to begin, earliest first. */
+export function firstDayChoices(
+  year: number,
+  month: number,
+  calendar: HijriOptions,
+): CalendarDay[] {
+  const forecast = forecastFirst(year, month, calendar);
+  const near = Array.from({ length: 2 * MAX_HIJRI_ADJUST + 1 }, (_, index) =>
+    addDays(forecast, index - MAX_HIJRI_ADJUST),
+  );
+  // An answer given under the other calendar can lie further off.
+  return [...new Set([...near, firstOfMonth(year, month, calendar)])].sort();
 }
 
 /** From the last days of Sha'ban until the first fast's own day is over. */
 export function asksFirstFast(today: CalendarDay, calendar: HijriOptions): boolean {
-  const start = firstOfMonth(toHijri(today, calendar).year, RAMADAN, calendar);
-  const forecast = addDays(start, calendar.hijriAdjust);
-  return today >= addDays(forecast, -DAYS_OF_NOTICE) && today <= start;
-}
-
-export function isShort({ start, eid }: Ramadan): boolean {
-  return daysBetween(start, eid) === 29;
+  const { year } = toHijri(today, calendar);
+  if (today > firstOfMonth(year, RAMADAN, calendar)) return false;
+  return today >= addDays(forecastFirst(year, RAMADAN, calendar), -DAYS_OF_NOTICE);
 }
 
 /** The Ramadan whose length can be changed: through Shawwal, the one that has just ended. */
@@ -39,8 +43,8 @@ export function ramadanToSettle(today: CalendarDay, calendar: HijriOptions): Ram
   return ramadanOf(month <= SHAWWAL ? year : year + 1, calendar);
 }
 
-/** `ask` is for the day after the 29th, from the Maghrib before it. `undo` follows an answer. */
-export type EidPrompt = { kind: 'ask' | 'undo'; ramadan: Ramadan; day30: CalendarDay };
+/** `ask` is for a `date` that may be Eid or a fast, from the Maghrib before. `undo` follows an answer. */
+export type EidPrompt = { kind: 'ask' | 'undo'; ramadan: Ramadan; date: CalendarDay };
 
 export function eidPrompt(now: Instant, almanac: Almanac): EidPrompt | undefined {
   const { site, calendar } = almanac;
@@ -49,8 +53,8 @@ export function eidPrompt(now: Instant, almanac: Almanac): EidPrompt | undefined
   const date = dateBegun(now, almanac);
   if (date < day30) return undefined;
 
-  const forecast = ramadanOf(ramadan.year, { ...calendar, shortRamadans: [], longRamadans: [] });
-  if (isShort(ramadan) !== isShort(forecast)) return { kind: 'undo', ramadan, day30 };
-  if (date > day30) return undefined;
-  return { kind: calendar.shortRamadans.includes(ramadan.year) ? 'undo' : 'ask', ramadan, day30 };
+  const unanswered = { ...calendar, shortRamadans: [], longRamadans: [] };
+  const departs = ramadan.eid !== ramadanOf(ramadan.year, unanswered).eid;
+  if (!departs && date > day30 && dayKind(date, unanswered) !== 'perhaps') return undefined;
+  return { kind: isLengthStated(ramadan.year, calendar) ? 'undo' : 'ask', ramadan, date };
 }

@@ -22,6 +22,15 @@ export function ramadanOf(year: number, calendar: HijriOptions): Ramadan {
   };
 }
 
+export function isShort({ start, eid }: Ramadan): boolean {
+  return daysBetween(start, eid) === 29;
+}
+
+/** Whether the user has said how many days it has. */
+export function isLengthStated(year: number, calendar: HijriOptions): boolean {
+  return [calendar.shortRamadans, calendar.longRamadans].some((years) => years?.includes(year));
+}
+
 /** The current or next Ramadan. It stays current on Eid. */
 export function ramadanFor(date: CalendarDay, calendar: HijriOptions): Ramadan {
   const thisYears = ramadanOf(toHijri(date, calendar).year, calendar);

@@ -1,15 +1,18 @@
 import { sources } from '../../../../sounds';
-import type { AzanSound } from '../../core/alarms/sounds';
+import type { AudibleSound, AzanSound } from '../../core/alarms/sounds';
 import { SOUND_FILES } from './soundFiles';
-import type { AudibleSound } from './soundTypes';
 
 export function sourceOf(sound: AudibleSound): string | number | undefined {
   return sources[SOUND_FILES[sound]];
 }
 
+export function isBundled(sound: AudibleSound): boolean {
+  return SOUND_FILES[sound] in sources;
+}
+
 /** A build made without the recording has only the chime. */
 export function hasAzanRecording(): boolean {
-  return SOUND_FILES.short in sources;
+  return isBundled('short');
 }
 
 export function playableAzan(chosen: AzanSound): AzanSound {

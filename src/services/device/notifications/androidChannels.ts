@@ -1,17 +1,28 @@
 import notifee, { AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
-import { SOUNDS } from '../../core/alarms/sounds';
+import type { AndroidChannel } from 'react-native-notify-kit';
+import { SOUNDS, isAudible } from '../../core/alarms/sounds';
 import type { Sound } from '../../core/alarms/sounds';
 import { strings } from '../../i18n/language';
 import { SOUND_FILES } from '../audio/soundFiles';
+import { VIBRATION } from './ringTime';
 
 /** A channel's sound can never change, so a new sound needs a new version in its id. */
 export const CHANNEL_IDS: Record<Sound, string> = {
   sehri: 'sehri-v1',
+  fajr: 'azan-fajr-v1',
   full: 'azan-full-v1',
   short: 'azan-short-v1',
   chime: 'chime-v1',
+  vibrate: 'vibrate-v1',
   silent: 'silent-v1',
 };
+
+function mannerOf(sound: Sound): Partial<AndroidChannel> {
+  if (sound === 'silent') return { importance: AndroidImportance.DEFAULT, vibration: false };
+  if (sound === 'vibrate')
+    return { importance: AndroidImportance.HIGH, vibrationPattern: VIBRATION };
+  return { importance: AndroidImportance.HIGH, sound: SOUND_FILES[sound] };
+}
 
 /** Making a channel again changes only its name, which so follows the language. */
 export async function createChannels(sounds: Sound[]): Promise<void> {
@@ -27,9 +38,7 @@ export async function createChannels(sounds: Sound[]): Promise<void> {
         id: CHANNEL_IDS[sound],
         name: strings().channels[sound],
         visibility: AndroidVisibility.PUBLIC,
-        ...(sound === 'silent'
-          ? { importance: AndroidImportance.DEFAULT, vibration: false }
-          : { importance: AndroidImportance.HIGH, sound: SOUND_FILES[sound] }),
+        ...mannerOf(sound),
       })),
   );
 }
@@ -40,8 +49,9 @@ export async function blockedChannels(sounds: Sound[]): Promise<Sound[]> {
   return sounds.filter((sound) => {
     const channel = channels.find(({ id }) => id === CHANNEL_IDS[sound]);
     if (!channel) return false;
-    const { blocked, importance = AndroidImportance.DEFAULT, soundURI } = channel;
-    const muted = importance < AndroidImportance.DEFAULT || !soundURI;
+    const { blocked, importance = AndroidImportance.DEFAULT, soundURI, vibration } = channel;
+    const muted =
+      importance < AndroidImportance.DEFAULT || !(isAudible(sound) ? soundURI : vibration);
     return blocked || (sound !== 'silent' && muted);
   });
 }

@@ -18,13 +18,14 @@ export function eventFrom({ type, detail }: Event): NoticeEvent | undefined {
     case EventType.DELIVERED:
       return { type: 'delivered', notice };
     case EventType.PRESS:
-      return { type: 'opened', notice };
+      // Android's "next alarm" tile raises this too, with no action, for a notice yet to ring.
+      return detail.pressAction ? { type: 'opened', notice } : { type: 'changed' };
     case EventType.ACTION_PRESS:
       return { type: detail.pressAction?.id === 'snooze' ? 'snoozed' : 'stopped', notice };
     case EventType.DISMISSED: {
       // Android reports a ring that ran out as dismissed too, though nobody woke.
       const runsOutAt = notice.at + (detail.notification.android?.timeoutAfter ?? Infinity);
-      return Date.now() < runsOutAt - SECOND ? { type: 'stopped', notice } : { type: 'changed' };
+      return { type: Date.now() < runsOutAt - SECOND ? 'stopped' : 'ranOut', notice };
     }
     default:
       return undefined;

@@ -17,10 +17,10 @@ import type { Alert, Notice } from '../../core/alarms/notices';
 import { noticeOf } from '../../core/alarms/planNotices';
 import { snoozeEnd } from '../../core/alarms/repeats';
 import { strings } from '../../i18n/language';
-import { SOUND_FILES } from '../audio/soundFiles';
+import { SILENCE_FILE, SOUND_FILES } from '../audio/soundFiles';
 import { CHANNEL_IDS } from './androidChannels';
 import type { SystemNotice } from './noticeTypes';
-import { loopTime } from './ringTime';
+import { VIBRATION, loopTime } from './ringTime';
 
 /** The library reads Android's text as HTML, and a notice holds the user's own words. */
 function escapeHtml(text: string): string {
@@ -35,10 +35,11 @@ function answersTo(notice: Notice): ('stop' | 'snooze')[] {
 /** iOS takes a notice's buttons from its category, which is named here for those buttons. */
 export function iosCategories(): IOSNotificationCategory[] {
   const t = strings();
-  const stop = { id: 'stop', title: t.stop };
+  // Only a button that opens the app is sure to run any of its code.
+  const stop = { id: 'stop', title: t.stop, foreground: true };
   return [
     { id: 'stop', actions: [stop] },
-    { id: 'stop-snooze', actions: [stop, { id: 'snooze', title: t.snooze }] },
+    { id: 'stop-snooze', actions: [stop, { id: 'snooze', title: t.snooze, foreground: true }] },
   ];
 }
 
@@ -54,6 +55,9 @@ function androidOptions(notice: SystemNotice): NotificationAndroid {
     autoCancel: true,
   };
   if (sound === 'silent') return { ...shown, defaults: [AndroidDefaults.LIGHTS] };
+  if (sound === 'vibrate') {
+    return { ...shown, defaults: [AndroidDefaults.LIGHTS], vibrationPattern: VIBRATION };
+  }
 
   const audible: NotificationAndroid = {
     ...shown,
@@ -77,7 +81,8 @@ function androidOptions(notice: SystemNotice): NotificationAndroid {
 function iosOptions(notice: SystemNotice): NotificationIOS {
   if (notice.sound === 'silent') return {};
   return {
-    sound: `${SOUND_FILES[notice.sound]}.wav`,
+    // An iPhone vibrates only with a sound.
+    sound: `${notice.sound === 'vibrate' ? SILENCE_FILE : SOUND_FILES[notice.sound]}.wav`,
     interruptionLevel: isReminder(notice) ? 'active' : 'timeSensitive',
     ...(wakes(notice) && { categoryId: answersTo(notice).join('-') }),
   };

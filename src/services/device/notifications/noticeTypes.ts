@@ -22,7 +22,7 @@ export type Obstacle =
 
 /** `changed`: something has, such as a permission, that the user did not mean as an answer. */
 export type NoticeEvent =
-  | { type: 'delivered' | 'opened' | 'stopped' | 'snoozed'; notice: SystemNotice }
+  | { type: 'delivered' | 'ranOut' | 'opened' | 'stopped' | 'snoozed'; notice: SystemNotice }
   | { type: 'changed' };
 
 export type NoticeHandler = (event: NoticeEvent) => Promise<void>;

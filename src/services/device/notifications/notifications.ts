@@ -9,6 +9,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import type { Event } from 'react-native-notify-kit';
 import { isReminder } from '../../core/alarms/notices';
+import { isAudible } from '../../core/alarms/sounds';
 import { CHANNEL_IDS, blockedChannels, createChannels } from './androidChannels';
 import { eventFrom } from './nativeEvent';
 import { fromNative, iosCategories, toNative } from './nativeNotice';
@@ -79,7 +80,7 @@ export const notifications: Notifications = {
   async schedule(notice) {
     // Only an alarm clock is neither delayed nor spaced out by Doze. It also shows as the phone's
     // next alarm and can end Do Not Disturb, which nothing quiet should do.
-    const isQuiet = notice.sound === 'silent' || isReminder(notice);
+    const isQuiet = !isAudible(notice.sound) || isReminder(notice);
     const type = isQuiet ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_ALARM_CLOCK;
     await notifee.createTriggerNotification(toNative(notice), {
       type: TriggerType.TIMESTAMP,

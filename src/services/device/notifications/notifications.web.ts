@@ -29,6 +29,7 @@ function deliverDue(): void {
 }
 
 const hasNotifications = 'Notification' in window;
+let permission: PermissionStatus | undefined;
 
 export const notifications: Notifications = {
   system: 'browser',
@@ -36,7 +37,11 @@ export const notifications: Notifications = {
 
   async prepare() {
     if (!hasNotifications) return [];
-    const { state } = await navigator.permissions.query({ name: 'notifications' });
+    if (permission) permission.onchange = null;
+    permission = await navigator.permissions.query({ name: 'notifications' });
+    // The site's settings can be changed without leaving the page.
+    permission.onchange = () => void handle({ type: 'changed' });
+    const { state } = permission;
     return state === 'granted' ? [] : [{ kind: state === 'denied' ? 'denied' : 'unasked' }];
   },
 

@@ -1,8 +1,9 @@
 // A browser has no alarm service, so the open tab rings by itself.
 import { wakes } from '../../core/alarms/notices';
+import { isAudible } from '../../core/alarms/sounds';
 import { playSound } from '../audio/playSound';
 import type { NoticeHandler, ShownNotice, SystemNotice } from './noticeTypes';
-import { RING_TIME, loopTime } from './ringTime';
+import { RING_TIME, VIBRATION, loopTime } from './ringTime';
 
 const ringing = new Map<string, { notice: ShownNotice; silence(): void }>();
 
@@ -36,7 +37,7 @@ export function ring(notice: SystemNotice, handle: NoticeHandler): void {
   const { id, sound, staleAt } = notice;
   const shownAt = Date.now();
   // Nothing cuts off the alarm that wakes the user.
-  const isQuiet = sound === 'silent' || (!wakes(notice) && shownNotices().some(wakes));
+  const isQuiet = !isAudible(sound) || (!wakes(notice) && shownNotices().some(wakes));
   const shown: ShownNotice = { ...notice, shownAt };
   let outside = showOutsideTab(shown, handle);
   const afterSound = (played: boolean): void => {
@@ -47,6 +48,8 @@ export function ring(notice: SystemNotice, handle: NoticeHandler): void {
     void handle({ type: 'changed' });
   };
   const stopSound = isQuiet ? undefined : playSound(sound, afterSound);
+  // A browser's pattern starts with a vibration, and desktops and Safari have none.
+  if (sound === 'vibrate') navigator.vibrate?.(VIBRATION.slice(1));
   const runOut = (): void => {
     stopRinging(id);
     void handle({ type: 'changed' });

@@ -1,3 +1,4 @@
+import { Platform, Vibration } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type { Haptic } from './hapticsTypes';
 
@@ -8,11 +9,18 @@ const EFFECTS = {
   finish: 'notificationError',
 } as const;
 
+/**
+ * Milliseconds, off and on by turns. Android silences the library's effects with the system's touch
+ * feedback, and takes any short vibration of under four steps for that too.
+ */
+const PATTERNS: Record<Haptic, number[]> = {
+  tick: [0, 10, 1, 10],
+  success: [0, 80, 60, 160],
+  finish: [0, 160, 80, 160, 80, 320],
+};
+
 export function feel(haptic: Haptic): void {
-  trigger(EFFECTS[haptic], {
-    // An old iPhone has only its long buzz, which is too much for a tick.
-    enableVibrateFallback: haptic !== 'tick',
-    // Otherwise nothing is felt with the ringer off, as it is in a mosque.
-    ignoreAndroidSystemSettings: true,
-  });
+  if (Platform.OS === 'android') return Vibration.vibrate(PATTERNS[haptic]);
+  // An old iPhone has only its long buzz, which is too much for a tick.
+  trigger(EFFECTS[haptic], { enableVibrateFallback: haptic !== 'tick' });
 }

@@ -1,12 +1,14 @@
 import { boolean, integer, number, object, optional, pipe } from 'valibot';
 import { defineRecord } from '../record';
-import { fieldsOf } from '../shapes';
+import { fieldsOf, wholeBetween } from '../shapes';
 
 const hijriYear = optional(pipe(number(), integer()), 0);
 
 const schema = object({
-  /** iOS only: the other systems always do. */
-  ringsAgain: optional(boolean(), false),
+  /** iOS only: the other systems always ring again until they are answered. */
+  ringsOnce: optional(boolean(), false),
+  /** Bells and own alarms before this instant are passed over. */
+  quietUntil: optional(wholeBetween(0, Date.UTC(2100, 0))),
   /** The last years in which Today's two questions were answered. */
   answeredBefore: hijriYear,
   answeredAfter: hijriYear,

@@ -24,6 +24,7 @@ const alarmSchema = object({
   kind: picklist(rules.ALARM_KINDS),
   enabled: optional(boolean(), true),
   label: optional(pipe(string(), maxLength(rules.MAX_LABEL_LENGTH)), ''),
+  starter: optional(picklist(rules.STARTER_NAMES)),
   anchor: optional(picklist(rules.ANCHORS), 'sehriEnd'),
   offsetMin: optional(
     wholeBetween(-MAX_ALARM_OFFSET_MINUTES, MAX_ALARM_OFFSET_MINUTES),

@@ -19,3 +19,7 @@ export const bells = defineRecord({
 export function setBell(prayer: Prayer, alertMode: AlertMode): void {
   bells.update((modes) => ({ ...modes, [prayer]: alertMode }));
 }
+
+export function setEveryBell(alertMode: AlertMode): void {
+  bells.update((modes) => ({ ...modes, ...byPrayer(() => alertMode) }));
+}

@@ -14,4 +14,5 @@ export const rings = defineRecord<Entry[]>({
     read: (data) => ({ value: Array.isArray(data) ? data.filter(isEntry) : [], damaged: false }),
   },
   version: 1,
+  belongsToDevice: true,
 });

@@ -1,6 +1,19 @@
-import { array, boolean, integer, number, object, optional, picklist, pipe, regex } from 'valibot';
+import {
+  array,
+  boolean,
+  check,
+  integer,
+  number,
+  object,
+  optional,
+  picklist,
+  pipe,
+  regex,
+  string,
+} from 'valibot';
 import type { InferOutput } from 'valibot';
 import { AZAN_SOUNDS } from '../../core/alarms/sounds';
+import { isCalendarDay } from '../../core/basics/calendarDay';
 import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/calendar/hijri';
 import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/times/methods';
 import { phoneUses24Hours } from '../../device/locale/phoneClock';
@@ -21,6 +34,12 @@ export const serviceUrl = pipe(textUpTo(MAX_URL_LENGTH), regex(SERVICE_URL));
 
 const years = optional(array(pipe(number(), integer())), []);
 
+const announcedMonth = object({
+  year: pipe(number(), integer()),
+  month: wholeBetween(1, 12),
+  first: pipe(string(), check(isCalendarDay)),
+});
+
 const schema = object({
   /** The last that the user settled on. Jafari and Tehran go with them to new places. */
   method: optional(picklist(METHOD_NAMES), 'MWL'),
@@ -30,6 +49,9 @@ const schema = object({
   highLatRule: optional(picklist(HIGH_LAT_RULES), 'angle'),
   hijriAdjust: optional(wholeBetween(-MAX_HIJRI_ADJUST, MAX_HIJRI_ADJUST), 0),
   calendar: optional(picklist(HIJRI_CALENDARS), 'tabular'),
+  /** The user has picked a calendar or answered the offer of one, so none is offered. */
+  calendarChosen: optional(boolean()),
+  announced: optional(array(announcedMonth)),
   shortRamadans: years,
   longRamadans: years,
   clock24: optional(boolean(), false),

@@ -2,6 +2,8 @@ import type { alarms as english } from '../en/alarms';
 import { editAlarm } from './editAlarm';
 import { counted, ofMinutes } from './plural';
 
+const ofHours = counted('ساعة واحدة', 'ساعتين', 'ساعات', 'ساعة', 'ساعة');
+
 export const alarms: ReturnType<typeof english> = {
   ...editAlarm,
   snooze: 'غفوة',
@@ -48,6 +50,8 @@ export const alarms: ReturnType<typeof english> = {
     onlyInRamadan: 'في رمضان فقط',
     onlyInRamadanOn: 'لا يعمل منبّه السحور ولا تنبيه الإفطار في العيد وبقية العام.',
     onlyInRamadanOff: 'ما دام هذا الخيار متوقفًا، يسري منبّه السحور وتنبيه الإفطار طوال العام.',
+    onlySehriInRamadan: 'منبّه السحور لرمضان فقط، وتنبيه الإفطار يسري طوال العام.',
+    inCase: 'احتياطًا، إن كنت صائمًا',
     ringsAgain: 'تكرار الرنين حتى أستيقظ',
     ringsAgainDetail: 'يتكرر كل ست دقائق، أربع مرات على الأكثر، حتى تضغط «إيقاف».',
     imUp: 'استيقظت',
@@ -60,8 +64,10 @@ export const alarms: ReturnType<typeof english> = {
     reminders: 'التذكيرات',
     hadith: 'حديث اليوم',
     hadithTime: 'الوقت',
-    bellsHint: 'لتفعيل الأذان، استخدم الأجراس في «المواقيت».',
-    bells: { off: 'متوقف', notify: 'صامت', azan: 'أذان' },
+    everyAzan: 'الأذان للصلوات الخمس',
+    someBells: 'بعض الأجراس مفعّل، كما اخترت في «المواقيت».',
+    bellsHint: 'لتختار لكل صلاة على حدة، استخدم الأجراس في «المواقيت».',
+    bells: { off: 'متوقف', notify: 'صامت', vibrate: 'اهتزاز', azan: 'أذان' },
     bellLabel: (name, mode) => `تنبيه ${name}: ${mode}`,
     check: 'للاطمئنان',
     nothingSet: 'لا منبّهات مضبوطة',
@@ -73,6 +79,7 @@ export const alarms: ReturnType<typeof english> = {
     pendingIntro: 'هذه هي المنبّهات التي يفيد النظام بأنها مضبوطة.',
     pendingEmpty: 'لا منبّهات مضبوطة. فعّل منبّهًا أو جرس إحدى الصلوات.',
     pendingRepeat: (what) => `${what}، يتكرر ما لم توقفه`,
+    pendingRepeats: (times) => `ما لم توقفه، يتكرر الساعة ${times}`,
     test: 'تجربة الرنين بعد 10 ثوانٍ',
     testSet: 'يرنّ المنبّه التجريبي بعد 10 ثوانٍ، كما سيرنّ منبّه السحور.',
     testProblems: {
@@ -123,6 +130,30 @@ export const alarms: ReturnType<typeof english> = {
     },
   },
 
+  quiet: {
+    title: 'هدوء حتى…',
+    detail: 'أوقف الأجراس ومنبّهاتك مؤقتًا',
+    explanation:
+      'تتوقف الأجراس ومنبّهاتك مؤقتًا ثم تعود تلقائيًا. ويبقى منبّه السحور وتنبيه الإفطار يعملان.',
+    hours: (hours) => `لمدة ${ofHours(hours)}`,
+    days: 'أو لعدة أيام',
+    fewerDays: 'الاستئناف قبل ذلك بيوم',
+    moreDays: 'الاستئناف بعد ذلك بيوم',
+    resumesOn: (day) => `تعود إلى الرنين يوم ${day}`,
+    until: (day, time) => `هدوء حتى ${day} الساعة ${time}`,
+    untilDay: (day) => `هدوء حتى بداية ${day}`,
+    paused: 'الأجراس ومنبّهاتك',
+    resume: 'استئناف',
+  },
+
+  fajrAzan: {
+    detail: 'للفجر أذانه الخاص، نحو أربع دقائق',
+    credit: {
+      title: 'أذان الفجر، المركز الإسلامي في مالمو',
+      detail: 'من ويكيميديا كومنز، بعد تعديله بقصّ آخره. CC BY 3.0.',
+    },
+  },
+
   eventReminders: {
     title: 'تذكيرات المناسبات',
     count: (amount) =>
@@ -145,14 +176,19 @@ export const alarms: ReturnType<typeof english> = {
 
   channels: {
     sehri: 'منبّه السحور',
+    fajr: 'أذان الفجر',
     full: 'الأذان الكامل',
     short: 'الأذان القصير',
     chime: 'نغمة هادئة',
+    vibrate: 'اهتزاز فقط',
     silent: 'تنبيهات الصلاة الصامتة',
   },
 
   notice: {
     sehri: (time) => `ينتهي السحور الساعة ${time}`,
+    sehriIf: (time) => `إن كنت صائمًا اليوم، فالسحور ينتهي الساعة ${time}`,
+    iftarIf: (time) => `إن كنت صائمًا اليوم، فالإفطار الساعة ${time}`,
+    ifRamadan: 'إن لم يكن رمضان قد انتهى',
     event: (name, time) => `${name} الساعة ${time}`,
     reminder: (day) => `افتح التطبيق لتستمر المنبّهات في الرنين بعد ${day}`,
     lapsed: 'ربما توقفت المنبّهات. افتح التطبيق لضبطها من جديد',

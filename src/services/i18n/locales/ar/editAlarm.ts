@@ -9,6 +9,7 @@ export const editAlarm: ReturnType<typeof english> = {
     starters: {
       cooking: 'بدء الطبخ',
       lastCall: 'التنبيه الأخير',
+      iftarCooking: 'إعداد الإفطار',
       iftarSoon: 'الإفطار بعد 15 دقيقة',
     },
     label: 'الاسم',
@@ -26,14 +27,20 @@ export const editAlarm: ReturnType<typeof english> = {
     sound: 'الصوت',
     sounds: {
       sehri: 'نغمة الإيقاظ',
+      fajr: 'أذان الفجر',
       full: 'الأذان الكامل',
       short: 'الأذان القصير',
       chime: 'نغمة هادئة',
+      vibrate: 'اهتزاز فقط',
       silent: 'صامت',
     },
     wakingNote:
       'يرنّ مثل منبّه السحور، مع «إيقاف» و«غفوة». وبين نهاية السحور والمغرب، تُشغَّل النغمة الهادئة بدلًا من نغمة الإيقاظ.',
     wouldRing: (day, time) => `الرنين التالي: ${day} الساعة ${time}`,
+    cannot: {
+      forbidden: 'لن يرنّ حتى تسمح بالإشعارات.',
+      muted: 'صوته مكتوم في إعدادات النظام.',
+    },
     save: 'حفظ',
     full: (most) =>
       `لديك ${counted('منبّه واحد', 'منبّهان', 'منبّهات', 'منبّهًا', 'منبّه')(most)}، وهو الحد الأقصى. احذف منبّهًا لتضيف غيره.`,

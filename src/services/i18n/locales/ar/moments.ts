@@ -11,14 +11,27 @@ export const moments: ReturnType<typeof english> = {
     belongsTo: (day) => `ليوم ${day}`,
 
     firstFast: 'متى أول أيام صيامك؟',
+    firstFastOf: (year) => `أول أيام صيام رمضان ${year}`,
+    whenIsAdha: 'متى عيد الأضحى؟',
     firstFastWhy: 'اتبع ما يُعلن في بلد إقامتك. تتغير التواريخ والمنبّهات تبعًا لذلك.',
 
     eidExpected: 'هذا ما يتوقعه التقويم. وإن لم تثبت رؤية الهلال، فقد بقي صيام يوم آخر.',
     eidNo: 'لا، سنصوم اليوم الثلاثين',
+    ifFasting: (end, iftar) =>
+      `إن كنت لا تزال صائمًا، فالسحور ينتهي الساعة ${end} والإفطار الساعة ${iftar}.`,
+    saidDate: (year) => `ضبطت هذا التاريخ لعام ${year} فقط.`,
     saidShort: (year) => `ضبطت رمضان ${year} على 29 يومًا.`,
     saidLong: (year) => `ضبطت رمضان ${year} على 30 يومًا.`,
     undo: 'تراجع',
 
+    calendarOffer: {
+      title: 'هل تريد استخدام تقويم أم القرى؟',
+      why: 'هو أكثر موافقة للتواريخ المعلنة في هذا البلد.',
+      dates: (name, first, eid) => `${name}: أول الصيام ${first}، والعيد ${eid}`,
+      dropsAdjustment: 'يعود تعديل التاريخ الهجري إلى 0.',
+      accept: 'استخدامه',
+      decline: 'إبقاء تقويمي',
+    },
     friday: 'الجمعة',
     lastTen: 'العشر الأواخر',
     lastTenFrom: (day) => `تبدأ العشر الأواخر عند إفطار يوم ${day}`,

@@ -16,7 +16,6 @@ export const timetable: ReturnType<typeof english> = {
     moonSighting: 'قد تختلف رؤية الهلال في بلدك.',
     adjust: 'تعديل',
     adjustTitle: 'رؤية الهلال',
-    adjustIntro: 'هذه التواريخ حسابية. اتبع ما يُعلن في بلد إقامتك.',
     shortRamadan: (year) => `عدّة رمضان ${year} تسعة وعشرون يومًا`,
     eidOn: (day) => `العيد يوم ${day}`,
     copied: 'نُسخت الإمساكية. الصقها في أي محادثة.',
@@ -45,6 +44,8 @@ export const timetable: ReturnType<typeof english> = {
   hijriAdjust: {
     label: 'تعديل التاريخ الهجري بالأيام',
     begins: (day) => `أول رمضان ${day}`,
+    everyYear: 'يحرّك هذا كل التواريخ في كل عام.',
+    beginsAsSet: (day) => `يبدأ رمضان ${day} كما ضبطته. يحرّك هذا بقية التواريخ في كل عام.`,
     less: 'تأخير بداية رمضان يومًا',
     more: 'تقديم بداية رمضان يومًا',
   },

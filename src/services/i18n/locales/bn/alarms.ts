@@ -47,6 +47,8 @@ export const alarms: ReturnType<typeof english> = {
     onlyInRamadan: 'শুধু রমজানে',
     onlyInRamadanOn: 'ঈদে ও বছরের বাকি সময়ে সেহরির অ্যালার্ম ও ইফতারের অ্যালার্ট বাজবে না।',
     onlyInRamadanOff: 'এটি বন্ধ থাকলে সেহরির অ্যালার্ম ও ইফতারের অ্যালার্ট সারা বছর প্রযোজ্য।',
+    onlySehriInRamadan: 'সেহরির অ্যালার্ম শুধু রমজানের জন্য। ইফতারের অ্যালার্ট সারা বছর প্রযোজ্য।',
+    inCase: 'যদি আপনি রোজা রাখেন',
     ringsAgain: 'না ওঠা পর্যন্ত আবার বাজবে',
     ringsAgainDetail: '“থামান” না চাপা পর্যন্ত ছয় মিনিট পরপর, আরও সর্বোচ্চ চারবার।',
     imUp: 'উঠেছি',
@@ -59,8 +61,10 @@ export const alarms: ReturnType<typeof english> = {
     reminders: 'রিমাইন্ডার',
     hadith: 'প্রতিদিনের হাদিস',
     hadithTime: 'কখন',
-    bellsHint: 'আজানের জন্য “নামাজ” পাতার ঘণ্টা চিহ্নে চাপুন।',
-    bells: { off: 'বন্ধ', notify: 'নীরব', azan: 'আজান' },
+    everyAzan: 'পাঁচ ওয়াক্তের আজান',
+    someBells: '“নামাজ” পাতায় আপনার বেছে নেওয়া কিছু ঘণ্টা চালু আছে।',
+    bellsHint: 'প্রতি ওয়াক্ত আলাদা করে বাছতে “নামাজ” পাতার ঘণ্টা চিহ্নে চাপুন।',
+    bells: { off: 'বন্ধ', notify: 'নীরব', vibrate: 'ভাইব্রেট', azan: 'আজান' },
     bellLabel: (name, mode) => `${name} অ্যালার্ট: ${mode}`,
     check: 'যাচাই করুন',
     nothingSet: 'কিছুই সেট করা নেই',
@@ -72,6 +76,7 @@ export const alarms: ReturnType<typeof english> = {
     pendingIntro: 'সিস্টেমের তথ্য অনুযায়ী এই অ্যালার্মগুলো সেট করা আছে।',
     pendingEmpty: 'কিছুই সেট করা নেই। কোনো অ্যালার্ম বা নামাজের অ্যালার্ট চালু করুন।',
     pendingRepeat: (what) => `${what}, না থামালে আবার বাজবে`,
+    pendingRepeats: (times) => `না থামালে আবার বাজবে ${times}`,
     test: '10 সেকেন্ড পরে বাজিয়ে দেখুন',
     testSet: 'টেস্ট অ্যালার্ম 10 সেকেন্ড পরে বাজবে, সেহরির অ্যালার্মের মতোই।',
     testProblems: {
@@ -120,6 +125,30 @@ export const alarms: ReturnType<typeof english> = {
     },
   },
 
+  quiet: {
+    title: 'কিছু সময় নীরব…',
+    detail: 'ঘণ্টা ও আপনার নিজের অ্যালার্ম সাময়িক বন্ধ রাখুন',
+    explanation:
+      'ঘণ্টা ও আপনার নিজের অ্যালার্ম বন্ধ থাকবে, পরে নিজে থেকেই চালু হবে। সেহরির অ্যালার্ম ও ইফতারের অ্যালার্ট বাজবে।',
+    hours: (hours) => `${hours} ঘণ্টার জন্য`,
+    days: 'অথবা কয়েক দিনের জন্য',
+    fewerDays: 'এক দিন আগে চালু করুন',
+    moreDays: 'এক দিন পরে চালু করুন',
+    resumesOn: (day) => `${day} থেকে আবার বাজবে`,
+    until: (day, time) => `${day} ${time} পর্যন্ত নীরব`,
+    untilDay: (day) => `${day} শুরু হওয়া পর্যন্ত নীরব`,
+    paused: 'ঘণ্টা ও আপনার নিজের অ্যালার্ম',
+    resume: 'চালু করুন',
+  },
+
+  fajrAzan: {
+    detail: 'ফজরের আজান আলাদা, প্রায় চার মিনিট',
+    credit: {
+      title: 'ফজরের আজান, ইসলামিক সেন্টার মালমো',
+      detail: 'উইকিমিডিয়া কমন্স থেকে, সম্পাদিত: শেষ অংশ ছাঁটা হয়েছে। CC BY 3.0।',
+    },
+  },
+
   eventReminders: {
     title: 'বিশেষ দিনের রিমাইন্ডার',
     count: (amount) => (amount === 0 ? 'সব বন্ধ' : `${amount}টি চালু`),
@@ -133,14 +162,19 @@ export const alarms: ReturnType<typeof english> = {
 
   channels: {
     sehri: 'সেহরির অ্যালার্ম',
+    fajr: 'ফজরের আজান',
     full: 'পূর্ণ আজান',
     short: 'ছোট আজান',
     chime: 'মৃদু টোন',
+    vibrate: 'শুধু ভাইব্রেশন',
     silent: 'নামাজের সময় (নীরব)',
   },
 
   notice: {
     sehri: (time) => `সেহরির শেষ সময় ${time}`,
+    sehriIf: (time) => `আজ রোজা রাখলে সেহরির শেষ সময় ${time}`,
+    iftarIf: (time) => `আজ রোজা রাখলে ইফতার ${time}`,
+    ifRamadan: 'যদি এখনও রমজান থাকে',
     event: (name, time) => `${name} ${time}`,
     reminder: (day) => `${day} তারিখের পরেও অ্যালার্ম চালু রাখতে অ্যাপটি খুলুন`,
     lapsed: 'অ্যালার্ম বন্ধ হয়ে থাকতে পারে। আবার সেট করতে অ্যাপটি খুলুন',

@@ -14,14 +14,26 @@ export const moments: ReturnType<typeof english> = {
     belongsTo: (day) => `${day} তারিখের`,
 
     firstFast: 'আপনার প্রথম রোজা কবে?',
+    firstFastOf: (year) => `রমজান ${year}: প্রথম রোজা`,
+    whenIsAdha: 'ঈদুল আজহা কবে?',
     firstFastWhy: 'আপনার এলাকার ঘোষণা মেনে চলুন। তারিখ ও অ্যালার্ম সে অনুযায়ী বদলে যাবে।',
 
     eidExpected: 'ক্যালেন্ডার অনুযায়ী ঈদ হওয়ার কথা। চাঁদ দেখা না গেলে আরও একটি রোজা আছে।',
     eidNo: 'না, রোজা 30টি হবে',
+    ifFasting: (end, iftar) => `এখনও রোজা রাখলে সেহরির শেষ সময় ${end}, ইফতার ${iftar}।`,
+    saidDate: (year) => `এই তারিখ আপনি শুধু ${year} সালের জন্য ধরেছেন।`,
     saidShort: (year) => `আপনি রমজান ${year} ধরেছেন 29 দিনের।`,
     saidLong: (year) => `আপনি রমজান ${year} ধরেছেন 30 দিনের।`,
     undo: 'ফিরিয়ে নিন',
 
+    calendarOffer: {
+      title: 'উম্মুল কুরা ক্যালেন্ডার ব্যবহার করবেন?',
+      why: 'এ দেশে ঘোষিত তারিখের সঙ্গে এটি বেশি মেলে।',
+      dates: (name, first, eid) => `${name}: প্রথম রোজা ${first}, ঈদ ${eid}`,
+      dropsAdjustment: 'আপনার হিজরি তারিখ সমন্বয় আবার 0 হবে।',
+      accept: 'ব্যবহার করুন',
+      decline: 'আমারটাই থাক',
+    },
     friday: 'জুমা',
     lastTen: 'শেষ দশ রাত',
     lastTenFrom: (day) => `শেষ দশ রাত শুরু ${day}, ইফতারের সময় থেকে`,

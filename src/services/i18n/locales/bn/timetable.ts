@@ -16,7 +16,6 @@ export const timetable: ReturnType<typeof english> = {
     moonSighting: 'স্থানীয়ভাবে চাঁদ দেখা সাপেক্ষে তারিখ বদলাতে পারে।',
     adjust: 'সমন্বয়',
     adjustTitle: 'চাঁদ দেখা',
-    adjustIntro: 'তারিখগুলো হিসাব করে পাওয়া। আপনার এলাকার ঘোষণা মেনে চলুন।',
     shortRamadan: (year) => `রমজান ${year} হবে 29 দিনের`,
     eidOn: (day) => `ঈদ ${day}`,
     copied: 'সময়সূচি কপি হয়েছে। যেকোনো চ্যাটে পেস্ট করুন।',
@@ -45,6 +44,8 @@ export const timetable: ReturnType<typeof english> = {
   hijriAdjust: {
     label: 'হিজরি তারিখ সমন্বয় (দিন)',
     begins: (day) => `রমজান শুরু ${day}`,
+    everyYear: 'এতে প্রতি বছরের সব তারিখ সরে যায়।',
+    beginsAsSet: (day) => `আপনার ধরা তারিখে রমজান শুরু ${day}। এতে প্রতি বছরের বাকি তারিখ সরে যায়।`,
     less: 'রমজান এক দিন পরে শুরু করুন',
     more: 'রমজান এক দিন আগে শুরু করুন',
   },

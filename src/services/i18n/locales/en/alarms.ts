@@ -49,6 +49,8 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     onlyInRamadan: 'Only in Ramadan',
     onlyInRamadanOn: `The ${meal} alarm and the iftar alert skip Eid and the rest of the year.`,
     onlyInRamadanOff: `While this is off, the ${meal} alarm and the iftar alert apply all year.`,
+    onlySehriInRamadan: `The ${meal} alarm is only for Ramadan. The iftar alert applies all year.`,
+    inCase: 'In case you are fasting',
     ringsAgain: 'Ring again until I’m up',
     ringsAgainDetail: 'Up to four more times, six minutes apart, until you tap Stop.',
     imUp: 'I’m up',
@@ -61,8 +63,10 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     reminders: 'Reminders',
     hadith: 'Daily hadith',
     hadithTime: 'Time of day',
-    bellsHint: 'For the azan, use the bells on Prayer Times.',
-    bells: { off: 'Off', notify: 'Silent', azan: 'Azan' },
+    everyAzan: 'Azan for all five prayers',
+    someBells: 'Some bells are on, as you chose on Prayer Times.',
+    bellsHint: 'To choose prayer by prayer, use the bells on Prayer Times.',
+    bells: { off: 'Off', notify: 'Silent', vibrate: 'Vibrate', azan: 'Azan' },
     bellLabel: (name: string, mode: string) => `${name} alert: ${mode}`,
     check: 'Make sure',
     nothingSet: 'Nothing is set',
@@ -74,6 +78,7 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     pendingIntro: 'These are the alarms that the system reports as set.',
     pendingEmpty: 'Nothing is set. Turn on an alarm or a prayer’s bell.',
     pendingRepeat: (what: string) => `${what}, again unless you stop it`,
+    pendingRepeats: (times: string) => `Unless you stop it, again at ${times}`,
     test: 'Ring a test in 10 seconds',
     testSet: `The test rings in 10 seconds, the way the ${meal} alarm will.`,
     testProblems: {
@@ -125,6 +130,30 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     },
   },
 
+  quiet: {
+    title: 'Quiet until…',
+    detail: 'Pause the bells and your own alarms',
+    explanation: `The bells and your own alarms pause, and come back by themselves. The ${meal} alarm and the iftar alert still ring.`,
+    hours: (hours: number) =>
+      plural(hours, { one: `For ${hours} hour`, other: `For ${hours} hours` }),
+    days: 'Or for days',
+    fewerDays: 'Resume a day sooner',
+    moreDays: 'Resume a day later',
+    resumesOn: (day: string) => `They ring again on ${day}`,
+    until: (day: string, time: string) => `Quiet until ${day} ${time}`,
+    untilDay: (day: string) => `Quiet until ${day}`,
+    paused: 'Bells and your own alarms',
+    resume: 'Resume',
+  },
+
+  fajrAzan: {
+    detail: 'Fajr has its own, of about four minutes',
+    credit: {
+      title: 'Fajr azan, Islamic Center Malmö',
+      detail: 'From Wikimedia Commons, and edited: its end is cut. CC BY 3.0.',
+    },
+  },
+
   eventReminders: {
     title: 'Event reminders',
     count: (amount: number) =>
@@ -141,14 +170,19 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
 
   channels: {
     sehri: `${Meal} alarm`,
+    fajr: 'Fajr azan',
     full: 'Full azan',
     short: 'Short azan',
     chime: 'Chime',
+    vibrate: 'Vibration only',
     silent: 'Silent prayer times',
   },
 
   notice: {
     sehri: (time: string) => `${Meal} ends at ${time}`,
+    sehriIf: (time: string) => `If you are fasting today, ${meal} ends at ${time}`,
+    iftarIf: (time: string) => `If you are fasting today, iftar is at ${time}`,
+    ifRamadan: 'If it is still Ramadan',
     event: (name: string, time: string) => `${name} at ${time}`,
     reminder: (day: string) => `Open the app to keep alarms ringing after ${day}`,
     lapsed: 'Alarms may have stopped. Open the app to set them again',

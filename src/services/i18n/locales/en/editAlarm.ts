@@ -6,7 +6,12 @@ export const editAlarm = ({ meal }: MealWords) => ({
     newTitle: 'New alarm',
     title: 'Edit alarm',
     startFrom: 'Start from',
-    starters: { cooking: 'Start cooking', lastCall: 'Last call', iftarSoon: 'Iftar in 15 minutes' },
+    starters: {
+      cooking: 'Start cooking',
+      lastCall: 'Last call',
+      iftarCooking: 'Cook for iftar',
+      iftarSoon: 'Iftar in 15 minutes',
+    },
     label: 'Label',
     labelMissing: 'Give the alarm a label, so that you know it when it rings.',
     follows: 'Follows',
@@ -22,13 +27,19 @@ export const editAlarm = ({ meal }: MealWords) => ({
     sound: 'Sound',
     sounds: {
       sehri: 'Waking tone',
+      fajr: 'Fajr azan',
       full: 'Full azan',
       short: 'Short azan',
       chime: 'Chime',
+      vibrate: 'Vibration only',
       silent: 'Silent',
     },
     wakingNote: `It rings like the ${meal} alarm, with Stop and Snooze. Between the end of ${meal} and Maghrib, the chime plays instead.`,
     wouldRing: (day: string, time: string) => `Next ring: ${day} ${time}`,
+    cannot: {
+      forbidden: 'It cannot ring until notifications are allowed.',
+      muted: 'Its sound is muted in system settings.',
+    },
     save: 'Save',
     full: (most: number) =>
       plural(most, {

@@ -57,7 +57,7 @@ export const times = ({ meal, Meal }: MealWords) => ({
     previousDay: 'Previous day',
     nextDay: 'Next day',
     backToToday: 'Back to today',
-    hint: 'Tap a prayer to match your mosque, in minutes. Tap a bell to choose off, silent or azan. Both apply to every day.',
+    hint: 'Tap a prayer to match your mosque, in minutes, or for vibration only. Tap a bell to choose off, silent or azan. Both apply to every day.',
     offsetLabel: (name: string) => `${name} offset in minutes`,
     earlier: (name: string) => `${name} one minute earlier`,
     later: (name: string) => `${name} one minute later`,

@@ -16,7 +16,6 @@ export const timetable = ({ meal, Meal }: MealWords) => ({
     moonSighting: 'Local moon sighting may differ.',
     adjust: 'Adjust',
     adjustTitle: 'Moon sighting',
-    adjustIntro: 'These dates are calculated. Follow the announcement where you live.',
     shortRamadan: (year: number) => `Ramadan ${year} has 29 days`,
     eidOn: (day: string) => `Eid is on ${day}`,
     copied: 'The timetable is copied. Paste it into any chat.',
@@ -46,6 +45,9 @@ export const timetable = ({ meal, Meal }: MealWords) => ({
   hijriAdjust: {
     label: 'Hijri adjustment in days',
     begins: (day: string) => `Ramadan begins ${day}`,
+    everyYear: 'This moves every date, in every year.',
+    beginsAsSet: (day: string) =>
+      `Ramadan begins ${day}, as you set it. This moves the other dates, in every year.`,
     less: 'Begin Ramadan a day later',
     more: 'Begin Ramadan a day earlier',
   },

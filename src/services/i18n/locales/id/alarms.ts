@@ -50,6 +50,8 @@ export const alarms: ReturnType<typeof english> = {
       'Alarm sahur dan pengingat buka tidak berbunyi saat Idulfitri dan di luar Ramadan.',
     onlyInRamadanOff:
       'Selama opsi ini mati, alarm sahur dan pengingat buka berlaku sepanjang tahun.',
+    onlySehriInRamadan: 'Alarm sahur hanya untuk Ramadan. Pengingat buka berlaku sepanjang tahun.',
+    inCase: 'Untuk berjaga-jaga jika Anda berpuasa',
     ringsAgain: 'Ulangi sampai saya bangun',
     ringsAgainDetail: 'Hingga empat kali lagi, tiap enam menit, sampai Anda mengetuk Hentikan.',
     imUp: 'Sudah bangun',
@@ -62,8 +64,10 @@ export const alarms: ReturnType<typeof english> = {
     reminders: 'Pengingat',
     hadith: 'Hadis harian',
     hadithTime: 'Pukul',
-    bellsHint: 'Untuk azan, gunakan lonceng di Jadwal Salat.',
-    bells: { off: 'Mati', notify: 'Senyap', azan: 'Azan' },
+    everyAzan: 'Azan untuk lima waktu',
+    someBells: 'Sebagian lonceng aktif, sesuai pilihan Anda di Jadwal Salat.',
+    bellsHint: 'Untuk memilih per salat, gunakan lonceng di Jadwal Salat.',
+    bells: { off: 'Mati', notify: 'Senyap', vibrate: 'Getar', azan: 'Azan' },
     bellLabel: (name, mode) => `Pengingat ${name}: ${mode}`,
     check: 'Pastikan',
     nothingSet: 'Belum ada yang terpasang',
@@ -75,6 +79,7 @@ export const alarms: ReturnType<typeof english> = {
     pendingIntro: 'Inilah alarm yang menurut sistem sudah terpasang.',
     pendingEmpty: 'Belum ada yang terpasang. Aktifkan alarm atau lonceng salat.',
     pendingRepeat: (what) => `${what}, diulang kecuali Anda hentikan`,
+    pendingRepeats: (times) => `Kecuali Anda hentikan, diulang pukul ${times}`,
     test: 'Uji bunyi dalam 10 detik',
     testSet: 'Alarm uji berbunyi 10 detik lagi, sama seperti alarm sahur nanti.',
     testProblems: {
@@ -124,6 +129,30 @@ export const alarms: ReturnType<typeof english> = {
     },
   },
 
+  quiet: {
+    title: 'Senyap sampai…',
+    detail: 'Jeda lonceng dan alarm buatan Anda',
+    explanation:
+      'Lonceng dan alarm buatan Anda dijeda, lalu aktif lagi sendiri. Alarm sahur dan pengingat buka tetap berbunyi.',
+    hours: (hours) => `Selama ${hours} jam`,
+    days: 'Atau beberapa hari',
+    fewerDays: 'Lanjutkan sehari lebih awal',
+    moreDays: 'Lanjutkan sehari lebih lambat',
+    resumesOn: (day) => `Berbunyi lagi pada ${day}`,
+    until: (day, time) => `Senyap sampai ${day} ${time}`,
+    untilDay: (day) => `Senyap hingga awal ${day}`,
+    paused: 'Lonceng dan alarm buatan Anda',
+    resume: 'Lanjutkan',
+  },
+
+  fajrAzan: {
+    detail: 'Subuh punya azan sendiri, sekitar empat menit',
+    credit: {
+      title: 'Azan Subuh, Islamic Center Malmö',
+      detail: 'Dari Wikimedia Commons, disunting: bagian akhirnya dipotong. CC BY 3.0.',
+    },
+  },
+
   eventReminders: {
     title: 'Pengingat hari besar',
     count: (amount) => (amount === 0 ? 'Semua mati' : `${amount} aktif`),
@@ -137,14 +166,19 @@ export const alarms: ReturnType<typeof english> = {
 
   channels: {
     sehri: 'Alarm sahur',
+    fajr: 'Azan Subuh',
     full: 'Azan lengkap',
     short: 'Azan singkat',
     chime: 'Denting',
+    vibrate: 'Getar saja',
     silent: 'Waktu salat tanpa suara',
   },
 
   notice: {
     sehri: (time) => `Sahur berakhir pukul ${time}`,
+    sehriIf: (time) => `Jika Anda berpuasa hari ini, sahur berakhir pukul ${time}`,
+    iftarIf: (time) => `Jika Anda berpuasa hari ini, berbuka pukul ${time}`,
+    ifRamadan: 'Jika masih Ramadan',
     event: (name, time) => `${name} pukul ${time}`,
     reminder: (day) => `Buka aplikasi agar alarm tetap berbunyi setelah ${day}`,
     lapsed: 'Alarm mungkin sudah berhenti. Buka aplikasi untuk memasangnya lagi',

@@ -8,6 +8,7 @@ export const editAlarm: ReturnType<typeof english> = {
     starters: {
       cooking: 'Mulai memasak',
       lastCall: 'Peringatan terakhir',
+      iftarCooking: 'Masak untuk berbuka',
       iftarSoon: 'Berbuka 15 menit lagi',
     },
     label: 'Label',
@@ -25,14 +26,20 @@ export const editAlarm: ReturnType<typeof english> = {
     sound: 'Suara',
     sounds: {
       sehri: 'Nada bangun',
+      fajr: 'Azan Subuh',
       full: 'Azan lengkap',
       short: 'Azan singkat',
       chime: 'Denting',
+      vibrate: 'Getar saja',
       silent: 'Senyap',
     },
     wakingNote:
       'Berbunyi seperti alarm sahur, dengan Hentikan dan Tunda. Antara batas sahur dan Magrib, bunyinya diganti denting.',
     wouldRing: (day, time) => `Bunyi berikutnya: ${day} ${time}`,
+    cannot: {
+      forbidden: 'Tidak bisa berbunyi sebelum notifikasi diizinkan.',
+      muted: 'Bunyinya dibisukan di setelan sistem.',
+    },
     save: 'Simpan',
     full: (most) =>
       `Anda sudah punya ${most} alarm, jumlah maksimal. Hapus satu untuk menambah lagi.`,

@@ -58,7 +58,7 @@ export const times: ReturnType<typeof english> = {
     previousDay: 'Hari sebelumnya',
     nextDay: 'Hari berikutnya',
     backToToday: 'Ke hari ini',
-    hint: 'Ketuk salat untuk menyamakan menitnya dengan masjid Anda. Ketuk lonceng untuk memilih mati, senyap, atau azan. Keduanya berlaku setiap hari.',
+    hint: 'Ketuk salat untuk menyamakan menitnya dengan masjid Anda, atau untuk getar saja. Ketuk lonceng untuk memilih mati, senyap, atau azan. Keduanya berlaku setiap hari.',
     offsetLabel: (name) => `Koreksi ${name} dalam menit`,
     earlier: (name) => `${name} semenit lebih awal`,
     later: (name) => `${name} semenit lebih lambat`,

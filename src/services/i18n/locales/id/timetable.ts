@@ -17,7 +17,6 @@ export const timetable: ReturnType<typeof english> = {
     moonSighting: 'Rukyat setempat bisa berbeda.',
     adjust: 'Sesuaikan',
     adjustTitle: 'Rukyat hilal',
-    adjustIntro: 'Tanggal ini hasil hisab. Ikuti pengumuman di tempat Anda.',
     shortRamadan: (year) => `Ramadan ${year} berjumlah 29 hari`,
     eidOn: (day) => `Idulfitri jatuh pada ${day}`,
     copied: 'Jadwal disalin. Tempel di obrolan mana saja.',
@@ -46,6 +45,9 @@ export const timetable: ReturnType<typeof english> = {
   hijriAdjust: {
     label: 'Koreksi Hijriah dalam hari',
     begins: (day) => `Ramadan mulai ${day}`,
+    everyYear: 'Ini menggeser semua tanggal, setiap tahun.',
+    beginsAsSet: (day) =>
+      `Ramadan mulai ${day}, sesuai pilihan Anda. Ini menggeser tanggal lainnya, setiap tahun.`,
     less: 'Mulai Ramadan sehari lebih lambat',
     more: 'Mulai Ramadan sehari lebih awal',
   },

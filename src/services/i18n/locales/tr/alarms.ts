@@ -48,6 +48,8 @@ export const alarms: ReturnType<typeof english> = {
     onlyInRamadan: 'Yalnızca Ramazan’da',
     onlyInRamadanOn: 'Sahur alarmı ve iftar uyarısı bayramda ve yılın geri kalanında çalmaz.',
     onlyInRamadanOff: 'Bu kapalıyken sahur alarmı ve iftar uyarısı yıl boyu geçerlidir.',
+    onlySehriInRamadan: 'Sahur alarmı yalnızca Ramazan içindir. İftar uyarısı yıl boyu geçerlidir.',
+    inCase: 'Oruç tutma ihtimalinize karşı',
     ringsAgain: 'Uyanana kadar tekrar çal',
     ringsAgainDetail: 'Durdur’a dokunana kadar, altı dakika arayla en çok dört kez daha.',
     imUp: 'Uyandım',
@@ -60,8 +62,10 @@ export const alarms: ReturnType<typeof english> = {
     reminders: 'Hatırlatıcılar',
     hadith: 'Günlük hadis',
     hadithTime: 'Saat',
-    bellsHint: 'Ezan için Vakitler sayfasındaki zilleri kullanın.',
-    bells: { off: 'Kapalı', notify: 'Sessiz', azan: 'Ezan' },
+    everyAzan: 'Beş vakitte ezan',
+    someBells: 'Vakitler sayfasında seçtiğiniz bazı ziller açık.',
+    bellsHint: 'Vakit vakit seçmek için Vakitler sayfasındaki zilleri kullanın.',
+    bells: { off: 'Kapalı', notify: 'Sessiz', vibrate: 'Titreşim', azan: 'Ezan' },
     bellLabel: (name, mode) => `${name} uyarısı: ${mode}`,
     check: 'Emin olun',
     nothingSet: 'Kurulu alarm yok',
@@ -73,6 +77,7 @@ export const alarms: ReturnType<typeof english> = {
     pendingIntro: 'Bunlar, sistemin kurulu olduğunu bildirdiği alarmlardır.',
     pendingEmpty: 'Kurulu alarm yok. Bir alarmı ya da bir vaktin zilini açın.',
     pendingRepeat: (what) => `${what}, durdurmazsanız tekrar`,
+    pendingRepeats: (times) => `Durdurmazsanız tekrar: ${times}`,
     test: '10 saniye sonra dene',
     testSet: 'Deneme alarmı 10 saniye sonra, sahur alarmı gibi çalacak.',
     testProblems: {
@@ -122,6 +127,30 @@ export const alarms: ReturnType<typeof english> = {
     },
   },
 
+  quiet: {
+    title: 'Bir süre sessiz…',
+    detail: 'Zilleri ve kendi alarmlarınızı duraklatın',
+    explanation:
+      'Ziller ve kendi alarmlarınız duraklar, sonra kendiliğinden açılır. Sahur alarmı ve iftar uyarısı yine çalar.',
+    hours: (hours) => `${hours} saat boyunca`,
+    days: 'Ya da birkaç gün',
+    fewerDays: 'Bir gün erken sürdür',
+    moreDays: 'Bir gün geç sürdür',
+    resumesOn: (day) => `Yeniden çalacakları gün: ${day}`,
+    until: (day, time) => `Sessizlik bitişi: ${day} ${time}`,
+    untilDay: (day) => `Sessizlik bitişi: ${day}`,
+    paused: 'Ziller ve kendi alarmlarınız',
+    resume: 'Sürdür',
+  },
+
+  fajrAzan: {
+    detail: 'Sabahın kendi ezanı var, yaklaşık dört dakika',
+    credit: {
+      title: 'Sabah ezanı, Malmö İslam Merkezi',
+      detail: 'Wikimedia Commons’tan alınıp düzenlendi: sonu kesildi. CC BY 3.0.',
+    },
+  },
+
   eventReminders: {
     title: 'Dini gün hatırlatıcıları',
     count: (amount) => (amount === 0 ? 'Hepsi kapalı' : `${amount} tanesi açık`),
@@ -135,14 +164,19 @@ export const alarms: ReturnType<typeof english> = {
 
   channels: {
     sehri: 'Sahur alarmı',
+    fajr: 'Sabah ezanı',
     full: 'Tam ezan',
     short: 'Kısa ezan',
     chime: 'Kısa melodi',
+    vibrate: 'Yalnızca titreşim',
     silent: 'Sessiz vakit bildirimleri',
   },
 
   notice: {
     sehri: (time) => `Sahur bitişi: ${time}`,
+    sehriIf: (time) => `Bugün oruç tutuyorsanız sahur bitişi: ${time}`,
+    iftarIf: (time) => `Bugün oruçluysanız iftar vakti: ${time}`,
+    ifRamadan: 'Ramazan sürüyorsa',
     event: (name, time) => `${name} vakti: ${time}`,
     reminder: (day) => `Alarmların ${day} gününden sonra da çalması için uygulamayı açın`,
     lapsed: 'Alarmlar durmuş olabilir. Yeniden kurmak için uygulamayı açın',

@@ -58,7 +58,7 @@ export const times: ReturnType<typeof english> = {
     previousDay: 'Önceki gün',
     nextDay: 'Sonraki gün',
     backToToday: 'Bugüne dön',
-    hint: 'Dakikasını caminize uydurmak için bir vakte dokunun. Kapalı, sessiz ya da ezan seçmek için zile dokunun. İkisi de her gün için geçerlidir.',
+    hint: 'Dakikasını caminize uydurmak ya da yalnızca titreşimi seçmek için bir vakte dokunun. Kapalı, sessiz ya da ezan seçmek için zile dokunun. İkisi de her gün için geçerlidir.',
     offsetLabel: (name) => `${name} için dakika düzeltmesi`,
     earlier: (name) => `${name} bir dakika daha erken`,
     later: (name) => `${name} bir dakika daha geç`,

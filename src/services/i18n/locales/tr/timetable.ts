@@ -16,7 +16,6 @@ export const timetable: ReturnType<typeof english> = {
     moonSighting: 'Yerel hilal gözlemi farklı olabilir.',
     adjust: 'Ayarla',
     adjustTitle: 'Hilal gözlemi',
-    adjustIntro: 'Bu tarihler hesapla bulunur. Yaşadığınız yerdeki ilana uyun.',
     shortRamadan: (year) => `Ramazan ${year}, 29 gün sürüyor`,
     eidOn: (day) => `Bayram: ${day}`,
     copied: 'İmsakiye kopyalandı. İstediğiniz sohbete yapıştırın.',
@@ -45,6 +44,9 @@ export const timetable: ReturnType<typeof english> = {
   hijriAdjust: {
     label: 'Hicri tarih düzeltmesi (gün)',
     begins: (day) => `Ramazan’ın ilk günü: ${day}`,
+    everyYear: 'Bu, her yılın bütün tarihlerini kaydırır.',
+    beginsAsSet: (day) =>
+      `Seçtiğiniz Ramazan başlangıcı: ${day}. Bu, her yılın diğer tarihlerini kaydırır.`,
     less: 'Ramazan’ı bir gün geç başlat',
     more: 'Ramazan’ı bir gün erken başlat',
   },

@@ -49,6 +49,8 @@ export const alarms: ReturnType<typeof english> = {
     onlyInRamadanOn:
       'سحری کا الارم اور افطار کا الرٹ عید پر اور سال کے باقی دنوں میں نہیں بجیں گے۔',
     onlyInRamadanOff: 'جب تک یہ بند ہے، سحری کا الارم اور افطار کا الرٹ پورے سال کے لیے ہیں۔',
+    onlySehriInRamadan: 'سحری کا الارم صرف رمضان کے لیے ہے۔ افطار کا الرٹ پورے سال کے لیے ہے۔',
+    inCase: 'احتیاطاً، اگر آپ کا روزہ ہو',
     ringsAgain: 'میرے جاگنے تک بار بار بجے',
     ringsAgainDetail: 'چھ چھ منٹ بعد، زیادہ سے زیادہ مزید چار بار، جب تک آپ ”روکیں“ نہ دبائیں۔',
     imUp: 'جاگ گئے',
@@ -61,8 +63,10 @@ export const alarms: ReturnType<typeof english> = {
     reminders: 'یاد دہانیاں',
     hadith: 'روزانہ حدیث',
     hadithTime: 'وقت',
-    bellsHint: 'اذان کے لیے ”اوقاتِ نماز“ میں گھنٹیاں دبائیں۔',
-    bells: { off: 'بند', notify: 'خاموش', azan: 'اذان' },
+    everyAzan: 'پانچوں نمازوں کی اذان',
+    someBells: 'کچھ گھنٹیاں آن ہیں، جیسا آپ نے ”اوقاتِ نماز“ میں چنا۔',
+    bellsHint: 'ہر نماز کے لیے الگ چننا ہو تو ”اوقاتِ نماز“ میں گھنٹیاں دبائیں۔',
+    bells: { off: 'بند', notify: 'خاموش', vibrate: 'وائبریشن', azan: 'اذان' },
     bellLabel: (name, mode) => `${name} کا الرٹ: ${mode}`,
     check: 'تسلی کر لیں',
     nothingSet: 'کوئی الارم نہیں لگا',
@@ -74,6 +78,7 @@ export const alarms: ReturnType<typeof english> = {
     pendingIntro: 'سسٹم کے مطابق یہ الارم لگے ہوئے ہیں۔',
     pendingEmpty: 'کوئی الارم نہیں لگا۔ کوئی الارم یا نماز کی گھنٹی آن کریں۔',
     pendingRepeat: (what) => `${what}، نہ روکا تو پھر بجے گا`,
+    pendingRepeats: (times) => `نہ روکا تو ${times} پر پھر بجے گا`,
     test: '10 سیکنڈ بعد بجا کر دیکھیں',
     testSet: 'آزمائشی الارم 10 سیکنڈ بعد ویسے ہی بجے گا جیسے سحری کا الارم۔',
     testProblems: {
@@ -122,6 +127,31 @@ export const alarms: ReturnType<typeof english> = {
     },
   },
 
+  quiet: {
+    title: 'کچھ دیر خاموش…',
+    detail: 'گھنٹیاں اور اپنے الارم عارضی طور پر روکیں',
+    explanation:
+      'گھنٹیاں اور آپ کے اپنے الارم رک جائیں گے، پھر خود بحال ہو جائیں گے۔ سحری کا الارم اور افطار کا الرٹ بجتے رہیں گے۔',
+    hours: (hours) =>
+      plural(hours, { one: `${hours} گھنٹے کے لیے`, other: `${hours} گھنٹوں کے لیے` }),
+    days: 'یا کچھ دن کے لیے',
+    fewerDays: 'ایک دن پہلے بحال کریں',
+    moreDays: 'ایک دن بعد بحال کریں',
+    resumesOn: (day) => `${day} سے پھر بجیں گے`,
+    until: (day, time) => `${day}، ${time} تک خاموش`,
+    untilDay: (day) => `${day} شروع ہونے تک خاموش`,
+    paused: 'گھنٹیاں اور آپ کے اپنے الارم',
+    resume: 'بحال کریں',
+  },
+
+  fajrAzan: {
+    detail: 'فجر کی اپنی اذان ہے، تقریباً چار منٹ',
+    credit: {
+      title: 'اذانِ فجر، اسلامک سینٹر مالمو',
+      detail: 'ویکی میڈیا کامنز سے، ترمیم کے ساتھ: آخری حصہ کاٹا گیا ہے۔ CC BY 3.0',
+    },
+  },
+
   eventReminders: {
     title: 'خاص دنوں کی یاد دہانی',
     count: (amount) =>
@@ -138,14 +168,19 @@ export const alarms: ReturnType<typeof english> = {
 
   channels: {
     sehri: 'سحری کا الارم',
+    fajr: 'اذانِ فجر',
     full: 'مکمل اذان',
     short: 'مختصر اذان',
     chime: 'ہلکی گھنٹی',
+    vibrate: 'صرف وائبریشن',
     silent: 'نماز کی خاموش اطلاع',
   },
 
   notice: {
     sehri: (time) => `سحری کا وقت ${time} پر ختم`,
+    sehriIf: (time) => `اگر آج آپ کا روزہ ہے تو سحری کا وقت ${time} پر ختم`,
+    iftarIf: (time) => `اگر آج آپ کا روزہ ہے تو افطار ${time} پر ہے`,
+    ifRamadan: 'اگر ابھی رمضان ہے',
     event: (name, time) => `${name} کا وقت ${time}`,
     reminder: (day) => `ایپ کھولیں تاکہ الارم ${day} کے بعد بھی بجتے رہیں`,
     lapsed: 'الارم شاید رک گئے ہیں۔ دوبارہ لگانے کے لیے ایپ کھولیں',

@@ -8,6 +8,7 @@ export const editAlarm: ReturnType<typeof english> = {
     starters: {
       cooking: 'کھانا پکائیں',
       lastCall: 'آخری یاد دہانی',
+      iftarCooking: 'افطاری بنائیں',
       iftarSoon: 'افطار میں 15 منٹ',
     },
     label: 'نام',
@@ -25,14 +26,20 @@ export const editAlarm: ReturnType<typeof english> = {
     sound: 'آواز',
     sounds: {
       sehri: 'جگانے والی ٹون',
+      fajr: 'اذانِ فجر',
       full: 'مکمل اذان',
       short: 'مختصر اذان',
       chime: 'ہلکی گھنٹی',
+      vibrate: 'صرف وائبریشن',
       silent: 'خاموش',
     },
     wakingNote:
       'یہ سحری کے الارم کی طرح ”روکیں“ اور ”اسنوز“ کے ساتھ بجتا ہے۔ ختمِ سحری سے مغرب تک اس کی جگہ ہلکی گھنٹی بجتی ہے۔',
     wouldRing: (day, time) => `اگلی بار: ${day}، ${time}`,
+    cannot: {
+      forbidden: 'اطلاعات کی اجازت کے بغیر یہ نہیں بجے گا۔',
+      muted: 'اس کی آواز فون کی ترتیبات میں بند ہے۔',
+    },
     save: 'محفوظ کریں',
     full: (most) => `آپ کے ${most} الارم ہو چکے، یہی حد ہے۔ نیا لگانے کے لیے ایک حذف کریں۔`,
     delete: 'الارم حذف کریں',

@@ -16,7 +16,6 @@ export const timetable: ReturnType<typeof english> = {
     moonSighting: 'مقامی رویتِ ہلال مختلف ہو سکتی ہے۔',
     adjust: 'بدلیں',
     adjustTitle: 'رویتِ ہلال',
-    adjustIntro: 'یہ تاریخیں حساب سے نکالی گئی ہیں۔ اپنے علاقے کے اعلان پر عمل کریں۔',
     shortRamadan: (year) => `رمضان ${year} کے 29 دن ہیں`,
     eidOn: (day) => `عید ${day} کو ہے`,
     copied: 'نقشۂ اوقات کاپی ہو گیا۔ کسی بھی چیٹ میں پیسٹ کر دیں۔',
@@ -46,6 +45,9 @@ export const timetable: ReturnType<typeof english> = {
   hijriAdjust: {
     label: 'ہجری تاریخ میں دنوں کی کمی بیشی',
     begins: (day) => `پہلا روزہ ${day} کو`,
+    everyYear: 'اس سے ہر سال کی ہر تاریخ بدلتی ہے۔',
+    beginsAsSet: (day) =>
+      `آپ کے انتخاب کے مطابق رمضان ${day} سے ہے۔ اس سے ہر سال کی باقی تاریخیں بدلتی ہیں۔`,
     less: 'رمضان ایک دن دیر سے شروع کریں',
     more: 'رمضان ایک دن پہلے شروع کریں',
   },
