@@ -3,6 +3,15 @@ import { EVERY_ALARM, storedRecords } from '../../tests/support/storedRecords';
 
 const TROMSO = { name: 'Tromsø', lat: 69.65, lon: 18.96, timezone: 'Europe/Oslo' };
 
+const WAGAH = { name: 'Lahore', lat: 31.6047, lon: 74.57, timezone: 'Asia/Karachi', country: 'PK' };
+const INDIA = { timezone: 'Asia/Kolkata', country: 'IN' };
+
+const typed = (text, shows) => ({
+  taps: ['choose-city'],
+  prepare: ({ app }) => app.get('place-search').fill(text),
+  shows,
+});
+
 const user = (changes = {}) =>
   storedRecords({
     places: [LAHORE, TORONTO],
@@ -24,6 +33,19 @@ export const TIMES_TOUR = {
     shows: 'coordinate-lat',
     raisesMessage: true,
   },
+  'no-town': typed('ژژژژ', 'no-town'),
+  'pasted-position': typed('31.55, 74.34', 'position-save'),
+  'which-side': typed('31.6047, 74.57', 'side-IN'),
+  'fix-in-doubt': today(
+    '2027-02-13 14:10',
+    'side-IN',
+    user({ places: [{ ...WAGAH, otherSides: [INDIA] }] }),
+  ),
+  'carried-method': today(
+    '2027-02-13 14:10',
+    'method-carried',
+    user({ places: [{ ...LAHORE, method: 'Jafari', hasCarriedMethod: true }] }),
+  ),
   method: { stored: user({ settings: { onboarded: false } }), shows: 'onboarding-done' },
   'no-place': { stored: user({ places: [] }), shows: 'message-action' },
   'before-ramadan': today('2027-01-05 14:00', 'ramadan-card', user()),

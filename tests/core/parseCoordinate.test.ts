@@ -104,6 +104,41 @@ test.each([
   ['33.92 S 18.42 E', -33.92, 18.42],
   ['21°25′21″N 39°49′24″E', 21.4225, 39.823333],
   ['geo:24,46', 24, 46],
+  ['41°00′49″K 28°57′18″D', 41.013611, 28.955],
+  ['33,9° Güney, 70,6° Batı', -33.9, -70.6],
+  ['6°12′LS 106°49′BT', -6.2, 106.816667],
+  ['5°33′ LU, 95°19′ BT', 5.55, 95.316667],
+  ['٢٤٫٧١٣٦° شمال، ٤٦٫٦٧٥٣° شرق', 24.7136, 46.6753],
+  ['33.57° شمالًا 7.59° غربًا', 33.57, -7.59],
+  ['۳۱٫۵۲ شمالی، ۷۴٫۳۵ مشرقی', 31.52, 74.35],
+  ['২৩.৮১° উত্তর ৯০.৪১° পূর্ব', 23.81, 90.41],
+  ['Enlem: 41.01 Boylam: 28.97', 41.01, 28.97],
+  [
+    'https://www.google.com/maps/place/B/@30,70,9z/data=!4m14!1m7!3m6!8m2!3d24.86!4d67.01!3m5!8m2!3d31.58!4d74.31!16s',
+    31.58,
+    74.31,
+  ],
+  [
+    'https://www.google.com/maps/dir/Karachi/Lahore/@28.2,70.6,7z/data=!4m13!1m5!1m1!1s0x1!2m2!1d67.01!2d24.86!1m5!1m1!1s0x2!2m2!1d74.35!2d31.52!3e0',
+    31.52,
+    74.35,
+  ],
+  ['https://www.google.com/maps/dir/24.86,67.01/31.52,74.35/@28.2,70.6,7z', 31.52, 74.35],
+  ['https://www.google.com/maps/dir//31.52,74.35/@28.2,70.6,7z/data=!4m2!4m1!3e0', 31.52, 74.35],
+  [
+    'https://www.google.com/maps/dir/?api=1&origin=24.86,67.01&destination=31.52%2C74.35',
+    31.52,
+    74.35,
+  ],
+  [
+    'https://www.openstreetmap.org/directions?route=24.86%2C67.01%3B31.52%2C74.35#map=6/28.2/70.6',
+    31.52,
+    74.35,
+  ],
+  ['https://yandex.uz/maps/?ll=69.24%2C41.3&z=12', 41.3, 69.24],
+  ['We are at https://maps.google.com/?q=31.52,74.35. Come by 7, please!', 31.52, 74.35],
+  ['مسجد یہاں ہے (https://maps.apple.com/?ll=31.52,74.35)۔', 31.52, 74.35],
+  ['Masjid\nhttps://maps.google.com/?q=31.52,74.35\n100% sure', 31.52, 74.35],
 ])('the position %j is %d, %d', (text, lat, lon) => {
   expect(parsePoint(text)).toEqual({ lat: expect.closeTo(lat, 5), lon: expect.closeTo(lon, 5) });
 });
@@ -119,6 +154,10 @@ test.each([
   ['31.52 N, 74.35 N', 'wrongAxis'],
   ['Lahore', 'notANumber'],
   ['https://maps.app.goo.gl/abc123', 'linkWithoutPosition'],
+  ['https://www.google.com/maps/dir/Karachi/Lahore/@28.2,70.6,7z', 'linkWithoutPosition'],
+  ['https://www.google.com/maps/dir/24.86,67.01/Lahore/@28.2,70.6,7z', 'linkWithoutPosition'],
+  ['https://www.google.com/maps/dir/24.86,67.01//@28.2,70.6,7z', 'linkWithoutPosition'],
+  ['https://maps.apple.com/?saddr=24.86,67.01&daddr=Lahore&ll=28.2,70.6', 'linkWithoutPosition'],
   ['geo:0,0?q=Lahore', 'linkWithoutPosition'],
   ['1 '.repeat(1001), 'tooLong'],
 ])('the position %j is refused as %s', (text, problem) => {

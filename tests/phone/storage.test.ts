@@ -148,6 +148,7 @@ test('storage that cannot be opened is not taken for a new install', async () =>
 
 test('the 201st place is refused with a message', async () => {
   const phone = await openWith(storedRecords({ places: Array(200).fill(LAHORE) }));
+  phone.gps.point = { lat: 24.86, lon: 67.01 };
   await phone.tap('today-place', 'use-gps');
   expect(phone.screen.queryByText(/200 saved places/)).not.toBeNull();
   expect(phone.disk.record('places')).toHaveLength(200);

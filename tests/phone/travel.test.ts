@@ -1,33 +1,9 @@
 import FORMAT_1 from '../fixtures/stored-format-1.json';
+import { active, add, goTo, north, openAt } from '../support/journeys';
 import { newPhone } from '../support/phone';
 import { DUBAI, JAKARTA, LAHORE, LONDON, TORONTO, inLahore } from '../support/places';
 import { sehri } from '../support/storedAlarms';
-import { storedRecords, storedText } from '../support/storedRecords';
-
-const active = (phone) => phone.disk.record('places').find(({ isActive }) => isActive);
-const north = (place, km) => ({ ...place, lat: place.lat + km / 111.2 });
-
-async function openAt(place, records = {}, source = 'gps') {
-  const stored = storedRecords({ places: [{ ...place, source }], ...records });
-  const phone = newPhone({ stored, zone: place.timezone });
-  Object.assign(phone.gps, { permission: 'granted', point: place });
-  await phone.open();
-  return phone;
-}
-
-async function goTo(phone, place) {
-  await phone.setAppState('background');
-  [phone.zone, phone.gps.point] = [place.timezone, place];
-  await phone.setAppState('active');
-  await phone.wait();
-}
-
-async function add(phone, town) {
-  await phone.tap('today-place');
-  await phone.type('place-search', town);
-  await phone.wait();
-  await phone.tap('place-result');
-}
+import { storedText } from '../support/storedRecords';
 
 test('abroad the local timetable applies, and the undo outlasts further moves', async () => {
   const phone = await openAt(TORONTO, { settings: { method: 'ISNA' } });
@@ -98,6 +74,8 @@ test('a new place takes its country’s timetable, or the method already in use 
   }
   expect(methods).toEqual(['Tehran', 'Turkey', 'ISNA']);
   expect(phone.disk.record('settings').asrSchool).toBe('standard');
+  await phone.tap('method-carried-action');
+  expect([active(phone).method, phone.has('method-carried')]).toEqual(['MWL', false]);
 });
 
 test('someone on Jafari keeps it everywhere', async () => {
@@ -105,6 +83,10 @@ test('someone on Jafari keeps it everywhere', async () => {
   await phone.tap('open-method', 'method-Jafari', 'back');
   await goTo(phone, DUBAI);
   expect([active(phone).method, phone.has('method-changed')]).toEqual(['Jafari', false]);
+  expect(phone.text('method-carried')).toMatch(/elsewhere, Jafari.*here is United Arab Emirates/);
+  await phone.tap('method-carried-dismiss');
+  await goTo(phone, north(DUBAI, -8));
+  expect([active(phone).method, phone.has('method-carried')]).toEqual(['Jafari', false]);
 });
 
 test.each([

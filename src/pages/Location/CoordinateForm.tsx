@@ -1,16 +1,18 @@
 import { useFormik } from 'formik';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { oneLine } from '../../services/core/basics/plainText';
 import type { Spot } from '../../services/places/newPlace';
-import { surroundingsOfPoint } from '../../services/places/surroundings';
+import { sidesOfPoint } from '../../services/places/surroundings';
+import type { Surroundings } from '../../services/places/surroundings';
 import { AXES, coordinateSchema, pastedPoint, typedPoint } from './coordinateSchema';
-import { NearestTown } from './NearestTown';
+import { Position } from './Position';
 
 const EMPTY = { lat: '', lon: '', name: '' };
 
@@ -26,14 +28,18 @@ const draft = { ...EMPTY };
 /** `onSubmit` returns whether the place was saved. */
 export function CoordinateForm({ onSubmit }: { onSubmit: (spot: Spot) => boolean }): ReactElement {
   const t = useStrings();
+  const answer = useRef<Surroundings>(undefined);
+  const [isUnanswered, setIsUnanswered] = useState(false);
   const form = useFormik({
     initialValues: { ...draft },
     validationSchema: coordinateSchema,
     onSubmit: async (values, { resetForm }) => {
       const point = typedPoint(values);
       if (!point) return;
-      const surroundings = await surroundingsOfPoint(point);
-      if (onSubmit({ ...point, ...surroundings, name: oneLine(values.name), source: 'manual' })) {
+      const sides = await sidesOfPoint(point);
+      const side = sides.length === 1 ? sides[0] : answer.current;
+      setIsUnanswered(!side);
+      if (side && onSubmit({ ...point, ...side, name: oneLine(values.name), source: 'manual' })) {
         Object.assign(draft, EMPTY);
         resetForm({ values: EMPTY });
       }
@@ -50,10 +56,18 @@ export function CoordinateForm({ onSubmit }: { onSubmit: (spot: Spot) => boolean
     await splitPastedPair();
     await form.submitForm();
   };
+  const saveOn = async (side: Surroundings): Promise<void> => {
+    answer.current = side;
+    await submit();
+    answer.current = undefined;
+  };
   const field = (name: keyof typeof EMPTY) => ({
     value: form.values[name],
     error: form.submitCount > 0 ? form.errors[name] : undefined,
-    onChangeText: form.handleChange(name),
+    onChangeText: (text: string) => {
+      setIsUnanswered(false);
+      void form.setFieldValue(name, text);
+    },
     onSubmitEditing: submit,
     testID: `coordinate-${name}`,
   });
@@ -71,8 +85,9 @@ export function CoordinateForm({ onSubmit }: { onSubmit: (spot: Spot) => boolean
           {...field(axis)}
         />
       ))}
-      {point && <NearestTown point={point} />}
+      {point && <Position point={point} onChoose={saveOn} />}
       <TextField label={t.location.optionalName} autoCapitalize="words" {...field('name')} />
+      {isUnanswered && <Banner message={t.location.chooseSideFirst} testID="side-unanswered" />}
       <Button label={t.location.saveCoordinates} onPress={submit} testID="coordinate-save" />
     </Card>
   );

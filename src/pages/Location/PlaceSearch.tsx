@@ -1,20 +1,31 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
+import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { IconButton } from '../../components/plain/IconButton';
 import { Row } from '../../components/plain/Row';
+import { Note } from '../../components/plain/Section';
 import { TextField } from '../../components/plain/TextField';
 import { LoadFailedBanner } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
+import { useActivePlace } from '../../contexts/records';
+import { usePhoneZone } from '../../contexts/timeFormat';
 import { useLoaded } from '../../contexts/useLoaded';
+import { countryOfZone } from '../../services/core/basics/zones';
+import { isLink } from '../../services/core/places/mapLinks';
+import { MAX_LINK_LENGTH, parsePoint } from '../../services/core/places/parseCoordinate';
+import type { ParsedPoint } from '../../services/core/places/parseCoordinate';
 import { strings } from '../../services/i18n/language';
+import { present } from '../../services/i18n/present';
 import type { Spot } from '../../services/places/newPlace';
 import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
 import type { FoundPlace, SearchProblem, SearchResult } from '../../services/places/search';
 import { surroundingsOfNamed } from '../../services/places/surroundings';
-import { fullName } from '../../services/places/towns/gazetteer';
+import type { Surroundings } from '../../services/places/surroundings';
 import { loadTownIndex, searchTowns } from '../../services/places/towns/townSearch';
+import { Position } from './Position';
+import { townOptions } from './townOptions';
 
 type Props = { onPick: (spot: Spot) => void; onFailure: () => void };
 
@@ -27,6 +38,22 @@ function isTypingMistake(problem: SearchProblem): boolean {
   return problem === 'empty' || problem === 'tooLong' || problem === 'noMatch';
 }
 
+/** A position or a link, sound or not. Undefined for what may be a name. */
+function pastedIn(text: string): ParsedPoint | undefined {
+  const parsed = parsePoint(text);
+  const isMeant =
+    'lat' in parsed ||
+    isLink(text.slice(0, MAX_LINK_LENGTH)) ||
+    parsed.problem in strings().location.pointProblems;
+  return isMeant ? parsed : undefined;
+}
+
+function pastedMessage({ problem }: Extract<ParsedPoint, { problem: string }>): string {
+  const t = strings();
+  const messages: Partial<Record<string, string>> = t.location.pointProblems;
+  return messages[problem] ?? t.tooLong(MAX_LINK_LENGTH);
+}
+
 /** Asks the service only on submit, because its policy forbids search-as-you-type. */
 export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const t = useStrings();
@@ -34,9 +61,14 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const [result, setResult] = useState<SearchResult | 'searching'>();
   // Nothing leaves the phone for these.
   const index = useLoaded(loadTownIndex);
+  const [phoneCountry, placeCountry] = [countryOfZone(usePhoneZone()), useActivePlace()?.country];
+  const pasted = useMemo(() => pastedIn(text), [text]);
   const towns = useMemo(
-    () => (index.value && text.length <= MAX_QUERY_LENGTH ? searchTowns(index.value, text) : []),
-    [index, text],
+    () =>
+      index.value && !pasted && text.length <= MAX_QUERY_LENGTH
+        ? searchTowns(index.value, text, present(phoneCountry, placeCountry))
+        : [],
+    [index, text, pasted, phoneCountry, placeCountry],
   );
   const request = useRef<AbortController>(undefined);
   useEffect(() => () => request.current?.abort(), []);
@@ -47,6 +79,8 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
     setResult(undefined);
   };
   const search = async (): Promise<void> => {
+    // A position is never sent.
+    if (pasted) return;
     request.current?.abort();
     const { signal } = (request.current = new AbortController());
     setResult('searching');
@@ -68,17 +102,24 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
           detail: found.address === found.name ? undefined : found.address,
           onPress: () => void pickFound(found),
         }))
-      : towns.map((town) => ({
-          title: fullName(town),
-          onPress: () => onPick({ ...town, name: fullName(town), source: 'search' }),
-        }));
+      : townOptions(towns, onPick);
+  const point = pasted && 'lat' in pasted ? pasted : undefined;
+  const pickSide = (side: Surroundings): void =>
+    point && onPick({ ...point, ...side, source: 'manual' });
+  const isUnknown = index.value && !pasted && !result && towns.length === 0 && text.trim() !== '';
 
   return (
     <>
       <TextField
         label={t.location.searchLabel}
         hint={t.location.attribution}
-        error={isMistake ? messageFor(problem) : undefined}
+        error={
+          pasted && 'problem' in pasted
+            ? pastedMessage(pasted)
+            : isMistake
+              ? messageFor(problem)
+              : undefined
+        }
         value={text}
         onChangeText={type}
         onSubmitEditing={search}
@@ -94,14 +135,26 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
         }
         testID="place-search"
       />
-      {result === 'searching' && <Banner tone="info" message={t.location.searching} />}
-      {result !== 'searching' && options.length > 0 && (
+      {point && (
+        <Position point={point} onChoose={pickSide}>
+          {(side) => (
+            <Button
+              label={t.location.saveCoordinates}
+              onPress={() => pickSide(side)}
+              testID="position-save"
+            />
+          )}
+        </Position>
+      )}
+      {isUnknown && <Note testID="no-town">{t.location.noTown}</Note>}
+      {options.length > 0 && (
         <Card>
           {options.map((option, index) => (
             <Row key={index} icon="location-outline" testID="place-result" {...option} />
           ))}
         </Card>
       )}
+      {result === 'searching' && <Banner tone="info" message={t.location.searching} />}
       {text !== '' && !result && <LoadFailedBanner loaded={index} />}
       {/* After the built-in towns, which are the easier way on. */}
       {problem && !isTypingMistake(problem) && (

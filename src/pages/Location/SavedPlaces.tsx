@@ -12,7 +12,7 @@ import { useIsDrawn } from '../../contexts/useIsDrawn';
 import { formatPoint, formatZoneName, leftToRight } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { followPhone } from '../../services/places/gps';
-import { placeTitle } from '../../services/places/placeTitle';
+import { placeName, placeTitle } from '../../services/places/placeTitle';
 import { activatePlace } from '../../services/places/savedPlaces';
 import { places } from '../../services/storage/records/places';
 import type { Place } from '../../services/storage/records/places';
@@ -44,7 +44,7 @@ const SavedPlace = memo(function SavedPlace({ place, hasNamesake }: Props): Reac
       action={
         <IconButton
           icon="create-outline"
-          label={t.location.edit(place.name)}
+          label={t.location.edit(placeName(place))}
           onPress={() => navigation.navigate('EditPlace', { placeId: place.id })}
           testID="edit-place"
         />
@@ -59,7 +59,7 @@ export function SavedPlaces(): ReactElement | null {
   const saved = useRecord(places);
   const shown = useIsDrawn() ? saved : saved.slice(0, FIRST_ROWS);
   if (saved.length === 0) return null;
-  const names = saved.map(({ name }) => name);
+  const names = saved.map(placeName);
   return (
     <Section title={t.location.saved}>
       <Card role="radiogroup" aria-label={t.location.saved}>
@@ -67,7 +67,7 @@ export function SavedPlaces(): ReactElement | null {
           <SavedPlace
             key={place.id}
             place={place}
-            hasNamesake={names.indexOf(place.name) !== names.lastIndexOf(place.name)}
+            hasNamesake={names.indexOf(placeName(place)) !== names.lastIndexOf(placeName(place))}
           />
         ))}
       </Card>

@@ -51,7 +51,9 @@ function problemWith(text: string, axis: Axis): string | undefined {
 
 function coordinateField(axis: Axis): StringSchema {
   return string().test((text = '', context) => {
-    const message = problemWith(text, axis);
+    // A whole position in one field is enough.
+    const { lat = '', lon = '' } = context.parent as Partial<CoordinateTexts>;
+    const message = pastedPoint({ lat, lon }) ? undefined : problemWith(text, axis);
     return message === undefined || context.createError({ message });
   });
 }

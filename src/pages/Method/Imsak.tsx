@@ -8,7 +8,7 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
 import { hasImsak } from '../../services/core/times/dayTimes';
 import { MAX_IMSAK_MINUTES, imsakOf, methodOf } from '../../services/core/times/methods';
-import { personalisePlace } from '../../services/places/savedPlaces';
+import { changeTimes } from '../../services/places/savedPlaces';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export function Imsak({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
@@ -20,7 +20,7 @@ export function Imsak({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const methods = methodOf(site).imsak ?? 0;
   // Back at the method's own, it follows the method again.
   const save = (minutes: number): void =>
-    personalisePlace(site.id, { imsak: minutes === methods ? undefined : minutes });
+    changeTimes(site.id, () => ({ imsak: minutes === methods ? undefined : minutes }));
 
   return (
     <Section title={t.method.imsak}>

@@ -7,7 +7,7 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
 import { METHODS, OWN_ANGLES, OWN_ISHA_MINUTES, methodOf } from '../../services/core/times/methods';
 import type { Angles } from '../../services/core/times/methods';
-import { personalisePlace } from '../../services/places/savedPlaces';
+import { changeTimes } from '../../services/places/savedPlaces';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 const ANGLE_STEP = 0.5;
@@ -20,7 +20,7 @@ export function OwnAngles({ almanac }: { almanac: PlaceAlmanac }): ReactElement 
   const { marked } = useTimeFormat(site.timezone);
   const times = useTodaysTimes(almanac)();
   const { fajrAngle, ishaAngle, ishaMinutes } = methodOf(site);
-  const save = (ownAngles: Angles): void => personalisePlace(site.id, { ownAngles });
+  const save = (ownAngles: Angles): void => changeTimes(site.id, () => ({ ownAngles }));
   const angle = { ...OWN_ANGLES, step: ANGLE_STEP, format: t.method.degrees };
   const isha = {
     detail: t.today.prayerAt(t.names.isha, marked(times.isha)),

@@ -12,6 +12,7 @@ import { likelyMethods, standingOfDefault } from '../../services/core/times/defa
 import { METHOD_NAMES, STANDARD_METHODS } from '../../services/core/times/methods';
 import type { MethodName } from '../../services/core/times/methods';
 import { isolate } from '../../services/i18n/format';
+import { placeName } from '../../services/places/placeTitle';
 import { almanacOf } from '../../services/times/almanac';
 import { Imsak } from './Imsak';
 import { OwnAngles } from './OwnAngles';
@@ -42,7 +43,7 @@ export function MethodPage({ placeId }: { placeId: string }): ReactElement {
 
   return (
     <Screen title={t.method.title}>
-      <Note>{`${isolate(place.name)}\n${t.method.hint}`}</Note>
+      <Note>{`${isolate(placeName(place))}\n${t.method.hint}`}</Note>
       <MosqueRow place={place} />
       <MethodChoices title={t.method.likely} methods={likely} almanac={almanac}>
         {ownAnglesIn(likely)}

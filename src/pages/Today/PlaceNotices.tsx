@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SideQuestion } from '../../components/connected/SideChoices';
 import { Banner } from '../../components/plain/Banner';
 import { useGpsOrLocationPage, useIsPositionUnchecked } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
@@ -6,11 +7,14 @@ import { useField } from '../../contexts/records';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { clocksDiffer, dateIn, isSameZone } from '../../services/core/basics/zones';
+import { defaultsFor } from '../../services/core/times/defaultsFor';
 import type { MethodChoice } from '../../services/core/times/methods';
 import { formatDay, formatZoneName, isolate } from '../../services/i18n/format';
 import { methodChoiceOf } from '../../services/places/newPlace';
 import { chooseMethod } from '../../services/places/placeMethod';
+import { placeName } from '../../services/places/placeTitle';
 import { keepPlaceDespiteZone, updatePlace } from '../../services/places/savedPlaces';
+import { awaitsOffer } from '../../services/places/timetableOffer';
 import type { Place } from '../../services/storage/records/places';
 import { whereabouts } from '../../services/storage/records/whereabouts';
 
@@ -44,7 +48,7 @@ function SwitchOffer({ place }: Pick<Props, 'place'>): ReactElement | null {
   return (
     <Banner
       tone="info"
-      message={t.travel.zoneChanged(formatZoneName(phoneZone), isolate(place.name))}
+      message={t.travel.zoneChanged(formatZoneName(phoneZone), isolate(placeName(place)))}
       action={action}
       dismiss={{ label: t.travel.keepPlace, onPress: keepPlaceDespiteZone }}
       testID="zone-offer"
@@ -65,6 +69,27 @@ function Arrival({ place, before }: { place: Place; before: MethodChoice }): Rea
   );
 }
 
+function CarriedMethod({ place }: Pick<Props, 'place'>): ReactElement | null {
+  const t = useStrings();
+  const { method } = defaultsFor(place);
+  if (method === place.method || awaitsOffer(place)) return null;
+  return (
+    <Banner
+      tone="info"
+      message={t.travel.carried(t.methods[place.method].name, t.methods[method].name)}
+      action={{
+        label: t.method.offerAccept,
+        onPress: () => chooseMethod(place, methodChoiceOf({ method })),
+      }}
+      dismiss={{
+        label: t.method.offerDecline,
+        onPress: () => updatePlace(place.id, { hasCarriedMethod: undefined }),
+      }}
+      testID="method-carried"
+    />
+  );
+}
+
 /** Why these may not be the times that a traveller expects. */
 export function PlaceNotices({ place, now }: Props): ReactElement {
   const isUnchecked = useIsPositionUnchecked();
@@ -72,7 +97,9 @@ export function PlaceNotices({ place, now }: Props): ReactElement {
   const follows = place.source === 'gps';
   return (
     <>
-      {place.before && <Arrival place={place} before={place.before} />}
+      <SideQuestion place={place} />
+      {place.before && !place.otherSides && <Arrival place={place} before={place.before} />}
+      {place.hasCarriedMethod && !place.before && <CarriedMethod place={place} />}
       {follows && isUnchecked && <Unchecked place={place} now={now} />}
       {!follows && isElsewhere && <SwitchOffer place={place} />}
     </>

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/plain/Icon';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
-import { radius, space, useLargeText } from '../../components/theme';
-import { useDirection, useStrings } from '../../contexts/language';
+import { radius, space } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
 import { toHijri } from '../../services/core/calendar/hijri';
 import { nightAt } from '../../services/core/fasts/afterMaghrib';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
-import { placeTitle } from '../../services/places/placeTitle';
+import { placeHeading, placeTitle } from '../../services/places/placeTitle';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { SettingsButton } from './SettingsButton';
 
@@ -24,10 +24,6 @@ export function TodayHeader({
 }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const isLarge = useLargeText();
-  const direction = useDirection();
-  // Cut to one line that runs from the right, a Latin name would lose its town.
-  const nameLines = isLarge && direction === 'ltr' ? 1 : 2;
   const { site, calendar } = almanac;
   const today = dateIn(site.timezone, now);
   const night = nightAt(now, almanac);
@@ -40,8 +36,8 @@ export function TodayHeader({
           style={styles.place}
           testID="today-place"
         >
-          <Text variant="heading" numberOfLines={nameLines} style={styles.name}>
-            {placeTitle(site)}
+          <Text variant="heading" numberOfLines={1} style={styles.name}>
+            {placeHeading(site)}
           </Text>
           <Icon name="chevron-down" size={18} />
         </Touchable>

@@ -2,8 +2,6 @@
 import { createStore } from 'zustand/vanilla';
 import { distanceKm } from '../core/basics/geography';
 import { oneAtATime } from '../core/basics/oneAtATime';
-import { clocksDiffer, isSameZone } from '../core/basics/zones';
-import { zoneFor } from '../core/places/zoneFor';
 import { onReconnect } from '../device/network/network';
 import { onVisibilityChange } from '../device/screen/appVisibility';
 import type { PositionProblem } from '../device/sensors/locatorTypes';
@@ -14,11 +12,12 @@ import type { Place } from '../storage/records/places';
 import { whereabouts } from '../storage/records/whereabouts';
 import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
+import { longestFastFirst, staysOnSide } from './borderSides';
 import { learnNearestTown } from './learnNearestTown';
 import { readPosition } from './readPosition';
-import { activatePlace, findPlace, resetZone, updatePlace } from './savedPlaces';
+import { activatePlace, findPlace, updatePlace } from './savedPlaces';
 import { lookUpName } from './search';
-import { surroundingsOfPoint } from './surroundings';
+import { sidesOfFix } from './surroundings';
 import { MOVE_KM, travelTo } from './travel';
 
 export type GpsProblem = PositionProblem | 'full';
@@ -33,18 +32,11 @@ function gpsPlace(): Place | undefined {
 /** The times never wait for the name, which needs the network. */
 async function nameGpsPlace(): Promise<void> {
   const place = gpsPlace();
-  if (!place?.isActive || place.name !== formatPoint(place)) return;
+  if (!place?.isActive || place.origin || place.name !== formatPoint(place)) return;
   const name = await lookUpName(place);
   if (name && findPlace(({ id }) => id === place.id)?.name === place.name) {
-    updatePlace(place.id, { name, near: undefined });
+    updatePlace(place.id, { name, near: undefined, isTown: true });
   }
-}
-
-/** Near a border, the phone may have learnt its zone only after the place last moved. */
-async function recheckZone(place: Place): Promise<void> {
-  const phone = refreshPhoneZone();
-  if (place.zoneChosen || !clocksDiffer(place.timezone, phone, Date.now())) return;
-  if (isSameZone(zoneFor(place.lat, place.lon, phone), phone)) await resetZone(place);
 }
 
 /** `isWanted` is asked last of all, since the user may choose another place meanwhile. */
@@ -57,13 +49,13 @@ async function moveToPhone(
   const { point } = position;
 
   let place = gpsPlace();
-  if (place && distanceKm(place, point) < MOVE_KM) {
-    await recheckZone(place);
+  const phoneZone = refreshPhoneZone();
+  if (place && distanceKm(place, point) < MOVE_KM && (await staysOnSide(place, point, phoneZone))) {
     if (!isWanted()) return undefined;
   } else {
-    const surroundings = await surroundingsOfPoint(point);
+    const sides = longestFastFirst(point, await sidesOfFix(point, phoneZone));
     if (!isWanted()) return undefined;
-    place = travelTo({ ...point, ...surroundings, source: 'gps' });
+    place = travelTo(point, sides);
     if (!place) return 'full';
   }
   if (place.id !== activePlace()?.id) activatePlace(place);

@@ -9,6 +9,6 @@ export async function learnNearestTown(): Promise<void> {
   if (!place || place.near !== undefined || !isOnlyCoordinates(place.name)) return;
   const table = await loadTowns().catch(() => undefined);
   if (table && activePlace() === place) {
-    updatePlace(place.id, { near: townNear(table, place)?.name ?? '' });
+    updatePlace(place.id, { near: townNear(table, place) });
   }
 }

@@ -16,7 +16,7 @@ import { activePlace } from '../times/almanac';
 import type { Surroundings } from './surroundings';
 import { awaitsOffer } from './timetableOffer';
 
-export type Spot = Point & Surroundings & Pick<Place, 'source'> & { name?: string };
+export type Spot = Point & Surroundings & Pick<Place, 'source' | 'names'> & { name?: string };
 
 export const NO_OFFSETS = byPrayer(() => 0);
 
@@ -26,7 +26,8 @@ export function methodChoiceOf({ method, ownAngles, imsak }: MethodChoice): Meth
 
 function startingMethod(spot: Spot): MethodChoice {
   const { method, methodChosen } = settings.get();
-  if (methodChosen && isShiaMethod(method)) return { method };
+  // During onboarding, only a place that the user has touched holds a choice.
+  if ((methodChosen || activePlace()?.isPersonal) && isShiaMethod(method)) return { method };
   // A method that has yet to meet its country's timetable says nothing of what the user prefers.
   const atHome = [activePlace(), ...places.get()].find(
     (place) => place && sharesTimetable(place, spot) && !awaitsOffer(place),
@@ -34,24 +35,19 @@ function startingMethod(spot: Spot): MethodChoice {
   return atHome ? methodChoiceOf(atHome) : { method: defaultsFor(spot).method };
 }
 
-export function newPlace({
-  lat,
-  lon,
-  timezone,
-  country,
-  elevation,
-  near,
-  source,
-  name,
-}: Spot): Place {
+export function newPlace(spot: Spot): Place {
+  const { lat, lon, timezone, country, elevation, near, source, name, names } = spot;
   const site = { lat, lon, timezone, country, elevation, source };
+  const choice = startingMethod(site);
+  const isCarried = settings.get().onboarded && choice.method !== defaultsFor(site).method;
   return {
     ...site,
-    ...startingMethod(site),
+    ...choice,
     id: newId(),
-    ...(name ? { name } : { name: formatPoint(site), near }),
+    ...(name ? { name, names } : { name: formatPoint(site), near }),
     offsets: NO_OFFSETS,
     offered: nationalMethod(site),
+    hasCarriedMethod: isCarried || undefined,
     zoneChosen: false,
     isActive: false,
     isPersonal: false,

@@ -9,7 +9,7 @@ import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { activePlace } from '../times/almanac';
 import { NO_OFFSETS } from './newPlace';
-import { personalisePlace, updatePlace } from './savedPlaces';
+import { changeTimes, updatePlace } from './savedPlaces';
 import { surroundingsOfNamed } from './surroundings';
 import { awaitsOffer, offerSettled } from './timetableOffer';
 
@@ -21,12 +21,13 @@ export async function learnHeightFor(method: MethodName, place: Place): Promise<
 }
 
 export function chooseMethod(place: Place, choice: MethodChoice): void {
-  personalisePlace(place.id, {
+  changeTimes(place.id, () => ({
     ...choice,
     ...offerSettled(place),
     before: undefined,
+    hasCarriedMethod: undefined,
     matched: undefined,
-  });
+  }));
   setFields(settings, { method: choice.method });
   void learnHeightFor(choice.method, place);
 }
@@ -34,13 +35,7 @@ export function chooseMethod(place: Place, choice: MethodChoice): void {
 /** At the active place. */
 export function setOffset(prayer: Prayer, minutes: number): void {
   const id = activePlace()?.id;
-  places.update((all) =>
-    all.map((place) =>
-      place.id === id
-        ? { ...place, offsets: { ...place.offsets, [prayer]: minutes }, isPersonal: true }
-        : place,
-    ),
-  );
+  if (id) changeTimes(id, ({ offsets }) => ({ offsets: { ...offsets, [prayer]: minutes } }));
 }
 
 /** Offsets go, since they stood in for the margins that the timetable has. */

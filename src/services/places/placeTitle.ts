@@ -1,13 +1,29 @@
 import { parsePoint } from '../core/places/parseCoordinate';
 import { isolate } from '../i18n/format';
-import { strings } from '../i18n/language';
+import { language, strings } from '../i18n/language';
 import type { Place } from '../storage/records/places';
+import { released } from './origin';
 
-type Named = Pick<Place, 'name' | 'near'>;
+type Named = Pick<Place, 'name' | 'names' | 'near'>;
+
+/** In the reader's language, if it is a built-in town. */
+export function placeName({ name, names }: Named): string {
+  return names?.[language.getState().code] ?? name;
+}
 
 /** A place's name, with the nearest town beside one that is only coordinates. */
-export function placeTitle({ name, near }: Named): string {
-  return near ? strings().location.near(isolate(name), isolate(near)) : isolate(name);
+export function placeTitle(place: Named): string {
+  const name = isolate(placeName(place));
+  return place.near ? strings().location.near(name, isolate(place.near)) : name;
+}
+
+/** The town alone, without its province and country. A name of the user's own stays whole. */
+export function placeHeading(place: Place): string {
+  const name = placeName(place);
+  if (place.near) return strings().location.nearTown(isolate(place.near));
+  const isWhole =
+    place.isTown === false || released(place).source === 'manual' || isOnlyCoordinates(name);
+  return isolate((!isWhole && name.split(/[,،] /)[0]) || name);
 }
 
 export function isOnlyCoordinates(name: string): boolean {
@@ -15,7 +31,9 @@ export function isOnlyCoordinates(name: string): boolean {
 }
 
 /** For whatever leaves the app. Two decimals, about a kilometre, do not give away the house. */
-export function outsideName({ name, near, lat, lon }: Named & Pick<Place, 'lat' | 'lon'>): string {
+export function outsideName(place: Named & Pick<Place, 'lat' | 'lon'>): string {
+  const { near, lat, lon } = place;
+  const name = placeName(place);
   if (isOnlyCoordinates(name)) return near || `${lat.toFixed(2)}, ${lon.toFixed(2)}`;
   return name.replace(/(\p{Nd}[.٫]\p{Nd}{2})\p{Nd}+/gu, '$1');
 }

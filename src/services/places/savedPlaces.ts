@@ -9,8 +9,9 @@ import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
 import { newPlace } from './newPlace';
 import type { Spot } from './newPlace';
+import { leftBehind, released } from './origin';
 import { preselectFor } from './preselections';
-import { surroundingsOfNamed, surroundingsOfPoint } from './surroundings';
+import { sidesOfFix, sidesOfPoint } from './surroundings';
 
 export function findPlace(matches: (place: Place) => boolean): Place | undefined {
   return places.get().find(matches);
@@ -22,11 +23,23 @@ export function updatePlace(id: string, changes: Partial<Place>): void {
 
 /** For what the user gives a place, which travel must then never lose. */
 export function personalisePlace(id: string, changes: Partial<Place> = {}): void {
-  updatePlace(id, { ...changes, isPersonal: true });
+  updatePlace(id, { ...changes, isPersonal: true, homeId: undefined });
+}
+
+/** For a method, imsak or offsets. A GPS place and the home beside it have the same. */
+export function changeTimes(id: string, changesTo: (place: Place) => Partial<Place>): void {
+  places.update((all) => {
+    const homeId = all.find((place) => place.id === id)?.homeId;
+    const owner = all.find((place) => place.id === homeId)?.id ?? id;
+    return all.map((place) => {
+      if (place.id === owner) return { ...place, ...changesTo(place), isPersonal: true };
+      return place.homeId === owner ? { ...place, ...changesTo(place) } : place;
+    });
+  });
 }
 
 export function renamePlace(id: string, name: string): void {
-  personalisePlace(id, { name, near: undefined });
+  personalisePlace(id, { name, names: undefined, near: undefined, isTown: false });
 }
 
 /** Returns how to put it back. */
@@ -60,7 +73,7 @@ export function deletePlace(id: string): () => void {
     if (findPlace((place) => place.id === id)) return;
     const isActive = deleted.isActive && !activePlace();
     const isSucceeded = deleted.source === 'gps' && findPlace(({ source }) => source === 'gps');
-    const place: Place = { ...deleted, isActive, source: isSucceeded ? 'visited' : deleted.source };
+    const place: Place = { ...(isSucceeded ? leftBehind(deleted) : deleted), isActive };
     restoreTable();
     places.update((all) => [...all.slice(0, position), place, ...all.slice(position)]);
     if (isActive && !methodChosen) setFields(settings, { method, asrSchool, calendar, mealWord });
@@ -69,8 +82,12 @@ export function deletePlace(id: string): () => void {
 
 export function activatePlace(chosen: Place): void {
   preselectFor(chosen, activePlace());
-  const withActivity = (place: Place): Place =>
-    place.isActive === (place.id === chosen.id) ? place : { ...place, isActive: !place.isActive };
+  const withActivity = (place: Place): Place => {
+    if (place.isActive === (place.id === chosen.id)) return place;
+    // A place that was picked by hand follows the phone only while it is in use.
+    const isPicked = place.isActive && place.origin?.source !== 'visited';
+    return { ...(isPicked ? released(place) : place), isActive: !place.isActive };
+  };
   places.update((all) => all.map(withActivity));
   keepPlaceDespiteZone();
 }
@@ -89,10 +106,18 @@ export function addPlace(spot: Spot): boolean {
   const { lat, lon, source, name } = spot;
   // The same coordinates under a name of the user's own are another place.
   const mayBeTwin = (place: Place): boolean => source === 'search' || !name || name === place.name;
-  let place = findPlace(
-    (other) =>
-      other.source === source && other.lat === lat && other.lon === lon && mayBeTwin(other),
-  );
+  let place = places
+    .get()
+    .map(released)
+    .find(
+      (other) =>
+        other.source === source &&
+        other.lat === lat &&
+        other.lon === lon &&
+        (source === 'search' || other.country === spot.country) &&
+        mayBeTwin(other),
+    );
+  if (place) updatePlace(place.id, place);
   if (!place) {
     if (isListFull()) return false;
     const added = (place = newPlace(spot));
@@ -103,12 +128,12 @@ export function addPlace(spot: Spot): boolean {
 }
 
 export function chooseZone(id: string, timezone: string): void {
-  personalisePlace(id, { timezone, zoneChosen: true });
+  personalisePlace(id, { timezone, zoneChosen: true, otherSides: undefined });
 }
 
 export async function resetZone(place: Place): Promise<void> {
-  const { timezone } = await (place.source === 'search'
-    ? surroundingsOfNamed(place)
-    : surroundingsOfPoint(place));
+  const isFix = place.source === 'gps' || place.source === 'visited';
+  const sides = await (isFix ? sidesOfFix(place, refreshPhoneZone()) : sidesOfPoint(place));
+  const { timezone } = sides.find(({ country }) => country === place.country) ?? sides[0];
   updatePlace(place.id, { timezone, zoneChosen: false });
 }

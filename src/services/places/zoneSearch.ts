@@ -3,6 +3,7 @@ import type { Instant } from '../core/basics/calendarDay';
 import { plainDigits } from '../core/basics/plainDigits';
 import { searchKey } from '../core/basics/searchKey';
 import { isKnownZone, zoneOffset, zonesOf } from '../core/basics/zones';
+import { townKey } from '../core/places/townKey';
 import { countryNamed } from './towns/gazetteer';
 import { searchTowns } from './towns/townSearch';
 import type { TownIndex } from './towns/townSearch';
@@ -17,7 +18,7 @@ function offsetIn(typed: string): number | undefined {
 }
 
 function byPlaceName(index: TownIndex, typed: string): string[] {
-  const key = searchKey(typed);
+  const key = townKey(typed);
   const countries = index.table.countries.filter(({ keys }) =>
     keys.some((name) => name.startsWith(key)),
   );

@@ -68,10 +68,16 @@ export function zonesOf(countries = Object.keys(iana.countries)): string[] {
   return countries.flatMap((country) => iana.countries[country]?.split(' ') ?? []);
 }
 
+let countryByZone: Map<string, string> | undefined;
+
 export function countryOfZone(zone: string): string | undefined {
-  const holding = (name: string): string | undefined =>
-    Object.keys(iana.countries).find((country) => zonesOf([country]).includes(name));
-  return holding(zone) ?? holding(canonical(zone));
+  // Reversed, so that the first country to list a zone keeps it.
+  countryByZone ??= new Map(
+    Object.keys(iana.countries)
+      .reverse()
+      .flatMap((country) => zonesOf([country]).map((name) => [name, country] as const)),
+  );
+  return countryByZone.get(zone) ?? countryByZone.get(canonical(zone));
 }
 
 export function dateIn(zone: string, at: Instant): CalendarDay {

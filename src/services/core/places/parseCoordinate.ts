@@ -27,9 +27,26 @@ const NAMES_AXIS = /[a-z]/;
 /** Where one coordinate may end and the other begin. */
 const GAP = /[\s,;/|]+|(?<=[nsew])(?=\d)/g;
 
+/** The compass and the axes in the app's other languages. Turkish B, like Indonesian's, is west. */
+const WORDS = Object.entries({
+  n: 'k|kuzey|u|lu|utara|lintang utara|(?:ال)?شمال[ايی]?|উত্তর',
+  s: 'g|güney|ls|selatan|lintang selatan|(?:ال)?جنوب[ايی]?|দক্ষিণ',
+  e: 'd|doğu|t|bt|timur|bujur timur|(?:ال|م)?شرق[ايی]?|পূর্ব',
+  w: 'b|bat[ıi]|bb|barat|bujur barat|(?:ال|م)?غرب[ايی]?|পশ্চিম',
+  lat: 'enlem|lintang|خط العرض|عرض بلد|অক্ষাংশ',
+  lon: 'boylam|bujur|خط الطول|طول بلد|দ্রাঘিমাংশ',
+}).map(([english, words]) => ({
+  english,
+  pattern: new RegExp(`(?<![\\p{L}\\p{M}])(?:${words})(?![\\p{L}\\p{M}])`, 'gu'),
+}));
+
+function inEnglish(text: string): string {
+  return WORDS.reduce((sofar, { english, pattern }) => sofar.replace(pattern, english), text);
+}
+
 function toPlainText(text: string): string {
-  return plainDigits(text.replace(/[º˚]/g, '°').normalize('NFKC'))
-    .replace(/\p{Cf}/gu, '')
+  const plain = plainDigits(text.replace(/[º˚]/g, '°').normalize('NFKC'))
+    .replace(/[\p{Cf}\u064b-\u0652]/gu, '')
     .replace(/٫/g, '.')
     .replace(/،/g, ',')
     .replace(/؛/g, ';')
@@ -39,6 +56,7 @@ function toPlainText(text: string): string {
     .replace(/[\s()[\]{}]+/g, ' ')
     .trim()
     .toLowerCase();
+  return inEnglish(plain);
 }
 
 function readCoordinate(plain: string, axis: Axis): ParsedCoordinate {

@@ -1,4 +1,15 @@
-import { boolean, check, number, object, optional, picklist, pipe, record, string } from 'valibot';
+import {
+  array,
+  boolean,
+  check,
+  number,
+  object,
+  optional,
+  picklist,
+  pipe,
+  record,
+  string,
+} from 'valibot';
 import type { InferOutput } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
 import { COORDINATE_LIMITS } from '../../core/basics/geography';
@@ -33,19 +44,37 @@ const methodChoice = {
   imsak: optional(wholeBetween(0, MAX_IMSAK_MINUTES)),
 };
 
+const position = {
+  lat: between(-COORDINATE_LIMITS.lat, COORDINATE_LIMITS.lat),
+  lon: between(-COORDINATE_LIMITS.lon, COORDINATE_LIMITS.lon),
+};
+
+const side = {
+  timezone: pipe(string(), check(isKnownZone)),
+  country: optional(string()),
+  elevation: optional(number()),
+  /** The nearest town, for as long as the name is only coordinates. Empty if none is near. */
+  near: optional(string()),
+};
+
 const schema = object({
   id: text,
   name: textUpTo(MAX_NAME_LENGTH),
-  /** The nearest town, for as long as the name is only coordinates. Empty if none is near. */
-  near: optional(string()),
-  lat: between(-COORDINATE_LIMITS.lat, COORDINATE_LIMITS.lat),
-  lon: between(-COORDINATE_LIMITS.lon, COORDINATE_LIMITS.lon),
-  timezone: pipe(string(), check(isKnownZone)),
+  /** A built-in town's name in each language, until the user gives it another. */
+  names: optional(record(string(), textUpTo(MAX_NAME_LENGTH))),
+  /** Whether the name is a whole town's. Unless this says otherwise, that of a `search` is. */
+  isTown: optional(boolean()),
+  ...position,
+  ...side,
+  /** The other sides of a border that a fix may be on, until the user has said which. */
+  otherSides: optional(array(object(side))),
   zoneChosen: boolean(),
-  country: optional(string()),
-  elevation: optional(number()),
   /** One place at most is `gps`, and follows the phone. Those that it has left are `visited`. */
   source: picklist(['gps', 'visited', 'search', 'manual']),
+  /** What a saved place goes back to when it stops being the GPS place. */
+  origin: optional(object({ ...position, source: picklist(['visited', 'search', 'manual']) })),
+  /** The saved place nearby, with which this GPS place shares its method, imsak and offsets. */
+  homeId: optional(string()),
   isActive: boolean(),
   /** The user has given it something, so the GPS place may not just move on from it. */
   isPersonal: optional(boolean(), false),
@@ -71,6 +100,8 @@ const schema = object({
   offered: optional(picklist(METHOD_NAMES)),
   /** What was in use before a journey changed the method, until the user has been told. */
   before: optional(object(methodChoice)),
+  /** It took a method that is not its country's, and the user has yet to be told. */
+  hasCarriedMethod: optional(boolean()),
 });
 
 export type Place = InferOutput<typeof schema>;

@@ -78,6 +78,11 @@ export const places: ReturnType<typeof english> = {
     nearestTown: (town, km) => `أقرب مدينة: ${town}، على بعد ${km} كم.`,
     farFromTowns: 'إن لم يكن هذا ما تقصده، فراجع الترتيب وإشارات السالب.',
     near: (coordinates, town) => `${coordinates} (قرب ${town})`,
+    nearTown: (town) => `قرب ${town}`,
+    whichSide: 'هذا الموقع قريب من الحدود، والمواقيت تختلف بين الجانبين. في أي جانب يقع؟',
+    chooseSideFirst: 'اختر أحد جانبي الحدود أعلاه.',
+    noTown:
+      'لا مدينة بهذا الاسم في التطبيق. اضغط «بحث» للبحث عبر الإنترنت، أو جرّب اسمها بالإنجليزية، أو مدينة قريبة أكبر، أو تحديد موقعك.',
     saved: 'الأماكن المحفوظة',
     inUse: 'المكان الحالي',
     followsPhone: 'يتبع موقع هاتفك',
@@ -105,6 +110,8 @@ export const places: ReturnType<typeof english> = {
     undo: 'تراجع',
     unchecked: (day, time) =>
       `تعذّر التحقق من موقعك منذ ${day} الساعة ${time}. إن كنت قد سافرت، فهذه المواقيت غير صحيحة.`,
+    carried: (method, local) =>
+      `تتبع هذه المواقيت الطريقة التي تستخدمها في مكان آخر، «${method}». أما الطريقة الافتراضية هنا فهي «${local}».`,
     checkNow: 'تحقق الآن',
     zoneChanged: (zone, place) => `هاتفك الآن بتوقيت ${zone}، لكن هذه مواقيت ${place}.`,
     useHere: 'استخدام موقعي',

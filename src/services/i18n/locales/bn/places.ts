@@ -76,6 +76,11 @@ export const places: ReturnType<typeof english> = {
     nearestTown: (town, km) => `সবচেয়ে কাছের শহর: ${town}, ${km} কিমি দূরে।`,
     farFromTowns: 'এই জায়গা না চাইলে সংখ্যার ক্রম ও বিয়োগ চিহ্ন দেখে নিন।',
     near: (coordinates, town) => `${coordinates} (কাছের শহর ${town})`,
+    nearTown: (town) => `${town} এলাকা`,
+    whichSide: 'এই অবস্থান সীমান্তের কাছে, আর দুই পাশে সময় আলাদা। এটি কোন পাশে?',
+    chooseSideFirst: 'ওপরে সীমান্তের একটি পাশ বেছে নিন।',
+    noTown:
+      'অ্যাপে এই নামে কোনো শহর নেই। অনলাইনে খুঁজতে সার্চ বোতাম চাপুন, অথবা ইংরেজি বানান, কাছের বড় শহর বা জিপিএস দিয়ে দেখুন।',
     saved: 'সেভ করা স্থান',
     inUse: 'চালু আছে',
     followsPhone: 'ফোনের অবস্থান অনুযায়ী',
@@ -104,6 +109,8 @@ export const places: ReturnType<typeof english> = {
     undo: 'ফিরিয়ে নিন',
     unchecked: (day, time) =>
       `${day}, ${time} থেকে আপনার অবস্থান যাচাই করা যায়নি। অন্য কোথাও গিয়ে থাকলে এই সময়গুলো ভুল।`,
+    carried: (method, local) =>
+      `এই সময়গুলো অন্য জায়গায় আপনার ব্যবহৃত পদ্ধতি অনুযায়ী: ${method}। এখানকার ডিফল্ট পদ্ধতি: ${local}।`,
     checkNow: 'এখন যাচাই করুন',
     zoneChanged: (zone, place) =>
       `আপনার ফোনের টাইম জোন এখন ${zone}, কিন্তু এই সময়গুলো ${place} এলাকার।`,

@@ -78,6 +78,12 @@ export const places = ({ meal, Meal }: MealWords) => ({
     nearestTown: (town: string, km: number) => `Nearest town: ${town}, ${km} km away.`,
     farFromTowns: 'If that is not where you mean, check the order and the minus signs.',
     near: (coordinates: string, town: string) => `${coordinates} (near ${town})`,
+    nearTown: (town: string) => `Near ${town}`,
+    whichSide:
+      'This position is close to a border, and the times differ across it. Which side is it on?',
+    chooseSideFirst: 'Choose a side of the border above.',
+    noTown:
+      'No built-in town has that name. Press Search to look online, or try its English spelling, a larger town nearby, or GPS.',
     saved: 'Saved places',
     inUse: 'In use',
     followsPhone: 'Follows your phone',
@@ -105,6 +111,8 @@ export const places = ({ meal, Meal }: MealWords) => ({
     undo: 'Undo',
     unchecked: (day: string, time: string) =>
       `Your position could not be checked since ${day}, ${time}. If you have travelled, these times are wrong.`,
+    carried: (method: string, local: string) =>
+      `These times follow the method that you use elsewhere, ${method}. The default here is ${local}.`,
     checkNow: 'Check now',
     zoneChanged: (zone: string, place: string) =>
       `Your phone is now on ${zone} time, but these times are for ${place}.`,

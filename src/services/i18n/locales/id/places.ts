@@ -77,6 +77,12 @@ export const places: ReturnType<typeof english> = {
     nearestTown: (town, km) => `Kota terdekat: ${town}, berjarak ${km} km.`,
     farFromTowns: 'Jika bukan itu yang dimaksud, periksa urutan dan tanda minusnya.',
     near: (coordinates, town) => `${coordinates} (dekat ${town})`,
+    nearTown: (town) => `Dekat ${town}`,
+    whichSide:
+      'Posisi ini dekat perbatasan, dan jadwal di kedua sisinya berbeda. Di sisi mana letaknya?',
+    chooseSideFirst: 'Pilih salah satu sisi perbatasan di atas.',
+    noTown:
+      'Tidak ada kota bernama itu di aplikasi. Tekan Cari untuk mencari daring, atau coba ejaan Inggrisnya, kota besar terdekat, atau GPS.',
     saved: 'Lokasi tersimpan',
     inUse: 'Dipakai',
     followsPhone: 'Mengikuti ponsel',
@@ -105,6 +111,8 @@ export const places: ReturnType<typeof english> = {
     undo: 'Urungkan',
     unchecked: (day, time) =>
       `Posisi Anda tidak bisa diperiksa sejak ${day}, ${time}. Jika Anda sudah berpindah tempat, jadwal ini keliru.`,
+    carried: (method, local) =>
+      `Jadwal ini mengikuti metode yang Anda pakai di tempat lain, ${method}. Metode bawaan di sini adalah ${local}.`,
     checkNow: 'Periksa sekarang',
     zoneChanged: (zone, place) =>
       `Ponsel Anda kini memakai waktu ${zone}, tetapi jadwal ini untuk ${place}.`,

@@ -77,6 +77,11 @@ export const places: ReturnType<typeof english> = {
     nearestTown: (town, km) => `En yakın yerleşim: ${town}, ${km} km uzakta.`,
     farFromTowns: 'Kastettiğiniz yer bu değilse sırayı ve eksi işaretlerini kontrol edin.',
     near: (coordinates, town) => `${coordinates} (${town} yakını)`,
+    nearTown: (town) => `${town} yakını`,
+    whichSide: 'Bu konum sınıra yakın ve iki tarafta vakitler farklı. Hangi tarafta?',
+    chooseSideFirst: 'Yukarıdan sınırın bir tarafını seçin.',
+    noTown:
+      'Uygulamada bu adda bir yer yok. İnternette aramak için Ara’ya basın ya da İngilizce yazılışını, yakındaki büyük bir şehri veya GPS’i deneyin.',
     saved: 'Kayıtlı konumlar',
     inUse: 'Kullanımda',
     followsPhone: 'Telefonunuzu izler',
@@ -104,6 +109,8 @@ export const places: ReturnType<typeof english> = {
     undo: 'Geri al',
     unchecked: (day, time) =>
       `Konumunuz doğrulanamıyor. Son doğrulama: ${day}, ${time}. Yer değiştirdiyseniz bu vakitler yanlıştır.`,
+    carried: (method, local) =>
+      `Bu vakitler, başka yerde kullandığınız yönteme göre: ${method}. Buradaki varsayılan yöntem: ${local}.`,
     checkNow: 'Şimdi doğrula',
     zoneChanged: (zone, place) =>
       `Telefonunuz artık ${zone} saatinde, ancak bu vakitler ${place} için.`,

@@ -78,6 +78,11 @@ export const places: ReturnType<typeof english> = {
     nearestTown: (town, km) => `قریب ترین شہر: ${town}، فاصلہ ${km} کلومیٹر۔`,
     farFromTowns: 'اگر آپ کی مراد یہ جگہ نہیں تو ترتیب اور منفی کی علامتیں دیکھ لیں۔',
     near: (coordinates, town) => `${coordinates} (نزد ${town})`,
+    nearTown: (town) => `نزد ${town}`,
+    whichSide: 'یہ جگہ سرحد کے قریب ہے، اور دونوں طرف اوقات مختلف ہیں۔ یہ کس طرف ہے؟',
+    chooseSideFirst: 'اوپر سرحد کی ایک طرف چنیں۔',
+    noTown:
+      'ایپ میں اس نام کا کوئی شہر نہیں۔ آن لائن ڈھونڈنے کے لیے تلاش دبائیں، یا انگریزی ہجے، قریب کا بڑا شہر یا جی پی ایس آزمائیں۔',
     saved: 'محفوظ مقامات',
     inUse: 'زیرِ استعمال',
     followsPhone: 'فون کی لوکیشن کے ساتھ',
@@ -106,6 +111,8 @@ export const places: ReturnType<typeof english> = {
     undo: 'واپس لیں',
     unchecked: (day, time) =>
       `${day}، ${time} کے بعد سے آپ کی لوکیشن کی تصدیق نہیں ہو سکی۔ اگر آپ نے سفر کیا ہے تو یہ اوقات غلط ہیں۔`,
+    carried: (method, local) =>
+      `یہ اوقات اس طریقے کے مطابق ہیں جو آپ دوسری جگہ استعمال کرتے ہیں: ”${method}“۔ یہاں کا طے شدہ طریقہ ”${local}“ ہے۔`,
     checkNow: 'ابھی جانچیں',
     zoneChanged: (zone, place) =>
       `آپ کا فون اب ${zone} کے وقت پر ہے، مگر یہ اوقات ${place} کے ہیں۔`,
