@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { isAudible } from '../services/core/alarms/sounds';
 import { notifications } from '../services/device/notifications/notifications';
 import { onVisibilityChange } from '../services/device/screen/appVisibility';
 import { createPlayback } from '../services/library/playback';
@@ -16,7 +17,7 @@ export function usePlayback<Item>(): [PlaybackState<Item>, Playback<Item>] {
       playback.stop,
       navigation.addListener('blur', playback.stop),
       onVisibilityChange((visible) => visible || playback.pause()),
-      notifications.onDeliveryWhileOpen(({ sound }) => sound === 'silent' || playback.pause()),
+      notifications.onDeliveryWhileOpen(({ sound }) => isAudible(sound) && playback.pause()),
     ];
     return () => stops.forEach((stop) => stop());
   }, [playback, navigation]);

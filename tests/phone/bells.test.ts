@@ -60,6 +60,8 @@ test('a pause of some hours ends by itself, with the app closed', async () => {
   expect(phone.text('custom-alarm')).toBe('Mine Rings tomorrow 14:00');
   await phone.tap('back');
   expect(phone.text('quiet-until')).toContain('Quiet until today 15:00');
+  await phone.tap('tab-prayer-times');
+  expect(phone.text('quiet-until')).toContain('Quiet until today 15:00');
   await phone.kill();
   await phone.runUntil(at('13 23:00'));
   expect(kindsRung(phone)).toEqual(['asr', 'maghrib', 'isha']);

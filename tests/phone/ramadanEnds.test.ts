@@ -47,7 +47,9 @@ test('on the forecast Eid, Today and every alarm for the fast say "if"', async (
   expect(titleOf(phone, 'sehri-2027-03-09')).toBe('If you are fasting today, sehri ends at 05:00');
   expect(titleOf(phone, 'iftar-2027-03-09')).toMatch(/^If you are fasting today, iftar is at 18:0/);
   expect(phone.pending('custom')[0].body).toBe('03:30 · If it is still Ramadan');
-  expect(phone.text('eid-card')).toContain('If you are still fasting, sehri ends at 05:00');
+  expect(phone.text('eid-card')).toContain(
+    'Expected Tue 9 Mar If you are still fasting, sehri ends at 05:00',
+  );
   expect(phone.text('open-alarms')).toContain('tomorrow 04:30 In case you are fasting');
   expect(phone.has('alarm-question-after')).toBe(false);
 });

@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CalculatedNote } from '../../components/connected/CalculatedNote';
 import { JumpNote } from '../../components/connected/JumpNote';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
+import { QuietRow } from '../../components/connected/QuietRow';
 import { Screen } from '../../components/connected/Screen';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
+import { Card } from '../../components/plain/Card';
 import { Note } from '../../components/plain/Section';
 import { Swipeable } from '../../components/plain/Swipeable';
 import { useLargeText } from '../../components/theme';
-import { useHasAnyBell, useHasObstacles } from '../../contexts/alarmStatus';
+import { useHasAnyBell, useHasObstacles, useQuietUntil } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
@@ -22,12 +25,14 @@ import { useShownDate } from './useShownDate';
 
 function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation();
   const { site, calculation } = almanac;
   const now = useMinute();
   const today = dateIn(site.timezone, now);
   const { date, page, backToToday } = useShownDate(today, linked);
   const times = dayTimes(site, date, calculation);
   const next = nextPrayer(now, almanac);
+  const quietUntil = useQuietUntil();
   return (
     <>
       <DatePager
@@ -39,6 +44,11 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <Swipeable onSwipe={page}>
         <DayCard date={date} times={times} next={next} almanac={almanac} />
       </Swipeable>
+      {quietUntil !== undefined && (
+        <Card>
+          <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
+        </Card>
+      )}
       <CalculatedNote calculation={almanac.calculation} times={times} />
       <JumpNote almanac={almanac} first={date} />
       <EstimateNote days={[times]} />

@@ -121,7 +121,9 @@ export function RamadanCard({ status, almanac, now, eidUndo }: Props): ReactElem
         <Horizon
           ground={
             <>
-              <Text color="onNightMuted">{t.today.eidOn(formatDay(ramadan.eid))}</Text>
+              <Text color="onNightMuted">
+                {(isUnsure ? t.today.expected : t.today.eidOn)(formatDay(ramadan.eid))}
+              </Text>
               {isUnsure && <IfFasting date={ramadan.eid} almanac={almanac} />}
               {eidUndo}
             </>
@@ -129,7 +131,7 @@ export function RamadanCard({ status, almanac, now, eidUndo }: Props): ReactElem
           testID="eid-card"
         >
           <Text variant="label" color="onNightMuted">
-            {t.today.ramadanOver(ramadan.year)}
+            {(isUnsure ? t.today.ramadanOf : t.today.ramadanOver)(ramadan.year)}
           </Text>
           <Text role="heading" variant="figure" color="onNight">
             {t.today.eid}
