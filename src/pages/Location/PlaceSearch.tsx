@@ -41,10 +41,10 @@ function isTypingMistake(problem: SearchProblem): boolean {
 /** A position or a link, sound or not. Undefined for what may be a name. */
 function pastedIn(text: string): ParsedPoint | undefined {
   const parsed = parsePoint(text);
-  const isMeant =
-    'lat' in parsed ||
-    isLink(text.slice(0, MAX_LINK_LENGTH)) ||
-    parsed.problem in strings().location.pointProblems;
+  // Bare numbers that are no position may be a postcode.
+  const isFaulty =
+    'problem' in parsed && parsed.problem in strings().location.pointProblems && /[.٫°]/.test(text);
+  const isMeant = 'lat' in parsed || isFaulty || isLink(text.slice(0, MAX_LINK_LENGTH));
   return isMeant ? parsed : undefined;
 }
 

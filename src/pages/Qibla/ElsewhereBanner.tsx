@@ -10,6 +10,7 @@ import { clocksDiffer } from '../../services/core/basics/zones';
 import { isElsewhere } from '../../services/core/qibla/qibla';
 import type { PositionResult } from '../../services/device/sensors/locatorTypes';
 import { isolate } from '../../services/i18n/format';
+import { placeName } from '../../services/places/placeTitle';
 import { readPosition } from '../../services/places/readPosition';
 import type { Place } from '../../services/storage/records/places';
 
@@ -27,7 +28,7 @@ export function ElsewhereBanner({
   const navigation = useNavigation();
   const phoneZone = usePhoneZone();
   const position = useLoaded(readWithoutAsking).value;
-  const name = isolate(place.name);
+  const name = isolate(placeName(place));
 
   const message =
     position && 'point' in position
