@@ -12,7 +12,11 @@ const SCRIPTS: Partial<Record<LanguageCode, Script>> = {
     telling: /^ال|^[أإ]|ة/,
     foreign: /^ئ|[ةى][^ ]|[^ ل]أ/,
   },
-  ur: { spelt: /^(?:[ءآؤئابت-غفقل-نوپٹچڈڑژکگںھہۂیے ]|\u0670)+$/, telling: /[ٹڈڑںھہے]/ },
+  ur: {
+    spelt: /^(?:[ءآؤئابت-غفقل-نوپٹچڈڑژکگںھہۂیے ]|\u0670)+$/,
+    telling: /[ٹڈڑںھہے]/,
+    foreign: /^ئ/,
+  },
   bn: { spelt: /^[\u0980-\u09e3 ]+$/ },
 };
 

@@ -48,6 +48,7 @@ export const ELSEWHERE = {
     Hyderabad: حیدرآباد, حيدر آباد
     Kolkata: کولکاتا, কলকাতা
     Lucknow: لکھنؤ
+    Amritsar: امرتسر
   `,
   MY: `
     Kuala Lumpur: كوالالمبور, کوالالمپور, কুয়ালালামপুর
