@@ -245,3 +245,12 @@ test('a ring that runs out has rung, though the process died before its trigger 
   await phone.runUntil(thatMorning('09:00'));
   expect(phone.rings('sehri')).toEqual([thatMorning('04:54')]);
 });
+
+test('after a force stop, opening seconds before the alarm still arms it', async () => {
+  const phone = await openedOnce(SEHRI_ON, '2027-02-12 22:00');
+  phone.notifee.disarm();
+  await phone.runUntil(thatMorning('04:53:57'));
+  await phone.open();
+  await phone.runUntil(thatMorning('09:00'));
+  expect(phone.rings('sehri')).toEqual([thatMorning('04:54')]);
+});

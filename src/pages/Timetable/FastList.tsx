@@ -16,6 +16,7 @@ import { FIRST_OF_LAST_TEN } from '../../services/core/fasts/ramadan';
 import type { Fast } from '../../services/core/fasts/ramadan';
 import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate, sourceLine } from '../../services/mosque/tableText';
+import { placeName } from '../../services/places/placeTitle';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { ColumnHeadings, FastRow, LastTenHeading } from './FastRow';
 
@@ -33,7 +34,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const format = useTimeFormat(site.timezone);
   const todayIndex = fasts.findIndex(({ date }) => date === today);
   const source = t.facts([
-    isolate(site.name),
+    isolate(placeName(site)),
     formatZoneName(site.timezone),
     sourceLine(calculation, fasts),
   ]);

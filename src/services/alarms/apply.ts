@@ -5,8 +5,11 @@ import type { SystemNotice } from '../device/notifications/noticeTypes';
 import { notifications } from '../device/notifications/notifications';
 import type { Wanted } from './plan';
 
-/** Setting a notice again just as it fires could ring it twice. */
-const IMMINENT = 5 * SECOND;
+/**
+ * Set again just as it fires, a notice could be lost or ring twice. On Android the greater risk is
+ * that it is listed and not armed, as after a force stop.
+ */
+const IMMINENT = notifications.system === 'android' ? 0 : 5 * SECOND;
 
 export function isAmong(notices: SystemNotice[], { id, at }: SystemNotice): boolean {
   return notices.some((other) => other.id === id && other.at === at);
