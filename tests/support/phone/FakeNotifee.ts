@@ -143,6 +143,8 @@ export class FakeNotifee {
   /** Android arms what lies ahead, and shows at once what it missed in the last day. */
   boot() {
     if (this.phone.isAndroid) this.displayed.clear();
+    // A trigger that outlived a restart would be shown again here, never merely listed.
+    this.beingDeleted = undefined;
     for (const entry of [...this.triggers.values()]) {
       entry.isArmed = true;
       const lateness =
