@@ -69,10 +69,12 @@ test('a time is corrected, and one left blank is calculated and says so', async 
 test('one row sets the method, after the month has been shown', async ({ app, page }) => {
   await app.open({ now, stored: inLondonBy() });
   await app.tap('open-method', 'open-mosque', 'open-match');
-  await app.get('match-0-sehriEnd').fill(mosqueRow(8).fajr);
-  await app.get('match-0-maghrib').fill(mosqueRow(8).maghrib);
+  await app.get('match-0-sehriEnd').fill(mosqueRow(12).fajr);
+  await app.get('match-0-maghrib').fill(mosqueRow(12).maghrib);
   await app.tap('find-match');
   await expect(app.get('match-found')).toContainText('Fajr at 13.5°');
+  // Isha was not typed, and stays as it was.
+  await expect(app.get('day-2027-02-12')).not.toContainText('Isha');
   await app.tap('use-match');
   await expect(app.get('method-Own')).toBeChecked();
   await reopenOnceSaved(page, 'places', 'Own');
@@ -89,4 +91,69 @@ test('the picture holds the whole month', async ({ app, page }) => {
     await (await download).saveAs(`${process.env.SCREENSHOTS}/month.png`);
   const { height } = await app.get('month-picture').boundingBox();
   expect(png.readUInt32BE(20) / 3).toBeCloseTo(height, -1);
+});
+
+async function paste(app, text) {
+  await app.open({ now, stored: inLondonBy() });
+  await app.tap('open-method', 'open-mosque', 'open-import');
+  await app.get('table-name').fill('Mill Lane');
+  await app.get('table-text').fill(text);
+  await app.tap('check-table');
+}
+
+test('misprints are corrected or left out where they stand', async ({ app }) => {
+  const changes = { 2: { maghrib: '16:40' }, 3: { date: '2027-02-31' }, 9: { fajr: '5:4b' } };
+  await paste(app, asCsv(MONTH.map((row, at) => ({ ...row, ...changes[at] }))));
+  await expect(app.get('table-problem')).toContainText('no date that can be read');
+  await app.get('correction').fill(Object.values(MONTH[3]).join());
+  await app.tap('use-correction');
+  await expect(app.get('correction')).toHaveValue('16:40');
+  await app.get('correction').fill(MONTH[2].maghrib);
+  await app.tap('use-correction');
+  await expect(app.get('problem-line')).toContainText('5:4b');
+  await app.tap('answer-leftOut');
+  await expect(app.get('table-span')).toContainText('30 days');
+  await expect(app.get('table-omissions')).toContainText('“Fajr” is left out on Wed 17 Feb 2027');
+  await expect(app.get('day-2027-02-10')).toContainText(MONTH[2].maghrib);
+});
+
+test('a double tap answers for one misprint only', async ({ app }) => {
+  const late = { 5: { fajr: '06:10' }, 15: { fajr: '05:55' } };
+  await paste(app, asCsv(MONTH.map((row, at) => ({ ...row, ...late[at] }))));
+  await expect(app.get('table-problem')).toContainText('13 Feb');
+  await app.get('answer-printed').dblclick({ delay: 60 });
+  await expect(app.get('table-problem')).toContainText('23 Feb');
+});
+
+test('the review shows each column’s role, and one choice changes the school', async ({ app }) => {
+  await paste(
+    app,
+    ',Fiqh Hanafi,,Fiqh Jafria,\nDate,Sehri,Iftar,Sehri,Iftar\n13 Feb,5:25,17:13,5:15,17:23',
+  );
+  await expect(app.get('column-3')).toContainText('Fiqh Jafria Sehri · 5:15Another school’s');
+  await app.tap('column-3', 'role-sehriEnd');
+  await expect(app.get('column-4')).toContainText('Maghrib and iftar');
+  await expect(app.get('day-2027-02-13')).toContainText(/05:15.*17:23/);
+  await app.tap('column-4', 'role-leftOut');
+  await expect(app.get('table-warnings')).toContainText('gives no iftar');
+});
+
+test('a day is corrected on the user’s 12-hour clock', async ({ app }) => {
+  await app.open({
+    now,
+    stored: withTable(MONTH, { settings: { method: 'MWL', clock24: false } }),
+  });
+  await app.tap('open-method', 'open-mosque', 'day-2027-02-12');
+  await expect(app.get('correct-maghrib')).toHaveValue(mosqueRow(12).maghrib.replace('17', '5'));
+});
+
+test('the row to match is today’s, or that of a date that is picked', async ({ app }) => {
+  await app.open({ now, stored: inLondonBy() });
+  await app.tap('open-method', 'open-mosque', 'open-match');
+  await expect(app.get('match-0-date')).toHaveValue('2027-02-12');
+  await app.get('match-0-date').fill(mosqueRow(40).date);
+  await app.get('match-0-sehriEnd').fill(mosqueRow(40).fajr);
+  await app.get('match-0-maghrib').fill(mosqueRow(40).maghrib);
+  await app.tap('find-match');
+  await expect(app.get(`day-${mosqueRow(40).date}`)).toContainText(mosqueRow(40).fajr);
 });

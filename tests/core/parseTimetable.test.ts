@@ -8,6 +8,11 @@ import { JAKARTA, LONDON } from '../support/places';
 
 const parse = (text, answers?, site = LONDON) =>
   parseTimetable(text, { site, calculation: MWL, today: '2027-01-05', answers });
+const startsOf = (result) =>
+  result.problem ??
+  Object.fromEntries(
+    Object.entries(result.days).map(([date, day]) => [date, { ...day, congregation: undefined }]),
+  );
 const TABLE =
   'Date,Fajr,Maghrib\n2027-02-08,05:48,17:05\n2027-02-09,05:46,17:07\n2027-02-10,05:44,17:09';
 const days = {
@@ -28,7 +33,7 @@ test.each([
   'Our mosque\n\nIFTAR;Date;Fajr;Fajr Jamaat\n5.05;08/02;5.48;6.15\n5.07;09/02;5.46;"\n5.09;10/02;5.44;"',
   'Mon 8 Feb 5:48 AM 5:05 PM\nTue 9 Feb 5:46 AM 5:07 PM\nWed 10 Feb 5:44 AM 5:09 PM\nJumuah 1:15',
   'شهر\tيوم\tالفجر\tالمغرب\n٢\t٨\t٥:٤٨\t١٧:٠٥:٠٠\n٢\t٩\t٥:٤٦\t١٧:٠٧\n٢\t١٠\t٥:٤٤\t١٧:٠٩',
-])('reads %j', (text) => expect(parse(text)).toEqual({ days }));
+])('reads %j', (text) => expect(startsOf(parse(text))).toEqual(days));
 
 test.each([
   ['17:07', '16:55', 'beforeSunset'],
@@ -101,7 +106,9 @@ test.each(['17:0', '5:0'])('asks about a second dawn column, beside an iftar at 
   const text = `2027-02-08,05:28,05:48,${iftar}5\n2027-02-09,05:26,05:46,${iftar}7`;
   const { key, kind } = parse(text).problem;
   expect(kind).toBe('whichColumn');
-  expect(parse(text, { [key]: 'sehriEnd' }).days['2027-02-08']).toEqual({
+  const second = parse(text, { [key]: 'sehriEnd' }).problem;
+  expect(second.options).toEqual(['fajr', 'fajrCongregation', 'leftOut']);
+  expect(parse(text, { [key]: 'sehriEnd', [second.key]: 'fajr' }).days['2027-02-08']).toEqual({
     sehriEnd: '05:28',
     fajr: '05:48',
     maghrib: '17:05',
@@ -110,9 +117,11 @@ test.each(['17:0', '5:0'])('asks about a second dawn column, beside an iftar at 
 
 test.each([
   ['weekday', 'Sun 8 Feb 5:48 17:05'],
-  ['ragged', '8 Feb 5:48 12:21 17:05\n9 Feb 5:46 17:07\n10 Feb 5:44 12:21 17:09'],
+  ['ragged', '8 Feb 5:48 12:21 17:05\n9 Feb 5:46 1221 17:07\n10 Feb 5:44 12:21 17:09'],
+  ['ragged', '8 Feb 5:45 5:48 17:05\n9 Feb 5:46 17:07'],
+  ['tooWide', '8 Feb 5:48 17:05 '.repeat(30)],
   ['order', 'Date,Imsak,Fajr\n2027-02-08,05:58,05:48'],
-  ['noDates', 'Ramadan, February to March\nFast,Sehri,Iftar\n1,5:48,17:05\n2,5:46,17:07'],
+  ['noDates', 'Sehri,Iftar\n5:48,17:05\n5:46,17:07'],
   ['tooManyDays', '2027-02-08,05:48,17:05\n'.repeat(401)],
   ['tooLarge', ' '.repeat(205_000)],
 ])('refuses with %s', (kind, text) => expect(parse(text).problem.kind).toBe(kind));
@@ -131,9 +140,9 @@ describe('a sheet that names no month', () => {
   });
 
   // 1 February and 1 March are Mondays, as 1 Ramadan is.
-  test('is refused when it only counts the fasts', () => {
+  test('has its first date confirmed when it only counts the fasts', () => {
     const text = sheet((date, at) => `${at + 1} ${weekday(date)}`);
-    expect(parse(text).problem.kind).toBe('noDates');
+    expect(parse(text).problem).toMatchObject({ kind: 'whichDate', options: ['2027-02-08'] });
   });
 });
 
@@ -156,9 +165,5 @@ test('an Isha after midnight belongs to its row', () => {
 
 test('the numbers of the fasts are not taken for dates, whatever is misprinted', () => {
   const text = 'February 2027\nFast,Date,Fajr,Iftar\n1,8,5:48,17:05\n2,9,5:46,16:57';
-  expect(parse(text).problem).toMatchObject({
-    kind: 'whichDate',
-    options: ['2027-02-01', '2027-02-08'],
-  });
-  expect(parse(text, { date: '2027-02-08' }).problem.kind).toBe('beforeSunset');
+  expect(parse(text).problem).toMatchObject({ kind: 'beforeSunset', date: '2027-02-09' });
 });

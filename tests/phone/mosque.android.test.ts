@@ -100,3 +100,105 @@ test('the calendar file has every fast at the table’s times', async () => {
     ),
   );
 });
+
+const WITH_JAMAAT = 'Date,Fajr,Fajr Jamaat,Maghrib\n13 Feb,5:53,6:15,17:17\n14 Feb,5:51,6:15,17:19';
+
+async function importing(phone, text) {
+  await phone.tap('open-method', 'open-mosque', 'open-import');
+  await phone.type('table-name', 'Mill Lane');
+  await phone.type('table-text', text);
+  await phone.tap('check-table');
+}
+
+test('congregations are stored, move no alarm, and outlive a restart and a correction', async () => {
+  const phone = await open(inLondonBy(SEHRI_ON));
+  await importing(phone, WITH_JAMAAT);
+  await phone.tap('use-table');
+  await phone.wait();
+  await phone.kill();
+  await phone.open();
+  await phone.wait();
+  expect(phone.has('storage-damaged')).toBe(false);
+  expect(isSetFor(phone, inLondon('2027-02-13 05:23'))).toBe(true);
+
+  await phone.tap('open-method', 'open-mosque', 'day-2027-02-13');
+  await phone.type('correct-maghrib', '518');
+  await phone.tap('save-day');
+  await phone.wait();
+  expect(phone.disk.record('table:place-0')['2027-02-13']).toEqual({
+    fajr: '05:53',
+    maghrib: '17:18',
+    congregation: { fajr: '06:15' },
+  });
+});
+
+test('a sheet of congregations is added beside the saved starts', async () => {
+  const phone = await open(withTable(MONTH));
+  await importing(phone, 'Iqamah times\nDate,Fajr,Isha\n13 Feb,6:30,19:30');
+  expect(phone.text('table-warnings')).toContain('This sheet gives no iftar');
+  await phone.tap('use-table');
+  await phone.wait();
+  expect(phone.disk.record('table:place-0')['2027-02-13']).toMatchObject({
+    fajr: mosqueRow(13).fajr,
+    congregation: { fajr: '06:30', isha: '19:30' },
+  });
+});
+
+test('removing a table brings back the offsets that it replaced', async () => {
+  const phone = await open(inLondonBy({ offsets: { fajr: -4, isha: 5 } }));
+  const offsets = () => phone.disk.record('places')[0].offsets;
+  await importing(phone, WITH_JAMAAT);
+  await phone.tap('use-table');
+  await phone.wait();
+  expect(offsets()).toMatchObject({ fajr: 0, isha: 5 });
+  await phone.tap('remove-table', 'confirm');
+  await phone.wait();
+  expect(offsets()).toMatchObject({ fajr: -4, isha: 5 });
+});
+
+test('a correction that moves sehri an hour is put to the user first', async () => {
+  const phone = await open(withTable(MONTH, SEHRI_ON));
+  await phone.tap('open-method', 'open-mosque', 'day-2027-02-13');
+  await phone.type('correct-fajr', '6:39');
+  await phone.tap('save-day');
+  await phone.wait();
+  expect([phone.has('confirm'), isSetFor(phone, wakeUp(13))]).toEqual([true, true]);
+});
+
+test.each([
+  ['2027-02-20', true, /Mill Lane/],
+  ['2027-02-22', false, /Muslim World League/],
+])(
+  'on %s, Today’s note of a table that ended on the 13th is shown: %s',
+  async (day, isShown, name) => {
+    const stored = withTable(mosqueRows(8, 6));
+    const phone = newPhone({ stored, now: inLondon(`${day} 12:00`), zone: LONDON.timezone });
+    await phone.open();
+    await phone.wait();
+    expect(phone.has('calculated-note')).toBe(isShown);
+    expect(phone.text('open-method')).toMatch(name);
+  },
+);
+
+test('Today asks for another row before a match stops telling, and the first row is kept', async () => {
+  const phone = await open(inLondonBy());
+  await phone.tap('open-method', 'open-mosque', 'open-match');
+  expect(phone.text('match-0-date')).toBe('Fri 12 Feb');
+  // 15°, which Moonsighting gives too in February.
+  await phone.type('match-0-sehriEnd', '546');
+  await phone.type('match-0-maghrib', '514');
+  await phone.tap('find-match', 'use-match');
+  await phone.wait();
+  const { partsOn } = phone.disk.record('places')[0].matched;
+  await phone.kill();
+  await phone.open();
+  await phone.wait();
+  expect(phone.has('match-ending')).toBe(false);
+
+  await phone.kill();
+  await phone.runUntil(inLondon(`${partsOn} 12:00`) - 86_400_000);
+  await phone.open();
+  await phone.wait();
+  await phone.tap('match-ending-action');
+  expect([phone.text('match-0-date'), phone.has('match-1-date')]).toEqual(['Fri 12 Feb', true]);
+});

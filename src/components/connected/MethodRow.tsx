@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
-import { useTableOwner } from '../../contexts/mosque';
+import { useCurrentTable } from '../../contexts/mosque';
 import { isolate } from '../../services/i18n/format';
 import type { Place } from '../../services/storage/records/places';
 import { Row } from '../plain/Row';
@@ -10,7 +10,7 @@ import { Row } from '../plain/Row';
 export function MethodRow({ place }: { place: Place }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const table = useTableOwner(place);
+  const table = useCurrentTable(place);
   return (
     <Row
       icon="options-outline"

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/language';
+import { useSetting } from '../../contexts/records';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { dayTimes } from '../../services/core/times/dayTimes';
+import { PRAYERS } from '../../services/core/times/prayers';
+import { minutesOf } from '../../services/core/times/tableDay';
 import type { Column } from '../../services/core/times/tableDay';
 import type { Calculation, Site } from '../../services/core/times/types';
 import { formatDayAndYear } from '../../services/i18n/format';
-import { columnName } from '../../services/mosque/tableText';
+import { clockText, columnName } from '../../services/mosque/tableText';
 import { ListCard } from '../plain/ListCard';
 import { Text } from '../plain/Text';
 import { Touchable } from '../plain/Touchable';
@@ -29,16 +32,25 @@ export function TableDays(props: Props): ReactElement {
   const { site, dates, columnsOn, calculation, beside, header, onPress } = props;
   const t = useStrings();
   const isLarge = useLargeText();
+  const clock24 = useSetting('clock24');
   const { marked } = useTimeFormat(site.timezone);
 
   const row = (date: CalendarDay): ReactElement => {
     const times = dayTimes(site, date, calculation);
     const others = beside && dayTimes(site, date, beside.calculation);
-    const cells = columnsOn(date).map((column) => ({
-      name: columnName(column),
-      time: marked(times[column]),
-      other: others && marked(others[column]),
-    }));
+    const congregation = calculation.table?.days[date]?.congregation ?? {};
+    const cells = [
+      ...columnsOn(date).map((column) => ({
+        name: columnName(column),
+        time: marked(times[column]),
+        other: others && marked(others[column]),
+      })),
+      ...PRAYERS.filter((prayer) => congregation[prayer]).map((prayer) => ({
+        name: t.tableImport.congregation(t.names[prayer]),
+        time: clockText(minutesOf(congregation[prayer] as string), clock24),
+        other: undefined,
+      })),
+    ];
     const label = t.list([
       formatDayAndYear(date),
       ...cells.map(({ name, time, other }) =>
@@ -95,6 +107,6 @@ const styles = StyleSheet.create({
   header: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  cell: { minWidth: '33%', paddingEnd: space.sm },
-  wideCell: { minWidth: '50%' },
+  cell: { width: '33.3%', paddingEnd: space.sm },
+  wideCell: { minWidth: '50%', maxWidth: '100%', paddingEnd: space.sm },
 });

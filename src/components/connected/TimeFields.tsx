@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/language';
-import { isBlank, isTypedTime } from '../../services/core/mosque/typedDays';
 import type { TypedDay } from '../../services/core/mosque/typedDays';
+import { isBlank, typedTime } from '../../services/core/mosque/typedTime';
 import type { Column } from '../../services/core/times/tableDay';
 import { columnName } from '../../services/mosque/tableText';
 import { TextField } from '../plain/TextField';
@@ -28,7 +28,7 @@ export function faultOf(
   required: readonly Column[] = [],
 ): 'timeMissing' | 'timeInvalid' | undefined {
   if (isBlank(typed[column])) return required.includes(column) ? 'timeMissing' : undefined;
-  return isTypedTime(typed[column]) ? undefined : 'timeInvalid';
+  return typedTime(typed[column]) ? undefined : 'timeInvalid';
 }
 
 export function TimeFields({

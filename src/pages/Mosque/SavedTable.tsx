@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
+import { UnloadedTable } from '../../components/connected/UnloadedTable';
 import { Button } from '../../components/plain/Button';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { IconButton } from '../../components/plain/IconButton';
@@ -10,25 +11,29 @@ import { SavedField } from '../../components/plain/SavedField';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useTableContext } from '../../contexts/mosque';
-import { useRecord } from '../../contexts/records';
+import { useLoadedRecord } from '../../contexts/records';
 import { oneLine } from '../../services/core/basics/plainText';
 import { columnsIn, datesOf } from '../../services/core/mosque/mosqueTable';
+import { PRAYERS } from '../../services/core/times/prayers';
 import { tableNameSchema } from '../../services/forms/nameRules';
 import { isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
-import { renameTable } from '../../services/mosque/saveTable';
+import { giveUpTable, offsetsWithoutTable, renameTable } from '../../services/mosque/saveTable';
 import { spanOf } from '../../services/mosque/tableText';
-import { removeTable, tableRecord } from '../../services/storage/records/mosques';
+import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
 import type { TableOwner } from '../../services/times/tableOwner';
 
 export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const days = useRecord(tableRecord(owner.id));
+  const table = useLoadedRecord(tableRecord(owner.id));
   const { calculation, today } = useTableContext(place);
   const [isRemoving, setIsRemoving] = useState(false);
+  const days = table.value;
+  if (!days) return <UnloadedTable title={t.mosque.title} table={table} />;
   const dates = datesOf(days);
+  const offsets = offsetsWithoutTable(place);
   const placeId = place.id;
 
   return (
@@ -83,9 +88,13 @@ export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }
       {isRemoving && (
         <ConfirmSheet
           title={t.mosque.remove}
-          message={t.mosque.removeBody(isolate(owner.name), t.methods[place.method].name)}
+          message={present(
+            t.mosque.removeBody(isolate(owner.name), t.methods[place.method].name),
+            PRAYERS.some((prayer) => offsets[prayer] !== place.offsets[prayer]) &&
+              t.mosque.offsetsReturn,
+          ).join(' ')}
           confirmLabel={t.mosque.remove}
-          onConfirm={() => removeTable(owner.id)}
+          onConfirm={() => giveUpTable(owner.id)}
           onClose={() => setIsRemoving(false)}
         />
       )}

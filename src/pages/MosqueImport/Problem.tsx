@@ -4,21 +4,21 @@ import { Sheet } from '../../components/plain/Sheet';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import type { TableProblem } from '../../services/core/mosque/parseTimetable';
-import { jumpKey } from '../../services/core/mosque/tableChecks';
-import { formatDayAndYear, isolate } from '../../services/i18n/format';
+import type { SheetColumn, TableProblem } from '../../services/core/mosque/parseTimetable';
+import { formatDayAndYear } from '../../services/i18n/format';
+import { columnText, quotedLine, roleName } from '../../services/mosque/sheetText';
 import { tableProblemText } from '../../services/mosque/tableProblemText';
-import { columnName } from '../../services/mosque/tableText';
 
 type Props = {
   problem: TableProblem;
   text: string;
   onAnswer: (key: string, answer: string) => void;
+  onOtherRole: (column: SheetColumn) => void;
   onClose: () => void;
 };
 
-/** Names the row and the cause, and asks what only the user can know. */
-export function Problem({ problem, text, onAnswer, onClose }: Props): ReactElement {
+/** Asks what only the user can know, or says why the text cannot be a table. */
+export function Problem({ problem, text, onAnswer, onOtherRole, onClose }: Props): ReactElement {
   const t = useStrings();
   const clock24 = useSetting('clock24');
   const choice = (key: string, answer: string, label: string): ReactElement => (
@@ -36,23 +36,35 @@ export function Problem({ problem, text, onAnswer, onClose }: Props): ReactEleme
       onClose={onClose}
     >
       <Text testID="table-problem">{tableProblemText(problem, clock24)}</Text>
+      {problem.kind === 'whichColumn' && (
+        <Text variant="strong" verbatim testID="problem-column">
+          {columnText(problem.column)}
+        </Text>
+      )}
       {'line' in problem && (
-        <Text variant="caption" color="muted" numberOfLines={4} testID="problem-line">
-          {t.tableProblem.line(
-            problem.line,
-            isolate(text.split(/\r\n?|\n/)[problem.line - 1] ?? ''),
-          )}
+        <Text variant="caption" color="muted" testID="problem-line">
+          {quotedLine(text, problem.line)}
         </Text>
       )}
       {problem.kind === 'whichDate' &&
         problem.options.map((date) => choice(problem.key, date, formatDayAndYear(date)))}
-      {problem.kind === 'whichColumn' && [
-        ...problem.options.map((column) => choice(problem.key, column, columnName(column))),
-        choice(problem.key, 'other', t.tableProblem.leaveOut),
-      ]}
-      {problem.kind === 'jump' &&
-        choice(jumpKey(problem.date, problem.column), 'printed', t.tableProblem.asPrinted)}
-      <Button label={t.tableImport.edit} onPress={onClose} testID="problem-close" />
+      {problem.kind === 'whichColumn' && (
+        <>
+          {problem.options.map((role) => choice(problem.key, role, roleName(role)))}
+          <Button
+            kind="plain"
+            label={t.tableProblem.otherRole}
+            onPress={() => onOtherRole(problem.column)}
+            testID="other-role"
+          />
+        </>
+      )}
+      <Button
+        kind={'options' in problem ? 'plain' : 'primary'}
+        label={t.tableImport.edit}
+        onPress={onClose}
+        testID="problem-close"
+      />
     </Sheet>
   );
 }

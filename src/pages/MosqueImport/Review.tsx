@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
@@ -6,24 +7,36 @@ import { Button } from '../../components/plain/Button';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useTableContext, useTableOwner } from '../../contexts/mosque';
-import { columnsIn, datesOf, missingDays } from '../../services/core/mosque/mosqueTable';
+import { columnsIn, datesOf } from '../../services/core/mosque/mosqueTable';
+import type { ReadTable, SheetColumn } from '../../services/core/mosque/parseTimetable';
+import { shortFastIn } from '../../services/core/mosque/tableChecks';
 import { PRAYERS } from '../../services/core/times/prayers';
-import type { MosqueTable } from '../../services/core/times/tableDay';
-import { formatDayAndYear } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { offsetsBeside } from '../../services/mosque/saveTable';
+import { omissionsOf, warningsOf } from '../../services/mosque/sheetText';
 import { spanOf } from '../../services/mosque/tableText';
 import type { Place } from '../../services/storage/records/places';
+import { Columns } from './Columns';
 
-type Props = { place: Place; table: MosqueTable; onSave: () => void };
+type Props = {
+  place: Place;
+  name: string;
+  text: string;
+  table: ReadTable;
+  onColumn: (column: SheetColumn) => void;
+  onSave: () => void;
+};
 
-export function Review({ place, table, onSave }: Props): ReactElement {
+export function Review({ place, name, text, table, onColumn, onSave }: Props): ReactElement {
   const t = useStrings();
   const { calculation, today } = useTableContext(place);
   const owner = useTableOwner(place);
-  const dates = datesOf(table.days);
-  const gaps = missingDays(dates);
-  const offsets = offsetsBeside(table.days, place);
+  const { days } = table;
+  const dates = datesOf(days);
+  const offsets = offsetsBeside(days, place);
+  const short = useMemo(() => shortFastIn(days, place), [days, place]);
+  const warnings = warningsOf(table, today, short);
+  const omissions = omissionsOf(table, text);
   const notes = present(
     t.tableImport.legend,
     owner && t.tableImport.merges,
@@ -34,24 +47,32 @@ export function Review({ place, table, onSave }: Props): ReactElement {
     <Screen
       title={t.tableImport.review}
       body="list"
-      footer={<Button label={t.tableImport.use} onPress={onSave} testID="use-table" />}
+      footer={
+        dates.length > 0 ? (
+          <Button label={t.tableImport.use} onPress={onSave} testID="use-table" />
+        ) : undefined
+      }
     >
       <TableDays
         site={place}
         dates={dates}
-        columnsOn={(date) => columnsIn(table.days[date])}
-        calculation={{ ...calculation, offsets, table }}
+        columnsOn={(date) => columnsIn(days[date])}
+        calculation={{ ...calculation, offsets, table: { name, days } }}
         beside={{ calculation, spoken: t.tableImport.compared }}
         header={
           <>
             <Text variant="strong" testID="table-span">
               {spanOf(dates)}
             </Text>
-            {dates.every((date) => date < today) && <Banner message={t.tableImport.isOver} />}
-            {gaps && (
-              <Banner
-                message={t.tableImport.missingDays(gaps.count, formatDayAndYear(gaps.first))}
-              />
+            {warnings.length > 0 && (
+              <Banner message={warnings.join('\n')} testID="table-warnings" />
+            )}
+            <Text variant="caption" color="muted">
+              {t.tableImport.columns}
+            </Text>
+            <Columns columns={table.columns} onPress={onColumn} />
+            {omissions.length > 0 && (
+              <Banner tone="info" message={omissions.join('\n')} testID="table-omissions" />
             )}
             <Text variant="caption" color="muted">
               {notes.join(' ')}

@@ -5,38 +5,51 @@ import { object } from 'yup';
 import { Gone } from '../../components/connected/Gone';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
+import { UnloadedTable } from '../../components/connected/UnloadedTable';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { useTableContext, useTableOwner } from '../../contexts/mosque';
-import { usePlace, useRecord } from '../../contexts/records';
+import { useLoadedRecord, usePlace } from '../../contexts/records';
 import { oneLine } from '../../services/core/basics/plainText';
+import { withRole } from '../../services/core/mosque/changeRole';
 import { MAX_TABLE_BYTES, hasRoomFor } from '../../services/core/mosque/mosqueTable';
-import { parseTimetable } from '../../services/core/mosque/parseTimetable';
-import type { ParsedTable } from '../../services/core/mosque/parseTimetable';
+import { readTimetable } from '../../services/core/mosque/parseTimetable';
+import type { ReadTable, Refusal, SheetColumn } from '../../services/core/mosque/parseTimetable';
+import { roleKey } from '../../services/core/mosque/roles/roles';
+import type { Role } from '../../services/core/mosque/roles/roles';
+import { splitLines } from '../../services/core/mosque/sheet/cells';
+import type { TableDays } from '../../services/core/times/tableDay';
 import { pickFile } from '../../services/device/sharing/pickFile';
 import { tableNameSchema } from '../../services/forms/nameRules';
 import { addTableDays } from '../../services/mosque/saveTable';
 import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
+import { Misprint, isMendable } from './Misprint';
 import { Problem } from './Problem';
 import { Review } from './Review';
+import { RoleSheet } from './RoleSheet';
 
 const schema = object({ name: tableNameSchema.transform(oneLine) });
 
-function Import({ place }: { place: Place }): ReactElement {
+type Answers = Record<string, string>;
+/** The last reading of the text, and the answers that it was given. */
+type Reading = { result: ReadTable | Refusal; answers: Answers };
+
+function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElement {
   const t = useStrings();
   const context = useTableContext(place);
   const owner = useTableOwner(place);
-  const [read, setRead] = useState<{ result: ParsedTable; answers: Record<string, string> }>();
+  const [reading, setReading] = useState<Reading>();
+  const [changing, setChanging] = useState<SheetColumn>();
   const [fileFailed, setFileFailed] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const saved = useRecord(tableRecord(owner?.id ?? place.id));
-  const check = (text: string, answers: Record<string, string> = {}): void => {
-    const result = parseTimetable(text, { ...context, answers });
-    const fits = !('days' in result) || hasRoomFor(result.days, saved, context.today);
-    setRead({ result: fits ? result : { problem: { kind: 'noRoom' } }, answers });
+  const check = (text: string, answers: Answers = {}): void => {
+    const result = readTimetable(text, { ...context, answers });
+    const fits = 'problem' in result || hasRoomFor(result.days, saved, context.today);
+    setReading({ result: fits ? result : { problem: { kind: 'noRoom' } }, answers });
+    setChanging(undefined);
   };
   const form = useFormik({
     initialValues: { name: owner?.name ?? '', text: '' },
@@ -45,31 +58,69 @@ function Import({ place }: { place: Place }): ReactElement {
   });
   const { text } = form.values;
   const name = oneLine(form.values.name);
-  const close = (): void => setRead(undefined);
+  const close = (): void => setReading(undefined);
 
   const choose = async (): Promise<void> => {
     const file = await pickFile();
     if (!file) return;
     setFileFailed(false);
     if (file.bytes > MAX_TABLE_BYTES)
-      return setRead({ result: { problem: { kind: 'tooLarge' } }, answers: {} });
+      return setReading({ result: { problem: { kind: 'tooLarge' } }, answers: {} });
     const content = await file.text();
     // What was typed is not given up for a file that is no table.
     if (content.includes('\0')) return check(content);
     await form.setFieldValue('text', content);
   };
 
-  const days = read && 'days' in read.result ? read.result.days : undefined;
+  const { result, answers = {} } = reading ?? {};
+  const table = result && 'days' in result ? result : undefined;
+  const problem = result && 'problem' in result ? result.problem : undefined;
+  const columns = result?.columns ?? [];
+  // Each problem is a new step, so that a second tap does not answer the next one.
+  const step = JSON.stringify(problem);
+  const answer = (key: string, value: string): void => check(text, { ...answers, [key]: value });
+  const rewrite = (line: number, row: string): void => {
+    const lines = splitLines(text).map((each, at) => (at === line - 1 ? row : each));
+    void form.setFieldValue('text', lines.join('\n'));
+    check(lines.join('\n'), answers);
+  };
+  const changeRole = (column: SheetColumn, role: Role): void =>
+    // While a column is in question, the others' roles are not settled yet.
+    check(
+      text,
+      withRole(
+        answers,
+        problem?.kind === 'whichColumn'
+          ? columns.filter(({ at }) => roleKey(at) in answers)
+          : columns,
+        column,
+        role,
+      ),
+    );
+
   return (
     <>
-      {days ? (
+      {table ? (
         <Review
           place={place}
-          table={{ name, days }}
+          name={name}
+          text={text}
+          table={table}
+          onColumn={setChanging}
           onSave={() => {
-            addTableDays(place, name, days);
+            addTableDays(place, name, table.days);
             setIsSaved(true);
           }}
+        />
+      ) : problem && isMendable(problem) ? (
+        <Misprint
+          key={step}
+          problem={problem}
+          text={text}
+          onAnswer={answer}
+          onRewrite={rewrite}
+          onOtherRole={(at) => setChanging(columns.find((column) => column.at === at))}
+          onClose={close}
         />
       ) : (
         <Screen title={owner ? t.mosque.addDays : t.mosque.import} body="form">
@@ -105,20 +156,39 @@ function Import({ place }: { place: Place }): ReactElement {
           />
         </Screen>
       )}
-      {read && 'problem' in read.result && (
+      {changing && (
+        <RoleSheet
+          column={changing}
+          onChoose={(role) => changeRole(changing, role)}
+          onClose={() => setChanging(undefined)}
+        />
+      )}
+      {problem && !isMendable(problem) && !changing && (
         <Problem
-          problem={read.result.problem}
+          key={step}
+          problem={problem}
           text={text}
-          onAnswer={(key, answer) => check(text, { ...read.answers, [key]: answer })}
+          onAnswer={answer}
+          onOtherRole={setChanging}
           onClose={close}
         />
       )}
-      <LeaveGuard isDirty={form.dirty} isSaved={isSaved} onStepBack={days && close} />
+      <LeaveGuard isDirty={form.dirty} isSaved={isSaved} onStepBack={reading && close} />
     </>
+  );
+}
+
+function LoadedImport({ place }: { place: Place }): ReactElement {
+  const t = useStrings();
+  const table = useLoadedRecord(tableRecord(useTableOwner(place)?.id ?? place.id));
+  return table.value ? (
+    <Import place={place} saved={table.value} />
+  ) : (
+    <UnloadedTable title={t.mosque.import} table={table} />
   );
 }
 
 export function MosqueImportPage({ placeId }: { placeId: string }): ReactElement {
   const place = usePlace(placeId);
-  return place ? <Import place={place} /> : <Gone />;
+  return place ? <LoadedImport place={place} /> : <Gone />;
 }

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { TimeFields } from '../../components/connected/TimeFields';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
+import { DateInput } from '../../components/plain/DateInput';
 import { IconButton } from '../../components/plain/IconButton';
-import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { addDays } from '../../services/core/basics/calendarDay';
 import type { TypedDay } from '../../services/core/mosque/typedDays';
 import { PRAYERS } from '../../services/core/times/prayers';
-import { formatDay } from '../../services/i18n/format';
 
 export const REQUIRED = ['sehriEnd', 'maghrib'] as const;
 const ALL = [...REQUIRED, ...PRAYERS.filter((prayer) => prayer !== 'maghrib')];
@@ -25,7 +24,8 @@ type Props = {
 
 export function DayCard({ name, day, showsErrors, onChange, onRemove }: Props): ReactElement {
   const t = useStrings();
-  const [showsAll, setShowsAll] = useState(Object.keys(day.typed).length > REQUIRED.length);
+  const [isOpened, setIsOpened] = useState(false);
+  const showsAll = isOpened || ALL.slice(REQUIRED.length).some((column) => column in day.typed);
   const move = (days: number): void => onChange({ ...day, date: addDays(day.date, days) });
   return (
     <Card padded>
@@ -36,15 +36,12 @@ export function DayCard({ name, day, showsErrors, onChange, onRemove }: Props): 
           onPress={() => move(-1)}
           testID={`${name}-earlier`}
         />
-        <Text
-          variant="heading"
-          centered
-          aria-live="polite"
-          style={styles.date}
+        <DateInput
+          label={t.tableMatch.date}
+          value={day.date}
+          onChange={(date) => onChange({ ...day, date })}
           testID={`${name}-date`}
-        >
-          {formatDay(day.date)}
-        </Text>
+        />
         <IconButton
           icon="chevron-forward"
           label={t.tableMatch.laterDay}
@@ -64,7 +61,7 @@ export function DayCard({ name, day, showsErrors, onChange, onRemove }: Props): 
         <Button
           kind="plain"
           label={t.tableMatch.moreTimes}
-          onPress={() => setShowsAll(true)}
+          onPress={() => setIsOpened(true)}
           testID={`${name}-more`}
         />
       )}
@@ -74,6 +71,5 @@ export function DayCard({ name, day, showsErrors, onChange, onRemove }: Props): 
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center' },
-  date: { flex: 1 },
+  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

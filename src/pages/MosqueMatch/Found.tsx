@@ -1,22 +1,36 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
+import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { MOST_MISS, changedColumns } from '../../services/core/mosque/matchRows';
+import type { Match } from '../../services/core/mosque/matchRows';
+import { columnsIn } from '../../services/core/mosque/mosqueTable';
 import { PRAYERS } from '../../services/core/times/prayers';
-import type { Column } from '../../services/core/times/tableDay';
-import type { Calculation } from '../../services/core/times/types';
-import { formatSigned } from '../../services/i18n/format';
+import { COLUMNS } from '../../services/core/times/tableDay';
+import type { TableDays as Rows } from '../../services/core/times/tableDay';
+import { formatDay, formatSigned } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-export type Finding = { calculation: Calculation; within: number; columns: Column[] };
-type Props = { almanac: PlaceAlmanac; found: Finding; month: CalendarDay[]; onSave: () => void };
+/** `rows`: those that were typed. */
+export type Finding = Match & { rows: Rows };
+type Props = {
+  almanac: PlaceAlmanac;
+  found: Finding;
+  month: CalendarDay[];
+  onAddRow?: () => void;
+  onSave: () => void;
+};
 
-export function Found({ almanac, found, month, onSave }: Props): ReactElement {
+export function Found({ almanac, found, month, onAddRow, onSave }: Props): ReactElement {
   const t = useStrings();
+  const typed = Object.values(found.rows).flatMap(columnsIn);
+  const changed = changedColumns(almanac.site, month, almanac.calculation, found.calculation);
+  const columns = COLUMNS.filter((column) => typed.includes(column) || changed.includes(column));
   const { method, ownAngles, imsak, offsets, asrSchool } = found.calculation;
   const own = method === 'Own' ? ownAngles : undefined;
   const facts = present(
@@ -38,7 +52,7 @@ export function Found({ almanac, found, month, onSave }: Props): ReactElement {
       <TableDays
         site={almanac.site}
         dates={month}
-        columnsOn={() => found.columns}
+        columnsOn={() => columns}
         calculation={found.calculation}
         beside={{ calculation: almanac.calculation, spoken: t.tableMatch.compared }}
         header={
@@ -50,6 +64,14 @@ export function Found({ almanac, found, month, onSave }: Props): ReactElement {
               variant="caption"
               color="muted"
             >{`${t.tableMatch.within(found.within)} ${t.tableMatch.legend}`}</Text>
+            {found.partsOn && (
+              <Banner
+                tone="info"
+                message={t.tableMatch.parts(MOST_MISS, formatDay(found.partsOn))}
+                action={onAddRow && { label: t.tableMatch.addRow, onPress: onAddRow }}
+                testID="match-parts"
+              />
+            )}
           </>
         }
       />

@@ -10,10 +10,10 @@ import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useTableContext } from '../../contexts/mosque';
 import { usePlace, useSetting } from '../../contexts/records';
-import { addDays, daysBetween } from '../../services/core/basics/calendarDay';
-import { firstFastFrom, ramadanFor } from '../../services/core/fasts/ramadan';
+import { addDays } from '../../services/core/basics/calendarDay';
 import { matchRows } from '../../services/core/mosque/matchRows';
-import { parseTypedDays } from '../../services/core/mosque/typedDays';
+import { datesOf, needsAnotherRow } from '../../services/core/mosque/mosqueTable';
+import { readTypedDays, typedOf } from '../../services/core/mosque/typedDays';
 import type { TypedDay } from '../../services/core/mosque/typedDays';
 import { COLUMNS } from '../../services/core/times/tableDay';
 import { saveMatch } from '../../services/mosque/saveTable';
@@ -27,8 +27,6 @@ import type { Finding } from './Found';
 const MAX_ROWS = 3;
 const DAYS_APART = 14;
 const MONTH = 30;
-/** Mosques hand out Ramadan's sheet about this many days before it. */
-const SHEET_LEAD = 40;
 
 function Match({ place }: { place: Place }): ReactElement {
   const t = useStrings();
@@ -36,10 +34,19 @@ function Match({ place }: { place: Place }): ReactElement {
   const clock24 = useSetting('clock24');
   const almanac = almanacOf(place);
   const { today } = context;
-  const firstFast = firstFastFrom(today, almanac.calendar);
-  const isRamadanNear = daysBetween(today, firstFast) <= SHEET_LEAD;
-  const start = isRamadanNear ? ramadanFor(firstFast, almanac.calendar).start : today;
-  const [days, setDays] = useState<TypedDay[]>([{ date: start, typed: {} }]);
+  // Today's row is added to those of the last match, once they have stopped telling.
+  const [opened] = useState((): TypedDay[] => {
+    const { matched } = place;
+    const rows = matched && needsAnotherRow(matched.partsOn, today) ? matched.rows : {};
+    const earlier = datesOf(rows)
+      .filter((date) => date !== today)
+      .slice(1 - MAX_ROWS);
+    return [
+      ...earlier.map((date) => ({ date, typed: typedOf(rows[date] ?? {}, clock24) })),
+      { date: today, typed: {} },
+    ];
+  });
+  const [days, setDays] = useState(opened);
   const [hasTried, setHasTried] = useState(false);
   const [problem, setProblem] = useState<string>();
   const [found, setFound] = useState<Finding>();
@@ -53,17 +60,22 @@ function Match({ place }: { place: Place }): ReactElement {
     setHasTried(true);
     if (days.some(({ typed }) => COLUMNS.some((column) => faultOf(typed, column, REQUIRED))))
       return;
-    const read = parseTypedDays(days, context);
+    const read = readTypedDays(days, place);
     if ('problem' in read) return setProblem(tableProblemText(read.problem, clock24));
-    const match = matchRows(read.days, place, context.calculation);
+    // A sheet for a coming month is judged from that month on.
+    const from = [today, datesOf(read.days)[0] ?? today].sort()[1];
+    const match = matchRows(read.days, place, context.calculation, from);
     if ('misfit' in match) return setProblem(t.tableMatch.noFit(t.names[match.misfit]));
-    const rows = Object.values(read.days);
-    setFound({ ...match, columns: COLUMNS.filter((column) => rows.some((row) => row[column])) });
+    setFound({ ...match, rows: read.days });
   };
-  const first = [start, ...days.map(({ date }) => date)].sort()[0] ?? start;
+  const dates = days.map(({ date }) => date).sort();
+  const first = [today, dates[0] ?? today].sort()[1] ?? today;
   const addRow = (): void => {
-    change([...days, { date: addDays(days.at(-1)?.date ?? start, DAYS_APART), typed: {} }]);
+    const soonest = addDays(dates.at(-1) ?? today, DAYS_APART);
+    const date = found?.partsOn && found.partsOn > soonest ? found.partsOn : soonest;
+    change([...days, { date, typed: {} }]);
     setHasTried(false);
+    setFound(undefined);
   };
 
   return (
@@ -73,8 +85,9 @@ function Match({ place }: { place: Place }): ReactElement {
           almanac={almanac}
           found={found}
           month={Array.from({ length: MONTH }, (_, index) => addDays(first, index))}
+          onAddRow={days.length < MAX_ROWS ? addRow : undefined}
           onSave={() => {
-            saveMatch(place, found.calculation);
+            saveMatch(place, found, found.rows);
             setIsSaved(true);
           }}
         />
@@ -89,7 +102,7 @@ function Match({ place }: { place: Place }): ReactElement {
               showsErrors={hasTried}
               onChange={(changed) => change(days.map((each) => (each === day ? changed : each)))}
               onRemove={
-                index > 0 && index === days.length - 1 ? () => change(days.slice(0, -1)) : undefined
+                days.length > 1 ? () => change(days.filter((each) => each !== day)) : undefined
               }
             />
           ))}
@@ -107,7 +120,7 @@ function Match({ place }: { place: Place }): ReactElement {
         </Screen>
       )}
       <LeaveGuard
-        isDirty={days.some(({ typed }) => Object.values(typed).some(Boolean))}
+        isDirty={days !== opened && days.some(({ typed }) => Object.values(typed).some(Boolean))}
         isSaved={isSaved}
         closes={2}
         onStepBack={found && (() => setFound(undefined))}

@@ -4,17 +4,36 @@ import { Banner } from '../../components/plain/Banner';
 import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
-import { runsOutOn } from '../../services/core/mosque/mosqueTable';
+import { needsAnotherRow, runsOutOn } from '../../services/core/mosque/mosqueTable';
 import { formatDay, isolate } from '../../services/i18n/format';
+import { updatePlace } from '../../services/places/savedPlaces';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { almanac: PlaceAlmanac; now: Instant };
 
+/** Says when a mosque's table, or the rows that a method was matched to, are about to run out. */
 export function TableEnding({ almanac: { site, calculation }, now }: Props): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
   const { table, method } = calculation;
-  const last = table && runsOutOn(table, dateIn(site.timezone, now));
+  const today = dateIn(site.timezone, now);
+  if (!table && site.matched?.method === method && needsAnotherRow(site.matched.partsOn, today))
+    return (
+      <Banner
+        tone="info"
+        message={t.mosque.checkMatch}
+        action={{
+          label: t.tableMatch.addRow,
+          onPress: () => navigation.navigate('MosqueMatch', { placeId: site.id }),
+        }}
+        dismiss={{
+          label: t.mosque.stillRight,
+          onPress: () => updatePlace(site.id, { matched: undefined }),
+        }}
+        testID="match-ending"
+      />
+    );
+  const last = table && runsOutOn(table, today);
   if (!last) return null;
   return (
     <Banner

@@ -1,13 +1,14 @@
 import type { CalendarDay } from '../core/basics/calendarDay';
-import { MAX_TABLE_DAYS, datesOf } from '../core/mosque/mosqueTable';
+import type { Match } from '../core/mosque/matchRows';
+import { MAX_TABLE_DAYS, datesOf, mergedDay } from '../core/mosque/mosqueTable';
 import { byPrayer } from '../core/times/prayers';
 import type { Prayer } from '../core/times/prayers';
 import type { TableDay, TableDays } from '../core/times/tableDay';
-import type { Calculation } from '../core/times/types';
 import { chooseMethod } from '../places/placeMethod';
-import { personalisePlace } from '../places/savedPlaces';
+import { personalisePlace, updatePlace } from '../places/savedPlaces';
 import { setFields } from '../storage/record';
-import { mosques, tableRecord } from '../storage/records/mosques';
+import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
+import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { tableOwner } from '../times/tableOwner';
@@ -31,23 +32,49 @@ export function addTableDays(place: Place, name: string, days: TableDays): void 
     const room = MAX_TABLE_DAYS - Object.keys(days).length;
     const others = datesOf(saved).filter((date) => !days[date]);
     const kept = others.slice(Math.max(0, others.length - room));
-    return { ...Object.fromEntries(kept.map((date) => [date, saved[date] as TableDay])), ...days };
+    return Object.fromEntries([
+      ...kept.map((date) => [date, saved[date] as TableDay]),
+      ...Object.entries(days).map(([date, day]) => [date, mergedDay(saved[date], day)]),
+    ]);
   });
   mosques.update((all) => ({ ...all, [id]: name }));
-  personalisePlace(place.id, { offsets: offsetsBeside(days, place), hasOffer: false });
+  const offsets = offsetsBeside(days, place);
+  // Of what has been set to 0, the first value is kept: later ones were made for the table.
+  const offsetsBeforeTable = byPrayer(
+    (prayer) => place.offsetsBeforeTable?.[prayer] || place.offsets[prayer] - offsets[prayer],
+  );
+  personalisePlace(place.id, { offsets, offsetsBeforeTable, hasOffer: false });
 }
 
-/** Without times, the day leaves the table. */
-export function correctDay(ownerId: string, date: CalendarDay, day: TableDay | undefined): void {
+/** The offsets that the place has again once its table is gone. */
+export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Place['offsets'] {
+  return byPrayer((prayer) => offsetsBeforeTable?.[prayer] || offsets[prayer]);
+}
+
+export function giveUpTable(ownerId: string): void {
+  const users = places.get().filter((place) => tableOwner(place)?.id === ownerId);
+  removeTable(ownerId);
+  for (const place of users.filter(({ offsetsBeforeTable }) => offsetsBeforeTable))
+    updatePlace(place.id, { offsets: offsetsWithoutTable(place), offsetsBeforeTable: undefined });
+}
+
+/** Replaces a day's starts. With no time left, the day leaves the table. */
+export function correctDay(ownerId: string, date: CalendarDay, starts: TableDay): void {
   tableRecord(ownerId).update((saved) => {
     const others = Object.entries(saved).filter(([other]) => other !== date);
-    return Object.fromEntries(day ? [...others, [date, day]] : others);
+    const day = mergedDay({ congregation: saved[date]?.congregation }, starts);
+    const isEmpty = Object.values(day).every((time) => !time);
+    return Object.fromEntries(isEmpty ? others : [...others, [date, day]]);
   });
 }
 
-export function saveMatch(place: Place, match: Calculation): void {
-  const { method, ownAngles, imsak, offsets, asrSchool } = match;
+export function saveMatch(place: Place, { calculation, partsOn }: Match, days: TableDays): void {
+  const { method, ownAngles, imsak, offsets, asrSchool } = calculation;
+  const rows = days as NonNullable<Place['matched']>['rows'];
   chooseMethod(place, { method, ownAngles, imsak });
-  personalisePlace(place.id, { offsets: byPrayer((prayer) => offsets?.[prayer] ?? 0) });
+  personalisePlace(place.id, {
+    offsets: byPrayer((prayer) => offsets?.[prayer] ?? 0),
+    matched: partsOn ? { method, rows, partsOn } : undefined,
+  });
   setFields(settings, { asrSchool });
 }

@@ -1,14 +1,16 @@
-import { MINUTE } from '../core/basics/calendarDay';
 import { MAX_TABLE_DAYS, MAX_TABLE_KB } from '../core/mosque/mosqueTable';
 import type { TableProblem } from '../core/mosque/parseTimetable';
-import { clockOf } from '../core/times/tableDay';
-import { formatDayAndYear, formatTime } from '../i18n/format';
+import type { Caution, TypedProblem } from '../core/mosque/typedDays';
+import { formatDayAndYear } from '../i18n/format';
 import { strings } from '../i18n/language';
-import { columnName } from './tableText';
+import { clockText, columnName } from './tableText';
 
-export function tableProblemText(problem: TableProblem, clock24: boolean): string {
+export function tableProblemText(
+  problem: TableProblem | TypedProblem | Caution,
+  clock24: boolean,
+): string {
   const t = strings().tableProblem;
-  const time = (minutes: number): string => formatTime(minutes * MINUTE, 'UTC', clock24);
+  const time = (minutes: number): string => clockText(minutes, clock24);
   const day = 'date' in problem ? formatDayAndYear(problem.date) : '';
   switch (problem.kind) {
     case 'tooLarge':
@@ -16,8 +18,8 @@ export function tableProblemText(problem: TableProblem, clock24: boolean): strin
     case 'tooManyDays':
     case 'noRoom':
       return t[problem.kind](MAX_TABLE_DAYS);
-    case 'whichColumn':
-      return t.whichColumn(clockOf(problem.minutes));
+    case 'whichDate':
+      return problem.isGuess ? t.firstDate : t.whichDate;
     case 'weekday':
     case 'twice':
     case 'hourOut':
@@ -26,6 +28,8 @@ export function tableProblemText(problem: TableProblem, clock24: boolean): strin
       return t.badTime(columnName(problem.column), day);
     case 'beforeSunset':
       return t.beforeSunset(time(problem.minutes), day, time(problem.sunset));
+    case 'shortFast':
+      return t.shortFast(problem.minutes, day);
     case 'order':
     case 'far':
     case 'jump':

@@ -1,15 +1,22 @@
 // Says where times come from, once a place has its mosque's table.
+import { DAY, MINUTE, fromDayNumber } from '../core/basics/calendarDay';
 import type { CalendarDay } from '../core/basics/calendarDay';
 import type { Fast } from '../core/fasts/ramadan';
+import { isLongOver } from '../core/mosque/mosqueTable';
 import { COLUMNS } from '../core/times/tableDay';
 import type { Column } from '../core/times/tableDay';
 import type { Calculation, DayTimes } from '../core/times/types';
-import { formatDayAndYear, isolate } from '../i18n/format';
+import { formatDayAndYear, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
 
 export function columnName(column: Column): string {
   return strings().names[column === 'sehriEnd' ? 'sehri' : column];
+}
+
+/** Minutes since midnight, on the user's clock. */
+export function clockText(minutes: number, clock24: boolean): string {
+  return formatTime(minutes * MINUTE, 'UTC', clock24);
 }
 
 function tableNameIn({ table }: Calculation, fasts: Fast[]): string | undefined {
@@ -28,7 +35,7 @@ export function sourceLine(calculation: Calculation, fasts: Fast[]): string {
   return line(sourceName(calculation, fasts));
 }
 
-/** Which of a day's times the table lacks. Undefined if none, or if there is no table. */
+/** Which of a day's times the table lacks. Undefined if none, or if it is long over. */
 export function calculatedTimesNote(
   { table, method }: Calculation,
   times: DayTimes,
@@ -37,9 +44,11 @@ export function calculatedTimesNote(
   const lacking = COLUMNS.filter((column) => !times[column].fromTable);
   if (!table || lacking.length === 0) return undefined;
   const [name, by] = [isolate(table.name), t.methods[method].name];
-  return lacking.length === COLUMNS.length
-    ? t.mosque.dayCalculated(name, by)
-    : t.mosque.timesCalculated(name, t.list(lacking.map(columnName)), by);
+  if (lacking.length < COLUMNS.length)
+    return t.mosque.timesCalculated(name, t.list(lacking.map(columnName)), by);
+  // Noon's date at Greenwich is near enough to count a week by.
+  const date = fromDayNumber(Math.floor(times.dhuhr.at / DAY));
+  return isLongOver(table.days, date) ? undefined : t.mosque.dayCalculated(name, by);
 }
 
 /** "1–3, 30" */

@@ -11,13 +11,13 @@ export type TableOwner = { id: string; name: string };
 
 const followsPhone = ({ source }: Place): boolean => source === 'gps' || source === 'visited';
 
-/** A place's own table. Without one, a commuter keeps that of the nearest place they have been. */
+/** A place's own table. Without one, a commuter keeps that of the nearest saved place. */
 export function tableOwner(place: Place): TableOwner | undefined {
   const names = mosques.get();
   const lenders = (): Place[] =>
     places
       .get()
-      .filter((other) => names[other.id] && followsPhone(other))
+      .filter((other) => names[other.id])
       .filter((other) => other.timezone === place.timezone)
       .filter((other) => distanceKm(other, place) < SAME_TABLE_KM)
       .sort((a, b) => distanceKm(a, place) - distanceKm(b, place));

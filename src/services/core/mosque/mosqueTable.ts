@@ -9,6 +9,8 @@ export const MAX_TABLE_KB = 200;
 export const MAX_TABLE_BYTES = MAX_TABLE_KB * 1024;
 
 const WARNING_DAYS = 3;
+/** For so long after a table's last day, Today says that its times are calculated. */
+const ENDED_DAYS = 7;
 
 export function datesOf(days: TableDays): CalendarDay[] {
   return Object.keys(days).sort();
@@ -27,6 +29,34 @@ export function runsOutOn({ days }: MosqueTable, today: CalendarDay): CalendarDa
     if (!days[addDays(last, 1)]) return last;
   }
   return undefined;
+}
+
+/** Whether to ask for another row of a matched sheet, whose rows stop telling on `partsOn`. */
+export function needsAnotherRow(partsOn: CalendarDay, today: CalendarDay): boolean {
+  const days = daysBetween(partsOn, today);
+  return days >= -WARNING_DAYS && days < ENDED_DAYS;
+}
+
+export function isLongOver(days: TableDays, today: CalendarDay): boolean {
+  const since = addDays(today, -ENDED_DAYS);
+  const dates = Object.keys(days);
+  return dates.length > 0 && dates.every((date) => date < since);
+}
+
+/** A sheet of starts keeps the day's saved congregations, and one of congregations its starts. */
+export function mergedDay(saved: TableDay = {}, added: TableDay): TableDay {
+  const congregation = added.congregation ?? saved.congregation;
+  return {
+    ...(columnsIn(added).length > 0 ? added : saved),
+    ...(congregation && { congregation }),
+  };
+}
+
+/** The days that give no end of sehri, and those that give no iftar. */
+export function daysLacking(days: TableDays): Record<'sehriEnd' | 'maghrib', CalendarDay[]> {
+  const without = (...columns: Column[]): CalendarDay[] =>
+    datesOf(days).filter((date) => columns.every((column) => !days[date]?.[column]));
+  return { sehriEnd: without('sehriEnd', 'fajr'), maghrib: without('maghrib') };
 }
 
 export function columnsIn(day: TableDay = {}): Column[] {

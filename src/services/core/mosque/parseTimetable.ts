@@ -1,130 +1,187 @@
-// Reads a mosque's table. What the sun cannot settle is asked, and never guessed.
-import { daysBetween } from '../basics/calendarDay';
+// Reads a mosque's sheet. What its words, the sun and its patterns cannot settle is asked.
 import type { CalendarDay } from '../basics/calendarDay';
-import { clockOf } from '../times/tableDay';
-import type { Column, TableDay, TableDays } from '../times/tableDay';
+import type { HijriOptions } from '../calendar/hijri';
+import { ramadanFor } from '../fasts/ramadan';
+import type { TableDays } from '../times/tableDay';
 import type { Calculation, Site } from '../times/types';
 import { MAX_TABLE_BYTES, MAX_TABLE_DAYS } from './mosqueTable';
-import { alignRows } from './tableAlign';
-import { checkDays, jumpKey, sunOn } from './tableChecks';
-import type { Day, RowProblem } from './tableChecks';
-import { columnsOf, nearestTo } from './tableColumns';
-import { dateReadings, fitsWeekday } from './tableDates';
-import { isPrinted, readSheet } from './tableRows';
-import type { Heading, Row, Sheet } from './tableRows';
+import { AS_PRINTED, LEFT_OUT, lineKey, readDays } from './readDays';
+import type { DatedRow, Misprint, Omission } from './readDays';
+import { assignRoles } from './roles/assignRoles';
+import type { Assignment } from './roles/assignRoles';
+import { roleKey } from './roles/roles';
+import type { Role } from './roles/roles';
+import { doubtInDates, samplesOf } from './roles/samples';
+import type { Cell } from './sheet/cells';
+import { datingsOf, fitsWeekday, weekdaysOf } from './sheet/dates';
+import type { Dating } from './sheet/dates';
+import { MAX_COLUMNS, readSheet } from './sheet/readSheet';
+import type { SheetProblem } from './sheet/readSheet';
+import { timedColumns } from './sheet/sheet';
+import type { Row, Sheet } from './sheet/sheet';
+
+/** A column of times, as the sheet has it and as it is used. */
+export type SheetColumn = {
+  at: number;
+  heading: string;
+  /** Its first time, and the line that has it. */
+  first: Cell;
+  line: number;
+  role: Role;
+  namesSchool: boolean;
+};
 
 export type TableProblem =
-  | RowProblem
-  | { kind: 'tooLarge' | 'tooManyDays' | 'noRoom' | 'notText' | 'noTimes' | 'noDates' }
+  | SheetProblem
+  | { kind: 'tooLarge' | 'noRoom' | 'notText' | 'noDates' }
   | { kind: 'badDate' | 'ragged'; line: number }
-  | { kind: 'weekday'; line: number; date: CalendarDay }
-  | { kind: 'badTime'; line: number; date: CalendarDay; column: Column }
-  | { kind: 'whichDate'; line: number; key: string; options: CalendarDay[] }
-  | { kind: 'whichColumn'; line: number; key: string; options: Column[]; minutes: number };
-
-export type ParsedTable = { days: TableDays } | { problem: TableProblem };
+  | { kind: 'weekday' | 'twice'; line: number; date: CalendarDay }
+  | (Misprint & { others: number })
+  | { kind: 'whichDate'; line: number; key: string; options: CalendarDay[]; isGuess: boolean }
+  | { kind: 'whichColumn'; line: number; key: string; options: Role[]; column: SheetColumn };
 
 export type TableContext = {
   site: Site;
   calculation: Calculation;
   today: CalendarDay;
-  /** By the `key` of an earlier problem: one of its options, or `other` to leave a column out. */
+  /** Dates a sheet that only numbers the fasts. */
+  calendar?: HijriOptions;
+  /** By the `key` of an earlier problem, a `roleKey` or a `lineKey`. */
   answers?: Record<string, string>;
 };
 
-function read(sheet: Sheet, dates: CalendarDay[], context: TableContext): ParsedTable {
-  const { site, calculation, answers = {} } = context;
-  const { rows } = sheet;
-  const days = rows.map(({ line }, at): Day => {
-    const date = dates[at] as CalendarDay;
-    return { date, line, sun: sunOn(site, date), times: {} };
+export type ReadTable = {
+  days: TableDays;
+  columns: SheetColumn[];
+  omitted: Omission[];
+  /** The lines that have a time and are not in the table. */
+  unreadLines: number[];
+};
+export type Refusal = { problem: TableProblem; columns?: SheetColumn[] };
+
+/** Under this key, AS_PRINTED lets the dates stand against the sheet's weekdays. */
+export const WEEKDAYS_KEY = 'weekdays';
+
+const TABULAR: HijriOptions = { hijriAdjust: 0, shortRamadans: [] };
+/** A way of dating the rows that the sun doubts this much more than another is not offered. */
+const DATING_DOUBT = 3;
+const MOST_DATINGS = 6;
+
+type Attempt = Dating & { rows: DatedRow[]; assignment: Assignment; doubt: number };
+
+function attempt(sheet: Sheet, dating: Dating, context: TableContext): Attempt {
+  const { site, calculation } = context;
+  const rows = sheet.rows.flatMap((row, at) => {
+    const date = dating.dates[at];
+    return date && !row.isRagged ? { ...row, date } : [];
   });
-  const misdated = days.find(({ date }, at) => !fitsWeekday(rows[at] as Row, date));
-  if (misdated) return { problem: { kind: 'weekday', line: misdated.line, date: misdated.date } };
-
-  const width = Math.max(...rows.map(({ cells }) => cells.length));
-  const headings = Array.from(
-    { length: width },
-    (_, at) => (answers[`column-${at}`] as Heading) ?? sheet.headings[at],
-  );
-  const columns = columnsOf(
-    { ...sheet, headings },
-    days.map(({ sun }) => sun),
-    calculation.asrSchool,
-  );
-  if ('at' in columns) {
-    const { at, options } = columns;
-    const { line, cells } = rows.find((row) => isPrinted(row.cells[at])) as Row;
-    const cell = cells[at];
-    const minutes = isPrinted(cell) ? Math.floor(cell.minutes) : 0;
-    return { problem: { kind: 'whichColumn', line, key: `column-${at}`, options, minutes } };
-  }
-  if (columns.size === 0) return { problem: { kind: 'noTimes' } };
-
-  for (const [row, { line, date, sun, times }] of days.entries()) {
-    for (const [column, at] of columns) {
-      const cell = rows[row]?.cells[at];
-      if (!cell) continue;
-      if (!isPrinted(cell)) return { problem: { kind: 'badTime', line, date, column } };
-      // Seconds never shorten the fast.
-      const round = sun[column].anchor < sun.dhuhr.anchor ? Math.floor : Math.ceil;
-      times[column] = round(nearestTo(sun[column], cell));
-    }
-  }
-  const problem = checkDays(days, (date, column) => jumpKey(date, column) in answers);
-  if (problem) return { problem };
-  const clocks = ({ times }: Day): TableDay =>
-    Object.fromEntries(Object.entries(times).map(([name, time]) => [name, clockOf(time)]));
-  return { days: Object.fromEntries(days.map((day) => [day.date, clocks(day)])) };
+  const samples = samplesOf(rows, site, calculation);
+  const assignment = assignRoles({ sheet, samples, calculation }, context.answers ?? {});
+  const doubt = assignment.doubt + doubtInDates(samples, assignment.roles);
+  return { ...dating, rows, assignment, doubt };
 }
 
-/** How many rows are the day after the one above. */
-function runOf(dates: (CalendarDay | undefined)[]): number {
-  return dates.filter((date, at) => date && daysBetween(dates[at - 1] ?? date, date) === 1).length;
+/** The one way to date the rows, or the question that tells the likely ones apart. */
+function chooseDating(sheet: Sheet, context: TableContext): Attempt | TableProblem {
+  const { today, calendar = TABULAR, answers = {} } = context;
+  const all = datingsOf(sheet, today, ramadanFor(today, calendar).start);
+  const at = Math.max(
+    0,
+    sheet.rows.findIndex((_, row) => all.some(({ dates }) => dates[row] !== all[0]?.dates[row])),
+  );
+  const chosen = all.find(({ dates }) => answers.date && dates[at] === answers.date);
+  if (chosen) return attempt(sheet, chosen, context);
+
+  // Roles that the user gives later must not move the dates.
+  const unaided = all.length > 1 ? { ...context, answers: {} } : context;
+  const attempts = all.map((dating) => attempt(sheet, dating, unaided));
+  const least = Math.min(...attempts.map(({ doubt }) => doubt));
+  // The day that the moon gives is the user's to say, though the sun may favour the one before.
+  const [first] = attempts;
+  const likely = attempts.filter(
+    (each) => each.doubt < least + DATING_DOUBT || (each === first && each.isGuess),
+  );
+  const [only] = likely;
+  if (!only) return { kind: 'noDates' };
+  if (likely.length === 1 && !only.isGuess)
+    return unaided === context ? only : attempt(sheet, only, context);
+  const options = [...new Set(likely.flatMap(({ dates }) => dates[at] ?? []))];
+  const { line } = sheet.rows[at] as Row;
+  const isGuess = likely.some((each) => each.isGuess);
+  return { kind: 'whichDate', line, key: 'date', options: options.slice(0, MOST_DATINGS), isGuess };
 }
 
-function readDated(sheet: Sheet, context: TableContext): ParsedTable {
-  const readings = dateReadings(sheet, context.today).sort((a, b) => runOf(b) - runOf(a));
-  const differsAt = sheet.rows.findIndex(
-    (_, at) => new Set(readings.map((dates) => dates[at])).size === readings.length,
-  );
-  const chosen = readings.filter((dates) => dates[differsAt] === context.answers?.date);
-  const results = (chosen.length > 0 ? chosen : readings).map((dates) => {
-    const undated = sheet.rows[dates.indexOf(undefined)];
-    const result: ParsedTable = undated
-      ? { problem: { kind: 'badDate', line: undated.line } }
-      : read(sheet, dates as CalendarDay[], context);
-    return { dates, result };
+function columnsOf({ rows, headings }: Sheet, roles: Map<number, Role>): SheetColumn[] {
+  return [...roles].map(([at, role]) => {
+    const row = rows.find(({ cells }) => typeof cells[at] === 'object') ?? (rows[0] as Row);
+    const first = row.cells[at];
+    const { text = '', school } = headings[at] ?? {};
+    return { at, heading: text, first, line: row.line, role, namesSchool: school !== undefined };
   });
-  // A wrong reading fails from its first row. A later misprint must not hand the table to one.
-  const isPlausible = (result: ParsedTable): boolean => {
-    if ('days' in result || ['jump', 'whichColumn'].includes(result.problem.kind)) return true;
-    return 'line' in result.problem && result.problem.line !== sheet.rows[0]?.line;
-  };
-  const longest = runOf(results[0]?.dates ?? []);
-  const likeliest = results.filter(({ dates }) => runOf(dates) === longest);
-  const plausible = likeliest.filter(({ result }) => isPlausible(result));
-  const rivals =
-    plausible.length === 0 && results.some(({ result }) => 'days' in result) ? results : plausible;
-  if (rivals.length < 2)
-    return (rivals[0] ?? results[0])?.result ?? { problem: { kind: 'noDates' } };
-  const options = rivals.flatMap(({ dates }) => dates[differsAt] ?? []);
-  const row = sheet.rows[differsAt];
-  return {
-    problem: row
-      ? { kind: 'whichDate', line: row.line, key: 'date', options }
-      : { kind: 'noDates' },
-  };
 }
 
-export function parseTimetable(text: string, context: TableContext): ParsedTable {
+function rowProblem(
+  sheet: Sheet,
+  { dates }: Dating,
+  context: TableContext,
+): TableProblem | undefined {
+  const { answers = {} } = context;
+  const weekdays = answers[WEEKDAYS_KEY] === AS_PRINTED ? [] : weekdaysOf(sheet.rows);
+  const seen = new Set<CalendarDay>();
+  for (const [at, { line, isRagged }] of sheet.rows.entries()) {
+    const date = dates[at];
+    if (answers[lineKey(line)] === LEFT_OUT) continue;
+    if (!date) return { kind: 'badDate', line };
+    if (isRagged) return { kind: 'ragged', line };
+    if (!fitsWeekday(weekdays[at], date)) return { kind: 'weekday', line, date };
+    if (seen.has(date)) return { kind: 'twice', line, date };
+    seen.add(date);
+  }
+  return undefined;
+}
+
+/** With all that the review shows: each column's role, and whatever was left out. */
+export function readTimetable(text: string, context: TableContext): ReadTable | Refusal {
+  const { site, answers = {} } = context;
   if (text.length > MAX_TABLE_BYTES) return { problem: { kind: 'tooLarge' } };
   if (text.includes('\0')) return { problem: { kind: 'notText' } };
   const sheet = readSheet(text);
-  const { rows } = sheet;
-  if (rows.length === 0) return { problem: { kind: 'noTimes' } };
-  if (rows.length > MAX_TABLE_DAYS) return { problem: { kind: 'tooManyDays' } };
-  const ragged = alignRows(sheet);
-  if (ragged) return { problem: { kind: 'ragged', line: ragged.line } };
-  return readDated(sheet, context);
+  if ('kind' in sheet) return { problem: sheet };
+  const [firstRow] = sheet.rows;
+  if (!firstRow) return { problem: { kind: 'noDates' } };
+  if (sheet.rows.length > MAX_TABLE_DAYS) return { problem: { kind: 'tooManyDays' } };
+  if (timedColumns(sheet.rows, sheet.headings).length > MAX_COLUMNS)
+    return { problem: { kind: 'tooWide', line: firstRow.line } };
+
+  const dated = chooseDating(sheet, context);
+  if ('kind' in dated) return { problem: dated };
+  const problem = rowProblem(sheet, dated, context);
+  if (problem) return { problem };
+
+  const { roles, question } = dated.assignment;
+  const columns = columnsOf(sheet, roles);
+  const column = columns.find(({ at }) => at === question?.at);
+  if (question && column) {
+    const [{ options, at }, { line }] = [question, column];
+    return { problem: { kind: 'whichColumn', line, key: roleKey(at), options, column }, columns };
+  }
+
+  const isKept = ({ line }: Row): boolean => answers[lineKey(line)] !== LEFT_OUT;
+  const read = readDays(dated.rows.filter(isKept), roles, site, answers);
+  if ('misprints' in read) {
+    const [first, ...others] = read.misprints as [Misprint];
+    return { problem: { ...first, others: others.length }, columns };
+  }
+  const leftOut = sheet.rows.filter((row) => !isKept(row)).map(({ line }) => line);
+  return { ...read, columns, unreadLines: [...sheet.asides, ...leftOut].sort((a, b) => a - b) };
+}
+
+export function parseTimetable(
+  text: string,
+  context: TableContext,
+): { days: TableDays } | { problem: TableProblem } {
+  const read = readTimetable(text, context);
+  if ('problem' in read) return { problem: read.problem };
+  const { days } = read;
+  return Object.keys(days).length > 0 ? { days } : { problem: { kind: 'noTimes' } };
 }

@@ -1,130 +1,122 @@
-// Holds a table against the sun. Times are minutes since the midnight of their row's date.
-import { DAY, MINUTE, daysBetween, toDayNumber } from '../basics/calendarDay';
+// Holds a table's days against the sun, and against each other.
+import { toDayNumber } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
-import { zoneOffset } from '../basics/zones';
-import { dayTimes } from '../times/dayTimes';
-import { COLUMNS } from '../times/tableDay';
-import type { Column } from '../times/tableDay';
-import type { DayTime, Site } from '../times/types';
+import { COLUMNS, minutesOf } from '../times/tableDay';
+import type { Column, TableDays } from '../times/tableDay';
+import type { Site } from '../times/types';
+import { datesOf } from './mosqueTable';
+import { isWithin, latestListedDawn, nearestTo, sunOn } from './sunSpans';
+import type { Sun } from './sunSpans';
 
-/** `anchor` is the sun's event that the time moves with. */
-export type Span = { from: number; to: number; anchor: number };
-export type Sun = Record<Column, Span>;
-export type Day = {
-  line: number;
-  date: CalendarDay;
-  sun: Sun;
-  times: Partial<Record<Column, number>>;
-};
-export type RowProblem = {
-  kind: 'twice' | 'hourOut' | 'beforeSunset' | 'order' | 'far' | 'jump';
-  line: number;
+export type Day = { date: CalendarDay; sun: Sun; times: Partial<Record<Column, number>> };
+export type TimeFault = {
+  kind: 'hourOut' | 'beforeSunset' | 'order' | 'far' | 'jump';
   date: CalendarDay;
   column: Column;
   /** The time as it was read. */
   minutes: number;
   sunset: number;
 };
+/** The day on which sehri ends longest after the latest dawn of any listed method. */
+export type ShortFast = { date: CalendarDay; minutes: number };
 
-const DARKEST = {
-  method: 'Own',
-  ownAngles: { fajrAngle: 21, ishaAngle: 21 },
-  asrSchool: 'standard',
-  highLatRule: 'middle',
-} as const;
-const LATEST = { method: 'Tehran', asrSchool: 'hanafi', highLatRule: 'middle' } as const;
 const JUMP_MINUTES = 5;
+/** Sheets round, and add a minute or two of their own. */
+const DAWN_SLACK = 3;
+const MOST_DAWNS = 60;
 
 /** The times that no method moves by much. */
-export const SOLAR: Column[] = ['sunrise', 'dhuhr', 'maghrib'];
+const SOLAR: Column[] = ['sunrise', 'dhuhr', 'maghrib'];
 
-/** An answer under this key lets a jump through. */
-export const jumpKey = (date: CalendarDay, column: Column): string => `jump-${date}-${column}`;
-
-/** What any mosque might print for each time, whatever its method. */
-export function sunOn(site: Site, date: CalendarDay): Sun {
-  const [dark, late] = [dayTimes(site, date, DARKEST), dayTimes(site, date, LATEST)];
-  const shift = zoneOffset(site.timezone, dark.dhuhr.exact) - toDayNumber(date) * DAY;
-  const at = ({ exact }: DayTime): number => (exact + shift) / MINUTE;
-  const [rise, noon, set] = [at(dark.sunrise), at(dark.dhuhr), at(dark.maghrib)];
-  const dawn = { from: at(dark.fajr) - 35, to: rise - 35, anchor: rise };
-  return {
-    sehriEnd: dawn,
-    fajr: dawn,
-    sunrise: { from: rise - 15, to: rise + 6, anchor: rise },
-    dhuhr: { from: noon - 3, to: noon + 30, anchor: noon },
-    asr: { from: at(dark.asr) - 6, to: at(late.asr) + 15, anchor: at(dark.asr) },
-    // Tables round, and are made for a whole town.
-    maghrib: { from: set - 1, to: at(late.maghrib) + 10, anchor: set },
-    isha: { from: set + 35, to: Math.max(at(dark.isha) + 30, set + 160), anchor: set },
-  };
+function faultOf({ date, times, sun }: Day, kind: TimeFault['kind'], column: Column): TimeFault {
+  return { kind, date, column, minutes: times[column] ?? 0, sunset: Math.ceil(sun.maghrib.anchor) };
 }
 
-export const isWithin = (time: number, { from, to }: Span): boolean => time >= from && time <= to;
-
-function faultIn({ sun, times }: Day): Pick<RowProblem, 'kind' | 'column'> | undefined {
+/** The times of one day that the sun does not allow. */
+export function sunFaults(day: Day): TimeFault[] {
+  const { sun, times } = day;
   const given = COLUMNS.filter((column) => times[column] !== undefined);
   const fits = (column: Column, shift = 0): boolean =>
     isWithin((times[column] ?? 0) + shift, sun[column]);
+  const far = given.filter((column) => !fits(column));
   const solar = given.filter((column) => SOLAR.includes(column));
   const isOutBy = (shift: number): boolean => solar.every((column) => fits(column, shift));
-  if (solar[0] && (isOutBy(60) || isOutBy(-60))) return { kind: 'hourOut', column: solar[0] };
-  if ((times.maghrib ?? Infinity) < sun.maghrib.from)
-    return { kind: 'beforeSunset', column: 'maghrib' };
-  const early = given.find(
-    (column, at) => at > 0 && (times[column] ?? 0) < (times[given[at - 1] as Column] ?? 0),
-  );
-  if (early) return { kind: 'order', column: early };
-  const far = given.find((column) => !fits(column));
-  return far && { kind: 'far', column: far };
+  if (far.length > 0 && solar[0] && (isOutBy(60) || isOutBy(-60)))
+    return [faultOf(day, 'hourOut', solar[0])];
+  const isEarly = (column: Column): boolean =>
+    column === 'maghrib' && (times.maghrib as number) < sun.maghrib.from;
+  if (far.length > 0)
+    return far.map((column) => faultOf(day, isEarly(column) ? 'beforeSunset' : 'far', column));
+  return given
+    .filter(
+      (column, at) => (times[column] as number) < (times[given[at - 1] as Column] ?? -Infinity),
+    )
+    .map((column) => faultOf(day, 'order', column));
 }
 
-/** A time that lies outside two nearby days which agree. A lasting step is a change of rule. */
-function jumpsIn(days: Day[], at: number): Column[] {
-  const start = Math.max(0, Math.min(at - 1, days.length - 3));
-  const [day, three] = [days[at] as Day, days.slice(start, start + 3)];
-  const others = three.filter(
-    (other) => other !== day && Math.abs(daysBetween(other.date, day.date)) <= 2,
-  );
-  if (others.length < 2) return [];
-  return COLUMNS.filter((column) => {
-    const [own = NaN, a = NaN, b = NaN] = [day, ...others].map(
-      ({ times, sun }) => (times[column] ?? NaN) - sun[column].anchor,
-    );
-    // An imsak that strays early, beside a sound Fajr, costs no one a fast.
-    if (column === 'sehriEnd' && day.times.fajr !== undefined && own < a) return false;
-    return (
-      Math.abs(a - b) <= JUMP_MINUTES &&
-      Math.min(Math.abs(own - a), Math.abs(own - b)) > JUMP_MINUTES
-    );
+/**
+ * Times that lie outside two nearby days which agree, also where two days in a row are misprinted.
+ * A lasting step is a change of rule.
+ */
+export function jumpFaults(days: Day[]): TimeFault[] {
+  const numbers = days.map(({ date }) => toDayNumber(date));
+  const byNumber = new Map(days.map((day, at) => [numbers[at] as number, day]));
+  return days.flatMap((day, at) => {
+    const near = [-2, -1, 1, 2].map((by) => byNumber.get((numbers[at] as number) + by));
+    return COLUMNS.flatMap((column) => {
+      if (day.times[column] === undefined) return [];
+      const drift = (each?: Day): number =>
+        each ? (each.times[column] ?? NaN) - each.sun[column].anchor : NaN;
+      const [own, earlier, before, after, later] = [day, ...near].map(drift) as number[] as [
+        number,
+        number,
+        number,
+        number,
+        number,
+      ];
+      const isApart = (a: number, b: number): boolean =>
+        Math.abs(a - b) <= JUMP_MINUTES &&
+        Math.min(Math.abs(own - a), Math.abs(own - b)) > JUMP_MINUTES &&
+        // An imsak that strays early, beside a sound Fajr, costs no one a fast.
+        !(column === 'sehriEnd' && day.times.fajr !== undefined && own < a);
+      // At either end a change of rule looks like a jump, and Isha's changes with Ramadan.
+      const isFirst = column !== 'isha' && Number.isNaN(earlier) && Number.isNaN(before);
+      const isLast = column !== 'isha' && Number.isNaN(after) && Number.isNaN(later);
+      const jumps =
+        isApart(before, after) ||
+        isApart(before, later) ||
+        isApart(earlier, after) ||
+        (isFirst && isApart(after, later)) ||
+        (isLast && isApart(before, earlier));
+      return jumps ? faultOf(day, 'jump', column) : [];
+    });
   });
 }
 
-export function checkDays(
-  given: Day[],
-  isAsPrinted: (date: CalendarDay, column: Column) => boolean,
-): RowProblem | undefined {
-  const days = [...given].sort((a, b) => toDayNumber(a.date) - toDayNumber(b.date));
-  const problem = (
-    { line, date, times, sun }: Day,
-    kind: RowProblem['kind'],
-    column: Column,
-  ): RowProblem => ({
-    kind,
-    line,
-    date,
-    column,
-    minutes: times[column] ?? 0,
-    sunset: Math.ceil(sun.maghrib.anchor),
+/** A saved day, as the checks take it. */
+export function dayOf(site: Site, date: CalendarDay, days: TableDays): Day {
+  const sun = sunOn(site, date);
+  const times = COLUMNS.flatMap((column) => {
+    const clock = days[date]?.[column];
+    return clock
+      ? [[column, nearestTo(sun[column], { minutes: minutesOf(clock), isLiteral: true })] as const]
+      : [];
   });
-  for (const [at, day] of days.entries()) {
-    if (day.date === days[at - 1]?.date) return problem(day, 'twice', 'fajr');
-    const fault = faultIn(day);
-    if (fault) return problem(day, fault.kind, fault.column);
-  }
-  for (const [at, day] of days.entries()) {
-    const column = jumpsIn(days, at).find((each) => !isAsPrinted(day.date, each));
-    if (column) return problem(day, 'jump', column);
-  }
-  return undefined;
+  return { date, sun, times: Object.fromEntries(times) };
+}
+
+/** A long table is judged on days spread through it, since a lone one would be a jump. */
+export function shortFastIn(days: TableDays, site: Site): ShortFast | undefined {
+  const dates = datesOf(days);
+  const every = Math.ceil(dates.length / MOST_DAWNS);
+  const late = dates.flatMap((date, at) => {
+    const clock = days[date]?.sehriEnd ?? days[date]?.fajr;
+    if (!clock || at % every !== 0) return [];
+    const dawn = latestListedDawn(site, date);
+    const end = nearestTo({ from: dawn, to: dawn }, { minutes: minutesOf(clock), isLiteral: true });
+    return { date, minutes: Math.round(end - dawn) };
+  });
+  return late
+    .filter(({ minutes }) => minutes > DAWN_SLACK)
+    .sort((a, b) => b.minutes - a.minutes)[0];
 }

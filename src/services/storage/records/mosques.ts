@@ -1,7 +1,8 @@
 // Each table's days are a record of their own, so that opening reads only the active place's.
-import { check, custom, pipe, record, string } from 'valibot';
+import { check, custom, objectWithRest, optional, pipe, record, string } from 'valibot';
+import type { GenericSchema } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
-import type { TableDays } from '../../core/times/tableDay';
+import type { TableDay, TableDays } from '../../core/times/tableDay';
 import { defineRecord } from '../record';
 import { clockTime, entriesOf, isObject, text } from '../shapes';
 import type { Shape } from '../shapes';
@@ -17,8 +18,11 @@ export const mosques = defineRecord({
 
 const daysShape: Shape<TableDays> = entriesOf(
   pipe(string(), check(isCalendarDay)),
-  // By itself `record` would take a list too.
-  pipe(custom<object>(isObject), record(string(), clockTime)),
+  // By itself the schema would take a list too.
+  pipe(
+    custom<object>(isObject),
+    objectWithRest({ congregation: optional(record(string(), clockTime)) }, clockTime),
+  ) as GenericSchema<unknown, TableDay>,
 );
 
 const tables = new Map<string, StoredRecord<TableDays>>();

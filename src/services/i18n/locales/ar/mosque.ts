@@ -38,11 +38,13 @@ export const mosque: ReturnType<typeof english> = {
       const days = plural(count, { one: 'لليوم', two: 'لليومين', other: 'للأيام' });
       return `في جدول «${name}» مواقيت ناقصة ${days} ${numbers} من رمضان، وقد حُسبت بطريقة «${method}».`;
     },
+    offsetsReturn: 'وتعود التعديلات التي حلّ محلها.',
+    checkMatch: 'قد تبدأ مواقيت مسجدك بالابتعاد عن هذه. اكتب صف اليوم من جدوله لتبقى متطابقة.',
+    stillRight: 'ما زالت متطابقة',
   },
 
   tableImport: {
     paste: 'الجدول',
-    pasteHint: 'صف لكل يوم، مع تاريخه. لا تؤخذ أوقات الإقامة.',
     chooseFile: 'اختيار ملف',
     fileFailed: 'تعذّر فتح هذا الملف. انسخ نصه والصقه هنا.',
     check: 'فحص الجدول',
@@ -60,6 +62,21 @@ export const mosque: ReturnType<typeof english> = {
       }),
     dropsOffsets: 'تعود تعديلات هذه المواقيت في هذا المكان إلى 0، لتكون كما طُبعت.',
     merges: 'تُضاف هذه الأيام إلى الجدول المحفوظ، وتحلّ محل ما يوافقها في التاريخ.',
+    pasteHint: 'صف لكل يوم، مع تاريخه. انسخ عناوين الأعمدة أيضًا.',
+    columns: 'أعمدة جدولك، وما فُهم من كل منها. اضغط على عمود لتغييره.',
+    noHeading: 'بلا عنوان',
+    iftar: 'المغرب والإفطار',
+    congregation: (prayer) => `إقامة ${prayer}`,
+    otherSchool: 'لمذهب آخر',
+    leftOut: 'مستبعد',
+    noSehri: 'ليس في هذا الجدول وقت الإمساك ولا دخول الفجر، وسيُحسبان حسابًا.',
+    noIftar: 'ليس في هذا الجدول وقت الإفطار، وسيُحسب حسابًا.',
+    nothingLeft: 'كل الأوقات مستبعدة. اضغط على عمود لاعتماده.',
+    daysWithout: (name, days, first) =>
+      `وقت «${name}» ناقص في أيام عددها ${days}، أولها ${first}، وسيُحسب حسابًا.`,
+    timesLeftOut: (name, days, first) =>
+      `استُبعد وقت «${name}» لتعذّر قراءته أو لوقوعه في غير موضعه، في أيام عددها ${days}، أولها ${first}.`,
+    linesLeftOut: (lines, first) => `أسطر فيها أوقات ولم تُستعمل: ${lines}. ${first}`,
   },
 
   tableProblem: {
@@ -91,8 +108,22 @@ export const mosque: ReturnType<typeof english> = {
       `وقت «${name}» (${time}) يوم ${day} بعيد عن وقته في الأيام المجاورة. قارنه بالجدول المطبوع.`,
     asPrinted: 'هكذا هو في المطبوع',
     whichDate: 'تحتمل التواريخ أكثر من قراءة. ما تاريخ هذا الصف؟',
-    whichColumn: (time) => `ماذا يمثّل العمود الذي فيه ${time} في هذا الصف؟`,
-    leaveOut: 'شيء آخر: تجاهله',
+    newHeadings: 'تتغير عناوين الأعمدة عند هذا السطر. أضف الصفوف التي فوقه أولًا، ثم الباقي.',
+    tooWide: 'هذا السطر أطول من أن يكون ليوم واحد. اجعل لكل يوم سطرًا.',
+    shortFast: (minutes, day) =>
+      `في ${day} ينتهي السحور بعد آخر فجر في الطرق المدرجة بفارق ${minutes} د، فيكون الصوم أقصر مما تسمح به. تأكد أنه ليس وقت الإقامة.`,
+    firstDate: 'الجدول يرقّم أيامه ولا يذكر تواريخها. ما تاريخ هذا الصف؟',
+    whichColumn: 'يحتمل هذا العمود أكثر من قراءة. ماذا يمثّل؟',
+    otherRole: 'شيء آخر',
+    rightTime: 'الوقت الصحيح',
+    rightRow: (line) => `السطر ${line} بعد تصحيحه`,
+    correct: 'اعتماد تصحيحي',
+    unchanged: 'غيّره أولًا، أو استبعده.',
+    datesAreRight: 'التواريخ صحيحة',
+    leaveTimeOut: 'استبعاد هذا الوقت',
+    leaveRowOut: 'استبعاد هذا الصف',
+    leaveAllOut: (count) => `استبعاد كل المشكوك فيه (${count})`,
+    changeColumn: 'تغيير عموده أو استبعاده',
   },
 
   tableMatch: {
@@ -125,6 +156,9 @@ export const mosque: ReturnType<typeof english> = {
     legend: 'تحت كل وقت نظيره المعتمد لديك الآن.',
     compared: (name, time, other) => `${name} ${time}، والحالي ${other}`,
     use: 'اعتماد هذه المواقيت',
+    date: 'تاريخ الصف',
+    parts: (minutes, day) =>
+      `تنطبق طرق أخرى أيضًا، ويزيد فرقها عن هذه على ${minutes} د ابتداءً من ${day}، فاختير أطولها صومًا. صف من ذلك الوقت يحسم الأمر، وستطلبه منك صفحة اليوم.`,
   },
 
   shareMonth: {

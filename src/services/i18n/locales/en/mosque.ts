@@ -37,11 +37,14 @@ export const mosque = ({ meal, Meal }: MealWords) => ({
         one: `The timetable of ${name} lacks times for fast ${numbers}. They are calculated by ${method}.`,
         other: `The timetable of ${name} lacks times for fasts ${numbers}. They are calculated by ${method}.`,
       }),
+    offsetsReturn: 'The offsets that it replaced come back.',
+    checkMatch:
+      'Your mosque’s times may now part from these. Type today’s row of its sheet to keep them together.',
+    stillRight: 'They still agree',
   },
 
   tableImport: {
     paste: 'The table',
-    pasteHint: 'One row for each day, with its date. Congregation times are left out.',
     chooseFile: 'Choose a file',
     fileFailed: 'That file could not be opened. Copy its text and paste it here.',
     check: 'Check the table',
@@ -58,6 +61,31 @@ export const mosque = ({ meal, Meal }: MealWords) => ({
       }),
     dropsOffsets: 'This place’s offsets for these times go back to 0, so that they are as printed.',
     merges: 'These days are added to the saved table, in place of any with the same date.',
+    pasteHint: 'One row for each day, with its date. Copy the headings too.',
+    columns: 'Your sheet’s columns, and what each is taken for. Tap one to change it.',
+    noHeading: 'No heading',
+    iftar: 'Maghrib and iftar',
+    congregation: (prayer: string) => `${prayer} congregation`,
+    otherSchool: 'Another school’s',
+    leftOut: 'Left out',
+    noSehri: `This sheet gives no end of ${meal} and no start of Fajr. They will be calculated.`,
+    noIftar: 'This sheet gives no iftar. It will be calculated.',
+    nothingLeft: 'Every time is left out. Tap a column to use it.',
+    daysWithout: (name: string, days: number, first: string) =>
+      plural(days, {
+        one: `“${name}” is missing on ${first}, and will be calculated.`,
+        other: `“${name}” is missing on ${days} days, and will be calculated. The first is ${first}.`,
+      }),
+    timesLeftOut: (name: string, days: number, first: string) =>
+      plural(days, {
+        one: `“${name}” is left out on ${first}, as unreadable or out of place.`,
+        other: `“${name}” is left out on ${days} days, as unreadable or out of place. The first is ${first}.`,
+      }),
+    linesLeftOut: (lines: number, first: string) =>
+      plural(lines, {
+        one: `A line with a time is not used. ${first}`,
+        other: `${lines} lines with times are not used. ${first}`,
+      }),
   },
 
   tableProblem: {
@@ -95,8 +123,23 @@ export const mosque = ({ meal, Meal }: MealWords) => ({
       `“${name}” at ${time} on ${day} jumps from the days around it. Check it against the sheet.`,
     asPrinted: 'It is as printed',
     whichDate: 'The dates can be read in more than one way. Which day is this row?',
-    whichColumn: (time: string) => `What is the column that has ${time} in this row?`,
-    leaveOut: 'Something else: leave it out',
+    newHeadings:
+      'The headings change at this line. Add the rows above it first, and then the rest.',
+    tooWide: 'This line holds more than one day. Give each day a line of its own.',
+    shortFast: (minutes: number, day: string) =>
+      `On ${day}, ${meal} ends ${minutes} min after the latest dawn of any listed method, so the fast is shorter than they allow. Check that this is not the congregation’s time.`,
+    firstDate: 'The sheet numbers its days, and gives no dates. Which day is this row?',
+    whichColumn: 'This column can be read in more than one way. What is it?',
+    otherRole: 'Something else',
+    rightTime: 'The right time',
+    rightRow: (line: number) => `Line ${line}, corrected`,
+    correct: 'Use my correction',
+    unchanged: 'Change it first, or leave it out.',
+    datesAreRight: 'The dates are right',
+    leaveTimeOut: 'Leave this time out',
+    leaveRowOut: 'Leave this row out',
+    leaveAllOut: (count: number) => `Leave out all ${count} in doubt`,
+    changeColumn: 'Change or leave out its column',
   },
 
   tableMatch: {
@@ -123,6 +166,9 @@ export const mosque = ({ meal, Meal }: MealWords) => ({
     legend: 'Under each time is the one that you have now.',
     compared: (name: string, time: string, other: string) => `${name} ${time}, now ${other}`,
     use: 'Use these times',
+    date: 'The row’s date',
+    parts: (minutes: number, day: string) =>
+      `Other methods fit too. From ${day} they differ from this one by over ${minutes} min, so the one with the longest fast is taken. A row from then tells them apart, and Today will ask for it.`,
   },
 
   shareMonth: {

@@ -38,11 +38,14 @@ export const mosque: ReturnType<typeof english> = {
       `Tidak ada di jadwal ${name}, jadi dihitung dengan metode ${method}: ${list}.`,
     fastsCalculated: (_count, numbers, name, method) =>
       `Sebagian waktu untuk puasa ke-${numbers} tidak ada di jadwal ${name}, jadi dihitung dengan metode ${method}.`,
+    offsetsReturn: 'Koreksi menit yang digantikannya berlaku lagi.',
+    checkMatch:
+      'Waktu masjid Anda mungkin mulai berbeda dari ini. Ketik baris hari ini dari jadwalnya agar tetap sama.',
+    stillRight: 'Masih sama',
   },
 
   tableImport: {
     paste: 'Tabel',
-    pasteHint: 'Satu baris per hari, beserta tanggalnya. Waktu ikamah diabaikan.',
     chooseFile: 'Pilih file',
     fileFailed: 'File itu tidak bisa dibuka. Salin teksnya, lalu tempel di sini.',
     check: 'Periksa tabel',
@@ -59,6 +62,21 @@ export const mosque: ReturnType<typeof english> = {
     dropsOffsets:
       'Koreksi untuk waktu-waktu ini di lokasi ini kembali ke 0, agar sama dengan yang tercetak.',
     merges: 'Baris-baris ini ditambahkan ke tabel tersimpan, menggantikan yang tanggalnya sama.',
+    pasteHint: 'Satu baris per hari, beserta tanggalnya. Salin juga judul kolomnya.',
+    columns: 'Kolom di jadwal Anda, dan dibaca sebagai apa. Ketuk untuk mengubahnya.',
+    noHeading: 'Tanpa judul',
+    iftar: 'Magrib dan berbuka',
+    congregation: (prayer) => `Jemaah ${prayer}`,
+    otherSchool: 'Mazhab lain',
+    leftOut: 'Diabaikan',
+    noSehri: 'Jadwal ini tidak memuat batas sahur maupun awal Subuh. Keduanya akan dihisab.',
+    noIftar: 'Jadwal ini tidak memuat waktu berbuka. Waktunya akan dihisab.',
+    nothingLeft: 'Semua waktu diabaikan. Ketuk sebuah kolom untuk memakainya.',
+    daysWithout: (name, days, first) =>
+      `“${name}” tidak ada pada ${days} hari, dan akan dihisab. Yang pertama: ${first}.`,
+    timesLeftOut: (name, days, first) =>
+      `“${name}” diabaikan pada ${days} hari karena tidak terbaca atau janggal. Yang pertama: ${first}.`,
+    linesLeftOut: (lines, first) => `${lines} baris berisi waktu tidak dipakai. ${first}`,
   },
 
   tableProblem: {
@@ -92,8 +110,22 @@ export const mosque: ReturnType<typeof english> = {
       `“${name}” pukul ${time} pada ${day} berbeda jauh dari hari-hari di sekitarnya. Cocokkan dengan lembar jadwal.`,
     asPrinted: 'Memang tercetak begitu',
     whichDate: 'Tanggalnya bisa dibaca lebih dari satu cara. Baris ini untuk tanggal berapa?',
-    whichColumn: (time) => `Kolom apa yang berisi ${time} di baris ini?`,
-    leaveOut: 'Lainnya: abaikan',
+    newHeadings: 'Judul kolom berubah di baris ini. Tambahkan dulu baris di atasnya, lalu sisanya.',
+    tooWide: 'Baris ini terlalu panjang untuk satu hari. Tulis tiap hari di barisnya sendiri.',
+    shortFast: (minutes, day) =>
+      `Pada ${day}, sahur berakhir ${minutes} mnt setelah fajar paling akhir dari semua metode yang ada, sehingga puasanya lebih pendek. Pastikan ini bukan waktu jemaah.`,
+    firstDate: 'Jadwal ini hanya menomori harinya, tanpa tanggal. Baris ini untuk tanggal berapa?',
+    whichColumn: 'Kolom ini bisa dibaca lebih dari satu cara. Kolom apa ini?',
+    otherRole: 'Lainnya',
+    rightTime: 'Waktu yang benar',
+    rightRow: (line) => `Baris ${line} yang benar`,
+    correct: 'Pakai koreksi saya',
+    unchanged: 'Ubah dulu, atau abaikan.',
+    datesAreRight: 'Tanggalnya sudah benar',
+    leaveTimeOut: 'Abaikan waktu ini',
+    leaveRowOut: 'Abaikan baris ini',
+    leaveAllOut: (count) => `Abaikan semua ${count} yang meragukan`,
+    changeColumn: 'Ubah atau abaikan kolomnya',
   },
 
   tableMatch: {
@@ -121,6 +153,9 @@ export const mosque: ReturnType<typeof english> = {
     legend: 'Di bawah tiap waktu tertera yang Anda pakai sekarang.',
     compared: (name, time, other) => `${name} ${time}, yang dipakai sekarang ${other}`,
     use: 'Pakai jadwal ini',
+    date: 'Tanggal baris',
+    parts: (minutes, day) =>
+      `Metode lain juga cocok. Mulai ${day} selisihnya lebih dari ${minutes} mnt, jadi dipilih yang puasanya paling panjang. Satu baris dari masa itu akan memastikannya, dan halaman Hari Ini akan memintanya.`,
   },
 
   shareMonth: {

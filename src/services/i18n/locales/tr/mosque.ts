@@ -39,11 +39,14 @@ export const mosque: ReturnType<typeof english> = {
       count === 1
         ? `${name} takviminde ${numbers}. orucun vakitleri eksik. Eksikler ${method} yöntemiyle hesaplandı.`
         : `${name} takviminde şu oruç günlerinin vakitleri eksik: ${numbers}. Eksikler ${method} yöntemiyle hesaplandı.`,
+    offsetsReturn: 'Yerini aldığı dakika ayarları geri gelir.',
+    checkMatch:
+      'Caminizin vakitleri artık bunlardan ayrılabilir. Uyumlu kalmaları için takvimindeki bugünün satırını yazın.',
+    stillRight: 'Hâlâ uyuyor',
   },
 
   tableImport: {
     paste: 'Tablo',
-    pasteHint: 'Her gün için, tarihiyle birlikte bir satır. Cemaat saatleri alınmaz.',
     chooseFile: 'Dosya seç',
     fileFailed: 'Bu dosya açılamadı. Metnini kopyalayıp buraya yapıştırın.',
     check: 'Tabloyu kontrol et',
@@ -59,6 +62,21 @@ export const mosque: ReturnType<typeof english> = {
         : `Satırlar arasında ${days} gün eksik; vakitleri hesaplanacak. İlki: ${first}.`,
     dropsOffsets: 'Bu vakitler basıldığı gibi kalsın diye, bu konumdaki düzeltmeleri sıfırlanır.',
     merges: 'Bu günler kayıtlı tabloya eklenir ve aynı tarihli olanların yerini alır.',
+    pasteHint: 'Her gün için, tarihiyle birlikte bir satır. Sütun başlıklarını da kopyalayın.',
+    columns: 'Takviminizin sütunları ve her birinin ne olarak okunduğu. Değiştirmek için dokunun.',
+    noHeading: 'Başlıksız',
+    iftar: 'Akşam ve iftar',
+    congregation: (prayer) => `${prayer} cemaati`,
+    otherSchool: 'Başka mezhebin',
+    leftOut: 'Kullanılmaz',
+    noSehri: 'Bu takvimde sahurun bitişi de imsak vakti de yok. İkisi de hesaplanacak.',
+    noIftar: 'Bu takvimde iftar vakti yok. Hesaplanacak.',
+    nothingLeft: 'Hiçbir vakit kullanılmıyor. Kullanmak için bir sütuna dokunun.',
+    daysWithout: (name, days, first) =>
+      `“${name}” ${days} günde eksik ve hesaplanacak. İlki: ${first}.`,
+    timesLeftOut: (name, days, first) =>
+      `“${name}” okunamadığı ya da yerine uymadığı için ${days} günde alınmadı. İlki: ${first}.`,
+    linesLeftOut: (lines, first) => `Saat içeren ${lines} satır kullanılmadı. ${first}`,
   },
 
   tableProblem: {
@@ -92,8 +110,23 @@ export const mosque: ReturnType<typeof english> = {
       `${day} günü “${name}” (${time}) önceki ve sonraki günlerden çok farklı. Takvimle karşılaştırın.`,
     asPrinted: 'Takvimde böyle yazıyor',
     whichDate: 'Tarihler birden çok şekilde okunabilir. Bu satır hangi güne ait?',
-    whichColumn: (time) => `Bu satırda ${time} yazan sütun hangi vakit?`,
-    leaveOut: 'Başka bir şey: atla',
+    newHeadings:
+      'Sütun başlıkları bu satırda değişiyor. Önce üstündeki satırları, sonra kalanını ekleyin.',
+    tooWide: 'Bu satır bir gün için çok uzun. Her günü ayrı bir satıra yazın.',
+    shortFast: (minutes, day) =>
+      `${day} günü sahur, listedeki yöntemlerin en geç imsakinden ${minutes} dk sonra bitiyor; oruç hepsinden kısa oluyor. Bunun cemaat saati olmadığını kontrol edin.`,
+    firstDate: 'Takvimde günler numaralı, ama tarih yok. Bu satır hangi güne ait?',
+    whichColumn: 'Bu sütun birden çok şekilde okunabilir. Hangi vakit?',
+    otherRole: 'Başka bir şey',
+    rightTime: 'Doğru saat',
+    rightRow: (line) => `${line}. satırın doğrusu`,
+    correct: 'Düzeltmemi kullan',
+    unchanged: 'Önce değiştirin ya da atlayın.',
+    datesAreRight: 'Tarihler doğru',
+    leaveTimeOut: 'Bu vakti atla',
+    leaveRowOut: 'Bu satırı atla',
+    leaveAllOut: (count) => `Şüpheli olanların hepsini (${count}) atla`,
+    changeColumn: 'Sütununu değiştir ya da atla',
   },
 
   tableMatch: {
@@ -124,6 +157,9 @@ export const mosque: ReturnType<typeof english> = {
     legend: 'Her vaktin altında şu an kullandığınız vakit yazar.',
     compared: (name, time, other) => `${name} ${time}, şu an kullanılan ${other}`,
     use: 'Bu vakitleri kullan',
+    date: 'Satırın tarihi',
+    parts: (minutes, day) =>
+      `Başka yöntemler de uyuyor. ${day} gününden itibaren fark ${minutes} dakikayı aşıyor; bu yüzden orucu en uzun olan seçildi. O günlerden bir satır bunu netleştirir; Bugün sayfası onu isteyecek.`,
   },
 
   shareMonth: {

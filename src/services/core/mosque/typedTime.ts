@@ -1,0 +1,24 @@
+// A time as it is typed into a field.
+import { plainDigits } from '../basics/plainDigits';
+
+/** A keypad may have no colon, so `510` and `5,10` are times too. */
+const TYPED = /^([01]?\d|2[0-3])\s*[:.,h٫]?\s*([0-5]\d)\s*(?:([ap])\.?m\.?)?$/i;
+
+export const isBlank = (typed = ''): boolean => typed.trim() === '';
+
+/** `isLiteral`: the half of the day was typed. */
+export function typedTime(typed = ''): { minutes: number; isLiteral: boolean } | undefined {
+  const [, hour, minute, half] = TYPED.exec(plainDigits(typed).trim()) ?? [];
+  if (!hour) return undefined;
+  const isAfternoon = Number(hour) > 12 || half?.toLowerCase() === 'p';
+  const hours = half || isAfternoon ? (Number(hour) % 12) + (isAfternoon ? 12 : 0) : Number(hour);
+  return { minutes: hours * 60 + Number(minute), isLiteral: Boolean(half) || isAfternoon };
+}
+
+/** Minutes since midnight as the user would type them. The sun tells the half of the day. */
+export function asTyped(minutes: number, clock24: boolean): string {
+  const inDay = ((Math.floor(minutes) % 1440) + 1440) % 1440;
+  const hour = Math.floor(inDay / 60);
+  const minute = `${inDay % 60}`.padStart(2, '0');
+  return `${clock24 ? `${hour}`.padStart(2, '0') : hour % 12 || 12}:${minute}`;
+}
