@@ -3,7 +3,6 @@ import { loadHadithIndex } from '../services/library/hadith/hadith';
 import type { HadithIndex } from '../services/library/hadith/hadith';
 import { loadNames } from '../services/library/names/names';
 import type { Names } from '../services/library/names/names';
-import { withBookmarks } from '../services/library/withBookmarks';
 import { useStrings } from './language';
 import { useLoaded } from './useLoaded';
 import type { Loaded } from './useLoaded';
@@ -15,5 +14,5 @@ export function useHadithIndex(): Loaded<HadithIndex | undefined> {
 
 export function useNames(): Loaded<Names> {
   const t = useStrings();
-  return useLoaded(useCallback(() => withBookmarks(loadNames(t)), [t]));
+  return useLoaded(useCallback(() => loadNames(t), [t]));
 }

@@ -1,4 +1,4 @@
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { storageHealth } from '../services/storage/health';
 import type { StorageHealth } from '../services/storage/health';
@@ -12,11 +12,9 @@ import type { PlaceAlmanac } from '../services/times/almanac';
 import { useLoaded } from './useLoaded';
 import type { Loaded } from './useLoaded';
 
-/** Suspends until the record has loaded. `select` must not build a new object. */
+/** For a record that is loaded before its page is shown. `select` must not build a new object. */
 export function useSelected<T, Part>(record: StoredRecord<T>, select: (value: T) => Part): Part {
-  // React suspends even on a settled promise, unless it carries this mark.
-  const mark = record.isLoaded() && { status: 'fulfilled' as const, value: undefined };
-  use(Object.assign(record.load(), mark));
+  if (!record.isLoaded()) throw new Error(`${record.key} is read before it has loaded`);
   return useSyncExternalStore(record.subscribe, () => select(record.get()));
 }
 

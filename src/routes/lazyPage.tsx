@@ -1,37 +1,39 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { Suspense, lazy, useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import type { ComponentType, ReactElement } from 'react';
+import { Screen } from '../components/connected/Screen';
 import { ErrorBoundary } from '../components/plain/ErrorBoundary';
+import { Unloaded } from '../components/plain/Unloaded';
+import { useStrings } from '../contexts/language';
+import { useLoaded } from '../contexts/useLoaded';
+import { loadRecords } from '../services/storage/allRecords';
+import { TABS } from './pages';
 
-/** A screen whose code is loaded when it is first needed. */
-export function lazyPage(name: string, load: () => Promise<object>): ComponentType {
-  // React.lazy remembers a failure, so the next visit needs a new one.
-  const attempt = (): ComponentType =>
-    lazy(() =>
-      load().then(
-        (module) => ({ default: Reflect.get(module, `${name}Page`) as ComponentType }),
-        (error: unknown) => {
-          latest = attempt();
-          throw error;
-        },
-      ),
-    );
-  let latest = attempt();
+/** A screen that is shown once its code and the user's records have loaded. */
+export function lazyPage(name: string, loadCode: () => Promise<object>): ComponentType {
+  const isTab = name in TABS;
+  const load = async (): Promise<ComponentType> => {
+    const [module] = await Promise.all([loadCode(), loadRecords()]);
+    return Reflect.get(module, `${name}Page`) as ComponentType;
+  };
 
   return function LazyPage(): ReactElement {
+    const t = useStrings();
     const navigation = useNavigation();
     const { params } = useRoute();
-    const [Page, setPage] = useState(() => latest);
-    // A tab stays mounted, so it takes the new attempt itself.
-    const leave = (): void => {
-      setPage(() => latest);
-      navigation.goBack();
-    };
-    // React holds a fallback for 300 ms once it has shown it. A deferred render never shows it.
-    const isMounted = useDeferredValue(true, false);
+    const loaded = useLoaded(load);
+    // The tap is answered first, and the page follows.
+    const Page = useDeferredValue(loaded).value;
+    if (loaded.state === 'failed') {
+      return (
+        <Screen title={isTab ? undefined : t.appName} inTab={isTab}>
+          <Unloaded loaded={loaded} />
+        </Screen>
+      );
+    }
     return (
-      <ErrorBoundary onBack={leave}>
-        <Suspense>{isMounted && <Page {...params} />}</Suspense>
+      <ErrorBoundary onBack={() => navigation.goBack()}>
+        {Page ? <Page {...params} /> : <Unloaded loaded={loaded} />}
       </ErrorBoundary>
     );
   };

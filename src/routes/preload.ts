@@ -1,13 +1,18 @@
 import { useEffect } from 'react';
+import { loadRecords } from '../services/storage/allRecords';
 import { PAGES, TABS } from './pages';
 
 /** Time for the first screen to be drawn. */
 const DELAY = 100;
 
-/** Loads the pages' code ahead, so that they open quickly, and in a browser with no network. */
+/** Loads the pages' code and the records ahead, so that they open quickly, and in a browser with no network. */
 export function usePreloadedPages(): void {
   useEffect(() => {
-    const loaders = [...Object.values(TABS).map(({ load }) => load), ...Object.values(PAGES)];
+    const loaders = [
+      loadRecords,
+      ...Object.values(TABS).map(({ load }) => load),
+      ...Object.values(PAGES),
+    ];
     // A failure shows when the page is opened and tries again.
     const timers = loaders.map((load) => setTimeout(() => load().catch(() => undefined), DELAY));
     return () => timers.forEach(clearTimeout);

@@ -17,15 +17,8 @@ import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { present } from '../../services/i18n/present';
 import { duasIn, loadDuaBook, sourceOf } from '../../services/library/duas/duas';
-import type { Dua, DuaBook } from '../../services/library/duas/files';
+import type { Dua } from '../../services/library/duas/files';
 import { chooseDua } from '../../services/library/tasbeeh/counting';
-import { withBookmarks } from '../../services/library/withBookmarks';
-import { tallies } from '../../services/storage/records/tasbeeh';
-
-async function load(): Promise<DuaBook> {
-  const [book] = await Promise.all([withBookmarks(loadDuaBook()), tallies.load()]);
-  return book;
-}
 
 function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
   const t = useStrings();
@@ -84,7 +77,7 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
 
 export function DuaDetailPage({ id }: { id: string }): ReactElement {
   const t = useStrings();
-  const book = useLoaded(load);
+  const book = useLoaded(loadDuaBook);
   if (!book.value) {
     return (
       <Screen title={t.duas.title}>

@@ -4,10 +4,9 @@ import { HadithScreen } from '../../components/connected/HadithScreen';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { loadHadith } from '../../services/library/hadith/hadith';
-import { withBookmarks } from '../../services/library/withBookmarks';
 
 export function HadithDetailPage({ id }: { id: string }): ReactElement {
   const t = useStrings();
-  const loaded = useLoaded(useCallback(() => withBookmarks(loadHadith(Number(id))), [id]));
+  const loaded = useLoaded(useCallback(() => loadHadith(Number(id)), [id]));
   return <HadithScreen key={id} title={t.hadith.title} loaded={loaded} />;
 }

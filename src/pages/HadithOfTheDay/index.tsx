@@ -8,11 +8,10 @@ import { useLoaded } from '../../contexts/useLoaded';
 import { isCalendarDay } from '../../services/core/basics/calendarDay';
 import { formatFullDate } from '../../services/i18n/format';
 import { loadHadithOfTheDay } from '../../services/library/hadith/hadith';
-import { withBookmarks } from '../../services/library/withBookmarks';
 
 function OnDate({ date }: { date: string }): ReactElement {
   const t = useStrings();
-  const loaded = useLoaded(useCallback(() => withBookmarks(loadHadithOfTheDay(date)), [date]));
+  const loaded = useLoaded(useCallback(() => loadHadithOfTheDay(date), [date]));
   return (
     <HadithScreen title={t.hadith.ofTheDay} loaded={loaded}>
       <Note testID="hadith-day">{formatFullDate(date)}</Note>

@@ -1,7 +1,6 @@
 import { sources } from '../../../content';
+import { cached } from './cached';
 import type { ContentFile } from './files';
-
-const loads = new Map<string, Promise<unknown>>();
 
 async function read<Value>(file: ContentFile<Value>): Promise<Value | undefined> {
   const [source = ''] = file.name.split('/');
@@ -10,15 +9,11 @@ async function read<Value>(file: ContentFile<Value>): Promise<Value | undefined>
   return bundled && file.read(bundled.default);
 }
 
+const readOnce = cached(read<unknown>, ({ name }) => name);
+
 /** Reads a file on first use and keeps it. The result is undefined if this build lacks the file. */
 export function loadContent<Value>(file: ContentFile<Value>): Promise<Value | undefined> {
-  let load = loads.get(file.name);
-  if (!load) {
-    load = read(file);
-    loads.set(file.name, load);
-    load.catch(() => loads.delete(file.name));
-  }
-  return load as Promise<Value | undefined>;
+  return readOnce(file) as Promise<Value | undefined>;
 }
 
 /** For a file that is made from packages, which every build therefore holds. */

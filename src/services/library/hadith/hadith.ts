@@ -1,4 +1,5 @@
 // Each load gives undefined in a build without the hadith.
+import { cached } from '../../content/cached';
 import { loadContent } from '../../content/loadContent';
 import type { CalendarDay } from '../../core/basics/calendarDay';
 import { plainDigits } from '../../core/basics/plainDigits';
@@ -36,13 +37,9 @@ export async function loadHadithOfTheDay(date: CalendarDay): Promise<Hadith | un
   return id === undefined ? undefined : loadHadith(id);
 }
 
-const linesByScript = new Map<Script, string[]>();
-
-async function linesOf(script: Script): Promise<string[]> {
-  const lines = linesByScript.get(script) ?? (await loadContent(keysFile(script)))?.split('\n');
-  if (lines) linesByScript.set(script, lines);
-  return lines ?? [];
-}
+const linesOf = cached(
+  async (script: Script) => (await loadContent(keysFile(script)))?.split('\n') ?? [],
+);
 
 /** By words in Arabic or English, or by HadeethEnc's number. */
 export async function searchHadith(typed: string): Promise<number[]> {

@@ -1,3 +1,4 @@
+import { cached } from '../../content/cached';
 import { requireContent } from '../../content/loadContent';
 import { searchWords } from '../../core/basics/searchKey';
 import type { Translation } from '../../core/quran/quranOutline';
@@ -30,16 +31,7 @@ async function makeKeys(edition: Searched): Promise<string[]> {
   return keys;
 }
 
-const prepared = new Map<Searched, Promise<string[]>>();
-
-function keysOf(edition: Searched): Promise<string[]> {
-  let keys = prepared.get(edition);
-  if (!keys) {
-    prepared.set(edition, (keys = makeKeys(edition)));
-    keys.catch(() => prepared.delete(edition));
-  }
-  return keys;
-}
+const keysOf = cached(makeKeys);
 
 /** Makes the first search as quick as the rest. */
 export async function prepareSearch(translation: Translation): Promise<void> {

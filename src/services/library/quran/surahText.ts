@@ -1,5 +1,4 @@
 import type { Translation } from '../../core/quran/quranOutline';
-import { bookmarks } from '../../storage/records/bookmarks';
 import { loadFont } from '../fonts';
 import { FIRST_AYAH } from './position';
 import { loadAyah, loadSurah } from './text';
@@ -25,7 +24,6 @@ export async function loadSurahText(
       ? undefined
       : loadSurah(language, surah).then((ayat) => ({ language, ayat })),
     loadFont('quran'),
-    bookmarks.load(),
   ]);
   return { basmala, arabic, transliterated, translated };
 }

@@ -3,7 +3,6 @@ import { requireContent } from '../../content/loadContent';
 import { PRESETS, PRESET_TARGETS, ROUND } from '../../core/devotions/tasbeehPresets';
 import type { Preset } from '../../core/devotions/tasbeehPresets';
 import type { Strings } from '../../i18n/catalogue';
-import { dhikrs, tallies, tasbeeh } from '../../storage/records/tasbeeh';
 import type { OwnDhikr } from '../../storage/records/tasbeeh';
 import { loadDuaBook } from '../duas/duas';
 import type { Dua } from '../duas/files';
@@ -21,15 +20,8 @@ export type Counter = { id: string; name: string; steps: [Step, ...Step[]] };
 
 export type TasbeehTexts = { arabic: Partial<Record<Preset, string>>; duas: Dua[] };
 
-/** With the records too, so that the pages have nothing more to wait for. */
 export async function openTasbeeh(): Promise<TasbeehTexts> {
-  const [arabic, { duas }] = await Promise.all([
-    requireContent(PRESET_ARABIC),
-    loadDuaBook(),
-    tallies.load(),
-    dhikrs.load(),
-    tasbeeh.load(),
-  ]);
+  const [arabic, { duas }] = await Promise.all([requireContent(PRESET_ARABIC), loadDuaBook()]);
   return { arabic, duas };
 }
 
