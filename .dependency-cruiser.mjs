@@ -5,8 +5,8 @@ import { readdirSync } from 'node:fs';
 const FLOORS = ['routes', 'pages', 'components', 'contexts', 'services'];
 // prettier-ignore
 const SERVICES = [
-  'lifecycle', 'alarms', 'startup', 'library', 'qibla', 'calendar', 'fasts', 'mosque', 'places',
-  'times', 'forms', 'navigation', 'storage', 'device', 'i18n', 'content', 'core',
+  'lifecycle', 'backup', 'alarms', 'startup', 'library', 'qibla', 'calendar', 'fasts', 'mosque',
+  'places', 'times', 'forms', 'navigation', 'storage', 'device', 'i18n', 'content', 'core',
 ];
 // prettier-ignore
 const CORE = [

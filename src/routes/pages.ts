@@ -27,6 +27,7 @@ export const PAGES = definePages({
   Timetable: () => import('../pages/Timetable'),
   Settings: () => import('../pages/Settings'),
   Language: () => import('../pages/Language'),
+  Backup: () => import('../pages/Backup'),
   Credits: () => import('../pages/Credits'),
   Method: () => import('../pages/Method'),
   EditPlace: () => import('../pages/EditPlace'),

@@ -58,18 +58,27 @@ export function WelcomeStep(): ReactElement {
       <Text variant="caption" color="muted" centered>
         {t.onboarding.gpsNote}
       </Text>
-      <Button
-        kind="plain"
-        label={t.onboarding.skip}
-        onPress={finishOnboarding}
-        testID="onboarding-skip"
-      />
+      <View style={styles.otherWays}>
+        <Button
+          kind="plain"
+          label={t.onboarding.skip}
+          onPress={finishOnboarding}
+          testID="onboarding-skip"
+        />
+        <Button
+          kind="plain"
+          label={t.backup.restore}
+          onPress={() => navigation.navigate('Backup')}
+          testID="open-backup"
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   language: { alignItems: 'flex-end', marginBottom: -space.md },
+  otherWays: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   hero: { flexGrow: 1, paddingBottom: space.md },
   name: { marginTop: 2 * space.xl, marginBottom: space.sm, maxWidth: 240 },
 });

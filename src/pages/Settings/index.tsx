@@ -45,6 +45,13 @@ export function SettingsPage(): ReactElement {
       <RecitationService />
       <Card>
         <Row
+          icon="archive-outline"
+          title={t.backup.title}
+          detail={t.backup.detail}
+          onPress={() => navigation.navigate('Backup')}
+          testID="open-backup"
+        />
+        <Row
           icon="information-circle-outline"
           title={t.settings.credits}
           detail={t.settings.version(version, ZONE_DATA_VERSION)}

@@ -49,15 +49,18 @@ export function unwrap(text: string): { format: number; data: unknown } | undefi
   }
 }
 
+export function initialOf<T>({ shape, onFirstUse }: Declaration<T>): T {
+  return onFirstUse?.(shape.initial()) ?? shape.initial();
+}
+
 /** Rejects only if the device cannot be read. */
 export async function decode<T>(
-  { shape, version, migrations = [], onFirstUse }: Declaration<T>,
+  declaration: Declaration<T>,
   text: string | null,
   readText: ReadText,
 ): Promise<Decoded<T>> {
-  if (text === null) {
-    return { value: onFirstUse?.(shape.initial()) ?? shape.initial(), condition: 'sound' };
-  }
+  if (text === null) return { value: initialOf(declaration), condition: 'sound' };
+  const { shape, version, migrations = [] } = declaration;
   const stored = unwrap(text);
   if (!stored) return { value: shape.initial(), condition: 'damaged' };
   if (stored.format > version) return { value: shape.initial(), condition: 'newer' };

@@ -2,10 +2,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { oneAtATime } from '../core/basics/oneAtATime';
 import { keyValueStore } from '../device/storage/keyValueStore';
+import { askForLastingStorage } from '../device/storage/lastingStorage';
 import { otherTabs } from '../device/storage/otherTabs';
 import { decode, encode } from './codec';
 import type { Condition, Declaration } from './codec';
-import { reportUnread, storageHealth } from './health';
+import { forgetUnread, reportUnread, storageHealth } from './health';
 import { dropOldCopies, keptAsideKey } from './keptAside';
 import { newId } from './newId';
 import type { StoredRecord } from './storedRecord';
@@ -32,19 +33,22 @@ function inTurn<T>(task: () => Promise<T>): Promise<T> {
   return (lastTask = lastTask.then(task, task)) as Promise<T>;
 }
 
+async function take(slot: Slot<unknown>, text: string | null): Promise<void> {
+  const { value, condition } = await decode(slot.declaration, text, (key) =>
+    keyValueStore.getItem(key),
+  );
+  slot.seen = { text, condition };
+  if (condition === 'damaged' || condition === 'newer') reportUnread(condition, slot.record);
+  const changed = slot.changes.reduce((sofar, change) => change(sofar), value);
+  slot.store.setState(changed, true);
+}
+
 async function read(slots: Slot<unknown>[]): Promise<void> {
   if (slots.length === 0) return;
   const texts = await keyValueStore.getMany(slots.map(({ record }) => record.key));
   for (const slot of slots) {
     const text = texts[slot.record.key] ?? null;
-    if (slot.seen?.text === text) continue;
-    const { value, condition } = await decode(slot.declaration, text, (key) =>
-      keyValueStore.getItem(key),
-    );
-    slot.seen = { text, condition };
-    if (condition === 'damaged' || condition === 'newer') reportUnread(condition, slot.record);
-    const changed = slot.changes.reduce((sofar, change) => change(sofar), value);
-    slot.store.setState(changed, true);
+    if (slot.seen?.text !== text) await take(slot, text);
   }
 }
 
@@ -99,6 +103,7 @@ async function write(): Promise<void> {
     slot.sent = undefined;
   }
   otherTabs.announceWrite();
+  void askForLastingStorage();
   if (writes.some(({ damagedText }) => damagedText !== null)) await dropOldCopies();
 }
 
@@ -115,6 +120,20 @@ export function queueChange<T>(slot: Slot<T>, change: (value: T) => T): void {
   slot.changes.push(change);
   slot.store.setState(change, true);
   void saveRecords();
+}
+
+/** Puts these texts in place as one atomic batch. Rejects, with nothing changed, if that fails. */
+export function replaceTexts(texts: Record<string, string>): Promise<void> {
+  return inTurn(async () => {
+    await otherTabs.keepOut(() => keyValueStore.setMany(texts));
+    otherTabs.announceWrite();
+    const replaced = [...inUse].filter(({ record }) => record.key in texts);
+    for (const slot of replaced) {
+      slot.changes.length = 0;
+      forgetUnread(slot.record);
+      await take(slot, texts[slot.record.key] ?? null);
+    }
+  });
 }
 
 /** Returns how to stop. A read that fails here is made up for before the next write. */

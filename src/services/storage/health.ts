@@ -21,6 +21,14 @@ export function reportUnread(cause: 'damaged' | 'newer', record: StoredRecord<un
   storageHealth.setState((health) => ({ [cause]: [...new Set([...health[cause], record])] }));
 }
 
+export function forgetUnread(record: StoredRecord<unknown>): void {
+  const isOther = (other: StoredRecord<unknown>): boolean => other !== record;
+  storageHealth.setState(({ damaged, newer }) => ({
+    damaged: damaged.filter(isOther),
+    newer: newer.filter(isOther),
+  }));
+}
+
 /** Whether defaults may be standing in for what the user chose. */
 export function isInDoubt(record: StoredRecord<unknown>): boolean {
   const { damaged, newer } = storageHealth.getState();

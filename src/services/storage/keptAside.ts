@@ -8,6 +8,10 @@ export function keptAsideKey(key: string): string {
   return `damaged:${key}:${Date.now()}`;
 }
 
+export function isKeptAside(key: string): boolean {
+  return COPY.test(key);
+}
+
 function oldCopies(keys: string[]): string[] {
   const copies = keys
     .map((key) => COPY.exec(key))

@@ -1,9 +1,9 @@
 import type { PickedFile } from './shareTypes';
 
-export function pickFile(): Promise<PickedFile> {
+export function pickFile(accept = '.csv,.tsv,.txt,text/*'): Promise<PickedFile> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: '.csv,.tsv,.txt,text/*',
+    accept,
   });
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () => {

@@ -1,6 +1,8 @@
 import type { settings as english } from '../en/settings';
+import { backup } from './backup';
 
 export const settings: typeof english = {
+  ...backup,
   language: {
     title: 'اللغة',
     failed: 'تعذّر تحميل هذه اللغة. تحقق من اتصالك، ثم أعد تحميل التطبيق.',

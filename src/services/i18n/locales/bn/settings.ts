@@ -1,6 +1,8 @@
 import type { settings as english } from '../en/settings';
+import { backup } from './backup';
 
 export const settings: typeof english = {
+  ...backup,
   language: {
     title: 'ভাষা',
     failed: 'ভাষাটি লোড করা যায়নি। ইন্টারনেট সংযোগ দেখে অ্যাপটি আবার লোড করুন।',

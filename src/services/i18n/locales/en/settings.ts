@@ -1,4 +1,7 @@
+import { backup } from './backup';
+
 export const settings = {
+  ...backup,
   language: {
     title: 'Language',
     failed: 'That language could not be loaded. Check your connection, then reload the app.',

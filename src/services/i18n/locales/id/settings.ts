@@ -1,6 +1,8 @@
 import type { settings as english } from '../en/settings';
+import { backup } from './backup';
 
 export const settings: typeof english = {
+  ...backup,
   language: {
     title: 'Bahasa',
     failed: 'Bahasa itu tidak bisa dimuat. Periksa koneksi, lalu muat ulang aplikasi.',

@@ -1,6 +1,8 @@
 import type { settings as english } from '../en/settings';
+import { backup } from './backup';
 
 export const settings: typeof english = {
+  ...backup,
   language: {
     title: 'Dil',
     failed: 'Bu dil yüklenemedi. Bağlantınızı kontrol edip uygulamayı yeniden açın.',

@@ -1,6 +1,8 @@
 import type { settings as english } from '../en/settings';
+import { backup } from './backup';
 
 export const settings: typeof english = {
+  ...backup,
   language: {
     title: 'زبان',
     failed: 'یہ زبان لوڈ نہیں ہو سکی۔ انٹرنیٹ دیکھ لیں، پھر ایپ دوبارہ کھولیں۔',

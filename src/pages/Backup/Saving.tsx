@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { ShareBanner } from '../../components/plain/ShareBanner';
+import { Text } from '../../components/plain/Text';
+import { useToday } from '../../contexts/dates';
+import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
+import { saveBackup } from '../../services/backup/saveBackup';
+import type { FileOutcome } from '../../services/device/sharing/shareTypes';
+import { askForLastingStorage } from '../../services/device/storage/lastingStorage';
+
+export function Saving(): ReactElement {
+  const t = useStrings();
+  const today = useToday();
+  const mayBeCleared = useLoaded(askForLastingStorage).value === false;
+  const [outcome, setOutcome] = useState<FileOutcome | 'busy'>();
+  const save = async (): Promise<void> => {
+    setOutcome('busy');
+    setOutcome(await saveBackup(today));
+  };
+  return (
+    <Card padded>
+      <Text>{t.backup.saveIntro}</Text>
+      <Text variant="caption" color="muted" testID="backup-privacy">
+        {t.backup.privacy}
+      </Text>
+      <Button
+        icon="download-outline"
+        label={t.backup.save}
+        busy={outcome === 'busy'}
+        onPress={save}
+        testID="backup-save"
+      />
+      {outcome !== 'busy' && <ShareBanner outcome={outcome} words={t.backup} />}
+      {mayBeCleared && (
+        <Text variant="caption" color="muted" testID="backup-evictable">
+          {t.backup.mayBeCleared}
+        </Text>
+      )}
+    </Card>
+  );
+}

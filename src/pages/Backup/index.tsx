@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
+import { Screen } from '../../components/connected/Screen';
+import { Banner } from '../../components/plain/Banner';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Text } from '../../components/plain/Text';
+import { useStrings } from '../../contexts/language';
+import { useField, useSetting } from '../../contexts/records';
+import { problemText } from '../../services/backup/backupText';
+import { chooseBackup } from '../../services/backup/chooseBackup';
+import type { Backup, BackupProblem } from '../../services/backup/chooseBackup';
+import { restore, undoRestore } from '../../services/backup/restore';
+import { linkTo, openLink } from '../../services/navigation/links';
+import { lastRestore } from '../../services/storage/records/lastRestore';
+import { Preview } from './Preview';
+import { Restored } from './Restored';
+import { Saving } from './Saving';
+
+type Step = Backup | BackupProblem | 'busy' | undefined;
+
+export function BackupPage(): ReactElement {
+  const t = useStrings();
+  const isSetUp = useSetting('onboarded');
+  const restoredFrom = useField(lastRestore, 'savedAt');
+  const [step, setStep] = useState<Step>();
+  const result = step === 'busy' ? undefined : step;
+
+  const choose = async (): Promise<void> => {
+    setStep('busy');
+    setStep(await chooseBackup());
+  };
+  const write = (change: () => Promise<void>): void => {
+    setStep('busy');
+    change().then(
+      () => setStep(undefined),
+      () => setStep({ cause: 'noRoom' }),
+    );
+  };
+
+  const problem = result && 'cause' in result && (
+    <Banner title={t.backup.unchanged} message={problemText(result)} testID="backup-problem" />
+  );
+  const done = restoredFrom !== undefined && (
+    <Button label={t.done} onPress={() => openLink(linkTo('Today'))} testID="backup-done" />
+  );
+  return (
+    <Screen title={t.backup.title} footer={problem || done}>
+      {restoredFrom !== undefined && (
+        <>
+          <Restored savedAt={restoredFrom} onUndo={() => write(undoRestore)} />
+          <ObstacleBanners />
+        </>
+      )}
+      {isSetUp && <Saving />}
+      <Card padded>
+        <Text>{t.backup.restoreIntro}</Text>
+        <Button
+          kind={isSetUp ? 'secondary' : 'primary'}
+          icon="folder-open-outline"
+          label={t.backup.restore}
+          busy={step === 'busy'}
+          onPress={choose}
+          testID="backup-restore"
+        />
+      </Card>
+      {result && 'values' in result && (
+        <Preview
+          backup={result}
+          onConfirm={() => write(() => restore(result))}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
