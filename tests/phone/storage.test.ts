@@ -47,6 +47,15 @@ function everyRecord(keys) {
   );
 }
 
+test('allRecords.ts defines every record of the folder', () => {
+  const phone = newPhone();
+  phone.hasScreens = false;
+  phone.startProcess();
+  require('../../src/services/storage/allRecords');
+  const known = [...require('../../src/services/storage/record').declared.keys()];
+  expect(known.sort()).toEqual([...everyRecord([]).keys()].sort());
+});
+
 // This one is what release 0.2.0 stores, and must not be edited either.
 test('format 2 opens whole', async () => {
   newPhone({ stored: FORMAT_2 }).startProcess();

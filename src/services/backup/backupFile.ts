@@ -1,5 +1,6 @@
 // The backup file, which is a released format: see docs/backup.md.
 import {
+  custom,
   is,
   isoTimestamp,
   literal,
@@ -9,9 +10,9 @@ import {
   pipe,
   record,
   string,
-  unknown,
 } from 'valibot';
 import { version } from '../../../package.json';
+import { isObject } from '../storage/shapes';
 import type { Texts } from '../storage/wholeStore';
 
 export const MAX_BACKUP_MB = 40;
@@ -31,7 +32,7 @@ const header = object({
 const body = object({
   format: literal(FORMAT),
   savedAt: pipe(string(), isoTimestamp()),
-  records: record(string(), unknown()),
+  records: custom<Record<string, unknown>>(isObject),
   unread: record(string(), string()),
 });
 
