@@ -1,7 +1,7 @@
 // The positions where the user has been reading. The first is the one that reading moves.
 import type { CalendarDay } from '../../core/basics/calendarDay';
 import { dateIn } from '../../core/basics/zones';
-import { exists, idOf, partOf } from '../../core/quran/quranOutline';
+import { exists, idOf, partOf, surahOf } from '../../core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../core/quran/quranOutline';
 import { reading } from '../../storage/records/reading';
 import type { Position } from '../../storage/records/reading';
@@ -11,6 +11,8 @@ import { phoneZone, usableZone } from '../../times/phoneZone';
 const MAX_POSITIONS = 5;
 /** Opening the Quran this close to a kept position goes on from it. */
 const NEARBY_PAGES = 1;
+/** This many ayat may be in view below the one at the top. */
+const LAST_SCREEN = 4;
 
 export const FIRST_AYAH: AyahRef = { surah: 1, ayah: 1 };
 
@@ -27,18 +29,25 @@ export function dayBeganAt(outline: Outline, position: Position, today: Calendar
   return position.day === today ? position.dayBeganAt : idOf(outline, position);
 }
 
+/** One that is kept within a surah, and not at the start of a juz, was read up to there. */
 function beganAt(outline: Outline, position: AyahRef & { beganAt?: number }): number {
-  return position.beganAt ?? idOf(outline, { surah: position.surah, ayah: 1 });
+  const id = idOf(outline, position);
+  return position.beganAt ?? (outline.juzStarts.includes(id) ? id : id - position.ayah + 1);
 }
 
-/** The two latest stay. Of the rest, a surah that was only opened goes, and then the shortest. */
+/** The ayat that it has come. A single surah that was read to its end has little to go back to. */
+function worth(outline: Outline, position: Position): number {
+  const read = Math.abs(idOf(outline, position) - beganAt(outline, position));
+  const left = surahOf(outline, position.surah).ayahCount - position.ayah;
+  return read < position.ayah && left < LAST_SCREEN ? Math.min(read, 0.5) : read;
+}
+
+/** The two latest stay. Of the rest, what was only opened goes, and then the shortest reading. */
 function worthKeeping(outline: Outline, positions: Position[]): Position[] {
-  const ayatRead = (position: Position): number =>
-    Math.max(position.ayah - 1, Math.abs(idOf(outline, position) - beganAt(outline, position)));
   const longest = positions
     .slice(2)
-    .filter((position) => ayatRead(position) > 0)
-    .sort((a, b) => ayatRead(b) - ayatRead(a))
+    .filter((position) => worth(outline, position) > 0)
+    .sort((a, b) => worth(outline, b) - worth(outline, a))
     .slice(0, MAX_POSITIONS - 2);
   return positions.filter((position, index) => index < 2 || longest.includes(position));
 }
