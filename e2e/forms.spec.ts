@@ -23,3 +23,24 @@ test('the search address is saved by Enter, and its error goes with the reset', 
   await app.tap('search-url-reset');
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
+
+test('half an address is not stored by a reload, and a tap just after typing is not lost', async ({
+  app,
+  page,
+}) => {
+  await app.tap('open-settings');
+  await app.get('recitation-url').fill('https://my');
+  await app.tap('open-backup');
+  await expect(app.get('backup-save')).toBeVisible();
+  await page.goto('./?page=Settings');
+  await expect(app.get('recitation-url')).toHaveValue(/islamic\.network/);
+});
+
+test('the browser asks before a reload loses a form', async ({ app, page }) => {
+  await app.tap('tab-library', 'open-tasbeeh', 'choose-dhikr', 'add-dhikr');
+  await app.get('dhikr-name-field').fill('Mine');
+  const asking = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
+  await expect(app.get('dhikr-name-field')).toHaveValue('Mine');
+});

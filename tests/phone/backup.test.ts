@@ -31,7 +31,7 @@ async function restore(phone, file) {
 
 const notTheDevices = (stored) =>
   Object.fromEntries(
-    Object.entries(stored).filter(([key]) => !/^(device:|rings|lastRestore)/.test(key)),
+    Object.entries(stored).filter(([key]) => !/^(device:|rings|restores)/.test(key)),
   );
 
 // Both systems write and read the same documented text, so each reads the other's.
@@ -59,6 +59,8 @@ test('every record at its limit goes into the file and comes out on a new phone,
   expect(phone.text('backup-holds')).toMatch(/bookmarks \(5000\).*mosque timetables \(3\)/);
   await phone.tap('confirm', 'backup-done');
   expect(phone.disk.entries).toMatchObject(stored);
+  // No Undo lies in wait to empty the app.
+  expect(phone.disk.record('restores')).toEqual([]);
   expect(phone.text('fast-fajr')).toContain('05:24');
   expect(phone.pending('sehri')[0].at).toBe(inLahore('2027-02-13 04:54'));
 });
@@ -75,6 +77,28 @@ test('a restore replaces what was here, and can be undone after a restart', asyn
   expect([phone.pending(), phone.has('backup-restored')]).toEqual([[], false]);
   await follow(phone, '');
   expect(phone.text('today-place')).toContain('Toronto');
+});
+
+test('however many files are tried, the undos lead back to what was the user’s own', async () => {
+  const phone = await open(HERE);
+  for (let count = 0; count < 4; count++) await restore(phone, backupOf(THERE));
+  for (let count = 0; count < 3; count++) await phone.tap('backup-restored-action', 'confirm');
+  expect(phone.disk.entries).toMatchObject(HERE);
+  expect(phone.has('backup-restored')).toBe(false);
+});
+
+test.each([
+  ['granted', 'moves to the phone'],
+  ['denied', 'says that it is unchecked'],
+])('with location %s, a restored GPS place %s', async (permission) => {
+  const phone = await open(HERE);
+  phone.gps.permission = permission;
+  await restore(phone, backupOf(storedRecords({ places: [{ ...TORONTO, source: 'gps' }] })));
+  await phone.tap('backup-done');
+  const { timezone } = phone.disk.record('places').find(({ isActive }) => isActive);
+  expect([timezone, phone.has('position-unchecked')]).toEqual(
+    permission === 'granted' ? [LAHORE.timezone, false] : [TORONTO.timezone, true],
+  );
 });
 
 test('keeping a restore leaves nothing of what it replaced', async () => {
@@ -99,7 +123,7 @@ test.each([
         disk.record('places')[0].name,
         disk.record('bookmarks').length,
         disk.record('alarms').length,
-        disk.entries.lastRestore?.includes('savedAt') ?? false,
+        disk.entries.restores?.includes('savedAt') ?? false,
       ]);
     const states = new Set();
     for (let steps = 0; steps < 10; steps++) {
@@ -212,6 +236,7 @@ test('each bad file is refused by its cause, and changes nothing', async () => {
     [backupOf(THERE, { records: [] }), 'is damaged'],
     [backupOf(THERE, { savedAt: 'yesterday' }), 'is damaged'],
     ['Date,Sehri,Iftar', 'not a backup of this app'],
+    [Buffer.from([0xff, 0xd8, 0xff]), 'not a backup of this app'],
     ['null', 'not a backup of this app'],
     [JSON.stringify({ ...JSON.parse(sound), app: 'another' }), 'not a backup of this app'],
     [backupOf(THERE, { format: 2, release: '0.2.0' }), 'newer version'],

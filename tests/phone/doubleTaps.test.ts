@@ -24,6 +24,14 @@ test('on a sheet that it opened, though a tap elsewhere does', async () => {
   expect(phone.has('confirm')).toBe(false);
 });
 
+test('on the page, after one beside a sheet has closed it', async () => {
+  const phone = await open('?page=EditPlace&placeId=place-0');
+  await phone.tap('delete-place');
+  await touch(phone, 'scrim', HURRIED);
+  await touch(phone, 'back', { thenWait: 1000 });
+  expect([phone.has('confirm'), phone.has('place-name')]).toEqual([false, true]);
+});
+
 test('on another tab', async () => {
   const phone = await open('?page=Calendar');
   await touch(phone, 'day-14', HURRIED);

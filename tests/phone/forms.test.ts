@@ -16,6 +16,7 @@ const FIELDS = [
     old: LAHORE.name,
     steps: ['Home', 'Hom', 'Ho', 'H', ''],
     sound: 'Office',
+    whenHidden: 'Office',
   },
   {
     id: 'search-url',
@@ -24,10 +25,11 @@ const FIELDS = [
     old: WORKING,
     steps: [...prefixesOf('my.server'), ...prefixesOf('http://myserver:8080')],
     sound: 'https://myserver:8080',
+    whenHidden: WORKING,
   },
 ];
 
-describe.each(FIELDS)('$id', ({ id, link, read, old, steps, sound }) => {
+describe.each(FIELDS)('$id', ({ id, link, read, old, steps, sound, whenHidden }) => {
   test('keeps its value at each slow step to a refused text, and after it', async () => {
     const phone = await open(link);
     for (const step of steps) {
@@ -39,11 +41,11 @@ describe.each(FIELDS)('$id', ({ id, link, read, old, steps, sound }) => {
     expect(read(phone)).toBe(old);
   });
 
-  test('keeps a sound text if the app is hidden, until the edit ends in a refused one', async () => {
+  test('goes back to its value if the edit ends refused, though the app was hidden on the way', async () => {
     const phone = await open(link);
     await phone.type(id, sound);
     await phone.setAppState('background');
-    expect(read(phone)).toBe(sound);
+    expect(read(phone)).toBe(whenHidden);
 
     await phone.setAppState('active');
     await phone.type(id, steps.at(-1));

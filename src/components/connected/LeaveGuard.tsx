@@ -3,6 +3,7 @@ import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../contexts/language';
+import { holdPage } from '../../services/device/screen/holdPage';
 import { ConfirmSheet } from '../plain/ConfirmSheet';
 
 type Props = {
@@ -28,9 +29,9 @@ export function LeaveGuard({
   const t = useStrings();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(isDirty && !isSaved, ({ data }) =>
-    onStepBack ? onStepBack() : setLeaving(data.action),
-  );
+  const isGuarded = isDirty && !isSaved;
+  useEffect(() => (isGuarded ? holdPage() : undefined), [isGuarded]);
+  usePreventRemove(isGuarded, ({ data }) => (onStepBack ? onStepBack() : setLeaving(data.action)));
   useEffect(() => {
     if (!isSaved) return;
     navigation.dispatch(returnsTo ? StackActions.popTo(returnsTo) : StackActions.pop(closes));

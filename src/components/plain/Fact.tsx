@@ -8,17 +8,19 @@ type Props = {
   testID: string;
   /** Of the value, if it is not the interface's. */
   lang?: string;
+  /** The value keeps its digits as they are. */
+  verbatim?: boolean;
   children: string;
 };
 
 /** A card's row with a small label over its value. */
-export function Fact({ label, testID, lang, children }: Props): ReactElement {
+export function Fact({ label, testID, lang, verbatim, children }: Props): ReactElement {
   return (
     <View accessible style={styles.fact}>
       <Text variant="label" color="muted">
         {label}
       </Text>
-      <Text testID={testID} lang={lang}>
+      <Text testID={testID} lang={lang} verbatim={verbatim}>
         {children}
       </Text>
     </View>

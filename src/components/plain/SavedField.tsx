@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Schema, ValidationError } from 'yup';
+import { useStrings } from '../../contexts/language';
 import { onVisibilityChange } from '../../services/device/screen/appVisibility';
+import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 import type { TextFieldProps } from './TextField';
 
@@ -10,6 +12,8 @@ type Props = Omit<TextFieldProps, 'value'> & {
   schema: Schema<string>;
   tidy: (typed: string) => string;
   onSave: (value: string) => void;
+  /** Half of it is worse than none, so only Done, or leaving the page, ends the edit. */
+  waitsForDone?: boolean;
 };
 
 function problemWith(value: string, schema: Schema<string>): string | undefined {
@@ -34,7 +38,15 @@ type Edit = {
  * letters are acceptable. An app that is hidden may be ended, so that saves too, until the edit's
  * end says otherwise.
  */
-export function SavedField({ saved, schema, tidy, onSave, ...field }: Props): ReactElement {
+export function SavedField({
+  saved,
+  schema,
+  tidy,
+  onSave,
+  waitsForDone,
+  ...field
+}: Props): ReactElement {
+  const t = useStrings();
   const [latest, setEdit] = useState<Edit>();
   // An edit gives way when the value is changed from elsewhere, as by a reset.
   const edit = latest?.over === saved ? latest : undefined;
@@ -53,19 +65,30 @@ export function SavedField({ saved, schema, tidy, onSave, ...field }: Props): Re
 
   const saveNow = useEffectEvent(save);
   useEffect(() => {
-    const stop = onVisibilityChange((isVisible) => isVisible || saveNow());
+    const stop = onVisibilityChange((isVisible) => isVisible || waitsForDone || saveNow());
     return () => {
       stop();
       saveNow();
     };
-  }, []);
+  }, [waitsForDone]);
 
   return (
     <TextField
       value={edit?.text ?? saved}
       error={error}
       onChangeText={(text) => setEdit({ text, before: edit?.before ?? saved, over: saved })}
-      onBlur={finish}
+      onBlur={waitsForDone ? undefined : finish}
+      action={
+        waitsForDone &&
+        edit && (
+          <IconButton
+            icon="checkmark"
+            label={t.done}
+            onPress={finish}
+            testID={`${field.testID}-done`}
+          />
+        )
+      }
       onSubmitEditing={finish}
       returnKeyType="done"
       {...field}

@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useDirection } from '../../contexts/language';
@@ -13,6 +13,7 @@ import type { OpenSheet } from './openSheets';
 import { Overlay, Underlay } from './Overlay';
 import { TapCover } from './TapCover';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** One that lies under another is hidden, and keeps its state. */
 function Panel({ sheet, isOnTop }: { sheet: OpenSheet; isOnTop: boolean }): ReactElement {
@@ -43,7 +44,8 @@ function Sheets(): ReactElement | null {
   return (
     <Overlay topId={top.id} label={top.title} onClose={top.onClose}>
       <View {...laidOut(direction, { ...styles.scrim, paddingTop: insets.top + space.xl })}>
-        <Pressable
+        <Touchable
+          filled
           aria-hidden
           tabIndex={-1}
           onPress={top.onClose}

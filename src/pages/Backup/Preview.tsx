@@ -29,7 +29,7 @@ export function Preview({ backup, onConfirm, onClose }: Props): ReactElement {
         <Fact label={t.backup.savedAt} testID="backup-date">
           {useSavedAt(backup.savedAt)}
         </Fact>
-        <Fact label={t.backup.places} testID="backup-places">
+        <Fact label={t.backup.places} verbatim testID="backup-places">
           {placesIn(backup)}
         </Fact>
         <Fact label={t.backup.alsoHolds} testID="backup-holds">

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { Screen } from '../../components/connected/Screen';
@@ -7,13 +7,13 @@ import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
-import { useField, useSetting } from '../../contexts/records';
+import { useRecord, useSetting } from '../../contexts/records';
 import { problemText } from '../../services/backup/backupText';
 import { chooseBackup } from '../../services/backup/chooseBackup';
 import type { Backup, BackupProblem } from '../../services/backup/chooseBackup';
-import { restore, undoRestore } from '../../services/backup/restore';
+import { keepRestores, restore, undoRestore } from '../../services/backup/restore';
 import { linkTo, openLink } from '../../services/navigation/links';
-import { lastRestore } from '../../services/storage/records/lastRestore';
+import { restores } from '../../services/storage/records/restores';
 import { Preview } from './Preview';
 import { Restored } from './Restored';
 import { Saving } from './Saving';
@@ -23,7 +23,9 @@ type Step = Backup | BackupProblem | 'busy' | undefined;
 export function BackupPage(): ReactElement {
   const t = useStrings();
   const isSetUp = useSetting('onboarded');
-  const restoredFrom = useField(lastRestore, 'savedAt');
+  const [latest] = useRecord(restores);
+  // On a new phone, an Undo that was found weeks later would erase everything.
+  useEffect(() => () => void keepRestores(({ wasEmpty }) => wasEmpty), []);
   const [step, setStep] = useState<Step>();
   const result = step === 'busy' ? undefined : step;
 
@@ -42,14 +44,14 @@ export function BackupPage(): ReactElement {
   const problem = result && 'cause' in result && (
     <Banner title={t.backup.unchanged} message={problemText(result)} testID="backup-problem" />
   );
-  const done = restoredFrom !== undefined && (
+  const done = latest && (
     <Button label={t.done} onPress={() => openLink(linkTo('Today'))} testID="backup-done" />
   );
   return (
     <Screen title={t.backup.title} footer={problem || done}>
-      {restoredFrom !== undefined && (
+      {latest && (
         <>
-          <Restored savedAt={restoredFrom} onUndo={() => write(undoRestore)} />
+          <Restored restore={latest} onUndo={() => write(undoRestore)} />
           <ObstacleBanners />
         </>
       )}

@@ -31,6 +31,7 @@ export function ServiceAddress({ title, address, usual, ...field }: Props): Reac
     <Section title={title}>
       <Card padded>
         <SavedField
+          waitsForDone
           saved={address}
           schema={schema}
           tidy={tidyServiceUrl}

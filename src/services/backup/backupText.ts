@@ -1,4 +1,5 @@
 // What the user is told of a file: what it holds, or why it is refused.
+import { withDigits } from '../i18n/digits';
 import { isolate, leftToRight } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
@@ -25,7 +26,10 @@ export function placesIn(backup: Backup): string {
     .sort((a, b) => Number(b.isActive) - Number(a.isActive))
     .slice(0, PLACES_NAMED);
   const more = all.length - named.length;
-  return present(...named.map(placeTitle), more && t.backup.more(more)).join('\n') || t.backup.none;
+  return (
+    present(...named.map(placeTitle), more && withDigits(t.backup.more(more))).join('\n') ||
+    t.backup.none
+  );
 }
 
 /** Each other record that holds anything, with the length of a list. */

@@ -11,7 +11,9 @@ export function fileSystem(phone) {
     static async pickFileAsync() {
       const text = phone.fileToPick;
       const result =
-        text === undefined ? null : { size: Buffer.byteLength(text), text: async () => text };
+        text === undefined
+          ? null
+          : { size: Buffer.byteLength(text), bytes: async () => Buffer.from(text) };
       return { canceled: !result, result };
     }
   }

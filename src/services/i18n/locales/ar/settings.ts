@@ -35,7 +35,7 @@ export const settings: typeof english = {
     clock24: 'نظام 24 ساعة',
     azanSound: 'صوت الأذان',
     azanSounds: {
-      full: { title: 'الأذان الكامل', detail: 'نحو دقيقة ونصف. وللفجر يُستخدم القصير.' },
+      full: { title: 'الأذان الكامل', detail: 'نحو دقيقة ونصف' },
       short: { title: 'الأذان القصير', detail: 'أول نصف دقيقة' },
       chime: { title: 'نغمة هادئة', detail: 'ثلاث رنّات خفيفة' },
     },

@@ -35,7 +35,7 @@ export const settings: typeof english = {
     clock24: '24 ঘণ্টার ঘড়ি',
     azanSound: 'আজানের শব্দ',
     azanSounds: {
-      full: { title: 'পূর্ণ আজান', detail: 'প্রায় দেড় মিনিট। ফজরে ছোটটি বাজে।' },
+      full: { title: 'পূর্ণ আজান', detail: 'প্রায় দেড় মিনিট' },
       short: { title: 'ছোট আজান', detail: 'প্রথম আধা মিনিট' },
       chime: { title: 'মৃদু টোন', detail: 'তিনটি হালকা ধ্বনি' },
     },

@@ -3,8 +3,7 @@ export const backup = {
     title: 'Backup',
     detail: 'Save everything to a file, or restore from one',
     recordName: 'notes of the last restore',
-    saveIntro:
-      'One file holds your places, settings, alarms, timetables, bookmarks and counts. The app keeps no other copy.',
+    saveIntro: 'One file holds your places, settings, alarms, timetables, bookmarks and counts.',
     privacy:
       'It shows where your saved places are, which may be your home. Keep it where only you can read it.',
     save: 'Save a backup',
@@ -26,8 +25,9 @@ export const backup = {
     replaces: 'It replaces everything that is in the app now. You can undo it.',
     confirm: 'Restore',
     restored: 'Backup restored',
-    restoredFrom: (date: string) =>
-      `It was saved on ${date}. What was here before is kept until you choose.`,
+    restoredFrom: (date: string) => `It was saved on ${date}.`,
+    beforeIsKept: 'What was here before is kept until you choose.',
+    undoEmpties: 'The app will be empty again.',
     keep: 'Keep it',
     undoTitle: 'Undo the restore?',
     undoBody: 'The app goes back to how it was before. What you have changed since is lost.',

@@ -34,7 +34,7 @@ export const settings = {
     clock24: '24-hour clock',
     azanSound: 'Azan sound',
     azanSounds: {
-      full: { title: 'Full azan', detail: 'About a minute and a half. Fajr uses the short one.' },
+      full: { title: 'Full azan', detail: 'About a minute and a half' },
       short: { title: 'Short azan', detail: 'The first half minute' },
       chime: { title: 'Chime', detail: 'Three soft notes' },
     },

@@ -5,16 +5,15 @@ export const backup: typeof english = {
     title: 'Cadangan',
     detail: 'Simpan semuanya ke file, atau pulihkan dari file',
     recordName: 'catatan pemulihan terakhir',
-    saveIntro:
-      'Satu file memuat lokasi, pengaturan, alarm, jadwal, penanda, dan hitungan Anda. Aplikasi tidak menyimpan salinan lain.',
+    saveIntro: 'Satu file memuat lokasi, pengaturan, alarm, jadwal, penanda, dan hitungan Anda.',
     privacy:
       'File ini menunjukkan lokasi tersimpan Anda, yang bisa jadi rumah Anda. Simpan di tempat yang hanya bisa Anda buka.',
     save: 'Simpan cadangan',
     shareFailed: 'Cadangan tidak bisa disimpan. Kosongkan ruang penyimpanan, lalu coba lagi.',
     mayBeCleared:
-      'Peramban ini bisa menghapus data aplikasi saat ruangnya menipis. Pasang aplikasinya, dan simpan cadangan.',
+      'Browser ini bisa menghapus data aplikasi saat ruangnya menipis. Pasang aplikasinya, dan simpan cadangan.',
     restoreIntro:
-      'Pilih cadangan dari ponsel atau peramban mana pun. Isinya ditampilkan sebelum ada yang berubah.',
+      'Pilih cadangan dari ponsel atau browser mana pun. Isinya ditampilkan sebelum ada yang berubah.',
     restore: 'Pulihkan cadangan',
     confirmTitle: 'Pulihkan cadangan ini?',
     savedAt: 'Disimpan',
@@ -28,7 +27,9 @@ export const backup: typeof english = {
     replaces: 'Semua isi aplikasi saat ini akan diganti. Anda bisa mengurungkannya.',
     confirm: 'Pulihkan',
     restored: 'Cadangan dipulihkan',
-    restoredFrom: (date) => `Disimpan pada ${date}. Data sebelumnya tetap ada sampai Anda memilih.`,
+    restoredFrom: (date) => `Disimpan pada ${date}.`,
+    beforeIsKept: 'Data sebelumnya tetap ada sampai Anda memilih.',
+    undoEmpties: 'Aplikasi akan kosong kembali.',
     keep: 'Pertahankan',
     undoTitle: 'Urungkan pemulihan?',
     undoBody: 'Aplikasi kembali seperti sebelumnya. Perubahan Anda sejak itu akan hilang.',

@@ -40,7 +40,7 @@ export const settings: typeof english = {
     azanSounds: {
       full: {
         title: 'Azan lengkap',
-        detail: 'Sekitar satu setengah menit. Subuh memakai yang singkat.',
+        detail: 'Sekitar satu setengah menit',
       },
       short: { title: 'Azan singkat', detail: 'Setengah menit pertama' },
       chime: { title: 'Denting', detail: 'Tiga nada lembut' },

@@ -6,7 +6,7 @@ export const backup: typeof english = {
     detail: 'Her şeyi bir dosyaya kaydedin ya da dosyadan geri yükleyin',
     recordName: 'son geri yükleme notları',
     saveIntro:
-      'Konumlarınız, ayarlarınız, alarmlarınız, takvimleriniz, yer imleriniz ve sayaçlarınız tek dosyada durur. Uygulama başka kopya tutmaz.',
+      'Konumlarınız, ayarlarınız, alarmlarınız, takvimleriniz, yer imleriniz ve sayaçlarınız tek dosyada durur.',
     privacy:
       'Dosya kayıtlı konumlarınızı gösterir; eviniz de bunlardan biri olabilir. Yalnızca sizin okuyabileceğiniz bir yerde saklayın.',
     save: 'Yedek kaydet',
@@ -15,7 +15,7 @@ export const backup: typeof english = {
       'Bu tarayıcı, yeri azalınca uygulamanın verilerini silebilir. Uygulamayı yükleyin ve bir yedek saklayın.',
     restoreIntro:
       'Herhangi bir telefondan ya da tarayıcıdan alınmış yedeği seçin. Bir şey değişmeden önce içeriğini görürsünüz.',
-    restore: 'Yedeği geri yükle',
+    restore: 'Yedekten geri yükle',
     confirmTitle: 'Bu yedek geri yüklensin mi?',
     savedAt: 'Kayıt tarihi',
     places: 'Konumlar',
@@ -28,9 +28,11 @@ export const backup: typeof english = {
     replaces: 'Şu an uygulamada olan her şeyin yerini alır. Geri alabilirsiniz.',
     confirm: 'Geri yükle',
     restored: 'Yedek geri yüklendi',
-    restoredFrom: (date) => `Kayıt tarihi: ${date}. Önceki verileriniz, siz seçene kadar saklanır.`,
+    restoredFrom: (date) => `Kayıt tarihi: ${date}.`,
+    beforeIsKept: 'Önceki verileriniz, siz seçene kadar saklanır.',
+    undoEmpties: 'Uygulama yeniden boş olur.',
     keep: 'Böyle kalsın',
-    undoTitle: 'Geri yükleme geri alınsın mı?',
+    undoTitle: 'Geri yüklemeden önceki hâle dönülsün mü?',
     undoBody: 'Uygulama önceki hâline döner. O zamandan beri yaptığınız değişiklikler kaybolur.',
     unchanged: 'Hiçbir şey değişmedi',
     problems: {

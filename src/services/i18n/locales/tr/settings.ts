@@ -42,7 +42,7 @@ export const settings: typeof english = {
     clock24: '24 saat biçimi',
     azanSound: 'Ezan sesi',
     azanSounds: {
-      full: { title: 'Tam ezan', detail: 'Yaklaşık bir buçuk dakika. İmsakte kısası çalar.' },
+      full: { title: 'Tam ezan', detail: 'Yaklaşık bir buçuk dakika' },
       short: { title: 'Kısa ezan', detail: 'İlk yarım dakika' },
       chime: { title: 'Kısa melodi', detail: 'Üç yumuşak nota' },
     },

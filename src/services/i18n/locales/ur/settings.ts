@@ -35,7 +35,7 @@ export const settings: typeof english = {
     clock24: '24 گھنٹے کی گھڑی',
     azanSound: 'اذان کی آواز',
     azanSounds: {
-      full: { title: 'مکمل اذان', detail: 'تقریباً ڈیڑھ منٹ۔ فجر میں مختصر اذان چلتی ہے۔' },
+      full: { title: 'مکمل اذان', detail: 'تقریباً ڈیڑھ منٹ' },
       short: { title: 'مختصر اذان', detail: 'شروع کا آدھا منٹ' },
       chime: { title: 'ہلکی گھنٹی', detail: 'تین دھیمے سُر' },
     },
