@@ -6,7 +6,7 @@ import { chaptersOf } from '../../tests/support/quranSources';
 const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
   London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm`;
 const LANGUAGES = 'English Bahasa Indonesia Türkçe';
-const CREDITED = `OpenStreetMap GeoNames Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
+const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
   JSON Meta MIT SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
   Moment Timezone CLDR Ionicons`;
 const CODES = 'UTC CSV PDF https';

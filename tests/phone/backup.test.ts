@@ -3,7 +3,7 @@ import FORMAT_1 from '../fixtures/stored-format-1.json';
 import FORMAT_2 from '../fixtures/stored-format-2.json';
 import { atEveryLimit, backupOf, parsed } from '../support/backups';
 import { follow, openAt } from '../support/devotionsOnPhone';
-import { newPhone } from '../support/phone';
+import { isAndroid, newPhone } from '../support/phone';
 import { LAHORE, TORONTO, inLahore } from '../support/places';
 import { quranUser } from '../support/quranRecords';
 import { sehri } from '../support/storedAlarms';
@@ -108,14 +108,17 @@ test('keeping a restore leaves nothing of what it replaced', async () => {
   expect(JSON.stringify(phone.disk.entries)).not.toContain('Toronto');
 });
 
-test.each([
-  ['restore', () => {}, (phone) => phone.tap('confirm')],
+// Storage is the same code on both systems, so each takes one.
+test.each(
   [
-    'undo',
-    (phone) => phone.tap('confirm', 'backup-restored-action'),
-    (phone) => phone.tap('confirm'),
-  ],
-])(
+    ['restore', () => {}, (phone) => phone.tap('confirm')],
+    [
+      'undo',
+      (phone) => phone.tap('confirm', 'backup-restored-action'),
+      (phone) => phone.tap('confirm'),
+    ],
+  ].slice(isAndroid ? 0 : 1, isAndroid ? 1 : 2),
+)(
   'a %s that is killed at any step leaves the old state or the new',
   async (_case, begin, finish) => {
     const stateOf = ({ disk }) =>

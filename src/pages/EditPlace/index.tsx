@@ -16,6 +16,7 @@ import { oneLine } from '../../services/core/basics/plainText';
 import { placeNameSchema } from '../../services/forms/nameRules';
 import { formatPoint, isolate, leftToRight } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import { placeName } from '../../services/places/placeTitle';
 import { deletePlace, renamePlace } from '../../services/places/savedPlaces';
 import { mosques } from '../../services/storage/records/mosques';
 
@@ -31,13 +32,13 @@ export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
     table && t.deletesTable(isolate(table)),
   );
   const remove = (): void =>
-    offerUndo({ message: t.removed(isolate(place.name)), undo: deletePlace(place.id) });
+    offerUndo({ message: t.removed(isolate(placeName(place))), undo: deletePlace(place.id) });
 
   return (
     <Screen title={t.location.editTitle} body="form">
       <SavedField
         label={t.location.name}
-        saved={place.name}
+        saved={placeName(place)}
         schema={placeNameSchema}
         tidy={oneLine}
         onSave={(name) => renamePlace(place.id, name)}
@@ -61,7 +62,7 @@ export function EditPlacePage({ placeId }: { placeId: string }): ReactElement {
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t.location.deleteTitle(isolate(place.name))}
+          title={t.location.deleteTitle(isolate(placeName(place)))}
           message={losses.join(' ') || t.location.deleteBody}
           confirmLabel={t.location.deleteConfirm}
           onConfirm={remove}

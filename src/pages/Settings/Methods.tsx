@@ -6,6 +6,7 @@ import { useTableOwner } from '../../contexts/mosque';
 import { defaultsFor } from '../../services/core/times/defaultsFor';
 import { STANDARD_METHODS } from '../../services/core/times/methods';
 import { isolate } from '../../services/i18n/format';
+import { placeName } from '../../services/places/placeTitle';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 export function Methods({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
@@ -17,7 +18,7 @@ export function Methods({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
     <>
       {hasTable && <MosqueRow place={site} />}
       <MethodChoices
-        title={t.settings.methodAt(isolate(site.name))}
+        title={t.settings.methodAt(isolate(placeName(site)))}
         methods={[...methods]}
         almanac={almanac}
       >

@@ -10,5 +10,5 @@ interface Response {
 }
 
 declare class TextDecoder {
-  decode(bytes: Uint8Array, options: { stream: boolean }): string;
+  decode(bytes: Uint8Array, options?: { stream: boolean }): string;
 }

@@ -61,8 +61,8 @@ export const settings: typeof english = {
           'البحث عن الأماكن عبر Nominatim، وحدود المناطق الزمنية. رخصة قواعد البيانات المفتوحة.',
       },
       towns: {
-        title: 'قاعدة GeoNames',
-        detail: 'المدن، مقتصرة على ما سكانه 15 ألفًا فأكثر. رخصة CC BY 4.0.',
+        title: 'GeoNames, SimpleMaps, country-coder',
+        detail: 'المدن، مختصرة وبأسماء مضافة: CC BY 4.0. الحدود: رخصة ISC.',
       },
       cldr: { title: 'بيانات يونيكود CLDR', detail: 'البلدان والأسابيع وصيغ الجمع. رخصة يونيكود.' },
       magnetism: { title: 'النموذج المغناطيسي العالمي', detail: 'الشمال الجغرافي، عبر magvar' },

@@ -60,7 +60,10 @@ export const settings: typeof english = {
         title: '© OpenStreetMap-এর অবদানকারীরা',
         detail: 'Nominatim দিয়ে স্থান খোঁজা, আর টাইম জোনের সীমানা। ওপেন ডেটাবেস লাইসেন্স।',
       },
-      towns: { title: 'GeoNames', detail: 'অন্তত 15,000 জনসংখ্যার শহরগুলো। CC BY 4.0।' },
+      towns: {
+        title: 'GeoNames, SimpleMaps, country-coder',
+        detail: 'শহর, বাছাই করা ও নাম যোগ করা: CC BY 4.0। সীমান্ত: ISC লাইসেন্স।',
+      },
       cldr: { title: 'ইউনিকোড সিএলডিআর', detail: 'দেশ, সপ্তাহ ও বহুবচন। ইউনিকোড লাইসেন্স।' },
       magnetism: { title: 'বিশ্ব চৌম্বক মডেল', detail: 'প্রকৃত উত্তর, magvar-এর মাধ্যমে' },
       sun: { title: 'অ্যাস্ট্রোনমি ইঞ্জিন', detail: 'সূর্যের অবস্থান। এমআইটি লাইসেন্স।' },

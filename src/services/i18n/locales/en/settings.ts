@@ -60,8 +60,8 @@ export const settings = {
         detail: 'Place search by Nominatim, and zone borders. Open Database Licence.',
       },
       towns: {
-        title: 'GeoNames',
-        detail: 'Towns, cut to those of 15,000 people or more. CC BY 4.0.',
+        title: 'GeoNames, SimpleMaps, country-coder',
+        detail: 'Towns, cut and with names added: CC BY 4.0. Borders: ISC licence.',
       },
       cldr: { title: 'Unicode CLDR', detail: 'Countries, weeks and plurals. Unicode licence.' },
       magnetism: { title: 'World Magnetic Model', detail: 'True north, through magvar' },

@@ -67,8 +67,8 @@ export const settings: typeof english = {
         detail: 'Pencarian lokasi oleh Nominatim, dan batas zona. Lisensi Open Database.',
       },
       towns: {
-        title: 'GeoNames',
-        detail: 'Kota, hanya yang berpenduduk 15.000 atau lebih. CC BY 4.0.',
+        title: 'GeoNames, SimpleMaps, country-coder',
+        detail: 'Kota, dipangkas dan ditambah namanya: CC BY 4.0. Perbatasan: lisensi ISC.',
       },
       cldr: { title: 'Unicode CLDR', detail: 'Negara, pekan, dan bentuk jamak. Lisensi Unicode.' },
       magnetism: { title: 'World Magnetic Model', detail: 'Utara sejati, melalui magvar' },

@@ -67,7 +67,10 @@ export const settings: typeof english = {
         title: '© OpenStreetMap katkıcıları',
         detail: 'Nominatim ile konum arama ve saat dilimi sınırları. Open Database lisansı.',
       },
-      towns: { title: 'GeoNames', detail: 'Nüfusu en az 15.000 olan yerleşimler. CC BY 4.0.' },
+      towns: {
+        title: 'GeoNames, SimpleMaps, country-coder',
+        detail: 'Şehirler, seçilmiş ve adları eklenmiş: CC BY 4.0. Sınırlar: ISC lisansı.',
+      },
       cldr: {
         title: 'Unicode CLDR',
         detail: 'Ülkeler, haftalar ve çoğul kuralları. Unicode lisansı.',

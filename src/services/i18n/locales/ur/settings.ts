@@ -61,8 +61,8 @@ export const settings: typeof english = {
         detail: 'مقام کی تلاش بذریعہ Nominatim، اور ٹائم زون کی حدود۔ اوپن ڈیٹابیس لائسنس۔',
       },
       towns: {
-        title: 'GeoNames',
-        detail: 'صرف 15,000 یا زیادہ آبادی کے شہر۔ لائسنس \u2066CC BY 4.0\u2069۔',
+        title: 'GeoNames, SimpleMaps, country-coder',
+        detail: 'شہر، منتخب اور اضافی ناموں کے ساتھ: CC BY 4.0۔ سرحدیں: ISC لائسنس۔',
       },
       cldr: { title: 'یونیکوڈ CLDR', detail: 'ممالک، ہفتے اور جمع کے صیغے۔ یونیکوڈ لائسنس۔' },
       magnetism: { title: 'عالمی مقناطیسی ماڈل', detail: 'حقیقی شمال، بذریعہ magvar' },
