@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import FORMAT_1 from '../fixtures/stored-format-1.json';
 import FORMAT_2 from '../fixtures/stored-format-2.json';
+import FORMAT_3 from '../fixtures/stored-format-3.json';
 import { newPhone } from '../support/phone';
 import { LAHORE, TORONTO, inLahore } from '../support/places';
 import { storedRecords } from '../support/storedRecords';
@@ -56,11 +57,14 @@ test('allRecords.ts defines every record of the folder', () => {
   expect(known.sort()).toEqual([...everyRecord([]).keys()].sort());
 });
 
-// This one is what release 0.2.0 stores, and must not be edited either.
-test('format 2 opens whole', async () => {
-  newPhone({ stored: FORMAT_2 }).startProcess();
-  const records = everyRecord(Object.keys(FORMAT_2));
-  for (const [key, text] of Object.entries(FORMAT_2)) {
+// These are what later releases store, and must not be edited either.
+test.each([
+  [2, FORMAT_2],
+  [3, FORMAT_3],
+])('format %d opens whole', async (_format, stored) => {
+  newPhone({ stored }).startProcess();
+  const records = everyRecord(Object.keys(stored));
+  for (const [key, text] of Object.entries(stored).filter(([key]) => !key.startsWith('damaged:'))) {
     await records.get(key).load();
     expect(records.get(key).get()).toMatchObject(JSON.parse(text).data);
   }
