@@ -29,6 +29,7 @@ export class ReleasePhone {
   played = [];
   fonts = [];
   files = new Map();
+  onTaskFinished = () => {};
   #callable = new Map();
 
   constructor(platform, bundle, { now, stored, hasScreen = true }) {

@@ -7,7 +7,6 @@ const DISPLAY = { ...WINDOW, scale: 3, fontScale: 1 };
 
 const SILENT = [
   'DeviceEventManager',
-  'HeadlessJsTaskSupport',
   'ImageLoader',
   'KeyboardObserver',
   'ModalManager',
@@ -37,6 +36,7 @@ function ofReactNative(phone) {
     AppState: withConstants({ initialAppState: phone.isInFront() ? 'active' : 'background' }),
     DeviceInfo: withConstants({ Dimensions: { window: DISPLAY, screen: DISPLAY } }),
     ExceptionsManager: standIn({ reportException: (error) => phone.fail(error) }),
+    HeadlessJsTaskSupport: { notifyTaskFinished: () => phone.onTaskFinished() },
     I18nManager: withConstants({ isRTL: false, doLeftAndRightSwapInRTL: true }),
     [phone.isAndroid ? 'IntentAndroid' : 'LinkingManager']: standIn({
       getInitialURL: async () => null,
