@@ -31,6 +31,7 @@ const offline = VitePWA({
     globIgnores: ['manifest.webmanifest'],
     maximumFileSizeToCacheInBytes: 35e6,
     rollupFormat: 'iife',
+    buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'warn' }) }] },
   },
 });
 

@@ -3,7 +3,7 @@ import { expect, test } from './support/app';
 import { changeSettings, withSettings } from './support/browserStorage';
 import { isName } from './support/latinNames';
 import { latinWords, layoutFaults, seriousFindings } from './support/pageChecks';
-import { TOUR, visit } from './support/tour';
+import { STOP_OF_PAGE, TOUR, visit } from './support/tour';
 
 const { SCREENSHOTS, EVERY_LOOK } = process.env;
 const NARROW = { width: 320, height: 568 };
@@ -48,9 +48,31 @@ function stopsFor(name, stop) {
   ];
 }
 
+test('the fit check finds scripture past the window, and text cut off in a box', async ({
+  page,
+}) => {
+  await page.setContent(`
+    <p>Fits</p>
+    <div style="height: 9px; overflow: auto"><p>Scrolls</p></div>
+    <p dir="rtl" style="margin-left: 500px; width: 99px">Past the window</p>
+    <p style="width: 20px; overflow: hidden">Narrow</p>
+    <div style="width: 50px; height: 20px; overflow: hidden"><span>Too many lines</span></div>`);
+  expect((await layoutFaults(page)).map((fault) => fault.split(': ')[1])).toEqual([
+    'Past the window',
+    'Narrow',
+    'Too many lines',
+  ]);
+});
+
+test('every page has a stop on the tour', () => {
+  expect(Object.values(STOP_OF_PAGE).filter((name) => !(name in TOUR))).toEqual([]);
+});
+
 for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stopsFor(...entry))) {
   test(`${name} is accessible and fits, in light and dark`, async ({ app, page, context }) => {
     await visit({ app, page, context }, stop);
+    const [ownPage] = Object.entries(STOP_OF_PAGE).find(([, own]) => own === name) ?? [];
+    if (ownPage) await expect(page).toHaveURL(new RegExp(`page=${ownPage}\\b`));
     await inspect(page, 'light-390', name);
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.setViewportSize(NARROW);

@@ -9,16 +9,52 @@ export async function seriousFindings(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
-/** Text that leaves the window, and controls too small for a thumb. */
+/** These end in "…" by design, with the whole a tap away: a hadith's opening, and a place's name. */
+const SHORTENED = /^(hadith-(\d+|of-the-day)|(today|qibla)-place)$/;
+
+/** Text, scripture too, that leaves the window or is cut off, and controls too small for a thumb. */
 export function layoutFaults(page) {
-  return page.evaluate(() => {
+  return page.evaluate((shortened) => {
+    const testIdOf = (element) => element.closest('[data-testid]')?.dataset.testid;
     const shown = (selector) =>
       [...document.querySelectorAll(selector)].filter((element) =>
-        element.checkVisibility({ visibilityProperty: true }),
+        element.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
       );
-    const clipped = shown('[dir=auto]').filter((text) => {
-      const { left, right } = text.getBoundingClientRect();
-      return left < -1 || right > innerWidth + 1;
+    /** Word by word, since a space at a line's end may hang outside. */
+    const wordsOf = ({ childNodes }) =>
+      [...childNodes]
+        .filter(({ nodeType }) => nodeType === Node.TEXT_NODE)
+        .flatMap((node) =>
+          [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return range.getBoundingClientRect();
+          }),
+        );
+    /** Whether a box hides one of them: the text's own, or any up to one that scrolls that way. */
+    const isHidden = (text, words, overflow, [start, end], slack) => {
+      for (let box = text; box !== document.body; box = box.parentElement) {
+        const kind = getComputedStyle(box)[overflow];
+        if (kind === 'auto' || kind === 'scroll') return false;
+        const edges = box.getBoundingClientRect();
+        const passes = (word) =>
+          word[start] < edges[start] - slack || word[end] > edges[end] + slack;
+        if (kind !== 'visible' && words.some(passes)) return true;
+      }
+      return false;
+    };
+    const clipped = shown('body *').filter((text) => {
+      let words = wordsOf(text);
+      if (words.length === 0) return false;
+      if (shortened.test(testIdOf(text))) words = [text.getBoundingClientRect()];
+      // A font's own height can pass its line's, with nothing drawn there.
+      const leading = parseFloat(getComputedStyle(text).fontSize) / 2;
+      return (
+        words.some(({ left, right }) => left < -1 || right > innerWidth + 1) ||
+        isHidden(text, words, 'overflowX', ['left', 'right'], 1) ||
+        isHidden(text, words, 'overflowY', ['top', 'bottom'], leading)
+      );
     });
     const small = shown(
       'button, input, [role=radio], [role=switch], [role=tab], [role=link]',
@@ -28,8 +64,10 @@ export function layoutFaults(page) {
       const least = control.closest('[data-testid=month-grid]') ? 44 : 47.5;
       return Math.min(width, height) < least;
     });
-    return [...clipped, ...small].map((element) => element.outerHTML.slice(0, 200));
-  });
+    const named = (fault) => (element) =>
+      `${fault} in ${testIdOf(element)}: ${element.textContent.slice(0, 80)}`;
+    return [...clipped.map(named('Cut off')), ...small.map(named('Too small'))];
+  }, SHORTENED);
 }
 
 /** The Latin words that are shown or spoken, but for text that is marked as another language. */

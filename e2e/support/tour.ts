@@ -1,4 +1,5 @@
 // Every page and state worth looking at, and the taps that lead to it.
+import { PAGES, TABS } from '../../src/routes/pages';
 import { ALARMS_TOUR } from '../tours/alarms';
 import { CALENDAR_TOUR } from '../tours/calendar';
 import { DEVOTIONS_TOUR } from '../tours/devotions';
@@ -14,6 +15,26 @@ export const TOUR = {
   ...QURAN_TOUR,
   ...TIMES_TOUR,
 };
+
+/** A page's stop is named after it, as `edit-place` is, but for these. */
+const OTHERWISE_NAMED = {
+  Method: 'methods',
+  ZonePicker: 'zones',
+  Mosque: 'mosque-saved',
+  MosqueImport: 'mosque-review',
+  ShareTimetable: 'mosque-picture',
+  Event: 'event-day',
+  Quran: 'surahs',
+  EditDhikr: 'new-dhikr',
+};
+
+/** The name of the stop that shows each page of the app's own list. */
+export const STOP_OF_PAGE = Object.fromEntries(
+  Object.keys({ ...TABS, ...PAGES }).map((page) => [
+    page,
+    OTHERWISE_NAMED[page] ?? page.replace(/\B[A-Z]/g, '-$&').toLowerCase(),
+  ]),
+);
 
 export async function visit({ app, page, context }, stop, textScale = 1) {
   if (stop.refused) await context.clearPermissions().then(() => context.grantPermissions([]));

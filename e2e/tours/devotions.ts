@@ -16,7 +16,8 @@ const stop = (taps, shows, then) => ({
 export const DEVOTIONS_TOUR = {
   hadith: stop(['open-hadith'], 'hadith-of-the-day'),
   'hadith-list': stop(['open-hadith', 'collection-nawawi'], 'hadith-4560'),
-  'hadith-detail': stop(['open-hadith', 'hadith-of-the-day'], 'hadith-detail'),
+  'hadith-detail': stop(['open-hadith', 'collection-nawawi', 'hadith-4560'], 'hadith-detail'),
+  'hadith-of-the-day': stop(['open-hadith', 'hadith-of-the-day'], 'hadith-detail'),
   duas: stop(['open-duas'], 'duas-iftar'),
   'dua-list': stop(['open-duas', 'duas-morning'], 'dua-morning-ikhlas'),
   'dua-detail': stop(['open-duas', 'duas-iftar', 'dua-iftar-breakingFast'], 'dua-source'),

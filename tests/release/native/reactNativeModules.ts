@@ -22,6 +22,7 @@ const SILENT = [
   'RNSVGRenderableModule',
   'RNSVGSvgViewModule',
   'SoundManager',
+  'Vibration',
 ];
 
 /** Each question is answered "no" through its first callback. */
