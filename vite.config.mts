@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { shortAzanAsMp3 } from './scripts/shortAzanAsMp3.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -68,7 +69,7 @@ export default defineConfig(({ mode }) => ({
   root: 'web',
   // Relative addresses let dist/ be served from any folder.
   base: './',
-  plugins: [react(), offline],
+  plugins: [react(), shortAzanAsMp3, offline],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),

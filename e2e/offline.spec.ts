@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { serve } from '../tests/support/loopback';
 import { expect, test } from './support/app';
 import { reopenAsNext, startSite, stored, update } from './support/site';
@@ -56,4 +57,37 @@ test('an update leaves a page in use alone, and opens once that is closed', asyn
   await expect(page.locator('head[data-next]')).toHaveCount(0);
 
   await reopenAsNext(page, site.url);
+});
+
+test('the short azan is stored as a small file that sounds as the phones’ does', async ({
+  app,
+  page,
+}) => {
+  test.skip(!existsSync('sounds/azan_full.mp3'), 'This build has no azan.');
+  const site = await startSite('/apps/ramadan/');
+  await page.goto(`${site.url}?page=Settings`);
+  await stored(page);
+  await site.stop();
+  const played = page.waitForRequest(/azan_short/);
+  await app.tap('preview-short');
+
+  const wav = readFileSync('sounds/azan_short.wav');
+  const urls = [(await played).url(), `data:audio/wav;base64,${wav.toString('base64')}`];
+  const [browsers, phones] = await page.evaluate(
+    (urls) =>
+      Promise.all(
+        urls.map(async (url) => {
+          const bytes = await (await fetch(url)).arrayBuffer();
+          const size = bytes.byteLength;
+          const sound = await new AudioContext().decodeAudioData(bytes);
+          const energy = sound.getChannelData(0).reduce((sum, sample) => sum + sample ** 2, 0);
+          return { size, seconds: sound.duration, decibels: 10 * Math.log10(energy) };
+        }),
+      ),
+    urls,
+  );
+  expect(browsers.size).toBeLessThan(phones.size / 5);
+  expect(Math.abs(browsers.seconds - phones.seconds)).toBeLessThan(0.1);
+  expect(Math.abs(browsers.decibels - phones.decibels)).toBeLessThan(1);
+  await expect(app.get('preview-failed')).toHaveCount(0);
 });
