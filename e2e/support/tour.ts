@@ -1,6 +1,7 @@
 // Every page and state worth looking at, and the taps that lead to it.
 import { PAGES, TABS } from '../../src/routes/pages';
 import { ALARMS_TOUR } from '../tours/alarms';
+import { BACKUP_TOUR } from '../tours/backup';
 import { CALENDAR_TOUR } from '../tours/calendar';
 import { DEVOTIONS_TOUR } from '../tours/devotions';
 import { MOSQUE_TOUR } from '../tours/mosque';
@@ -9,6 +10,7 @@ import { TIMES_TOUR } from '../tours/times';
 
 export const TOUR = {
   ...ALARMS_TOUR,
+  ...BACKUP_TOUR,
   ...CALENDAR_TOUR,
   ...DEVOTIONS_TOUR,
   ...MOSQUE_TOUR,

@@ -41,6 +41,9 @@ const SUBJECTS = {
   NameDetail: { number: '1' },
 };
 
+/** The library names a shared file differently on each system. */
+const fileOf = (phone, { url, urls }) => phone.files.get(url ?? urls[0]);
+
 function assertSound(phone) {
   if (phone.errors.length > 0) assert.fail(phone.errors[0]);
   const shown = phone.screen.text();
@@ -153,9 +156,14 @@ for (const platform of PLATFORMS) {
       await phone.tap('share-files', 'share-picture', 'share-calendar');
       const [text, picture, calendar] = phone.shared;
       assert.ok(text.message.includes(IFTAR));
-      const fileOf = ({ url, urls }) => phone.files.get(url ?? urls[0]);
-      assert.match(fileOf(picture), /^iVBOR/);
-      assert.match(fileOf(calendar), /^BEGIN:VCALENDAR/);
+      assert.match(fileOf(phone, picture), /^iVBOR/);
+      assert.match(fileOf(phone, calendar), /^BEGIN:VCALENDAR/);
+    });
+
+    onPhone('shares a backup', async (phone) => {
+      await open(phone, 'Backup');
+      await phone.tap('backup-save');
+      assert.match(fileOf(phone, phone.shared[0]), /Mill Lane Mosque/);
     });
 
     if (platform === 'android') {
