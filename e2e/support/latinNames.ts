@@ -4,7 +4,7 @@ import { NAME_LIST } from '../../src/services/library/names/list';
 import { chaptersOf } from '../../tests/support/quranSources';
 
 const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
-  London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm`;
+  London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm search.example`;
 const LANGUAGES = 'English Bahasa Indonesia Türkçe';
 const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
   JSON Meta MIT SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
