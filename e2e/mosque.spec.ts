@@ -7,6 +7,7 @@ import {
   mosqueRows,
   withTable,
 } from '../tests/support/mosqueTable';
+import { LONDON } from '../tests/support/places';
 import { expect, test } from './support/app';
 import { readStorage } from './support/browserStorage';
 
@@ -156,4 +157,21 @@ test('the row to match is today’s, or that of a date that is picked', async ({
   await app.get('match-0-maghrib').fill(mosqueRow(40).maghrib);
   await app.tap('find-match');
   await expect(app.get(`day-${mosqueRow(40).date}`)).toContainText(mosqueRow(40).fajr);
+});
+
+test('the row that Today asks for is saved, and Today is shown again', async ({ app }) => {
+  const { date, fajr, maghrib } = mosqueRow(1);
+  const matched = {
+    method: 'MWL',
+    rows: { [date]: { sehriEnd: fajr, maghrib } },
+    partsOn: '2027-02-14',
+  };
+  await app.open({ now, stored: inLondonBy({ places: [{ ...LONDON, method: 'MWL', matched }] }) });
+  await app.tap('match-ending-action');
+  await expect(app.get('match-0-sehriEnd')).toHaveValue(fajr);
+  await app.get('match-1-sehriEnd').fill(mosqueRow(12).fajr);
+  await app.get('match-1-maghrib').fill(mosqueRow(12).maghrib);
+  await app.tap('find-match', 'use-match');
+  await expect(app.get('open-method')).toContainText('Own angles');
+  await expect(app.get('match-ending')).toHaveCount(0);
 });

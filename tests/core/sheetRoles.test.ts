@@ -97,6 +97,8 @@ test.each([
   ['8 Feb 5:34-5:04', { fajr: '05:34', maghrib: '17:04' }],
   ['8 Feb Sehri 5:34 Iftar 5:04.', FAST],
   ['8 Feb Sehri:5:34 Iftar:5:04', FAST],
+  ['Sehri 5:36\nIftar 5:03\n(7 Feb)\n\nSehri 5:34\nIftar 5:04\n(8 Feb)', FAST],
+  ['Date\t\tSehri\tIftar\nSunday 7 Feb\t5:36\t5:03\nMon 8 Feb\t\t5:34\t5:04', FAST],
   ['8 Feb Sehri 5:24 (Jafria) 5:34 (Hanafi) Iftar 5:14 (Jafria) 5:04 (Hanafi)', FAST],
   ['8 Feb\nFiqh Jafria\nSehri 5:24\nIftar 5:14\nFiqh Hanafi\nSehri 5:34\nIftar 5:04', FAST],
   ['8 Feb: Fajr 5:56 jamaat, Iftar 5:04', { maghrib: '17:04', congregation: { fajr: '05:56' } }],
@@ -184,6 +186,11 @@ test.each([
   ['tooWide', 'Date,Sehri,Iftar,Date,Sehri,Iftar\n8 Feb,5:34,17:04,23 Feb,5:06,17:31'],
   ['tooWide', 'Date,8 Feb,9 Feb,10 Feb\nSehri,5:34,5:33,5:31\nIftar,17:04,17:06,17:08'],
 ])('refuses with %s', (kind, text) => expect(parse(text).problem.kind).toBe(kind));
+
+test('rows that run backwards over the new year keep their years', () => {
+  const { days } = parse('Date,Fajr\n2 Jan,6:02\n1 Jan,6:02\n31 Dec,6:02');
+  expect(Object.keys(days)).toEqual(['2027-01-02', '2027-01-01', '2026-12-31']);
+});
 
 test('in late December, a year that names none is the next', () => {
   const text = 'Date,Fajr,Maghrib\n1 Jan,6:02,16:05\n31 Dec,6:02,16:04';

@@ -201,4 +201,10 @@ test('Today asks for another row before a match stops telling, and the first row
   await phone.wait();
   await phone.tap('match-ending-action');
   expect([phone.text('match-0-date'), phone.has('match-1-date')]).toEqual(['Fri 12 Feb', true]);
+  await phone.tap('back', 'match-ending-dismiss');
+  await phone.wait();
+  expect([phone.has('match-ending'), phone.disk.record('places')[0].matched]).toEqual([
+    false,
+    undefined,
+  ]);
 });

@@ -35,6 +35,9 @@ const ORDERS: Claim[][] = [
   ...PAIRS,
 ];
 
+const median = (values: number[]): number =>
+  values.sort((a, b) => a - b)[values.length >> 1] ?? NaN;
+
 export function gapsIn({ samples }: Evidence): Gap {
   const known = new Map<string, number>();
   return (first, second, near) => {
@@ -46,7 +49,7 @@ export function gapsIn({ samples }: Evidence): Gap {
           near === 'sehriEnd' || near === 'sunrise' ? sun[near] : congregationSpan(sun, near);
         return isPrinted(a) && isPrinted(b) ? nearestTo(span, b) - nearestTo(span, a) : [];
       });
-      known.set(key, gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? NaN);
+      known.set(key, median(gaps));
     }
     return known.get(key) as number;
   };
@@ -152,8 +155,8 @@ export function doubtInWhole(held: Held, { sheet, samples }: Evidence, gap: Gap)
 
   if (has('otherAsr')) {
     const apart = Math.abs(gap(held.otherAsr as number, held.asr ?? -1, 'asr'));
-    const { hanafi = 0, standard = 0 } = samples[samples.length >> 1]?.sun.shadows ?? {};
-    doubt += Math.abs(apart - (hanafi - standard)) <= ASR_SLACK ? 0 : DOUBT.contrary;
+    const bySun = median(samples.map(({ sun }) => sun.shadows.hanafi - sun.shadows.standard));
+    doubt += Math.abs(apart - bySun) <= ASR_SLACK ? 0 : DOUBT.contrary;
   }
   if (has('otherMaghrib')) {
     const wait = gap(held.otherMaghrib as number, held.maghrib ?? -1, 'maghrib');

@@ -115,6 +115,9 @@ function dated(rows: Parts[], firstYear: number): Dating['dates'] {
 
 /** Without a year in its rows, a table is for its title's, for now, or for what comes next. */
 function nearest(rows: Parts[], titledYears: number[], today: CalendarDay): Dating['dates'] {
+  const steps = (by: number): number =>
+    rows.filter(({ day = NaN }, at) => day - by === rows[at - 1]?.day).length;
+  if (steps(-1) > steps(1)) return nearest([...rows].reverse(), titledYears, today).reverse();
   const year = Number(today.slice(0, 4));
   const near = [year, year + 1, year - 1];
   const titled = near.filter((each) => titledYears.includes(each));
@@ -150,9 +153,11 @@ export function weekdaysOf(rows: Row[]): number[][] {
 export const fitsWeekday = (named: number[] = [], date: CalendarDay): boolean =>
   named.length === 0 || named.includes(weekdayOf(date));
 
-/** How many rows are the day after the one above. */
+/** How many rows are a day from the one above. */
 function runOf({ dates }: Dating): number {
-  return dates.filter((date, at) => date && daysBetween(dates[at - 1] ?? date, date) === 1).length;
+  return dates.filter(
+    (date, at) => date && Math.abs(daysBetween(dates[at - 1] ?? date, date)) === 1,
+  ).length;
 }
 
 /** Those that date most rows. In a sheet of some length, they must also run from day to day. */

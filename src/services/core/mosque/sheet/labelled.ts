@@ -64,6 +64,18 @@ function daysIn(lines: Line[]): Day[] {
     return timed
       .filter(({ rest }) => hasDigit(rest))
       .map((line) => ({ dated: line, lines: [line] }));
+  const ends = lines.filter((line) => (isNamed(line.rest) && isTimed(line)) || hasDate(line.rest));
+  const [first, last] = [ends[0], ends.at(-1)];
+  if (first && last && !hasDate(first.rest) && !isTimed(last))
+    // Each date stands under its times.
+    return daysFrom([...lines].reverse())
+      .map((day) => ({ ...day, lines: day.lines.reverse() }))
+      .reverse();
+  return daysFrom(lines);
+}
+
+/** Each date with the lines that follow it. */
+function daysFrom(lines: Line[]): Day[] {
   const days: Day[] = [];
   for (const line of lines) {
     const day = days.at(-1);

@@ -13,10 +13,22 @@ export const MAX_COLUMNS = 30;
 /** Enough for a year at one line a time, with its titles. */
 const MAX_LINES = 4000;
 
+/** Tabs that line a typed table up are as many as each row needs, and part no cells. */
+function isPadded(lines: Line[], typical: Line): boolean {
+  const tabsBeforeTimes = ({ text }: Line): number =>
+    cutAtTimes(text).pieces[0]?.split('\t').length ?? 0;
+  const full = lines.filter(
+    ({ cells, text }) => cells.length === typical.cells.length && text.includes('\t'),
+  );
+  const usual = tabsBeforeTimes(typical);
+  return full.filter((line) => tabsBeforeTimes(line) !== usual).length * 10 > full.length;
+}
+
 function layoutOf(lines: Line[], typical: Line): Layout {
   if (isLabelled(lines, typical)) return labelledLayout(lines);
   const delimiter = delimiterOf(typical);
-  return delimiter ? delimitedLayout(lines, typical, delimiter) : spacedLayout(lines);
+  const isSpaced = !delimiter || (delimiter === '\t' && isPadded(lines, typical));
+  return isSpaced ? spacedLayout(lines) : delimitedLayout(lines, typical, delimiter);
 }
 
 function titleKindOf(others: Line[]): Sheet['titleKind'] {
