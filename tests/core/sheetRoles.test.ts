@@ -174,6 +174,7 @@ test.each([
   ['a Fajr long after sehri', 'Date,Sehri,Fajr,Iftar\n8 Feb,5:34,5:54,17:04'],
   ['a congregation before its start', 'Date,Fajr Begins,Fajr Jamaat\n8 Feb,5:54,5:34'],
   ['the only Maghrib, called a congregation', 'Date,Fajr,Maghrib Jamaat\n8 Feb,5:34,17:09'],
+  ['a Fajr over an unknown word', 'Date,Sehri,Fajr,Iftar\n,,Gebed,\n8 Feb,5:34,5:44,17:04'],
   ['two sehris of no school', 'Date,Sehri,Sehri,Iftar\n8 Feb,5:34,5:24,17:04'],
   ['a dawn under an unknown word', 'Date,Post,Iftar\n8 Feb,5:24,17:04'],
 ])('asks about %s', (_, text) => expect(parse(text).problem?.kind).toBe('whichColumn'));

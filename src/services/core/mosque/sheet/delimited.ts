@@ -40,13 +40,16 @@ function tiersIn(above: Line[], delimiter: string): string[][] {
   const whole = parse(above.map(({ raw }) => raw).join('\n'), delimiter);
   const lines =
     whole.errors.length === 0 ? whole.data : above.map(({ raw }) => partsOf(raw, delimiter));
-  const isTier = (parts: string[]): boolean => {
+  const isTier = (parts: string[], at: number): boolean => {
     const filled = parts.filter((part) => /\p{L}/u.test(part));
     if (parts.some((part) => cutAtTimes(part).cells.length > 0)) return false;
     if (filled.length !== 1) return filled.length > 1;
     const heading = headingOf(filled[0] as string);
     const isOverOneColumn = parts.length === 2 && !tagsIn(heading.text).includes('title');
-    return !parts[0]?.trim() && isTelling(heading) && (!heading.subject || isOverOneColumn);
+    // Just above the rows, an unknown word is about its column too.
+    const isTold =
+      isTelling(heading) || (at > 0 && at === lines.length - 1 && heading.doubt !== undefined);
+    return !parts[0]?.trim() && isTold && (!heading.subject || isOverOneColumn);
   };
   return lines.filter(isTier).slice(-MOST_TIERS);
 }

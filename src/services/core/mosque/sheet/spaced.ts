@@ -74,12 +74,11 @@ export function spacedHeadings(
   const timesNamed = ({ text }: Line): number =>
     tagsIn(text).filter((tag) => isSubject(tag) && tag !== 'other').length;
   const named = lines.filter((line) => timesNamed(line) >= Math.min(2, width));
-  const last = above.at(-1);
   const isForeign = ({ text }: Line): boolean =>
     !hasDigit(text) &&
     wordsOf(text).length >= width &&
     !tagsIn(text).some((tag) => OF_TITLES.includes(tag));
-  const main = named.at(-1) ?? (last && isForeign(last) ? last : undefined);
+  const main = named.at(-1) ?? above.slice(-2).find(isForeign);
   const groups = lines.filter((line) => {
     const tags = tagsIn(line.text);
     return line !== main && (countOf(tags, 'congregation') > 1 || tags.includes('start'));
