@@ -142,9 +142,11 @@ export function doubtInWhole(held: Held, { sheet, samples }: Evidence, gap: Gap)
 
   // Headings that would not line up still say which times the sheet has.
   if (named.size > 0) {
-    const given = (column?: Column): boolean =>
-      !column || has(column) || congregations.some((role) => prayerOf(role) === column);
-    doubt += DOUBT.much * [...named].filter((column) => !given(column)).length;
+    for (const column of named) {
+      if (!column || has(column)) continue;
+      const gathers = congregations.some((role) => prayerOf(role) === column);
+      doubt += !gathers ? DOUBT.much : speaksOfCongregations ? 0 : DOUBT.some;
+    }
     if (!looseTags.includes('unknown'))
       doubt += DOUBT.much * starts.filter((column) => !named.has(column)).length;
   }

@@ -111,8 +111,10 @@ function headingsOf(above: Line[], delimiter: string, rows: Row[], width: number
   return {
     headings: Array.from({ length: width }, (_, at) => headingAt(tiers, main, at)),
     looseTags: strays
-      .filter((tags) => !tags.includes('unknown'))
-      .flatMap((tags) => tags.filter((tag) => !isSubject(tag))),
+      .filter((tags) => tags.includes('start') || !tags.includes('unknown'))
+      .flatMap((tags) => tags.filter((tag) => !isSubject(tag)))
+      // Beside a word for the start, an unknown one is likely to be the congregation's.
+      .map((tag) => (tag === 'unknown' ? 'prayer' : tag)),
     tiers: all,
   };
 }
