@@ -30,5 +30,6 @@ export const BACKUP_TOUR = {
     stored,
     taps: ['today-place', 'edit-place', 'delete-place', 'confirm'],
     shows: 'undo',
+    raisesMessage: true,
   },
 };
