@@ -9,8 +9,8 @@ export async function seriousFindings(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
-/** These end in "…" by design, with the whole a tap away: a hadith's opening, and a place's name. */
-const SHORTENED = /^(hadith-(\d+|of-the-day)|(today|qibla)-place)$/;
+/** These end in "…" by design: a hadith's opening, a place's name, and what was just removed. */
+const SHORTENED = /^(hadith-(\d+|of-the-day)|(today|qibla)-place|undo)$/;
 
 /** Text, scripture too, that leaves the window or is cut off, and controls too small for a thumb. */
 export function layoutFaults(page) {
