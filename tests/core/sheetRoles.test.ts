@@ -19,11 +19,21 @@ const dayIn = (text, ...rest) => {
 const FAST = { sehriEnd: '05:34', maghrib: '17:04' };
 
 describe('made-up sheets', () => {
-  const seeds = Array.from({ length: 300 }, (_, seed) => seed);
+  // The long seeds make sheets that come nearest to being misread.
+  const seeds = [
+    ...Array(300).keys(),
+    1000265,
+    3002767,
+    3004565,
+    4002888,
+    4004295,
+    5006517,
+    5009124,
+  ];
   const outcomes = seeds.map(outcomeOf);
 
   test('none is accepted with a wrong or missing time, and none is refused', () =>
-    expect(seeds.filter((seed) => !/right|which/.test(outcomes[seed]))).toEqual([]));
+    expect(seeds.filter((_, at) => !/right|which/.test(outcomes[at]))).toEqual([]));
 
   test('nine in ten need no question', () =>
     expect(outcomes.filter((each) => each === 'right').length).toBeGreaterThanOrEqual(270));
@@ -36,7 +46,7 @@ describe('made-up sheets', () => {
         isAnswerable({ text, context, days }, { ...answers, [problem.key]: option }),
       );
     };
-    const asking = seeds.filter((seed) => outcomes[seed] !== 'right');
+    const asking = seeds.filter((_, at) => outcomes[at] !== 'right');
     expect(asking.filter((seed) => !isAnswerable(madeUpSheet(seed)))).toEqual([]);
   });
 });

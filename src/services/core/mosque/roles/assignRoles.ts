@@ -26,6 +26,7 @@ type Reading = { claims: Claim[]; held: Held; alone: number; doubt: number };
 /** The times that are never guessed. */
 const GRAVE: Column[] = ['sehriEnd', 'fajr', 'maghrib', 'asr'];
 const KEPT_READINGS = 120;
+const KEPT_ALIKE = 12;
 const KEPT_DOUBT = 10;
 
 const roleOf = (claim: Claim): Role =>
@@ -53,7 +54,17 @@ function withoutSharedWords(sheet: Sheet, columns: number[]): Sheet {
 /** Column by column, keeps the likeliest readings so far. */
 function readingsOf(columns: Map<number, Doubts>, evidence: Evidence, gap: Gap): Reading[] {
   const likeliest = (all: Reading[]): Reading[] => {
-    const sorted = all.sort((a, b) => a.doubt - b.doubt).slice(0, KEPT_READINGS);
+    const alike = new Map<string, number>();
+    // Readings that differ only in lesser columns must not crowd out a rival for dawn or dusk.
+    const hasRoom = ({ held }: Reading): boolean => {
+      const key = GRAVE.map((column) => held[column]).join();
+      alike.set(key, (alike.get(key) ?? 0) + 1);
+      return (alike.get(key) as number) <= KEPT_ALIKE;
+    };
+    const sorted = all
+      .sort((a, b) => a.doubt - b.doubt)
+      .filter(hasRoom)
+      .slice(0, KEPT_READINGS);
     return sorted.filter(({ doubt }) => doubt <= (sorted[0] as Reading).doubt + KEPT_DOUBT);
   };
   let readings: Reading[] = [{ claims: [], held: {}, alone: 0, doubt: 0 }];
@@ -135,11 +146,13 @@ export function assignRoles(given: Evidence, answers: Record<string, string>): A
 
   const lacks = (column: Column): boolean => best.held[column] === undefined;
   const hasStarts = [...roles.values()].some((role) => isStart(role) && role !== 'sunrise');
+  const speaksOfSehri = evidence.sheet.looseTags.some((tag) => tag === 'sehri' || tag === 'imsak');
   /** The role that a column should have had, where it goes unused against the evidence. */
   const missedBy = (at: number): Role[] => {
     const { subject, kind } = headingAt(at);
     const [role, named] = [roles.get(at), subject && START_OF[subject]];
     if (role === 'maghribCongregation' && lacks('maghrib') && hasStarts) return ['maghrib'];
+    if (role === 'fajr' && !subject && speaksOfSehri && lacks('sehriEnd')) return ['sehriEnd'];
     if (!subject && !kind) {
       const mayBe = (column: Column): boolean =>
         (role === 'leftOut' && column !== 'asr') ||

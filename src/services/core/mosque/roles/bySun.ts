@@ -110,6 +110,8 @@ function asrBySun(evidence: Evidence, at: number): number {
   const hasUsers = evidence.sheet.headings.some(
     ({ subject = 'asr', kind, groupKind }, other) =>
       subject === 'asr' &&
+      // Two schools' columns stand side by side, or with a congregation between them.
+      Math.abs(other - at) <= 2 &&
       (kind ?? groupKind) !== 'congregation' &&
       isAsrOf(evidence, other, 'user') &&
       byPattern(evidence, other, 'asr') < DOUBT.heavy,
