@@ -43,6 +43,21 @@ test.each([
   ['Punggol', 1.4052, 103.9023, ['Asia/Singapore Singapore']],
   ['Quvasoy', 40.2972, 71.9803, ['Asia/Tashkent Uzbekistan']],
   ['Wagah’s gate', 31.6047, 74.57, ['Asia/Karachi Karachi', 'Asia/Kolkata Karachi']],
+  ['American Samoa, a day behind the nearest town', -14.3439, -170.785, ['Pacific/Pago_Pago MWL']],
+  ['Saint-Pierre', 46.7791, -56.1773, ['America/Miquelon MWL']],
+  ['Laayoune, like the coast beside it', 27.1418, -13.188, ['Africa/El_Aaiun Morocco']],
+  [
+    'Bhangtar, which the borders put in India',
+    26.8167,
+    91.7167,
+    ['Asia/Kolkata Karachi', 'Asia/Thimphu Karachi'],
+  ],
+  [
+    'Scobey, a zone away from the nearest town',
+    48.7925,
+    -105.4208,
+    ['America/Denver ISNA', 'America/Chicago ISNA'],
+  ],
   ['Kehl’s bridge, with the same times on both banks', 48.5735, 7.806, ['Europe/Berlin MWL']],
 ])('a pasted position in %s', async (_where, lat, lon, sides) => {
   expect(named({ lat, lon }, await sidesOfPoint({ lat, lon }))).toEqual(sides);

@@ -131,6 +131,16 @@ test.each([
     74.35,
   ],
   [
+    'https://www.openstreetmap.org/directions?from=24.86%2C67.01&to=31.52%2C74.35#map=6/28/70',
+    31.52,
+    74.35,
+  ],
+  ['https://www.bing.com/maps?cp=28~70&sp=point.31.52_74.35', 31.52, 74.35],
+  ['https://2gis.kz/almaty/geo/9430047375160217/76.945,43.238?m=76.9%2C43.2%2F16', 43.238, 76.945],
+  ['https://2gis.ru/kazan?center=49.1,55.8', 55.8, 49.1],
+  ['https://ya.ru/maps/?ll=49.1,55.8', 55.8, 49.1],
+  ['২৩.৮° উ, ৯০.৪° পূ', 23.8, 90.4],
+  [
     'https://www.openstreetmap.org/directions?route=24.86%2C67.01%3B31.52%2C74.35#map=6/28.2/70.6',
     31.52,
     74.35,

@@ -54,6 +54,8 @@ test.each([
   ['Cumilla', /^Cumilla/],
   ['Comilla', /^Cumilla/],
   ['Jashore', /^Jashore/],
+  ['Jakarta Selatan', /^Jakarta/],
+  ['٦ اكتوبر', /^6th of October/],
   ['Kota Bogor', /^Bogor/],
   ['Houston, TX', /^Houston, Texas/],
   ['Houston TX 77002, USA', /^Houston, Texas/],
@@ -62,6 +64,20 @@ test.each([
   ['Sydney, NS', /^Sydney, Nova Scotia/],
 ])('%j finds %s first', (typed, town) => {
   expect(found(typed)[0]).toMatch(town);
+});
+
+test.each([
+  // The district's seat, as bangladesh-geocode has it.
+  ['গোপালগঞ্জ', 23.0, 89.83],
+  ['Gopalganj', 23.0, 89.83],
+  ['শেরপুর', 25.02, 90.02],
+  // A part of Dhaka.
+  ['মোহাম্মদপুর', 23.75, 90.38],
+])('%j is the one that people mean, and not a village of that name', (typed, lat, lon) => {
+  expect(searchTowns(index, typed, ['BD'])[0]).toMatchObject({
+    lat: expect.closeTo(lat, 1),
+    lon: expect.closeTo(lon, 1),
+  });
 });
 
 test('a town is not offered by its neighbour’s name', () => {
@@ -73,6 +89,10 @@ test.each([
   ['حیدرآباد', 'IN', /India$/],
   ['طرابلس', 'LB', /Lebanon$/],
   ['birm', 'US', /Alabama/],
+  ['Bakı', 'AZ', /^Baku/],
+  ['Newcastle', 'GB', /^Newcastle upon Tyne/],
+  ['Saint Louis', 'US', /Missouri/],
+  ['Bali', 'ID', /^Denpasar/],
   ['Islamabad', 'BD', /Pakistan$/],
 ])('%j in %s finds %s first', (typed, home, town) => {
   expect(found(typed, home)[0]).toMatch(town);

@@ -32,6 +32,80 @@ test('a GPS place that was stored on the wrong side is put right, and Today says
   expect(phone.text('method-changed')).toMatch(/Singapore.*in place of Malaysia/);
 });
 
+test.each([
+  [
+    'manual',
+    { lat: 31.634, lon: 74.8723, timezone: 'Asia/Karachi', country: 'PK' },
+    'IN',
+    { timezone: 'Asia/Kolkata' },
+  ],
+  ['manual', { lat: 1.4052, lon: 103.9023, ...MALAYSIA }, 'SG', SINGAPORE],
+  [
+    'search',
+    { lat: 40.2972, lon: 71.9803, timezone: 'Asia/Bishkek', country: 'UZ' },
+    'UZ',
+    { timezone: 'Asia/Tashkent' },
+  ],
+])(
+  'a %s place that was stored on the wrong side is asked about once: %j',
+  async (source, stored, side, right) => {
+    const phone = await openAt({ name: 'Home', ...stored }, {}, source);
+    await phone.wait();
+    const answer = phone.screen.getAllByTestId(`side-${side}`).at(-1);
+    await phone.testing.act(async () => phone.testing.fireEvent.press(answer));
+    await goTo(phone, stored);
+    expect([active(phone), phone.has('side-question')]).toMatchObject([
+      { name: 'Home', ...right },
+      false,
+    ]);
+  },
+);
+
+test('a typed place that was stored on the right side is not asked about', async () => {
+  const phone = await openAt(WOODLANDS, {}, 'manual');
+  await phone.wait();
+  expect([active(phone), phone.has('side-question')]).toMatchObject([
+    { isSideChecked: true },
+    false,
+  ]);
+});
+
+test.each([
+  ['Asia/Karachi', true],
+  ['Asia/Kolkata', false],
+])(
+  'a fix in Amritsar with the phone on %s names its country and clock: %s',
+  async (zone, isNamed) => {
+    const phone = await openAt(LAHORE, {}, 'search');
+    [phone.zone, phone.gps.point] = [zone, { lat: 31.634, lon: 74.8723 }];
+    await phone.tap('today-place', 'use-gps');
+    await phone.wait();
+    expect(active(phone).timezone).toBe('Asia/Kolkata');
+    expect(phone.has('side-news') && /India.*Asia\/Kolkata/.test(phone.text('side-news'))).toBe(
+      isNamed,
+    );
+  },
+);
+
+test('a fix that changes the method of a searched town says so', async () => {
+  const phone = await openAt(LAHORE, {}, 'search');
+  [phone.zone, phone.gps.point] = [SINGAPORE.timezone, WOODLANDS];
+  await phone.tap('today-place', 'use-gps');
+  expect(phone.text('method-changed')).toMatch(/Singapore.*in place of .*Karachi/);
+});
+
+test('a town’s highland suburb has the highland’s iftar, and the town its own again', async () => {
+  const indonesia = { timezone: 'Asia/Jakarta', country: 'ID', method: 'Indonesia' };
+  const malang = { name: 'Malang', lat: -7.9797, lon: 112.6304, elevation: 452, ...indonesia };
+  const batu = { lat: -7.87, lon: 112.5283, timezone: indonesia.timezone };
+  const phone = await openAt(malang, {}, 'search');
+  phone.gps.point = batu;
+  await phone.tap('today-place', 'use-gps');
+  expect(active(phone)).toMatchObject({ name: 'Malang', lat: batu.lat, elevation: 881 });
+  await goTo(phone, malang);
+  expect(active(phone)).toMatchObject(malang);
+});
+
 test('a fix in doubt takes the longer fast, asks once, and remembers', async () => {
   const phone = newPhone({ zone: SINGAPORE.timezone });
   phone.gps.point = JOHOR;

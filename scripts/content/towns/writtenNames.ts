@@ -1,4 +1,5 @@
-// Model-written names, for towns whose own GeoNames lacks or cannot tell from another language's.
+// Names for towns whose own GeoNames lacks or cannot tell from another language's. They are
+// model-written, unless their list gives a source.
 // An entry is `<name in GeoNames>: <names>`, and the first in each script is the one shown. A town
 // that GeoNames lacks, or has twice, gives its position too: `<name> <lat> <lon>: <names>`. A name
 // alone only brings its town in.

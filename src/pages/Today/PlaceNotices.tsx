@@ -4,6 +4,7 @@ import { Banner } from '../../components/plain/Banner';
 import { useGpsOrLocationPage, useIsPositionUnchecked } from '../../contexts/gps';
 import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
+import { useSideText } from '../../contexts/sides';
 import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { clocksDiffer, dateIn, isSameZone } from '../../services/core/basics/zones';
@@ -56,6 +57,19 @@ function SwitchOffer({ place }: Pick<Props, 'place'>): ReactElement | null {
   );
 }
 
+function SideNews({ place }: Pick<Props, 'place'>): ReactElement {
+  const t = useStrings();
+  return (
+    <Banner
+      tone="info"
+      title={t.travel.foundIn}
+      message={useSideText()(place).line}
+      dismiss={{ label: t.ok, onPress: () => updatePlace(place.id, { isSideNews: undefined }) }}
+      testID="side-news"
+    />
+  );
+}
+
 function Arrival({ place, before }: { place: Place; before: MethodChoice }): ReactElement {
   const t = useStrings();
   return (
@@ -98,6 +112,7 @@ export function PlaceNotices({ place, now }: Props): ReactElement {
   return (
     <>
       <SideQuestion place={place} />
+      {place.isSideNews && <SideNews place={place} />}
       {place.before && !place.otherSides && <Arrival place={place} before={place.before} />}
       {place.hasCarriedMethod && !place.before && <CarriedMethod place={place} />}
       {follows && isUnchecked && <Unchecked place={place} now={now} />}

@@ -6,10 +6,17 @@ import { countriesNear } from '../core/places/borders';
 import { dayTimes } from '../core/times/dayTimes';
 import { defaultsFor, nationalMethod } from '../core/times/defaultsFor';
 import type { Place } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
 import { methodChoiceOf } from './newPlace';
 import { preselectFor } from './preselections';
 import { personalisePlace, updatePlace } from './savedPlaces';
-import { FIX_DOUBT_KM, keepSameClock, loadBorders, sidesOfFix, sidesOfPoint } from './surroundings';
+import {
+  FIX_DOUBT_KM,
+  keepSameClock,
+  loadBorders,
+  sidesOfFix,
+  sidesOfOldFix,
+} from './surroundings';
 import type { Sides, Surroundings } from './surroundings';
 
 /** Fixes in one house differ by less. */
@@ -54,6 +61,15 @@ export function chooseSide(place: Place, side: Surroundings): void {
   personalisePlace(place.id, moved);
 }
 
+/** Has Today name a new fix's country and clock, unless the phone's zone bears both out. */
+export function tellOfSide(place: Place, phoneZone: string): void {
+  // Onboarding names them itself, and so does the question of which side.
+  if (!settings.get().onboarded || place.otherSides || place.origin || place.isPersonal) return;
+  const isPhones =
+    place.country === countryOfZone(phoneZone) && keepSameClock(place.timezone, phoneZone);
+  if (!isPhones) updatePlace(place.id, { isSideNews: true });
+}
+
 /** Whether no border can have come between a place and a fix near it. It spares loading the towns. */
 async function isPlainlyTogether(place: Place, fix: Point, phoneZone: string): Promise<boolean> {
   if (place.zoneChosen) return true;
@@ -71,7 +87,7 @@ async function isPlainlyTogether(place: Place, fix: Point, phoneZone: string): P
  */
 export async function staysOnSide(place: Place, fix: Point, phoneZone: string): Promise<boolean> {
   if (await isPlainlyTogether(place, fix, phoneZone)) return true;
-  const [possible, here] = await Promise.all([sidesOfPoint(place), sidesOfFix(fix, phoneZone)]);
+  const [possible, here] = await Promise.all([sidesOfOldFix(place), sidesOfFix(fix, phoneZone)]);
   const isPossible = [...possible, ...here].some(({ country }) => country === place.country);
   // An answer of the user's stands for as long as they are there.
   if (isPossible && place.isPersonal && distanceKm(place, fix) < STILL_KM && possible.length > 1)

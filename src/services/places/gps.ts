@@ -12,9 +12,10 @@ import type { Place } from '../storage/records/places';
 import { whereabouts } from '../storage/records/whereabouts';
 import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
-import { longestFastFirst, staysOnSide } from './borderSides';
+import { longestFastFirst, staysOnSide, tellOfSide } from './borderSides';
 import { learnNearestTown } from './learnNearestTown';
 import { readPosition } from './readPosition';
+import { recheckSide } from './recheckSide';
 import { activatePlace, findPlace, updatePlace } from './savedPlaces';
 import { lookUpName } from './search';
 import { sidesOfFix } from './surroundings';
@@ -57,6 +58,7 @@ async function moveToPhone(
     if (!isWanted()) return undefined;
     place = travelTo(point, sides);
     if (!place) return 'full';
+    if (mayAsk) tellOfSide(place, phoneZone);
   }
   if (place.id !== activePlace()?.id) activatePlace(place);
   setFields(whereabouts, { checkedAt: Date.now() });
@@ -91,12 +93,16 @@ export function keepPlaceCurrent(): () => void {
     refreshPhoneZone();
     void followPhone();
   };
+  const completePlace = (): void => {
+    void learnNearestTown();
+    void recheckSide();
+  };
   catchUp();
-  void learnNearestTown();
+  completePlace();
   const stops = [
     onVisibilityChange((visible) => visible && catchUp()),
     onReconnect(nameGpsPlace),
-    places.subscribe(() => void learnNearestTown()),
+    places.subscribe(completePlace),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -11,5 +11,5 @@ export function isTown(place: Place): boolean {
 
 /** A GPS place that the phone has moved on from. */
 export function leftBehind(place: Place): Place {
-  return { ...released({ ...place, source: 'visited' }), before: undefined };
+  return { ...released({ ...place, source: 'visited' }), before: undefined, isSideNews: undefined };
 }

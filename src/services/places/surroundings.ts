@@ -2,10 +2,10 @@
 import { requireContent } from '../content/loadContent';
 import { DAY } from '../core/basics/calendarDay';
 import type { Point } from '../core/basics/geography';
-import { clocksDiffer, countryOfZone, isSameZone } from '../core/basics/zones';
+import { clocksDiffer, countryOfZone, isSameZone, zonesOf } from '../core/basics/zones';
 import { countriesNear } from '../core/places/borders';
 import type { Outline } from '../core/places/borders';
-import { mappedZone, zoneFor } from '../core/places/zoneFor';
+import { mappedZone, zoneFor, zonesNear } from '../core/places/zoneFor';
 import { defaultsFor } from '../core/times/defaultsFor';
 import type { Place } from '../storage/records/places';
 import { BORDERS } from './towns/files';
@@ -18,9 +18,14 @@ import {
   nearestTown,
   townNear,
 } from './towns/gazetteer';
+import type { NearTown } from './towns/gazetteer';
 
 /** The borders are drawn about this well where people live. */
 const DOUBT_KM = 1.5;
+/** And about this well away from towns. */
+const REMOTE_DOUBT_KM = 5;
+/** The zone map is drawn about this well. */
+export const ZONE_DOUBT_KM = 10;
 /** An approximate fix can be this far out, so the phone's zone has a say. */
 export const FIX_DOUBT_KM = 5;
 /** This close to a town's centre, its word stands against any map. */
@@ -54,7 +59,26 @@ export function keepSameClock(zone: string, other: string): boolean {
   return [0, HALF_YEAR].every((later) => !clocksDiffer(zone, other, Date.now() + later));
 }
 
-/** The point as part of this country. A country with several clocks may give two answers. */
+/** The clocks that a point in this country may keep, the likeliest first. */
+function zonesWithin(point: Point, country: string | undefined, town: NearTown): string[] {
+  const mapped = mappedZone(point);
+  if (!country) return [mapped];
+  const townZone = town.country === country ? town.timezone : undefined;
+  if (townZone && town.km < DOUBT_KM) return [townZone];
+
+  const isOwn = (zone: string): boolean => countryOfZone(zone) === country;
+  if (isOwn(mapped)) {
+    const onMap = zonesNear(point, ZONE_DOUBT_KM).filter(isOwn);
+    return townZone && town.km < IN_TOWN_KM ? [townZone, ...onMap] : onMap;
+  }
+  // The map has strayed over the border, and the nearest town may be a zone away.
+  const [nextOnMap] = zonesNear(point, NEAR_KM).filter(isOwn);
+  const zones = town.km < NEAR_KM ? [townZone, nextOnMap] : [nextOnMap, townZone];
+  const known = zones.filter((zone) => zone !== undefined);
+  return known.length > 0 ? known : [zonesOf([country])[0] ?? mapped];
+}
+
+/** The point as part of this country. A country with several clocks may give several answers. */
 function within(table: TownTable, point: Point, country: string | undefined): Sides {
   const mapped = mappedZone(point);
   const town = nearestTown(table, point, { country });
@@ -65,16 +89,18 @@ function within(table: TownTable, point: Point, country: string | undefined): Si
     near: townNear(table, { ...point, country }),
   });
   if (mapped.startsWith('Etc/') && town.km >= NEAR_KM) return [{ timezone: mapped, near: '' }];
-  // The zone map errs near borders.
-  if (town.country === country && countryOfZone(mapped) !== country) return [side(town.timezone)];
-  if (town.country !== country || town.km >= IN_TOWN_KM) return [side(mapped)];
-  return town.km < DOUBT_KM ? [side(town.timezone)] : [side(town.timezone), side(mapped)];
+  return zonesWithin(point, country, town).map(side) as Sides;
 }
 
-function possibleCountries({ table, borders }: Maps, point: Point): (string | undefined)[] {
+function possibleCountries(
+  { table, borders }: Maps,
+  point: Point,
+  remoteDoubtKm: number,
+): (string | undefined)[] {
   const town = nearestTown(table, point);
   if (town.km < CENTRE_KM) return [town.country];
-  const drawn = countriesNear(borders, point, DOUBT_KM).map(({ country }) => country);
+  const doubtKm = town.km < IN_TOWN_KM ? DOUBT_KM : remoteDoubtKm;
+  const drawn = countriesNear(borders, point, doubtKm).map(({ country }) => country);
   if (drawn.length === 0)
     return [town.km < IN_TOWN_KM ? town.country : countryOfZone(mappedZone(point))];
   const isDisputed =
@@ -82,24 +108,38 @@ function possibleCountries({ table, borders }: Maps, point: Point): (string | un
   return isDisputed ? [...drawn, town.country] : drawn;
 }
 
+export function giveSameTimes({ lat, lon }: Point, a: Surroundings, b: Surroundings): boolean {
+  const methodOn = (side: Surroundings): string => defaultsFor({ lat, lon, ...side }).method;
+  return methodOn(a) === methodOn(b) && keepSameClock(a.timezone, b.timezone);
+}
+
 /** Leaves out a side whose times would be those of a likelier one. */
 function distinct(point: Point, sides: Surroundings[]): Sides {
-  const methodOn = (side: Surroundings): string => defaultsFor({ ...point, ...side }).method;
-  const isAlike = (a: Surroundings, b: Surroundings): boolean =>
-    methodOn(a) === methodOn(b) && keepSameClock(a.timezone, b.timezone);
   return sides.filter(
-    (side, at) => sides.findIndex((other) => isAlike(other, side)) === at,
+    (side, at) => sides.findIndex((other) => giveSameTimes(point, other, side)) === at,
   ) as Sides;
 }
 
-function everySide(maps: Maps, point: Point): Surroundings[] {
-  return possibleCountries(maps, point).flatMap((country) => within(maps.table, point, country));
+function everySide(maps: Maps, point: Point, remoteDoubtKm: number): Surroundings[] {
+  return possibleCountries(maps, point, remoteDoubtKm).flatMap((country) =>
+    within(maps.table, point, country),
+  );
+}
+
+async function sidesOnMaps(point: Point, remoteDoubtKm: number): Promise<Sides> {
+  const maps = await mapsIfAny();
+  if (!maps) return [byZoneAlone(mappedZone(point))];
+  return distinct(point, everySide(maps, point, remoteDoubtKm));
 }
 
 /** For a typed or pasted position, of which the phone's zone says nothing. */
-export async function sidesOfPoint(point: Point): Promise<Sides> {
-  const maps = await mapsIfAny();
-  return maps ? distinct(point, everySide(maps, point)) : [byZoneAlone(mappedZone(point))];
+export function sidesOfPoint(point: Point): Promise<Sides> {
+  return sidesOnMaps(point, REMOTE_DOUBT_KM);
+}
+
+/** For an earlier fix, whose phone's zone is no longer known. */
+export function sidesOfOldFix(point: Point): Promise<Sides> {
+  return sidesOnMaps(point, DOUBT_KM);
 }
 
 /** For the phone's own position. Near a border, its zone is evidence of the side. */
@@ -115,7 +155,7 @@ export async function sidesOfFix(point: Point, phoneZone: string): Promise<Sides
     isSameZone(zone, phoneZone) && !keepSameClock(side.timezone, zone)
       ? { ...side, timezone: zone }
       : side;
-  const sides = everySide(maps, point);
+  const sides = everySide(maps, point, DOUBT_KM);
   // A phone need not change its zone for a neighbour on the same clock, so there it proves less.
   const [likeliest] = sides as Sides;
   const isTelling = isPhones(likeliest) || !keepSameClock(likeliest.timezone, phoneZone);

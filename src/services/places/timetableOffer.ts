@@ -3,7 +3,7 @@ import type { Place } from '../storage/records/places';
 import { tableOwner } from '../times/tableOwner';
 
 /** Where release 0.2 had no timetable, or another, and so marked no offer. */
-const NEW_SINCE_MARKS = 'AL AZ BA BN KG KZ LK LY MV RU TJ UZ XK'.split(' ');
+const NEW_SINCE_MARKS = 'AL AZ BA BN EH KG KZ LK LY MV RU TJ UZ XK'.split(' ');
 
 /** Whether its country's timetable came after the place's method, and has yet to be offered. */
 export function awaitsOffer(place: Place): boolean {

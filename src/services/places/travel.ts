@@ -5,6 +5,8 @@ import { mappedZone } from '../core/places/zoneFor';
 import { defaultsFor, sharesTimetable } from '../core/times/defaultsFor';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
+import { settings } from '../storage/records/settings';
+import { activePlace } from '../times/almanac';
 import { methodChoiceOf, newPlace } from './newPlace';
 import type { Spot } from './newPlace';
 import { isTown, leftBehind, released } from './origin';
@@ -52,15 +54,17 @@ function returnedTo(point: Point, sides: Sides): Place | undefined {
 }
 
 /** A town keeps its name across its suburbs, with the times of where the phone is. */
-function following(saved: Place, point: Point): Place {
+function following(saved: Place, point: Point, height: number | undefined): Place {
   const place = released(saved);
-  const { lat, lon, source } = place;
+  const { lat, lon, elevation, source } = place;
   const isThere = distanceKm(place, point) < MOVE_KM;
   const isLeftAsItWas = isThere && (source === 'gps' || source === 'visited');
   const origin = isLeftAsItWas
     ? undefined
-    : { lat, lon, source: source === 'gps' ? 'visited' : source };
-  return { ...place, ...(!isThere && point), source: 'gps', origin };
+    : { lat, lon, elevation, source: source === 'gps' ? 'visited' : source };
+  // A highland suburb's iftar can be five minutes after its town's.
+  const here = { ...point, elevation: height ?? elevation };
+  return { ...place, ...(!isThere && here), source: 'gps', origin };
 }
 
 /** A position with no saved place. */
@@ -86,7 +90,8 @@ function arriveAt(spot: Spot, from: Place | undefined): Place {
     if (nearest([neighbour], spot, HOME_KM)) place.homeId = id;
   }
   // An unanswered line stays through further moves, and goes if its method is back in use.
-  const before = from?.before ?? (from && methodChoiceOf(from));
+  const left = (settings.get().onboarded && activePlace()) || from;
+  const before = left?.before ?? (left && methodChoiceOf(left));
   return before && !neighbour && before.method !== place.method ? { ...place, before } : place;
 }
 
@@ -99,7 +104,9 @@ export function travelTo({ lat, lon }: Point, sides: Sides): Place | undefined {
   if (!again && (!from || isSaved(from)) && isListFull()) return undefined;
 
   const [side, ...otherSides] = sides;
-  const to = again ? following(again, point) : arriveAt({ ...point, ...side, source: 'gps' }, from);
+  const to = again
+    ? following(again, point, side.elevation)
+    : arriveAt({ ...point, ...side, source: 'gps' }, from);
   if (!again && !to.zoneChosen && otherSides.length > 0) to.otherSides = otherSides;
   const leave = (place: Place): Place[] => {
     if (place.source !== 'gps') return [place];

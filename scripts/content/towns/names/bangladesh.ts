@@ -1,5 +1,7 @@
-// District seats, and large towns. The positions are those of nuhil/bangladesh-geocode, but for
-// Munshiganj's and Siddhirganj's. A district's name finds its seat.
+// District seats, and large towns. A district's name finds its seat. The districts' Bengali names, and
+// the positions but for Mohammadpur, Munshiganj and Siddhirganj, are from bangladesh-geocode, © 2014
+// Nuhil Mehdy (MIT): https://github.com/nuhil/bangladesh-geocode.
+// The rest is model-written.
 export const BANGLADESH = `
 Azimpur: আজিমপুর
 Bagerhat: বাগেরহাট
@@ -26,7 +28,7 @@ Faridpur: ফরিদপুর
 Feni: ফেনী
 Gaibandha: গাইবান্ধা
 Gazipur: গাজীপুর
-Gopalganj: গোপালগঞ্জ
+Gopalganj 23.0051 89.8266: গোপালগঞ্জ
 Habiganj: হবিগঞ্জ
 Hathazari: হাটহাজারী
 Ishwardi: ঈশ্বরদী
@@ -51,7 +53,7 @@ Manikganj: মানিকগঞ্জ
 Maulavi Bazar: মৌলভীবাজার, Moulvibazar
 Meherpur 23.7622 88.6318: মেহেরপুর
 Mirpur Model Thana: মিরপুর, Mirpur
-Mohammadpur: মোহাম্মদপুর
+Mohammadpur 23.76 90.36: মোহাম্মদপুর
 Motijheel: মতিঝিল
 Munshiganj 23.55 90.53: মুন্সিগঞ্জ, মুন্সীগঞ্জ
 Mymensingh: ময়মনসিংহ

@@ -1,4 +1,5 @@
 // Today's spellings, provinces that people name for their seats, and cities where many readers live.
+// The positions in Indonesia are from the town lists, and those in Turkey are model-written.
 export const ELSEWHERE = {
   AU: `
     Sydney: سيدني, سڈنی, সিডনি
@@ -20,6 +21,8 @@ export const ELSEWHERE = {
     Glasgow: غلاسكو, گلاسگو, গ্লাসগো
   `,
   ID: `
+    Jakarta: Jakarta, Jakarta Pusat, Jakarta Utara, Jakarta Barat, Jakarta Selatan, Jakarta Timur
+    Denpasar: Denpasar, Bali
     Jambi City: Jambi
     South Tangerang: Tangerang Selatan, Tangsel
     Surakarta: Surakarta, Solo

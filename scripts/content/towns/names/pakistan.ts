@@ -1,4 +1,5 @@
 // District seats, and towns of about 50,000 or more. A district's name finds its seat.
+// Bahawalnagar's position is GeoNames'. The other positions are model-written.
 export const PAKISTAN = `
 Abbottabad: ایبٹ آباد
 Ahmadpur East: احمد پور شرقیہ

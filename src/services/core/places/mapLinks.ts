@@ -20,6 +20,7 @@ const PLACES = [
   '[?&](?:ll|center)=([^&#]+)',
   `@${DEGREES},${DEGREES}`,
   `map=[\\d.]+/${DEGREES}/${DEGREES}`,
+  `[?&]sp=point\\.${DEGREES}_${DEGREES}`,
   `[?&]cp=${DEGREES}~${DEGREES}`,
   // geo:0,0 only introduces a search.
   `geo:(?!0,0\\?)${DEGREES},${DEGREES}`,
@@ -29,7 +30,16 @@ const YANDEX_PLACES = [String.raw`(?:pt|whatshere\[point\]|poi\[point\])`, 'll']
   lonFirst(`[?&]${name}=${DEGREES},${DEGREES}`),
 );
 
-const IS_ROUTE = /\/dir\/|[?&](?:destination|daddr|route|rtp|rtext|to)=/i;
+const TWO_GIS_PLACES = [String.raw`/(?:geo|firm)/(?:\d+/)?`, '[?&](?:m|center)='].map((start) =>
+  lonFirst(`${start}${DEGREES},${DEGREES}`),
+);
+
+function placesOfService(text: string): Position[] {
+  if (/\b2gis\./i.test(text)) return TWO_GIS_PLACES;
+  return /\b(?:yandex\.|ya\.ru)/i.test(text) ? YANDEX_PLACES : PLACES;
+}
+
+const IS_ROUTE = /\/dir\/|\/directions\/|[?&](?:destination|[sd]addr|route|rtp|rtext|to)=/i;
 
 /** Only a route's end is a place: the middle of its view is somewhere along the road. */
 const DESTINATIONS = [
@@ -40,7 +50,7 @@ const DESTINATIONS = [
   latFirst(
     `[?&](?:route|rtext|rtp)=[^&#]*[;~](?:pos\\.)?${DEGREES}[,_]${DEGREES}[^;~&#]*(?:[&#]|$)`,
   ),
-  latFirst(`[?&]to=ll\\.${DEGREES},${DEGREES}`),
+  latFirst(`[?&]to=(?:ll\\.)?${DEGREES},${DEGREES}`),
 ];
 
 const LINK = /(?:https?:\/\/|geo:|\b[a-z]+\.[a-z]{2,}\/)\S*/gi;
@@ -67,7 +77,7 @@ function positionsIn(link: string, places: Position[]): string[] {
 
 /** The parts of a text's links that may be a pair of coordinates, the likeliest first. */
 export function positionsInLink(text: string): string[] {
-  const places = /\byandex\./i.test(text) ? YANDEX_PLACES : PLACES;
+  const places = placesOfService(text);
   // A sentence may go on after its link, and a link that was typed may have spaces in it.
   const links = (text.match(LINK) ?? []).map((link) =>
     link.replace(/[\p{Pe}\p{Pf}.,!?;"،؟۔।>]+$/u, ''),

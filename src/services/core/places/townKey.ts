@@ -1,4 +1,5 @@
 // How the names of towns are compared: by spelling, and across scripts by sound.
+import { plainDigits } from '../basics/plainDigits';
 import { searchWords } from '../basics/searchKey';
 
 function replacer(groups: Record<string, string>): (text: string) => string {
@@ -29,7 +30,7 @@ const foldSpelling = replacer({
 });
 
 export function townWords(text: string): string[] {
-  return foldSpelling(searchWords(text.replace(/[\u200c\u200d]/g, '')))
+  return foldSpelling(searchWords(plainDigits(text).replace(/[\u200c\u200d]/g, '')))
     .split(' ')
     .filter(Boolean);
 }

@@ -17,6 +17,7 @@ const NATIONAL: Record<string, MethodName | undefined> = {
   BN: 'Brunei',
   DZ: 'Algeria',
   EG: 'Egypt',
+  EH: 'Morocco',
   ID: 'Indonesia',
   IN: 'Karachi',
   IQ: 'Iraq',
@@ -52,7 +53,7 @@ const RUSSIAN = [
 ] as const;
 
 /** No table of these countries has been seen: their defaults are second-hand. */
-const UNCHECKED = ['AF', 'AL', 'IN', 'IR', 'NP', 'PS'];
+const UNCHECKED = ['AF', 'AL', 'EH', 'IN', 'IR', 'NP', 'PS'];
 
 /** Only the commonest of several. Anywhere else it is MWL. */
 const COMMON: Record<string, MethodName | undefined> = {

@@ -83,6 +83,8 @@ function namedWithRegion(index: TownIndex, words: string[]): number[] {
   return [];
 }
 
+const spoken = (name: string): string => soundOf(name.replace(/^\s*saint\b/i, 'st'));
+
 /** "Kota Bandung" is Bandung, and "مدينة الرياض" Riyadh. */
 const KIND_OF_PLACE =
   /^(?:kota|kabupaten|kab|مدينه|محافظه|ضلع)(?= )|(?<= )(?:city|merkez|شهر|জেলা|সদর|শহর)$/;
@@ -113,9 +115,18 @@ export function searchTowns(index: TownIndex, typed: string, homes: string[] = [
     return sound.length < SHORTEST_SOUND.abroad ? atHome(numbers) : byHome(numbers);
   };
 
+  // Bakı is Baku, and Newcastle the one on the Tyne, but Islamabad is not Chattogram.
+  const isOwnOtherwise = (number: number): boolean =>
+    spoken(table.names[number] as string).startsWith(spoken(typed));
+  const [own, aliased] = [
+    named(index, key, OWN),
+    key.length < SHORTEST_ALIAS && isAscii(key) ? [] : named(index, key, ALIAS),
+  ];
+
   const groups = [
-    () => byHome(named(index, key, OWN)),
-    () => (key.length < SHORTEST_ALIAS && isAscii(key) ? [] : byHome(named(index, key, ALIAS))),
+    () => [...atHome(own), ...atHome(aliased).filter(isOwnOtherwise)],
+    () => own.slice(0, MAX_TOWNS),
+    () => byHome(aliased),
     () => (bare === key ? [] : byHome(named(index, bare, OWN))),
     () => namedWithRegion(index, words),
     () => byHome(holding(keysFor(index, key), OWN + key)),

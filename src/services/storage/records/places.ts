@@ -68,11 +68,21 @@ const schema = object({
   ...side,
   /** The other sides of a border that a fix may be on, until the user has said which. */
   otherSides: optional(array(object(side))),
+  /** A picked place near a border has been held against the borders, which earlier releases lacked. */
+  isSideChecked: optional(boolean()),
+  /** A fix has another country or clock than the phone's zone, and the user has yet to be told. */
+  isSideNews: optional(boolean()),
   zoneChosen: boolean(),
   /** One place at most is `gps`, and follows the phone. Those that it has left are `visited`. */
   source: picklist(['gps', 'visited', 'search', 'manual']),
   /** What a saved place goes back to when it stops being the GPS place. */
-  origin: optional(object({ ...position, source: picklist(['visited', 'search', 'manual']) })),
+  origin: optional(
+    object({
+      ...position,
+      elevation: side.elevation,
+      source: picklist(['visited', 'search', 'manual']),
+    }),
+  ),
   /** The saved place nearby, with which this GPS place shares its method, imsak and offsets. */
   homeId: optional(string()),
   isActive: boolean(),

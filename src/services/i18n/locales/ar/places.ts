@@ -79,6 +79,17 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'إن لم يكن هذا ما تقصده، فراجع الترتيب وإشارات السالب.',
     near: (coordinates, town) => `${coordinates} (قرب ${town})`,
     nearTown: (town) => `قرب ${town}`,
+    credits: {
+      sizes: {
+        title: 'SimpleMaps',
+        detail: 'تحديد الكبيرة من المدن الأحدث، وبعض المواقع. رخصة CC BY 4.0.',
+      },
+      borders: { title: 'country-coder', detail: 'الحدود بين الدول. رخصة ISC.' },
+      districts: {
+        title: 'bangladesh-geocode',
+        detail: 'مقاطعات بنغلاديش: أسماؤها بالبنغالية وبعض مواقعها. رخصة MIT.',
+      },
+    },
     whichSide: 'هذا الموقع قريب من الحدود، والمواقيت تختلف بين الجانبين. في أي جانب يقع؟',
     chooseSideFirst: 'اختر أحد جانبي الحدود أعلاه.',
     noTown:
@@ -110,6 +121,7 @@ export const places: ReturnType<typeof english> = {
     undo: 'تراجع',
     unchecked: (day, time) =>
       `تعذّر التحقق من موقعك منذ ${day} الساعة ${time}. إن كنت قد سافرت، فهذه المواقيت غير صحيحة.`,
+    foundIn: 'بلد موقعك وتوقيته',
     carried: (method, local) =>
       `تتبع هذه المواقيت الطريقة التي تستخدمها في مكان آخر، «${method}». أما الطريقة الافتراضية هنا فهي «${local}».`,
     checkNow: 'تحقق الآن',

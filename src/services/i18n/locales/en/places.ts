@@ -79,6 +79,17 @@ export const places = ({ meal, Meal }: MealWords) => ({
     farFromTowns: 'If that is not where you mean, check the order and the minus signs.',
     near: (coordinates: string, town: string) => `${coordinates} (near ${town})`,
     nearTown: (town: string) => `Near ${town}`,
+    credits: {
+      sizes: {
+        title: 'SimpleMaps',
+        detail: 'Which newer towns are large, and a few positions. CC BY 4.0.',
+      },
+      borders: { title: 'country-coder', detail: 'Borders between countries. ISC licence.' },
+      districts: {
+        title: 'bangladesh-geocode',
+        detail: 'Bangladesh’s districts: their Bengali names and a few positions. MIT licence.',
+      },
+    },
     whichSide:
       'This position is close to a border, and the times differ across it. Which side is it on?',
     chooseSideFirst: 'Choose a side of the border above.',
@@ -111,6 +122,7 @@ export const places = ({ meal, Meal }: MealWords) => ({
     undo: 'Undo',
     unchecked: (day: string, time: string) =>
       `Your position could not be checked since ${day}, ${time}. If you have travelled, these times are wrong.`,
+    foundIn: 'Your position’s country and clock',
     carried: (method: string, local: string) =>
       `These times follow the method that you use elsewhere, ${method}. The default here is ${local}.`,
     checkNow: 'Check now',

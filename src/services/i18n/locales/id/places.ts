@@ -78,11 +78,22 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'Jika bukan itu yang dimaksud, periksa urutan dan tanda minusnya.',
     near: (coordinates, town) => `${coordinates} (dekat ${town})`,
     nearTown: (town) => `Dekat ${town}`,
+    credits: {
+      sizes: {
+        title: 'SimpleMaps',
+        detail: 'Kota baru mana yang besar, dan beberapa posisi. CC BY 4.0.',
+      },
+      borders: { title: 'country-coder', detail: 'Batas antarnegara. Lisensi ISC.' },
+      districts: {
+        title: 'bangladesh-geocode',
+        detail: 'Distrik Bangladesh: nama dalam bahasa Bengali dan beberapa posisi. Lisensi MIT.',
+      },
+    },
     whichSide:
       'Posisi ini dekat perbatasan, dan jadwal di kedua sisinya berbeda. Di sisi mana letaknya?',
     chooseSideFirst: 'Pilih salah satu sisi perbatasan di atas.',
     noTown:
-      'Tidak ada kota bernama itu di aplikasi. Tekan Cari untuk mencari daring, atau coba ejaan Inggrisnya, kota besar terdekat, atau GPS.',
+      'Tidak ada kota bernama itu di aplikasi. Tekan Cari untuk mencari secara daring, atau coba ejaan Inggrisnya, kota besar terdekat, atau GPS.',
     saved: 'Lokasi tersimpan',
     inUse: 'Dipakai',
     followsPhone: 'Mengikuti ponsel',
@@ -111,6 +122,7 @@ export const places: ReturnType<typeof english> = {
     undo: 'Urungkan',
     unchecked: (day, time) =>
       `Posisi Anda tidak bisa diperiksa sejak ${day}, ${time}. Jika Anda sudah berpindah tempat, jadwal ini keliru.`,
+    foundIn: 'Negara dan zona waktu posisi Anda',
     carried: (method, local) =>
       `Jadwal ini mengikuti metode yang Anda pakai di tempat lain, ${method}. Metode bawaan di sini adalah ${local}.`,
     checkNow: 'Periksa sekarang',

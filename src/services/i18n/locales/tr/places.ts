@@ -78,6 +78,17 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'Kastettiğiniz yer bu değilse sırayı ve eksi işaretlerini kontrol edin.',
     near: (coordinates, town) => `${coordinates} (${town} yakını)`,
     nearTown: (town) => `${town} yakını`,
+    credits: {
+      sizes: {
+        title: 'SimpleMaps',
+        detail: 'Yeni yerleşimlerden hangilerinin büyük olduğu ve birkaç konum. CC BY 4.0.',
+      },
+      borders: { title: 'country-coder', detail: 'Ülke sınırları. ISC lisansı.' },
+      districts: {
+        title: 'bangladesh-geocode',
+        detail: 'Bangladeş’in illeri: Bengalce adları ve birkaç konum. MIT lisansı.',
+      },
+    },
     whichSide: 'Bu konum sınıra yakın ve iki tarafta vakitler farklı. Hangi tarafta?',
     chooseSideFirst: 'Yukarıdan sınırın bir tarafını seçin.',
     noTown:
@@ -109,6 +120,7 @@ export const places: ReturnType<typeof english> = {
     undo: 'Geri al',
     unchecked: (day, time) =>
       `Konumunuz doğrulanamıyor. Son doğrulama: ${day}, ${time}. Yer değiştirdiyseniz bu vakitler yanlıştır.`,
+    foundIn: 'Konumunuzun ülkesi ve saati',
     carried: (method, local) =>
       `Bu vakitler, başka yerde kullandığınız yönteme göre: ${method}. Buradaki varsayılan yöntem: ${local}.`,
     checkNow: 'Şimdi doğrula',
