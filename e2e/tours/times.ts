@@ -41,6 +41,11 @@ export const TIMES_TOUR = {
     'side-IN',
     user({ places: [{ ...WAGAH, otherSides: [INDIA] }] }),
   ),
+  'fix-named': today(
+    '2027-02-13 14:10',
+    'side-news',
+    user({ places: [{ ...WAGAH, ...INDIA, isSideNews: true }] }),
+  ),
   'carried-method': today(
     '2027-02-13 14:10',
     'method-carried',

@@ -137,6 +137,14 @@ test('a town is shown in the reader’s script, and its country in their languag
   });
 });
 
+test.each([
+  ['Tashkent', 'طشقند', 'তাশখন্দ'],
+  ['Singapore', 'سنغافورة', 'সিঙ্গাপুর'],
+  ['Sarajevo', 'سراييفو', 'সারায়েভো'],
+])('%s, whose names sound unlike its English, is shown by them too', (typed, ar, bn) => {
+  expect(searchTowns(index, typed)[0].localNames).toMatchObject({ ar, bn });
+});
+
 test('five at most appear, and namesakes biggest first', () => {
   expect(found('san')).toHaveLength(5);
   expect(found('birmingham').slice(0, 2)).toEqual([

@@ -84,6 +84,12 @@ test.each([
     expect(phone.has('side-news') && /India.*Asia\/Kolkata/.test(phone.text('side-news'))).toBe(
       isNamed,
     );
+    if (isNamed)
+      await phone.testing.act(async () =>
+        phone.testing.fireEvent.press(phone.screen.getByText('OK')),
+      );
+    await phone.wait();
+    expect(phone.has('side-news')).toBe(false);
   },
 );
 

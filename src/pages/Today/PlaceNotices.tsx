@@ -64,7 +64,7 @@ function SideNews({ place }: Pick<Props, 'place'>): ReactElement {
       tone="info"
       title={t.travel.foundIn}
       message={useSideText()(place).line}
-      dismiss={{ label: t.ok, onPress: () => updatePlace(place.id, { isSideNews: undefined }) }}
+      action={{ label: t.ok, onPress: () => updatePlace(place.id, { isSideNews: undefined }) }}
       testID="side-news"
     />
   );

@@ -1,9 +1,20 @@
 // Today's spellings, provinces that people name for their seats, and cities where many readers live.
 // The positions in Indonesia are from the town lists, and those in Turkey are model-written.
 export const ELSEWHERE = {
+  AT: `
+    Vienna: فيينا, ویانا, ভিয়েনা
+  `,
   AU: `
     Sydney: سيدني, سڈنی, সিডনি
     Melbourne: ملبورن, میلبورن, মেলবোর্ন
+    Perth: بيرث, پرتھ, পার্থ
+    Brisbane: بريزبن, برسبین, ব্রিসবেন
+  `,
+  BA: `
+    Sarajevo: سراييفو, سرائیوو, সারায়েভো
+  `,
+  BE: `
+    Brussels: بروكسل, برسلز, ব্রাসেলস
   `,
   CA: `
     Toronto: تورونتو, ٹورنٹو, টরন্টো
@@ -52,9 +63,32 @@ export const ELSEWHERE = {
     Kolkata: کولکاتا, কলকাতা
     Lucknow: لکھنؤ
     Amritsar: امرتسر
+    Chennai: تشيناي, چنئی, চেন্নাই
+    Kanpur: كانبور, کانپور, কানপুর
+  `,
+  LK: `
+    Colombo: كولومبو, کولمبو, কলম্বো
+  `,
+  MV: `
+    Male: ماليه, مالے, মালে
   `,
   MY: `
     Kuala Lumpur: كوالالمبور, کوالالمپور, কুয়ালালামপুর
+  `,
+  SE: `
+    Stockholm: ستوكهولم, اسٹاک ہوم, স্টকহোম
+  `,
+  SG: `
+    Singapore: سنغافورة, سنگاپور, সিঙ্গাপুর
+  `,
+  TD: `
+    N'Djamena: انجمينا, انجامینا, এনজামেনা
+  `,
+  TJ: `
+    Dushanbe: دوشنبه, دوشنبہ, দুশানবে
+  `,
+  TM: `
+    Ashgabat: عشق آباد, اشک آباد, আশখাবাদ
   `,
   TR: `
     Istanbul: İstanbul, إسطنبول, استنبول, ইস্তাম্বুল
@@ -111,9 +145,23 @@ export const ELSEWHERE = {
     Muğla
     Edremit
   `,
+  UA: `
+    Kyiv: كييف, کیف, কিয়েভ
+  `,
   US: `
     New York City: نيويورك, نیویارک, নিউ ইয়র্ক, New York
     Houston: هيوستن, ہیوسٹن, হিউস্টন
     Chicago: شيكاغو, شکاگو, শিকাগো
+    Washington: واشنطن, واشنگٹن, ওয়াশিংটন
+  `,
+  UZ: `
+    Tashkent: طشقند, تاشقند, তাশখন্দ, Тошкент
+  `,
+  XK: `
+    Pristina: بريشتينا, پریشتینا, প্রিস্টিনা
+  `,
+  ZA: `
+    Johannesburg: جوهانسبرغ, جوہانسبرگ, জোহানেসবার্গ
+    Durban: ديربان, ڈربن, ডারবান
   `,
 };
