@@ -8,7 +8,7 @@ const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United Stat
 const LANGUAGES = 'English Bahasa Indonesia Türkçe';
 const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
   JSON Meta MIT SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
-  Moment Timezone CLDR Ionicons`;
+  Moment Timezone CLDR Ionicons bangladesh geocode`;
 const CODES = 'UTC CSV PDF https';
 const SURAHS = chaptersOf('en').map(({ transliteration }) => transliteration);
 

@@ -79,16 +79,9 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'إن لم يكن هذا ما تقصده، فراجع الترتيب وإشارات السالب.',
     near: (coordinates, town) => `${coordinates} (قرب ${town})`,
     nearTown: (town) => `قرب ${town}`,
-    credits: {
-      sizes: {
-        title: 'SimpleMaps',
-        detail: 'تحديد الكبيرة من المدن الأحدث، وبعض المواقع. رخصة CC BY 4.0.',
-      },
-      borders: { title: 'country-coder', detail: 'الحدود بين الدول. رخصة ISC.' },
-      districts: {
-        title: 'bangladesh-geocode',
-        detail: 'مقاطعات بنغلاديش: أسماؤها بالبنغالية وبعض مواقعها. رخصة MIT.',
-      },
+    districtsCredit: {
+      title: 'bangladesh-geocode',
+      detail: 'مقاطعات بنغلاديش: أسماؤها بالبنغالية وبعض مواقعها. رخصة MIT.',
     },
     whichSide: 'هذا الموقع قريب من الحدود، والمواقيت تختلف بين الجانبين. في أي جانب يقع؟',
     chooseSideFirst: 'اختر أحد جانبي الحدود أعلاه.',

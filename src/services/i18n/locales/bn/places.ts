@@ -77,13 +77,9 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'এই জায়গা না চাইলে সংখ্যার ক্রম ও বিয়োগ চিহ্ন দেখে নিন।',
     near: (coordinates, town) => `${coordinates} (কাছের শহর ${town})`,
     nearTown: (town) => `${town} এলাকা`,
-    credits: {
-      sizes: { title: 'SimpleMaps', detail: 'নতুন শহরগুলোর কোনগুলো বড়, আর কয়েকটি অবস্থান। CC BY 4.0।' },
-      borders: { title: 'country-coder', detail: 'দেশের সীমান্ত। আইএসসি লাইসেন্স।' },
-      districts: {
-        title: 'bangladesh-geocode',
-        detail: 'বাংলাদেশের জেলা: বাংলা নাম ও কয়েকটি অবস্থান। এমআইটি লাইসেন্স।',
-      },
+    districtsCredit: {
+      title: 'bangladesh-geocode',
+      detail: 'বাংলাদেশের জেলা: বাংলা নাম ও কয়েকটি অবস্থান। এমআইটি লাইসেন্স।',
     },
     whichSide: 'এই অবস্থান সীমান্তের কাছে, আর দুই পাশে সময় আলাদা। এটি কোন পাশে?',
     chooseSideFirst: 'ওপরে সীমান্তের একটি পাশ বেছে নিন।',

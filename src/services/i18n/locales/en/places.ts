@@ -79,16 +79,9 @@ export const places = ({ meal, Meal }: MealWords) => ({
     farFromTowns: 'If that is not where you mean, check the order and the minus signs.',
     near: (coordinates: string, town: string) => `${coordinates} (near ${town})`,
     nearTown: (town: string) => `Near ${town}`,
-    credits: {
-      sizes: {
-        title: 'SimpleMaps',
-        detail: 'Which newer towns are large, and a few positions. CC BY 4.0.',
-      },
-      borders: { title: 'country-coder', detail: 'Borders between countries. ISC licence.' },
-      districts: {
-        title: 'bangladesh-geocode',
-        detail: 'Bangladesh’s districts: their Bengali names and a few positions. MIT licence.',
-      },
+    districtsCredit: {
+      title: 'bangladesh-geocode',
+      detail: 'Bangladesh’s districts: their Bengali names and a few positions. MIT licence.',
     },
     whichSide:
       'This position is close to a border, and the times differ across it. Which side is it on?',

@@ -78,16 +78,9 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'Jika bukan itu yang dimaksud, periksa urutan dan tanda minusnya.',
     near: (coordinates, town) => `${coordinates} (dekat ${town})`,
     nearTown: (town) => `Dekat ${town}`,
-    credits: {
-      sizes: {
-        title: 'SimpleMaps',
-        detail: 'Kota baru mana yang besar, dan beberapa posisi. CC BY 4.0.',
-      },
-      borders: { title: 'country-coder', detail: 'Batas antarnegara. Lisensi ISC.' },
-      districts: {
-        title: 'bangladesh-geocode',
-        detail: 'Distrik Bangladesh: nama dalam bahasa Bengali dan beberapa posisi. Lisensi MIT.',
-      },
+    districtsCredit: {
+      title: 'bangladesh-geocode',
+      detail: 'Distrik Bangladesh: nama dalam bahasa Bengali dan beberapa posisi. Lisensi MIT.',
     },
     whichSide:
       'Posisi ini dekat perbatasan, dan jadwal di kedua sisinya berbeda. Di sisi mana letaknya?',

@@ -78,16 +78,9 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'Kastettiğiniz yer bu değilse sırayı ve eksi işaretlerini kontrol edin.',
     near: (coordinates, town) => `${coordinates} (${town} yakını)`,
     nearTown: (town) => `${town} yakını`,
-    credits: {
-      sizes: {
-        title: 'SimpleMaps',
-        detail: 'Yeni yerleşimlerden hangilerinin büyük olduğu ve birkaç konum. CC BY 4.0.',
-      },
-      borders: { title: 'country-coder', detail: 'Ülke sınırları. ISC lisansı.' },
-      districts: {
-        title: 'bangladesh-geocode',
-        detail: 'Bangladeş’in illeri: Bengalce adları ve birkaç konum. MIT lisansı.',
-      },
+    districtsCredit: {
+      title: 'bangladesh-geocode',
+      detail: 'Bangladeş’in illeri: Bengalce adları ve birkaç konum. MIT lisansı.',
     },
     whichSide: 'Bu konum sınıra yakın ve iki tarafta vakitler farklı. Hangi tarafta?',
     chooseSideFirst: 'Yukarıdan sınırın bir tarafını seçin.',

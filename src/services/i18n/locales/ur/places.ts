@@ -79,17 +79,9 @@ export const places: ReturnType<typeof english> = {
     farFromTowns: 'اگر آپ کی مراد یہ جگہ نہیں تو ترتیب اور منفی کی علامتیں دیکھ لیں۔',
     near: (coordinates, town) => `${coordinates} (نزد ${town})`,
     nearTown: (town) => `نزد ${town}`,
-    credits: {
-      sizes: {
-        title: 'SimpleMaps',
-        detail:
-          'نئے شہروں میں سے بڑے شہروں کی پہچان، اور چند مقامات۔ لائسنس \u2066CC BY 4.0\u2069۔',
-      },
-      borders: { title: 'country-coder', detail: 'ملکوں کی سرحدیں۔ لائسنس \u2066ISC\u2069۔' },
-      districts: {
-        title: 'bangladesh-geocode',
-        detail: 'بنگلہ دیش کے اضلاع: ان کے بنگالی نام اور چند مقامات۔ لائسنس \u2066MIT\u2069۔',
-      },
+    districtsCredit: {
+      title: 'bangladesh-geocode',
+      detail: 'بنگلہ دیش کے اضلاع: ان کے بنگالی نام اور چند مقامات۔ لائسنس \u2066MIT\u2069۔',
     },
     whichSide: 'یہ جگہ سرحد کے قریب ہے، اور دونوں طرف اوقات مختلف ہیں۔ یہ کس طرف ہے؟',
     chooseSideFirst: 'اوپر سرحد کی ایک طرف چنیں۔',
