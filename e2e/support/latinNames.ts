@@ -7,7 +7,7 @@ const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United Stat
   London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm search.example`;
 const LANGUAGES = 'English Bahasa Indonesia Türkçe';
 const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
-  JSON Meta MIT SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
+  JSON Meta MIT ISC SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
   Moment Timezone CLDR Ionicons bangladesh geocode`;
 const CODES = 'UTC CSV PDF https';
 const SURAHS = chaptersOf('en').map(({ transliteration }) => transliteration);
