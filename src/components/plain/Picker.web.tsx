@@ -2,27 +2,39 @@ import { useContext, useState } from 'react';
 import type { ReactElement } from 'react';
 import { IsDarkContext } from '../../contexts/theme';
 import { TOUCH_TARGET, radius, space, useColors } from '../theme';
-import type { TimeInputProps } from './timeInputProps';
+import type { PickerProps } from './pickerProps';
 
-export function TimeInput({ label, value, onChange, testID }: TimeInputProps): ReactElement {
+export function Picker({
+  mode,
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  testID,
+}: PickerProps): ReactElement {
   const colors = useColors();
   const isDark = useContext(IsDarkContext);
-  // The browser reports a half-typed time as empty, and the last whole one stands meanwhile.
-  const [isHalfTyped, setIsHalfTyped] = useState(false);
+  // Half a time reads as empty, and half a year as 0002. The last whole value stands meanwhile.
+  const [halfTyped, setHalfTyped] = useState<string>();
   return (
     <input
-      type="time"
+      type={mode}
       aria-label={label}
-      value={isHalfTyped ? '' : value}
+      value={halfTyped ?? value}
+      min={min}
+      max={max}
+      required
       onChange={({ target }) => {
-        setIsHalfTyped(target.value === '');
-        if (target.value !== '') onChange(target.value);
+        setHalfTyped(target.validity.valid ? undefined : target.value);
+        if (target.validity.valid) onChange(target.value);
       }}
-      onBlur={() => setIsHalfTyped(false)}
+      onBlur={() => setHalfTyped(undefined)}
       data-testid={testID}
       style={{
         font: '600 1rem system-ui, sans-serif',
         minHeight: TOUCH_TARGET,
+        minWidth: 0,
         paddingInline: space.md,
         border: 0,
         borderRadius: radius.control,
