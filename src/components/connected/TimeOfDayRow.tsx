@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSetting } from '../../contexts/records';
 import { Text } from '../plain/Text';
 import { TimeInput } from '../plain/TimeInput';
-import type { TimeInputProps } from '../plain/timeInputProps';
+import type { TimeInputProps } from '../plain/TimeInput';
 import { space } from '../theme';
 
 export function TimeOfDayRow(input: Omit<TimeInputProps, 'clock24'>): ReactElement {
