@@ -8,6 +8,11 @@ export const ALARMS_TOUR = {
   alarms: { stored, taps: ['open-alarms'], shows: 'sehri-switch' },
   'alarms-refused': { stored, refused: true, taps: ['open-alarms'], shows: 'obstacle-denied' },
   'quiet-sheet': { stored, taps: ['open-alarms', 'open-quiet'], shows: 'quiet-date' },
+  'quiet-no-wake-up': {
+    stored: storedAlarms(manyCustom(1)),
+    taps: ['open-alarms', 'open-quiet'],
+    shows: 'quiet-no-wake-up',
+  },
   'quiet-today': {
     stored,
     taps: ['open-alarms', 'open-quiet', 'quiet-hours-8', 'back'],

@@ -31,6 +31,34 @@ test('one tap turns on all five azans, and Fajr gets its own where a whole one c
   expect(phone.pending()).toEqual([]);
 });
 
+test('the azan switch, turned on and off again, leaves the bells as they were chosen', async () => {
+  const phone = await opened([], { fajr: 'azan', asr: 'vibrate' });
+  const chosen = phone.pending().map(({ id }) => id);
+  await phone.tap('open-alarms', 'azan-switch', 'azan-switch');
+  expect(phone.pending().map(({ id }) => id)).toEqual(chosen);
+  expect(phone.disk.record('bells')).toMatchObject({ fajr: 'azan', dhuhr: 'off', asr: 'vibrate' });
+});
+
+test.each([
+  ['an own alarm alone', [custom({ anchor: 'clock', clockTime: '04:00', sound: 'sehri' })], true],
+  ['the sehri alarm too', [sehri(), custom({ offsetMin: -75, sound: 'sehri' })], false],
+  ['nothing', [custom({ anchor: 'asr' })], false],
+])('a pause warns of a lost wake-up, or not, for one who wakes by %s', async (_, list, warns) => {
+  const phone = await opened(list);
+  await phone.tap('open-alarms', 'open-quiet');
+  expect(phone.has('quiet-no-wake-up')).toBe(warns);
+});
+
+test('a pause ends an own alarm’s snooze, and leaves that morning’s sehri', async () => {
+  const phone = await opened([sehri(), custom({ offsetMin: -75, sound: 'sehri' })], {}, '13 04:00');
+  await phone.runUntil(at('13 04:10'));
+  await phone.wait();
+  await phone.tap('snooze', 'open-alarms', 'open-quiet', 'quiet-hours-1');
+  expect(phone.has('rings-again')).toBe(false);
+  await phone.runUntil(at('13 04:55'));
+  expect(kindsRung(phone)).toEqual(['custom', 'sehri']);
+});
+
 test('Fajr follows a choice of the short azan, and its own is previewed only where it plays', async () => {
   const phone = await opened([], { fajr: 'azan' });
   await phone.tap('open-settings');

@@ -79,6 +79,32 @@ test('someone who began a day late and never said so can still keep a 30th fast'
   await phone.tap('eid-question-action');
   expect(phone.text('fast-card')).toContain('Fast 30 · Wed 10 Mar');
   expect(titleOf(phone, 'sehri-2027-03-10')).toMatch(/^Sehri ends at/);
+  await phone.tap('eid-undo');
+  expect(phone.screen.getByText('30 Ramadan 1448')).toBeTruthy();
+  expect(phone.disk.record('settings').announced).toEqual([]);
+});
+
+test('undoing the answer about Eid leaves a first fast that the user set', async () => {
+  const announced = [{ year: 1448, month: 9, first: '2027-02-09' }];
+  const phone = await openAt('03-09 20:00', [], { announced });
+  await phone.tap('eid-question-action', 'eid-undo');
+  expect(phone.disk.record('settings')).toMatchObject({ announced, longRamadans: [] });
+});
+
+test.each([
+  [UMM_AL_QURA, '09'],
+  [{}, '10'],
+])('with %j, the 29-day switch put back still wakes on %s March', async (settings, day) => {
+  const phone = await openAt('02-01 12:00', [sehri(IN_RAMADAN)], settings);
+  await phone.tap('open-timetable', 'moon-sighting', 'short-ramadan', 'short-ramadan');
+  expect(titleOf(phone, `sehri-2027-03-${day}`)).toMatch(/^If you are fasting today/);
+});
+
+test('while Eid is unanswered, the offer to stop the alarms says that it rests on Eid', async () => {
+  const phone = await openAt('03-09 20:00', [sehri()]);
+  expect(phone.text('alarm-question-after')).toContain('only if Eid has been announced');
+  await phone.tap('eid-question-dismiss');
+  expect(phone.text('alarm-question-after')).not.toContain('only if');
 });
 
 test('a first fast on 9 February moves neither Arafah nor the next Ramadan, and is undone', async () => {

@@ -10,7 +10,10 @@ import { useSelected } from '../../contexts/records';
 import { askPermissionAndSync } from '../../services/alarms/actions';
 import { forbidsNotices } from '../../services/alarms/status';
 import { canBeQuieted } from '../../services/core/alarms/alarms';
+import type { AlertMode } from '../../services/core/alarms/sounds';
 import { PRAYERS } from '../../services/core/times/prayers';
+import type { Prayer } from '../../services/core/times/prayers';
+import { setFields } from '../../services/storage/record';
 import { alarms } from '../../services/storage/records/alarms';
 import { bells, setEveryBell } from '../../services/storage/records/bells';
 import { QuietSheet } from './QuietSheet';
@@ -28,8 +31,12 @@ export function BellsCard(): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   const choose = (): void => setIsChoosing(true);
 
+  // A slip of the finger must not cost the bells that were chosen one by one.
+  const [before, setBefore] = useState<Record<Prayer, AlertMode>>();
   const switchAzan = (isOn: boolean): void => {
-    setEveryBell(isOn ? 'azan' : 'off');
+    setBefore(isOn ? bells.get() : undefined);
+    if (!isOn && before) setFields(bells, before);
+    else setEveryBell(isOn ? 'azan' : 'off');
     if (isOn) void askPermissionAndSync();
   };
   const hint = hasAnyBell && !isAllAzan ? t.alarms.someBells : t.alarms.bellsHint;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
@@ -9,12 +10,15 @@ import { Text } from '../../components/plain/Text';
 import { useWhen } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
+import { useSelected } from '../../contexts/records';
 import { useUsableZone } from '../../contexts/timeFormat';
 import { beQuietUntil } from '../../services/alarms/actions';
+import { quietLeavesNoWakeUp } from '../../services/core/alarms/alarms';
 import { HOUR, addDays } from '../../services/core/basics/calendarDay';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { dateIn, instantIn } from '../../services/core/basics/zones';
 import { formatDay } from '../../services/i18n/format';
+import { alarms } from '../../services/storage/records/alarms';
 
 const HOURS = [1, 3, 8];
 const MAX_DAYS = 45;
@@ -24,6 +28,7 @@ export function QuietSheet({ onClose }: { onClose: () => void }): ReactElement {
   const now = useMinute();
   const zone = useUsableZone();
   const when = useWhen();
+  const leavesNoWakeUp = useSelected(alarms, quietLeavesNoWakeUp);
   const [days, setDays] = useState(1);
   const date = addDays(dateIn(zone, now), days);
   const choose = (until: Instant): void => {
@@ -33,6 +38,7 @@ export function QuietSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet title={t.quiet.title} onClose={onClose}>
       <Text color="muted">{t.quiet.explanation}</Text>
+      {leavesNoWakeUp && <Banner message={t.quiet.noWakeUp} testID="quiet-no-wake-up" />}
       <Card>
         {HOURS.map((hours) => {
           const at = now + hours * HOUR;

@@ -16,7 +16,7 @@ import { RAMADAN } from '../../services/core/calendar/hijri';
 import type { HijriOptions } from '../../services/core/calendar/hijri';
 import { ramadanToSettle } from '../../services/core/fasts/moonSighting';
 import { isShort, ramadanOf } from '../../services/core/fasts/ramadan';
-import { setRamadanLength } from '../../services/fasts/announcements';
+import { switchRamadanLength } from '../../services/fasts/announcements';
 import { formatDay } from '../../services/i18n/format';
 
 type Props = { start: CalendarDay; today: CalendarDay; calendar: HijriOptions };
@@ -55,7 +55,7 @@ export function MoonSighting({ start, today, calendar }: Props): ReactElement {
               title={t.timetable.shortRamadan(ramadan.year)}
               detail={t.timetable.eidOn(formatDay(ramadan.eid))}
               value={isShort(ramadan)}
-              onChange={(value) => setRamadanLength(ramadan.year, value ? 29 : 30)}
+              onChange={(value) => switchRamadanLength(ramadan.year, value)}
               testID="short-ramadan"
             />
           </Card>

@@ -47,6 +47,11 @@ export function AlarmQuestion({ almanac, now, eid }: Props): ReactElement | null
       <Text variant="caption" color="muted">
         {when === 'before' ? before.message(-sehri.offsetMin) : after.message}
       </Text>
+      {eid?.kind === 'ask' && (
+        <Text variant="caption" color="warning">
+          {after.onlyIfEid}
+        </Text>
+      )}
       <View style={styles.answers}>
         <Button kind="plain" label={no} onPress={close} testID="alarm-question-no" />
         <Button label={yes} onPress={accept} testID="alarm-question-yes" />

@@ -72,9 +72,9 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
         )}
       </Card>
       {ended && <IftarDua />}
+      {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
       <AlarmQuestion almanac={almanac} now={now} eid={eid} />
       <FirstFastQuestion today={today} calendar={almanac.calendar} />
-      {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
       {undoable && !showsEid && <EidUndo ramadan={undoable} on="page" />}
       <TimetableOffer almanac={almanac} />
       {!eid && <CalendarOffer almanac={almanac} today={today} />}

@@ -90,3 +90,10 @@ export function isForFasting({ anchor }: Pick<Alarm, 'anchor'>): boolean {
 export function canBeQuieted({ kind }: Pick<Alarm, 'kind'>): boolean {
   return kind === 'custom' || PRAYERS.some((prayer) => prayer === kind);
 }
+
+/** Whether the user wakes by an own alarm alone, which a pause would hold back. */
+export function quietLeavesNoWakeUp(alarms: Alarm[]): boolean {
+  const on = alarms.filter(({ enabled }) => enabled);
+  if (on.some(({ kind }) => kind === 'sehri')) return false;
+  return customOnly(on).some(({ anchor, sound }) => anchor === 'sehriEnd' || sound === 'sehri');
+}

@@ -43,6 +43,11 @@ export function ramadanToSettle(today: CalendarDay, calendar: HijriOptions): Ram
   return ramadanOf(month <= SHAWWAL ? year : year + 1, calendar);
 }
 
+/** As if the user had said nothing of any Ramadan's length. */
+export function withoutLengths(calendar: HijriOptions): HijriOptions {
+  return { ...calendar, shortRamadans: [], longRamadans: [] };
+}
+
 /** `ask` is for a `date` that may be Eid or a fast, from the Maghrib before. `undo` follows an answer. */
 export type EidPrompt = { kind: 'ask' | 'undo'; ramadan: Ramadan; date: CalendarDay };
 
@@ -53,7 +58,7 @@ export function eidPrompt(now: Instant, almanac: Almanac): EidPrompt | undefined
   const date = dateBegun(now, almanac);
   if (date < day30) return undefined;
 
-  const unanswered = { ...calendar, shortRamadans: [], longRamadans: [] };
+  const unanswered = withoutLengths(calendar);
   const departs = ramadan.eid !== ramadanOf(ramadan.year, unanswered).eid;
   if (!departs && date > day30 && dayKind(date, unanswered) !== 'perhaps') return undefined;
   return { kind: isLengthStated(ramadan.year, calendar) ? 'undo' : 'ask', ramadan, date };

@@ -38,6 +38,8 @@ const announcedMonth = object({
   year: pipe(number(), integer()),
   month: wholeBetween(1, 12),
   first: pipe(string(), check(isCalendarDay)),
+  /** It follows from an answer about Eid, and is undone with it. */
+  isInferred: optional(boolean()),
 });
 
 const schema = object({

@@ -125,6 +125,7 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     after: {
       title: 'Stop until next Ramadan?',
       message: `Your alarms for ${meal} and iftar apply to every day of the year.`,
+      onlyIfEid: 'Stop them only if Eid has been announced.',
       yes: 'Stop them',
       no: 'Keep ringing',
     },
@@ -133,7 +134,8 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
   quiet: {
     title: 'Quiet until…',
     detail: 'Pause the bells and your own alarms',
-    explanation: `The bells and your own alarms pause, and come back by themselves. The ${meal} alarm and the iftar alert still ring.`,
+    explanation: `The bells and your own alarms pause, and come back by themselves. The ${meal} alarm and the iftar alert are not paused.`,
+    noWakeUp: `The ${meal} alarm is off, so nothing will wake you for ${meal} during the pause.`,
     hours: (hours: number) =>
       plural(hours, { one: `For ${hours} hour`, other: `For ${hours} hours` }),
     days: 'Or for days',

@@ -124,6 +124,7 @@ export const alarms: ReturnType<typeof english> = {
     after: {
       title: 'Hentikan sampai Ramadan depan?',
       message: 'Alarm sahur dan buka puasa Anda berlaku setiap hari sepanjang tahun.',
+      onlyIfEid: 'Hentikan hanya jika Idulfitri sudah diumumkan.',
       yes: 'Hentikan',
       no: 'Tetap bunyikan',
     },
@@ -133,7 +134,8 @@ export const alarms: ReturnType<typeof english> = {
     title: 'Senyap sampai…',
     detail: 'Jeda lonceng dan alarm buatan Anda',
     explanation:
-      'Lonceng dan alarm buatan Anda dijeda, lalu aktif lagi sendiri. Alarm sahur dan pengingat buka tetap berbunyi.',
+      'Lonceng dan alarm buatan Anda dijeda, lalu aktif lagi sendiri. Alarm sahur dan pengingat buka tidak ikut dijeda.',
+    noWakeUp: 'Alarm sahur mati, jadi tidak ada yang membangunkan Anda untuk sahur selama jeda.',
     hours: (hours) => `Selama ${hours} jam`,
     days: 'Atau beberapa hari',
     fewerDays: 'Lanjutkan sehari lebih awal',

@@ -122,6 +122,7 @@ export const alarms: ReturnType<typeof english> = {
     after: {
       title: 'Gelecek Ramazan’a kadar durdurulsun mu?',
       message: 'Sahur ve iftar alarmlarınız yılın her günü geçerli.',
+      onlyIfEid: 'Yalnızca bayram ilan edildiyse durdurun.',
       yes: 'Durdur',
       no: 'Çalmayı sürdür',
     },
@@ -131,7 +132,8 @@ export const alarms: ReturnType<typeof english> = {
     title: 'Bir süre sessiz…',
     detail: 'Zilleri ve kendi alarmlarınızı duraklatın',
     explanation:
-      'Ziller ve kendi alarmlarınız duraklar, sonra kendiliğinden açılır. Sahur alarmı ve iftar uyarısı yine çalar.',
+      'Ziller ve kendi alarmlarınız duraklar, sonra kendiliğinden açılır. Sahur alarmı ve iftar uyarısı duraklatılmaz.',
+    noWakeUp: 'Sahur alarmı kapalı. Bu süre boyunca sizi sahura kaldıracak bir alarm çalmaz.',
     hours: (hours) => `${hours} saat boyunca`,
     days: 'Ya da birkaç gün',
     fewerDays: 'Bir gün erken sürdür',
