@@ -126,6 +126,15 @@ test('a double tap answers for one misprint only', async ({ app }) => {
   await expect(app.get('table-problem')).toContainText('23 Feb');
 });
 
+test('a correction that is confirmed is kept, and not the misprint', async ({ app }) => {
+  await paste(app, asCsv(MONTH.map((row, at) => (at === 5 ? { ...row, fajr: '06:25' } : row))));
+  await app.get('correction').fill('6:05');
+  await app.tap('use-correction');
+  await expect(app.get('table-problem')).toContainText('06:05');
+  await app.tap('answer-printed');
+  await expect(app.get('day-2027-02-13')).toContainText('06:05');
+});
+
 test('the review shows each column’s role, and one choice changes the school', async ({ app }) => {
   await paste(
     app,

@@ -9,7 +9,13 @@ import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { WEEKDAYS_KEY } from '../../services/core/mosque/parseTimetable';
 import type { TableProblem } from '../../services/core/mosque/parseTimetable';
-import { ALL_MISPRINTS, AS_PRINTED, LEFT_OUT, lineKey } from '../../services/core/mosque/readDays';
+import {
+  ALL_MISPRINTS,
+  AS_PRINTED,
+  LEFT_OUT,
+  jumpKey,
+  lineKey,
+} from '../../services/core/mosque/readDays';
 import type { SheetProblem } from '../../services/core/mosque/sheet/readSheet';
 import { asTyped, typedTime } from '../../services/core/mosque/typedTime';
 import { lineOf, quotedLine } from '../../services/mosque/sheetText';
@@ -85,7 +91,7 @@ export function Misprint({
         testID="correction"
       />
       <Button label={words.correct} onPress={correct} testID="use-correction" />
-      {cell?.kind === 'jump' && answer(words.asPrinted, cell.key, AS_PRINTED)}
+      {cell?.kind === 'jump' && answer(words.asPrinted, jumpKey(cell.key), AS_PRINTED)}
       {problem.kind === 'weekday' && answer(words.datesAreRight, WEEKDAYS_KEY, AS_PRINTED)}
       {cell
         ? answer(words.leaveTimeOut, cell.key, LEFT_OUT)

@@ -16,7 +16,7 @@ import { typedTime } from './typedTime';
 
 export type DatedRow = Row & { date: CalendarDay };
 
-/** `at` is the column. The answer under `key` is a time, LEFT_OUT or, for a jump, AS_PRINTED. */
+/** `at` is the column. The answer under `key` is a time or LEFT_OUT. */
 export type Misprint = (TimeFault | { kind: 'badTime'; date: CalendarDay; column: Column }) & {
   line: number;
   at: number;
@@ -31,6 +31,8 @@ export const AS_PRINTED = 'printed';
 export const ALL_MISPRINTS = 'misprints';
 
 export const lineKey = (line: number): string => `line-${line}`;
+/** Under this key, AS_PRINTED lets a jump stand. It is apart from the cell's, which may hold a correction. */
+export const jumpKey = (key: string): string => `${key}-jump`;
 const cellKey = (line: number, at: number): string => `cell-${line}-${at}`;
 
 type RowDay = Day & { row: DatedRow };
@@ -63,7 +65,7 @@ export function readDays(
   const refuse = (day: RowDay, fault: TimeFault | { kind: 'badTime'; column: Column }): void => {
     const [{ line, date }, at] = [day.row, starts.get(fault.column) as number];
     const key = cellKey(line, at);
-    if (fault.kind === 'jump' && answers[key] === AS_PRINTED) return;
+    if (fault.kind === 'jump' && answers[jumpKey(key)] === AS_PRINTED) return;
     if (!leavesAll) misprints.push({ ...fault, date, line, at, key });
     // A day that is an hour out is wrong in every time, and either of two in the wrong order.
     const wrong = fault.kind === 'hourOut' ? [...starts.keys()] : [fault.column];
