@@ -111,7 +111,7 @@ export const mosque: ReturnType<typeof english> = {
     asPrinted: 'Memang tercetak begitu',
     whichDate: 'Tanggalnya bisa dibaca lebih dari satu cara. Baris ini untuk tanggal berapa?',
     newHeadings: 'Judul kolom berubah di baris ini. Tambahkan dulu baris di atasnya, lalu sisanya.',
-    tooWide: 'Baris ini terlalu panjang untuk satu hari. Tulis tiap hari di barisnya sendiri.',
+    tooWide: 'Baris ini memuat lebih dari satu hari. Tulis tiap hari di barisnya sendiri.',
     shortFast: (minutes, day) =>
       `Pada ${day}, sahur berakhir ${minutes} mnt setelah fajar paling akhir dari semua metode yang ada, sehingga puasanya lebih pendek. Pastikan ini bukan waktu jemaah.`,
     firstDate: 'Jadwal ini hanya menomori harinya, tanpa tanggal. Baris ini untuk tanggal berapa?',

@@ -112,7 +112,7 @@ export const mosque: ReturnType<typeof english> = {
     whichDate: 'Tarihler birden çok şekilde okunabilir. Bu satır hangi güne ait?',
     newHeadings:
       'Sütun başlıkları bu satırda değişiyor. Önce üstündeki satırları, sonra kalanını ekleyin.',
-    tooWide: 'Bu satır bir gün için çok uzun. Her günü ayrı bir satıra yazın.',
+    tooWide: 'Bu satırda birden çok gün var. Her günü ayrı bir satıra yazın.',
     shortFast: (minutes, day) =>
       `${day} günü sahur, listedeki yöntemlerin en geç imsakinden ${minutes} dk sonra bitiyor; oruç hepsinden kısa oluyor. Bunun cemaat saati olmadığını kontrol edin.`,
     firstDate: 'Takvimde günler numaralı, ama tarih yok. Bu satır hangi güne ait?',
