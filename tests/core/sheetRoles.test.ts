@@ -119,6 +119,31 @@ test.each([
   ['[07/02/2027, 21:15] Masjid: *Monday 8th Feb*\n🌙 5:34am Sehri\n🌅 5:04pm Iftar', FAST],
   ['Date,Sehri,Iftar\n2027-02-08 00:00:00,5:34:00 AM,5:04:00 AM', FAST],
   ['No,Month,Day,Sehri,Iftar\n1,2,7,5:36,17:03\n2,2,8,5:34,17:04', FAST],
+  ['8 Feb\nSehri\n5:34 AM\nIftar\n5:04 PM', FAST],
+  ['8 Feb\n5:34\nSehri\n5:04\nIftar', FAST],
+  ['8 Feb\nSehri / Iftar\n5:34 / 5:04', { fajr: '05:34', maghrib: '17:04' }],
+  [
+    '8 Feb\nSehri ends\n5:34\nFajr Jamaat\n5:44\nIftar\n5:04',
+    { ...FAST, congregation: { fajr: '05:44' } },
+  ],
+  [
+    '8 Feb\nFajr\nIqamah 5:50\nBegins 5:34\nMaghrib\n5:04\nIqamah\n5:14',
+    { fajr: '05:34', maghrib: '17:04', congregation: { fajr: '05:50', maghrib: '17:14' } },
+  ],
+  ['8 Feb\nSehri 5:34\nMaghrib 5:04\nIftar £5.10', FAST],
+  [
+    '8 Feb Sehri 5:34 Iftar 5:04 Isha & Taraweeh 7:30',
+    { ...FAST, congregation: { isha: '19:30' } },
+  ],
+  ['12 Feb Jummah Sehri 5:27, Iftar 5:11', { sehriEnd: '05:27', maghrib: '17:11' }],
+  ['8 Feb 5:34am to 5:04pm', { fajr: '05:34', maghrib: '17:04' }],
+  ['তারিখ\tসাহরি\tইফতার\n৮ ফেব্রুয়ারি\t৫-৩৪ মি.\t৫-০৪ মি.', FAST],
+  ['Date,Iftar,Sehri (next day)\n8 Feb,5:04,5:33', { maghrib: '17:04' }],
+  ['Date,Tahajjud/Sehri ends,Makruh,Iftar\n8 Feb,5:34,4:44,5:04', FAST],
+  [
+    'Date,Sehri (10 min before Fajr),Fajr,Jamaat (15 min after Fajr)\n8 Feb,5:24,5:34,5:49',
+    { sehriEnd: '05:24', fajr: '05:34', congregation: { fajr: '05:49' } },
+  ],
 ])('reads %j', (text, day) => expect(dayIn(text)).toEqual(day));
 
 test.each([
@@ -187,6 +212,11 @@ test.each([
   ['a Fajr over an unknown word', 'Date,Sehri,Fajr,Iftar\n,,Gebed,\n8 Feb,5:34,5:44,17:04'],
   ['two sehris of no school', 'Date,Sehri,Sehri,Iftar\n8 Feb,5:34,5:24,17:04'],
   ['a dawn under an unknown word', 'Date,Post,Iftar\n8 Feb,5:24,17:04'],
+  ['a meal beside Maghrib', '8 Feb\nSehri 5:34\nMaghrib 5:04\nIftar dinner 5:20'],
+  [
+    'a Fajr azan that stays on round minutes',
+    'Date,Fajr Azan,Fajr Jamaat\n8 Feb,5:45,6:00\n9 Feb,5:45,6:00\n10 Feb,5:45,6:00\n11 Feb,5:45,6:00',
+  ],
 ])('asks about %s', (_, text) => expect(parse(text).problem?.kind).toBe('whichColumn'));
 
 test.each([
@@ -196,7 +226,20 @@ test.each([
   ],
   ['tooWide', 'Date,Sehri,Iftar,Date,Sehri,Iftar\n8 Feb,5:34,17:04,23 Feb,5:06,17:31'],
   ['tooWide', 'Date,8 Feb,9 Feb,10 Feb\nSehri,5:34,5:33,5:31\nIftar,17:04,17:06,17:08'],
+  ['tooWide', '8 Feb 5:34 5:04, 9 Feb 5:33 5:06, 10 Feb 5:31 5:08'],
 ])('refuses with %s', (kind, text) => expect(parse(text).problem.kind).toBe(kind));
+
+test.each(['\t', ' '])('a row number beside the fast’s is no date, parted by %j', (mark) => {
+  const rows = ['No,Date,Sehri,Iftar', '1,1 Ramadan,5:34,17:04', '2,2 Ramadan,5:33,17:06'];
+  const { problem } = parse(['February 2027', ...rows].join('\n').replaceAll(',', mark));
+  expect([problem.kind, problem.options[0]]).toEqual(['whichDate', '2027-02-08']);
+});
+
+test('a last row whose times have no marks is named as unused', () =>
+  expect(
+    readTimetable('Date,Sehri,Iftar\n8 Feb 2027,5:34,5:04\n9 Feb 2027,533,506', contextOf())
+      .unreadLines,
+  ).toEqual([3]));
 
 test('rows that run backwards over the new year keep their years', () => {
   const { days } = parse('Date,Fajr\n2 Jan,6:02\n1 Jan,6:02\n31 Dec,6:02');

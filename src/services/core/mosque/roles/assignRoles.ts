@@ -111,6 +111,8 @@ export function assignRoles(given: Evidence, answers: Record<string, string>): A
   const hasIftar = columns.some(
     (at) =>
       headingAt(at).subject === 'iftar' &&
+      // "Iftar dinner" does not outrank Maghrib.
+      (answered(at) ?? headingAt(at).doubt !== 'unknown') &&
       !others.includes(at) &&
       (answered(at) ?? 'maghrib') === 'maghrib',
   );

@@ -110,6 +110,8 @@ export function doubtsOf(evidence: Evidence, at: number): Doubts {
   }
   // An unknown word may name something that the app has no use for.
   const isSpare = isSecondBest(heading) || (!named && heading.text && !kind);
-  doubts.set('leftOut', isSpare ? DOUBT.much : named ? DROPPED : DOUBT.heavy);
+  // A "Fajr azan" that keeps to round minutes is called before the congregation, well after dawn.
+  const isCall = named === 'fajr' && byPattern(evidence, at, named) === DOUBT.heavy;
+  doubts.set('leftOut', isSpare ? DOUBT.much : named ? DROPPED - Number(isCall) : DOUBT.heavy);
   return doubts;
 }

@@ -21,12 +21,14 @@ export type Line = {
 export const LONGEST_LINE = 1000;
 
 const CLOCK =
-  /(?<!\d[.:]?)(\d\d?)(?:[.h]|: ?| : )(\d\d)(?::(\d\d)(?:\.0+)?)?(?: ?([ap])\.? ?m\b\.?|([ap])\b| ?([صم])(?![ء-ۿ]))?(?!\d|[.:]\d)/;
+  /(?<!\d[.:]?|[£$€] ?\d?)(\d\d?)(?:[.h]|: ?| : )(\d\d)(?::(\d\d)(?:\.0+)?)?(?: ?([ap])\.? ?m\b\.?|([ap])\b| ?([صم])(?![ء-ۿ]))?(?!\d|[.:]\d)/;
 const AFTER = /(?<![^\s,;|"])\+ ?(\d\d?)(?: ?min[a-z]*)?(?![\d:.])|\b(\d\d?) ?min[a-z]*\.? after\b/;
 const CELL = new RegExp(`${CLOCK.source}|${AFTER.source}|〃`, 'gi');
 
 const DITTO = /(^|[\t,;| ])(?:"{4}|"|''|”|“|„|-do-)(?=[\t,;| ]|$)/g;
 const DECIMAL_COMMA = /([\t;]\d\d?),(?=\d\d(?:[\t;]|$))/g;
+/** Bangladesh's official sheets print `5-16 মি.` */
+const DASHED_TIME = /(\d)-(\d\d) ?মি(?:নিট|ঃ|[.:])?(?![\p{L}\p{M}])/gu;
 const DOTTED_DATE = /(^|[^\d./:-])(\d\d?)\.(0[1-9]|1[0-2])(?!\.?\d|[/:])/;
 const HIJRI_DATE = /\b(\d\d?[/.-]\d\d?[/.-]14\d\d|14\d\d[/.-]\d\d?[/.-]\d\d?)\b/g;
 /** A spreadsheet's date can carry a midnight. */
@@ -96,6 +98,7 @@ export function linesOf(source: string): Line[] {
       .replace(SENDER, '')
       .replace(HIJRI_DATE, ' ')
       .replace(MIDNIGHT, '$1')
+      .replace(DASHED_TIME, '$1:$2')
       .replace(DITTO, '$1〃')
       .replace(DECIMAL_COMMA, '$1.'),
   );

@@ -141,9 +141,12 @@ function nearest(rows: Parts[], titledYears: number[], today: CalendarDay): Dati
 
 /** For each row, the weekdays that it may name. Empty, unless the sheet has a column of them. */
 export function weekdaysOf(rows: Row[]): number[][] {
+  // "To" is Thursday in Danish, and only a column of such words shows that it is meant so.
+  const shortest = rows.length < 3 ? 3 : 1;
   const named = rows.map(({ rest }) =>
     (rest.match(/[^\d\s,;|/.()-]+/g) ?? [])
       .flatMap(tokensIn)
+      .filter(({ length }) => length >= shortest)
       .flatMap((word) => (MONTHS.has(word) ? [] : (WEEKDAYS.get(word) ?? []))),
   );
   const changing = named.filter((days, at) => days.length > 0 && `${days}` !== `${named[at - 1]}`);
@@ -221,14 +224,16 @@ export function datingsOf(sheet: Sheet, today: CalendarDay, firstFast: CalendarD
   // A lone column that counts up within 30 may be the fasts, whatever month the title names.
   const isCounting = (counts: (number | undefined)[]): boolean =>
     counts.every((count = 0, at) => count <= 30 && count > (counts[at - 1] ?? 0));
-  const hasOneColumn = columns[1]?.every((count) => count === undefined);
+  // A row number beside "1 Ramadan" only says the same again.
+  const headed = rows.map(({ fast }) => fast);
+  const hasOneColumn = numbers.every((each) => new Set(each.map(Number)).size <= 1);
+  const isEcho = hasOneColumn && headed.every((fast, at) => fast === columns[0]?.[at]);
   const speaksOfFasts = [...titles.map(({ text }) => text), rows[0]?.rest ?? ''].some((text) =>
     tagsIn(text).includes('fast'),
   );
-  const headed = rows.map(({ fast }) => fast);
   const mayBeFasts = hasOneColumn && (speaksOfFasts || byColumns.length === 0);
   const fasts = [headed, ...(mayBeFasts ? columns.slice(0, 1) : [])].find(isCounting);
-  if (byColumns.length > 0 && (!fasts || fasts === headed)) return byColumns;
+  if (byColumns.length > 0 && (!fasts || (fasts === headed && !isEcho))) return byColumns;
 
   const weekdays = weekdaysOf(rows);
   const fitsWeekdays = ({ dates }: Dating): boolean =>

@@ -1,6 +1,6 @@
 // A sheet whose cells are parted by tabs, semicolons, bars or commas.
 import Papa from 'papaparse';
-import { cutAtTimes, hasDigit } from './cells';
+import { cutAtTimes, hasDigit, isPrinted } from './cells';
 import type { Cell, Line } from './cells';
 import { NO_HEADING, headingOf, isTelling, kindOf, schoolOf } from './heading';
 import type { Heading } from './heading';
@@ -42,7 +42,7 @@ function tiersIn(above: Line[], delimiter: string): string[][] {
     whole.errors.length === 0 ? whole.data : above.map(({ raw }) => partsOf(raw, delimiter));
   const isTier = (parts: string[], at: number): boolean => {
     const filled = parts.filter((part) => /\p{L}/u.test(part));
-    if (parts.some((part) => cutAtTimes(part).cells.length > 0)) return false;
+    if (parts.some((part) => cutAtTimes(part).cells.some(isPrinted))) return false;
     if (filled.length !== 1) return filled.length > 1;
     const heading = headingOf(filled[0] as string);
     const isOverOneColumn = parts.length === 2 && !tagsIn(heading.text).includes('title');

@@ -20,10 +20,15 @@ export type Heading = {
 
 export const NO_HEADING: Heading = { text: '' };
 
+/** "Sehri (10 min before Fajr)" is no Fajr. */
+const MEASURED_FROM = /(\d+ ?min[a-z]*\.? )?\b(before|after) [a-z]+/gi;
+
 function subjectOf(tags: Tag[]): Subject | undefined {
   const subjects = tags.filter(isSubject);
   const [first] = subjects;
-  if (first === 'other' || tags.includes('tomorrow')) return 'other';
+  // "Tahajjud / Sehri ends"
+  const endsSehri = subjects.includes('sehri') && tags.includes('end');
+  if ((first === 'other' && !endsSehri) || tags.includes('tomorrow')) return 'other';
   if (subjects.includes('iftar')) return 'iftar';
   if (subjects.includes('maghrib')) return 'maghrib';
   if (first === 'sehri' || first === 'imsak' || subjects.includes('sehri'))
@@ -42,11 +47,13 @@ export const schoolOf = (tags: Tag[]): School | undefined =>
   SCHOOLS.find((school) => tags.includes(school));
 
 export function headingOf(text: string): Heading {
-  const tags = tagsIn(text);
+  const tags = tagsIn(text.replace(MEASURED_FROM, ''));
+  const subject = subjectOf(tags);
+  const isWithTaraweeh = subject === 'isha' && tags.includes('other');
   return {
     text: text.replace(/\s+/g, ' ').trim(),
-    subject: subjectOf(tags),
-    kind: kindOf(tags),
+    subject,
+    kind: kindOf(tags) ?? (isWithTaraweeh ? 'congregation' : undefined),
     school: schoolOf(tags),
     doubt: (['prayer', 'unknown'] as const).find((tag) => tags.includes(tag)),
   };

@@ -4,6 +4,7 @@ import type { Cell, Line } from './cells';
 import { headingOf } from './heading';
 import type { Heading } from './heading';
 import type { Layout, Row } from './sheet';
+import { stackedNames } from './stackedNames';
 import { hasDate, isSubject, tagsIn } from './words';
 
 /** The line that dates a day, and all of its lines. */
@@ -12,6 +13,8 @@ type Item = { heading: Heading; cell: Cell };
 
 /** What follows a time and is still about it: "5:24 (Jafria)", or "6:00 jamaat,". */
 const AFTERWORD = /^\s*\([^)]*\)|^[^,;|]*[,;|]/;
+
+const FRIDAY = /^jum[mu]*['’]?a+h?$/i;
 
 const isTimed = ({ cells }: Line): boolean => cells.length > 0;
 const isNamed = (text = ''): boolean => /\p{L}/u.test(text) && tagsIn(text).some(isSubject);
@@ -38,8 +41,11 @@ export function isLabelled(lines: Line[], typical: Line): boolean {
 /** The label without the date, the weekday or the marks before it. */
 function labelIn(piece: string): string {
   const words = piece.split(/[^\p{L}\p{M}\p{N}'’/]+/u).filter(Boolean);
+  // In "12 Feb Jummah Sehri 5:27" it is the weekday.
+  const isFriday = (word: string): boolean =>
+    FRIDAY.test(word) && isNamed(words[words.indexOf(word) + 1]);
   const isOfDate = (word: string): boolean =>
-    hasDigit(word) || tagsIn(word).every((tag) => tag === 'date');
+    hasDigit(word) || isFriday(word) || tagsIn(word).every((tag) => tag === 'date');
   const after = words.slice(words.map(isOfDate).lastIndexOf(true) + 1);
   return (after.length > 0 ? after : words.filter((word) => !isOfDate(word))).join(' ');
 }
@@ -91,7 +97,10 @@ function daysFrom(lines: Line[]): Day[] {
 /** A day's times by their lines. A school, or a line that says "Jamaat", holds for what follows. */
 function itemsOf(day: Day, headingFor: (label: string) => Heading): [Line, Item[]][] {
   let group = headingFor('');
+  const stacked = stackedNames(day.lines);
+  const nameLines = new Set([...stacked.values()].flat());
   return day.lines.flatMap((line): [Line, Item[]][] => {
+    if (nameLines.has(line)) return [[line, []]];
     if (!isTimed(line)) {
       const heading = headingFor(labelIn(line.text));
       if (!heading.subject && (heading.kind ?? heading.school)) group = heading;
@@ -99,7 +108,8 @@ function itemsOf(day: Day, headingFor: (label: string) => Heading): [Line, Item[
     }
     let last = headingFor('');
     const items = labelsIn(line).map((label, at): Item => {
-      const own = headingFor(label);
+      const above = (at === 0 && stacked.get(line)?.map(({ text }) => labelIn(text))) || [];
+      const own = headingFor([...above, label].join(' ').trim());
       last = {
         ...own,
         text: `${group.text} ${own.text}`.trim(),

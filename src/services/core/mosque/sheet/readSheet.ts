@@ -12,6 +12,7 @@ import type { Tag } from './words';
 export const MAX_COLUMNS = 30;
 /** Enough for a year at one line a time, with its titles. */
 const MAX_LINES = 4000;
+const UNMARKED_TIME = /(?<![\d/-])(?:0?[1-9]|1\d|2[0-3])[;']?[0-5]\d(?![\d/-])/g;
 
 /** Tabs that line a typed table up are as many as each row needs, and part no cells. */
 function isPadded(lines: Line[], typical: Line): boolean {
@@ -64,11 +65,15 @@ function doubtMornings(rows: Row[]): void {
   for (const cell of printed) cell.isLiteral = false;
 }
 
-/** Two halves of a month side by side, or a day in each column. */
+/** Parts of a month side by side, or a day in each column. */
 function hasSeveralDays({ text }: Line): boolean {
   const { cells, pieces } = cutAtTimes(text);
   if (cells.length === 0) return text.split(/[\t,;|]/).filter(hasDate).length > 2;
-  return cells.length > 1 && [0, cells.length / 2].every((at) => hasDate(pieces[at] ?? ''));
+  const [first, width = NaN] = pieces
+    .slice(0, -1)
+    .flatMap((piece, at) => (hasDate(piece) ? at : []));
+  const isDated = (_: unknown, at: number): boolean => at % width > 0 || hasDate(pieces[at] ?? '');
+  return first === 0 && cells.length % width === 0 && cells.every(isDated);
 }
 
 /** Headings between the rows that are not those at the top. The columns under them have moved. */
@@ -85,6 +90,12 @@ function changedHeadings(titles: Line[], rows: Row[]): Line | undefined {
       meaning.length > 1 && !above.has(meaning.join()) && countOf(tagsIn(line.text), 'unknown') < 2
     );
   });
+}
+
+/** A row whose times all lack their mark, as in `9 Feb,533,506`, counts as one with times. */
+function hasTimes({ cells, text }: Line): boolean {
+  const unmarked = text.match(UNMARKED_TIME)?.filter((time) => !/^(20[23]\d|14[45]\d)$/.test(time));
+  return cells.some(isPrinted) || ((unmarked?.length ?? 0) > 1 && hasDate(text));
 }
 
 export type SheetProblem =
@@ -114,7 +125,7 @@ export function readSheet(source: string): Sheet | SheetProblem {
     headings,
     looseTags,
     titles,
-    asides: others.filter(({ cells }) => cells.some(isPrinted)).map(({ number }) => number),
+    asides: others.filter(hasTimes).map(({ number }) => number),
     titleKind: titleKindOf(others),
     isRightToLeft: /[\u0600-\u06ff]/.test(source),
   };

@@ -20,7 +20,7 @@ const SUBJECT_WORDS = {
   sunset: 'sunset ghurub غروب সূর্যাস্ত закат',
   isha: 'isha ishaa esha eshaa icha ichaa isya isyak yatsı jacia jacija عشاء عشا এশা ইশা иша',
   other: `jumuah jumua jummah jumma jumah khutbah eid taraweeh tarawih tarawee taravih teravih
-    tahajjud qiyam zawal zawaal duha dhuha ishraq midnight qibla kıble تراويح تهجد زوال اشراق ضحى
+    tahajjud qiyam zawal zawaal duha dhuha ishraq makruh makrooh kerahat subh_kazib fajr_kazib midnight qibla kıble تراويح تهجد زوال اشراق ضحى
     نیمه_شب منتصف_الليل তারাবি`,
 };
 
@@ -45,7 +45,8 @@ const OTHER_WORDS = {
   title: `times timings timing timetable schedule calendar jadwal jadual imsakiyah imsakiye
     vakitleri horaires اوقات مواقيت امساكية সময়সূচি`,
   /** Such a time is not its row's. */
-  tomorrow: 'tomorrow tmrw demain besok yarın غدا আগামীকাল',
+  tomorrow: `tomorrow tmrw next_day next_morning following_day demain lendemain besok esok yarın ertesi
+    غدا اگلے_دن اگلی_صبح আগামীকাল পরদিন`,
   and: 'and dan ve et und اور و ও',
   filler: `time date day am pm at of for the e al el ul fiqh fiqa mithl waktu tanggal hari vakti
     tarih gün datum dag tag jour وقت فقہ تاريخ يوم دن آفتاب شمس সময় তারিখ`,
