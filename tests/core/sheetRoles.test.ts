@@ -144,6 +144,10 @@ test.each([
     'Date,Sehri (10 min before Fajr),Fajr,Jamaat (15 min after Fajr)\n8 Feb,5:24,5:34,5:49',
     { sehriEnd: '05:24', fajr: '05:34', congregation: { fajr: '05:49' } },
   ],
+  [
+    'Day\tDate\tSehri\tFajr Jamaat\tIftar\nMon 8 Feb\t5:34\t5:44\t5:04',
+    { ...FAST, congregation: { fajr: '05:44' } },
+  ],
 ])('reads %j', (text, day) => expect(dayIn(text)).toEqual(day));
 
 test.each([
@@ -217,6 +221,9 @@ test.each([
     'a Fajr azan that stays on round minutes',
     'Date,Fajr Azan,Fajr Jamaat\n8 Feb,5:45,6:00\n9 Feb,5:45,6:00\n10 Feb,5:45,6:00\n11 Feb,5:45,6:00',
   ],
+  ['a board of round times', '8 Feb\nFajr 5:50\nZuhr 1:00\nAsr 3:30\nMaghrib 5:09\nIsha 7:30'],
+  ['a Fajr among round times', 'Date,Fajr,Zuhr,Asr,Iftar,Isha\n8 Feb,5:49,12:45,3:20,5:04,7:30'],
+  ['a board that names one kind', '8 Feb Fajr 5:50 Zuhr 12:45 Asr 3:30 Maghrib azan 5:04'],
 ])('asks about %s', (_, text) => expect(parse(text).problem?.kind).toBe('whichColumn'));
 
 test.each([

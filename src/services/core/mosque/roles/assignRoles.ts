@@ -4,6 +4,7 @@ import { NO_HEADING } from '../sheet/heading';
 import type { Heading } from '../sheet/heading';
 import { timedColumns } from '../sheet/sheet';
 import type { Sheet } from '../sheet/sheet';
+import { hintIn } from './bySun';
 import { CLEAR, DOUBT, START_OF } from './doubt';
 import type { Claim, Doubts, Evidence } from './doubt';
 import { doubtsOf, isSecondBest } from './evidence';
@@ -47,7 +48,7 @@ function withoutSharedWords(sheet: Sheet, columns: number[]): Sheet {
     ...sheet,
     headings: isShared ? all.map((heading) => ({ ...heading, doubt: undefined })) : all,
     // A title does not speak for columns that are told apart.
-    titleKind: hasPairs || namesKinds ? undefined : sheet.titleKind,
+    titleKind: hasPairs ? undefined : ((namesKinds ? undefined : sheet.titleKind) ?? hintIn(sheet)),
   };
 }
 

@@ -5,6 +5,7 @@ import type { Column } from '../../times/tableDay';
 import { isPrinted } from '../sheet/cells';
 import type { Printed } from '../sheet/cells';
 import type { Heading } from '../sheet/heading';
+import type { Sheet } from '../sheet/sheet';
 import { congregationSpan, isWithin, nearestTo } from '../sunSpans';
 import type { Range } from '../sunSpans';
 import { CLEAR, DOUBT } from './doubt';
@@ -65,6 +66,17 @@ export function byPattern(evidence: Evidence, at: number, column: Column): numbe
     drift(({ sun, own }) => (column === 'asr' ? sun.shadows.hanafi : own(column))),
   );
   return least > WHOLE_DRIFT && times.length > 2 ? DOUBT.heavy : isAllRound ? DOUBT.slight : 0;
+}
+
+/** With Dhuhr, Asr and Isha all on round minutes, even one day is likely to be the congregations'. */
+export function hintIn({ rows, headings }: Sheet): 'hint' | undefined {
+  const columns = headings.flatMap(({ subject = '', kind, groupKind }, at) =>
+    /^(dhuhr|asr|isha)$/.test(subject) && !(kind ?? groupKind) ? at : [],
+  );
+  const times = rows.flatMap(({ cells }) => columns.map((at) => cells[at]).filter(isPrinted));
+  const isRound = times.every(({ minutes }) => minutes % 5 === 0);
+  const onQuarters = times.filter(({ minutes }) => minutes % 15 === 0);
+  return columns.length > 1 && isRound && onQuarters.length > 1 ? 'hint' : undefined;
 }
 
 /** Dawn and dusk move opposite ways, which tells 5:48 from 17:48 within days. */

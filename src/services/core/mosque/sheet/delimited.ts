@@ -95,9 +95,13 @@ function headingsOf(above: Line[], delimiter: string, rows: Row[], width: number
   const all = tiersIn(above, delimiter);
   const isOverDates = (part: string, at: number): boolean =>
     at < (timed[0] ?? 0) && headingOf(part).subject !== undefined;
+  // "Day" and "Date" may both be over one cell.
+  const overhangs = (parts: string[]): boolean =>
+    subjectsIn(parts.slice(width)) > 0 && subjectsIn(parts.slice(0, (timed[0] ?? 0) + 1)) === 0;
   // A web page's merged cells are copied as one, which moves those after them.
   const isLinedUp = (parts: string[]): boolean =>
     !parts.some(isOverDates) &&
+    !overhangs(parts) &&
     (parts.length > (timed.at(-1) ?? 0) || (delimiter !== '\t' && !parts[0]?.trim()));
   const most = Math.max(0, ...all.map(subjectsIn));
   const tiers = all.filter(isLinedUp);
