@@ -148,6 +148,10 @@ test.each([
     'Day\tDate\tSehri\tFajr Jamaat\tIftar\nMon 8 Feb\t5:34\t5:44\t5:04',
     { ...FAST, congregation: { fajr: '05:44' } },
   ],
+  ['Date,Fajr\n8 Feb,Iqamah 5:48', { congregation: { fajr: '05:48' } }],
+  ['تاریخ سحری افطار\n5:04 5:34 8 فروری', FAST],
+  ['افطار سحری تاریخ\n8 فروری 5:34 5:04', FAST],
+  ['افطار سحری تاریخ\n5:04 5:34 8 فروری', FAST],
 ])('reads %j', (text, day) => expect(dayIn(text)).toEqual(day));
 
 test.each([

@@ -142,6 +142,12 @@ export function delimitedLayout(lines: Line[], typical: Line, delimiter: string)
   const above = lines.filter(({ number }) => number < (table[0]?.number ?? 0)).slice(-30);
   const { headings, looseTags, tiers } = headingsOf(above, delimiter, rows, width);
 
+  // "Iqamah 5:48" in a cell speaks for its column.
+  for (const [at, heading] of headings.entries()) {
+    const { cell, rest = '' } = parts[0]?.[at] ?? {};
+    if (isPrinted(cell)) headings[at] = { ...heading, kind: heading.kind ?? kindOf(tagsIn(rest)) };
+  }
+
   const counter = headings.findIndex(({ text, subject }, at) => {
     const first = parts[0]?.[at]?.rest ?? '';
     return !subject && tagsIn(text).includes('fast') && /^\s*\d\d?\s*(\(\D*\))?$/.test(first);

@@ -1,5 +1,5 @@
 // A sheet with only spaces between its cells, as text copied from a PDF has.
-import { clockGap, hasDigit, isAfter, isPrinted } from './cells';
+import { clockGap, cutAtTimes, hasDigit, isAfter, isPrinted } from './cells';
 import type { Cell, Line } from './cells';
 import { headingOf, isTelling } from './heading';
 import type { Heading } from './heading';
@@ -134,6 +134,14 @@ function align(rows: Row[], full: Row): void {
   }
 }
 
+/** Copied from a PDF, a right-to-left heading can have its date at the other end from the rows'. */
+function runsBackwards(heading?: Line, row?: Line): boolean {
+  if (!heading || !row) return false;
+  const isDateFirst = hasDigit(cutAtTimes(row.text).pieces[0] ?? '');
+  const [first, last] = [/^\s*(ال)?تار[یي]خ/, /تار[یي]خ\s*$/].map((end) => end.test(heading.text));
+  return first !== last && first !== isDateFirst;
+}
+
 export function spacedLayout(lines: Line[]): Layout {
   const table = tableLines(
     lines.filter(({ cells }) => cells.length > 0),
@@ -149,6 +157,7 @@ export function spacedLayout(lines: Line[]): Layout {
   }
   const above = lines.filter(({ number }) => number < (table[0]?.number ?? 0)).slice(-30);
   const { headings, looseTags, used } = spacedHeadings(above, width);
+  if (runsBackwards(used[0], table[0])) headings.reverse();
   const read = new Set([...table, ...used]);
   return { rows, headings, looseTags, others: lines.filter((line) => !read.has(line)) };
 }
