@@ -28,7 +28,7 @@ test('a new user restores a file in a hurry, and saves the same records again', 
   expect(records.rings).toBeUndefined();
 
   await app.tap('backup-done');
-  await expect(app.get('alarm-line')).toContainText('04:54');
+  await expect(app.get('open-alarms')).toContainText('04:54');
 });
 
 test('another tab follows a restore, and its undo', async ({ app, page, context }) => {

@@ -39,7 +39,7 @@ export const TIMES_TOUR = {
   'fix-in-doubt': today(
     '2027-02-13 14:10',
     'side-IN',
-    user({ places: [{ ...WAGAH, otherSides: [INDIA] }] }),
+    user({ places: [{ ...WAGAH, otherSides: [INDIA], isSideChecked: true }] }),
   ),
   'fix-named': today(
     '2027-02-13 14:10',

@@ -58,6 +58,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    maxWidth: '100%',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
