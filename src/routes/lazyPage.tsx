@@ -6,8 +6,8 @@ import { ErrorBoundary } from '../components/plain/ErrorBoundary';
 import { Unloaded } from '../components/plain/Unloaded';
 import { useStrings } from '../contexts/language';
 import { useLoaded } from '../contexts/useLoaded';
-import { loadRecords } from '../services/storage/allRecords';
 import { TABS } from './pages';
+import { loadRecords } from './preload';
 
 /** A screen that is shown once its code and the user's records have loaded. */
 export function lazyPage(name: string, loadCode: () => Promise<object>): ComponentType {

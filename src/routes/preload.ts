@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { loadRecords } from '../services/storage/allRecords';
 import { PAGES, TABS } from './pages';
 
 /** Time for the first screen to be drawn. */
 const DELAY = 100;
+
+export const loadRecords = async (): Promise<void> =>
+  (await import('../services/storage/allRecords')).loadRecords();
 
 /** Loads the pages' code and the records ahead, so that they open quickly, and in a browser with no network. */
 export function usePreloadedPages(): void {

@@ -17,7 +17,6 @@ import { learnNearestTown } from './learnNearestTown';
 import { readPosition } from './readPosition';
 import { recheckSide } from './recheckSide';
 import { activatePlace, findPlace, updatePlace } from './savedPlaces';
-import { lookUpName } from './search';
 import { sidesOfFix } from './surroundings';
 import { MOVE_KM, travelTo } from './travel';
 
@@ -34,7 +33,8 @@ function gpsPlace(): Place | undefined {
 async function nameGpsPlace(): Promise<void> {
   const place = gpsPlace();
   if (!place?.isActive || place.origin || place.name !== formatPoint(place)) return;
-  const name = await lookUpName(place);
+  const search = await import('./search').catch(() => undefined);
+  const name = await search?.lookUpName(place);
   if (name && findPlace(({ id }) => id === place.id)?.name === place.name) {
     updatePlace(place.id, { name, near: undefined, isTown: true });
   }

@@ -1,4 +1,3 @@
-import { parsePoint } from '../core/places/parseCoordinate';
 import { isolate } from '../i18n/format';
 import { language, strings } from '../i18n/language';
 import type { Place } from '../storage/records/places';
@@ -27,7 +26,8 @@ export function placeHeading(place: Place): string {
 }
 
 export function isOnlyCoordinates(name: string): boolean {
-  return 'lat' in parsePoint(name);
+  // Today asks this as it opens, which is too soon to pay for the parser.
+  return /^[-+−\d\s.,°′″'"NSEW]+$/.test(name) && /\d[\sNS]*[,°]/.test(name) && /\d\D+\d/.test(name);
 }
 
 /** For whatever leaves the app. Two decimals, about a kilometre, do not give away the house. */

@@ -27,7 +27,8 @@ export function textUpTo(length: number): GenericSchema<string> {
 }
 
 /** `HH:mm` */
-export const clockTime = pipe(string(), regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+export const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
+export const clockTime = pipe(string(), regex(CLOCK_TIME));
 
 export function between(min: number, max: number): GenericSchema<number> {
   return pipe(number(), minValue(min), maxValue(max));
@@ -97,10 +98,8 @@ export function entriesOf<T>(
       if (!isObject(data)) return { value: {}, damaged: true };
       const all = Object.entries(data);
       const sound = all.filter(([name, value]) => is(key, name) && is(entry, value));
-      return {
-        value: Object.fromEntries(sound) as Record<string, T>,
-        damaged: sound.length < all.length,
-      };
+      const damaged = sound.length < all.length;
+      return { value: (damaged ? Object.fromEntries(sound) : data) as Record<string, T>, damaged };
     },
   };
 }

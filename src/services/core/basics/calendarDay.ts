@@ -28,8 +28,8 @@ export function daysBetween(from: CalendarDay, to: CalendarDay): number {
 
 /** For text from outside: whether it names a real day. */
 export function isCalendarDay(text: string): boolean {
-  const isDated = /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(toDayNumber(text));
-  return isDated && addDays(text, 0) === text;
+  // Some engines read 30 February as a day in March.
+  return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export const FRIDAY = 5;

@@ -1,10 +1,9 @@
 // Each table's days are a record of their own, so that opening reads only the active place's.
-import { check, custom, objectWithRest, optional, pipe, record, string } from 'valibot';
-import type { GenericSchema } from 'valibot';
+import { custom, string } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
 import type { TableDay, TableDays } from '../../core/times/tableDay';
 import { defineRecord } from '../record';
-import { clockTime, entriesOf, isObject, text } from '../shapes';
+import { CLOCK_TIME, entriesOf, isObject, text } from '../shapes';
 import type { Shape } from '../shapes';
 import type { StoredRecord } from '../storedRecord';
 
@@ -16,13 +15,23 @@ export const mosques = defineRecord({
   version: 1,
 });
 
+/** Not a schema, which is slow for a backup's tens of thousands of days. */
+function holdsTimes(day: unknown, mayNest = true): boolean {
+  if (!isObject(day)) return false;
+  for (const name in day) {
+    const time = day[name];
+    const isSound =
+      mayNest && name === 'congregation'
+        ? holdsTimes(time, false)
+        : typeof time === 'string' && CLOCK_TIME.test(time);
+    if (!isSound) return false;
+  }
+  return true;
+}
+
 const daysShape: Shape<TableDays> = entriesOf(
-  pipe(string(), check(isCalendarDay)),
-  // By itself the schema would take a list too.
-  pipe(
-    custom<object>(isObject),
-    objectWithRest({ congregation: optional(record(string(), clockTime)) }, clockTime),
-  ) as GenericSchema<unknown, TableDay>,
+  custom<string>((date) => isCalendarDay(date as string)),
+  custom<TableDay>((day) => holdsTimes(day)),
 );
 
 const tables = new Map<string, StoredRecord<TableDays>>();
