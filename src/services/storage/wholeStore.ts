@@ -14,8 +14,10 @@ export function isUsers(key: string): boolean {
   return !key.startsWith(DEVICE_KEYS) && !slotFor(key)?.declaration.belongsToDevice;
 }
 
+/** Those on the device, and those whose first write has yet to reach it. */
 async function usersKeys(): Promise<string[]> {
-  return [...new Set([...(await keyValueStore.getAllKeys()), ...declared.keys()])].filter(isUsers);
+  const unsaved = [...declared].filter(([, { changes }]) => changes.length > 0).map(([key]) => key);
+  return [...new Set([...(await keyValueStore.getAllKeys()), ...unsaved])].filter(isUsers);
 }
 
 /** As the app shows it: with changes that a full disk has refused, and with damage set apart. */
