@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { List } from '../../components/plain/List';
 import { radius, themedStyles } from '../../components/theme';
+import type { Memorising } from '../../contexts/useMemorising';
 import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { AyahRow } from './AyahRow';
@@ -15,7 +15,7 @@ type Props = {
   surah: Surah;
   text: SurahText;
   textSize: number;
-  isMemorising: boolean;
+  memorising: Memorising;
   cursor: ReadingCursor;
   recited: AyahRef | undefined;
   isReciting: boolean;
@@ -24,17 +24,11 @@ type Props = {
 };
 
 export function AyahList(props: Props): ReactElement {
-  const { outline, surah, text, textSize, isMemorising, cursor, recited, onListen, onTurn } = props;
+  const { outline, surah, text, textSize, memorising, cursor, recited, onListen, onTurn } = props;
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const [shown, setShown] = useState<ReadonlySet<number>>(new Set());
   const recitedAyah = recited?.surah === surah.number ? recited.ayah : undefined;
   const scrolling = useAyahScrolling(surah, cursor, props.isReciting ? recitedAyah : undefined);
-
-  const toggleShown = (ayah: number): void => {
-    const others = [...shown].filter((other) => other !== ayah);
-    setShown(new Set(shown.has(ayah) ? others : [...others, ayah]));
-  };
 
   return (
     <View style={styles.page}>
@@ -53,12 +47,8 @@ export function AyahList(props: Props): ReactElement {
               text={text}
               textSize={textSize}
               isRecited={ayah === recitedAyah}
-              cover={
-                isMemorising
-                  ? { isOn: !shown.has(ayah), toggle: () => toggleShown(ayah) }
-                  : undefined
-              }
-              onListen={onListen}
+              cover={memorising.coverOf(surah.firstId + ayah - 1)}
+onListen={onListen}
             />
           )
         }

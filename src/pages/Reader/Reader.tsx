@@ -1,5 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
+import { MemoriseButton } from '../../components/connected/recitation/MemoriseButton';
+import { PlayerBar } from '../../components/connected/recitation/PlayerBar';
 import { Screen } from '../../components/connected/Screen';
 import { IconButton } from '../../components/plain/IconButton';
 import { Unloaded } from '../../components/plain/Unloaded';
@@ -7,6 +9,8 @@ import { useStrings } from '../../contexts/language';
 import { useSurahLoader } from '../../contexts/quran';
 import { useField } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
+import { useMemorising } from '../../contexts/useMemorising';
+import { useRecitation } from '../../contexts/useRecitation';
 import { surahOf } from '../../services/core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
 import { surahName } from '../../services/library/quran/surahName';
@@ -14,22 +18,19 @@ import { reader } from '../../services/storage/records/reader';
 import { AyahList } from './AyahList';
 import { DisplaySheet } from './DisplaySheet';
 import { LookUpBar } from './LookUpBar';
-import { PlayerBar } from './PlayerBar';
 import { useReadingCursor } from './useReadingCursor';
-import { useRecitation } from './useRecitation';
 
-type Props = { outline: Outline; lookUp: AyahRef | undefined };
+type Props = { outline: Outline; lookUp: AyahRef | undefined; onKeep: () => void };
 
-export function Reader({ outline, lookUp }: Props): ReactElement {
+export function Reader({ outline, lookUp, onKeep }: Props): ReactElement {
   const t = useStrings();
-  const cursor = useReadingCursor(outline, lookUp);
+  const cursor = useReadingCursor(outline, lookUp, onKeep);
   const surah = surahOf(outline, cursor.surah);
   const text = useLoaded(useSurahLoader(surah.number));
-  const recitation = useRecitation(outline, cursor);
-  const [isMemorising, setIsMemorising] = useState(false);
+  const recitation = useRecitation(outline, cursor.moveTo);
+  const memorising = useMemorising();
   // A control answers its tap at once, and the ayat follow.
   const textSize = useDeferredValue(useField(reader, 'textSize'));
-  const hidesAyat = useDeferredValue(isMemorising);
   const [isChoosing, setIsChoosing] = useState(false);
 
   const turnTo = (number: number): void => {
@@ -42,12 +43,7 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
       title={surahName(surah)}
       titleAction={
         <>
-          <IconButton
-            icon={isMemorising ? 'eye-off' : 'eye-outline'}
-            label={isMemorising ? t.quran.stopMemorising : t.quran.memorise}
-            onPress={() => setIsMemorising(!isMemorising)}
-            testID="memorise"
-          />
+<MemoriseButton memorising={memorising} />
           <IconButton
             icon="text-outline"
             label={t.quran.display}
@@ -57,18 +53,18 @@ export function Reader({ outline, lookUp }: Props): ReactElement {
         </>
       }
       body="list"
-      footer={<PlayerBar outline={outline} cursor={cursor} recitation={recitation} />}
+      footer={<PlayerBar outline={outline} recitation={recitation} current={cursor.current} />}
     >
       {cursor.keep && <LookUpBar onKeep={cursor.keep} />}
       {text.value ? (
         <AyahList
           // Rows of a new height are laid out afresh, from the ayah that was being read.
-          key={`${textSize} ${hidesAyat}`}
+          key={`${textSize} ${memorising.hidesAyat}`}
           outline={outline}
           surah={surah}
           text={text.value}
           textSize={textSize}
-          isMemorising={hidesAyat}
+          memorising={memorising}
           cursor={cursor}
           recited={recitation.ayah}
           isReciting={recitation.isUnderWay}

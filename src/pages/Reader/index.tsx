@@ -5,6 +5,7 @@ import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { useKeepAwake } from '../../contexts/useKeepAwake';
 import { useLoaded } from '../../contexts/useLoaded';
+import { useVisit } from '../../contexts/useVisit';
 import { exists, parseRefText } from '../../services/core/quran/quranOutline';
 import { openQuran } from '../../services/library/quran/open';
 import { Reader } from './Reader';
@@ -18,6 +19,7 @@ export function ReaderPage({ at }: Props): ReactElement {
   const t = useStrings();
   useKeepAwake();
   const outline = useLoaded(openQuran);
+  const visit = useVisit(at);
   if (!outline.value) {
     return (
       <Screen title={t.quran.title} body="list">
@@ -27,5 +29,5 @@ export function ReaderPage({ at }: Props): ReactElement {
   }
   const lookUp = at === undefined ? undefined : parseRefText(at);
   if (lookUp && !exists(outline.value, lookUp)) return <Gone />;
-  return <Reader key={at} outline={outline.value} lookUp={lookUp} />;
+  return <Reader key={visit.key} outline={outline.value} lookUp={lookUp} onKeep={visit.stay} />;
 }

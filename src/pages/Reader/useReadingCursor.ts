@@ -18,7 +18,7 @@ export type ReadingCursor = {
   keep?: () => void;
 };
 
-export function useReadingCursor(outline: Outline, lookUp: AyahRef | undefined): ReadingCursor {
+export function useReadingCursor(outline: Outline, lookUp: AyahRef | undefined, onKeep: () => void): ReadingCursor {
   const navigation = useNavigation();
   const [kept] = useState(() => soundPositions(outline, reading.get())[0]);
   const cursor = useRef(lookUp ?? kept ?? FIRST_AYAH);
@@ -28,6 +28,7 @@ export function useReadingCursor(outline: Outline, lookUp: AyahRef | undefined):
 
   const keep = (): void => {
     startReading(outline, cursor.current);
+    onKeep();
     navigation.setParams({ at: undefined } as never);
   };
   const begin = useEffectEvent(() => kept || keep());

@@ -6,13 +6,13 @@ export type Reciter = (typeof RECITERS)[number];
 
 export const REPEAT_MODES = ['off', 'ayah', 'range'] as const;
 
-export type Repeat = {
+/** Ayat that follow one another, by the ids of the first and the last. */
+export type Span = { first: number; last: number };
+
+export type Repeat = Span & {
   mode: (typeof REPEAT_MODES)[number];
   /** How often each ayah, or the range, is heard. It may be infinite. */
   times: number;
-  /** The range, by id. */
-  first: number;
-  last: number;
 };
 
 export type Recited = {

@@ -1,26 +1,25 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Banner } from '../../components/plain/Banner';
-import { Icon } from '../../components/plain/Icon';
-import { IconButton } from '../../components/plain/IconButton';
-import { Text } from '../../components/plain/Text';
-import { Touchable } from '../../components/plain/Touchable';
-import { radius, space, themedStyles, useColors, useLargeText } from '../../components/theme';
-import { useStrings } from '../../contexts/language';
-import { useField } from '../../contexts/records';
-import { useLoaded } from '../../contexts/useLoaded';
-import { refText } from '../../services/core/quran/quranOutline';
-import type { Outline } from '../../services/core/quran/quranOutline';
-import type { Recited } from '../../services/core/quran/recitation';
-import { present } from '../../services/i18n/present';
-import { findStreamProblem } from '../../services/library/quran/streamProblem';
-import { reader } from '../../services/storage/records/reader';
+import { Banner } from '../../plain/Banner';
+import { Icon } from '../../plain/Icon';
+import { IconButton } from '../../plain/IconButton';
+import { Text } from '../../plain/Text';
+import { Touchable } from '../../plain/Touchable';
+import { radius, space, themedStyles, useColors, useLargeText } from '../../theme';
+import { useStrings } from '../../../contexts/language';
+import { useField } from '../../../contexts/records';
+import { useLoaded } from '../../../contexts/useLoaded';
+import { refText } from '../../../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../../services/core/quran/quranOutline';
+import type { Recited, Span } from '../../../services/core/quran/recitation';
+import { present } from '../../../services/i18n/present';
+import { findStreamProblem } from '../../../services/library/quran/streamProblem';
+import { reader } from '../../../services/storage/records/reader';
 import { ConsentSheet } from './ConsentSheet';
 import { ListeningSheet } from './ListeningSheet';
-import type { ReadingCursor } from './useReadingCursor';
-import { urlOf } from './useRecitation';
-import type { Recitation } from './useRecitation';
+import { urlOf } from '../../../contexts/useRecitation';
+import type { Recitation } from '../../../contexts/useRecitation';
 
 function Failure({ item }: { item: Recited }): ReactElement | null {
   const t = useStrings();
@@ -29,9 +28,16 @@ function Failure({ item }: { item: Recited }): ReactElement | null {
   return <Banner message={t.recitation.problems[problem]} testID="recitation-problem" />;
 }
 
-type Props = { outline: Outline; cursor: ReadingCursor; recitation: Recitation };
+type Props = {
+  outline: Outline;
+  recitation: Recitation;
+  /** The ayah that the reader is at, where Listen begins. */
+  current: () => AyahRef;
+  /** A printed page's first and last ids, which are then the range that is offered. */
+  page?: Span;
+};
 
-export function PlayerBar({ outline, cursor, recitation }: Props): ReactElement {
+export function PlayerBar({ outline, recitation, current, page }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { accent } = useColors();
@@ -45,7 +51,7 @@ export function PlayerBar({ outline, cursor, recitation }: Props): ReactElement 
     ? recitation.pause
     : ayah
       ? recitation.resume
-      : () => recitation.start(cursor.current());
+      : () => recitation.start(current());
   const isCounted = state.item && repeat.mode !== 'off' && Number.isFinite(repeat.times);
   const details = present(
     ayah && refText(ayah),
@@ -90,7 +96,8 @@ export function PlayerBar({ outline, cursor, recitation }: Props): ReactElement 
       {isChoosing && (
         <ListeningSheet
           outline={outline}
-          at={ayah ?? cursor.current()}
+          at={ayah ?? current()}
+ page={page}
           recitation={recitation}
           onClose={() => setIsChoosing(false)}
         />

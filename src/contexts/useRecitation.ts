@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { usePlayback } from '../../contexts/usePlayback';
-import { idOf, refOf } from '../../services/core/quran/quranOutline';
-import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
-import { firstRecited, nextRecited, recordingUrl } from '../../services/core/quran/recitation';
-import type { Recited, Repeat } from '../../services/core/quran/recitation';
-import type { PlaybackState } from '../../services/library/playback';
-import { setFields } from '../../services/storage/record';
-import { reader } from '../../services/storage/records/reader';
-import type { ReadingCursor } from './useReadingCursor';
+import { usePlayback } from './usePlayback';
+import { idOf, refOf } from '../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../services/core/quran/quranOutline';
+import { firstRecited, nextRecited, recordingUrl } from '../services/core/quran/recitation';
+import type { Recited, Repeat } from '../services/core/quran/recitation';
+import type { PlaybackState } from '../services/library/playback';
+import { setFields } from '../services/storage/record';
+import { reader } from '../services/storage/records/reader';
 
 export type Recitation = {
   state: PlaybackState<Recited>;
@@ -32,7 +31,8 @@ export function urlOf(item: Recited): string {
   return recordingUrl(recitationUrl, reciter, item);
 }
 
-export function useRecitation(outline: Outline, cursor: ReadingCursor): Recitation {
+/** A reader's recitation. `onAyah` is told of each ayah as its turn comes. */
+export function useRecitation(outline: Outline, onAyah: (ref: AyahRef) => void): Recitation {
   const [state, playback] = usePlayback<Recited>();
   const [repeat, showRepeat] = useState(NO_REPEAT);
   // The player asks between ayat, long after the render that started it.
@@ -40,7 +40,7 @@ export function useRecitation(outline: Outline, cursor: ReadingCursor): Recitati
   const [waiting, setWaiting] = useState<AyahRef>();
 
   const id = state.item?.id;
-  const follow = useEffectEvent((to: number) => cursor.moveTo(refOf(outline, to)));
+  const follow = useEffectEvent((to: number) => onAyah(refOf(outline, to)));
   useEffect(() => (id === undefined ? undefined : follow(id)), [id]);
 
   function start(ref: AyahRef): void {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/plain/Button';
-import { Sheet } from '../../components/plain/Sheet';
-import { Text } from '../../components/plain/Text';
-import { useStrings } from '../../contexts/language';
-import { useField } from '../../contexts/records';
-import { reader } from '../../services/storage/records/reader';
+import { Button } from '../../plain/Button';
+import { Sheet } from '../../plain/Sheet';
+import { Text } from '../../plain/Text';
+import { useStrings } from '../../../contexts/language';
+import { useField } from '../../../contexts/records';
+import { reader } from '../../../services/storage/records/reader';
 
 export function ConsentSheet({ onAnswer }: { onAnswer: (agrees: boolean) => void }): ReactElement {
   const t = useStrings();

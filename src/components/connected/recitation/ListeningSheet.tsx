@@ -1,29 +1,29 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/plain/Button';
-import { Card } from '../../components/plain/Card';
-import { Choices } from '../../components/plain/Choices';
-import { Section } from '../../components/plain/Section';
-import { Segments } from '../../components/plain/Segments';
-import { Sheet } from '../../components/plain/Sheet';
-import { StepperRow } from '../../components/plain/StepperRow';
-import { useStrings } from '../../contexts/language';
-import { useField } from '../../contexts/records';
-import { idOf, refOf, surahOf } from '../../services/core/quran/quranOutline';
-import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
-import { RECITERS, REPEAT_MODES } from '../../services/core/quran/recitation';
-import type { Repeat } from '../../services/core/quran/recitation';
-import { ayahName } from '../../services/library/quran/surahName';
-import { setFields } from '../../services/storage/record';
-import { reader } from '../../services/storage/records/reader';
-import type { Recitation } from './useRecitation';
+import { Button } from '../../plain/Button';
+import { Card } from '../../plain/Card';
+import { Choices } from '../../plain/Choices';
+import { Section } from '../../plain/Section';
+import { Segments } from '../../plain/Segments';
+import { Sheet } from '../../plain/Sheet';
+import { StepperRow } from '../../plain/StepperRow';
+import { useStrings } from '../../../contexts/language';
+import { useField } from '../../../contexts/records';
+import { idOf, refOf, surahOf } from '../../../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../../services/core/quran/quranOutline';
+import { RECITERS, REPEAT_MODES } from '../../../services/core/quran/recitation';
+import type { Repeat, Span } from '../../../services/core/quran/recitation';
+import { ayahName } from '../../../services/library/quran/surahName';
+import { setFields } from '../../../services/storage/record';
+import { reader } from '../../../services/storage/records/reader';
+import type { Recitation } from '../../../contexts/useRecitation';
 
 const TIMES = [2, 3, 4, 5, 7, 10, 20, Infinity];
 const USUAL_RANGE = 5;
 
-type Props = { outline: Outline; at: AyahRef; recitation: Recitation; onClose: () => void };
+type Props = { outline: Outline; at: AyahRef; page?: Span; recitation: Recitation; onClose: () => void };
 
-export function ListeningSheet({ outline, at: moving, recitation, onClose }: Props): ReactElement {
+export function ListeningSheet({ outline, at: moving, page, recitation, onClose }: Props): ReactElement {
   const t = useStrings();
   const reciter = useField(reader, 'reciter');
   // The recitation goes on behind the sheet, which keeps to the ayah that it opened at.
@@ -36,7 +36,7 @@ export function ListeningSheet({ outline, at: moving, recitation, onClose }: Pro
   const [repeat, setRepeat] = useState<Repeat>(
     holdsAyah && recitation.repeat.mode === 'range'
       ? recitation.repeat
-      : { ...recitation.repeat, first: id, last: Math.min(id + USUAL_RANGE - 1, lastId) },
+      : { ...recitation.repeat, first: id, last: Math.min(id + USUAL_RANGE - 1, lastId), ...page },
   );
   const { mode, times, first, last } = repeat;
   const change = (fields: Partial<Repeat>): void => {

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../../contexts/language';
+import type { Memorising } from '../../../contexts/useMemorising';
+import { IconButton } from '../../plain/IconButton';
+
+export function MemoriseButton({ memorising }: { memorising: Memorising }): ReactElement {
+  const t = useStrings();
+  return (
+    <IconButton
+      icon={memorising.isOn ? 'eye-off' : 'eye-outline'}
+      label={memorising.isOn ? t.quran.stopMemorising : t.quran.memorise}
+      onPress={memorising.toggle}
+      testID="memorise"
+    />
+  );
+}
