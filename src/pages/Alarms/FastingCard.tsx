@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AlarmSwitch } from '../../components/connected/AlarmSwitch';
 import { Card } from '../../components/plain/Card';
 import { StepperRow } from '../../components/plain/StepperRow';
 import { SwitchRow } from '../../components/plain/SwitchRow';
@@ -10,7 +11,6 @@ import { notifications } from '../../services/device/notifications/notifications
 import { setFields } from '../../services/storage/record';
 import { alarmOptions } from '../../services/storage/records/alarmOptions';
 import { changeAlarm, setOnlyInRamadan } from '../../services/storage/records/alarms';
-import { AlarmSwitch } from './AlarmSwitch';
 
 const LEAD_STEP_MINUTES = 5;
 

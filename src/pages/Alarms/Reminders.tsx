@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { TimeOfDayRow } from '../../components/connected/TimeOfDayRow';
+import { ReadingReminder } from '../../components/connected/ReadingReminder';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Section } from '../../components/plain/Section';
@@ -10,8 +10,7 @@ import { useSelected } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
 import { HADITH } from '../../services/core/alarms/alarms';
 import { hasHadith } from '../../services/library/hadith/hadith';
-import { alarms, changeAlarm } from '../../services/storage/records/alarms';
-import { AlarmSwitch } from './AlarmSwitch';
+import { alarms } from '../../services/storage/records/alarms';
 
 export function Reminders(): ReactElement {
   const t = useStrings();
@@ -32,15 +31,7 @@ export function Reminders(): ReactElement {
           onPress={() => navigation.navigate('EventReminders')}
           testID="open-event-reminders"
         />
-        {isHadithOffered && <AlarmSwitch alarm={hadith} title={t.alarms.hadith} />}
-        {hadith.enabled && (
-          <TimeOfDayRow
-            label={t.alarms.hadithTime}
-            value={hadith.clockTime}
-            onChange={(clockTime) => changeAlarm(HADITH, { clockTime })}
-            testID="hadith-time"
-          />
-        )}
+        {isHadithOffered && <ReadingReminder alarm={HADITH} title={t.alarms.hadith} />}
       </Card>
     </Section>
   );

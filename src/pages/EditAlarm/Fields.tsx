@@ -7,6 +7,8 @@ import { Segments } from '../../components/plain/Segments';
 import { SwitchRow } from '../../components/plain/SwitchRow';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
+import { useAlmanac } from '../../contexts/records';
+import { anchorName } from '../../services/alarms/anchorName';
 import { playableSound } from '../../services/alarms/inputs';
 import {
   CUSTOM_ANCHORS,
@@ -14,6 +16,8 @@ import {
   WEEKDAYS,
 } from '../../services/core/alarms/alarms';
 import { SOUNDS } from '../../services/core/alarms/sounds';
+import { isExtraTime } from '../../services/core/times/extraTimes';
+import { reckoningText } from '../../services/times/reckoningText';
 import { Chips } from './Chips';
 import { SIDES } from './draft';
 import type { Draft } from './draft';
@@ -27,7 +31,7 @@ export function Fields({ form }: { form: FormikProps<Draft> }): ReactElement {
     form.submitCount > 0 || field !== 'label' ? form.errors[field]?.toString() : undefined;
   const toggleDay = (day: number): void =>
     set({ weekdays: WEEKDAYS.filter((each) => values.weekdays.includes(each) !== (each === day)) });
-  const anchorNames = { ...t.names, ...words.anchors };
+  const calculation = useAlmanac()?.calculation;
 
   return (
     <>
@@ -43,10 +47,13 @@ export function Fields({ form }: { form: FormikProps<Draft> }): ReactElement {
         name="anchor"
         role="radio"
         options={CUSTOM_ANCHORS}
-        describe={(anchor) => anchorNames[anchor]}
+        describe={(anchor) => anchorName(anchor, t)}
         chosen={CUSTOM_ANCHORS.filter((anchor) => anchor === values.anchor)}
         onPress={(anchor) => set({ anchor })}
       />
+      {isExtraTime(values.anchor) && calculation && (
+        <Note testID="anchor-reckoning">{reckoningText(values.anchor, calculation, t)}</Note>
+      )}
       {values.anchor === 'clock' ? (
         <Card>
           <TimeOfDayRow

@@ -2,6 +2,7 @@
 import { isForFasting } from '../core/alarms/alarms';
 import { isReminder } from '../core/alarms/notices';
 import type { Alert, Notice } from '../core/alarms/notices';
+import { isReading } from '../core/alarms/readings';
 import { DAY } from '../core/basics/calendarDay';
 import { clocksDiffer, dateIn } from '../core/basics/zones';
 import { findEvent } from '../core/calendar/events';
@@ -12,6 +13,8 @@ import { strings } from '../i18n/language';
 import { linkTo } from '../navigation/links';
 import { outsideName } from '../places/placeTitle';
 import type { PlaceAlmanac } from '../times/almanac';
+import { anchorName } from './anchorName';
+import { READING_NOTICES } from './readingNotices';
 
 export type Reader = { almanac?: PlaceAlmanac; phoneZone: string; clock24: boolean };
 
@@ -23,7 +26,7 @@ function momentOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string
   if (anchor === 'sehriEnd') return (isUnsure ? t.notice.sehriIf : t.notice.sehri)(time);
   return anchor === 'iftar' && isUnsure
     ? t.notice.iftarIf(time)
-    : t.notice.event(t.names[anchor], time);
+    : t.notice.event(anchorName(anchor, t), time);
 }
 
 /** The first is the heading. */
@@ -36,7 +39,7 @@ export function linesOf(alert: Alert, reader: Reader): [string, ...string[]] {
     const when = event.isNight ? t.notice.nightBegins(eve) : t.notice.expected(formatDay(date));
     return [t.eventTitles[event.id], when];
   }
-  if (kind === 'hadith') return [t.notice.hadith, formatDay(date)];
+  if (isReading(kind)) return [READING_NOTICES[kind].title(t), formatDay(date)];
   if (kind === 'test') return [t.notice.test(momentOf(alert, reader)), t.notice.testBody];
   if (kind === 'reminder') {
     const lastDay = formatDay(dateIn(reader.phoneZone, eventAt));
@@ -56,7 +59,7 @@ function whereOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string[
 }
 
 function linkOf({ kind, alarm, anchor, date }: Alert): string {
-  if (kind === 'hadith') return linkTo('HadithOfTheDay', { date });
+  if (isReading(kind)) return READING_NOTICES[kind].link(date);
   if (kind === 'event') return linkTo('Event', { eventId: alarm });
   if (isForFasting({ anchor })) return linkTo('Today');
   return anchor === 'clock' ? linkTo('Alarms') : linkTo('PrayerTimes');

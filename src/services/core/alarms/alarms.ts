@@ -3,6 +3,8 @@ import { EVENT_IDS } from '../calendar/events';
 import type { EventId } from '../calendar/events';
 import { PRAYERS } from '../times/prayers';
 import type { Prayer } from '../times/prayers';
+import { READING_KINDS } from './readings';
+import type { ReadingKind } from './readings';
 import type { Sound } from './sounds';
 
 export const MAX_CUSTOM_ALARMS = 20;
@@ -14,12 +16,13 @@ export const MAX_DAYS_BEFORE = 3;
 /** Sunday is 0. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-export const ALARM_KINDS = ['sehri', 'iftar', 'custom', 'event', 'hadith'] as const;
+export const ALARM_KINDS = ['sehri', 'iftar', 'custom', 'event', ...READING_KINDS] as const;
 
 /** `iftar` is Maghrib, but for a fast: like `sehriEnd`, it passes over Eid. */
 // prettier-ignore
 export const CUSTOM_ANCHORS = [
-  'sehriEnd', 'iftar', 'fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha', 'clock',
+  'sehriEnd', 'iftar', 'fajr', 'sunrise', 'duha', 'dhuhr', 'asr', 'maghrib', 'isha',
+  'midnight', 'lastThird', 'clock',
 ] as const;
 export const ANCHORS = [...CUSTOM_ANCHORS, 'hijri'] as const;
 export type Anchor = (typeof ANCHORS)[number];
@@ -68,7 +71,16 @@ export const SEHRI: Alarm = {
   sound: 'sehri',
 };
 export const IFTAR: Alarm = { ...PLAIN_ALARM, id: 'iftar', kind: 'iftar', anchor: 'iftar' };
-export const HADITH: Alarm = { ...PLAIN_ALARM, id: 'hadith', kind: 'hadith', anchor: 'clock' };
+
+/** At a clock time, unless `when` names another anchor. */
+export function readingAlarm(
+  kind: ReadingKind,
+  when?: Partial<Pick<Alarm, 'anchor' | 'offsetMin' | 'clockTime'>>,
+): Alarm {
+  return { ...PLAIN_ALARM, id: kind, kind, anchor: 'clock', ...when };
+}
+
+export const HADITH = readingAlarm('hadith');
 
 export const EVENT_ALARMS = Object.fromEntries(
   EVENT_IDS.map((id) => [id, { ...PLAIN_ALARM, id, kind: 'event', anchor: 'hijri' }]),

@@ -5,18 +5,20 @@ import { dateIn, instantIn } from '../basics/zones';
 import { findEvent, nextOccurrence } from '../calendar/events';
 import { dayKind, isCertainEid, possibleFastFrom } from '../fasts/dayKind';
 import type { Almanac } from '../times/almanac';
-import { dayTimes } from '../times/dayTimes';
-import type { DayTimes } from '../times/types';
 import { canBeQuieted, isForFasting } from './alarms';
 import type { Alarm } from './alarms';
+import { anchorOn, isOfNextNight, timesOn } from './anchors';
 import { wakes } from './notices';
 import type { Alert } from './notices';
+import { isReading } from './readings';
 
 /** How late an alert may still ring, where the system is exact. */
 export const GRACE = 5 * MINUTE;
 /** The hour is a waking one even for those who sleep after Fajr. */
 const EVENT_TIME_OF_DAY = 10 * HOUR;
 const READING_GRACE = 12 * HOUR;
+/** An anchor that is absent for this many days is not coming. */
+const LONGEST_ABSENCE = 400;
 
 export type Moment = {
   now: Instant;
@@ -31,24 +33,6 @@ export type Moment = {
 
 type Timing = Pick<Alert, 'date' | 'at' | 'eventAt' | 'staleAt' | 'sound' | 'isUnsure'>;
 
-const knownDays = new WeakMap<Almanac, Map<CalendarDay, DayTimes>>();
-
-/** Every alarm asks for the same few days. */
-function timesOn(date: CalendarDay, almanac: Almanac): DayTimes {
-  const days = knownDays.get(almanac) ?? new Map<CalendarDay, DayTimes>();
-  const times = days.get(date) ?? dayTimes(almanac.site, date, almanac.calculation);
-  knownDays.set(almanac, days.set(date, times));
-  return times;
-}
-
-function anchorOn(date: CalendarDay, { anchor, clockTime }: Alarm, moment: Moment): Instant {
-  if (anchor === 'clock' || anchor === 'hijri') {
-    const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
-    return instantIn(moment.phoneZone, date, hours * HOUR + minutes * MINUTE);
-  }
-  return timesOn(date, moment.almanac)[anchor === 'iftar' ? 'maghrib' : anchor].at;
-}
-
 /** The end of the sehri in whose night `at` falls. Undefined in the hours of fasting. */
 function sehriEndAfter(at: Instant, almanac: Almanac): Instant | undefined {
   // Yesterday's Maghrib can fall after midnight.
@@ -59,10 +43,11 @@ function sehriEndAfter(at: Instant, almanac: Almanac): Instant | undefined {
   }
 }
 
-function timingOn(date: CalendarDay, alarm: Alarm, moment: Moment): Timing {
+function timingOn(date: CalendarDay, alarm: Alarm, moment: Moment): Timing | undefined {
   const eventAt = anchorOn(date, alarm, moment);
+  if (eventAt === undefined) return undefined;
   const at = eventAt + (alarm.anchor === 'clock' ? 0 : alarm.offsetMin * MINUTE);
-  const grace = alarm.kind === 'hadith' ? READING_GRACE : Math.max(GRACE, moment.lateness);
+  const grace = isReading(alarm.kind) ? READING_GRACE : Math.max(GRACE, moment.lateness);
   const timing = { date, at, eventAt, staleAt: Math.max(eventAt, at + grace), sound: alarm.sound };
   if (alarm.kind !== 'sehri' && alarm.kind !== 'custom') return timing;
 
@@ -73,21 +58,22 @@ function timingOn(date: CalendarDay, alarm: Alarm, moment: Moment): Timing {
   return { ...timing, staleAt: Math.max(Math.min(useful, sehriEnd), at + MINUTE) };
 }
 
-function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing, never> {
+function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing> {
   const { now, quietUntil = 0, almanac } = moment;
   const { site, calendar } = almanac;
   const from = canBeQuieted(alarm) ? quietUntil : 0;
   const followsFasts = isForFasting(alarm) || alarm.onlyInRamadan;
-  // Isha is of the night, and a night belongs to the day after it.
-  const shift = alarm.anchor === 'isha' ? 1 : 0;
-  for (let date = dateIn(site.timezone, Math.max(now, from) - DAY); ; date = addDays(date, 1)) {
+  const shift = isOfNextNight(alarm) ? 1 : 0;
+  const first = dateIn(site.timezone, Math.max(now, from) - DAY);
+  for (let date = first, absences = 0; absences < LONGEST_ABSENCE; date = addDays(date, 1)) {
     if (alarm.onlyInRamadan)
       date = addDays(possibleFastFrom(addDays(date, shift), calendar), -shift);
     if (!alarm.weekdays.includes(weekdayOf(date))) continue;
     const kind = followsFasts ? dayKind(addDays(date, shift), calendar) : 'ordinary';
     if (kind === 'eid' && isCertainEid(date, calendar)) continue;
     const timing = timingOn(date, alarm, moment);
-    if (timing.at < from) continue;
+    absences = timing ? 0 : absences + 1;
+    if (!timing || timing.at < from) continue;
     yield kind === 'ramadan' || kind === 'ordinary' ? timing : { ...timing, isUnsure: true };
   }
 }
@@ -116,7 +102,7 @@ function* eventTimings(alarm: Alarm, { now, almanac, phoneZone }: Moment): Gener
   }
 }
 
-/** Without end, from the first that is not yet stale. Whether the alarm is on is not asked. */
+/** From the first that is not yet stale, while its anchor lasts. Whether the alarm is on is not asked. */
 export function* alertsOf(alarm: Alarm, moment: Moment): Generator<Alert> {
   const { id, kind, anchor, label } = alarm;
   const offsetMin = anchor === 'clock' ? 0 : alarm.offsetMin;

@@ -1,5 +1,6 @@
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import type { Alarm, Anchor } from './alarms';
+import { isReading } from './readings';
 import type { Sound } from './sounds';
 
 /** A `repeat` follows an unanswered or snoozed ring. A `reminder` asks the user to open the app. */
@@ -43,7 +44,7 @@ export function wakes({ sound }: { sound: Sound }): boolean {
 
 /** Whether it points to something to read, with no claim on its minute. */
 export function isReminder({ kind }: { kind: NoticeKind }): boolean {
-  return kind === 'event' || kind === 'hadith' || kind === 'reminder';
+  return kind === 'event' || isReading(kind) || kind === 'reminder';
 }
 
 export function byTime(a: { at: Instant }, b: { at: Instant }): number {

@@ -5,6 +5,7 @@ import { common } from './common';
 import { dates } from './dates';
 import { devotions } from './devotions';
 import { download } from './download';
+import { fullerDay } from './fullerDay';
 import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
@@ -20,6 +21,7 @@ export const catalogue: Catalogue = {
   ...dates,
   ...devotions,
   ...download,
+  ...fullerDay,
   ...methods,
   ...mosque,
   ...places,

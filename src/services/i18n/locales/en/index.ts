@@ -7,6 +7,7 @@ import { dates } from './dates';
 import { dateWords } from './dateWords';
 import { devotions } from './devotions';
 import { download } from './download';
+import { fullerDay } from './fullerDay';
 import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
@@ -23,6 +24,7 @@ export const english = (words: MealWords) => ({
   ...dateWords,
   ...devotions,
   ...download,
+  ...fullerDay,
   ...methods(words),
   ...mosque(words),
   ...places(words),

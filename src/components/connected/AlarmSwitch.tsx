@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useRingLine } from '../../contexts/alarmStatus';
 import { switchAlarm } from '../../services/alarms/actions';
 import type { Alarm } from '../../services/core/alarms/alarms';
+import { SwitchRow } from '../plain/SwitchRow';
 
 export function AlarmSwitch({ alarm, title }: { alarm: Alarm; title: string }): ReactElement {
   return (
