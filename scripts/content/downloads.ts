@@ -21,7 +21,7 @@ class NoAnswer extends Error {}
 export const sha256Of = (data: Uint8Array | string): string =>
   createHash('sha256').update(data).digest('hex');
 
-async function fetchBytes({ url, bytes }: Download): Promise<Buffer> {
+async function fetchBytes({ url, bytes, extract }: Download): Promise<Buffer> {
   const unanswered = new AbortController();
   const timer = setTimeout(() => unanswered.abort(), ANSWER_TIMEOUT_MS);
   const response = await fetch(url, {
@@ -39,7 +39,8 @@ async function fetchBytes({ url, bytes }: Download): Promise<Buffer> {
     if (size > bytes) throw new Error(`larger than ${bytes} bytes`);
     chunks.push(chunk);
   }
-  return Buffer.concat(chunks);
+  const sent = Buffer.concat(chunks);
+  return extract ? extract(sent) : sent;
 }
 
 /** Each file from the first place that holds the right bytes, or what was wrong with each place. */

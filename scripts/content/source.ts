@@ -9,8 +9,11 @@ export type Download = {
   /** Where a copy may already be. */
   paths: string[];
   url: string;
+  /** The most that the address may send. */
   bytes: number;
   sha256: string;
+  /** Takes the file out of what the address sends. The SHA-256 is of the result. */
+  extract?: (sent: Buffer) => Buffer;
 };
 
 export type Output =

@@ -4,8 +4,7 @@ import { AYAH_COUNT, opensWithBasmala } from '../../../src/services/core/quran/q
 
 export type SourceWord = { id: number; text: string };
 export type SourceLine =
-  | { kind: 'title' | 'basmala'; surah: number }
-  | { kind: 'words'; words: SourceWord[] };
+  { kind: 'title' | 'basmala'; surah: number } | { kind: 'words'; words: SourceWord[] };
 
 /** The word "surah", with vowels that no line of an ayah begins with. */
 const TITLE = /^\u0633\u064f\u0648\u0631\u064e\u0629\u064f /;

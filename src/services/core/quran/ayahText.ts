@@ -1,5 +1,5 @@
 const ARABIC_LETTER = /[\u0621-\u064a]/;
-const END_OF_AYAH = '\u06dd';
+export const END_OF_AYAH = '\u06dd';
 const ARABIC_ZERO = 0x660;
 
 /** The hint for reciting from memory. An ayah of one word has none, as that would be all of it. */

@@ -20,12 +20,15 @@ export type Surah = {
   ayahCount: number;
 };
 
-export type Outline = {
+/** The id that begins each juz and each page of a print. */
+export type Parts = { juzStarts: number[]; pageStarts: number[] };
+
+/** Its own parts are the Madinah print's, unless it came from `inPrint`. */
+export type Outline = Parts & {
   surahs: Surah[];
-  /** The id that begins each juz, and each page of the 604-page Madinah print. */
-  juzStarts: number[];
-  pageStarts: number[];
   prostrations: number[];
+  /** Absent from a build without the line files. */
+  prints?: { madinah: Parts; indopak: Parts };
 };
 
 /** How many of the ascending `starts` are at or before `id`: the number of the part that holds it. */

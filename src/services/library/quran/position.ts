@@ -7,6 +7,7 @@ import { reading } from '../../storage/records/reading';
 import type { Position } from '../../storage/records/reading';
 import { activePlace } from '../../times/almanac';
 import { phoneZone, usableZone } from '../../times/phoneZone';
+import { settleManner } from './chosenPrint';
 
 const MAX_POSITIONS = 5;
 /** Opening the Quran this close to a kept position goes on from it. */
@@ -59,6 +60,7 @@ function keep(
 ): void {
   const now = Date.now();
   const [day, updatedAt] = [readingDay(now), new Date(now).toISOString()];
+  settleManner();
   reading.update((stored) => {
     const positions = soundPositions(outline, stored);
     const moved = positions.find(moves);

@@ -1,11 +1,14 @@
-import { requireContent } from '../../content/loadContent';
+import { loadContent, requireContent } from '../../content/loadContent';
+import { inPrint } from '../../core/quran/prints';
 import { partOf } from '../../core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../core/quran/quranOutline';
 import { MANZIL_STARTS, OUTLINE, manzilFile } from './files';
 import type { Edition } from './files';
+import { PRINT_PARTS } from './printFiles';
 
-export function loadOutline(): Promise<Outline> {
-  return requireContent(OUTLINE);
+export async function loadOutline(): Promise<Outline> {
+  const [outline, prints] = await Promise.all([requireContent(OUTLINE), loadContent(PRINT_PARTS)]);
+  return inPrint({ ...outline, prints }, 'madinah');
 }
 
 /** A surah's ayat in order, exactly as the edition has them. */

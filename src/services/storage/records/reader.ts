@@ -1,5 +1,6 @@
 import { boolean, object, optional, picklist, string } from 'valibot';
 import type { InferOutput } from 'valibot';
+import { PRINTS } from '../../core/quran/prints';
 import { TRANSLATIONS } from '../../core/quran/quranOutline';
 import { RECITERS } from '../../core/quran/recitation';
 import { defineRecord } from '../record';
@@ -8,11 +9,14 @@ import { serviceUrl } from './settings';
 
 export const DEFAULT_RECITATION_URL = 'https://cdn.islamic.network/quran/audio/64';
 export const TRANSLATION_CHOICES = [...TRANSLATIONS, 'off'] as const;
+export const VIEWS = ['pages', 'ayat'] as const;
 export const MAX_TEXT_SIZE = 7;
 
 const schema = object({
-  /** Absent until the user chooses. */
+  /** These three follow the language while they are absent. */
   translation: optional(picklist(TRANSLATION_CHOICES)),
+  print: optional(picklist(PRINTS)),
+  view: optional(picklist(VIEWS)),
   transliteration: optional(boolean(), false),
   textSize: optional(wholeBetween(1, MAX_TEXT_SIZE), 3),
   reciter: optional(picklist(RECITERS), 'alafasy'),
