@@ -45,13 +45,13 @@ const OPENING = {
   screens: /src\//,
 };
 
-/** A part of the Quran that is named for a language's code. */
-const TRANSLATION = /content[\\/]quran[\\/]([a-z]{2})-\d/;
+/** A part of the Quran that is named for a language's code, or of the hadith in Urdu. */
+const TRANSLATION = /content[\\/](?:quran[\\/]([a-z]{2})-\d|.+[\\/]hadith[\\/](?:\w+-)?(ur)\b)/;
 
 const output = {
   // The service worker tells a translation's files by their folder.
   chunkFileNames({ facadeModuleId }: { facadeModuleId?: string | null }): string {
-    const code = facadeModuleId?.match(TRANSLATION)?.[1];
+    const [, ofQuran, code = ofQuran] = facadeModuleId?.match(TRANSLATION) ?? [];
     return `${code ? `translations/${code}` : 'assets'}/[name]-[hash].js`;
   },
   codeSplitting: {

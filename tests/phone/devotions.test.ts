@@ -122,6 +122,21 @@ describe('on made-up files', () => {
     }
   });
 
+  test('in Urdu a hadith is in Urdu, and English stands in with a notice', async () => {
+    const stored = storedRecords({ settings: { locale: 'ur' } });
+    const phone = await openAt(phoneWith('madeUp', { stored }), '?page=HadithDetail&id=4563');
+    expect(['arabic', 'meaning', 'hadith-grade'].map((part) => phone.text(part))).toEqual([
+      'نص منقح',
+      'ترجمہ 4563',
+      'درجہ',
+    ]);
+    await phone.tap('share-hadith');
+    expect(phone.shared.at(-1).message).toMatch(/^نص منقح\n\nترجمہ 4563.*1\.33\.0/s);
+    expect(phone.has('in-english')).toBe(false);
+    await follow(phone, '?page=HadithDetail&id=66513');
+    expect([phone.text('meaning'), phone.has('in-english')]).toEqual(['English 66513', true]);
+  });
+
   test('in Arabic, the Arabic stands alone', async () => {
     const stored = storedRecords({ settings: { locale: 'ar' } });
     const phone = await openAt(phoneWith('madeUp', { stored }), '?page=HadithDetail&id=4563');

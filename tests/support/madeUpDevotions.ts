@@ -43,6 +43,21 @@ function hadith(id) {
   };
 }
 
+/** The fourth of Nawawi's is absent, and the second has its Arabic revised. */
+const urduHadith = (ids) =>
+  ids
+    .filter((id) => id !== NAWAWI[3])
+    .map((id) => ({
+      ...hadith(id),
+      title: `سرخی ${id}`,
+      hadith_text: `ترجمہ ${id}`,
+      explanation: 'وضاحت',
+      ...(id % 2
+        ? { source_reference_arabic: 'درجہ', grade: 'حوالہ' }
+        : { grade: 'درجہ', source_reference: 'حوالہ' }),
+      ...(id === NAWAWI[1] && { hadith_text_arabic: 'نص منقح' }),
+    }));
+
 const duas = (file) =>
   Array.from({ length: 40 }, (_, index) => ({
     arabic: FILLER.slice(0, 65),
@@ -64,6 +79,7 @@ function madeUpDownloads() {
   ];
   return new Map([
     ['hadeethenc-en-1.24.0.json.gz', gzipSync(json({ records: [...ids].map(hadith) }))],
+    ['hadeethenc-ur-1.33.0.json.gz', gzipSync(json({ records: urduHadith([...ids]) }))],
     ['riyad-as-salihin.json', json({ hadiths: [{ id: 41581, arabic: FILLER }] })],
     ...files.map((file) => [`duas/${file}.en.json`, json(duas(file))]),
   ]);

@@ -1,4 +1,5 @@
 import { searchLine } from '../../../src/services/core/devotions/hadithSearch';
+import type { Script } from '../../../src/services/core/devotions/hadithSearch';
 import {
   HADITH_LISTS,
   HADITH_PARTS,
@@ -34,25 +35,27 @@ function listsOf(records: HadithRecord[]): HadithLists {
 }
 
 function editionOf(records: HadithRecord[], language: HadithLanguage): Output[] {
-  const all = records.map(({ id, [language]: { title, ...body } }) => ({ id, title, body }));
-  const lines = all.map(({ id, title, body }) => searchLine(language, id, title, body.text));
+  const titles = records.map((record) => [record.id, (record[language] ?? record.en).title]);
   const parts = Array.from({ length: HADITH_PARTS }, (_, part) => {
-    const inPart = all.filter(({ id }) => id % HADITH_PARTS === part);
-    const texts = Object.fromEntries(inPart.map(({ id, body }) => [id, body]));
-    return packed(textsFile(language, part), texts);
+    const texts = records.flatMap(({ id, [language]: own }) =>
+      own && id % HADITH_PARTS === part ? [[id, { ...own, title: undefined }]] : [],
+    );
+    return packed(textsFile(language, part), Object.fromEntries(texts));
   });
-  return [
-    json(titlesFile(language), Object.fromEntries(all.map(({ id, title }) => [id, title]))),
-    text(keysFile(language), lines.join('\n')),
-    ...parts,
-  ];
+  return [json(titlesFile(language), Object.fromEntries(titles)), ...parts];
+}
+
+function keysOf(records: HadithRecord[], script: Script): Output {
+  const lines = records.map(({ id, [script]: own }) => searchLine(script, id, own.title, own.text));
+  return text(keysFile(script), lines.join('\n'));
 }
 
 export function hadithFiles(records: HadithRecord[]): Output[] {
   if (records.length === 0) return [];
   return [
     json(HADITH_LISTS, listsOf(records)),
-    ...editionOf(records, 'en'),
-    ...editionOf(records, 'ar'),
+    ...(['en', 'ar', 'ur'] as const).flatMap((language) => editionOf(records, language)),
+    keysOf(records, 'en'),
+    keysOf(records, 'ar'),
   ];
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../contexts/language';
+import { languageOfTitle } from '../../services/library/hadith/hadith';
 import { ListCard } from '../plain/ListCard';
 import { Text } from '../plain/Text';
 import { Touchable } from '../plain/Touchable';
@@ -34,7 +35,12 @@ export function HadithRows({ ids, titles, numbered }: Props): ReactElement {
               {t.hadith.place(index + 1)}
             </Text>
           )}
-          <Text lang={t.scriptureIn} verbatim numberOfLines={TITLE_LINES} style={styles.title}>
+          <Text
+            lang={languageOfTitle(titles[id] ?? '', t.scriptureIn)}
+            verbatim
+            numberOfLines={TITLE_LINES}
+            style={styles.title}
+          >
             {titles[id]}
           </Text>
         </Touchable>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useArabicAlone, useStrings } from '../../contexts/language';
+import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Loaded } from '../../contexts/useLoaded';
 import type { ShareOutcome } from '../../services/device/sharing/shareTypes';
-import { HADITH_VERSION } from '../../services/library/hadith/files';
+import { HADITH_VERSIONS } from '../../services/library/hadith/files';
 import { hasHadith } from '../../services/library/hadith/hadith';
 import type { Hadith } from '../../services/library/hadith/hadith';
 import { shareHadith } from '../../services/library/hadith/shareHadith';
@@ -21,6 +21,7 @@ import { Unloaded } from '../plain/Unloaded';
 import { ArabicText } from './ArabicText';
 import { BookmarkButton } from './BookmarkButton';
 import { Gone } from './Gone';
+import { InEnglishNote } from './InEnglishNote';
 import { Meaning } from './Meaning';
 import { Screen } from './Screen';
 
@@ -28,40 +29,40 @@ const AT_SOURCE = 'https://hadeethenc.com';
 
 function Reading({ hadith }: { hadith: Hadith }): ReactElement {
   const t = useStrings();
-  const isArabic = useArabicAlone();
-  const { grade, reference, explanation } = isArabic ? hadith.ar : hadith.en;
+  const { language, arabic, text, grade, reference, explanation } = hadith;
   return (
     <>
+      <InEnglishNote language={language} />
       <Card padded testID="hadith-detail">
-        <ArabicText size={22}>{hadith.ar.text}</ArabicText>
-        <Meaning>{hadith.en.text}</Meaning>
+        <ArabicText size={22}>{arabic}</ArabicText>
+        {language !== 'ar' && <Meaning language={language}>{text}</Meaning>}
       </Card>
       <Card>
-        <Fact label={t.hadith.grade} lang={t.scriptureIn} testID="hadith-grade">
+        <Fact label={t.hadith.grade} lang={language} testID="hadith-grade">
           {grade}
         </Fact>
-        <Fact label={t.hadith.reference} lang={t.scriptureIn} testID="hadith-reference">
+        <Fact label={t.hadith.reference} lang={language} testID="hadith-reference">
           {reference}
         </Fact>
         <Row
           role="link"
           title={t.hadith.number(hadith.id)}
-          detail={t.hadith.version(HADITH_VERSION)}
-          onPress={() =>
-            Linking.openURL(`${AT_SOURCE}/${t.scriptureIn}/browse/hadith/${hadith.id}`)
-          }
+          detail={t.hadith.version(HADITH_VERSIONS[language])}
+          onPress={() => Linking.openURL(`${AT_SOURCE}/${language}/browse/hadith/${hadith.id}`)}
           end={<Icon name="open-outline" color="muted" size={18} />}
           testID="hadith-credit"
         />
       </Card>
       <Section title={t.hadith.explanation}>
         <Card padded>
-          {isArabic ? (
+          {language === 'ar' ? (
             <ArabicText size={18} testID="hadith-explanation">
               {explanation}
             </ArabicText>
           ) : (
-            <Meaning testID="hadith-explanation">{explanation}</Meaning>
+            <Meaning language={language} testID="hadith-explanation">
+              {explanation}
+            </Meaning>
           )}
         </Card>
       </Section>

@@ -6,7 +6,7 @@ import { Icon } from '../../components/plain/Icon';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
 import type { Strings } from '../../services/i18n/catalogue';
-import { HADITH_VERSION } from '../../services/library/hadith/files';
+import { HADITH_VERSIONS } from '../../services/library/hadith/files';
 
 type Credit = { title: string; detail: string };
 
@@ -29,7 +29,7 @@ function creditsIn(t: Strings): [credit: Credit, url: string][] {
     [quran.outline, 'https://github.com/quran-center/quran-meta'],
     [quran.recitation, 'https://islamic.network'],
     [quran.fonts, 'https://openfontlicense.org'],
-    [library.hadith(HADITH_VERSION), 'https://hadeethenc.com'],
+    [library.hadith(HADITH_VERSIONS.en, HADITH_VERSIONS.ur), 'https://hadeethenc.com'],
     [library.duas, 'https://github.com/fitrahive/dua-dhikr'],
     [library.riyad, 'https://github.com/AhmedBaset/hadith-json'],
     [library.recordings, 'https://creativecommons.org/licenses/by-sa/4.0/'],

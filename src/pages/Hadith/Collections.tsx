@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { InEnglishNote } from '../../components/connected/InEnglishNote';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Note, Section } from '../../components/plain/Section';
@@ -15,6 +16,7 @@ export function Collections({ index }: { index: HadithIndex }): ReactElement {
   const navigation = useNavigation();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <InEnglishNote language={t.scriptureIn} />
       <DayCard index={index} />
       <Section title={t.hadith.collectionsTitle}>
         <Card>

@@ -11,6 +11,7 @@ import { useUsableZone } from '../../contexts/timeFormat';
 import { dateIn } from '../../services/core/basics/zones';
 import { ofTheDay } from '../../services/core/devotions/ofTheDay';
 import { formatDay } from '../../services/i18n/format';
+import { languageOfTitle } from '../../services/library/hadith/hadith';
 import type { HadithIndex } from '../../services/library/hadith/hadith';
 
 const TITLE_LINES = 6;
@@ -35,7 +36,7 @@ export function DayCard({ index }: { index: HadithIndex }): ReactElement | null 
       <Text
         variant="heading"
         color="onNight"
-        lang={t.scriptureIn}
+        lang={languageOfTitle(index.titles[id] ?? '', t.scriptureIn)}
         verbatim
         numberOfLines={TITLE_LINES}
       >

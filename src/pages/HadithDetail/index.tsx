@@ -7,6 +7,6 @@ import { loadHadith } from '../../services/library/hadith/hadith';
 
 export function HadithDetailPage({ id }: { id: string }): ReactElement {
   const t = useStrings();
-  const loaded = useLoaded(useCallback(() => loadHadith(Number(id)), [id]));
+  const loaded = useLoaded(useCallback(() => loadHadith(Number(id), t.scriptureIn), [id, t]));
   return <HadithScreen key={id} title={t.hadith.title} loaded={loaded} />;
 }

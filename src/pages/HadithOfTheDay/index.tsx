@@ -11,7 +11,7 @@ import { loadHadithOfTheDay } from '../../services/library/hadith/hadith';
 
 function OnDate({ date }: { date: string }): ReactElement {
   const t = useStrings();
-  const loaded = useLoaded(useCallback(() => loadHadithOfTheDay(date), [date]));
+  const loaded = useLoaded(useCallback(() => loadHadithOfTheDay(date, t.scriptureIn), [date, t]));
   return (
     <HadithScreen title={t.hadith.ofTheDay} loaded={loaded}>
       <Note testID="hadith-day">{formatFullDate(date)}</Note>

@@ -9,7 +9,7 @@ import { ofTheDay } from '../../core/devotions/ofTheDay';
 import { HADITH_LISTS, keysFile, textsFile, titlesFile } from './files';
 import type { HadithLanguage, HadithLists, HadithText } from './files';
 
-export type Hadith = Record<HadithLanguage, HadithText> & { id: number };
+export type Hadith = Required<HadithText> & { id: number; language: HadithLanguage };
 export type HadithIndex = { lists: HadithLists; titles: Record<number, string> };
 
 /** Reads only the lists of numbers, about 20 KB. */
@@ -25,16 +25,29 @@ export async function loadHadithIndex(language: HadithLanguage): Promise<HadithI
   return lists && titles && { lists, titles };
 }
 
-export async function loadHadith(id: number): Promise<Hadith | undefined> {
-  const [en, ar] = await Promise.all(
-    (['en', 'ar'] as const).map(async (code) => (await loadContent(textsFile(code, id)))?.[id]),
-  );
-  return en && ar && { id, en, ar };
+/** The language of a title in the index of `language`. */
+export function languageOfTitle(title: string, language: HadithLanguage): HadithLanguage {
+  return language === 'ur' && /[a-z]/.test(title) ? 'en' : language;
 }
 
-export async function loadHadithOfTheDay(date: CalendarDay): Promise<Hadith | undefined> {
+/** In English, if the language lacks it. */
+export async function loadHadith(
+  id: number,
+  language: HadithLanguage,
+): Promise<Hadith | undefined> {
+  const [ar, own] = await Promise.all(
+    (['ar', language] as const).map(async (code) => (await loadContent(textsFile(code, id)))?.[id]),
+  );
+  if (ar && own) return { id, language, arabic: ar.text, ...own };
+  return ar && language !== 'en' ? loadHadith(id, 'en') : undefined;
+}
+
+export async function loadHadithOfTheDay(
+  date: CalendarDay,
+  language: HadithLanguage,
+): Promise<Hadith | undefined> {
   const id = ofTheDay((await loadContent(HADITH_LISTS))?.daily ?? [], date);
-  return id === undefined ? undefined : loadHadith(id);
+  return id === undefined ? undefined : loadHadith(id, language);
 }
 
 const linesOf = cached(
@@ -46,5 +59,5 @@ export async function searchHadith(typed: string): Promise<number[]> {
   const query = parseQuery(typed);
   if (query) return findHadith(await linesOf(query.script), query);
   const id = Number(/\d+/.exec(plainDigits(typed))?.[0]);
-  return (await loadHadith(id)) ? [id] : [];
+  return (await loadHadith(id, 'ar')) ? [id] : [];
 }

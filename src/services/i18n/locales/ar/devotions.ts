@@ -11,6 +11,7 @@ export const devotions: typeof english = {
   ...tasbeeh,
 
   scriptureIn: 'ar',
+  shownInEnglish: 'ليس في التطبيق ترجمة لهذا بلغتك، فيُعرض بالإنجليزية.',
 
   absent: {
     hadith: 'لا أحاديث في هذه النسخة',
@@ -21,9 +22,9 @@ export const devotions: typeof english = {
   },
 
   devotionCredits: {
-    hadith: (version) => ({
+    hadith: (version, urduVersion) => ({
       title: 'موسوعة الأحاديث النبوية (HadeethEnc.com)',
-      detail: `الأحاديث مع ترجماتها ودرجاتها وشروحها، دون تغيير. الإصدار ${version}.`,
+      detail: `الأحاديث مع ترجماتها ودرجاتها وشروحها، دون تغيير. الإصدار ${version}، وبالأردية ${urduVersion}.`,
     }),
     duas: { title: 'الدعاء والذكر، من Fitrahive', detail: 'الأدعية والأذكار. رخصة MIT.' },
     riyad: {

@@ -11,6 +11,7 @@ export const devotions: typeof english = {
   ...tasbeeh,
 
   scriptureIn: 'en',
+  shownInEnglish: 'অ্যাপে এর বাংলা অনুবাদ নেই, তাই ইংরেজি অনুবাদ দেখানো হচ্ছে।',
 
   absent: {
     hadith: 'এই বিল্ডে কোনো হাদিস নেই',
@@ -21,9 +22,9 @@ export const devotions: typeof english = {
   },
 
   devotionCredits: {
-    hadith: (version) => ({
+    hadith: (version, urduVersion) => ({
       title: 'HadeethEnc.com',
-      detail: `হাদিস এবং তার ইংরেজি অনুবাদ, মান ও ব্যাখ্যা, অপরিবর্তিত। সংস্করণ ${version}।`,
+      detail: `হাদিস এবং তার অনুবাদ, মান ও ব্যাখ্যা, অপরিবর্তিত। সংস্করণ ${version}, উর্দুতে ${urduVersion}।`,
     }),
     duas: { title: 'Fitrahive-এর দোয়া ও জিকির', detail: 'দোয়া ও জিকিরগুলো। এমআইটি লাইসেন্স।' },
     riyad: {

@@ -9,8 +9,9 @@ export const devotions = {
   ...divineNames,
   ...tasbeeh,
 
-  /** Hadith and duas come with English meanings. `ar` shows their Arabic alone. */
-  scriptureIn: 'en' as 'en' | 'ar',
+  /** The hadith's edition. With `ar`, hadith and duas show their Arabic alone. */
+  scriptureIn: 'en' as 'en' | 'ar' | 'ur',
+  shownInEnglish: 'The app has no translation of this in your language, so it is shown in English.',
 
   absent: {
     hadith: 'This build has no hadith',
@@ -21,9 +22,9 @@ export const devotions = {
   },
 
   devotionCredits: {
-    hadith: (version: string) => ({
+    hadith: (version: string, urduVersion: string) => ({
       title: 'HadeethEnc.com',
-      detail: `The hadith, with their translations, grades and explanations, unchanged. Version ${version}.`,
+      detail: `The hadith, with their translations, grades and explanations, unchanged. Version ${version}, and ${urduVersion} in Urdu.`,
     }),
     duas: { title: 'Dua & Dhikr, by Fitrahive', detail: 'The duas and adhkar. MIT licence.' },
     riyad: {

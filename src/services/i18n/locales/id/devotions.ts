@@ -11,6 +11,8 @@ export const devotions: typeof english = {
   ...tasbeeh,
 
   scriptureIn: 'en',
+  shownInEnglish:
+    'Terjemahan Indonesianya belum ada di aplikasi ini, jadi yang ditampilkan terjemahan Inggris.',
 
   absent: {
     hadith: 'Versi ini tidak memuat hadis',
@@ -21,9 +23,9 @@ export const devotions: typeof english = {
   },
 
   devotionCredits: {
-    hadith: (version) => ({
+    hadith: (version, urduVersion) => ({
       title: 'HadeethEnc.com',
-      detail: `Hadis beserta terjemahan, derajat, dan penjelasannya, tanpa perubahan. Versi ${version}.`,
+      detail: `Hadis beserta terjemahan, derajat, dan penjelasannya, tanpa perubahan. Versi ${version}, dan ${urduVersion} untuk bahasa Urdu.`,
     }),
     duas: { title: 'Dua & Dhikr, oleh Fitrahive', detail: 'Doa dan zikir. Lisensi MIT.' },
     riyad: {

@@ -3,7 +3,7 @@ import type { hadith as english } from '../en/hadith';
 export const hadith: typeof english = {
   hadith: {
     title: 'Hadis',
-    detail: 'Sabda Nabi dan hadis harian. Arti berbahasa Inggris.',
+    detail: 'Sabda Nabi dan hadis harian',
     ofTheDay: 'Hadis hari ini',
     collectionsTitle: 'Koleksi',
     collections: {

@@ -11,6 +11,7 @@ export const devotions: typeof english = {
   ...tasbeeh,
 
   scriptureIn: 'en',
+  shownInEnglish: 'Uygulamada Türkçe çevirisi bulunmadığı için İngilizcesi gösteriliyor.',
 
   absent: {
     hadith: 'Bu sürümde hadis yok',
@@ -21,9 +22,9 @@ export const devotions: typeof english = {
   },
 
   devotionCredits: {
-    hadith: (version) => ({
+    hadith: (version, urduVersion) => ({
       title: 'HadeethEnc.com',
-      detail: `Hadisler; çevirileri, dereceleri ve açıklamalarıyla, değiştirilmeden. Sürüm ${version}.`,
+      detail: `Hadisler; çevirileri, dereceleri ve açıklamalarıyla, değiştirilmeden. Sürüm ${version}; Urduca için ${urduVersion}.`,
     }),
     duas: { title: 'Dua & Dhikr (Fitrahive)', detail: 'Dualar ve zikirler. MIT lisansı.' },
     riyad: {

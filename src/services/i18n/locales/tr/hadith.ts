@@ -3,7 +3,7 @@ import type { hadith as english } from '../en/hadith';
 export const hadith: typeof english = {
   hadith: {
     title: 'Hadisler',
-    detail: 'Peygamberimizin sözleri, her güne bir hadis. Anlamlar İngilizce.',
+    detail: 'Peygamberimizin sözleri, her güne bir hadis',
     ofTheDay: 'Günün hadisi',
     collectionsTitle: 'Derlemeler',
     collections: {

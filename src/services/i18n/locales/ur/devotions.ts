@@ -10,7 +10,8 @@ export const devotions: typeof english = {
   ...divineNames,
   ...tasbeeh,
 
-  scriptureIn: 'en',
+  scriptureIn: 'ur',
+  shownInEnglish: 'ایپ میں اس کا اردو ترجمہ نہیں ہے، اس لیے انگریزی ترجمہ دکھایا جا رہا ہے۔',
 
   absent: {
     hadith: 'اس ورژن میں احادیث نہیں ہیں',
@@ -21,9 +22,9 @@ export const devotions: typeof english = {
   },
 
   devotionCredits: {
-    hadith: (version) => ({
+    hadith: (version, urduVersion) => ({
       title: 'HadeethEnc.com',
-      detail: `احادیث، ان کے انگریزی ترجمے، درجے اور شرح، کسی تبدیلی کے بغیر۔ ورژن ${version}۔`,
+      detail: `احادیث، ان کے ترجمے، درجے اور شرح، کسی تبدیلی کے بغیر۔ اردو ورژن ${urduVersion}، انگریزی ورژن ${version}۔`,
     }),
     duas: { title: 'دعا و ذکر، از Fitrahive', detail: 'دعائیں اور اذکار۔ ایم آئی ٹی لائسنس۔' },
     riyad: {

@@ -14,7 +14,7 @@ export const hadith: typeof english = {
       muslim: 'مسلم کی روایات',
       others: 'دیگر محدثین',
     },
-    selection: 'یہ HadeethEnc.com کا انتخاب ہے، پوری بخاری یا مسلم نہیں۔ ترجمہ انگریزی میں ہے۔',
+    selection: 'یہ HadeethEnc.com کا انتخاب ہے، پوری بخاری یا مسلم نہیں۔',
     count: (count) => plural(count, { one: `${count} حدیث`, other: `${count} احادیث` }),
     place: (place) => `${place}`,
     search: 'عربی یا انگریزی میں تلاش',
