@@ -24,10 +24,10 @@ export function useRecord<T>(record: StoredRecord<T>): T {
 
 /** For a record that is one of many, as a place's table is, and so is read only when shown. */
 export function useLoadedRecord<T>(record: StoredRecord<T>): Loaded<T> {
-  const loaded = useLoaded(useCallback(() => record.load(), [record]));
+  // A failure shows in the storage's health, and not here.
+  useLoaded(useCallback(() => record.load(), [record]));
   const value = useSyncExternalStore(record.subscribe, record.get);
-  if (record.isLoaded()) return { state: 'ready', value };
-  return loaded.state === 'failed' ? loaded : { state: 'loading' };
+  return record.isLoaded() ? { state: 'ready', value } : { state: 'loading' };
 }
 
 export function useField<T, F extends keyof T>(record: StoredRecord<T>, field: F): T[F] {

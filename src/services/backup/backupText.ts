@@ -1,11 +1,11 @@
 // What the user is told of a file: what it holds, or why it is refused.
 import { withDigits } from '../i18n/digits';
-import { isolate, leftToRight } from '../i18n/format';
+import { isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
 import { placeTitle } from '../places/placeTitle';
 import { isKeptAside } from '../storage/keptAside';
-import { mosques } from '../storage/records/mosques';
+import { mosques, tableOwnerAt } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
 import { DEFAULT_RECITATION_URL, reader } from '../storage/records/reader';
 import { DEFAULT_SEARCH_URL, settings } from '../storage/records/settings';
@@ -38,8 +38,8 @@ export function recordsIn(backup: Backup): string {
   const tables = Object.keys(valueIn(backup, mosques) ?? {}).length;
   const lines = [...backup.values].map(([record, value]) => {
     const name = record.name(t);
-    if (record.key === places.key) return false;
-    if (name === mosques.name(t)) return tables && t.backup.counted(name, tables);
+    if (record.key === places.key || tableOwnerAt(record.key)) return false;
+    if (record.key === mosques.key) return tables && t.backup.counted(name, tables);
     return Array.isArray(value) ? value.length && t.backup.counted(name, value.length) : name;
   });
   const hasDamage = Object.keys(backup.texts).some(isKeptAside);
@@ -63,7 +63,7 @@ export function addressChangesIn(backup: Backup): string[] {
   ] as const;
   return services
     .filter(([, now, then]) => now !== then)
-    .map(([service, , address]) => `${service}: ${leftToRight(address)}`);
+    .map(([service, , address]) => `${service}: ${isolate(address)}`);
 }
 
 export function problemText(problem: BackupProblem): string {

@@ -4,14 +4,15 @@ import { zonesNear } from '../core/places/zoneFor';
 import type { Place } from '../storage/records/places';
 import { activePlace } from '../times/almanac';
 import { updatePlace } from './savedPlaces';
-import { ZONE_DOUBT_KM, giveSameTimes, loadBorders, sidesOfPoint } from './surroundings';
-import { loadTowns } from './towns/gazetteer';
+import { ZONE_DOUBT_KM, giveSameTimes, mapsIfAny, sidesOfPoint } from './surroundings';
+
+function isUnchecked({ source, names, zoneChosen, isSideChecked }: Place): boolean {
+  return !names && !zoneChosen && !isSideChecked && source !== 'gps' && source !== 'visited';
+}
 
 /** Quick, so that the maps are loaded only for a place near a border. */
-function isSuspect(place: Place): boolean {
-  const { source, names, zoneChosen, isSideChecked, timezone, country } = place;
-  if (names || zoneChosen || isSideChecked || source === 'gps' || source === 'visited')
-    return false;
+function isNearBorder(place: Place): boolean {
+  const { timezone, country } = place;
   return [timezone, ...zonesNear(place, ZONE_DOUBT_KM)].some(
     (zone) => country !== undefined && countryOfZone(zone) !== country,
   );
@@ -20,8 +21,7 @@ function isSuspect(place: Place): boolean {
 /** Has Today ask, once, where the maps put the active place on another side. */
 export async function recheckSide(): Promise<void> {
   const place = activePlace();
-  if (!place || !isSuspect(place)) return;
-  if (!(await Promise.all([loadTowns(), loadBorders()]).catch(() => undefined))) return;
+  if (!place || !isUnchecked(place) || !isNearBorder(place) || !(await mapsIfAny())) return;
   // A search gave its country, so only the clock can be wrong.
   const sides = (await sidesOfPoint(place)).filter(
     ({ country }) => place.source !== 'search' || country === place.country,

@@ -44,7 +44,7 @@ export function loadBorders(): Promise<Outline[]> {
 }
 
 /** A browser that went offline before it had stored them must still save a place. */
-function mapsIfAny(): Promise<Maps | undefined> {
+export function mapsIfAny(): Promise<Maps | undefined> {
   return Promise.all([loadTowns(), loadBorders()]).then(
     ([table, borders]) => ({ table, borders }),
     () => undefined,

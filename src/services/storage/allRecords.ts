@@ -14,16 +14,18 @@ import './records/rings';
 import './records/settings';
 import './records/tasbeeh';
 import './records/whereabouts';
-import { tableRecord } from './records/mosques';
+import { tableOwnerAt, tableRecord } from './records/mosques';
 
 /** Undefined for a key that is no record of this release's. */
 export function slotFor(key: string): Slot<unknown> | undefined {
-  const [, placeId] = /^table:(.+)$/.exec(key) ?? [];
-  return declared.get(placeId === undefined ? key : tableRecord(placeId).key);
+  const placeId = tableOwnerAt(key);
+  return declared.get(placeId ? tableRecord(placeId).key : key);
 }
 
-/** All but the tables that nothing has asked for. Rejects if the device cannot be read. */
+/** All but the tables, which are read when shown. Rejects if the device cannot be read. */
 export async function loadRecords(): Promise<void> {
-  const unread = [...declared.values()].filter(({ seen }) => !seen);
+  const unread = [...declared.values()].filter(
+    ({ seen, record }) => !seen && !tableOwnerAt(record.key),
+  );
   if (unread.length > 0 && !(await loadSlots(unread))) throw new Error('Storage cannot be read');
 }

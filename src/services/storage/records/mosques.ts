@@ -34,6 +34,13 @@ const daysShape: Shape<TableDays> = entriesOf(
   custom<TableDay>((day) => holdsTimes(day)),
 );
 
+const TABLE_KEYS = 'table:';
+
+/** The id of the place whose table is stored at this key, if one is. */
+export function tableOwnerAt(key: string): string | undefined {
+  return key.startsWith(TABLE_KEYS) ? key.slice(TABLE_KEYS.length) : undefined;
+}
+
 const tables = new Map<string, StoredRecord<TableDays>>();
 const listeners = new Set<() => void>();
 
@@ -41,7 +48,7 @@ export function tableRecord(placeId: string): StoredRecord<TableDays> {
   const known = tables.get(placeId);
   if (known) return known;
   const table = defineRecord({
-    key: `table:${placeId}`,
+    key: TABLE_KEYS + placeId,
     name: (t) => t.mosque.recordName,
     shape: daysShape,
     version: 1,
