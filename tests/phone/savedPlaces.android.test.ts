@@ -24,11 +24,15 @@ test.each([
   ['Lahore, Punjab, Pakistan', LAHORE, 'Lahore, Punjab, Pakistan'],
   ['31.5657, 74.3142', LAHORE, 'Lahore'],
   ['31°33′57″N 74°18′51″E', LAHORE, 'Lahore'],
+  ['31°33′57″K 74°18′51″D', { ...LAHORE, near: 'Lahore' }, 'Lahore'],
+  ['٣١ ٣٣ ٥٧ شمال ٧٤ ١٨ ٥١ شرق', { ...LAHORE, near: 'Lahore' }, 'Lahore'],
+  ['Ev 31°33′57.2″K 74°18′51″D', LAHORE, 'Ev 31°33′K 74°18′D'],
+  ['Ev 31,56571 74,31421', LAHORE, 'Ev 31,56 74,31'],
   ['Home 31.56571 74.31421', LAHORE, 'Home 31.56 74.31'],
   ['0.1234, -30.5678', { lat: 0.1234, lon: -30.5678, timezone: 'Etc/GMT+2' }, '0.12, -30.57'],
 ])('a place stored as %j leaves the app with no fine position', async (name, site, outside) => {
   const phone = await open(storedRecords({ places: [{ ...site, name }] }));
-  expect(service('placeTitle').outsideName(phone.disk.record('places')[0])).toBe(outside);
+  expect(service('outsideName').outsideName(phone.disk.record('places')[0])).toBe(outside);
 });
 
 test.each([

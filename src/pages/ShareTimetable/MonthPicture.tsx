@@ -12,7 +12,7 @@ import { withDigits } from '../../services/i18n/digits';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { monthNotes, sourceLine } from '../../services/mosque/tableText';
-import { outsideName } from '../../services/places/placeTitle';
+import { outsideName } from '../../services/places/outsideName';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<View> };

@@ -11,7 +11,7 @@ import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { linkTo } from '../navigation/links';
-import { outsideName } from '../places/placeTitle';
+import { outsideName } from '../places/outsideName';
 import type { PlaceAlmanac } from '../times/almanac';
 import { anchorName } from './anchorName';
 import { READING_NOTICES } from './readingNotices';

@@ -6,7 +6,7 @@ import { dayTimes } from '../core/times/dayTimes';
 import { withDigits } from '../i18n/digits';
 import { strings } from '../i18n/language';
 import { monthNotes, sourceLine } from '../mosque/tableText';
-import { outsideName } from '../places/placeTitle';
+import { outsideName } from '../places/outsideName';
 import type { PlaceAlmanac } from '../times/almanac';
 
 export const SEHRI_ALERT_MINUTES = 30;

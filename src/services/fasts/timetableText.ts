@@ -8,7 +8,7 @@ import { formatDay, formatMarkedTime, formatSigned, formatZoneName, isolate } fr
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
 import { monthNotes, sourceLine } from '../mosque/tableText';
-import { outsideName } from '../places/placeTitle';
+import { outsideName } from '../places/outsideName';
 import type { PlaceAlmanac } from '../times/almanac';
 
 /** One short line a fast and no columns, because chats wrap lines and use proportional type. */

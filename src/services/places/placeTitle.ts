@@ -3,7 +3,7 @@ import { language, strings } from '../i18n/language';
 import type { Place } from '../storage/records/places';
 import { released } from './origin';
 
-type Named = Pick<Place, 'name' | 'names' | 'near'>;
+export type Named = Pick<Place, 'name' | 'names' | 'near'>;
 
 /** In the reader's language, if it is a built-in town. */
 export function placeName({ name, names }: Named): string {
@@ -28,12 +28,4 @@ export function placeHeading(place: Place): string {
 export function isOnlyCoordinates(name: string): boolean {
   // Today asks this as it opens, which is too soon to pay for the parser.
   return /^[-+−\d\s.,°′″'"NSEW]+$/.test(name) && /\d[\sNS]*[,°]/.test(name) && /\d\D+\d/.test(name);
-}
-
-/** For whatever leaves the app. Two decimals, about a kilometre, do not give away the house. */
-export function outsideName(place: Named & Pick<Place, 'lat' | 'lon'>): string {
-  const { near, lat, lon } = place;
-  const name = placeName(place);
-  if (isOnlyCoordinates(name)) return near || `${lat.toFixed(2)}, ${lon.toFixed(2)}`;
-  return name.replace(/(\p{Nd}[.٫]\p{Nd}{2})\p{Nd}+/gu, '$1');
 }
