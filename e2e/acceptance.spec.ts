@@ -48,7 +48,14 @@ test('check 2: Umm al-Qura puts Isha 90 minutes after Maghrib', async ({ app }) 
     stored: storedRecords({ places: [MAKKAH], settings: { method: 'MWL' } }),
   });
   await expect(app.get('today-isha')).toContainText('19:4');
-  await app.tap('open-settings', 'method-UmmAlQura', 'back', 'tab-prayer-times');
+  await app.tap(
+    'open-settings',
+    'open-method',
+    'method-UmmAlQura',
+    'back',
+    'back',
+    'tab-prayer-times',
+  );
   await expect(app.get('time-maghrib')).toHaveText('18:35');
   await expect(app.get('time-isha')).toHaveText('20:05');
 });
@@ -62,7 +69,9 @@ test('check 2 in Ramadan: Umm al-Qura still has 90 minutes', async ({ app }) => 
     'method-MWL',
     'onboarding-done',
     'open-settings',
+    'open-method',
     'method-UmmAlQura',
+    'back',
     'back',
     'tab-prayer-times',
   );

@@ -29,7 +29,7 @@ test('a full store is reported, and the change is saved once there is room', asy
       throw new DOMException('The quota is exceeded', 'QuotaExceededError');
     };
   });
-  await app.tap('method-ISNA');
+  await app.tap('open-method', 'method-ISNA');
   await expect(app.get('save-failed')).toBeInViewport();
 
   await page.evaluate(() => window.makeRoom());
@@ -108,7 +108,7 @@ test('a change that a closing page had no time to write is there at the next vis
   await app.open({ stored: storedRecords() });
   await app.tap('open-settings');
   await page.evaluate(() => (navigator.locks.request = () => new Promise(() => {})));
-  await app.tap('method-ISNA');
-  await page.goto('./');
+  await app.tap('open-method', 'method-ISNA');
+  await page.goto('./?page=Settings');
   await expect(app.get('open-method')).toContainText('ISNA');
 });

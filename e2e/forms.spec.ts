@@ -14,7 +14,7 @@ test('the search address is saved by Enter, and its error goes with the reset', 
   app,
   page,
 }) => {
-  await app.tap('open-settings');
+  await app.tap('open-settings', 'open-advanced');
   await app.get('search-url').fill('search.example');
   await app.get('search-url').press('Enter');
   await expect(app.get('search-url')).toHaveValue('https://search.example');
@@ -28,11 +28,11 @@ test('half an address is not stored by a reload, and a tap just after typing is 
   app,
   page,
 }) => {
-  await app.tap('open-settings');
+  await app.tap('open-settings', 'open-advanced');
   await app.get('recitation-url').fill('https://my');
-  await app.tap('open-backup');
-  await expect(app.get('backup-save')).toBeVisible();
-  await page.goto('./?page=Settings');
+  await app.tap('high-lat-seventh');
+  await expect(app.get('high-lat-seventh')).toBeChecked();
+  await page.goto('./?page=Advanced');
   await expect(app.get('recitation-url')).toHaveValue(/islamic\.network/);
 });
 

@@ -109,10 +109,11 @@ test('English says suhoor in Toronto, but leaves the user’s own words alone', 
   await expect(app.get('open-alarms')).toContainText('Suhoor alarm is off');
   await app.tap('today-place', 'edit-place');
   await app.get('place-name').fill('Sehri house');
-  await app.tap('back', 'back', 'open-settings');
+  await app.tap('back', 'back');
+  await expect(app.get('today-place')).toContainText('Sehri house');
+  await app.tap('open-settings', 'open-method');
   await expect(app.get('method-ISNA')).toContainText('Suhoor ends');
-  await expect(app.get('method-ISNA').locator('..')).toHaveAccessibleName('Method for Sehri house');
-  await app.tap('open-language', 'meal-word-sehri', 'back', 'back');
+  await app.tap('back', 'open-language', 'meal-word-sehri', 'back', 'back');
   await expect(app.get('open-alarms')).toContainText('Sehri alarm is off');
 });
 

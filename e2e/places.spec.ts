@@ -131,11 +131,11 @@ test('a place’s zone is shown and can be changed', async ({ app }) => {
 
 test('the search service’s address can be changed', async ({ app, page, nominatim }) => {
   nominatim.unreachable = true;
-  await app.tap('back', 'open-settings');
+  await app.tap('back', 'open-settings', 'open-advanced');
   await app.get('search-url').fill('http://search.example');
   await expect(page.getByRole('alert')).toContainText('starts with https://');
   await app.get('search-url').fill(` ${nominatim.url}/search/ `);
-  await app.tap('back', 'today-place');
+  await app.tap('back', 'back', 'today-place');
   await app.search('Toronto');
   await expect(app.get('place-result')).toHaveCount(1);
 });

@@ -93,7 +93,7 @@ test('an estimate is marked, explained, and follows the chosen rule', async ({ a
   });
   await expect(app.get('today-isha')).toContainText('≈23:27');
   await expect(app.get('estimate-note')).toContainText('does not get fully dark');
-  await app.tap('open-settings', 'high-lat-seventh', 'back');
+  await app.tap('open-settings', 'open-advanced', 'high-lat-seventh', 'back', 'back');
   await expect(app.get('today-isha')).toContainText('≈22:25');
 });
 

@@ -107,7 +107,8 @@ export const TIMES_TOUR = {
   location: { stored, taps: ['today-place'], shows: 'saved-place' },
   'edit-place': { stored, taps: ['today-place', 'edit-place'], shows: 'place-name' },
   zones: { stored, taps: ['today-place', 'edit-place', 'place-zone'], shows: 'zone-Asia/Karachi' },
-  settings: { stored, taps: ['open-settings'], shows: 'method-MWL' },
+  settings: { stored, taps: ['open-settings'], shows: 'asr-hanafi' },
+  advanced: { stored, taps: ['open-settings', 'open-advanced'], shows: 'search-url' },
   language: { stored, taps: ['open-settings', 'open-language'], shows: 'language-en' },
   credits: { stored, taps: ['open-settings', 'open-credits'], shows: 'credits' },
 };

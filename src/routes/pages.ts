@@ -26,6 +26,7 @@ export const PAGES = definePages({
   Location: () => import('../pages/Location'),
   Timetable: () => import('../pages/Timetable'),
   Settings: () => import('../pages/Settings'),
+  Advanced: () => import('../pages/Advanced'),
   Language: () => import('../pages/Language'),
   Backup: () => import('../pages/Backup'),
   Credits: () => import('../pages/Credits'),

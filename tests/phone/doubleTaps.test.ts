@@ -10,9 +10,9 @@ test('on a page that it opened, until the hurry is over', async () => {
   const phone = await open('');
   await touch(phone, 'open-settings', { thenWait: 400 });
   await touch(phone, 'back', { thenWait: 100 });
-  expect(phone.has('search-url')).toBe(true);
+  expect(phone.has('clock24')).toBe(true);
   await touch(phone, 'back', { thenWait: 1000 });
-  expect(phone.has('search-url')).toBe(false);
+  expect(phone.has('clock24')).toBe(false);
 });
 
 test('on a sheet that it opened, though a tap elsewhere does', async () => {

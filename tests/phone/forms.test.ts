@@ -20,7 +20,7 @@ const FIELDS = [
   },
   {
     id: 'search-url',
-    link: '?page=Settings',
+    link: '?page=Advanced',
     read: ({ disk }) => disk.record('settings').searchUrl,
     old: WORKING,
     steps: [...prefixesOf('my.server'), ...prefixesOf('http://myserver:8080')],
@@ -62,7 +62,7 @@ describe.each(FIELDS)('$id', ({ id, link, read, old, steps, sound, whenHidden })
 });
 
 test('the start of an address is no address', async () => {
-  const phone = await open('?page=Settings');
+  const phone = await open('?page=Advanced');
   await phone.type('search-url', 'http');
   await phone.tap('back');
   expect(phone.disk.record('settings').searchUrl).toBe(WORKING);

@@ -60,7 +60,6 @@ export function AzanSoundChoices(): ReactElement {
           />
         </Card>
       )}
-      <Note>{t.settings.creditList.azan.detail}</Note>
       {!hasAzanRecording() && <Note testID="no-recording">{t.settings.noRecording}</Note>}
       {failed && <Banner message={t.settings.previewFailed} testID="preview-failed" />}
     </Choices>

@@ -13,7 +13,8 @@ export const settings: typeof english = {
 
   settings: {
     title: 'الإعدادات',
-    methodAt: (place) => `طريقة الحساب في ${place}`,
+    advanced: 'إعدادات متقدمة',
+    advancedDetail: 'خطوط العرض العليا وعناوين الخدمات',
     asrSchool: 'المذهب في وقت العصر',
     asrSchools: {
       standard: { title: 'الجمهور', detail: 'الشافعي والمالكي والحنبلي: العصر أبكر' },

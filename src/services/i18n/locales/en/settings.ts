@@ -12,7 +12,8 @@ export const settings = {
 
   settings: {
     title: 'Settings',
-    methodAt: (place: string) => `Method for ${place}`,
+    advanced: 'Advanced',
+    advancedDetail: 'High latitudes, service addresses',
     asrSchool: 'Asr school',
     asrSchools: {
       standard: { title: 'Standard', detail: 'Shafi’i, Maliki and Hanbali: the earlier Asr' },

@@ -13,7 +13,8 @@ export const settings: typeof english = {
 
   settings: {
     title: 'Pengaturan',
-    methodAt: (place) => `Metode untuk ${place}`,
+    advanced: 'Lanjutan',
+    advancedDetail: 'Lintang tinggi, alamat layanan',
     asrSchool: 'Mazhab Asar',
     asrSchools: {
       standard: { title: 'Standar', detail: 'Syafii, Maliki, dan Hambali: Asar lebih awal' },

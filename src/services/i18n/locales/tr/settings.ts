@@ -13,7 +13,8 @@ export const settings: typeof english = {
 
   settings: {
     title: 'Ayarlar',
-    methodAt: (place) => `${place} için yöntem`,
+    advanced: 'Gelişmiş',
+    advancedDetail: 'Yüksek enlemler, hizmet adresleri',
     asrSchool: 'İkindi hesabı',
     asrSchools: {
       standard: {
@@ -24,11 +25,11 @@ export const settings: typeof english = {
     },
     highLatRule: 'Yüksek enlem kuralı',
     highLatNote:
-      'Yalnızca gökyüzünün imsak ya da yatsı için yeterince kararmadığı günlerde kullanılır.',
+      'Yalnızca gökyüzünün sabah ya da yatsı için yeterince kararmadığı günlerde kullanılır.',
     highLatRules: {
       angle: { title: 'Açıya göre', detail: 'Her derece için gecenin altmışta biri' },
-      middle: { title: 'Gecenin ortası', detail: 'En erken imsak ve en geç yatsı' },
-      seventh: { title: 'Gecenin yedide biri', detail: 'En geç imsak ve en erken yatsı' },
+      middle: { title: 'Gecenin ortası', detail: 'En erken sabah ve en geç yatsı' },
+      seventh: { title: 'Gecenin yedide biri', detail: 'En geç sabah ve en erken yatsı' },
     },
     display: 'Saat ve takvim',
     calendar: 'Hicri takvim',

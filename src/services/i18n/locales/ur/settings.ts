@@ -13,7 +13,8 @@ export const settings: typeof english = {
 
   settings: {
     title: 'ترتیبات',
-    methodAt: (place) => `${place} کے لیے طریقہ`,
+    advanced: 'مزید ترتیبات',
+    advancedDetail: 'بلند عرض البلد، سروسز کے پتے',
     asrSchool: 'عصر کا مسلک',
     asrSchools: {
       standard: { title: 'جمہور', detail: 'شافعی، مالکی اور حنبلی: عصر جلدی' },
