@@ -1,7 +1,7 @@
 import { newPhone } from '../support/phone';
-import { inLahore } from '../support/places';
-import { sehri } from '../support/storedAlarms';
-import { storedRecords } from '../support/storedRecords';
+import { LAHORE, inLahore } from '../support/places';
+import { custom, sehri } from '../support/storedAlarms';
+import { storedRecords, storedText } from '../support/storedRecords';
 
 const SEHRI_ON = { alarms: [sehri()] };
 
@@ -60,4 +60,45 @@ test('one of a unit is singular', async () => {
   const unit = (word) =>
     phone.testing.within(shown).queryByText(word, { includeHiddenElements: true });
   expect([unit('day'), unit('hour'), unit('days')].map(Boolean)).toEqual([true, true, false]);
+});
+
+test('Bengali digits replace the app’s own numbers, and not the user’s', async () => {
+  const stored = storedRecords({
+    settings: { locale: 'bn' },
+    places: [{ ...LAHORE, name: 'Sector 12' }],
+    alarms: [custom({ label: 'B12 500mg', offsetMin: -15 })],
+  });
+  const phone = newPhone({ stored });
+  await phone.open();
+  expect(phone.text('today-place')).toContain('Sector 12');
+  await phone.tap('open-alarms');
+  expect(phone.text('custom-alarm')).toMatch(/B12 500mg.*০৫:০৯/s);
+  const { title, body } = phone.pending('custom')[0];
+  expect(`${title} ${body}`).toMatch(/B12 500mg.*০৫:২৪.*Sector 12/s);
+});
+
+test('each language has its own choice of digits', async () => {
+  const stored = storedRecords();
+  stored.settings = storedText({ onboarded: true, clock24: true, locale: 'bn', ownDigits: false });
+  const phone = newPhone({ stored });
+  await phone.open();
+  const timeAfter = async (...taps) => {
+    await phone.tap('open-settings', 'open-language', ...taps, 'back', 'back');
+    return /\p{Nd}+:\p{Nd}+/u.exec(phone.text('fast-fajr'))[0];
+  };
+  expect(await timeAfter()).toBe('05:24');
+  expect(await timeAfter('language-ar', 'digits-own')).toBe('٠٥:٢٤');
+  expect(await timeAfter('language-ur')).toBe('05:24');
+  expect(await timeAfter('language-bn')).toBe('05:24');
+  expect(await timeAfter('language-ar')).toBe('٠٥:٢٤');
+});
+
+test.each([
+  ['id', /^Imsak 05:14 Subuh pukul 05:24$/],
+  ['tr', /^İmsak 05:14 Sabah ezanı 05:24$/],
+])('in %s, imsak names the time at which eating stops', async (locale, words) => {
+  const places = [{ ...LAHORE, imsak: 10 }];
+  const phone = newPhone({ stored: storedRecords({ settings: { locale }, places }) });
+  await phone.open();
+  expect(phone.text('fast-fajr')).toMatch(words);
 });

@@ -39,14 +39,17 @@ export function storedRecords({
   }));
   return {
     places: storedText(saved, 2),
-    settings: storedText({
-      method,
-      methodChosen: true,
-      asrSchool: 'standard',
-      clock24: true,
-      onboarded: true,
-      ...settings,
-    }),
+    settings: storedText(
+      {
+        method,
+        methodChosen: true,
+        asrSchool: 'standard',
+        clock24: true,
+        onboarded: true,
+        ...settings,
+      },
+      2,
+    ),
     bells: storedText({ ...fivePrayers('off'), ...bells }),
     alarms: storedText(alarms, 2),
   };

@@ -31,7 +31,7 @@ export function Countdown({ to, variant, color, unitColor, testID }: Props): Rea
       testID={testID}
     >
       <View aria-hidden style={styles.side}>
-        <View {...laidOut('ltr', unitColor && styles.units)}>
+        <View {...(unitColor ? { style: styles.units } : laidOut('ltr'))}>
           {unitColor ? (
             UNITS.map((unit) => (
               <View key={unit} style={unit === 'days' ? styles.days : styles.unit}>

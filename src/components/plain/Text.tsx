@@ -62,7 +62,7 @@ type Props = TextProps & {
   centered?: boolean;
   /** Keeps its digits as they are, as scripture must. */
   verbatim?: boolean;
-  /** For text that is not in the interface's language, so that it is spoken in its own. */
+  /** For text that is not in the interface's language, so that it is spoken in its own and keeps its digits. */
   lang?: string;
 };
 
@@ -85,7 +85,7 @@ export function Text({
       style={[type, inks[color], centered && styles.centered, style]}
       {...props}
     >
-      {digits && !verbatim ? inDigits(children, digits) : children}
+      {digits && !verbatim && (props.lang ?? code) === code ? inDigits(children, digits) : children}
     </NativeText>
   );
 }

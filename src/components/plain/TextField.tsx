@@ -11,6 +11,8 @@ export type TextFieldProps = TextInputProps & {
   hint?: string;
   error?: string;
   action?: ReactNode;
+  /** For text that is in Arabic whatever the interface's language. */
+  takesArabic?: boolean;
 };
 
 export function TextField({
@@ -18,13 +20,14 @@ export function TextField({
   hint,
   error,
   action,
+  takesArabic,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const type = useTypeStyle('body');
-  const isRightToLeft = useDirection() === 'rtl';
+  const isRightToLeft = useDirection() === 'rtl' || takesArabic;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>

@@ -23,7 +23,7 @@ const CustomRow = memo(function CustomRow({ alarm }: { alarm: Alarm }): ReactEle
   const navigation = useNavigation();
   return (
     <Row
-      title={labelOf(alarm)}
+      title={isolate(labelOf(alarm))}
       detail={useRingLine(alarm)}
       onPress={() => navigation.navigate('EditAlarm', { alarmId: alarm.id })}
       end={null}

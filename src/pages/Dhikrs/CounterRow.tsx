@@ -27,6 +27,7 @@ export function CounterRow({ counter: { id, name, steps }, isOwn, isChosen }: Pr
   return (
     <RadioRow
       title={name}
+      verbatim={isOwn}
       detail={t.facts(facts)}
       checked={isChosen}
       onPress={choose}

@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accentWash,
   },
-  // A week then fits on one line of most phones.
-  even: { flexGrow: 1, paddingHorizontal: space.xs },
+  // A week takes two lines, since in many languages it cannot fit on one.
+  even: { minWidth: '24%', paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.accent },
 }));

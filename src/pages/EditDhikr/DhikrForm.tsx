@@ -63,7 +63,7 @@ export function DhikrForm({ dhikr, onSubmit }: Props): ReactElement {
   return (
     <Card padded>
       <TextField label={t.tasbeeh.name} onSubmitEditing={submit} {...field('name')} />
-      <TextField label={t.tasbeeh.arabic} multiline {...field('arabic')} />
+      <TextField label={t.tasbeeh.arabic} multiline takesArabic {...field('arabic')} />
       <TextField
         label={t.tasbeeh.target}
         hint={t.tasbeeh.targetHint(MAX_TARGET)}

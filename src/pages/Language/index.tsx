@@ -23,6 +23,7 @@ export function LanguagePage(): ReactElement {
   const t = useStrings();
   const { code, digits } = useLanguage();
   const mealWord = useSetting('mealWord');
+  const ownDigits = useSetting('ownDigits');
   const [failed, setFailed] = useState(false);
 
   // Loaded first, so that a language which cannot be had is never stored.
@@ -62,7 +63,9 @@ export function LanguagePage(): ReactElement {
             verbatim: true,
           })}
           value={digits ? 'own' : 'western'}
-          onChange={(choice) => setFields(settings, { ownDigits: choice === 'own' })}
+          onChange={(choice) =>
+            setFields(settings, { ownDigits: { ...ownDigits, [code]: choice === 'own' } })
+          }
         />
       )}
       {code === 'en' && (

@@ -18,6 +18,7 @@ import { MAX_LINK_LENGTH, parsePoint } from '../../services/core/places/parseCoo
 import type { ParsedPoint } from '../../services/core/places/parseCoordinate';
 import { strings } from '../../services/i18n/language';
 import { present } from '../../services/i18n/present';
+import { isolate } from '../../services/i18n/format';
 import type { Spot } from '../../services/places/newPlace';
 import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
 import type { FoundPlace, SearchProblem, SearchResult } from '../../services/places/search';
@@ -98,8 +99,8 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const options =
     answer && 'places' in answer
       ? answer.places.map((found) => ({
-          title: found.name,
-          detail: found.address === found.name ? undefined : found.address,
+          title: isolate(found.name),
+          detail: found.address === found.name ? undefined : isolate(found.address),
           onPress: () => void pickFound(found),
         }))
       : townOptions(towns, onPick);

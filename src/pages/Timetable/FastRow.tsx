@@ -54,8 +54,10 @@ export const FastRow = memo(function FastRow({
   const day = formatDay(date);
   const spokenDay = isToday ? t.timetable.todayIs(day) : day;
   const isFriday = weekdayOf(date) === FRIDAY;
+  // In most languages the prayer's name is also the weekday's.
+  const jumuah = isFriday && !day.includes(t.moments.friday) && t.moments.friday;
   const isLastTen = number >= FIRST_OF_LAST_TEN;
-  const marks = present(isFriday && t.moments.friday, isLastTen && t.moments.lastTen);
+  const marks = present(jumuah, isLastTen && t.moments.lastTen);
 
   const midnight = (time: DayTime): string | undefined => formatMidnightNote(time.at, date, zone);
   const spoken = (time: DayTime): string => t.list(present(format.spoken(time), midnight(time)));
@@ -107,7 +109,7 @@ export const FastRow = memo(function FastRow({
             style={styles.date}
           >
             {isToday ? `${t.timetable.today}\n${day}` : day}
-            {isFriday && <Text variant="tag" color="accent">{`\n${t.moments.friday}`}</Text>}
+            {jumuah && <Text variant="tag" color="accent">{`\n${jumuah}`}</Text>}
           </Text>
           {COLUMNS.map(({ time }) => (
             <Text key={time} variant={isToday ? 'strong' : 'body'} style={styles.time}>

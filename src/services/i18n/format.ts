@@ -6,7 +6,7 @@ import { oneLine } from '../core/basics/plainText';
 import { dateIn, zoneOffset } from '../core/basics/zones';
 import type { HijriDate } from '../core/calendar/hijri';
 import type { DayTime } from '../core/times/types';
-import { isRightToLeft, strings } from './language';
+import { isRightToLeft, language, strings } from './language';
 
 function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -136,12 +136,15 @@ export function splitDuration(milliseconds: number): Duration {
 /** A browser takes a line's direction from its first letter, even one that is isolated. */
 const RIGHT_TO_LEFT = '\u200f';
 
-/** Keeps a name that runs the other way from reordering the sentence around it. */
+/** For text that is not the app's own: it keeps its digits, and cannot reorder what is around it. */
 export function isolate(text: string): string {
   const line = oneLine(text);
   // With no letter to go by, as in coordinates, the mark reads it from the left.
   if (isRightToLeft()) return `${RIGHT_TO_LEFT}\u2068${line}\u2069`;
-  return /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line) ? `\u2068${line}\u2069` : line;
+  const hasDigitsToKeep = language.getState().digits !== undefined && /[0-9]/.test(line);
+  return hasDigitsToKeep || /[\u0590-\u08ff\ufb1d-\ufefc]/.test(line)
+    ? `\u2068${line}\u2069`
+    : line;
 }
 
 /** Keeps a sign before its number, and a pair in its order, within a right-to-left sentence. */

@@ -8,7 +8,7 @@ import type { MealWord } from './mealWord';
 
 export type LanguageChoice = {
   locale: LanguageCode;
-  ownDigits?: boolean;
+  ownDigits?: Partial<Record<LanguageCode, boolean>>;
   /** In English. */
   mealWord: MealWord;
 };
@@ -27,17 +27,18 @@ let latest: { choice: string; applied: Promise<void> } | undefined;
 
 /** Rejects if the language cannot be loaded, and the one in use then stays. */
 export function applyLanguage({ locale, ownDigits, mealWord }: LanguageChoice): Promise<void> {
-  const choice = JSON.stringify([locale, ownDigits, mealWord]);
+  const { load, prefersOwnDigits } = LANGUAGES[locale];
+  const hasOwnDigits = ownDigits?.[locale] ?? prefersOwnDigits;
+  const choice = JSON.stringify([locale, hasOwnDigits, mealWord]);
   if (latest?.choice === choice) return latest.applied;
 
-  const { load, prefersOwnDigits } = LANGUAGES[locale];
   const applied = load(MEAL_SPELLINGS[mealWord]).then(
     (loaded) => {
       if (latest?.choice !== choice) return;
       language.setState({
         code: locale,
         strings: loaded,
-        digits: (ownDigits ?? prefersOwnDigits) ? loaded.digits : undefined,
+        digits: hasOwnDigits ? loaded.digits : undefined,
       });
     },
     (error: unknown) => {

@@ -27,11 +27,20 @@ function addressParts(record: unknown): string[] {
   return isHouse ? [parts.slice(0, 2).join(' '), ...parts.slice(2)] : parts;
 }
 
+/** With the comma of the script that the names are in, which need not be the reader's. */
+function joined(parts: string[]): string {
+  return parts.join(
+    parts.every((part) => !/[a-z]/i.test(part)) && /[\u0600-\u06ff]/.test(parts.join(''))
+      ? '، '
+      : ', ',
+  );
+}
+
 /** The town, its region and its country, without the postcode and, unless asked, the district. */
 function shortName([town = '', ...wider]: string[], district?: string): string {
   const regions = wider.filter((part) => !/\d/.test(part) && part !== town).slice(-2);
   const parts = new Set([town, ...(district ? [district] : []), ...regions]);
-  return [...parts].join(', ').slice(0, MAX_NAME_LENGTH);
+  return joined([...parts]).slice(0, MAX_NAME_LENGTH);
 }
 
 function toFound(record: unknown): Found[] {
@@ -56,7 +65,7 @@ function readPlaces(body: unknown): FoundPlace[] | undefined {
       lat,
       lon,
       name: shortName(parts, district),
-      address: parts.join(', ').slice(0, MAX_ADDRESS_LENGTH),
+      address: joined(parts).slice(0, MAX_ADDRESS_LENGTH),
       countryName: parts.at(-1) ?? '',
     };
   });

@@ -8,6 +8,7 @@ import {
   optional,
   picklist,
   pipe,
+  record,
   regex,
   string,
 } from 'valibot';
@@ -21,7 +22,7 @@ import { phoneLanguages } from '../../device/locale/phoneLanguages';
 import { LANGUAGE_CODES, languageAmong } from '../../i18n/languages';
 import { MEAL_WORDS } from '../../i18n/mealWord';
 import { defineRecord } from '../record';
-import { fieldsOf, textUpTo, wholeBetween } from '../shapes';
+import { fieldsOf, isObject, textUpTo, wholeBetween } from '../shapes';
 
 export const DEFAULT_SEARCH_URL = 'https://nominatim.openstreetmap.org';
 
@@ -60,19 +61,30 @@ const schema = object({
   azanSound: optional(picklist(AZAN_SOUNDS), 'full'),
   searchUrl: optional(serviceUrl, DEFAULT_SEARCH_URL),
   locale: optional(picklist(LANGUAGE_CODES), 'en'),
-  /** Absent until the user chooses, and the language's custom applies. */
-  ownDigits: optional(boolean()),
+  /** By language. Until the user chooses, its custom applies. */
+  ownDigits: optional(record(string(), boolean())),
   mealWord: optional(picklist(MEAL_WORDS), 'sehri'),
   onboarded: optional(boolean(), false),
 });
 
 export type Settings = InferOutput<typeof schema>;
 
+/** Version 1 had one choice of digits, which could be made only in these languages. */
+const HAD_OWN_DIGITS = ['ar', 'ur', 'bn'];
+
+function digitsByLanguage(data: unknown): unknown {
+  if (!isObject(data) || typeof data.ownDigits !== 'boolean') return data;
+  const inUse = HAD_OWN_DIGITS.filter((code) => code === data.locale);
+  const codes = inUse.length > 0 ? inUse : HAD_OWN_DIGITS;
+  return { ...data, ownDigits: Object.fromEntries(codes.map((code) => [code, data.ownDigits])) };
+}
+
 export const settings = defineRecord({
   key: 'settings',
   name: (t) => t.storage.recordNames.settings,
   shape: fieldsOf(schema),
-  version: 1,
+  version: 2,
+  migrations: [digitsByLanguage],
   onFirstUse: (initial) => ({
     ...initial,
     clock24: phoneUses24Hours(),

@@ -33,7 +33,7 @@ export const times: ReturnType<typeof english> = {
     fastOn: (number, day) => `صيام ${number} رمضان · ${day}`,
     timeToEat: 'ينتهي السحور بعد',
     sehriOver: 'انتهى السحور. الإفطار بعد',
-    imsakBefore: (fajr) => `الإمساك · الفجر الساعة ${fajr}`,
+    imsakBefore: (fajr) => `يليه الفجر الساعة ${fajr}`,
     sehriEnded: 'انتهى السحور',
     ramadanOf: (year) => `رمضان ${year}`,
     beginsIn: 'يبدأ رمضان بعد',

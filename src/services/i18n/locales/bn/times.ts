@@ -35,7 +35,7 @@ export const times: ReturnType<typeof english> = {
     fastOn: (number, day) => `রোজা ${number} · ${day}`,
     timeToEat: 'খাওয়ার সময় বাকি',
     sehriOver: 'সেহরির সময় শেষ। ইফতারের বাকি',
-    imsakBefore: (fajr) => `ইমসাক · ফজর শুরু ${fajr}`,
+    imsakBefore: (fajr) => `এরপর ফজর শুরু ${fajr}`,
     sehriEnded: 'সেহরি শেষ হয়েছে',
     ramadanOf: (year) => `রমজান ${year}`,
     beginsIn: 'রমজান শুরু হতে বাকি',

@@ -3,7 +3,7 @@ import type { moments as english } from '../en/moments';
 export const moments: ReturnType<typeof english> = {
   moments: {
     iftarNow: 'Saatnya berbuka',
-    nextSehri: 'Batas sahur berikutnya',
+    nextSehri: 'Imsak berikutnya',
     nightOf: (day, month) => `Malam ${day} ${month}`,
     isNext: 'Berikutnya',
     afterMidnight: 'Lewat tengah malam',

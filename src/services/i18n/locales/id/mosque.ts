@@ -13,8 +13,7 @@ export const mosque: ReturnType<typeof english> = {
     intro:
       'Banyak masjid mencetak waktu yang berbeda dari semua metode. Ambil dari lembar jadwal masjid Anda.',
     match: 'Cocokkan dari satu hari',
-    matchDetail:
-      'Ketik batas sahur dan waktu berbuka dari satu baris. Aplikasi mencari yang cocok.',
+    matchDetail: 'Ketik imsak dan waktu berbuka dari satu baris. Aplikasi mencari yang cocok.',
     import: 'Tambah seluruh tabel',
     importDetail: 'Tempel, atau pilih file CSV atau teks. Tepat hingga menitnya.',
     addDays: 'Tambah hari lain',
@@ -69,7 +68,7 @@ export const mosque: ReturnType<typeof english> = {
     congregation: (prayer) => `Jemaah ${prayer}`,
     otherSchool: 'Mazhab lain',
     leftOut: 'Diabaikan',
-    noSehri: 'Jadwal ini tidak memuat batas sahur maupun awal Subuh. Keduanya akan dihisab.',
+    noSehri: 'Jadwal ini tidak memuat imsak maupun awal Subuh. Keduanya akan dihisab.',
     noIftar: 'Jadwal ini tidak memuat waktu berbuka. Waktunya akan dihisab.',
     nothingLeft: 'Semua waktu diabaikan. Ketuk sebuah kolom untuk memakainya.',
     daysWithout: (name, days, first) =>
@@ -144,7 +143,7 @@ export const mosque: ReturnType<typeof english> = {
     fajrAngle: (angle) => `Sudut Subuh ${degrees(angle)}`,
     ishaAngle: (angle) => `Sudut Isya ${degrees(angle)}`,
     ishaInterval: (minutes) => `Isya ${minutes} mnt setelah Magrib`,
-    imsak: (minutes) => `Batas sahur ${minutes} mnt sebelum Subuh`,
+    imsak: (minutes) => `Imsak ${minutes} mnt sebelum Subuh`,
     schools: { standard: 'Asar standar, di semua lokasi', hanafi: 'Asar Hanafi, di semua lokasi' },
     within: (minutes) =>
       minutes === 0
@@ -164,11 +163,11 @@ export const mosque: ReturnType<typeof english> = {
     calendar: 'File kalender',
     timeWithNote: (time, note) => `${time} (${note})`,
     calendarHint: (minutes) =>
-      `File kalender memuat pengingat ${minutes} mnt sebelum batas sahur, dan satu lagi saat berbuka. Impor ulang jika ada perubahan.`,
+      `File kalender memuat pengingat ${minutes} mnt sebelum imsak, dan satu lagi saat berbuka. Impor ulang jika ada perubahan.`,
     saved: 'File ada di folder unduhan Anda.',
     source: (name) => `Jadwal: ${name}`,
     date: 'Tanggal',
-    sehriEvent: (number) => `Batas sahur (puasa ke-${number})`,
+    sehriEvent: (number) => `Imsak (puasa ke-${number})`,
     iftarEvent: (number) => `Berbuka (puasa ke-${number})`,
   },
 };

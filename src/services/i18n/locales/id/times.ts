@@ -8,7 +8,7 @@ export const times: ReturnType<typeof english> = {
     asr: 'Asar',
     maghrib: 'Magrib',
     isha: 'Isya',
-    sehri: 'Batas sahur',
+    sehri: 'Imsak',
     imsak: 'Imsak',
     iftar: 'Berbuka',
   },
@@ -36,7 +36,7 @@ export const times: ReturnType<typeof english> = {
     fastOn: (number, day) => `Puasa ke-${number} · ${day}`,
     timeToEat: 'Sisa waktu sahur',
     sehriOver: 'Sahur usai. Berbuka dalam',
-    imsakBefore: (fajr) => `Imsak · Subuh pukul ${fajr}`,
+    imsakBefore: (fajr) => `Subuh pukul ${fajr}`,
     sehriEnded: 'Sahur usai',
     ramadanOf: (year) => `Ramadan ${year}`,
     beginsIn: 'Ramadan tiba dalam',
@@ -66,7 +66,7 @@ export const times: ReturnType<typeof english> = {
     rowLabel: (name, time) => `${name}, ${time}`,
     shortenTitle: 'Ini memperpendek puasa',
     shortenFajr:
-      'Subuh yang lebih lambat juga menggeser batas sahur ke setelah fajar menurut hisab. Lakukan hanya untuk mengikuti jadwal yang Anda percayai.',
+      'Subuh yang lebih lambat juga menggeser imsak ke setelah fajar menurut hisab. Lakukan hanya untuk mengikuti jadwal yang Anda percayai.',
     shortenMaghrib:
       'Magrib yang lebih awal juga menggeser waktu berbuka ke sebelum matahari terbenam menurut hisab. Lakukan hanya untuk mengikuti jadwal yang Anda percayai.',
     shortenConfirm: 'Tetap geser',

@@ -9,9 +9,9 @@ export const timetable: ReturnType<typeof english> = {
     todayIs: (day) => `Hari ini, ${day}`,
     timeOf: (name, time) => `${name} ${time}`,
     rowLabel: (number, day, sehri, iftar) =>
-      `Puasa ke-${number}, ${day}. Batas sahur ${sehri}. Berbuka ${iftar}.`,
+      `Puasa ke-${number}, ${day}. Imsak ${sehri}. Berbuka ${iftar}.`,
     rowLabelWithImsak: (number, day, imsak, fajr, iftar) =>
-      `Puasa ke-${number}, ${day}. Sahur berakhir saat imsak, ${imsak}. Subuh ${fajr}. Berbuka ${iftar}.`,
+      `Puasa ke-${number}, ${day}. Imsak ${imsak}. Subuh ${fajr}. Berbuka ${iftar}.`,
     estimated:
       '≈ menandai perkiraan, untuk hari ketika matahari di sini tidak mencapai sudut yang biasa.',
     moonSighting: 'Rukyat setempat bisa berbeda.',
@@ -38,8 +38,8 @@ export const timetable: ReturnType<typeof english> = {
     row: (number, day, sehri, iftar) => `${number}. ${day}: ${sehri} – ${iftar}`,
     rowWithImsak: (number, day, imsak, fajr, iftar) =>
       `${number}. ${day}: ${imsak} (${fajr}) – ${iftar}`,
-    columnsWithImsak: 'Batas sahur saat imsak (Subuh) – Berbuka',
-    columns: 'Batas sahur – Berbuka',
+    columnsWithImsak: 'Imsak (Subuh) – Berbuka',
+    columns: 'Imsak – Berbuka',
   },
 
   hijriAdjust: {

@@ -3,7 +3,7 @@ import type { moments as english } from '../en/moments';
 export const moments: ReturnType<typeof english> = {
   moments: {
     iftarNow: 'İftar vakti geldi',
-    nextSehri: 'Sonraki sahur bitişi',
+    nextSehri: 'Sonraki imsak',
     nightOf: (day, month) => `${day} ${month} gecesi`,
     isNext: 'Sıradaki',
     afterMidnight: 'Gece yarısından sonra',
@@ -17,7 +17,7 @@ export const moments: ReturnType<typeof english> = {
 
     eidExpected: 'Takvime göre bekleniyor. Hilal görülmediyse bir gün daha oruç tutulur.',
     eidNo: 'Hayır, 30. oruç var',
-    ifFasting: (end, iftar) => `Hâlâ oruç tutuyorsanız sahur bitişi ${end}, iftar ${iftar}.`,
+    ifFasting: (end, iftar) => `Hâlâ oruç tutuyorsanız imsak ${end}, iftar ${iftar}.`,
     saidDate: (year) => `Bu tarihi yalnızca ${year} için seçtiniz.`,
     saidShort: (year) => `Ramazan ${year} için 29 gün seçtiniz.`,
     saidLong: (year) => `Ramazan ${year} için 30 gün seçtiniz.`,

@@ -13,7 +13,7 @@ export const mosque: ReturnType<typeof english> = {
     intro:
       'Birçok caminin vakitleri hiçbir yönteme uymaz. Vakitlerinizi caminizin takviminden alın.',
     match: 'Bir güne göre eşleştir',
-    matchDetail: 'Bir satırdaki sahur bitişini ve iftarı yazın. Uygulama uygun ayarları bulur.',
+    matchDetail: 'Bir satırdaki imsaki ve iftarı yazın. Uygulama uygun ayarları bulur.',
     import: 'Tüm tabloyu ekle',
     importDetail: 'Yapıştırın ya da bir CSV veya metin dosyası seçin. Dakikası dakikasına uyar.',
     addDays: 'Başka günler ekle',
@@ -69,7 +69,7 @@ export const mosque: ReturnType<typeof english> = {
     congregation: (prayer) => `${prayer} cemaati`,
     otherSchool: 'Başka mezhebin',
     leftOut: 'Kullanılmaz',
-    noSehri: 'Bu takvimde sahurun bitişi de imsak vakti de yok. İkisi de hesaplanacak.',
+    noSehri: 'Bu takvimde imsak da sabah vakti de yok. İkisi de hesaplanacak.',
     noIftar: 'Bu takvimde iftar vakti yok. Hesaplanacak.',
     nothingLeft: 'Hiçbir vakit kullanılmıyor. Kullanmak için bir sütuna dokunun.',
     daysWithout: (name, days, first) =>
@@ -114,7 +114,7 @@ export const mosque: ReturnType<typeof english> = {
       'Sütun başlıkları bu satırda değişiyor. Önce üstündeki satırları, sonra kalanını ekleyin.',
     tooWide: 'Bu satırda birden çok gün var. Her günü ayrı bir satıra yazın.',
     shortFast: (minutes, day) =>
-      `${day} günü sahur, listedeki yöntemlerin en geç imsakinden ${minutes} dk sonra bitiyor; oruç hepsinden kısa oluyor. Bunun cemaat saati olmadığını kontrol edin.`,
+      `${day} günü sahur, listedeki yöntemlerin en geç sabah vaktinden ${minutes} dk sonra bitiyor; oruç hepsinden kısa oluyor. Bunun cemaat saati olmadığını kontrol edin.`,
     firstDate: 'Takvimde günler numaralı, ama tarih yok. Bu satır hangi güne ait?',
     whichColumn: 'Bu sütun birden çok şekilde okunabilir. Hangi vakit?',
     otherRole: 'Başka bir şey',
@@ -142,10 +142,10 @@ export const mosque: ReturnType<typeof english> = {
     find: 'Uygun ayarları bul',
     noFit: (name) =>
       `Hiçbir yöntem ya da açı bu vakitleri vermiyor: “${name}” uymuyor. Yazdıklarınızı kontrol edin ya da tüm tabloyu ekleyin.`,
-    fajrAngle: (angle) => `İmsak açısı ${degrees(angle)}`,
+    fajrAngle: (angle) => `Sabah açısı ${degrees(angle)}`,
     ishaAngle: (angle) => `Yatsı açısı ${degrees(angle)}`,
     ishaInterval: (minutes) => `Yatsı, akşamdan ${minutes} dk sonra`,
-    imsak: (minutes) => `Sahur, imsakten ${minutes} dk önce biter`,
+    imsak: (minutes) => `İmsak, sabah ezanından ${minutes} dk önce`,
     schools: {
       standard: 'Tüm konumlarda standart ikindi',
       hanafi: 'Tüm konumlarda Hanefi ikindisi',
@@ -172,7 +172,7 @@ export const mosque: ReturnType<typeof english> = {
     saved: 'Dosya, indirilenler klasörünüzde.',
     source: (name) => `Cami takvimi: ${name}`,
     date: 'Tarih',
-    sehriEvent: (number) => `Sahur bitişi (${number}. oruç)`,
+    sehriEvent: (number) => `İmsak (${number}. oruç)`,
     iftarEvent: (number) => `İftar (${number}. oruç)`,
   },
 };

@@ -2,15 +2,15 @@ import type { times as english } from '../en/times';
 
 export const times: ReturnType<typeof english> = {
   names: {
-    fajr: 'İmsak',
+    fajr: 'Sabah',
     sunrise: 'Güneş',
     dhuhr: 'Öğle',
     asr: 'İkindi',
     maghrib: 'Akşam',
     isha: 'Yatsı',
-    sehri: 'Sahur bitişi',
-    // In Turkish, “İmsak” is Fajr itself, so the earlier time to stop eating must not be called that.
-    imsak: 'Sahur bitişi',
+    // “İmsak” is always the time at which eating stops, which can be before Fajr.
+    sehri: 'İmsak',
+    imsak: 'İmsak',
     iftar: 'İftar',
   },
 
@@ -36,7 +36,7 @@ export const times: ReturnType<typeof english> = {
     fastOn: (number, day) => `${number}. oruç · ${day}`,
     timeToEat: 'Sahurun bitmesine',
     sehriOver: 'Sahur bitti. İftara kalan',
-    imsakBefore: (fajr) => `Temkinli · İmsak vakti ${fajr}`,
+    imsakBefore: (fajr) => `Sabah ezanı ${fajr}`,
     sehriEnded: 'Sahur bitti',
     ramadanOf: (year) => `Ramazan ${year}`,
     beginsIn: 'Ramazan’a kalan',
@@ -66,7 +66,7 @@ export const times: ReturnType<typeof english> = {
     rowLabel: (name, time) => `${name}, ${time}`,
     shortenTitle: 'Bu, orucu kısaltır',
     shortenFajr:
-      'İmsaki geciktirmek, sahur bitişini de hesaplanan tan vaktinden sonraya kaydırır. Bunu yalnızca güvendiğiniz bir takvime uymak için yapın.',
+      'Sabahı geciktirmek, imsaki de hesaplanan tan vaktinden sonraya kaydırır. Bunu yalnızca güvendiğiniz bir takvime uymak için yapın.',
     shortenMaghrib:
       'Akşamı erkene almak, iftarı da hesaplanan gün batımından önceye kaydırır. Bunu yalnızca güvendiğiniz bir takvime uymak için yapın.',
     shortenConfirm: 'Yine de değiştir',

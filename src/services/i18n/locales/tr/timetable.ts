@@ -9,9 +9,9 @@ export const timetable: ReturnType<typeof english> = {
     todayIs: (day) => `Bugün, ${day}`,
     timeOf: (name, time) => `${name} ${time}`,
     rowLabel: (number, day, sehri, iftar) =>
-      `${number}. oruç, ${day}. Sahur bitişi ${sehri}. İftar ${iftar}.`,
+      `${number}. oruç, ${day}. İmsak ${sehri}. İftar ${iftar}.`,
     rowLabelWithImsak: (number, day, imsak, fajr, iftar) =>
-      `${number}. oruç, ${day}. Temkinli sahur bitişi ${imsak}. İmsak ${fajr}. İftar ${iftar}.`,
+      `${number}. oruç, ${day}. İmsak ${imsak}. Sabah ${fajr}. İftar ${iftar}.`,
     estimated: '≈ işareti, güneşin burada olağan açıya ulaşmadığı günlerdeki tahmini gösterir.',
     moonSighting: 'Yerel hilal gözlemi farklı olabilir.',
     adjust: 'Ayarla',
@@ -28,7 +28,7 @@ export const timetable: ReturnType<typeof english> = {
     method: (method) => `Yöntem: ${method}`,
     offsets: (list) => `Düzeltmeler: ${list}`,
     offsetNames: {
-      fajr: 'İmsak ve sahur',
+      fajr: 'Sabah ve imsak',
       dhuhr: 'Öğle',
       asr: 'İkindi',
       maghrib: 'Akşam ve iftar',
@@ -37,8 +37,8 @@ export const timetable: ReturnType<typeof english> = {
     row: (number, day, sehri, iftar) => `${number}. gün, ${day}: ${sehri} – ${iftar}`,
     rowWithImsak: (number, day, imsak, fajr, iftar) =>
       `${number}. gün, ${day}: ${imsak} (${fajr}) – ${iftar}`,
-    columnsWithImsak: 'Temkinli sahur bitişi (parantez içinde imsak) – İftar',
-    columns: 'Sahur bitişi – İftar',
+    columnsWithImsak: 'İmsak (Sabah) – İftar',
+    columns: 'İmsak – İftar',
   },
 
   hijriAdjust: {

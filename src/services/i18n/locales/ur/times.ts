@@ -35,7 +35,7 @@ export const times: ReturnType<typeof english> = {
     fastOn: (number, day) => `روزہ ${number} · ${day}`,
     timeToEat: 'سحری ختم ہونے میں باقی',
     sehriOver: 'سحری ختم ہو چکی۔ افطار میں باقی',
-    imsakBefore: (fajr) => `امساک · فجر ${fajr} پر ہے`,
+    imsakBefore: (fajr) => `اس کے بعد فجر ${fajr} پر ہے`,
     sehriEnded: 'سحری ختم ہوئی',
     ramadanOf: (year) => `رمضان ${year}`,
     beginsIn: 'آغازِ رمضان میں باقی',
