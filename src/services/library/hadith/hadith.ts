@@ -27,7 +27,7 @@ export async function loadHadithIndex(language: HadithLanguage): Promise<HadithI
 
 /** The language of a title in the index of `language`. */
 export function languageOfTitle(title: string, language: HadithLanguage): HadithLanguage {
-  return language === 'ur' && /[a-z]/.test(title) ? 'en' : language;
+  return language === 'ur' && !/[\u0621-\u06d3]/.test(title) ? 'en' : language;
 }
 
 /** In English, if the language lacks it. */
