@@ -1,6 +1,6 @@
 // A browser stores the app and the translations in use, and others once they are chosen.
 import { quranUser } from '../tests/support/quranRecords';
-import { chaptersOf } from '../tests/support/quranSources';
+import { surahsOf } from '../tests/support/quranSources';
 import { expect, test } from './support/app';
 import { seedStorage } from './support/browserStorage';
 import {
@@ -43,9 +43,7 @@ const untilStored = (page, code) =>
 async function expectToRead(page, site, code) {
   for (const surah of [1, 112]) {
     await page.goto(`${site.url}?page=Reader&at=${surah}:2`);
-    await expect(page.getByTestId(`ayah-${surah}-2`)).toContainText(
-      chaptersOf(code)[surah - 1].verses[1].translation,
-    );
+    await expect(page.getByTestId(`ayah-${surah}-2`)).toContainText(surahsOf(code)[surah - 1][1]);
   }
 }
 

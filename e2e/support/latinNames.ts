@@ -1,16 +1,17 @@
 // Latin words that may stand on a page in any language: they are names.
 import moment from 'moment-timezone';
 import { NAME_LIST } from '../../src/services/library/names/list';
-import { chaptersOf } from '../../tests/support/quranSources';
+import { OUTLINE } from '../../src/services/library/quran/files';
+import { shipped } from '../../tests/support/quranSources';
 
 const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
   London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm search.example`;
-const LANGUAGES = 'English Bahasa Indonesia Türkçe';
-const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Quran
+const LANGUAGES = 'English Bahasa Indonesia Türkçe Français';
+const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Tanzil net Quran
   JSON Meta MIT ISC SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
   Moment Timezone CLDR Ionicons bangladesh geocode`;
 const CODES = 'UTC CSV PDF https';
-const SURAHS = chaptersOf('en').map(({ transliteration }) => transliteration);
+const SURAHS = shipped(OUTLINE).surahs.flatMap(({ names }) => [names.id, names.tr, names.fr]);
 
 const NAMES = new Set(
   [

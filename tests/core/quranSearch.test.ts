@@ -20,7 +20,7 @@ const refs = (ids) => ids.map((id) => refText(refOf(outline, id)));
 
 describe('places', () => {
   test.each([
-    [1, ['1', 'fatiha', 'Al Faatihah', 'Fatiha suresi', 'الفاتحه', 'opener']],
+    [1, ['1', 'fatiha', 'Al Faatihah', 'Fatiha suresi', 'الفاتحه', 'the opening']],
     [2, ['baqara', 'Bakara', 'al-baqarah', 'albaqarah', 'surah baqrah', 'بقرہ', 'the cow']],
     [3, ['imran', 'Aal-e-Imran', 'ال عمران']],
     [9, ['tauba', 'Tevbe', 'at taubah', 'baraah']],

@@ -1,7 +1,7 @@
 import { newPhone } from '../support/phone';
 import { inLahore } from '../support/places';
 import { quranUser } from '../support/quranRecords';
-import { chaptersOf, verseAt } from '../support/quranSources';
+import { surahsOf, verseAt } from '../support/quranSources';
 
 async function openLibrary(user, options) {
   const phone = newPhone({ stored: quranUser(user), ...options });
@@ -35,11 +35,11 @@ test('a surah is read, shared and bookmarked, and the place outlives a kill and 
   expect(phone.text('ayah-2-2')).toContain(verseAt(2, 2).text);
   expect([phone.fonts.has('AmiriQuran'), phone.awake.size]).toEqual([true, 1]);
 
-  await phone.tap('share-2-2');
+  await phone.tap('share-2-4');
   expect(phone.shared[0].message.split('\n\n')).toEqual([
-    verseAt(2, 2).text,
-    'Quran, Al-Baqarah 2:2',
-    chaptersOf('en')[1].verses[1].translation,
+    verseAt(2, 4).text,
+    'Quran, Al-Baqarah 2:4',
+    surahsOf('en')[1][3],
     'Translation: Saheeh International',
   ]);
   await fire(phone, 'ayah-2-3', 'longPress');
@@ -92,7 +92,7 @@ test('the reading line shares out what is left, anew each day, and only in Ramad
 
 test('words are found in the chosen translation, and a run of Turkish is shown once', async () => {
   const phone = await openLibrary({ reader: { translation: 'tr' } });
-  const { translation } = chaptersOf('tr')[113].verses[0];
+  const translation = surahsOf('tr')[113][0];
   await phone.tap('open-quran');
   await phone.type('quran-search', translation.slice(0, 60).toLocaleUpperCase('tr'));
   await phone.wait(1000);

@@ -12,7 +12,7 @@ import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
 import { asDays, mosqueRows } from '../support/mosqueTable';
 import { LAHORE, LONDON, inLahore } from '../support/places';
 import { quranUser } from '../support/quranRecords';
-import { chaptersOf, verseAt } from '../support/quranSources';
+import { surahsOf, verseAt } from '../support/quranSources';
 import { EVERY_ALARM, storedText } from '../support/storedRecords';
 import { ReleasePhone } from './ReleasePhone';
 
@@ -114,7 +114,7 @@ for (const platform of PLATFORMS) {
         await open(phone, 'Reader', { at: '112:1' });
         const ayah = phone.text('ayah-112-1');
         assert.ok(ayah.includes(verseAt(112, 1).text));
-        if (code !== 'ar') assert.ok(ayah.includes(chaptersOf(code)[111].verses[0].translation));
+        if (code !== 'ar') assert.ok(ayah.includes(surahsOf(code)[111][0]));
         await open(phone, 'Today');
         titles.add(phone.text('tab-calendar') + phone.text('tab-library'));
       }

@@ -1,5 +1,6 @@
 // The packages that the Quran is built from, read apart from the build step.
 import { readFileSync } from 'node:fs';
+import { MANZIL_STARTS, manzilFile } from '../../src/services/library/quran/files';
 
 const read = (path) => JSON.parse(readFileSync(`node_modules/${path}`, 'utf8'));
 
@@ -16,4 +17,16 @@ export const verseAt = (surah, ayah) =>
 export function shipped(file) {
   const module = readFileSync(`content/${file.name}.text.js`, 'utf8');
   return file.read(JSON.parse(module.slice(module.indexOf('"'), module.lastIndexOf('"') + 1)));
+}
+
+const editions = new Map();
+
+/** Each surah's ayat, as this build has them. `quranTranslations.test.ts` holds them to their sources. */
+export function surahsOf(edition) {
+  if (!editions.has(edition))
+    editions.set(
+      edition,
+      MANZIL_STARTS.flatMap((_, n) => shipped(manzilFile(edition, n + 1))),
+    );
+  return editions.get(edition);
 }

@@ -4,13 +4,17 @@ import { Screen } from '../../components/connected/Screen';
 import { Card } from '../../components/plain/Card';
 import { Icon } from '../../components/plain/Icon';
 import { Row } from '../../components/plain/Row';
+import { LoadFailedBanner } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
+import { useLoaded } from '../../contexts/useLoaded';
 import type { Strings } from '../../services/i18n/catalogue';
 import { HADITH_VERSIONS } from '../../services/library/hadith/files';
+import type { Publications } from '../../services/library/quran/files';
+import { loadPublications, translationCredits } from './translationCredits';
 
 type Credit = { title: string; detail: string };
 
-function creditsIn(t: Strings): [credit: Credit, url: string][] {
+function creditsIn(t: Strings, publications?: Publications): [credit: Credit, url: string][] {
   const [app, quran, library] = [t.settings.creditList, t.quran.credits, t.devotionCredits];
   return [
     [
@@ -23,8 +27,7 @@ function creditsIn(t: Strings): [credit: Credit, url: string][] {
     [app.towns, 'https://www.geonames.org'],
     [t.location.districtsCredit, 'https://github.com/nuhil/bangladesh-geocode'],
     [quran.text, 'https://tanzil.net'],
-    [quran.translations, 'https://tanzil.net/trans/'],
-    [quran.indonesian, 'https://quranenc.com/en/browse/indonesian_affairs'],
+    ...(publications ? translationCredits(t, publications) : []),
     [quran.collection, 'https://github.com/risan/quran-json'],
     [quran.outline, 'https://github.com/quran-center/quran-meta'],
     [quran.recitation, 'https://islamic.network'],
@@ -43,10 +46,12 @@ function creditsIn(t: Strings): [credit: Credit, url: string][] {
 
 export function CreditsPage(): ReactElement {
   const t = useStrings();
+  const publications = useLoaded(loadPublications);
   return (
     <Screen title={t.settings.credits}>
+      <LoadFailedBanner loaded={publications} />
       <Card testID="credits">
-        {creditsIn(t).map(([credit, url]) => (
+        {creditsIn(t, publications.value).map(([credit, url]) => (
           <Row
             key={credit.title}
             role="link"
@@ -55,6 +60,7 @@ export function CreditsPage(): ReactElement {
             {...credit}
           />
         ))}
+        <Row {...t.quran.credits.surahNames} />
         <Row {...t.devotionCredits.modelWritten} />
       </Card>
     </Screen>

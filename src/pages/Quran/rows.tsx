@@ -6,6 +6,7 @@ import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
+import { isInArabicScript } from '../../services/core/quran/ayahText';
 import { partOf, refOf } from '../../services/core/quran/quranOutline';
 import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import { present } from '../../services/i18n/present';
@@ -34,7 +35,7 @@ export function SurahRow({ surah, onOpen }: { surah: Surah; onOpen: Open }): Rea
       title={name}
       detail={t.facts(present(title, t.quran.ayat(surah.ayahCount)))}
       end={
-        isLarge || name === surah.arabic ? null : (
+        isLarge || isInArabicScript(name) ? null : (
           <ArabicText size={20} color="accent" testID="surah-name">
             {surah.arabic}
           </ArabicText>

@@ -1,41 +1,19 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ArabicText } from '../../components/connected/ArabicText';
+import { AyahTranslation } from '../../components/connected/AyahTranslation';
 import { TranslationText } from '../../components/connected/TranslationText';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { endMark, firstWord, runOf } from '../../services/core/quran/ayahText';
-import { joinsAyat } from '../../services/library/quran/editions';
+import { endMark, firstWord } from '../../services/core/quran/ayahText';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { sizesAt } from './textSizes';
 
 type Props = { text: SurahText; ayah: number; textSize: number };
 
-function Translated({ text: { translated }, ayah, textSize }: Props): ReactElement | null {
-  const t = useStrings();
-  if (!translated) return null;
-  const { language, ayat } = translated;
-  const [first, last] = joinsAyat(language) ? runOf(ayat, ayah) : [ayah, ayah];
-  return (
-    <>
-      {first !== last && (
-        <Text variant="caption" color="muted">
-          {ayah === first ? t.quran.run(first, last) : t.quran.inRun(first)}
-        </Text>
-      )}
-      {ayah === first && (
-        <TranslationText language={language} size={sizesAt(textSize).translated}>
-          {ayat[ayah - 1]}
-        </TranslationText>
-      )}
-    </>
-  );
-}
-
-export const AyahText = memo(function AyahText(props: Props): ReactElement {
-  const { text, ayah, textSize } = props;
+export const AyahText = memo(function AyahText({ text, ayah, textSize }: Props): ReactElement {
   const sizes = sizesAt(textSize);
   return (
     <>
@@ -52,7 +30,14 @@ export const AyahText = memo(function AyahText(props: Props): ReactElement {
           {text.transliterated[ayah - 1]}
         </TranslationText>
       )}
-      <Translated {...props} />
+      {text.translated && (
+        <AyahTranslation
+          isListed
+          {...text.translated}
+          at={{ surah: text.surah, ayah }}
+          size={sizes.translated}
+        />
+      )}
     </>
   );
 });

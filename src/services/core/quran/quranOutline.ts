@@ -4,7 +4,7 @@ export const SURAH_COUNT = 114;
 export const JUZ_COUNT = 30;
 export const AYAH_COUNT = 6236;
 
-export const TRANSLATIONS = ['en', 'ur', 'id', 'tr', 'bn'] as const;
+export const TRANSLATIONS = ['en', 'ur', 'id', 'tr', 'bn', 'fr'] as const;
 export type Translation = (typeof TRANSLATIONS)[number];
 
 export type AyahRef = { surah: number; ayah: number };
@@ -12,9 +12,9 @@ export type AyahRef = { surah: number; ayah: number };
 export type Surah = {
   number: number;
   arabic: string;
-  latin: string;
-  /** What each translation calls it. */
-  titles: Record<Translation, string>;
+  /** What readers of each language call it, and what that name means where it is not plain. */
+  names: Record<Translation | 'ar', string>;
+  meanings: Partial<Record<Translation | 'ar', string>>;
   isMeccan: boolean;
   firstId: number;
   ayahCount: number;

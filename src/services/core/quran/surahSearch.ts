@@ -17,6 +17,7 @@ const OTHER_NAMES: Record<number, string[]> = {
   67: ['Tabarak', 'تبارك'],
   76: ['Ad-Dahr', 'الدهر'],
   78: ['Amma', 'عم'],
+  93: ['Dhuha'],
   94: ['Al-Inshirah', 'Alam Nashrah', 'الانشراح'],
   99: ['Az-Zilzal', 'الزلزال'],
   111: ['Al-Lahab', 'Tabbat', 'اللهب'],
@@ -74,8 +75,8 @@ export type References = { surahs: Surah[]; ayah?: AyahRef; juz?: number };
 /** Makes a search for a surah by number or name, an ayah by its reference, or a juz. */
 export function referenceFinder(outline: Outline): (query: string) => References {
   const named = outline.surahs.map((surah) => {
-    const names = [surah.latin, surah.arabic, ...(OTHER_NAMES[surah.number] ?? [])];
-    const titles = Object.values(surah.titles).map((title) => title.replace(/^The /, ''));
+    const names = [...Object.values(surah.names), ...(OTHER_NAMES[surah.number] ?? [])];
+    const titles = Object.values(surah.meanings).map((title) => title.replace(/^The /, ''));
     return { surah, forms: [names.flatMap(formsOf), titles.flatMap(formsOf)] };
   });
 

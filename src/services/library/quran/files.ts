@@ -16,3 +16,18 @@ export const ARABIC_KEYS = textFile('quran/arabic-keys');
 export function manzilFile(edition: Edition, manzil: number): ContentFile<string[][]> {
   return jsonFile(`quran/${edition}-${manzil}`);
 }
+
+/** A manzil's footnotes, a line apiece, by `refText`. Absent if the translation has none. */
+export function footnotesFile(
+  translation: Translation,
+  manzil: number,
+): ContentFile<Record<string, string>> {
+  return jsonFile(`quran/${translation}-${manzil}-footnotes`);
+}
+
+/** The notice is the file's own, which its terms say to keep with the text. */
+export type Publication = Record<'publisher' | 'version' | 'url' | 'notice', string>;
+/** A translation that is not here is the package's copy. */
+export type Publications = Partial<Record<Translation, Publication>>;
+
+export const PUBLICATIONS = jsonFile<Publications>('quran/publications');

@@ -6,15 +6,17 @@ import type { ShareOutcome } from '../../device/sharing/shareTypes';
 import { strings } from '../../i18n/language';
 import { joinsAyat } from './editions';
 import { surahName } from './surahName';
-import { loadAyah, loadOutline, loadSurah } from './text';
+import { loadAyah, loadFootnotes, loadOutline, loadSurah } from './text';
 
-async function translationOf({ surah, ayah }: AyahRef, code: Translation): Promise<string[]> {
+async function translationOf(ref: AyahRef, code: Translation): Promise<string[]> {
+  const { surah, ayah } = ref;
   const t = strings().quran;
   const ayat = await loadSurah(code, surah);
   const [first, last] = joinsAyat(code) ? runOf(ayat, ayah) : [ayah, ayah];
   const translator = t.translations[code].detail;
   return [
     ayat[ayah - 1] ?? '',
+    ...(await loadFootnotes(code, ref)),
     first === last ? t.translatedBy(translator) : t.runTranslatedBy(first, last, translator),
   ];
 }

@@ -1,14 +1,11 @@
-import { searchKey } from '../../core/basics/searchKey';
 import { surahOf } from '../../core/quran/quranOutline';
 import type { AyahRef, Outline, Surah } from '../../core/quran/quranOutline';
 import { language, strings } from '../../i18n/language';
-import { translationFor } from './editions';
+import type { LanguageCode } from '../../i18n/languages';
 
 /** The name that readers of the interface's language know it by. */
 export function surahName(surah: Surah): string {
-  const locale: string = language.getState().code;
-  if (locale === 'ar' || locale === 'ur') return surah.arabic;
-  return locale === 'tr' ? surah.titles.tr : surah.latin;
+  return surah.names[language.getState().code];
 }
 
 /** As in "Al-Baqarah 2:255". */
@@ -16,8 +13,7 @@ export function ayahName(outline: Outline, { surah, ayah }: AyahRef): string {
   return strings().quran.reference(surahName(surahOf(outline, surah)), surah, ayah);
 }
 
-/** What its name means, in a language that does not simply use the name. */
-export function surahTitle(surah: Surah, locale: string): string | undefined {
-  const title = surah.titles[translationFor(locale)];
-  return locale === 'ar' || searchKey(title) === searchKey(surahName(surah)) ? undefined : title;
+/** What its name means, where that is not plain from the name. */
+export function surahTitle(surah: Surah, locale: LanguageCode): string | undefined {
+  return surah.meanings[locale];
 }

@@ -4,6 +4,7 @@ import { FIRST_AYAH } from './position';
 import { loadAyah, loadSurah } from './text';
 
 export type SurahText = {
+  surah: number;
   basmala: string;
   arabic: string[];
   transliterated?: string[];
@@ -25,5 +26,5 @@ export async function loadSurahText(
       : loadSurah(language, surah).then((ayat) => ({ language, ayat })),
     loadFont('quran'),
   ]);
-  return { basmala, arabic, transliterated, translated };
+  return { surah, basmala, arabic, transliterated, translated };
 }

@@ -1,8 +1,8 @@
 import { loadContent, requireContent } from '../../content/loadContent';
 import { inPrint } from '../../core/quran/prints';
-import { partOf } from '../../core/quran/quranOutline';
-import type { AyahRef, Outline } from '../../core/quran/quranOutline';
-import { MANZIL_STARTS, OUTLINE, manzilFile } from './files';
+import { partOf, refText } from '../../core/quran/quranOutline';
+import type { AyahRef, Outline, Translation } from '../../core/quran/quranOutline';
+import { MANZIL_STARTS, OUTLINE, footnotesFile, manzilFile } from './files';
 import type { Edition } from './files';
 import { PRINT_PARTS } from './printFiles';
 
@@ -24,6 +24,11 @@ export async function loadAyah(edition: Edition, { surah, ayah }: AyahRef): Prom
   const text = (await loadSurah(edition, surah))[ayah - 1];
   if (text === undefined) throw new RangeError(`There is no ayah ${surah}:${ayah}`);
   return text;
+}
+
+export async function loadFootnotes(translation: Translation, ref: AyahRef): Promise<string[]> {
+  const file = footnotesFile(translation, partOf(MANZIL_STARTS, ref.surah));
+  return (await loadContent(file))?.[refText(ref)]?.split('\n') ?? [];
 }
 
 /** All 6,236 ayat in order. */

@@ -52,6 +52,13 @@ export const quran: typeof english = {
     searchExample: 'يس، أو \u20662:255\u2069، أو أي كلمة',
     clearSearch: 'مسح البحث',
     found: (count) => `وردت هذه الكلمات في ${ofAyat(count)}`,
+    similar: 'كلمات مشابهة',
+    beyond: {
+      ayah: (last, name) => `تنتهي سورة ${name} عند الآية ${last}.`,
+      surah: (last) => `رقم آخر سورة هو ${last}.`,
+      juz: (last) => `رقم آخر جزء هو ${last}.`,
+      page: (last) => `رقم آخر صفحة في هذا المصحف هو ${last}.`,
+    },
     nothingFound:
       'لا نتائج. جرّب كلمات أقل، أو اسم سورة، أو رقمي السورة والآية مثل \u20662:255\u2069.',
 
@@ -90,7 +97,10 @@ export const quran: typeof english = {
       id: { title: 'الإندونيسية', detail: 'وزارة الشؤون الدينية الإندونيسية' },
       tr: { title: 'التركية', detail: 'رئاسة الشؤون الدينية التركية' },
       bn: { title: 'البنغالية', detail: 'محيي الدين خان' },
+      fr: { title: 'الفرنسية', detail: 'محمد حميد الله' },
     },
+    footnotes: 'الحواشي',
+    footnotesOf: (ayah) => `الحواشي على الآية ${ayah}`,
     noTranslation: 'بلا ترجمة',
 
     credits: {
@@ -99,18 +109,14 @@ export const quran: typeof english = {
         detail:
           'النص بالرسم العثماني دون تغيير، عبر مكتبة QUL من «ترتيل»، والنطق بالحروف اللاتينية',
       },
-      translations: {
-        title: 'ترجمات مشروع تنزيل',
-        detail:
-          'صحيح إنترناشونال، وأبو الأعلى المودودي، ورئاسة الشؤون الدينية التركية، ومحيي الدين خان. للاستخدام غير التجاري.',
-      },
-      indonesian: {
-        title: 'موسوعة القرآن الكريم (QuranEnc)',
-        detail: 'ترجمة وزارة الشؤون الدينية الإندونيسية',
-      },
+      published: (publisher, version) =>
+        `من موقع ${publisher}، الإصدار \u2066${version}\u2069، دون تغيير`,
+      copied: (publisher) => `من موقع ${publisher}، كما نقلها مشروع Quran JSON`,
+      surahNames: { title: 'أسماء السور ومعانيها', detail: 'كتبها نموذج ذكاء اصطناعي لكل لغة' },
       collection: {
         title: 'مشروع Quran JSON',
-        detail: 'الترجمات وأسماء السور، جمعها ريسان باغجا برادانا. رخصة CC BY-SA 4.0.',
+        detail:
+          'النطق بالحروف اللاتينية وبعض الترجمات، جمعها ريسان باغجا برادانا. رخصة CC BY-SA 4.0. ترجمات مشروع تنزيل للاستخدام غير التجاري.',
       },
       outline: { title: 'مشروع Quran Meta', detail: 'الأجزاء والصفحات والسجدات. رخصة MIT.' },
       fonts: { title: 'خط أميري قرآن وخط نوتو نسخ', detail: 'رخصة SIL للخطوط المفتوحة' },

@@ -48,9 +48,16 @@ export const quran: typeof english = {
 
     lists: { label: 'তালিকার ধরন', surahs: 'সূরা', juz: 'পারা' },
     search: 'কুরআনে খুঁজুন',
-    searchExample: 'Yasin, 2:255 বা যেকোনো শব্দ',
+    searchExample: 'ইয়াসীন, 2:255 বা যেকোনো শব্দ',
     clearSearch: 'খোঁজার ঘর খালি করুন',
     found: (count) => `${count}টি আয়াতে এই শব্দগুলো আছে`,
+    similar: 'কাছাকাছি শব্দ',
+    beyond: {
+      ayah: (last, name) => `সূরা ${name} ${last} নম্বর আয়াতে শেষ হয়েছে।`,
+      surah: (last) => `শেষ সূরার নম্বর ${last}।`,
+      juz: (last) => `শেষ পারার নম্বর ${last}।`,
+      page: (last) => `এই মুসহাফের শেষ পৃষ্ঠা ${last}।`,
+    },
     nothingFound: 'কিছু পাওয়া যায়নি। কম শব্দ, ইংরেজি হরফে সূরার নাম বা 2:255-এর মতো নম্বর লিখে দেখুন।',
 
     positionKept: 'আপনার পড়ার জায়গা আগের মতোই আছে।',
@@ -88,7 +95,10 @@ export const quran: typeof english = {
       id: { title: 'ইন্দোনেশীয়', detail: 'ইন্দোনেশিয়ার ধর্ম মন্ত্রণালয়' },
       tr: { title: 'তুর্কি', detail: 'দিয়ানেত ইশলেরি' },
       bn: { title: 'বাংলা', detail: 'মুহিউদ্দীন খান' },
+      fr: { title: 'ফরাসি', detail: 'মুহাম্মদ হামিদুল্লাহ' },
     },
+    footnotes: 'টীকা',
+    footnotesOf: (ayah) => `${ayah} নম্বর আয়াতের টীকা`,
     noTranslation: 'শুধু আরবি',
 
     credits: {
@@ -96,15 +106,13 @@ export const quran: typeof english = {
         title: 'তানজিল',
         detail: 'অপরিবর্তিত উসমানি পাঠ (তারতিলের কিউইউএল হয়ে পাওয়া) এবং উচ্চারণ',
       },
-      translations: {
-        title: 'তানজিলের অনুবাদসমূহ',
-        detail:
-          'সহিহ ইন্টারন্যাশনাল, আবুল আলা মওদুদী, দিয়ানেত ইশলেরি ও মুহিউদ্দীন খান। অবাণিজ্যিক ব্যবহারের জন্য।',
-      },
-      indonesian: { title: 'QuranEnc', detail: 'ইন্দোনেশিয়ার ধর্ম মন্ত্রণালয়ের অনুবাদ' },
+      published: (publisher, version) => `উৎস: ${publisher}, সংস্করণ ${version}, অপরিবর্তিত`,
+      copied: (publisher) => `উৎস: ${publisher}, Quran JSON-এর অনুলিপি অনুযায়ী`,
+      surahNames: { title: 'সূরার নাম ও অর্থ', detail: 'প্রতিটি ভাষার জন্য একটি এআই মডেল লিখেছে' },
       collection: {
         title: 'Quran JSON',
-        detail: 'অনুবাদ ও সূরার নাম, রিসান বাগজা প্রাদানার সংগ্রহ। CC BY-SA 4.0।',
+        detail:
+          'উচ্চারণ ও কয়েকটি অনুবাদ, রিসান বাগজা প্রাদানার সংগ্রহ। CC BY-SA 4.0। তানজিলের অনুবাদ অবাণিজ্যিক ব্যবহারের জন্য।',
       },
       outline: { title: 'Quran Meta', detail: 'পারা, পৃষ্ঠা ও সিজদা। এমআইটি লাইসেন্স।' },
       fonts: { title: 'আমিরি কুরআন ও নোটো নাসখ অ্যারাবিক', detail: 'এসআইএল ওপেন ফন্ট লাইসেন্স' },

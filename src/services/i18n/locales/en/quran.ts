@@ -63,6 +63,13 @@ export const quran = {
         one: `${count} ayah has these words`,
         other: `${count} ayat have these words`,
       }),
+    similar: 'Similar words',
+    beyond: {
+      ayah: (last: number, name: string) => `${name} ends at ayah ${last}.`,
+      surah: (last: number) => `The last surah is number ${last}.`,
+      juz: (last: number) => `The last juz is number ${last}.`,
+      page: (last: number) => `The last page of this print is ${last}.`,
+    },
     nothingFound: 'Nothing was found. Try fewer words, a surah’s name, or a reference like 2:255.',
 
     positionKept: 'Your reading place is kept.',
@@ -101,7 +108,10 @@ export const quran = {
       id: { title: 'Bahasa Indonesia', detail: 'Indonesia’s Ministry of Religious Affairs' },
       tr: { title: 'Türkçe', detail: 'Diyanet İşleri' },
       bn: { title: 'বাংলা', detail: 'Muhiuddin Khan' },
+      fr: { title: 'Français', detail: 'Muhammad Hamidullah' },
     },
+    footnotes: 'Footnotes',
+    footnotesOf: (ayah: number) => `Footnotes to ayah ${ayah}`,
     noTranslation: 'Arabic only',
 
     credits: {
@@ -109,18 +119,17 @@ export const quran = {
         title: 'Tanzil',
         detail: 'The Uthmani text, unchanged, by way of Tarteel’s QUL, and the transliteration',
       },
-      translations: {
-        title: 'Tanzil’s translations',
-        detail:
-          'Saheeh International, Abul A’la Maududi, Diyanet İşleri and Muhiuddin Khan. For non-commercial use.',
-      },
-      indonesian: {
-        title: 'QuranEnc',
-        detail: 'The translation by Indonesia’s Ministry of Religious Affairs',
+      published: (publisher: string, version: string) =>
+        `From ${publisher}, version ${version}, unchanged`,
+      copied: (publisher: string) => `From ${publisher}, as Quran JSON copied it`,
+      surahNames: {
+        title: 'The surahs’ names and meanings',
+        detail: 'Written by an AI model, for each language',
       },
       collection: {
         title: 'Quran JSON',
-        detail: 'The translations and surah names, collected by Risan Bagja Pradana. CC BY-SA 4.0.',
+        detail:
+          'The transliteration and some translations, collected by Risan Bagja Pradana. CC BY-SA 4.0. Tanzil’s translations are for non-commercial use.',
       },
       outline: { title: 'Quran Meta', detail: 'Juz, pages and prostrations. MIT licence.' },
       fonts: { title: 'Amiri Quran and Noto Naskh Arabic', detail: 'SIL Open Font Licence' },

@@ -53,6 +53,13 @@ export const quran: typeof english = {
     searchExample: 'Yasin, 2:255, atau kata apa saja',
     clearSearch: 'Hapus pencarian',
     found: (count) => `${count} ayat memuat kata ini`,
+    similar: 'Kata yang mirip',
+    beyond: {
+      ayah: (last, name) => `${name} berakhir pada ayat ${last}.`,
+      surah: (last) => `Surah terakhir bernomor ${last}.`,
+      juz: (last) => `Juz terakhir adalah juz ${last}.`,
+      page: (last) => `Halaman terakhir mushaf ini adalah ${last}.`,
+    },
     nothingFound: 'Tidak ada hasil. Kurangi kata, atau coba nama surah atau nomor seperti 2:255.',
 
     positionKept: 'Posisi bacaan Anda tetap tersimpan.',
@@ -90,7 +97,10 @@ export const quran: typeof english = {
       id: { title: 'Bahasa Indonesia', detail: 'Kementerian Agama RI' },
       tr: { title: 'Türkçe', detail: 'Diyanet İşleri' },
       bn: { title: 'বাংলা', detail: 'Muhiuddin Khan' },
+      fr: { title: 'Français', detail: 'Muhammad Hamidullah' },
     },
+    footnotes: 'Catatan kaki',
+    footnotesOf: (ayah) => `Catatan kaki ayat ${ayah}`,
     noTranslation: 'Arab saja',
 
     credits: {
@@ -98,15 +108,16 @@ export const quran: typeof english = {
         title: 'Tanzil',
         detail: 'Teks Usmani tanpa perubahan, melalui QUL dari Tarteel, dan transliterasinya',
       },
-      translations: {
-        title: 'Terjemahan dari Tanzil',
-        detail:
-          'Saheeh International, Abul A’la Maududi, Diyanet İşleri, dan Muhiuddin Khan. Untuk penggunaan nonkomersial.',
+      published: (publisher, version) => `Dari ${publisher}, versi ${version}, tanpa perubahan`,
+      copied: (publisher) => `Dari ${publisher}, sebagaimana disalin Quran JSON`,
+      surahNames: {
+        title: 'Nama surah dan artinya',
+        detail: 'Ditulis model AI untuk setiap bahasa',
       },
-      indonesian: { title: 'QuranEnc', detail: 'Terjemahan Kementerian Agama RI' },
       collection: {
         title: 'Quran JSON',
-        detail: 'Terjemahan dan nama surah, dihimpun oleh Risan Bagja Pradana. CC BY-SA 4.0.',
+        detail:
+          'Transliterasi dan sebagian terjemahan, dihimpun oleh Risan Bagja Pradana. CC BY-SA 4.0. Terjemahan dari Tanzil hanya untuk penggunaan nonkomersial.',
       },
       outline: { title: 'Quran Meta', detail: 'Juz, halaman, dan ayat sajdah. Lisensi MIT.' },
       fonts: { title: 'Amiri Quran dan Noto Naskh Arabic', detail: 'Lisensi SIL Open Font' },

@@ -52,6 +52,13 @@ export const quran: typeof english = {
     searchExample: 'Yasin, 2:255 ya da bir kelime',
     clearSearch: 'Aramayı temizle',
     found: (count) => `Bu kelimeler ${count} ayette geçiyor`,
+    similar: 'Benzer kelimeler',
+    beyond: {
+      ayah: (last, name) => `${name} suresi ${last}. ayette biter.`,
+      surah: (last) => `Son sure ${last}. suredir.`,
+      juz: (last) => `Son cüz ${last}. cüzdür.`,
+      page: (last) => `Bu mushafın son sayfası ${last}. sayfadır.`,
+    },
     nothingFound:
       'Sonuç bulunamadı. Daha az kelime, bir sure adı ya da 2:255 gibi bir numara deneyin.',
 
@@ -90,7 +97,10 @@ export const quran: typeof english = {
       id: { title: 'Bahasa Indonesia', detail: 'Endonezya Din İşleri Bakanlığı' },
       tr: { title: 'Türkçe', detail: 'Diyanet İşleri' },
       bn: { title: 'বাংলা', detail: 'Muhiuddin Khan' },
+      fr: { title: 'Français', detail: 'Muhammed Hamidullah' },
     },
+    footnotes: 'Dipnotlar',
+    footnotesOf: (ayah) => `Dipnotlar: ${ayah}. ayet`,
     noTranslation: 'Yalnızca Arapça',
 
     credits: {
@@ -98,15 +108,16 @@ export const quran: typeof english = {
         title: 'Tanzil',
         detail: 'Tarteel’in QUL’u aracılığıyla, değiştirilmemiş Resm-i Osmanî metni ve okunuşu',
       },
-      translations: {
-        title: 'Tanzil mealleri',
-        detail:
-          'Saheeh International, Ebü’l-A’lâ Mevdûdî, Diyanet İşleri ve Muhiuddin Khan. Ticari olmayan kullanım için.',
+      published: (publisher, version) => `Kaynak: ${publisher}, sürüm ${version}, değiştirilmeden`,
+      copied: (publisher) => `Kaynak: ${publisher}, Quran JSON’un aktardığı hâliyle`,
+      surahNames: {
+        title: 'Sure adları ve anlamları',
+        detail: 'Her dil için bir yapay zekâ modeli yazdı',
       },
-      indonesian: { title: 'QuranEnc', detail: 'Endonezya Din İşleri Bakanlığının meali' },
       collection: {
         title: 'Quran JSON',
-        detail: 'Risan Bagja Pradana’nın derlediği mealler ve sure adları. CC BY-SA 4.0.',
+        detail:
+          'Risan Bagja Pradana’nın derlediği okunuş ve bazı mealler. CC BY-SA 4.0. Tanzil mealleri ticari olmayan kullanım içindir.',
       },
       outline: { title: 'Quran Meta', detail: 'Cüzler, sayfalar ve secdeler. MIT lisansı.' },
       fonts: { title: 'Amiri Quran ve Noto Naskh Arabic', detail: 'SIL Open Font lisansı' },

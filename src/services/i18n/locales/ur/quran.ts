@@ -60,6 +60,13 @@ export const quran: typeof english = {
         one: `یہ الفاظ ${count} آیت میں ہیں`,
         other: `یہ الفاظ ${count} آیات میں ہیں`,
       }),
+    similar: 'ملتے جلتے الفاظ',
+    beyond: {
+      ayah: (last, name) => `سورہ ${name} آیت ${last} پر ختم ہوتی ہے۔`,
+      surah: (last) => `آخری سورت کا نمبر ${last} ہے۔`,
+      juz: (last) => `آخری پارے کا نمبر ${last} ہے۔`,
+      page: (last) => `اس مصحف کا آخری صفحہ ${last} ہے۔`,
+    },
     nothingFound: 'کچھ نہیں ملا۔ کم الفاظ، سورت کا نام، یا \u20662:255\u2069 جیسا حوالہ آزمائیں۔',
 
     positionKept: 'آپ کی تلاوت کا نشان محفوظ ہے۔',
@@ -97,7 +104,10 @@ export const quran: typeof english = {
       id: { title: 'انڈونیشیائی', detail: 'انڈونیشیا کی وزارتِ مذہبی امور' },
       tr: { title: 'ترکی', detail: 'ادارۂ دیانت' },
       bn: { title: 'بنگالی', detail: 'محی الدین خان' },
+      fr: { title: 'فرانسیسی', detail: 'محمد حمید اللہ' },
     },
+    footnotes: 'حواشی',
+    footnotesOf: (ayah) => `آیت ${ayah} کے حواشی`,
     noTranslation: 'صرف عربی',
 
     credits: {
@@ -105,16 +115,17 @@ export const quran: typeof english = {
         title: 'تنزیل',
         detail: 'رسمِ عثمانی کا متن، کسی تبدیلی کے بغیر، ترتیل کی QUL کے ذریعے، اور رومن تلفظ',
       },
-      translations: {
-        title: 'تنزیل کے تراجم',
-        detail:
-          'صحیح انٹرنیشنل، ابوالاعلیٰ مودودی، ادارۂ دیانت اور محی الدین خان۔ غیر تجارتی استعمال کے لیے۔',
+      published: (publisher, version) =>
+        `ماخذ: ${publisher}، ورژن \u2066${version}\u2069، کسی تبدیلی کے بغیر`,
+      copied: (publisher) => `ماخذ: ${publisher}، جیسا Quran JSON نے نقل کیا`,
+      surahNames: {
+        title: 'سورتوں کے نام اور معنی',
+        detail: 'ہر زبان کے لیے مصنوعی ذہانت کے ایک ماڈل نے لکھے ہیں',
       },
-      indonesian: { title: 'QuranEnc', detail: 'انڈونیشیا کی وزارتِ مذہبی امور کا ترجمہ' },
       collection: {
         title: 'Quran JSON',
         detail:
-          'تراجم اور سورتوں کے نام، جنہیں ریسان باگجا پرادانا نے جمع کیا۔ لائسنس \u2066CC BY-SA 4.0\u2069۔',
+          'رومن تلفظ اور کچھ تراجم، جنہیں ریسان باگجا پرادانا نے جمع کیا۔ لائسنس \u2066CC BY-SA 4.0\u2069۔ تنزیل کے تراجم غیر تجارتی استعمال کے لیے ہیں۔',
       },
       outline: { title: 'Quran Meta', detail: 'پارے، صفحات اور سجدے۔ ایم آئی ٹی لائسنس۔' },
       fonts: { title: 'امیری قرآن اور نوٹو نسخ عربی', detail: 'ایس آئی ایل اوپن فونٹ لائسنس' },
