@@ -1,4 +1,5 @@
 // SCREENSHOTS names a folder for a picture of each stop. EVERY_LOOK adds the slower checks.
+import { LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { expect, test } from './support/app';
 import { changeSettings, withSettings } from './support/browserStorage';
 import { isName } from './support/latinNames';
@@ -99,7 +100,7 @@ for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stop
   });
 }
 
-for (const locale of ['en', 'ar', 'ur', 'id', 'tr', 'bn']) {
+for (const locale of LANGUAGE_CODES) {
   test(`on a small phone in ${locale}, Today shows the fast and the alarm without scrolling`, async ({
     app,
     page,

@@ -46,3 +46,10 @@ test('in Arabic, the first of the 99 Names is on the right', async ({ app, page 
   const left = async (number) => (await app.get(`name-${number}`).boundingBox()).x;
   await expect.poll(async () => (await left(1)) - (await left(2))).toBeGreaterThan(100);
 });
+
+test('Settings fits in two screens', async ({ app, page }) => {
+  await app.open({ stored: storedRecords() });
+  await app.tap('open-settings');
+  const { y, height } = await app.get('open-credits').boundingBox();
+  expect(y + height).toBeLessThan(2 * page.viewportSize().height);
+});

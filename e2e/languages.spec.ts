@@ -60,7 +60,7 @@ test('the first page changes language at once, and the choice lasts', async ({ a
   await expect(app.get('translation').first()).toHaveAttribute('lang', 'tr');
 });
 
-test('from the right, swipes and steppers are mirrored, and a countdown and a sign are not', async ({
+test('from the right, swipes, steppers and a countdown’s units are mirrored, and a sign is not', async ({
   app,
   page,
 }) => {
@@ -68,8 +68,8 @@ test('from the right, swipes and steppers are mirrored, and a countdown and a si
     now: Date.UTC(2027, 0, 20),
     stored: storedRecords({ settings: { locale: 'ur' }, offsets: { asr: -12 } }),
   });
-  const units = app.get('ramadan-countdown').locator('[dir=ltr] > div');
-  expect(await leftOf(units.first())).toBeLessThan(await leftOf(units.last()));
+  const unit = (name) => leftOf(app.get('ramadan-countdown').getByText(name));
+  expect(await unit('منٹ')).toBeLessThan(await unit('دن'));
 
   await app.tap('tab-prayer-times', 'row-asr');
   expect(await leftOf(app.get('offset-asr-more'))).toBeLessThan(

@@ -9,7 +9,9 @@ import { parseStringPromise } from 'xml2js';
 import { packages } from '../../package-lock.json';
 import { version } from '../../package.json';
 import { SILENCE_FILE, SOUND_FILES } from '../../src/services/device/audio/soundFiles';
+import { LANGUAGE_CODES } from '../../src/services/i18n/languages';
 
+const TRANSLATED = LANGUAGE_CODES.filter((code) => code !== 'en');
 const MAIN = 'android/app/src/main';
 const KOTLIN = `${MAIN}/java/org/ramadanprayertime/app`;
 const read = (path) => readFileSync(path, 'utf8');
@@ -21,6 +23,12 @@ const permissionsOf = (manifest, isRemoved = false) =>
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
 describe('Android', () => {
+  test.each(TRANSLATED)('names the sehri channel in %s', (code) => {
+    // Android keeps Indonesian's old code.
+    const folder = `${MAIN}/res/values-${code === 'id' ? 'in' : code}`;
+    expect(read(`${folder}/strings.xml`)).toMatch(/"sehri_channel_name">[^<]+</);
+  });
+
   test('asks for the permissions in use and no others, libraries included', async () => {
     const ours = await manifestOf(MAIN);
     const libraries = Object.keys(packages)
@@ -116,7 +124,7 @@ describe('iOS', () => {
     });
   });
 
-  test.each(['ar', 'bn', 'id', 'tr', 'ur'])('bundles every permission text in %s', (code) => {
+  test.each(TRANSLATED)('bundles every permission text in %s', (code) => {
     const { children } = Object.values(objects.PBXVariantGroup).find(
       ({ name }) => name === 'InfoPlist.strings',
     );

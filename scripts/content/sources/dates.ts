@@ -1,11 +1,9 @@
 // Names, patterns and digits from Unicode CLDR, for each language but English.
 import { cldrDatesFile } from '../../../src/services/i18n/dateWords';
 import type { CldrDates } from '../../../src/services/i18n/dateWords';
+import { LANGUAGES, LANGUAGE_CODES } from '../../../src/services/i18n/languages';
 import { json, packageJson } from '../source';
 import type { Source } from '../source';
-
-/** CLDR's name for each language's own digits. */
-const NUMBERING = { ar: 'arab', ur: 'arabext', id: 'latn', tr: 'latn', bn: 'beng' };
 
 type Widths = { format: Record<'wide' | 'abbreviated', Record<string, string>> };
 type Calendar = Record<'months' | 'days' | 'dayPeriods', Widths> & {
@@ -25,7 +23,7 @@ function digitsOf(system: string): string {
   return supplemental.numberingSystems[system]?._digits as string;
 }
 
-function datesOf(code: string, numbering: string): CldrDates {
+function datesOf(code: string, numbering = 'latn'): CldrDates {
   const { months, days, dayPeriods, dateFormats, dateTimeFormats } = calendarOf(
     'cldr-dates-full',
     code,
@@ -56,7 +54,7 @@ function datesOf(code: string, numbering: string): CldrDates {
 
 export const dates: Source = {
   build: () =>
-    Object.entries(NUMBERING).map(([code, numbering]) =>
-      json(cldrDatesFile(code), datesOf(code, numbering)),
+    LANGUAGE_CODES.filter((code) => code !== 'en').map((code) =>
+      json(cldrDatesFile(code), datesOf(code, LANGUAGES[code].numbering)),
     ),
 };

@@ -1,6 +1,7 @@
 // GeoNames' towns and provinces (CC BY 4.0), their search keys, and the borders between them.
 import { countryOfZone, zonesOf } from '../../../src/services/core/basics/zones';
 import { soundOf, townKey, withoutArticle } from '../../../src/services/core/places/townKey';
+import { LANGUAGE_CODES } from '../../../src/services/i18n/languages';
 import {
   ALIAS,
   ASCII_NAMES,
@@ -19,7 +20,7 @@ import { localName } from '../towns/localNames';
 import { outlines } from '../towns/outlines';
 import { readTowns } from '../towns/readTowns';
 import type { RawTown } from '../towns/readTowns';
-import { LANGUAGES, countriesOf, provincesOf } from '../towns/regions';
+import { countriesOf, provincesOf } from '../towns/regions';
 
 /** A town's keys, by the mark that each kind has. */
 type Keys = Record<string, string[]>;
@@ -33,7 +34,7 @@ function tableOf(all: RawTown[]): TownTable {
   const [provinceCodes, province] = column('province');
   const [countryCodes, country] = column('country');
   const [zones, zone] = column('zone');
-  const localNames = LANGUAGES.map((language) => [
+  const localNames = LANGUAGE_CODES.map((language) => [
     language,
     Object.fromEntries(all.map((town, number) => [number, localName(town, language)])),
   ]);

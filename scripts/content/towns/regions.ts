@@ -1,10 +1,8 @@
 // Countries by CLDR's names, and provinces by GeoNames'.
 import { townKey } from '../../../src/services/core/places/townKey';
-import type { LanguageCode } from '../../../src/services/i18n/languages';
+import { LANGUAGE_CODES } from '../../../src/services/i18n/languages';
 import type { Country, Province } from '../../../src/services/places/towns/files';
 import { packageJson } from '../source';
-
-export const LANGUAGES: LanguageCode[] = ['en', 'ar', 'ur', 'id', 'tr', 'bn'];
 
 /** Names in use that CLDR does not list. */
 const ALSO_CALLED: Record<string, string[]> = {
@@ -49,7 +47,7 @@ export function countriesOf(codes: string[]): Country[] {
   type File = {
     main: Record<string, { localeDisplayNames: { territories: Record<string, string> } }>;
   };
-  const byLanguage = LANGUAGES.map(
+  const byLanguage = LANGUAGE_CODES.map(
     (language) =>
       packageJson<File>(`cldr-localenames-full/main/${language}/territories.json`).main[language]
         ?.localeDisplayNames.territories ?? {},
@@ -60,7 +58,7 @@ export function countriesOf(codes: string[]): Country[] {
     );
     const shown = KNOWN_BY_SHORT_NAME.includes(code) ? `${code}-alt-short` : code;
     const names = byLanguage.map((territories, at) => [
-      LANGUAGES[at],
+      LANGUAGE_CODES[at],
       territories[shown] ?? territories[code] ?? code,
     ]);
     return {

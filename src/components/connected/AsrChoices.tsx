@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { ASR_SCHOOLS } from '../../services/core/times/methods';
 import { setFields } from '../../services/storage/record';
 import { settings } from '../../services/storage/records/settings';
 import { Choices } from '../plain/Choices';
-import { Note } from '../plain/Section';
 
-export function AsrChoices(): ReactElement {
+export function AsrChoices({ children }: { children?: ReactNode }): ReactElement {
   const t = useStrings();
   return (
     <Choices
@@ -18,7 +17,7 @@ export function AsrChoices(): ReactElement {
       value={useSetting('asrSchool')}
       onChange={(asrSchool) => setFields(settings, { asrSchool })}
     >
-      <Note>{t.method.asrExplained}</Note>
+      {children}
     </Choices>
   );
 }

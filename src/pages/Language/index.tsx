@@ -11,6 +11,7 @@ import { useSetting } from '../../contexts/records';
 import { useTranslationChoice } from '../../contexts/useTranslationChoice';
 import { LANGUAGES, LANGUAGE_CODES } from '../../services/i18n/languages';
 import type { LanguageCode } from '../../services/i18n/languages';
+import { loadStrings } from '../../services/i18n/loadStrings';
 import { MEAL_SPELLINGS, MEAL_WORDS } from '../../services/i18n/mealWord';
 import { translationFor } from '../../services/library/quran/editions';
 import { setFields } from '../../services/storage/record';
@@ -28,7 +29,7 @@ export function LanguagePage(): ReactElement {
 
   // Loaded first, so that a language which cannot be had is never stored.
   const apply = (locale: LanguageCode): void =>
-    void LANGUAGES[locale].load(MEAL_SPELLINGS[mealWord]).then(
+    void loadStrings(locale, MEAL_SPELLINGS[mealWord]).then(
       () => {
         setFailed(false);
         setFields(settings, { locale });

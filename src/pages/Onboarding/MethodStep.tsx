@@ -68,7 +68,9 @@ export function MethodStep({ almanac }: { almanac: PlaceAlmanac }): ReactElement
         <Note>{t.method[standingOfDefault(place)]}</Note>
       </MethodChoices>
       <MosqueRow place={place} />
-      <AsrChoices />
+      <AsrChoices>
+        <Note>{t.method.asrExplained}</Note>
+      </AsrChoices>
       <MethodChoices title={t.method.others} methods={[...others]} almanac={almanac}>
         <AllMethodsRow place={place} />
       </MethodChoices>

@@ -30,14 +30,12 @@ export function SettingsPage(): ReactElement {
         <Row
           icon="archive-outline"
           title={t.backup.title}
-          detail={t.backup.detail}
           onPress={() => navigation.navigate('Backup')}
           testID="open-backup"
         />
         <Row
           icon="construct-outline"
           title={t.settings.advanced}
-          detail={t.settings.advancedDetail}
           onPress={() => navigation.navigate('Advanced')}
           testID="open-advanced"
         />

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Strings } from './catalogue';
 import { LANGUAGES } from './languages';
 import type { LanguageCode } from './languages';
+import { loadStrings } from './loadStrings';
 import { MEAL_SPELLINGS } from './mealWord';
 import type { MealWord } from './mealWord';
 
@@ -27,12 +28,11 @@ let latest: { choice: string; applied: Promise<void> } | undefined;
 
 /** Rejects if the language cannot be loaded, and the one in use then stays. */
 export function applyLanguage({ locale, ownDigits, mealWord }: LanguageChoice): Promise<void> {
-  const { load, prefersOwnDigits } = LANGUAGES[locale];
-  const hasOwnDigits = ownDigits?.[locale] ?? prefersOwnDigits;
+  const hasOwnDigits = ownDigits?.[locale] ?? LANGUAGES[locale].prefersOwnDigits;
   const choice = JSON.stringify([locale, hasOwnDigits, mealWord]);
   if (latest?.choice === choice) return latest.applied;
 
-  const applied = load(MEAL_SPELLINGS[mealWord]).then(
+  const applied = loadStrings(locale, MEAL_SPELLINGS[mealWord]).then(
     (loaded) => {
       if (latest?.choice !== choice) return;
       language.setState({

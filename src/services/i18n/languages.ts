@@ -1,9 +1,4 @@
-// Only the language in use is ever loaded.
-import { requireContent } from '../content/loadContent';
-import type { Catalogue, Strings } from './catalogue';
-import { cldrDatesFile, dateWordsFrom } from './dateWords';
-import type { MealWords } from './mealWord';
-
+// Each language's one declaration. The content step and the tests read it too.
 export type Direction = 'ltr' | 'rtl';
 
 type Language = {
@@ -12,49 +7,24 @@ type Language = {
   direction: Direction;
   /** For scripts whose letters reach above and below Latin ones. */
   lineScale?: number;
+  /** CLDR's name for its own digits, if they are not the Western ones. */
+  numbering?: string;
   /** Whether its own digits are the usual ones, as CLDR has it. */
   prefersOwnDigits?: boolean;
-  load(words: MealWords): Promise<Strings>;
 };
 
-async function withDates(
-  code: string,
-  module: Promise<{ catalogue: Catalogue }>,
-): Promise<Strings> {
-  const [{ catalogue }, dates] = await Promise.all([module, requireContent(cldrDatesFile(code))]);
-  return { ...catalogue, ...dateWordsFrom(dates) };
-}
-
 const TABLE = {
-  en: {
-    name: 'English',
-    direction: 'ltr',
-    load: async (words) => (await import('./locales/en')).english(words),
-  },
-  ar: {
-    name: 'العربية',
-    direction: 'rtl',
-    lineScale: 1.1,
-    load: () => withDates('ar', import('./locales/ar')),
-  },
-  ur: {
-    name: 'اردو',
-    direction: 'rtl',
-    lineScale: 1.2,
-    load: () => withDates('ur', import('./locales/ur')),
-  },
-  id: {
-    name: 'Bahasa Indonesia',
-    direction: 'ltr',
-    load: () => withDates('id', import('./locales/id')),
-  },
-  tr: { name: 'Türkçe', direction: 'ltr', load: () => withDates('tr', import('./locales/tr')) },
+  en: { name: 'English', direction: 'ltr' },
+  ar: { name: 'العربية', direction: 'rtl', lineScale: 1.1, numbering: 'arab' },
+  ur: { name: 'اردو', direction: 'rtl', lineScale: 1.2, numbering: 'arabext' },
+  id: { name: 'Bahasa Indonesia', direction: 'ltr' },
+  tr: { name: 'Türkçe', direction: 'ltr' },
   bn: {
     name: 'বাংলা',
     direction: 'ltr',
     lineScale: 1.1,
+    numbering: 'beng',
     prefersOwnDigits: true,
-    load: () => withDates('bn', import('./locales/bn')),
   },
 } satisfies Record<string, Language>;
 

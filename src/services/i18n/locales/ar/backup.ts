@@ -3,7 +3,6 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   backup: {
     title: 'النسخ الاحتياطي',
-    detail: 'احفظ كل شيء في ملف، أو استعِد منه',
     recordName: 'بيانات آخر استعادة',
     saveIntro: 'ملف واحد يضم أماكنك وإعداداتك ومنبهاتك وجداولك ومحفوظاتك وعدّاداتك.',
     privacy: 'يكشف الملف مواقع أماكنك المحفوظة، وقد يكون منها بيتك. احفظه حيث لا يطّلع عليه غيرك.',

@@ -14,7 +14,6 @@ export const settings: typeof english = {
   settings: {
     title: 'الإعدادات',
     advanced: 'إعدادات متقدمة',
-    advancedDetail: 'خطوط العرض العليا وعناوين الخدمات',
     asrSchool: 'المذهب في وقت العصر',
     asrSchools: {
       standard: { title: 'الجمهور', detail: 'الشافعي والمالكي والحنبلي: العصر أبكر' },

@@ -3,7 +3,6 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   backup: {
     title: 'ব্যাকআপ',
-    detail: 'সবকিছু একটি ফাইলে রাখুন, বা ফাইল থেকে পুনরুদ্ধার করুন',
     recordName: 'শেষ পুনরুদ্ধারের তথ্য',
     saveIntro: 'একটি ফাইলে আপনার স্থান, সেটিংস, অ্যালার্ম, সময়সূচি, বুকমার্ক ও গণনা থাকে।',
     privacy:

@@ -14,7 +14,6 @@ export const settings: typeof english = {
   settings: {
     title: 'সেটিংস',
     advanced: 'উন্নত সেটিংস',
-    advancedDetail: 'উচ্চ অক্ষাংশ, সেবার ঠিকানা',
     asrSchool: 'আসরের মাজহাব',
     asrSchools: {
       standard: { title: 'অন্যান্য মাজহাব', detail: 'শাফেয়ি, মালেকি ও হাম্বলি: আসর আগে শুরু হয়' },

@@ -1,7 +1,6 @@
 export const backup = {
   backup: {
     title: 'Backup',
-    detail: 'Save everything to a file, or restore from one',
     recordName: 'notes of the last restore',
     saveIntro: 'One file holds your places, settings, alarms, timetables, bookmarks and counts.',
     privacy:

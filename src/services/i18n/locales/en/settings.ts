@@ -13,7 +13,6 @@ export const settings = {
   settings: {
     title: 'Settings',
     advanced: 'Advanced',
-    advancedDetail: 'High latitudes, service addresses',
     asrSchool: 'Asr school',
     asrSchools: {
       standard: { title: 'Standard', detail: 'Shafi’i, Maliki and Hanbali: the earlier Asr' },

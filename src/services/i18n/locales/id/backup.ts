@@ -3,7 +3,6 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   backup: {
     title: 'Cadangan',
-    detail: 'Simpan semuanya ke file, atau pulihkan dari file',
     recordName: 'catatan pemulihan terakhir',
     saveIntro: 'Satu file memuat lokasi, pengaturan, alarm, jadwal, penanda, dan hitungan Anda.',
     privacy:

@@ -14,7 +14,6 @@ export const settings: typeof english = {
   settings: {
     title: 'Pengaturan',
     advanced: 'Lanjutan',
-    advancedDetail: 'Lintang tinggi, alamat layanan',
     asrSchool: 'Mazhab Asar',
     asrSchools: {
       standard: { title: 'Standar', detail: 'Syafii, Maliki, dan Hambali: Asar lebih awal' },

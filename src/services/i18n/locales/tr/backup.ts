@@ -3,7 +3,6 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   backup: {
     title: 'Yedek',
-    detail: 'Her şeyi bir dosyaya kaydedin ya da dosyadan geri yükleyin',
     recordName: 'son geri yükleme notları',
     saveIntro:
       'Konumlarınız, ayarlarınız, alarmlarınız, takvimleriniz, yer imleriniz ve sayaçlarınız tek dosyada durur.',

@@ -14,7 +14,6 @@ export const settings: typeof english = {
   settings: {
     title: 'Ayarlar',
     advanced: 'Gelişmiş',
-    advancedDetail: 'Yüksek enlemler, hizmet adresleri',
     asrSchool: 'İkindi hesabı',
     asrSchools: {
       standard: {

@@ -3,7 +3,6 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   backup: {
     title: 'بیک اپ',
-    detail: 'سب کچھ ایک فائل میں محفوظ کریں، یا اس سے بحال کریں',
     recordName: 'آخری بحالی کا ریکارڈ',
     saveIntro:
       'ایک فائل میں آپ کے مقامات، ترتیبات، الارم، نقشۂ اوقات، بک مارکس اور گنتیاں ہوتی ہیں۔',

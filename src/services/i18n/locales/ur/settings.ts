@@ -14,7 +14,6 @@ export const settings: typeof english = {
   settings: {
     title: 'ترتیبات',
     advanced: 'مزید ترتیبات',
-    advancedDetail: 'بلند عرض البلد، سروسز کے پتے',
     asrSchool: 'عصر کا مسلک',
     asrSchools: {
       standard: { title: 'جمہور', detail: 'شافعی، مالکی اور حنبلی: عصر جلدی' },
