@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { findEvent, nextOccurrence, upcomingEvents } from '../../src/services/core/calendar/events';
+import {
+  EVENTS,
+  findEvent,
+  nextOccurrence,
+  upcomingEvents,
+} from '../../src/services/core/calendar/events';
 import { daysOfMonth, inWeeks } from '../../src/services/core/calendar/monthGrid';
 import { TABULAR } from '../support/almanac';
 
@@ -28,6 +33,22 @@ test('the coming year’s events fall on their Hijri dates in ICU’s calendar',
     'ashura 1/10',
     'mawlid 3/12',
   ]);
+});
+
+test('the five that Shia Muslims add fall on theirs', () => {
+  const all = upcomingEvents('2027-01-01', TABULAR, EVENTS).map(
+    ({ event, date }) => `${event.id} ${CIVIL.format(new Date(date))}`,
+  );
+  expect(all).toHaveLength(16);
+  expect(all).toEqual(
+    expect.arrayContaining([
+      'night19 9/19',
+      'night21 9/21',
+      'night23 9/23',
+      'ghadir 12/18',
+      'arbain 2/20',
+    ]),
+  );
 });
 
 test('a night begins the day before its date, and is next until that date is over', () => {

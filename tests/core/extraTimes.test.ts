@@ -4,7 +4,7 @@ import { alertsOf } from '../../src/services/core/alarms/alertsOf';
 import { addDays } from '../../src/services/core/basics/calendarDay';
 import { dateIn } from '../../src/services/core/basics/zones';
 import { dayTimes } from '../../src/services/core/times/dayTimes';
-import { duhaOn, nightAfter } from '../../src/services/core/times/extraTimes';
+import { duhaOn, extraTimesOn, nightAfter } from '../../src/services/core/times/extraTimes';
 import { almanacFor, clock, instantAt } from '../support/almanac';
 import { anyCalculation, anyInstant, anySite, seeded } from '../support/arbitraries';
 import { LAHORE, LONDON, REYKJAVIK, TORONTO } from '../support/places';
@@ -50,6 +50,15 @@ test('they follow a mosque’s table', () => {
     ...Object.values(nightAfter('2027-02-13', almanac)),
   ];
   expect(times.map(({ at }) => clock(at, LAHORE))).toEqual(['07:10', '23:37', '01:30']);
+});
+
+test.each([
+  ['2027-02-13 01:00', '2027-02-13', '13'],
+  ['2027-02-13 06:00', '2027-02-13', '14'],
+  ['2027-02-13 01:00', '2027-02-14', '15'],
+])('at %s, the page of %s has the last third of the %sth', (time, date, day) => {
+  const { lastThird } = extraTimesOn(date, instantAt(time, LAHORE), almanacFor(LAHORE));
+  expect(clock(lastThird.at, LAHORE, 'D')).toBe(day);
 });
 
 test('a night whose Fajr is estimated is marked so', () => {

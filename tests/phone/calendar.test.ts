@@ -53,7 +53,7 @@ test('the adjustment moves the grid and the events', async () => {
 
 test('a night is shown by the evening on which it begins', async () => {
   const phone = await openCalendar({ now: inLahore('2027-03-05 15:00') });
-  expect(labelOf(phone, 'day-26')).toContain('27th night of Ramadan, from Maghrib');
+  expect(labelOf(phone, 'day-26')).toContain('Laylat al-Qadr (27th night), from Maghrib');
   expect(phone.text('event-night27')).toContain('Evening of Fri 5 Mar 2027 · Tonight');
   await phone.tap('day-26');
   expect(phone.text('event-card')).toContain(

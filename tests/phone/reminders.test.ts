@@ -9,7 +9,7 @@ const DAY_BEFORE = {
   'Mid-Sha’ban': '2027-01-22',
   'Start of Ramadan': '2027-02-06',
   'Last ten nights of Ramadan': '2027-02-26',
-  '27th night of Ramadan': '2027-03-04',
+  'Laylat al-Qadr (27th night)': '2027-03-04',
   'Eid al-Fitr': '2027-03-09',
   'Day of Arafah': '2027-05-15',
   'Eid al-Adha': '2027-05-16',

@@ -6,6 +6,7 @@ import { Card } from '../../components/plain/Card';
 import { Note } from '../../components/plain/Section';
 import { TabPager } from '../../components/plain/TabPager';
 import { useHijriOptions, useToday } from '../../contexts/dates';
+import { useEvents } from '../../contexts/events';
 import { useStrings } from '../../contexts/language';
 import { addDays } from '../../services/core/basics/calendarDay';
 import { upcomingEvents } from '../../services/core/calendar/events';
@@ -19,6 +20,7 @@ import { formatHijri } from '../../services/i18n/format';
 import { linkTo, openLink } from '../../services/navigation/links';
 import { EventList } from './EventList';
 import { MonthGrid } from './MonthGrid';
+import { ShiaDatesRow } from './ShiaDatesRow';
 
 const LISTED_EVENTS = 5;
 
@@ -27,6 +29,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   const navigation = useNavigation();
   const today = useToday();
   const calendar = useHijriOptions();
+  const events = useEvents();
   const hijriToday = toHijri(today, calendar);
   const { year: thisYear, month: thisMonth } = hijriToday;
 
@@ -43,7 +46,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   );
   const month = chosen ?? { year: thisYear, month: thisMonth };
   const isCurrent = month.year === thisYear && month.month === thisMonth;
-  const days = daysOfMonth(month, calendar);
+  const days = daysOfMonth(month, calendar, events);
   const first = firstOfMonth(month.year, month.month, calendar);
   const isLast = (months: number): boolean => !isCalendarYear(addMonths(month, months).year);
 
@@ -81,12 +84,16 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
       />
       <EventList
         title={isCurrent ? t.calendar.comingNext : t.calendar.comingFrom(formatHijriMonth(month))}
-        occurrences={upcomingEvents(isCurrent ? today : first, calendar).slice(0, LISTED_EVENTS)}
+        occurrences={upcomingEvents(isCurrent ? today : first, calendar, events).slice(
+          0,
+          LISTED_EVENTS,
+        )}
         today={today}
         onPress={openEvent}
       />
       <Card>
         <HijriAdjustRow ramadanStart={ramadanFor(today, calendar).start} />
+        <ShiaDatesRow />
       </Card>
       <Note>{t.calendar.forecast}</Note>
     </>

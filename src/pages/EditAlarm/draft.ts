@@ -8,6 +8,7 @@ import {
 } from '../../services/core/alarms/alarms';
 import type { Alarm, StarterName } from '../../services/core/alarms/alarms';
 import { plainDigits } from '../../services/core/basics/plainDigits';
+import { isExtraTime } from '../../services/core/times/extraTimes';
 import { upTo } from '../../services/forms/nameRules';
 import { strings } from '../../services/i18n/language';
 
@@ -22,8 +23,12 @@ const STARTERS: Record<StarterName, Pick<Alarm, 'anchor' | 'offsetMin' | 'sound'
   iftarSoon: { anchor: 'iftar', offsetMin: -15, sound: 'chime' },
 };
 
-export function newAlarm(id: string): Alarm {
-  return { ...PLAIN_ALARM, id, kind: 'custom', offsetMin: -10 };
+export function newAlarm(id: string, anchor = ''): Alarm {
+  const alarm: Alarm = { ...PLAIN_ALARM, id, kind: 'custom' };
+  if (!isExtraTime(anchor)) return { ...alarm, offsetMin: -10 };
+  // The last third finds people asleep.
+  const sound = anchor === 'lastThird' ? 'sehri' : 'chime';
+  return { ...alarm, anchor, sound, label: strings().fullerDay.names[anchor] };
 }
 
 export function toDraft({ offsetMin, ...alarm }: Alarm): Draft {

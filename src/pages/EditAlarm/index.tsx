@@ -8,14 +8,20 @@ import { alarms } from '../../services/storage/records/alarms';
 import { AlarmForm } from './AlarmForm';
 import { newAlarm } from './draft';
 
-function alarmToEdit(id: string | undefined): Alarm | undefined {
+type Props = {
+  /** Without it, the page makes a new alarm. */
+  alarmId?: string;
+  /** Duha or a point of the night, at which a new alarm begins. */
+  anchor?: string;
+};
+
+function alarmToEdit({ alarmId: id, anchor }: Props): Alarm | undefined {
   const custom = customOnly(alarms.get());
   if (id !== undefined) return custom.find((alarm) => alarm.id === id);
-  return custom.length < MAX_CUSTOM_ALARMS ? newAlarm(newId()) : undefined;
+  return custom.length < MAX_CUSTOM_ALARMS ? newAlarm(newId(), anchor) : undefined;
 }
 
-/** Without an id, it makes a new alarm. */
-export function EditAlarmPage({ alarmId }: { alarmId?: string }): ReactElement {
-  const [alarm] = useState(() => alarmToEdit(alarmId));
-  return alarm ? <AlarmForm alarm={alarm} isNew={alarmId === undefined} /> : <Gone />;
+export function EditAlarmPage(props: Props): ReactElement {
+  const [alarm] = useState(() => alarmToEdit(props));
+  return alarm ? <AlarmForm alarm={alarm} isNew={props.alarmId === undefined} /> : <Gone />;
 }

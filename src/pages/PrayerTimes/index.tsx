@@ -21,6 +21,7 @@ import { nextPrayer } from '../../services/core/times/nextPrayer';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { DatePager } from './DatePager';
 import { DayCard } from './DayCard';
+import { FullerDay } from './FullerDay';
 import { useShownDate } from './useShownDate';
 
 function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }): ReactElement {
@@ -44,6 +45,7 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <Swipeable onSwipe={page}>
         <DayCard date={date} times={times} next={next} almanac={almanac} />
       </Swipeable>
+      <FullerDay date={date} now={now} almanac={almanac} />
       {quietUntil !== undefined && (
         <Card>
           <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
-import { EVENTS, occurrenceIn } from './events';
-import type { Occurrence } from './events';
+import { COMMON_EVENTS, occurrenceIn } from './events';
+import type { IslamicEvent, Occurrence } from './events';
 import { firstOfMonth } from './hijri';
 import type { HijriOptions } from './hijri';
 
@@ -27,13 +27,17 @@ export type GridDay = {
   occurrence?: Occurrence;
 };
 
-export function daysOfMonth(shown: HijriMonth, calendar: HijriOptions): GridDay[] {
+export function daysOfMonth(
+  shown: HijriMonth,
+  calendar: HijriOptions,
+  events: readonly IslamicEvent[] = COMMON_EVENTS,
+): GridDay[] {
   const next = addMonths(shown, 1);
   const first = firstOfMonth(shown.year, shown.month, calendar);
   const length = daysBetween(first, firstOfMonth(next.year, next.month, calendar));
-  const occurrences = EVENTS.filter(({ month }) => month === shown.month).map((event) =>
-    occurrenceIn(shown.year, event, calendar),
-  );
+  const occurrences = events
+    .filter(({ month }) => month === shown.month)
+    .map((event) => occurrenceIn(shown.year, event, calendar));
   return Array.from({ length }, (_, index) => {
     const date = addDays(first, index);
     const occurrence = occurrences.find((one) => one.date === date || one.beginsOn === date);

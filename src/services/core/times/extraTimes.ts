@@ -1,6 +1,7 @@
 // The times of a day that are no prayer's own: Duha, and two points of the night.
 import { MINUTE, addDays } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
+import { dateIn } from '../basics/zones';
 import type { Almanac } from './almanac';
 import { dayTimes } from './dayTimes';
 import { methodOf } from './methods';
@@ -48,4 +49,17 @@ export function nightAfter(
     return { exact, at: round(exact / MINUTE) * MINUTE, estimated };
   };
   return { midnight: point(1 / 2, Math.floor), lastThird: point(2 / 3, Math.ceil) };
+}
+
+/** A date's Duha and the night that follows it. Until today's Fajr, it is the night under way. */
+export function extraTimesOn(
+  date: CalendarDay,
+  now: Instant,
+  reckoning: Reckoning,
+): Record<ExtraTime, DayTime> {
+  const { site, calculation } = reckoning;
+  const isBeforeDawn =
+    date === dateIn(site.timezone, now) && now < dayTimes(site, date, calculation).fajr.at;
+  const evening = isBeforeDawn ? addDays(date, -1) : date;
+  return { duha: duhaOn(date, reckoning), ...nightAfter(evening, reckoning) };
 }

@@ -54,6 +54,8 @@ const schema = object({
   calendar: optional(picklist(HIJRI_CALENDARS), 'tabular'),
   /** The user has picked a calendar or answered the offer of one, so none is offered. */
   calendarChosen: optional(boolean()),
+  /** Absent until the user chooses, and the method decides. */
+  shiaDates: optional(boolean()),
   announced: optional(array(announcedMonth)),
   shortRamadans: years,
   longRamadans: years,

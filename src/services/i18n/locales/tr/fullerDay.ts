@@ -6,12 +6,12 @@ export const fullerDay: typeof english = {
     names: { duha: 'Kuşluk', midnight: 'Gece yarısı', lastThird: 'Gecenin son üçte biri' },
     duha: (minutes) => `Güneş doğduktan ${minutes} dakika sonra. Daha uzun bekleyenler de vardır.`,
     midnight: {
-      maghrib: 'Akşam ile imsak arasının ortası.',
-      sunset: 'Gün batımı ile imsak arasının ortası.',
+      maghrib: 'Akşam ile sabah vakti arasının ortası.',
+      sunset: 'Gün batımı ile sabah vakti arasının ortası.',
     },
     lastThird: {
-      maghrib: 'Akşam ile imsak arasının üçte ikisi geçince.',
-      sunset: 'Gün batımı ile imsak arasının üçte ikisi geçince.',
+      maghrib: 'Akşam ile sabah vakti arasının üçte ikisi geçince.',
+      sunset: 'Gün batımı ile sabah vakti arasının üçte ikisi geçince.',
     },
     setAlarm: (name) => `Alarm kur: ${name}`,
   },
