@@ -1,14 +1,23 @@
+import { useMemo } from 'react';
 import { dateIn } from '../services/core/basics/zones';
 import { isLongOver } from '../services/core/mosque/mosqueTable';
 import type { TableContext } from '../services/core/mosque/parseTimetable';
-import { mosques } from '../services/storage/records/mosques';
+import { mosques, tableRecord } from '../services/storage/records/mosques';
 import { places } from '../services/storage/records/places';
 import type { Place } from '../services/storage/records/places';
-import { almanacOf } from '../services/times/almanac';
+import { settings } from '../services/storage/records/settings';
+import { almanacOf, almanacWith } from '../services/times/almanac';
+import type { PlaceAlmanac } from '../services/times/almanac';
 import { tableOwner } from '../services/times/tableOwner';
 import type { TableOwner } from '../services/times/tableOwner';
 import { useMinute } from './clock';
-import { useAlmanac, useRecord } from './records';
+import { useAlmanac, useLoadedRecord, useRecord, useSelected } from './records';
+import type { Loaded } from './useLoaded';
+
+/** The place that a link names, or else the one in use. */
+export function usePlaceOrActive(id: string | undefined): Place | undefined {
+  return useSelected(places, (all) => all.find((each) => (id ? each.id === id : each.isActive)));
+}
 
 export function useTableOwner(place: Place | undefined): TableOwner | undefined {
   useRecord(mosques);
@@ -23,6 +32,18 @@ export function useCurrentTable(place: Place): TableOwner | undefined {
   const today = dateIn(place.timezone, useMinute());
   const table = almanac?.site.id === place.id ? almanac.calculation.table : undefined;
   return table && isLongOver(table.days, today) ? undefined : owner;
+}
+
+/** Any place's times, once its table has been read. */
+export function useAlmanacAt(place: Place): Loaded<PlaceAlmanac> {
+  const table = useLoadedRecord(tableRecord(useTableOwner(place)?.id ?? place.id));
+  const [chosen, all, names] = [useRecord(settings), useRecord(places), useRecord(mosques)];
+  const value = useMemo(
+    () => almanacWith(place, table.value ?? {}),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- it reads these records by itself.
+    [place, table.value, chosen, all, names],
+  );
+  return table.state === 'ready' ? { state: 'ready', value } : table;
 }
 
 /** What a table is read against at this place. */

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../core/basics/calendarDay';
 import type { Match } from '../core/mosque/matchRows';
-import { MAX_TABLE_DAYS, datesOf, mergedDay } from '../core/mosque/mosqueTable';
+import { MAX_TABLE_DAYS, datesOf, mergedDay, withCongregation } from '../core/mosque/mosqueTable';
 import { byPrayer } from '../core/times/prayers';
 import type { Prayer } from '../core/times/prayers';
 import type { TableDay, TableDays } from '../core/times/tableDay';
@@ -25,19 +25,28 @@ export function renameTable(ownerId: string, name: string): void {
   mosques.update((all) => (all[ownerId] ? { ...all, [ownerId]: name } : all));
 }
 
-/** Adds days to the table that the place uses, or starts one. The oldest days make room. */
-export function addTableDays(place: Place, name: string, days: TableDays): void {
-  const id = tableOwner(place)?.id ?? place.id;
+/** The oldest days make room. */
+function putDays(id: string, name: string, days: TableDays, merge: typeof mergedDay): void {
   tableRecord(id).update((saved) => {
     const room = MAX_TABLE_DAYS - Object.keys(days).length;
     const others = datesOf(saved).filter((date) => !days[date]);
     const kept = others.slice(Math.max(0, others.length - room));
     return Object.fromEntries([
       ...kept.map((date) => [date, saved[date] as TableDay]),
-      ...Object.entries(days).map(([date, day]) => [date, mergedDay(saved[date], day)]),
+      ...Object.entries(days).map(([date, day]) => [date, merge(saved[date], day)]),
     ]);
   });
   mosques.update((all) => ({ ...all, [id]: name }));
+}
+
+/** Each of these days is replaced whole, and no offset changes. */
+export function replaceTableDays(ownerId: string, name: string, days: TableDays): void {
+  putDays(ownerId, name, days, (_saved, day) => day);
+}
+
+/** Adds days to the table that the place uses, or starts one. */
+export function addTableDays(place: Place, name: string, days: TableDays): void {
+  putDays(tableOwner(place)?.id ?? place.id, name, days, mergedDay);
   const offsets = offsetsBeside(days, place);
   // Of what has been set to 0, the first value is kept: later ones were made for the table.
   const offsetsBeforeTable = byPrayer(
@@ -58,13 +67,13 @@ export function giveUpTable(ownerId: string): void {
     updatePlace(place.id, { offsets: offsetsWithoutTable(place), offsetsBeforeTable: undefined });
 }
 
-/** Replaces a day's starts. With no time left, the day leaves the table. */
-export function correctDay(ownerId: string, date: CalendarDay, starts: TableDay): void {
+/** Replaces a day's starts, and the congregations that it names. An empty day leaves the table. */
+export function correctDay(ownerId: string, date: CalendarDay, corrected: TableDay): void {
   tableRecord(ownerId).update((saved) => {
     const others = Object.entries(saved).filter(([other]) => other !== date);
-    const day = mergedDay({ congregation: saved[date]?.congregation }, starts);
-    const isEmpty = Object.values(day).every((time) => !time);
-    return Object.fromEntries(isEmpty ? others : [...others, [date, day]]);
+    const { congregation } = saved[date] ?? {};
+    const day = withCongregation({ ...corrected, congregation }, corrected.congregation);
+    return Object.fromEntries(day ? [...others, [date, day]] : others);
   });
 }
 

@@ -2,13 +2,14 @@
 import type { CalendarDay } from '../core/basics/calendarDay';
 import { datesOf, daysLacking, missingDays } from '../core/mosque/mosqueTable';
 import type { ReadTable, SheetColumn } from '../core/mosque/parseTimetable';
-import { isStart, prayerOf } from '../core/mosque/roles/roles';
+import { isStart, slotOf } from '../core/mosque/roles/roles';
 import type { Role } from '../core/mosque/roles/roles';
 import { isAfter, isPrinted, splitLines } from '../core/mosque/sheet/cells';
 import type { ShortFast } from '../core/mosque/tableChecks';
 import { formatDayAndYear, formatOffset, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
+import { slotName } from './congregationText';
 import { columnName } from './tableText';
 
 const LONGEST_QUOTE = 160;
@@ -19,8 +20,8 @@ const cut = (text: string, most: number): string =>
 
 export function roleName(role: Role): string {
   const t = strings();
-  const prayer = prayerOf(role);
-  if (prayer) return t.tableImport.congregation(t.names[prayer]);
+  const slot = slotOf(role);
+  if (slot) return slotName(slot);
   if (role === 'maghrib') return t.tableImport.iftar;
   return isStart(role)
     ? columnName(role)

@@ -9,7 +9,7 @@ import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import type { StoredRecord } from '../storage/storedRecord';
-import { tableOwner } from './tableOwner';
+import { congregationsAt, tableOwner } from './tableOwner';
 
 export type PlaceAlmanac = Almanac & { site: Place };
 
@@ -33,7 +33,15 @@ export function almanacOf(site: Place): PlaceAlmanac {
     site,
     calculation: { method, ownAngles, imsak, offsets, asrSchool, highLatRule },
     calendar: hijriOptions(),
+    congregations: congregationsAt(site),
   };
+}
+
+/** With these as the days of the place's table, if it has one. */
+export function almanacWith(site: Place, days: TableDays): PlaceAlmanac {
+  const [almanac, owner] = [almanacOf(site), tableOwner(site)];
+  if (owner) almanac.calculation.table = { name: owner.name, days };
+  return almanac;
 }
 
 function activeTable(): StoredRecord<TableDays> | undefined {
@@ -68,12 +76,9 @@ export function activeAlmanac(): PlaceAlmanac | undefined {
   if (isSame && last.table?.get() === last.days) return last.almanac;
 
   const place = activePlace();
-  const almanac = place && almanacOf(place);
-  const owner = place && tableOwner(place);
   const table = activeTable();
   void table?.load();
-  if (almanac && owner && table)
-    almanac.calculation.table = { name: owner.name, days: table.get() };
+  const almanac = place && almanacWith(place, table?.get() ?? {});
   last = { sources, table, days: table?.get(), almanac };
   return almanac;
 }

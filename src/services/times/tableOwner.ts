@@ -4,24 +4,40 @@ import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 
 /** Over this distance, sunset moves by about a minute. */
-const SAME_TABLE_KM = 20;
+export const SAME_TABLE_KM = 20;
 
 /** The id of the place that holds a table, and the table's name. */
 export type TableOwner = { id: string; name: string };
 
 const followsPhone = ({ source }: Place): boolean => source === 'gps' || source === 'visited';
 
-/** A place's own table. Without one, a commuter keeps that of the nearest saved place. */
+/** The place itself, if it has the thing. Without, a commuter keeps that of the nearest saved place. */
+function holderFor(place: Place, has: (place: Place) => unknown): Place | undefined {
+  if (has(place)) return place;
+  if (!followsPhone(place)) return undefined;
+  return places
+    .get()
+    .filter(has)
+    .filter((other) => other.timezone === place.timezone)
+    .filter((other) => distanceKm(other, place) < SAME_TABLE_KM)
+    .sort((a, b) => distanceKm(a, place) - distanceKm(b, place))[0];
+}
+
 export function tableOwner(place: Place): TableOwner | undefined {
   const names = mosques.get();
-  const lenders = (): Place[] =>
-    places
-      .get()
-      .filter((other) => names[other.id])
-      .filter((other) => other.timezone === place.timezone)
-      .filter((other) => distanceKm(other, place) < SAME_TABLE_KM)
-      .sort((a, b) => distanceKm(a, place) - distanceKm(b, place));
-  const id = names[place.id] || !followsPhone(place) ? place.id : lenders()[0]?.id;
+  const id = holderFor(place, (each) => names[each.id])?.id;
   const name = id && names[id];
   return id && name ? { id, name } : undefined;
+}
+
+export function congregationsOwner(place: Place): Place | undefined {
+  return holderFor(place, ({ congregations }) => congregations);
+}
+
+export function congregationsAt(place: Place): Place['congregations'] {
+  return congregationsOwner(place)?.congregations;
+}
+
+export function mosqueNameAt(place: Place): string | undefined {
+  return tableOwner(place)?.name ?? congregationsAt(place)?.name;
 }

@@ -52,6 +52,16 @@ export function mergedDay(saved: TableDay = {}, added: TableDay): TableDay {
   };
 }
 
+/** An undefined time takes one away. Undefined if the day is then empty. */
+export function withCongregation(
+  { congregation, ...starts }: TableDay = {},
+  changes: TableDay['congregation'],
+): TableDay | undefined {
+  const times = Object.entries({ ...congregation, ...changes }).filter(([, clock]) => clock);
+  if (times.length > 0) return { ...starts, congregation: Object.fromEntries(times) };
+  return columnsIn(starts).length > 0 ? starts : undefined;
+}
+
 /** The days that give no end of sehri, and those that give no iftar. */
 export function daysLacking(days: TableDays): Record<'sehriEnd' | 'maghrib', CalendarDay[]> {
   const without = (...columns: Column[]): CalendarDay[] =>

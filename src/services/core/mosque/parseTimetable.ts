@@ -4,12 +4,14 @@ import type { HijriOptions } from '../calendar/hijri';
 import { ramadanFor } from '../fasts/ramadan';
 import type { TableDays } from '../times/tableDay';
 import type { Calculation, Site } from '../times/types';
+import { ownRoles } from './monthCsv';
 import { MAX_TABLE_BYTES, MAX_TABLE_DAYS } from './mosqueTable';
 import { AS_PRINTED, LEFT_OUT, lineKey, readDays } from './readDays';
 import type { DatedRow, Misprint, Omission } from './readDays';
 import { assignRoles } from './roles/assignRoles';
 import type { Assignment } from './roles/assignRoles';
-import { roleKey } from './roles/roles';
+import type { Evidence } from './roles/doubt';
+import { OCCASIONAL, roleKey } from './roles/roles';
 import type { Role } from './roles/roles';
 import { doubtInDates, samplesOf } from './roles/samples';
 import type { Cell } from './sheet/cells';
@@ -69,6 +71,25 @@ const MOST_DATINGS = 6;
 
 type Attempt = Dating & { rows: DatedRow[]; assignment: Assignment; doubt: number };
 
+/** Our own CSV needs no guess. Nor does an occasional congregation, of which the sun says nothing. */
+function assign(evidence: Evidence, given: Record<string, string> = {}): Assignment {
+  const own = ownRoles(evidence.sheet.headings.map(({ text }) => text))
+    .map((role, at) => [roleKey(at + 1), role] as const)
+    .filter(([, role]) => !Object.values(given).includes(role));
+  const answers: Record<string, string> = { ...Object.fromEntries(own), ...given };
+  const occasional = (answer?: string): Role | undefined =>
+    OCCASIONAL.find((role) => role === answer);
+  const others = Object.entries(answers).map(([key, answer]) => [
+    key,
+    occasional(answer) ? LEFT_OUT : answer,
+  ]);
+  const assignment = assignRoles(evidence, Object.fromEntries(others));
+  const roles = [...assignment.roles].map(
+    ([at, role]) => [at, occasional(answers[roleKey(at)]) ?? role] as const,
+  );
+  return { ...assignment, roles: new Map(roles) };
+}
+
 function attempt(sheet: Sheet, dating: Dating, context: TableContext): Attempt {
   const { site, calculation } = context;
   const rows = sheet.rows.flatMap((row, at) => {
@@ -76,7 +97,7 @@ function attempt(sheet: Sheet, dating: Dating, context: TableContext): Attempt {
     return date && !row.isRagged ? { ...row, date } : [];
   });
   const samples = samplesOf(rows, site, calculation);
-  const assignment = assignRoles({ sheet, samples, calculation }, context.answers ?? {});
+  const assignment = assign({ sheet, samples, calculation }, context.answers);
   const doubt = assignment.doubt + doubtInDates(samples, assignment.roles);
   return { ...dating, rows, assignment, doubt };
 }

@@ -1,10 +1,11 @@
 // Turns dated rows into days, once each column has its role, with the user's corrections.
 import type { CalendarDay } from '../basics/calendarDay';
-import type { Prayer } from '../times/prayers';
+import { startOf } from '../times/slots';
+import type { Slot } from '../times/slots';
 import { clockOf } from '../times/tableDay';
 import type { Column, TableDay, TableDays } from '../times/tableDay';
 import type { Site } from '../times/types';
-import { isStart, prayerOf } from './roles/roles';
+import { isStart, slotOf } from './roles/roles';
 import type { Role } from './roles/roles';
 import { isAfter, isPrinted } from './sheet/cells';
 import type { Cell } from './sheet/cells';
@@ -38,8 +39,8 @@ const cellKey = (line: number, at: number): string => `cell-${line}-${at}`;
 type RowDay = Day & { row: DatedRow };
 
 /** One that comes before its start, or lies outside its prayer's time, is a misprint. */
-function congregationAt({ sun, times }: Day, prayer: Prayer, cell: Cell): number | undefined {
-  const span = congregationSpan(sun, prayer);
+function congregationAt({ sun, times }: Day, slot: Slot, cell: Cell): number | undefined {
+  const [span, prayer] = [congregationSpan(sun, slot), startOf(slot)];
   const start = times[prayer] ?? (prayer === 'fajr' ? times.sehriEnd : undefined);
   if (isAfter(cell)) return start === undefined ? undefined : start + cell.after;
   if (!isPrinted(cell)) return undefined;
@@ -95,15 +96,16 @@ export function readDays(
   for (const fault of jumpFaults(days)) refuse(byDate.get(fault.date) as RowDay, fault);
   if (misprints.length > 0) return { misprints };
 
+  const columns = [...roles].map(([at, role]) => ({ at, role, slot: slotOf(role) }));
   const table: TableDays = {};
   for (const day of days) {
     const entry: TableDay = {};
-    for (const [at, role] of roles) {
-      const [prayer, cell] = [prayerOf(role), day.row.cells[at]];
-      const time = isStart(role) ? day.times[role] : prayer && congregationAt(day, prayer, cell);
+    for (const { at, role, slot } of columns) {
+      const cell = day.row.cells[at];
+      const time = isStart(role) ? day.times[role] : slot && congregationAt(day, slot, cell);
       if (time === undefined) {
-        if (prayer && cell) omitted.push({ date: day.date, role });
-      } else if (prayer) (entry.congregation ??= {})[prayer] = clockOf(time);
+        if (slot && cell) omitted.push({ date: day.date, role });
+      } else if (slot) (entry.congregation ??= {})[slot] = clockOf(time);
       else entry[role as Column] = clockOf(time);
     }
     if (Object.keys(entry).length > 0) table[day.date] = entry;

@@ -4,7 +4,9 @@ import type { CalendarDay } from '../basics/calendarDay';
 import { zoneOffset } from '../basics/zones';
 import { dayTimes } from '../times/dayTimes';
 import type { AsrSchool } from '../times/methods';
-import type { Prayer } from '../times/prayers';
+import type { TimeName } from '../times/prayers';
+import { startOf } from '../times/slots';
+import type { Slot } from '../times/slots';
 import type { Column } from '../times/tableDay';
 import type { Calculation, Site } from '../times/types';
 
@@ -64,10 +66,12 @@ export function latestListedDawn(site: Site, date: CalendarDay): number {
 }
 
 /** A congregation lies between its prayer's earliest start and its end. */
-export function congregationSpan(sun: Sun, prayer: Prayer): Span {
+export function congregationSpan(sun: Sun, slot: Slot): Span {
+  const prayer = startOf(slot);
   const set = sun.maghrib.anchor;
-  const ends: Record<Prayer, number> = {
+  const ends: Record<TimeName, number> = {
     fajr: sun.sunrise.anchor - 5,
+    sunrise: sun.dhuhr.anchor,
     dhuhr: sun.shadows.hanafi,
     asr: set - 10,
     maghrib: set + 45,

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { instantIn } from '../basics/zones';
 import { TIME_NAMES } from './prayers';
-import type { Prayer } from './prayers';
+import type { Slot } from './slots';
 
 /** In the order of the day. */
 export const COLUMNS = ['sehriEnd', ...TIME_NAMES] as const;
@@ -11,7 +11,7 @@ export type Column = (typeof COLUMNS)[number];
 
 /** `HH:mm` on the place's clock. A congregation moves none of the day's times. */
 export type TableDay = Partial<Record<Column, string>> & {
-  congregation?: Partial<Record<Prayer, string>>;
+  congregation?: Partial<Record<Slot, string>>;
 };
 export type TableDays = Record<CalendarDay, TableDay>;
 export type MosqueTable = { name: string; days: TableDays };

@@ -1,67 +1,27 @@
-import {
-  array,
-  boolean,
-  check,
-  number,
-  object,
-  optional,
-  picklist,
-  pipe,
-  record,
-  string,
-} from 'valibot';
+import { array, boolean, check, object, optional, picklist, pipe, record, string } from 'valibot';
 import type { InferOutput } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
-import { COORDINATE_LIMITS } from '../../core/basics/geography';
-import { isKnownZone } from '../../core/basics/zones';
-import {
-  MAX_IMSAK_MINUTES,
-  METHOD_NAMES,
-  OWN_ANGLES,
-  OWN_ISHA_MINUTES,
-} from '../../core/times/methods';
+import { METHOD_NAMES } from '../../core/times/methods';
 import { byPrayer } from '../../core/times/prayers';
+import { clockAndCountry, methodChoice, name, position, typedCongregations } from '../placeFields';
 import { defineRecord } from '../record';
-import { between, clockTime, listOf, text, textUpTo, wholeBetween } from '../shapes';
+import { clockTime, listOf, text } from '../shapes';
 import { givePlacesTheirMethod, offset } from './placeMigrations';
 
+export { MAX_NAME_LENGTH } from '../placeFields';
 export const MAX_PLACES = 200;
-export const MAX_NAME_LENGTH = 100;
-
-const angle = between(OWN_ANGLES.min, OWN_ANGLES.max);
-const ownAngles = pipe(
-  object({
-    fajrAngle: angle,
-    ishaAngle: optional(angle),
-    ishaMinutes: optional(wholeBetween(OWN_ISHA_MINUTES.min, OWN_ISHA_MINUTES.max)),
-  }),
-  check((own) => (own.ishaAngle === undefined) !== (own.ishaMinutes === undefined)),
-);
-
-const methodChoice = {
-  method: picklist(METHOD_NAMES),
-  ownAngles: optional(ownAngles),
-  imsak: optional(wholeBetween(0, MAX_IMSAK_MINUTES)),
-};
-
-const position = {
-  lat: between(-COORDINATE_LIMITS.lat, COORDINATE_LIMITS.lat),
-  lon: between(-COORDINATE_LIMITS.lon, COORDINATE_LIMITS.lon),
-};
 
 const side = {
-  timezone: pipe(string(), check(isKnownZone)),
-  country: optional(string()),
-  elevation: optional(number()),
+  ...clockAndCountry,
   /** The nearest town, for as long as the name is only coordinates. Empty if none is near. */
   near: optional(string()),
 };
 
 const schema = object({
   id: text,
-  name: textUpTo(MAX_NAME_LENGTH),
+  name,
   /** A built-in town's name in each language, until the user gives it another. */
-  names: optional(record(string(), textUpTo(MAX_NAME_LENGTH))),
+  names: optional(record(string(), name)),
   /** Whether the name is a whole town's. Unless this says otherwise, that of a `search` is. */
   isTown: optional(boolean()),
   ...position,
@@ -102,6 +62,15 @@ const schema = object({
       method: picklist(METHOD_NAMES),
       rows: record(pipe(string(), check(isCalendarDay)), record(string(), clockTime)),
       partsOn: pipe(string(), check(isCalendarDay)),
+    }),
+  ),
+  congregations: optional(
+    object({
+      ...typedCongregations,
+      /** The mosque's, for as long as no table names it. */
+      name: optional(name),
+      /** They are as a link gave them, so the next link may take them away. */
+      isFromLink: optional(boolean()),
     }),
   ),
   /** Its country's timetable has yet to be offered. */

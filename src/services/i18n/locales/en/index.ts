@@ -3,6 +3,7 @@ import type { MealWords } from '../../mealWord';
 import { alarms } from './alarms';
 import { calendar } from './calendar';
 import { common } from './common';
+import { congregation } from './congregation';
 import { dates } from './dates';
 import { dateWords } from './dateWords';
 import { devotions } from './devotions';
@@ -20,6 +21,7 @@ export const english = (words: MealWords) => ({
   ...alarms(words),
   ...calendar(words),
   ...common,
+  ...congregation(words),
   ...dates,
   ...dateWords,
   ...devotions,

@@ -2,6 +2,7 @@ import type { Catalogue } from '../../catalogue';
 import { alarms } from './alarms';
 import { calendar } from './calendar';
 import { common } from './common';
+import { congregation } from './congregation';
 import { dates } from './dates';
 import { devotions } from './devotions';
 import { download } from './download';
@@ -18,6 +19,7 @@ export const catalogue: Catalogue = {
   ...alarms,
   ...calendar,
   ...common,
+  ...congregation,
   ...dates,
   ...devotions,
   ...download,

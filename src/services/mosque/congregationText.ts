@@ -1,0 +1,48 @@
+import type { Congregation } from '../core/times/congregations';
+import type { TimeName } from '../core/times/prayers';
+import { gatheringOf } from '../core/times/slots';
+import type { Gathering, Slot } from '../core/times/slots';
+import { formatDay, formatTime } from '../i18n/format';
+import { strings } from '../i18n/language';
+
+/** "Isha congregation", "Jumu‘ah" or "Tarawih" */
+export function gatheringName(gathering: Gathering): string {
+  const t = strings();
+  return gathering === 'jumuah' || gathering === 'tarawih' || gathering === 'eid'
+    ? t.congregation.names[gathering]
+    : t.tableImport.congregation(t.names[gathering]);
+}
+
+/** A later sitting has its number. */
+export function slotName(slot: Slot): string {
+  return gatheringName(gatheringOf(slot)) + slot.replace(/\D+1?/, '').replace(/\d/, ' $&');
+}
+
+export function misfitText(
+  { gathering, at, date, misfit = 'early' }: Congregation,
+  zone: string,
+  clock24: boolean,
+): string {
+  const time = formatTime(at, zone, clock24);
+  return strings().congregation[misfit](gatheringName(gathering), time, formatDay(date));
+}
+
+/** The small line under a start. It is empty if no congregation follows that. */
+export function congregationLine(
+  all: Congregation[],
+  start: TimeName,
+  zone: string,
+  clock24: boolean,
+): string {
+  const t = strings();
+  const own = all.filter(({ follows }) => follows === start);
+  const lines = [...new Set(own.map(({ gathering }) => gathering))].map((name) => {
+    const times = own
+      .filter(({ gathering }) => gathering === name)
+      .map(({ at, misfit }) => (misfit ? t.congregation.inDoubt : formatTime(at, zone, clock24)));
+    return name === 'tarawih' || name === 'eid'
+      ? t.today.prayerAt(gatheringName(name), t.list(times))
+      : t.congregation.line(t.list(times));
+  });
+  return t.facts(lines);
+}

@@ -1,0 +1,108 @@
+// The fragment of a mosque's link, which is a released format: see docs/mosque.md.
+import { fromByteArray, toByteArray } from 'base64-js';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { object, optional, parse, pipe, regex, safeParse, string, transform } from 'valibot';
+import { oneLine } from '../../core/basics/plainText';
+import { MAX_TABLE_DAYS } from '../../core/mosque/mosqueTable';
+import { packDays, unpackDays } from '../../core/mosque/packDays';
+import type { MethodChoice } from '../../core/times/methods';
+import type { TypedCongregations } from '../../core/times/slots';
+import type { TableDays } from '../../core/times/tableDay';
+import type { Site } from '../../core/times/types';
+import * as fields from '../../storage/placeFields';
+import { between } from '../../storage/shapes';
+
+export type SharedMosque = Site &
+  MethodChoice & {
+    name: string;
+    town: string;
+    congregations?: TypedCongregations;
+    days: TableDays;
+  };
+
+export type LinkProblem = 'cut' | 'altered' | 'newer' | 'tooLarge';
+
+export const MAX_LINK_LENGTH = 20_000;
+export const MAX_UNPACKED_KB = 32;
+
+const VERSION = 1;
+const NEW_LINE = 10;
+
+// prettier-ignore
+const HEADER = [
+  'name', 'town', 'lat', 'lon', 'timezone', 'country', 'elevation',
+  'method', 'imsak', 'ownAngles', 'congregations',
+] as const;
+
+const name = pipe(string(), transform(oneLine), fields.name);
+const text = object({
+  name,
+  town: name,
+  ...fields.position,
+  country: optional(pipe(string(), regex(/^[A-Z]{2}$/))),
+  elevation: optional(between(-500, 9000)),
+  ownAngles: fields.methodChoice.ownAngles,
+  imsak: fields.methodChoice.imsak,
+  congregations: optional(object(fields.typedCongregations)),
+  timezone: string(),
+  method: string(),
+});
+/** A later release may know more of these, with no new version of the link. */
+const known = object({
+  timezone: fields.clockAndCountry.timezone,
+  method: fields.methodChoice.method,
+});
+
+/** CRC-32, as zip has it. */
+function checksum(ascii: string): string {
+  let crc = -1;
+  for (let at = 0; at < ascii.length; at++) {
+    crc ^= ascii.charCodeAt(at);
+    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
+  }
+  return (~crc >>> 0).toString(16).padStart(8, '0');
+}
+
+export function writeFragment(mosque: SharedMosque): string {
+  const header = JSON.stringify(HEADER.map((field) => mosque[field])).replace(/(,null)+]$/, ']');
+  const bytes = Uint8Array.from([...strToU8(header), NEW_LINE, ...packDays(mosque.days)]);
+  const data = fromByteArray(deflateSync(bytes, { level: 9 }))
+    .replaceAll('+', '-')
+    .replaceAll('/', '_')
+    .replaceAll('=', '');
+  // It ends in the checksum, since chat apps leave a last dash or underscore out of a link.
+  return `mosque.${VERSION}.${data}.${checksum(data)}`;
+}
+
+function unpack(data: string): SharedMosque | LinkProblem {
+  const limit = MAX_UNPACKED_KB * 1024;
+  const packed = toByteArray(data.padEnd(Math.ceil(data.length / 4) * 4, '='));
+  // The buffer never grows: what does not fit is dropped.
+  const bytes = inflateSync(packed, { out: new Uint8Array(limit + 1) });
+  if (bytes.length > limit) return 'tooLarge';
+  const end = bytes.indexOf(NEW_LINE);
+  const values = JSON.parse(strFromU8(bytes.subarray(0, end))) as unknown[];
+  const entries = HEADER.map((field, at) => [field, values[at] ?? undefined] as const);
+  const header = parse(text, Object.fromEntries(entries));
+  const days = unpackDays(bytes.subarray(end + 1));
+  if (Object.keys(days).length > MAX_TABLE_DAYS) return 'tooLarge';
+  const choices = safeParse(known, header);
+  return choices.success ? { ...header, ...choices.output, days } : 'newer';
+}
+
+/** `fragment` may run on into the rest of a message. */
+export function readFragment(fragment: string): SharedMosque | LinkProblem {
+  // Mail breaks a long line, and some chats put invisible marks in it.
+  const joined = fragment.replace(/[\s>\p{Cf}]/gu, '');
+  const [, version, data = '', sum] =
+    /^mosque\.(\d+)\.([^.]*)(?:\.([0-9a-z]{8}))?/i.exec(joined) ?? [];
+  if (Number(version) > VERSION) return 'newer';
+  if (data.length > MAX_LINK_LENGTH) return 'tooLarge';
+  if (!sum) return 'cut';
+  if (Number(version) !== VERSION || sum !== checksum(data)) return 'altered';
+  try {
+    return unpack(data);
+  } catch {
+    return 'altered';
+  }
+}

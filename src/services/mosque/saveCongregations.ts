@@ -1,0 +1,36 @@
+import type { CalendarDay } from '../core/basics/calendarDay';
+import { withCongregation } from '../core/mosque/mosqueTable';
+import { datesWith } from '../core/mosque/typedCongregations';
+import type { Slot } from '../core/times/slots';
+import { findPlace, personalisePlace } from '../places/savedPlaces';
+import { tableRecord } from '../storage/records/mosques';
+import type { Place } from '../storage/records/places';
+import { congregationsAt, congregationsOwner, tableOwner } from '../times/tableOwner';
+import { renameTable } from './saveTable';
+
+/** They go to the place that this one borrows from, so that home and a commute agree. */
+export function saveCongregations(place: Place, congregations: Place['congregations']): void {
+  const home = findPlace(({ id }) => id === place.homeId);
+  const { id } = congregationsOwner(place) ?? tableOwner(place) ?? home ?? place;
+  personalisePlace(id, { congregations });
+}
+
+export function nameMosque(place: Place, name: string): void {
+  const owner = tableOwner(place);
+  if (owner) renameTable(owner.id, name);
+  else saveCongregations(place, { times: {}, ...congregationsAt(place), name });
+}
+
+/** From that date on, the table gives way to what is typed for these. */
+export function dropTableCongregations(ownerId: string, slots: Slot[], from: CalendarDay): void {
+  tableRecord(ownerId).update((saved) => {
+    const days = { ...saved };
+    const blanks = Object.fromEntries(slots.map((slot) => [slot, undefined]));
+    for (const date of datesWith(slots, saved, from)) {
+      const day = withCongregation(saved[date], blanks);
+      if (day) days[date] = day;
+      else delete days[date];
+    }
+    return days;
+  });
+}
