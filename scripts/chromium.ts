@@ -12,6 +12,19 @@ export function findChromium(): string | undefined {
   return candidates.find((path): path is string => Boolean(path && existsSync(path)));
 }
 
+const FEATURES_OFF = [
+  // Each test's window would draw an address bar, for longer than most tests take.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, which needs these off.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 /** The browser can resolve no outside host, so nothing that drives it can reach one. */
 export function launchOptions(): LaunchOptions {
   return {
@@ -19,6 +32,7 @@ export function launchOptions(): LaunchOptions {
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--disable-quic',
+      `--disable-features=${FEATURES_OFF.join()}`,
     ],
   };
 }
