@@ -12,7 +12,7 @@ export default defineConfig({
   // A second try only tells a flaky flow from a broken one. Both fail the run.
   retries: process.env.CI ? 1 : 0,
   failOnFlakyTests: true,
-  reporter: 'dot',
+  reporter: [['dot'], ['json', { outputFile: 'build/browser-report.json' }]],
   timeout: 60_000,
   expect: { timeout: 10_000 },
   use: {
