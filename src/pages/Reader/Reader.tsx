@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { MemoriseButton } from '../../components/connected/recitation/MemoriseButton';
 import { PlayerBar } from '../../components/connected/recitation/PlayerBar';
 import { Screen } from '../../components/connected/Screen';
@@ -12,19 +12,22 @@ import { useLoaded } from '../../contexts/useLoaded';
 import { useMemorising } from '../../contexts/useMemorising';
 import { useRecitation } from '../../contexts/useRecitation';
 import { surahOf } from '../../services/core/quran/quranOutline';
-import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
+import type { Outline } from '../../services/core/quran/quranOutline';
 import { surahName } from '../../services/library/quran/surahName';
 import { reader } from '../../services/storage/records/reader';
 import { AyahList } from './AyahList';
 import { DisplaySheet } from './DisplaySheet';
-import { LookUpBar } from './LookUpBar';
-import { useReadingCursor } from './useReadingCursor';
+import type { ReadingCursor } from './useReadingCursor';
 
-type Props = { outline: Outline; lookUp: AyahRef | undefined; onKeep: () => void };
+type Props = {
+  outline: Outline;
+  cursor: ReadingCursor;
+  /** Says what reading here does to the position that is kept. */
+  bar: ReactNode;
+};
 
-export function Reader({ outline, lookUp, onKeep }: Props): ReactElement {
+export function Reader({ outline, cursor, bar }: Props): ReactElement {
   const t = useStrings();
-  const cursor = useReadingCursor(outline, lookUp, onKeep);
   const surah = surahOf(outline, cursor.surah);
   const text = useLoaded(useSurahLoader(surah.number));
   const recitation = useRecitation(outline, cursor.moveTo);
@@ -43,7 +46,7 @@ export function Reader({ outline, lookUp, onKeep }: Props): ReactElement {
       title={surahName(surah)}
       titleAction={
         <>
-<MemoriseButton memorising={memorising} />
+          <MemoriseButton memorising={memorising} />
           <IconButton
             icon="text-outline"
             label={t.quran.display}
@@ -55,7 +58,7 @@ export function Reader({ outline, lookUp, onKeep }: Props): ReactElement {
       body="list"
       footer={<PlayerBar outline={outline} recitation={recitation} current={cursor.current} />}
     >
-      {cursor.keep && <LookUpBar onKeep={cursor.keep} />}
+      {bar}
       {text.value ? (
         <AyahList
           // Rows of a new height are laid out afresh, from the ayah that was being read.

@@ -8,7 +8,7 @@ import { useLoaded } from '../../contexts/useLoaded';
 import { useVisit } from '../../contexts/useVisit';
 import { exists, parseRefText } from '../../services/core/quran/quranOutline';
 import { openQuran } from '../../services/library/quran/open';
-import { Reader } from './Reader';
+import { PositionReader } from './PositionReader';
 
 type Props = {
   /** An ayah to look up, as in `2:255`. Without it, reading goes on from the kept position. */
@@ -29,5 +29,7 @@ export function ReaderPage({ at }: Props): ReactElement {
   }
   const lookUp = at === undefined ? undefined : parseRefText(at);
   if (lookUp && !exists(outline.value, lookUp)) return <Gone />;
-  return <Reader key={visit.key} outline={outline.value} lookUp={lookUp} onKeep={visit.stay} />;
+  return (
+    <PositionReader key={visit.key} outline={outline.value} lookUp={lookUp} onKeep={visit.stay} />
+  );
 }

@@ -3,23 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/plain/Button';
 import { Text } from '../../components/plain/Text';
 import { space, useLargeText } from '../../components/theme';
-import { useStrings } from '../../contexts/language';
 
-export function LookUpBar({ onKeep }: { onKeep: () => void }): ReactElement {
-  const t = useStrings();
-  const button = (
-    <Button
-      kind="secondary"
-      label={t.quran.readFromHere}
-      onPress={onKeep}
-      testID="read-from-here"
-    />
-  );
-  if (useLargeText()) return button;
+type Props = { note: string; action?: { label: string; onPress: () => void; testID: string } };
+
+/** What reading here does to the position that is kept. At large text, an action stands alone. */
+export function ReaderBar({ note, action }: Props): ReactElement {
+  const button = action && <Button kind="secondary" {...action} />;
+  if (useLargeText() && button) return button;
   return (
     <View style={styles.bar}>
-      <Text variant="caption" color="muted" style={styles.note}>
-        {t.quran.positionKept}
+      <Text variant="caption" color="muted" style={styles.note} testID="reader-note">
+        {note}
       </Text>
       {button}
     </View>
