@@ -47,6 +47,7 @@ export const PAGES = definePages({
 
   Qibla: () => import('../pages/Qibla'),
   Event: () => import('../pages/Event'),
+  Fasts: () => import('../pages/Fasts'),
 
   Quran: () => import('../pages/Quran'),
   Reader: () => import('../pages/Reader'),

@@ -5,9 +5,7 @@ import { useUsableZone } from '../../contexts/timeFormat';
 import { beQuietUntil } from '../../services/alarms/actions';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { dateIn, instantIn } from '../../services/core/basics/zones';
-import { Button } from '../plain/Button';
-import { Row } from '../plain/Row';
-import { useLargeText } from '../theme';
+import { ActionRow } from '../plain/ActionRow';
 
 /** A pause that is under way, and the way to end it. */
 export function QuietRow({
@@ -19,29 +17,20 @@ export function QuietRow({
 }): ReactElement {
   const t = useStrings();
   const zone = useUsableZone();
-  const isLarge = useLargeText();
   const { day, time } = useWhen()({ anchor: 'clock', at: until });
   const isWholeDays = until === instantIn(zone, dateIn(zone, until));
-  const resume = (
-    <Button
-      kind="plain"
-      label={t.quiet.resume}
-      onPress={() => beQuietUntil(Date.now())}
-      testID="quiet-resume"
-    />
-  );
   return (
-    <>
-      <Row
-        icon="moon-outline"
-        title={isWholeDays ? t.quiet.untilDay(day) : t.quiet.until(day, time)}
-        detail={t.quiet.paused}
-        onPress={onPress}
-        end={null}
-        action={!isLarge && resume}
-        testID="quiet-until"
-      />
-      {isLarge && resume}
-    </>
+    <ActionRow
+      icon="moon-outline"
+      title={isWholeDays ? t.quiet.untilDay(day) : t.quiet.until(day, time)}
+      detail={t.quiet.paused}
+      onPress={onPress}
+      button={{
+        label: t.quiet.resume,
+        onPress: () => beQuietUntil(Date.now()),
+        testID: 'quiet-resume',
+      }}
+      testID="quiet-until"
+    />
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Action = { label: string; onPress: () => void };
+type Action = { label: string; onPress: () => void; testID?: string };
 
 type Props = {
   tone?: 'warning' | 'info';
@@ -31,12 +31,12 @@ export function Banner({
   const styles = useStyles();
   const isLarge = useLargeText();
   const ink = tone === 'warning' ? 'warning' : 'accent';
-  const button = (name: string, { label, onPress }: Action): ReactElement => (
+  const button = (name: string, { label, onPress, testID: ownID }: Action): ReactElement => (
     <Touchable
       filled
       onPress={onPress}
       style={styles.action}
-      testID={testID && `${testID}-${name}`}
+      testID={ownID ?? (testID && `${testID}-${name}`)}
     >
       <Text variant="strong" color={ink}>
         {label}

@@ -10,20 +10,22 @@ type Props = {
   sunAt?: number;
   /** The sky takes all the height that the page can spare. */
   tall?: boolean;
+  /** It gives up its padding and its moon, for a short screen. */
+  tight?: boolean;
   ground: ReactNode;
   children: ReactNode;
   testID?: string;
 };
 
 /** The app's signature card: a sky over a line. Night and day look nothing alike. */
-export function Horizon({ sunAt, tall, ground, children, testID }: Props): ReactElement {
+export function Horizon({ sunAt, tall, tight, ground, children, testID }: Props): ReactElement {
   const styles = useStyles();
   const isLarge = useLargeText();
   const isDay = sunAt !== undefined;
   return (
     <View style={[styles.card, isDay && styles.day, tall && styles.tall]} testID={testID}>
-      <View style={[styles.sky, tall && styles.tall]}>
-        {!isDay && !isLarge && (
+      <View style={[styles.sky, tall && styles.tall, tight && styles.tight]}>
+        {!isDay && !isLarge && !tight && (
           <View style={styles.moon}>
             <Icon name="moon" color="onNightMuted" size={tall ? 64 : 28} />
           </View>
@@ -31,11 +33,13 @@ export function Horizon({ sunAt, tall, ground, children, testID }: Props): React
         {children}
       </View>
       {isDay && (
-        <View style={styles.sunPath}>
+        <View style={[styles.sunPath, tight && styles.tightPath]}>
           <View style={[styles.sun, { start: `${sunAt * 100}%` }]} />
         </View>
       )}
-      <View style={[styles.ground, isDay && styles.dayGround]}>{ground}</View>
+      <View style={[styles.ground, isDay && styles.dayGround, tight && styles.tight]}>
+        {ground}
+      </View>
     </View>
   );
 }
@@ -45,6 +49,8 @@ const useStyles = themedStyles((colors) => ({
   day: { backgroundColor: colors.day },
   tall: { flexGrow: 1, justifyContent: 'flex-end' },
   sky: { padding: space.lg, gap: 2 },
+  tight: { paddingVertical: space.sm },
+  tightPath: { marginTop: -space.md },
   moon: { position: 'absolute', top: space.lg, end: space.lg },
   sunPath: {
     height: SUN_SIZE / 2,

@@ -5,21 +5,31 @@ import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import type { GridDay, HijriMonth } from '../../services/core/calendar/monthGrid';
+import type { Standing } from '../../services/core/fasts/owedFasts';
 import { dayOfMonth, formatDayOfMonth } from '../../services/i18n/calendarText';
 import { formatFullDate, formatHijri } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { EventMark } from './EventMark';
+import { FastMark } from './FastMark';
 
 type Props = {
   month: HijriMonth;
   gridDay: GridDay;
   isToday: boolean;
+  standing: Standing | undefined;
   /** Large text leaves room only for numbers. */
   isTight: boolean;
   onPress: (day: GridDay) => void;
 };
 
-export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): ReactElement {
+export function DayCell({
+  month,
+  gridDay,
+  isToday,
+  standing,
+  isTight,
+  onPress,
+}: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { day, date, occurrence } = gridDay;
@@ -31,6 +41,7 @@ export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): R
     isToday && t.calendar.today,
     t.calendar.dayLabel(formatHijri({ ...month, day }), formatFullDate(date)),
     title && isEve ? t.calendar.beginsThisEvening(title) : title,
+    standing && t.fasts.standings[standing],
   );
 
   return (
@@ -53,6 +64,11 @@ export function DayCell({ month, gridDay, isToday, isTight, onPress }: Props): R
           {(!isTight && words) || dayOfMonth(date)}
         </Text>
       </View>
+      {standing && (
+        <View style={styles.standing} testID={`fast-mark-${standing}`}>
+          <FastMark standing={standing} color={isToday ? 'onAccent' : undefined} />
+        </View>
+      )}
       {occurrence && (
         <View style={styles.mark} testID={isEve ? 'eve-mark' : 'event-mark'}>
           <EventMark isEve={isEve} color={isToday ? 'onAccent' : 'accent'} />
@@ -74,5 +90,6 @@ const useStyles = themedStyles((colors) => ({
   today: { backgroundColor: colors.accent },
   numbers: { alignItems: 'center' },
   small: { fontWeight: '400' },
+  standing: { position: 'absolute', top: 2, start: 3 },
   mark: { position: 'absolute', top: 3, end: 5 },
 }));

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
 import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { TabPager } from '../../components/plain/TabPager';
 import { useHijriOptions, useToday } from '../../contexts/dates';
@@ -15,6 +16,7 @@ import { firstOfMonth, toHijri } from '../../services/core/calendar/hijri';
 import { addMonths, daysOfMonth, isCalendarYear } from '../../services/core/calendar/monthGrid';
 import type { GridDay, HijriMonth } from '../../services/core/calendar/monthGrid';
 import { ramadanFor } from '../../services/core/fasts/ramadan';
+import { isInSeason } from '../../services/core/fasts/season';
 import { formatHijriMonth, formatMonthSpan } from '../../services/i18n/calendarText';
 import { formatHijri } from '../../services/i18n/format';
 import { linkTo, openLink } from '../../services/navigation/links';
@@ -82,6 +84,23 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
         onPage={page}
         onPress={openDay}
       />
+      <Card>
+        <Row
+          icon="checkmark-circle-outline"
+          title={t.fasts.title}
+          detail={t.fasts.detail}
+          onPress={() => navigation.navigate('Fasts')}
+          testID="calendar-fasts"
+        />
+        {!isInSeason(today, calendar) && (
+          <Row
+            icon="calendar-outline"
+            title={t.timetable.title}
+            onPress={() => navigation.navigate('Timetable')}
+            testID="calendar-timetable"
+          />
+        )}
+      </Card>
       <EventList
         title={isCurrent ? t.calendar.comingNext : t.calendar.comingFrom(formatHijriMonth(month))}
         occurrences={upcomingEvents(isCurrent ? today : first, calendar, events).slice(

@@ -1,15 +1,21 @@
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Swipeable } from '../../components/plain/Swipeable';
 import { Text } from '../../components/plain/Text';
 import { TOUCH_TARGET, radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useHijriOptions } from '../../contexts/dates';
+import { useFastPlans } from '../../contexts/fasts';
 import { useStrings } from '../../contexts/language';
 import { FRIDAY } from '../../services/core/basics/calendarDay';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { inWeeks } from '../../services/core/calendar/monthGrid';
 import type { GridDay, HijriMonth } from '../../services/core/calendar/monthGrid';
+import { hasHabit } from '../../services/core/fasts/habits';
+import { standingOf } from '../../services/core/fasts/owedFasts';
 import { DayCell } from './DayCell';
 import { EventMark } from './EventMark';
+import { FastMark } from './FastMark';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
@@ -22,11 +28,11 @@ type Props = {
   onPress: (day: GridDay) => void;
 };
 
-function Key({ isEve, label }: { isEve: boolean; label: string }): ReactElement {
+function Key({ mark, label }: { mark: ReactElement; label: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.key}>
-      <EventMark isEve={isEve} />
+      {mark}
       <Text variant="tag" color="muted">
         {label}
       </Text>
@@ -45,6 +51,26 @@ export function MonthGrid({
   const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
+  const [calendar, fasts] = [useHijriOptions(), useFastPlans()];
+  // Someone who keeps no record is shown none.
+  const hasRecord = useMemo(() => hasHabit(fasts) || Object.keys(fasts.marks).length > 0, [fasts]);
+  const standings = new Map(
+    hasRecord ? days.map(({ date }) => [date, standingOf(date, today, calendar, fasts)]) : [],
+  );
+  const keys = [
+    days.some(({ occurrence }) => occurrence) && {
+      label: t.calendar.eventKey,
+      mark: <EventMark isEve={false} />,
+    },
+    days.some(({ occurrence }) => occurrence?.event.isNight) && {
+      label: t.calendar.eveKey,
+      mark: <EventMark isEve />,
+    },
+    ...[...new Set(standings.values())].map(
+      (standing) =>
+        standing && { label: t.fasts.standings[standing], mark: <FastMark standing={standing} /> },
+    ),
+  ].filter((key) => !!key);
   // On a narrow phone the grid gives up its padding and margins, so that a day still fits a thumb.
   const spare = Math.max(0, (useWindowDimensions().width - 7 * TOUCH_TARGET) / 2);
   const margin = Math.min(space.lg, spare);
@@ -79,6 +105,7 @@ export function MonthGrid({
                     month={month}
                     gridDay={day}
                     isToday={day.date === today}
+                    standing={standings.get(day.date)}
                     isTight={isLarge}
                     onPress={onPress}
                   />
@@ -88,12 +115,11 @@ export function MonthGrid({
               )}
             </View>
           ))}
-          {days.some(({ occurrence }) => occurrence) && (
+          {keys.length > 0 && (
             <View aria-hidden style={styles.keys}>
-              <Key isEve={false} label={t.calendar.eventKey} />
-              {days.some(({ occurrence }) => occurrence?.event.isNight) && (
-                <Key isEve label={t.calendar.eveKey} />
-              )}
+              {keys.map((key) => (
+                <Key key={key.label} {...key} />
+              ))}
             </View>
           )}
         </View>

@@ -2,6 +2,7 @@ import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { TimeOfDayRow } from '../../components/connected/TimeOfDayRow';
 import { Card } from '../../components/plain/Card';
+import { Chips } from '../../components/plain/Chips';
 import { Note } from '../../components/plain/Section';
 import { Segments } from '../../components/plain/Segments';
 import { SwitchRow } from '../../components/plain/SwitchRow';
@@ -18,7 +19,6 @@ import {
 import { SOUNDS } from '../../services/core/alarms/sounds';
 import { isExtraTime } from '../../services/core/times/extraTimes';
 import { reckoningText } from '../../services/times/reckoningText';
-import { Chips } from './Chips';
 import { SIDES } from './draft';
 import type { Draft } from './draft';
 

@@ -12,6 +12,7 @@ import { usePhoneZone, useTimeFormat } from '../../contexts/timeFormat';
 import { useIsDrawn } from '../../contexts/useIsDrawn';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { clocksDiffer } from '../../services/core/basics/zones';
+import { dayKind } from '../../services/core/fasts/dayKind';
 import { FIRST_OF_LAST_TEN } from '../../services/core/fasts/ramadan';
 import type { Fast } from '../../services/core/fasts/ramadan';
 import { formatZoneName, isolate } from '../../services/i18n/format';
@@ -79,6 +80,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
               <FastRow
                 fast={fast}
                 isToday={fast.date === today}
+                isOff={dayKind(fast.date, almanac.calendar, almanac.fasts) === 'off'}
                 zone={site.timezone}
                 format={format}
                 offsets={calculation.offsets}

@@ -38,11 +38,20 @@ export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement
   );
 }
 
-type Props = { fast: Fast; isToday: boolean; zone: string; format: TimeFormat; offsets?: Offsets };
+type Props = {
+  fast: Fast;
+  isToday: boolean;
+  /** Marked as no fast. Only this screen says so, and nothing that is shared. */
+  isOff: boolean;
+  zone: string;
+  format: TimeFormat;
+  offsets?: Offsets;
+};
 
 export const FastRow = memo(function FastRow({
   fast,
   isToday,
+  isOff,
   zone,
   format,
   offsets,
@@ -57,7 +66,7 @@ export const FastRow = memo(function FastRow({
   // In most languages the prayer's name is also the weekday's.
   const jumuah = isFriday && !day.includes(t.moments.friday) && t.moments.friday;
   const isLastTen = number >= FIRST_OF_LAST_TEN;
-  const marks = present(jumuah, isLastTen && t.moments.lastTen);
+  const marks = present(isOff && t.fasts.standings.off, jumuah, isLastTen && t.moments.lastTen);
 
   const midnight = (time: DayTime): string | undefined => formatMidnightNote(time.at, date, zone);
   const spoken = (time: DayTime): string => t.list(present(format.spoken(time), midnight(time)));
@@ -109,6 +118,7 @@ export const FastRow = memo(function FastRow({
             style={styles.date}
           >
             {isToday ? `${t.timetable.today}\n${day}` : day}
+            {isOff && <Text variant="tag">{`\n${t.fasts.standings.off}`}</Text>}
             {jumuah && <Text variant="tag" color="accent">{`\n${jumuah}`}</Text>}
           </Text>
           {COLUMNS.map(({ time }) => (

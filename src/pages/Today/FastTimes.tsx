@@ -4,14 +4,14 @@ import { Text } from '../../components/plain/Text';
 import { space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { Fast } from '../../services/core/fasts/ramadan';
+import type { OwnFast } from '../../services/core/fasts/ownFast';
 import { hasImsak } from '../../services/core/times/dayTimes';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-export type FastEnd = { fast: Fast; prayer: 'fajr' | 'maghrib'; label: string; isMain: boolean };
+export type FastEnd = { fast: OwnFast; prayer: 'fajr' | 'maghrib'; label: string; isMain: boolean };
 
 type Props = { ends: FastEnd[]; almanac: PlaceAlmanac; isDay: boolean };
 

@@ -4,25 +4,41 @@ import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import type { Fast } from '../../services/core/fasts/ramadan';
-import { formatDay } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/times/almanac';
+import type { OwnFast } from '../../services/core/fasts/ownFast';
+import { fastTitle } from '../../services/fasts/fastText';
 import { FastTimes } from './FastTimes';
 import type { FastEnd } from './FastTimes';
+import type { LargeCardProps } from './largeCardProps';
+import { OccasionLine } from './OccasionLine';
 
-type Props = { ended: Fast; next: Fast | undefined; almanac: PlaceAlmanac };
+type Props = LargeCardProps & { ended: OwnFast; next: OwnFast | undefined };
 
 /** It leaves out tomorrow's iftar, which would read as a minute away. */
-export function IftarCard({ ended, next, almanac }: Props): ReactElement {
+export function IftarCard({ ended, next, almanac, occasion, isTight }: Props): ReactElement {
   const t = useStrings();
   const ends: FastEnd[] = [{ fast: ended, prayer: 'maghrib', label: t.names.iftar, isMain: true }];
   if (next) ends.push({ fast: next, prayer: 'fajr', label: t.moments.nextSehri, isMain: false });
   return (
-    <Horizon ground={<FastTimes ends={ends} almanac={almanac} isDay={false} />} testID="fast-card">
+    <Horizon
+      tight={isTight}
+      ground={
+        <>
+          <FastTimes ends={ends} almanac={almanac} isDay={false} />
+          <OccasionLine occasion={occasion} onNight />
+        </>
+      }
+      testID="fast-card"
+    >
       <Text variant="label" color="onNightMuted">
-        {t.today.fastOn(ended.number, formatDay(ended.date))}
+        {fastTitle(ended)}
       </Text>
-      <Text role="heading" variant="figure" color="onNight" style={styles.words} testID="iftar-now">
+      <Text
+        role="heading"
+        variant={isTight ? 'title' : 'figure'}
+        color="onNight"
+        style={!isTight && styles.words}
+        testID="iftar-now"
+      >
         {t.moments.iftarNow}
       </Text>
     </Horizon>

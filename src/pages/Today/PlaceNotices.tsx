@@ -27,11 +27,13 @@ function useLocateAction(label: string): { label: string; onPress(): void } {
   return { label: gps.isLocating ? t.location.locating : label, onPress: gps.locate };
 }
 
-function Unchecked({ place, now }: Props): ReactElement {
+/** No question, since only a position can answer it. */
+export function UncheckedPosition({ place, now }: Props): ReactElement | null {
   const t = useStrings();
   const { time } = useTimeFormat(place.timezone);
   const since = useField(whereabouts, 'checkedAt') ?? now;
   const action = useLocateAction(t.travel.checkNow);
+  if (!useIsPositionUnchecked() || place.source !== 'gps') return null;
   return (
     <Banner
       message={t.travel.unchecked(formatDay(dateIn(place.timezone, since)), time(since))}
@@ -41,11 +43,10 @@ function Unchecked({ place, now }: Props): ReactElement {
   );
 }
 
-function SwitchOffer({ place }: Pick<Props, 'place'>): ReactElement | null {
+function SwitchOffer({ place }: Pick<Props, 'place'>): ReactElement {
   const t = useStrings();
   const phoneZone = usePhoneZone();
   const action = useLocateAction(t.travel.useHere);
-  if (isSameZone(useField(whereabouts, 'phoneZone') ?? '', phoneZone)) return null;
   return (
     <Banner
       tone="info"
@@ -83,10 +84,9 @@ function Arrival({ place, before }: { place: Place; before: MethodChoice }): Rea
   );
 }
 
-function CarriedMethod({ place }: Pick<Props, 'place'>): ReactElement | null {
+function CarriedMethod({ place }: Pick<Props, 'place'>): ReactElement {
   const t = useStrings();
   const { method } = defaultsFor(place);
-  if (method === place.method || awaitsOffer(place)) return null;
   return (
     <Banner
       tone="info"
@@ -105,18 +105,14 @@ function CarriedMethod({ place }: Pick<Props, 'place'>): ReactElement | null {
 }
 
 /** Why these may not be the times that a traveller expects. */
-export function PlaceNotices({ place, now }: Props): ReactElement {
-  const isUnchecked = useIsPositionUnchecked();
-  const isElsewhere = clocksDiffer(place.timezone, usePhoneZone(), now);
-  const follows = place.source === 'gps';
-  return (
-    <>
-      <SideQuestion place={place} />
-      {place.isSideNews && <SideNews place={place} />}
-      {place.before && !place.otherSides && <Arrival place={place} before={place.before} />}
-      {place.hasCarriedMethod && !place.before && <CarriedMethod place={place} />}
-      {follows && isUnchecked && <Unchecked place={place} now={now} />}
-      {!follows && isElsewhere && <SwitchOffer place={place} />}
-    </>
-  );
+export function usePlaceQuestion(place: Place, now: Instant): ReactElement | null {
+  const phoneZone = usePhoneZone();
+  const isZoneKnown = isSameZone(useField(whereabouts, 'phoneZone') ?? '', phoneZone);
+  if (place.otherSides) return <SideQuestion place={place} />;
+  if (place.source !== 'gps' && !isZoneKnown && clocksDiffer(place.timezone, phoneZone, now))
+    return <SwitchOffer place={place} />;
+  if (place.isSideNews) return <SideNews place={place} />;
+  if (place.before) return <Arrival place={place} before={place.before} />;
+  const isCarried = place.hasCarriedMethod && defaultsFor(place).method !== place.method;
+  return isCarried && !awaitsOffer(place) ? <CarriedMethod place={place} /> : null;
 }

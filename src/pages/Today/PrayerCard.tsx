@@ -20,12 +20,13 @@ type Props = {
   next: NextPrayer;
   almanac: PlaceAlmanac;
   now: Instant;
-  /** The fast's card is already counting down to the same minute. */
+  /** The large card is already counting down to the same minute. */
   isCounted: boolean;
+  isTight: boolean;
 };
 
 /** The next prayer, and the six times of its day. */
-export function PrayerCard({ next, almanac, now, isCounted }: Props): ReactElement {
+export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
@@ -33,33 +34,36 @@ export function PrayerCard({ next, almanac, now, isCounted }: Props): ReactEleme
   const format = useTimeFormat(site.timezone);
   const onPhone = format.onPhone(next.at);
   const isToday = next.date === dateIn(site.timezone, now);
+  const captions = present(
+    !isTight && t.today.nextPrayer,
+    !isToday && t.today.timesOf(formatDay(next.date)),
+  );
 
   return (
-    <Card>
+    <Card testID="today-times">
       <View style={styles.next} testID="next-prayer">
-        <View accessible style={styles.nextName}>
+        {captions.length > 0 && (
           <Text variant="caption" color="muted">
-            {t.today.nextPrayer}
+            {t.facts(captions)}
           </Text>
-          <Text variant="heading">
-            {t.today.prayerAt(t.names[next.prayer], format.marked(next.times[next.prayer]))}
-          </Text>
-          {onPhone && (
-            <Text variant="tag" color="muted">
-              {onPhone}
+        )}
+        <View style={styles.line}>
+          <View accessible style={styles.nextName}>
+            <Text variant="heading">
+              {t.today.prayerAt(t.names[next.prayer], format.marked(next.times[next.prayer]))}
             </Text>
+            {onPhone && (
+              <Text variant="tag" color="muted">
+                {onPhone}
+              </Text>
+            )}
+          </View>
+          {!isCounted && (
+            <Countdown to={next.at} variant="heading" color="accent" testID="prayer-countdown" />
           )}
         </View>
-        {!isCounted && (
-          <Countdown to={next.at} variant="title" color="accent" testID="prayer-countdown" />
-        )}
       </View>
       <View style={styles.grid}>
-        {!isToday && (
-          <Text variant="tag" color="muted" style={styles.day}>
-            {t.today.timesOf(formatDay(next.date))}
-          </Text>
-        )}
         {TIME_NAMES.map((name) => {
           const isNext = name === next.prayer;
           const notes = present(
@@ -76,12 +80,14 @@ export function PrayerCard({ next, almanac, now, isCounted }: Props): ReactEleme
               <Text variant="caption" color={isNext ? 'accent' : 'muted'}>
                 {t.names[name]}
               </Text>
-              <Text variant="strong">{format.marked(next.times[name])}</Text>
-              {isNext && (
-                <Text variant="tag" color="accent">
-                  {t.moments.isNext}
-                </Text>
-              )}
+              <View style={styles.time}>
+                <Text variant="strong">{format.marked(next.times[name])}</Text>
+                {isNext && (
+                  <Text variant="tag" color="accent">
+                    {t.moments.isNext}
+                  </Text>
+                )}
+              </View>
               {name === 'fajr' && hasImsak(next.times) && (
                 <Text variant="tag" color="muted" testID="today-imsak">
                   {t.today.prayerAt(t.names.imsak, format.marked(next.times.sehriEnd))}
@@ -101,24 +107,27 @@ export function PrayerCard({ next, almanac, now, isCounted }: Props): ReactEleme
 }
 
 const useStyles = themedStyles((colors) => ({
-  next: {
+  next: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
   },
   nextName: { flexShrink: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm },
-  day: { width: '100%', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
   cell: {
     width: '33.33%',
     paddingStart: space.sm,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
   },
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   wideCell: { width: '100%' },
   nextCell: { backgroundColor: colors.accentWash },
 }));

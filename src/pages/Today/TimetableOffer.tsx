@@ -6,11 +6,10 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
 import { defaultsFor } from '../../services/core/times/defaultsFor';
 import { answerOffer, learnHeightFor, withNationalMethod } from '../../services/places/placeMethod';
-import { awaitsOffer } from '../../services/places/timetableOffer';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 /** Those who were here before their country's timetable keep their times until they say otherwise. */
-function Offer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
   const { site } = almanac;
   const { marked } = useTimeFormat(site.timezone);
@@ -35,8 +34,4 @@ function Offer({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
       testID="timetable-offer"
     />
   );
-}
-
-export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactElement | null {
-  return awaitsOffer(almanac.site) ? <Offer almanac={almanac} /> : null;
 }

@@ -10,6 +10,7 @@ import type { Instant } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
 import { toHijri } from '../../services/core/calendar/hijri';
 import { nightAt } from '../../services/core/fasts/afterMaghrib';
+import { clockChangeAt } from '../../services/core/fasts/season';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
 import { placeHeading, placeTitle } from '../../services/places/placeTitle';
 import type { PlaceAlmanac } from '../../services/times/almanac';
@@ -27,6 +28,7 @@ export function TodayHeader({
   const { site, calendar } = almanac;
   const today = dateIn(site.timezone, now);
   const night = nightAt(now, almanac);
+  const clocks = clockChangeAt(now, almanac);
   return (
     <View>
       <View style={styles.line}>
@@ -53,6 +55,11 @@ export function TodayHeader({
         {night && (
           <Text variant="label" testID="today-night">
             {t.moments.nightOf(night.day, t.hijriMonths[night.month - 1] ?? '')}
+          </Text>
+        )}
+        {clocks && (
+          <Text variant="label" testID="clock-change">
+            {t.now.clocks[clocks.direction][clocks.when]}
           </Text>
         )}
       </View>

@@ -1,107 +1,133 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CalculatedNote } from '../../components/connected/CalculatedNote';
 import { JumpNote } from '../../components/connected/JumpNote';
-import { MethodRow } from '../../components/connected/MethodRow';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { QuietRow } from '../../components/connected/QuietRow';
 import { Screen } from '../../components/connected/Screen';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
-import { Row } from '../../components/plain/Row';
+import { space, useLargeText } from '../../components/theme';
 import { useQuietUntil } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
-import { useStrings } from '../../contexts/language';
+import { useLanguage } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
-import { dateIn } from '../../services/core/basics/zones';
-import { fastJustEnded } from '../../services/core/fasts/afterMaghrib';
-import { countdownEnd, fastStatus } from '../../services/core/fasts/fastStatus';
+import { usePhoneZone } from '../../contexts/timeFormat';
+import { clocksDiffer, dateIn } from '../../services/core/basics/zones';
+import { dateBegun } from '../../services/core/fasts/afterMaghrib';
+import { dayKind } from '../../services/core/fasts/dayKind';
+import { leadingCard } from '../../services/core/fasts/leadingCard';
 import { eidPrompt } from '../../services/core/fasts/moonSighting';
+import { nearDay } from '../../services/core/fasts/nearDay';
+import { isInSeason, occasionAt } from '../../services/core/fasts/season';
+import { hasImsak } from '../../services/core/times/dayTimes';
 import { nextPrayer } from '../../services/core/times/nextPrayer';
+import { LANGUAGES } from '../../services/i18n/languages';
 import type { PlaceAlmanac } from '../../services/times/almanac';
-import { AlarmLine } from './AlarmLine';
-import { AlarmQuestion } from './AlarmQuestion';
-import { CalendarOffer } from './CalendarOffer';
 import { ClockWarning } from './ClockWarning';
-import { EidQuestion } from './EidQuestion';
 import { EidUndo } from './EidUndo';
-import { FirstFastQuestion } from './FirstFastQuestion';
-import { IftarCard } from './IftarCard';
 import { IftarDua } from './IftarDua';
-import { PlaceNotices } from './PlaceNotices';
+import { LargeCard } from './LargeCard';
+import { Links } from './Links';
+import { MyFastsRow } from './MyFastsRow';
+import { NearDayRow } from './NearDayRow';
+import { UncheckedPosition } from './PlaceNotices';
 import { PrayerCard } from './PrayerCard';
-import { RamadanCard } from './RamadanCard';
 import { SettingsButton } from './SettingsButton';
-import { TableEnding } from './TableEnding';
-import { TimetableOffer } from './TimetableOffer';
 import { TodayHeader } from './TodayHeader';
+import { useAlarmLine } from './useAlarmLine';
+import { useQuestion } from './useQuestion';
+
+/** Below this height, the full card and anything more would leave no room for the prayer times. */
+const SHORT_SCREEN = 760;
 
 function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
-  const t = useStrings();
   const navigation = useNavigation();
   const now = useMinute();
-  const zone = almanac.site.timezone;
-  const today = dateIn(zone, now);
-  const quietUntil = useQuietUntil();
-  const status = fastStatus(now, almanac);
+  const { site, calendar, fasts } = almanac;
+  const zone = site.timezone;
+  const [today, begun] = [dateIn(zone, now), dateBegun(now, almanac)];
+  const occasion = occasionAt(now, almanac);
+  const card = leadingCard(now, almanac, occasion);
   const next = nextPrayer(now, almanac);
-  const ended = fastJustEnded(now, almanac);
+  const near = nearDay(now, almanac);
   const eid = eidPrompt(now, almanac);
   const undoable = eid?.kind === 'undo' ? eid.ramadan : undefined;
-  const showsEid = !ended && status.phase === 'eid';
-  const isCounted = !ended && countdownEnd(status) === next.at;
-  return (
+  const inSeason = isInSeason(today, calendar);
+  const mayFast = card.fast !== undefined || dayKind(begun, calendar, fasts) === 'perhaps';
+
+  const alarmLine = useAlarmLine(almanac, now, inSeason || mayFast || near?.kind === 'planned');
+  const quietUntil = useQuietUntil();
+  const question = useQuestion(almanac, now, eid);
+  const isElsewhere = clocksDiffer(zone, usePhoneZone(), now);
+  const hasTallLines = LANGUAGES[useLanguage().code].lineScale !== undefined;
+  const extras = [
+    hasTallLines,
+    question,
+    occasion,
+    near,
+    quietUntil,
+    isElsewhere,
+    hasImsak(next.times),
+  ];
+  // Large text cannot fit the prayer times on a screen, so there nothing gives way to them.
+  const isLarge = useLargeText();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN && !isLarge;
+  const isTight = isShort && (card.kind === 'iftar' || extras.some(Boolean));
+  const asked = (
     <>
+      <UncheckedPosition place={site} now={now} />
+      {question}
+    </>
+  );
+
+  return (
+    <View style={isShort ? styles.close : styles.apart}>
       <TodayHeader almanac={almanac} now={now} />
       <ClockWarning zone={zone} now={now} />
-      <PlaceNotices place={almanac.site} now={now} />
-      {ended ? (
-        <IftarCard ended={ended} next={status.fast} almanac={almanac} />
-      ) : (
-        <RamadanCard
-          status={status}
-          almanac={almanac}
-          now={now}
-          eidUndo={undoable && <EidUndo ramadan={undoable} on="night" />}
-        />
+      <LargeCard
+        card={card}
+        almanac={almanac}
+        now={now}
+        occasion={occasion}
+        isTight={isTight}
+        eidUndo={undoable && <EidUndo ramadan={undoable} on="night" />}
+      />
+      {[near, alarmLine, quietUntil].some(Boolean) && (
+        <Card>
+          {near && <NearDayRow day={near} marks={fasts.marks} />}
+          {alarmLine}
+          {quietUntil !== undefined && (
+            <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
+          )}
+        </Card>
       )}
-      <Card>
-        <AlarmLine almanac={almanac} now={now} />
-        {quietUntil !== undefined && (
-          <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
-        )}
-      </Card>
-      {ended && <IftarDua />}
-      {eid?.kind === 'ask' && <EidQuestion prompt={eid} zone={zone} now={now} />}
-      <AlarmQuestion almanac={almanac} now={now} eid={eid} />
-      <FirstFastQuestion today={today} calendar={almanac.calendar} />
-      {undoable && !showsEid && <EidUndo ramadan={undoable} on="page" />}
-      <TimetableOffer almanac={almanac} />
-      {!eid && <CalendarOffer almanac={almanac} today={today} />}
-      <TableEnding almanac={almanac} now={now} />
+      {isLarge && asked}
+      <PrayerCard
+        isTight={isTight}
+        isCounted={card.countsTo === next.at}
+        next={next}
+        almanac={almanac}
+        now={now}
+      />
+      {card.kind === 'iftar' && <IftarDua />}
+      {!isLarge && asked}
+      {undoable && card.kind !== 'eid' && <EidUndo ramadan={undoable} on="page" />}
       <CalculatedNote calculation={almanac.calculation} times={next.times} />
       <OtherClockNote zone={zone} at={now} />
-      <PrayerCard isCounted={isCounted} next={next} almanac={almanac} now={now} />
       <JumpNote almanac={almanac} first={next.date} />
-      <EstimateNote days={status.fast ? [next.times, status.fast.times] : [next.times]} />
-      <Card>
-        <Row
-          icon="calendar-outline"
-          title={t.timetable.title}
-          detail={t.today.timetableDetail}
-          onPress={() => navigation.navigate('Timetable')}
-          testID="open-timetable"
-        />
-        <Row
-          icon="compass-outline"
-          title={t.qibla.title}
-          detail={t.qibla.detail}
-          onPress={() => navigation.navigate('Qibla')}
-          testID="open-qibla"
-        />
-        <MethodRow place={almanac.site} />
-      </Card>
-    </>
+      <EstimateNote days={card.fast ? [next.times, card.fast.times] : [next.times]} />
+      <Links
+        myFasts={
+          (mayFast || near || card.kind === 'iftar') && (
+            <MyFastsRow date={card.fast?.date ?? begun} today={today} near={near} />
+          )
+        }
+        hasTimetable={inSeason}
+        hasAlarms={!alarmLine}
+      />
+    </View>
   );
 }
 
@@ -120,3 +146,5 @@ export function TodayPage(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ close: { gap: space.sm }, apart: { gap: space.md } });

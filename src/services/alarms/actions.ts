@@ -33,6 +33,13 @@ export function switchAlarm(alarm: Alarm, enabled: boolean): void {
   if (enabled) void askPermissionAndSync();
 }
 
+/** For the page of plans, where nobody means an alarm for every day of the year. */
+export function switchForFastDays(alarm: Alarm, enabled: boolean): void {
+  if (enabled) changeAlarm(alarm, { onlyInRamadan: true });
+  if (enabled && alarm.id === SEHRI.id) wakeForRamadan();
+  else switchAlarm(alarm, enabled);
+}
+
 /** An iftar alert that is on is left as it is. One that is off follows the switch that they share. */
 export function wakeForRamadan(): void {
   if (!asStored(alarms.get(), IFTAR).enabled) changeAlarm(IFTAR, { onlyInRamadan: true });

@@ -1,5 +1,4 @@
-import { wakes } from '../core/alarms/notices';
-import { MAX_NOTICES } from '../core/alarms/planNotices';
+import { MAX_NOTICES, wakes } from '../core/alarms/notices';
 import { SECOND } from '../core/basics/calendarDay';
 import type { SystemNotice } from '../device/notifications/noticeTypes';
 import { notifications } from '../device/notifications/notifications';

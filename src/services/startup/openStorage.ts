@@ -7,14 +7,12 @@ import { storageHealth } from '../storage/health';
 import { alarmOptions } from '../storage/records/alarmOptions';
 import { alarms } from '../storage/records/alarms';
 import { bells } from '../storage/records/bells';
-import { mosques } from '../storage/records/mosques';
-import { places } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { whereabouts } from '../storage/records/whereabouts';
-import { loadActiveTable } from '../times/almanac';
+import { ALMANAC_RECORDS, loadActiveTable } from '../times/almanac';
 
 /** What Today needs. Every other record loads on first use, so that opening stays quick. */
-const AT_START_UP = [settings, places, mosques, bells, alarms, alarmOptions, whereabouts];
+const AT_START_UP = [...ALMANAC_RECORDS, bells, alarms, alarmOptions, whereabouts];
 
 /** English stands in for a language that cannot be loaded. */
 function followLanguage(): Promise<void> {

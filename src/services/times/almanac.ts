@@ -1,9 +1,11 @@
 // The one path from what is stored to a place's times and dates.
+import type { FastPlans } from '../core/calendar/fastPlans';
 import type { HijriOptions } from '../core/calendar/hijri';
 import type { Almanac } from '../core/times/almanac';
 import type { TableDays } from '../core/times/tableDay';
 import { loadSlots } from '../storage/disk';
 import { isInDoubt } from '../storage/health';
+import { fastDays, fastOptions, fastPlans } from '../storage/records/fasts';
 import { mosques, onTableChange, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
@@ -11,10 +13,10 @@ import { settings } from '../storage/records/settings';
 import type { StoredRecord } from '../storage/storedRecord';
 import { congregationsAt, tableOwner } from './tableOwner';
 
-export type PlaceAlmanac = Almanac & { site: Place };
+export type PlaceAlmanac = Almanac & { site: Place; fasts: FastPlans };
 
 /** Every record that an almanac is made from, but for the days of a mosque's table. */
-export const ALMANAC_RECORDS = [settings, places, mosques];
+export const ALMANAC_RECORDS = [settings, places, mosques, fastDays, fastOptions];
 
 export function activePlace(): Place | undefined {
   return places.get().find((place) => place.isActive);
@@ -34,6 +36,7 @@ export function almanacOf(site: Place): PlaceAlmanac {
     calculation: { method, ownAngles, imsak, offsets, asrSchool, highLatRule },
     calendar: hijriOptions(),
     congregations: congregationsAt(site),
+    fasts: fastPlans(),
   };
 }
 

@@ -24,13 +24,14 @@ export function alarmQuestion(
   almanac: Almanac,
 ): AlarmQuestion | undefined {
   const today = dateIn(almanac.site.timezone, now);
-  const { phase, ramadan } = fastStatus(now, almanac);
+  // Both follow Ramadan's own dates, whatever the user fasts around them.
+  const { phase, ramadan } = fastStatus(now, { ...almanac, fasts: undefined });
   const { year, month, day } = toHijri(today, almanac.calendar);
   if (phase === 'eid' || (month === SHAWWAL && day <= DAYS_ASKED)) {
     const mayHave30th = isShort(ramadan) && eidPrompt(now, almanac)?.kind === 'ask';
     return !mayHave30th && alarms.some(ringsForFastsAllYear) ? { when: 'after', year } : undefined;
   }
-  const isNear = phase === 'waiting' && daysBetween(today, ramadan.start) <= DAYS_ASKED;
+  const isNear = today < ramadan.start && daysBetween(today, ramadan.start) <= DAYS_ASKED;
   const wakesAlready = alarms.some(({ kind, enabled }) => kind === 'sehri' && enabled);
   return isNear && !wakesAlready ? { when: 'before', year } : undefined;
 }

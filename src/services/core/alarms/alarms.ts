@@ -47,6 +47,7 @@ export type Alarm = {
   /** For the anchor `hijri`, whose event the id names. */
   daysBefore: number;
   weekdays: number[];
+  /** "Only on my fast days", by the name that it is stored under. */
   onlyInRamadan: boolean;
   sound: Sound;
 };
@@ -98,9 +99,13 @@ export function isForFasting({ anchor }: Pick<Alarm, 'anchor'>): boolean {
   return anchor === 'sehriEnd' || anchor === 'iftar';
 }
 
+export function isBell({ kind }: Pick<Alarm, 'kind'>): boolean {
+  return PRAYERS.some((prayer) => prayer === kind);
+}
+
 /** Whether "Quiet until…" holds it back. */
 export function canBeQuieted({ kind }: Pick<Alarm, 'kind'>): boolean {
-  return kind === 'custom' || PRAYERS.some((prayer) => prayer === kind);
+  return kind === 'custom' || isBell({ kind });
 }
 
 /** Whether the user wakes by an own alarm alone, which a pause would hold back. */

@@ -3,9 +3,9 @@ import { DAY, HOUR, MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { dateIn, instantIn } from '../basics/zones';
 import { findEvent, nextOccurrence } from '../calendar/events';
-import { dayKind, isCertainEid, possibleFastFrom } from '../fasts/dayKind';
+import { dayKind, isCertainEid, isFast, possibleFastFrom } from '../fasts/dayKind';
 import type { Almanac } from '../times/almanac';
-import { canBeQuieted, isForFasting } from './alarms';
+import { canBeQuieted, isBell, isForFasting } from './alarms';
 import type { Alarm } from './alarms';
 import { anchorOn, isOfNextNight, timesOn } from './anchors';
 import { wakes } from './notices';
@@ -60,21 +60,22 @@ function timingOn(date: CalendarDay, alarm: Alarm, moment: Moment): Timing | und
 
 function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing> {
   const { now, quietUntil = 0, almanac } = moment;
-  const { site, calendar } = almanac;
+  const { site, calendar, fasts } = almanac;
   const from = canBeQuieted(alarm) ? quietUntil : 0;
   const followsFasts = isForFasting(alarm) || alarm.onlyInRamadan;
   const shift = isOfNextNight(alarm) ? 1 : 0;
   const first = dateIn(site.timezone, Math.max(now, from) - DAY);
   for (let date = first, absences = 0; absences < LONGEST_ABSENCE; date = addDays(date, 1)) {
     if (alarm.onlyInRamadan)
-      date = addDays(possibleFastFrom(addDays(date, shift), calendar), -shift);
+      date = addDays(possibleFastFrom(addDays(date, shift), calendar, fasts), -shift);
     if (!alarm.weekdays.includes(weekdayOf(date))) continue;
-    const kind = followsFasts ? dayKind(addDays(date, shift), calendar) : 'ordinary';
-    if (kind === 'eid' && isCertainEid(date, calendar)) continue;
+    const kind = followsFasts ? dayKind(addDays(date, shift), calendar, fasts) : 'ordinary';
+    if (kind === 'off' || (kind === 'eid' && isCertainEid(date, calendar))) continue;
+    if (isBell(alarm) && fasts?.marks[date]?.quietsBells) continue;
     const timing = timingOn(date, alarm, moment);
     absences = timing ? 0 : absences + 1;
     if (!timing || timing.at < from) continue;
-    yield kind === 'ramadan' || kind === 'ordinary' ? timing : { ...timing, isUnsure: true };
+    yield isFast(kind) || kind === 'ordinary' ? timing : { ...timing, isUnsure: true };
   }
 }
 

@@ -6,6 +6,8 @@ import { byTime } from './notices';
 import type { Alert, SystemLimits } from './notices';
 
 const NOON = 12 * HOUR;
+/** Longer than lies between the white days, or than a month of no fasting. */
+const LONG_WAIT = 60 * DAY;
 
 /**
  * Days after the last that is set. Android forgets what it missed by over a day, so for a phone
@@ -68,7 +70,7 @@ function endOfRun(alerts: Alert[], gap: Instant, zone: string): Instant | undefi
   const end = gap === Infinity ? gap : instantIn(zone, dateIn(zone, gap));
   const run = alerts.filter(({ at }) => at < end).sort(byTime);
   const isLast = ({ at }: Alert, index: number): boolean =>
-    (run[index + 1]?.at ?? Infinity) - at > 8 * DAY;
+    (run[index + 1]?.at ?? Infinity) - at > LONG_WAIT;
   return run.find(isLast)?.at;
 }
 

@@ -3,6 +3,8 @@ import type { Alarm, Anchor } from './alarms';
 import { isReading } from './readings';
 import type { Sound } from './sounds';
 
+export const MAX_NOTICES = 60;
+
 /** A `repeat` follows an unanswered or snoozed ring. A `reminder` asks the user to open the app. */
 export type NoticeKind = Alarm['kind'] | 'repeat' | 'reminder' | 'test';
 

@@ -2,11 +2,11 @@
 // stays owed until it rings or goes stale, wherever its minute moves meanwhile.
 import { MINUTE, SECOND } from '../basics/calendarDay';
 import type { Instant } from '../basics/calendarDay';
-import { ramadanFor } from '../fasts/ramadan';
+import { ramadanFor, ramadanOf } from '../fasts/ramadan';
 import type { Alarm } from './alarms';
 import { alertsOf } from './alertsOf';
 import type { Moment } from './alertsOf';
-import { wakes } from './notices';
+import { MAX_NOTICES, wakes } from './notices';
 import type { Alert } from './notices';
 import { repeatsOf } from './repeats';
 import { findRung, isSamePromise } from './ringLog';
@@ -65,7 +65,10 @@ function isEnough(alarm: Alarm, firsts: Alert[], next: Alert, { almanac }: Situa
   if (!first || alarm.kind === 'event') return first !== undefined;
   if (firsts.length < RINGS_AHEAD) return false;
   const carriesOn = alarm.kind === 'sehri' && alarm.onlyInRamadan;
-  return !carriesOn || next.date > ramadanFor(first.date, almanac.calendar).eid;
+  if (!carriesOn || firsts.length >= MAX_NOTICES) return true;
+  // Through the fasts that are planned around one Ramadan, but not into another.
+  const { year } = ramadanFor(first.date, almanac.calendar);
+  return next.date >= ramadanOf(year + 1, almanac.calendar).start;
 }
 
 /** Without end: each ring that is still to come, and the repeats of one that has begun. */

@@ -2,13 +2,12 @@
 import { DAY } from '../basics/calendarDay';
 import type { Instant } from '../basics/calendarDay';
 import { MAX_REMINDERS, firstUnset, reminders } from './endOfPlan';
-import { byTime, isReminder, wakes } from './notices';
+import { MAX_NOTICES, byTime, isReminder, wakes } from './notices';
 import type { Alert, Notice, SystemLimits } from './notices';
 import { RINGS_AHEAD } from './owedAlerts';
 import type { Owed } from './owedAlerts';
 import { SOUNDS } from './sounds';
 
-export const MAX_NOTICES = 60;
 const KEPT_FOR_TEST = 1;
 
 export type Plan = {

@@ -2,11 +2,12 @@
 import { MINUTE, addDays } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { dateIn } from '../basics/zones';
-import { RAMADAN, toHijri } from '../calendar/hijri';
+import { toHijri } from '../calendar/hijri';
 import type { HijriDate } from '../calendar/hijri';
 import type { Almanac } from '../times/almanac';
 import { dayTimes } from '../times/dayTimes';
-import type { Fast } from './ramadan';
+import { fastOn } from './ownFast';
+import type { OwnFast } from './ownFast';
 
 const IFTAR_HOLD = 30 * MINUTE;
 
@@ -26,13 +27,11 @@ export function nightAt(now: Instant, almanac: Almanac): HijriDate | undefined {
 }
 
 /** The fast that ended within the last half hour, unless the next has already begun. */
-export function fastJustEnded(now: Instant, almanac: Almanac): Fast | undefined {
-  const { site, calculation, calendar } = almanac;
+export function fastJustEnded(now: Instant, almanac: Almanac): OwnFast | undefined {
+  const { site, calculation } = almanac;
   const next = dateBegun(now, almanac);
   const date = addDays(next, -1);
-  const times = dayTimes(site, date, calculation);
-  if (now >= times.maghrib.at + IFTAR_HOLD) return undefined;
+  if (now >= dayTimes(site, date, calculation).maghrib.at + IFTAR_HOLD) return undefined;
   if (now >= dayTimes(site, next, calculation).sehriEnd.at) return undefined;
-  const { month, day } = toHijri(date, calendar);
-  return month === RAMADAN ? { number: day, date, times } : undefined;
+  return fastOn(date, almanac);
 }

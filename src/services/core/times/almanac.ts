@@ -1,3 +1,4 @@
+import type { FastPlans } from '../calendar/fastPlans';
 import type { HijriOptions } from '../calendar/hijri';
 import type { TypedCongregations } from './slots';
 import type { Calculation, Site } from './types';
@@ -8,4 +9,5 @@ export type Almanac = {
   calculation: Calculation;
   calendar: HijriOptions;
   congregations?: TypedCongregations;
+  fasts?: FastPlans;
 };

@@ -1,11 +1,13 @@
 import type { calendar as english } from '../en/calendar';
 import { events } from './events';
+import { fasts } from './fasts';
 import { moments } from './moments';
 import { ofDays } from './plural';
 import { qibla } from './qibla';
 
 export const calendar: ReturnType<typeof english> = {
   ...events,
+  ...fasts,
   ...moments,
   ...qibla,
 

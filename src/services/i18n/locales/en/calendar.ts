@@ -1,11 +1,13 @@
 import type { MealWords } from '../../mealWord';
 import { events } from './events';
+import { fasts } from './fasts';
 import { moments } from './moments';
 import { plural } from './plural';
 import { qibla } from './qibla';
 
 export const calendar = (words: MealWords) => ({
   ...events(words),
+  ...fasts(words),
   ...moments(words),
   ...qibla,
 

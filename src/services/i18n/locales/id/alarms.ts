@@ -45,12 +45,13 @@ export const alarms: ReturnType<typeof english> = {
     lead: 'Menit sebelum batas sahur',
     leadLess: 'Bunyikan lima menit lebih lambat',
     leadMore: 'Bunyikan lima menit lebih awal',
-    onlyInRamadan: 'Hanya saat Ramadan',
+    onlyInRamadan: 'Hanya pada hari puasa saya',
     onlyInRamadanOn:
-      'Alarm sahur dan pengingat buka tidak berbunyi saat Idulfitri dan di luar Ramadan.',
+      'Alarm sahur dan pengingat buka berlaku untuk Ramadan dan puasa yang Anda rencanakan.',
     onlyInRamadanOff:
       'Selama opsi ini mati, alarm sahur dan pengingat buka berlaku sepanjang tahun.',
-    onlySehriInRamadan: 'Alarm sahur hanya untuk Ramadan. Pengingat buka berlaku sepanjang tahun.',
+    onlySehriInRamadan:
+      'Alarm sahur hanya untuk hari puasa Anda. Pengingat buka berlaku sepanjang tahun.',
     inCase: 'Untuk berjaga-jaga jika Anda berpuasa',
     ringsAgain: 'Ulangi sampai saya bangun',
     ringsAgainDetail: 'Hingga empat kali lagi, tiap enam menit, sampai Anda mengetuk Hentikan.',
@@ -124,7 +125,6 @@ export const alarms: ReturnType<typeof english> = {
     after: {
       title: 'Hentikan sampai Ramadan depan?',
       message: 'Alarm sahur dan buka puasa Anda berlaku setiap hari sepanjang tahun.',
-      onlyIfEid: 'Hentikan hanya jika Idulfitri sudah diumumkan.',
       yes: 'Hentikan',
       no: 'Tetap bunyikan',
     },

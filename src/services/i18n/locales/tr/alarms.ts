@@ -45,10 +45,11 @@ export const alarms: ReturnType<typeof english> = {
     lead: 'Sahur bitmeden kaç dakika önce',
     leadLess: 'Beş dakika daha geç çal',
     leadMore: 'Beş dakika daha erken çal',
-    onlyInRamadan: 'Yalnızca Ramazan’da',
-    onlyInRamadanOn: 'Sahur alarmı ve iftar uyarısı bayramda ve yılın geri kalanında çalmaz.',
+    onlyInRamadan: 'Yalnızca oruç günlerimde',
+    onlyInRamadanOn: 'Sahur alarmı ve iftar uyarısı Ramazan ve planladığınız oruçlar içindir.',
     onlyInRamadanOff: 'Bu kapalıyken sahur alarmı ve iftar uyarısı yıl boyu geçerlidir.',
-    onlySehriInRamadan: 'Sahur alarmı yalnızca Ramazan içindir. İftar uyarısı yıl boyu geçerlidir.',
+    onlySehriInRamadan:
+      'Sahur alarmı yalnızca oruç günleriniz içindir. İftar uyarısı yıl boyu geçerlidir.',
     inCase: 'Oruç tutma ihtimalinize karşı',
     ringsAgain: 'Uyanana kadar tekrar çal',
     ringsAgainDetail: 'Durdur’a dokunana kadar, altı dakika arayla en çok dört kez daha.',
@@ -122,7 +123,6 @@ export const alarms: ReturnType<typeof english> = {
     after: {
       title: 'Gelecek Ramazan’a kadar durdurulsun mu?',
       message: 'Sahur ve iftar alarmlarınız yılın her günü geçerli.',
-      onlyIfEid: 'Yalnızca bayram ilan edildiyse durdurun.',
       yes: 'Durdur',
       no: 'Çalmayı sürdür',
     },

@@ -1,10 +1,12 @@
 import type { calendar as english } from '../en/calendar';
 import { events } from './events';
+import { fasts } from './fasts';
 import { moments } from './moments';
 import { qibla } from './qibla';
 
 export const calendar: ReturnType<typeof english> = {
   ...events,
+  ...fasts,
   ...moments,
   ...qibla,
 

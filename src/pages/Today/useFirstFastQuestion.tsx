@@ -7,9 +7,10 @@ import { RAMADAN, toHijri } from '../../services/core/calendar/hijri';
 import type { HijriOptions } from '../../services/core/calendar/hijri';
 import { asksFirstFast } from '../../services/core/fasts/moonSighting';
 
-type Props = { today: CalendarDay; calendar: HijriOptions };
-
-export function FirstFastQuestion({ today, calendar }: Props): ReactElement | null {
+export function useFirstFastQuestion(
+  today: CalendarDay,
+  calendar: HijriOptions,
+): ReactElement | null {
   const t = useStrings();
   // An answer in the past would otherwise take the question away, and the means to undo it.
   const [answeredOn, setAnsweredOn] = useState<CalendarDay>();

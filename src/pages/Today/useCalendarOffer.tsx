@@ -11,10 +11,11 @@ import { settings } from '../../services/storage/records/settings';
 import type { Settings } from '../../services/storage/records/settings';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-type Props = { almanac: PlaceAlmanac; today: CalendarDay };
-
 /** For those whose calendar was set before they came to a country that keeps Umm al-Qura. */
-export function CalendarOffer({ almanac: { site, calendar }, today }: Props): ReactElement | null {
+export function useCalendarOffer(
+  { site, calendar }: PlaceAlmanac,
+  today: CalendarDay,
+): ReactElement | null {
   const t = useStrings();
   const isChosen = useSetting('calendarChosen');
   if (isChosen || calendar.calendar === 'ummAlQura' || calendarFor(site) !== 'ummAlQura')
@@ -34,6 +35,7 @@ export function CalendarOffer({ almanac: { site, calendar }, today }: Props): Re
     setFields(settings, { ...fields, calendarChosen: true });
   return (
     <Banner
+      key="calendar"
       tone="info"
       title={words.title}
       message={[words.why, ...dates, ...warning].join('\n')}

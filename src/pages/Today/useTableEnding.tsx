@@ -9,10 +9,11 @@ import { formatDay, isolate } from '../../services/i18n/format';
 import { updatePlace } from '../../services/places/savedPlaces';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-type Props = { almanac: PlaceAlmanac; now: Instant };
-
 /** Says when a mosque's table, or the rows that a method was matched to, are about to run out. */
-export function TableEnding({ almanac: { site, calculation }, now }: Props): ReactElement | null {
+export function useTableEnding(
+  { site, calculation }: PlaceAlmanac,
+  now: Instant,
+): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
   const { table, method } = calculation;
@@ -20,6 +21,7 @@ export function TableEnding({ almanac: { site, calculation }, now }: Props): Rea
   if (!table && site.matched?.method === method && needsAnotherRow(site.matched.partsOn, today))
     return (
       <Banner
+        key="table"
         tone="info"
         message={t.mosque.checkMatch}
         action={{
@@ -37,6 +39,7 @@ export function TableEnding({ almanac: { site, calculation }, now }: Props): Rea
   if (!last) return null;
   return (
     <Banner
+      key="table"
       tone="info"
       message={t.mosque.runsOut(isolate(table.name), formatDay(last), t.methods[method].name)}
       action={{

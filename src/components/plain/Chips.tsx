@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/plain/Text';
-import { Touchable } from '../../components/plain/Touchable';
-import { radius, space, themedStyles } from '../../components/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { radius, space, themedStyles } from '../theme';
 
 type Props<T> = {
   title: string;

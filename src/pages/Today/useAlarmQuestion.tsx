@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/plain/Button';
-import { Card } from '../../components/plain/Card';
-import { Text } from '../../components/plain/Text';
-import { space } from '../../components/theme';
+import { Banner } from '../../components/plain/Banner';
 import { useAlarm } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
@@ -11,17 +7,13 @@ import { stopUntilRamadan, wakeForRamadan } from '../../services/alarms/actions'
 import { alarmQuestion } from '../../services/core/alarms/alarmQuestion';
 import { SEHRI } from '../../services/core/alarms/alarms';
 import type { Instant } from '../../services/core/basics/calendarDay';
-import type { EidPrompt } from '../../services/core/fasts/moonSighting';
-import { answerEid } from '../../services/fasts/announcements';
 import { setFields } from '../../services/storage/record';
 import { alarmOptions } from '../../services/storage/records/alarmOptions';
 import { alarms } from '../../services/storage/records/alarms';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-type Props = { almanac: PlaceAlmanac; now: Instant; eid?: EidPrompt };
-
 /** Offers the sehri alarm as Ramadan nears, and to stop it afterwards. Each is asked once a year. */
-export function AlarmQuestion({ almanac, now, eid }: Props): ReactElement | null {
+export function useAlarmQuestion(almanac: PlaceAlmanac, now: Instant): ReactElement | null {
   const t = useStrings();
   const sehri = useAlarm(SEHRI);
   const { answeredBefore, answeredAfter } = useRecord(alarmOptions);
@@ -34,32 +26,19 @@ export function AlarmQuestion({ almanac, now, eid }: Props): ReactElement | null
     setFields(alarmOptions, when === 'before' ? { answeredBefore: year } : { answeredAfter: year });
   const accept = (): void => {
     close();
-    if (when === 'before') return wakeForRamadan();
-    stopUntilRamadan();
-    // Otherwise they would ring once more, in case this Eid proved a fast.
-    if (eid?.kind === 'ask') answerEid(eid, true);
+    (when === 'before' ? wakeForRamadan : stopUntilRamadan)();
   };
   const { before, after } = t.alarmQuestions;
   const { title, yes, no } = t.alarmQuestions[when];
   return (
-    <Card padded testID={`alarm-question-${when}`}>
-      <Text variant="strong">{title}</Text>
-      <Text variant="caption" color="muted">
-        {when === 'before' ? before.message(-sehri.offsetMin) : after.message}
-      </Text>
-      {eid?.kind === 'ask' && (
-        <Text variant="caption" color="warning">
-          {after.onlyIfEid}
-        </Text>
-      )}
-      <View style={styles.answers}>
-        <Button kind="plain" label={no} onPress={close} testID="alarm-question-no" />
-        <Button label={yes} onPress={accept} testID="alarm-question-yes" />
-      </View>
-    </Card>
+    <Banner
+      key={when}
+      tone="info"
+      title={title}
+      message={when === 'before' ? before.message(-sehri.offsetMin) : after.message}
+      action={{ label: yes, onPress: accept, testID: 'alarm-question-yes' }}
+      dismiss={{ label: no, onPress: close, testID: 'alarm-question-no' }}
+      testID={`alarm-question-${when}`}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
-});

@@ -14,12 +14,19 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import { obstacleTo } from '../../services/alarms/status';
 import { SEHRI } from '../../services/core/alarms/alarms';
 import type { Alert } from '../../services/core/alarms/notices';
+import { DAY } from '../../services/core/basics/calendarDay';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { formatRelativeDay } from '../../services/i18n/format';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
-/** The next sehri alarm, or what blocks it. */
-export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instant }): ReactElement {
+const SOON = 7 * DAY;
+
+/** The next sehri alarm, or what blocks it. Unless it is `wanted`, it waits until it has news. */
+export function useAlarmLine(
+  almanac: PlaceAlmanac,
+  now: Instant,
+  wanted: boolean,
+): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
   const zone = almanac.site.timezone;
@@ -29,7 +36,7 @@ export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instan
   const { obstacles, failed } = useAlarmStatus();
   const again = useRingAgain();
 
-  const describe = (): RowProps => {
+  const describe = (): RowProps | undefined => {
     const obstacle = hasAnyAlarm ? obstacleTo('sehri', obstacles) : undefined;
     const warning = obstacle && t.alarmLine.blocked[obstacle.kind];
     // Battery saving is only a risk, so it does not take the alarm's place.
@@ -42,10 +49,14 @@ export function AlarmLine({ almanac, now }: { almanac: PlaceAlmanac; now: Instan
       detail: warning ?? format.onPhone(at) ?? (isUnsure ? t.alarms.inCase : undefined),
     });
     if (again) return upcoming(t.alarmLine.again(format.time(again.at)), again);
+    const ringsSoon = state !== 'off' && alert !== undefined && alert.at < now + SOON;
+    if (!wanted && !ringsSoon) return undefined;
     if (state === 'off' || !alert) return { icon: 'alarm-outline', title: t.alarmLine.off };
     const day = formatRelativeDay(alert.at, now, zone);
     return upcoming(t.alarmLine.next(day, format.time(alert.at)), alert);
   };
 
-  return <Row {...describe()} onPress={() => navigation.navigate('Alarms')} testID="open-alarms" />;
+  const row = describe();
+  if (!row) return null;
+  return <Row {...row} onPress={() => navigation.navigate('Alarms')} testID="open-alarms" />;
 }

@@ -1,0 +1,10 @@
+// The user's own fasts. They need no place.
+import { useMemo } from 'react';
+import type { FastPlans } from '../services/core/calendar/fastPlans';
+import { fastDays, fastOptions } from '../services/storage/records/fasts';
+import { useRecord } from './records';
+
+export function useFastPlans(): FastPlans {
+  const [marks, habits] = [useRecord(fastDays), useRecord(fastOptions)];
+  return useMemo(() => ({ marks, habits }), [marks, habits]);
+}

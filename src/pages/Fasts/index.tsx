@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/connected/Screen';
+import { useFastQuestion } from '../../components/connected/useFastQuestion';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Text } from '../../components/plain/Text';
+import { space } from '../../components/theme';
+import { useMinute } from '../../contexts/clock';
+import { useHijriOptions, useToday } from '../../contexts/dates';
+import { useFastPlans } from '../../contexts/fasts';
+import { useStrings } from '../../contexts/language';
+import { useAlmanac, useRecord } from '../../contexts/records';
+import { addDays } from '../../services/core/basics/calendarDay';
+import { dateBegun } from '../../services/core/fasts/afterMaghrib';
+import { plansFrom } from '../../services/core/fasts/dayKind';
+import { canBePlanned } from '../../services/core/fasts/marks';
+import { owedFasts } from '../../services/core/fasts/owedFasts';
+import { fastOptions } from '../../services/storage/records/fasts';
+import { Carried } from './Carried';
+import { FastAlarms } from './FastAlarms';
+import { Habits } from './Habits';
+import { MarkedDays } from './MarkedDays';
+import { MarkSheet } from './MarkSheet';
+import type { Draft } from './MarkSheet';
+
+const OWED_PARTS = ['missed', 'earlier', 'madeUp', 'settled', 'ahead'] as const;
+
+/** With `mark=off`, it opens on the sheet that marks days. */
+export function FastsPage({ mark }: { mark?: string }): ReactElement {
+  const t = useStrings();
+  const [now, today, almanac] = [useMinute(), useToday(), useAlmanac()];
+  const [calendar, fasts, options] = [useHijriOptions(), useFastPlans(), useRecord(fastOptions)];
+  const question = useFastQuestion(almanac ? dateBegun(now, almanac) : today);
+  const owed = useMemo(
+    () => owedFasts(fasts.marks, options, today, calendar),
+    [fasts.marks, options, today, calendar],
+  );
+  const notFasting: Draft = { marking: 'off', first: today, last: today };
+  const [draft, setDraft] = useState(mark === 'off' ? notFasting : undefined);
+  const plan = (): void => {
+    let first = addDays(today, 1);
+    while (!canBePlanned(first, calendar)) first = addDays(first, 1);
+    setDraft({ marking: owed.left > 0 ? 'makeUp' : 'voluntary', first, last: first });
+  };
+  const parts = OWED_PARTS.filter((part) => owed[part] > 0).map((part) =>
+    t.fasts.owedParts[part](owed[part]),
+  );
+
+  return (
+    <Screen title={t.fasts.title} body="form">
+      <Card padded>
+        <View>
+          <Text
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="title"
+            testID="fasts-owed"
+          >
+            {t.fasts.owed(owed.left)}
+          </Text>
+          <Text variant="caption" color="muted" testID="fasts-owed-parts">
+            {parts.length > 0 ? t.facts(parts) : t.fasts.keptNote}
+          </Text>
+        </View>
+        <View style={styles.buttons}>
+          <View style={styles.button}>
+            <Button
+              kind="secondary"
+              label={t.fasts.markings.off}
+              onPress={() => setDraft(notFasting)}
+              testID="mark-days"
+            />
+          </View>
+          <View style={styles.button}>
+            <Button label={t.fasts.plan} onPress={plan} testID="plan-fast" />
+          </View>
+        </View>
+      </Card>
+      {question}
+      <Habits />
+      {plansFrom(today, fasts) && <FastAlarms />}
+      <MarkedDays onPress={setDraft} />
+      <Carried owed={owed} />
+      {draft && <MarkSheet initial={draft} onClose={() => setDraft(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Horizon } from '../../components/plain/Horizon';
+import { Text } from '../../components/plain/Text';
+import { useStrings } from '../../contexts/language';
+import { useTimeFormat } from '../../contexts/timeFormat';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { dayKind, isCertainEid } from '../../services/core/fasts/dayKind';
+import type { Ramadan } from '../../services/core/fasts/ramadan';
+import { dayTimes } from '../../services/core/times/dayTimes';
+import { formatDay } from '../../services/i18n/format';
+import type { PlaceAlmanac } from '../../services/times/almanac';
+import type { LargeCardProps } from './largeCardProps';
+import { OccasionLine } from './OccasionLine';
+
+/** For a forecast Eid that may prove a fast. */
+function IfFasting({ date, almanac }: { date: CalendarDay; almanac: PlaceAlmanac }): ReactElement {
+  const t = useStrings();
+  const { marked } = useTimeFormat(almanac.site.timezone);
+  const { sehriEnd, maghrib } = dayTimes(almanac.site, date, almanac.calculation);
+  return (
+    <Text variant="caption" color="onNight" testID="if-fasting">
+      {t.moments.ifFasting(marked(sehriEnd), marked(maghrib))}
+    </Text>
+  );
+}
+
+/** Eid al-Fitr is given the Ramadan that it ends. */
+type Props = LargeCardProps & { date: CalendarDay; ramadan?: Ramadan; undo?: ReactNode };
+
+export function EidCard({ date, ramadan, undo, almanac, occasion, isTight }: Props): ReactElement {
+  const t = useStrings();
+  const { calendar, fasts } = almanac;
+  const isCertain = isCertainEid(date, calendar);
+  const day = formatDay(date);
+  const when = isCertain ? (ramadan ? t.today.eidOn(day) : day) : t.today.expected(day);
+  return (
+    <Horizon
+      tight={isTight}
+      ground={
+        <>
+          <Text variant="caption" color="onNightMuted">
+            {when}
+          </Text>
+          {dayKind(date, calendar, fasts) === 'perhaps' && (
+            <IfFasting date={date} almanac={almanac} />
+          )}
+          {undo}
+          <OccasionLine occasion={occasion} onNight />
+        </>
+      }
+      testID="eid-card"
+    >
+      {ramadan && (
+        <Text variant="label" color="onNightMuted">
+          {(isCertain ? t.today.ramadanOver : t.today.ramadanOf)(ramadan.year)}
+        </Text>
+      )}
+      <Text role="heading" variant={isTight ? 'title' : 'figure'} color="onNight">
+        {ramadan ? t.today.eid : t.now.adhaGreeting}
+      </Text>
+    </Horizon>
+  );
+}

@@ -1,0 +1,94 @@
+// What is missed, and what is left to make up.
+import type { CalendarDay } from '../basics/calendarDay';
+import type { DayMark, DayMarks, FastPlans } from '../calendar/fastPlans';
+import { toHijri } from '../calendar/hijri';
+import type { HijriOptions } from '../calendar/hijri';
+import { dayKind } from './dayKind';
+import { habitsOn } from './habits';
+import { canBePlanned } from './marks';
+
+/** A day that has left Ramadan since it was marked counts until the user says otherwise. */
+export function isMissed(date: CalendarDay, { off }: DayMark, calendar: HijriOptions): boolean {
+  return off === 'other' ? dayKind(date, calendar) === 'ramadan' : off !== undefined;
+}
+
+function datesWhere(
+  marks: DayMarks,
+  holds: (mark: DayMark, date: CalendarDay) => boolean,
+): CalendarDay[] {
+  return Object.keys(marks)
+    .filter((date) => holds(marks[date] ?? {}, date))
+    .sort();
+}
+
+/** Marked as missed, and since taken out of Ramadan by a change of its dates. */
+export function movedOut(marks: DayMarks, calendar: HijriOptions): CalendarDay[] {
+  return datesWhere(
+    marks,
+    ({ off }, date) => off === 'ramadan' && dayKind(date, calendar) !== 'ramadan',
+  );
+}
+
+/** The make-up fasts before this date that the user has not yet confirmed. */
+export function unconfirmed(
+  marks: DayMarks,
+  before: CalendarDay,
+  calendar: HijriOptions,
+): CalendarDay[] {
+  return datesWhere(
+    marks,
+    ({ plan, off }, date) =>
+      plan === 'makeUp' && !off && date < before && canBePlanned(date, calendar),
+  );
+}
+
+export type Carried = { earlier: number; settled: number };
+
+export type Owed = Carried & {
+  left: number;
+  missed: number;
+  madeUp: number;
+  /** Marked as no fast, and still to come. */
+  ahead: number;
+};
+
+/** A make-up counts only against what was missed before it, so none hides a later miss. */
+export function owedFasts(
+  marks: DayMarks,
+  { earlier, settled }: Carried,
+  today: CalendarDay,
+  calendar: HijriOptions,
+): Owed {
+  let [missed, madeUp, ahead] = [0, 0, 0];
+  const isCounted = (mark: DayMark, date: CalendarDay): boolean =>
+    mark.off ? isMissed(date, mark, calendar) : mark.plan === 'madeUp';
+  for (const date of datesWhere(marks, isCounted)) {
+    if (!marks[date]?.off) madeUp = Math.min(madeUp + 1, earlier + missed);
+    else if (date > today) ahead++;
+    else missed++;
+  }
+  const left = Math.max(0, earlier + missed - madeUp - settled);
+  return { left, earlier, missed, madeUp, settled, ahead };
+}
+
+/** `off` is no fast, on a day that need not be made up. */
+export type Standing = 'kept' | 'missed' | 'planned' | 'off';
+
+/** How a day stands in the user's record. Only a make-up needs confirming to be kept. */
+export function standingOf(
+  date: CalendarDay,
+  today: CalendarDay,
+  calendar: HijriOptions,
+  fasts: FastPlans,
+): Standing | undefined {
+  const mark = fasts.marks[date] ?? {};
+  if (mark.off) return isMissed(date, mark, calendar) ? 'missed' : 'off';
+  const kind = dayKind(date, calendar, fasts);
+  if (kind === 'ramadan') return date < today ? 'kept' : undefined;
+  if (mark.plan === 'madeUp') return 'kept';
+  if (kind !== 'planned') return undefined;
+  if (date >= today || mark.plan === 'makeUp') return 'planned';
+  const habits = habitsOn(date, toHijri(date, calendar), fasts);
+  const wasPlanned = mark.plan ?? habits.some((habit) => (fasts.habits[habit] ?? '') < date);
+  return wasPlanned ? 'kept' : undefined;
+}

@@ -1,0 +1,41 @@
+// What the user says of their own fasts.
+import type { CalendarDay } from '../core/basics/calendarDay';
+import type { DayMark, DayMarks, Habit } from '../core/calendar/fastPlans';
+import { marksFor, withMarks } from '../core/fasts/marks';
+import type { Change, Run } from '../core/fasts/marks';
+import { setFields } from '../storage/record';
+import { fastDays, fastOptions } from '../storage/records/fasts';
+import { hijriOptions } from '../times/almanac';
+
+function amend(dates: CalendarDay[], fields: DayMark): void {
+  fastDays.update((marks) =>
+    withMarks(
+      marks,
+      Object.fromEntries(dates.map((date) => [date, { ...marks[date], ...fields }])),
+    ),
+  );
+}
+
+/** Returns how to undo it. */
+export function markDays(run: Run, change: Change): () => void {
+  const [old, calendar] = [fastDays.get(), hijriOptions()];
+  const changes = marksFor(old, run, change, calendar);
+  const before: DayMarks = Object.fromEntries(
+    Object.keys(changes).map((date) => [date, old[date] ?? {}]),
+  );
+  fastDays.update((marks) => withMarks(marks, marksFor(marks, run, change, calendar)));
+  return () => fastDays.update((marks) => withMarks(marks, before));
+}
+
+export function answerMakeUp(date: CalendarDay, wasKept: boolean): void {
+  amend([date], wasKept ? { plan: 'madeUp' } : { off: 'other' });
+}
+
+/** For missed days that a change of the calendar has taken out of Ramadan. */
+export function answerMovedOut(dates: CalendarDay[], stillCount: boolean): void {
+  amend(dates, { off: stillCount ? 'counted' : 'other' });
+}
+
+export function switchHabit(habit: Habit, isOn: boolean, today: CalendarDay): void {
+  setFields(fastOptions, { [habit]: isOn ? today : undefined });
+}

@@ -1,0 +1,108 @@
+import type { fasts as english } from '../en/fasts';
+
+export const fasts: ReturnType<typeof english> = {
+  fasts: {
+    title: 'আমার রোজা',
+    detail: 'ছুটে যাওয়া, কাজা ও নফল রোজা',
+    recordNames: { days: 'চিহ্নিত রোজার দিন', options: 'রোজার অভ্যাস ও হিসাব' },
+    days: (days) => `${days} দিন`,
+    owed: (count) => (count === 0 ? 'কোনো কাজা রোজা বাকি নেই' : `${count}টি কাজা রোজা বাকি`),
+    owedParts: {
+      missed: (count) => `${count}টি ছুটে গেছে`,
+      earlier: (count) => `${count}টি আগের বছরগুলোর`,
+      madeUp: (count) => `${count}টি কাজা হয়েছে`,
+      settled: (count) => `${count}টি অন্যভাবে আদায় হয়েছে`,
+      ahead: (count) => `সামনে আরও ${count}টি চিহ্নিত`,
+    },
+    keptNote: 'চিহ্ন না দিলে রমজানের প্রতিটি রোজা রাখা হয়েছে বলে ধরা হয়।',
+    plan: 'রোজা ঠিক করুন',
+    earlier: 'আগের বছরগুলোর ছুটে যাওয়া রোজা',
+    earlierInvalid: (limit) => `0 থেকে ${limit} পর্যন্ত একটি পূর্ণ সংখ্যা লিখুন।`,
+    settled: 'অন্যভাবে আদায় হয়েছে',
+    settledLess: 'একটি রোজা হিসাবে ফেরান',
+    settledMore: 'একটি রোজা হিসাব থেকে বাদ দিন',
+
+    markTitle: 'দিন চিহ্নিত করুন',
+    markings: {
+      off: 'রোজা নেই',
+      makeUp: 'কাজা রোজা',
+      voluntary: 'নফল রোজা',
+      clear: 'কোনো চিহ্ন নয়',
+    },
+    first: 'প্রথম দিন',
+    last: 'শেষ দিন',
+    save: 'সংরক্ষণ করুন',
+    offEffect: 'এই দিনগুলোতে সেহরি বা ইফতারের জন্য কিছু বাজবে না।',
+    quietBells: 'নামাজের ঘণ্টাও নীরব রাখুন',
+    bellsQuiet: 'নামাজের ঘণ্টা নীরব',
+    oneDay: 'এক দিন',
+    runFrom: (day) => `${day} থেকে কয়েক দিন`,
+    until: (day) => `${day} পর্যন্ত`,
+    otherDays: 'অন্য দিন',
+    problems: {
+      backwards: 'শেষ দিনটি প্রথম দিনের আগে পড়েছে।',
+      tooLong: (limit) => `একবারে সর্বোচ্চ ${limit} দিন চিহ্নিত করুন।`,
+      outOfRange: '2000 থেকে 2099 সালের মধ্যে দিন বেছে নিন।',
+      full: (limit) => `সর্বোচ্চ ${limit} দিন চিহ্নিত করা যায়। আগে কিছু পুরোনো চিহ্ন মুছুন।`,
+      ramadan: (day) => `${day} রমজানের মধ্যে, তাই সেদিন অন্য রোজা ঠিক করা যাবে না।`,
+      eid: (day) => `আপনার ক্যালেন্ডারে ${day} ঈদ, তাই সেদিন রোজা ঠিক করা যাবে না।`,
+    },
+
+    marked: 'চিহ্নিত দিন',
+    showMore: 'আরও দেখান',
+    displaced: 'পরিকল্পনায় নেই: এখন রমজান বা ঈদ',
+    standings: { kept: 'রাখা হয়েছে', missed: 'ছুটে গেছে', planned: 'পরিকল্পিত', off: 'রোজা নেই' },
+
+    habitsTitle: 'নিয়মিত রোজা',
+    habits: {
+      mondayThursday: 'সোম ও বৃহস্পতিবার',
+      whiteDays: 'আইয়ামে বিজ',
+      shawwal: 'শাওয়ালের ছয় রোজা',
+      arafah: 'আরাফা',
+      ashura: 'আশুরা',
+    },
+    habitDays: {
+      mondayThursday: 'প্রতি সপ্তাহে',
+      whiteDays: 'প্রতি হিজরি মাসের 13 থেকে 15 তারিখ',
+      shawwal: '2 থেকে 7 শাওয়াল',
+      arafah: '9 জিলহজ',
+      ashura: '10 মহররম ও তার আগের দিন',
+    },
+    habitsNote: 'দুই ঈদ এবং 11 থেকে 13 জিলহজ বাদ যায়। এর কিছু দিন নিয়ে মতভেদ আছে।',
+
+    isFast: { today: 'আজ রোজা', tomorrow: 'আগামীকাল রোজা' },
+    isOff: { today: 'আজ রোজা নেই', tomorrow: 'আগামীকাল রোজা নেই' },
+    askOff: 'রোজা নেই?',
+    skip: 'বাদ দিন',
+    resume: 'কাল রোজা রাখব',
+    confirm: {
+      title: (day) => `${day} তারিখের কাজা রোজা কি রেখেছেন?`,
+      message: 'আপনি নিশ্চিত করলে তবেই গণনা হবে।',
+      yes: 'হ্যাঁ, গণনা করুন',
+      no: 'না',
+    },
+    movedOut: {
+      title: 'এখন আর রমজানের মধ্যে নেই',
+      message: (days) =>
+        `${days} “রোজা নেই” বলে চিহ্নিত করার পর রমজানের তারিখ বদলেছে। তবু কি ছুটে যাওয়া হিসেবে গণনা হবে?`,
+      yes: 'গণনা করুন',
+      no: 'গণনা করবেন না',
+    },
+    owedInShaban: (day) => `রমজান শুরুর সম্ভাব্য তারিখ ${day}।`,
+  },
+
+  now: {
+    label: 'এখন',
+    until: (prayer, next) => `${prayer}, ${next} পর্যন্ত`,
+    nextIn: (prayer) => `${prayer} শুরু হতে বাকি`,
+    ramadanIn: (days, hours, minutes) => `রমজানের বাকি ${days} দিন ${hours} ঘণ্টা ${minutes} মিনিট`,
+    firstFastIn: 'প্রথম রোজা শুরু হতে বাকি',
+    oddNight: 'শেষ দশকের বেজোড় রাত',
+    adhaGreeting: 'ঈদ মোবারক',
+    dua: 'দোয়া',
+    clocks: {
+      forward: { today: 'আজ ঘড়ি এগোচ্ছে', tonight: 'আজ রাতে ঘড়ি এগোবে' },
+      back: { today: 'আজ ঘড়ি পিছোচ্ছে', tonight: 'আজ রাতে ঘড়ি পিছোবে' },
+    },
+  },
+};
