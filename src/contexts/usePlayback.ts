@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { isAudible } from '../services/core/alarms/sounds';
-import { notifications } from '../services/device/notifications/notifications';
+import { onRing } from '../services/alarms/onRing';
 import { onVisibilityChange } from '../services/device/screen/appVisibility';
 import { createPlayback } from '../services/library/playback';
 import type { Playback, PlaybackState } from '../services/library/playback';
 
-/** A page's player. Leaving the page stops it; leaving the app, or an alarm, pauses it. */
+/** A page's player. Leaving the page stops it, and an alarm pauses it. */
 export function usePlayback<Item>(): [PlaybackState<Item>, Playback<Item>] {
   const navigation = useNavigation();
   const [playback] = useState(createPlayback<Item>);
@@ -16,8 +15,8 @@ export function usePlayback<Item>(): [PlaybackState<Item>, Playback<Item>] {
     const stops = [
       playback.stop,
       navigation.addListener('blur', playback.stop),
-      onVisibilityChange((visible) => visible || playback.pause()),
-      notifications.onDeliveryWhileOpen(({ sound }) => isAudible(sound) && playback.pause()),
+      onVisibilityChange((visible) => visible || playback.hide()),
+      onRing(playback.giveWay),
     ];
     return () => stops.forEach((stop) => stop());
   }, [playback, navigation]);

@@ -1,14 +1,17 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { usePlayback } from './usePlayback';
 import { idOf, refOf } from '../services/core/quran/quranOutline';
 import type { AyahRef, Outline } from '../services/core/quran/quranOutline';
-import { firstRecited, nextRecited, recordingUrl } from '../services/core/quran/recitation';
+import { firstRecited, isOutside } from '../services/core/quran/recitation';
 import type { Recited, Repeat } from '../services/core/quran/recitation';
 import type { PlaybackState } from '../services/library/playback';
-import { setFields } from '../services/storage/record';
+import { recitationProgramme } from '../services/library/quran/reciting';
 import { reader } from '../services/storage/records/reader';
+import { useField } from './records';
+import { useConsent } from './useConsent';
+import type { Consent } from './useConsent';
+import { usePlayback } from './usePlayback';
 
-export type Recitation = {
+export type Recitation = Pick<Consent, 'answer'> & {
   state: PlaybackState<Recited>;
   /** The ayah being recited, or at which the recitation halted. */
   ayah: AyahRef | undefined;
@@ -16,59 +19,54 @@ export type Recitation = {
   isUnderWay: boolean;
   repeat: Repeat;
   setRepeat(repeat: Repeat): void;
+  /** Starting outside the range that is being repeated ends the repeating. */
   start(ref: AyahRef): void;
   pause(): void;
   resume(): void;
   stop(): void;
-  /** Set while listening waits for the user to agree to streaming. */
-  answer?: (agrees: boolean) => void;
 };
 
-const NO_REPEAT: Repeat = { mode: 'off', times: 3, first: 1, last: 1 };
-
-export function urlOf(item: Recited): string {
-  const { recitationUrl, reciter } = reader.get();
-  return recordingUrl(recitationUrl, reciter, item);
-}
+/** Its range holds no ayah. */
+const NO_REPEAT: Repeat = { mode: 'off', times: 3, first: 0, last: 0 };
 
 /** A reader's recitation. `onAyah` is told of each ayah as its turn comes. */
 export function useRecitation(outline: Outline, onAyah: (ref: AyahRef) => void): Recitation {
   const [state, playback] = usePlayback<Recited>();
+  const consent = useConsent();
   const [repeat, showRepeat] = useState(NO_REPEAT);
   // The player asks between ayat, long after the render that started it.
   const latestRepeat = useRef(repeat);
-  const [waiting, setWaiting] = useState<AyahRef>();
+  const setRepeat = (chosen: Repeat): void => showRepeat((latestRepeat.current = chosen));
+  const isUnderWay = state.phase === 'playing' || state.phase === 'loading';
 
   const id = state.item?.id;
   const follow = useEffectEvent((to: number) => onAyah(refOf(outline, to)));
   useEffect(() => (id === undefined ? undefined : follow(id)), [id]);
 
-  function start(ref: AyahRef): void {
-    const { recitationUrl, agreedUrl } = reader.get();
-    if (agreedUrl !== recitationUrl) return setWaiting(ref);
-    playback.play(firstRecited(outline, idOf(outline, ref)), {
-      sourceOf: urlOf,
-      after: (item) => nextRecited(outline, item, latestRepeat.current),
+  // What was paused, or could not be played, was the last reciter's.
+  const reciter = useField(reader, 'reciter');
+  const dropRecording = useEffectEvent(() => isUnderWay || playback.giveWay());
+  useEffect(() => void dropRecording(), [reciter]);
+
+  function startAt(from: number): void {
+    consent.ask(() => {
+      const chosen = latestRepeat.current;
+      if (isOutside(chosen, from)) setRepeat({ ...chosen, mode: 'off' });
+      const programme = recitationProgramme(outline, () => latestRepeat.current);
+      playback.play(firstRecited(outline, from), programme);
     });
   }
 
   return {
     state,
     ayah: id === undefined ? undefined : refOf(outline, id),
-    isUnderWay: state.phase === 'playing' || state.phase === 'loading',
+    isUnderWay,
     repeat,
-    setRepeat: (chosen) => showRepeat((latestRepeat.current = chosen)),
-    start,
+    setRepeat,
+    start: (ref) => startAt(idOf(outline, ref)),
     pause: playback.pause,
-    resume: playback.resume,
+    resume: () => (id && isOutside(repeat, id) ? startAt(repeat.first) : playback.resume()),
     stop: playback.stop,
-    answer:
-      waiting &&
-      ((agrees) => {
-        setWaiting(undefined);
-        if (!agrees) return;
-        setFields(reader, { agreedUrl: reader.get().recitationUrl });
-        start(waiting);
-      }),
+    answer: consent.answer,
   };
 }

@@ -52,6 +52,7 @@ export const PAGES = definePages({
   Quran: () => import('../pages/Quran'),
   Reader: () => import('../pages/Reader'),
   Bookmarks: () => import('../pages/Bookmarks'),
+  Downloads: () => import('../pages/Downloads'),
 
   Hadith: () => import('../pages/Hadith'),
   HadithList: () => import('../pages/HadithList'),

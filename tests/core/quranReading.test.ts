@@ -67,7 +67,12 @@ describe('a recitation', () => {
   test('repeats each ayah, or a range', () => {
     expect(heard(8, { mode: 'ayah', times: 2 }, 6)).toEqual(['basmala', 8, 8, 9, 9, 10]);
     expect(heard(2, { mode: 'range', first: 2, last: 3, times: 3 })).toEqual([2, 3, 2, 3, 2, 3]);
-    expect(heard(5, { mode: 'range', first: 2, last: 3, times: 3 }, 3)).toEqual([5, 6, 7]);
+    expect(heard(1, { mode: 'range', first: 4, last: 5, times: 2 })).toEqual([1, 4, 5, 4, 5]);
+    const overAnEnd = [7, 'basmala', 8];
+    expect(heard(7, { mode: 'range', first: 7, last: 8, times: 2 })).toEqual([
+      ...overAnEnd,
+      ...overAnEnd,
+    ]);
     expect(heard(2, { mode: 'range', first: 2, last: 2, times: Infinity })).toEqual(
       Array(12).fill(2),
     );

@@ -43,6 +43,8 @@ describe('Android', () => {
       'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
       'ACCESS_NOTIFICATION_POLICY',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
@@ -56,6 +58,16 @@ describe('Android', () => {
       /(?<=android\.permission\.)\w+/g,
     );
     expect(permissionsOf(ours)).toEqual(expect.arrayContaining(named));
+  });
+
+  test('declares the audio library’s service for playing with the screen locked', async () => {
+    const [{ $: service }] = (await manifestOf(MAIN)).application[0].service;
+    const path = service['android:name'].replaceAll('.', '/');
+    expect(existsSync(`node_modules/expo-audio/android/src/main/java/${path}.kt`)).toBe(true);
+    expect(service).toMatchObject({
+      'android:exported': 'false',
+      'android:foregroundServiceType': 'mediaPlayback',
+    });
   });
 
   test('keeps records out of backups', async () => {
@@ -109,7 +121,7 @@ describe('iOS', () => {
   const { objects } = project.hash.project;
 
   test('gives a purpose for each protected API that a library links, and lists the icon font', () => {
-    expect(Object.keys(info).filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual(
+    expect(Object.keys(info).filter((key) => /UsageDescription/.test(key))).toEqual(
       [
         'LocationAlwaysAndWhenInUse',
         'LocationWhenInUse',
@@ -120,6 +132,7 @@ describe('iOS', () => {
     );
     expect(info).toMatchObject({
       UIAppFonts: ['Ionicons.ttf'],
+      UIBackgroundModes: ['audio'],
       CFBundleShortVersionString: version,
     });
   });
@@ -155,10 +168,13 @@ describe('iOS', () => {
     );
   });
 
-  test('keeps the folder of its records out of backups, before anything is stored', () => {
+  test('keeps its records and downloads out of backups, before anything is stored', () => {
     const delegate = read('ios/RamadanPrayerTime/AppDelegate.swift');
-    expect(delegate).toMatch(/keepRecordsOutOfBackups\(\)\n[^]*ExpoReactNativeFactory\(/);
-    expect(delegate).toMatch(/applicationSupportDirectory[^]*isExcludedFromBackup = true/);
+    const [, root] = read('src/services/device/audio/shelves.ts').match(/ROOT = '(.+?)'/);
+    const [atLaunch] = delegate.split('ExpoReactNativeFactory(');
+    expect(atLaunch).toContain('keepOutOfBackups(.applicationSupportDirectory)');
+    expect(atLaunch).toContain(`keepOutOfBackups(.documentDirectory, folder: "${root}")`);
+    expect(delegate).toMatch(/func keepOutOfBackups[^]*isExcludedFromBackup = true/);
   });
 
   test('has its source map still, once React Native’s script has bundled a release', () => {

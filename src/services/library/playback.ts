@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Asset } from '../content/files';
 import { SECOND } from '../core/basics/calendarDay';
+import { openPlayer } from '../device/audio/player';
+import type { NowPlaying, Player } from '../device/audio/playerTypes';
 import { releaseSpeaker, takeSpeaker } from '../device/audio/speaker';
-import { openTrack } from '../device/audio/track';
-import type { Track } from '../device/audio/trackTypes';
 
 const QUIET_BEFORE_LOADING = 2 * SECOND;
 const QUIET_BEFORE_GIVING_UP = 15 * SECOND;
@@ -14,6 +14,8 @@ export type Programme<Item> = {
   sourceOf(item: Item): Asset | undefined | Promise<Asset | undefined>;
   /** What plays next. Without it, one item plays. */
   after?(item: Item): Item | undefined;
+  /** For the system's controls. With it, the programme goes on when the app is hidden. */
+  describe?(item: Item): NowPlaying;
 };
 
 /** `slow` and `failed` have stopped, and keep the item so that it can be tried again. */
@@ -25,136 +27,153 @@ export type Playback<Item> = {
   store: StoreApi<PlaybackState<Item>>;
   play(item: Item, programme: Programme<Item>): void;
   pause(): void;
+  /**
+   * A pause that the system cannot undo, as it does its own once a call or another sound has ended.
+   * `resume` then begins the item again.
+   */
+  giveWay(): void;
+  /** The app has been hidden. */
+  hide(): void;
   /** Goes on after a pause, or tries again after a failure. */
   resume(): void;
   stop(): void;
 };
 
-type Loaded = { source: Asset; track: Track };
-
-/** Plays recordings one after another, loading each while the one before it sounds. */
+/** Plays recordings one after another, fetching each while the one before it sounds. */
 export function createPlayback<Item>(): Playback<Item> {
   const store = createStore<PlaybackState<Item>>(() => ({ phase: 'idle' }));
-  let programme: Programme<Item>;
-  let current: Loaded | undefined;
-  let next: Loaded | undefined;
+  let programme: Programme<Item> | undefined;
+  let player: Player | undefined;
+  /** How far the player has come with the item. Until it is given, its reports are of the last. */
+  let stage: 'sought' | 'given' | 'sounded' = 'sought';
+  /** Paused by us, and not by the system. */
+  let isHalted = false;
   let timers: ReturnType<typeof setTimeout>[] = [];
   /** Rises with each change of item, so that a source which arrives late is dropped. */
   let turn = 0;
 
+  const playing = (): Item => store.getState().item as Item;
+  const isUnderWay = (): boolean => ['playing', 'loading'].includes(store.getState().phase);
+
   function enter(phase: PlaybackPhase): void {
-    const { item, phase: before } = store.getState();
-    if (before !== 'idle' && before !== phase) store.setState({ phase, item: item as Item });
+    const { phase: before } = store.getState();
+    if (before !== 'idle' && before !== phase) store.setState({ phase, item: playing() });
   }
 
   function expectSound(isExpected: boolean): void {
     timers.forEach(clearTimeout);
     if (!isExpected) return;
     timers = [
-      setTimeout(
-        () => (current?.track.isHeld() ? pause() : enter('loading')),
-        QUIET_BEFORE_LOADING,
-      ),
-      setTimeout(() => fail('slow'), QUIET_BEFORE_GIVING_UP),
+      setTimeout(() => enter('loading'), QUIET_BEFORE_LOADING),
+      setTimeout(() => closeIn('slow'), QUIET_BEFORE_GIVING_UP),
     ];
   }
 
-  function closeAll(): void {
+  function close(): void {
     turn++;
+    stage = 'sought';
     expectSound(false);
     releaseSpeaker(giveWay);
-    [current, next].forEach((loaded) => loaded?.track.close());
-    current = next = undefined;
+    player?.close();
+    player = undefined;
   }
 
-  function fail(phase: 'slow' | 'failed'): void {
-    closeAll();
+  function closeIn(phase: 'paused' | 'slow' | 'failed'): void {
+    close();
     enter(phase);
   }
+  const giveWay = (): void => closeIn('paused');
 
   function stop(): void {
-    closeAll();
+    close();
     store.setState({ phase: 'idle', item: undefined });
   }
 
-  function pause(): void {
-    const { phase } = store.getState();
-    if (phase !== 'playing' && phase !== 'loading') return;
+  function showPaused(): void {
     expectSound(false);
-    current?.track.pause();
     enter('paused');
   }
-  const giveWay = (): void => pause();
+
+  function pause(): void {
+    if (!isUnderWay()) return;
+    // The player still holds the last item, which the system's Play would repeat.
+    if (stage === 'sought') return giveWay();
+    isHalted = true;
+    player?.pause();
+    showPaused();
+  }
 
   const sourceOf = (item: Item): Promise<Asset | undefined> =>
-    Promise.resolve(programme.sourceOf(item)).catch(() => undefined);
+    Promise.resolve(programme?.sourceOf(item)).catch(() => undefined);
 
-  function load(source: Asset): Loaded {
-    let hasSounded = false;
-    const track = openTrack(source, {
+  const open = (): Player =>
+    openPlayer({
+      inPocket: programme?.describe !== undefined,
       onProgress() {
-        if (track !== current?.track || store.getState().phase === 'paused') return;
+        if (stage === 'sought') return;
+        if (stage === 'given') void prepareAfter(playing());
+        stage = 'sounded';
+        isHalted = false;
         enter('playing');
         expectSound(true);
-        if (!hasSounded) void loadAfter(playing());
-        hasSounded = true;
       },
+      onHeld: () => stage !== 'sought' && showPaused(),
+      // Held for a call, it would come back through the loudspeaker.
+      onUnplugged: () => (isUnderWay() ? pause() : isHalted || giveWay()),
       onEnd(played) {
-        if (track === current?.track) return played ? advance(playing()) : fail('failed');
-        // It is tried again, and reported, when its turn comes.
-        track.close();
-        next = undefined;
+        if (!played) closeIn('failed');
+        else if (stage !== 'sought') advance();
       },
     });
-    return { source, track };
-  }
-  const playing = (): Item => store.getState().item as Item;
 
-  async function loadAfter(item: Item): Promise<void> {
-    const [asked, following] = [turn, programme.after?.(item)];
+  async function prepareAfter(item: Item): Promise<void> {
+    const [asked, following] = [turn, programme?.after?.(item)];
     const source = following === undefined ? undefined : await sourceOf(following);
-    if (asked === turn && source !== undefined) next = load(source);
+    if (asked === turn && source !== undefined) player?.prepare(source);
   }
 
-  function advance(item: Item): void {
-    const following = programme.after?.(item);
-    if (following === undefined) stop();
-    else void start(following, 'playing');
+  function advance(): void {
+    const following = programme?.after?.(playing());
+    if (following === undefined) return stop();
+    if (!isHalted) return void start(following, 'playing');
+    // The end came just behind a pause.
+    close();
+    store.setState({ phase: 'paused', item: following });
   }
 
   async function start(item: Item, phase: PlaybackPhase): Promise<void> {
     const asked = ++turn;
-    current?.track.close();
-    current = undefined;
+    [stage, isHalted] = ['sought', false];
     takeSpeaker(giveWay);
     store.setState({ phase, item });
     expectSound(true);
 
     const source = await sourceOf(item);
     if (asked !== turn) return;
-    if (source === undefined) return fail('failed');
-    if (next?.source !== source) next?.track.close();
-    current = next?.source === source ? next : load(source);
-    next = undefined;
-    if (store.getState().phase !== 'paused') current.track.play();
+    if (source === undefined) return closeIn('failed');
+    stage = 'given';
+    (player ??= open()).start(source, programme?.describe?.(item));
   }
 
   return {
     store,
     pause,
+    giveWay,
     stop,
+    hide() {
+      if (player && !programme?.describe) giveWay();
+    },
     play(item, chosen) {
       programme = chosen;
       void start(item, 'loading');
     },
     resume() {
-      const { phase } = store.getState();
-      if (phase === 'idle' || phase === 'playing' || phase === 'loading') return;
-      if (!current) return void start(playing(), 'loading');
-      takeSpeaker(giveWay);
+      if (store.getState().phase === 'idle' || isUnderWay()) return;
+      if (!player) return void start(playing(), 'loading');
+      isHalted = false;
       enter('playing');
       expectSound(true);
-      current.track.play();
+      player.resume();
     },
   };
 }

@@ -1,9 +1,10 @@
 import { keepAlarmsCurrent } from '../alarms/whileOpen';
 import { keepPlaceCurrent } from '../places/gps';
 import { followOtherTabs } from '../storage/disk';
+import { resumeDownloads } from './resumeDownloads';
 
-/** Keeps the records, the alarms and the GPS place current while the app is open. */
+/** Keeps the records, the alarms, the GPS place and downloads current while the app is open. */
 export function keepCurrent(): () => void {
-  const stops = [followOtherTabs(), keepPlaceCurrent(), keepAlarmsCurrent()];
+  const stops = [followOtherTabs(), keepPlaceCurrent(), keepAlarmsCurrent(), resumeDownloads()];
   return () => stops.forEach((stop) => stop());
 }

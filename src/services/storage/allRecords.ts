@@ -6,6 +6,7 @@ import './records/alarmOptions';
 import './records/alarms';
 import './records/bells';
 import './records/bookmarks';
+import './records/downloads';
 import './records/fasts';
 import './records/places';
 import './records/reader';

@@ -32,12 +32,15 @@ function audio(phone) {
     }
 
     pause() {}
+    setActiveForLockScreen() {}
+    clearLockScreenControls() {}
     remove() {}
   }
   return standIn({
     AudioPlayer,
     AudioRecorder: class extends SharedObject {},
     setAudioModeAsync: async () => {},
+    setIsAudioActiveAsync: async () => {},
   });
 }
 
@@ -51,6 +54,10 @@ function fileSystem(phone) {
     validatePath() {}
     create() {}
 
+    info() {
+      return { exists: false };
+    }
+
     write(content) {
       phone.files.set(this.uri, content);
     }
@@ -60,6 +67,7 @@ function fileSystem(phone) {
     FileSystemDirectory: class extends Entry {},
     bundleDirectory: 'file:///app/',
     cacheDirectory: 'file:///cache/',
+    documentDirectory: 'file:///documents/',
   });
 }
 

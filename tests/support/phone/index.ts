@@ -1,5 +1,6 @@
 // A phone that outlives the app's process: its disk, clock, zone and alarms stay when the app dies.
 import { inLahore } from '../places';
+import { FakeAudio } from './FakeAudio';
 import { FakeDisk } from './FakeDisk';
 import { FakeGps } from './FakeGps';
 import { FakeNotifee } from './FakeNotifee';
@@ -40,6 +41,7 @@ class Phone {
   notifee = new FakeNotifee(this);
   events = [];
   players = [];
+  audio = new FakeAudio(this);
   shared = [];
   haptics = [];
   fonts = new Set();
@@ -99,6 +101,7 @@ class Phone {
     jest.clearAllTimers();
     if (setTimeout.clock) jest.setSystemTime(now);
     this.life.end();
+    this.audio.end();
     this.process = this.screen = undefined;
   }
 
@@ -160,6 +163,7 @@ class Phone {
 
   async setAppState(state) {
     require('react-native').AppState.currentState = state;
+    if (state !== 'inactive') this.audio.setHidden(state === 'background');
     const tell = async () => this.process.appStateListeners.forEach((listener) => listener(state));
     await (this.screen ? this.testing.act(tell) : tell());
     await this.wait(0);

@@ -1,5 +1,4 @@
 // Connects a freshly loaded React Native to a fake phone. Nothing of the app's own is replaced.
-import { audioLibrary } from './FakeAudio';
 import { fileSystem } from './FakeFiles';
 import { installScreen } from './FakeScreen';
 import { installSensors } from './FakeSensors';
@@ -29,7 +28,7 @@ export function installDevice(phone) {
   // The stack navigator touches a deprecated API, and each new process would say so.
   jest.doMock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
   jest.doMock('expo', () => ({ registerRootComponent: (App) => (process.App = App) }));
-  jest.doMock('expo-audio', () => audioLibrary(phone.players));
+  jest.doMock('expo-audio', () => phone.audio.library());
   jest.doMock('../../../sounds', () => ({
     sources: Object.fromEntries(soundFiles.map((file) => [file, file])),
   }));

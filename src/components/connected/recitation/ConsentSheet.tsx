@@ -6,13 +6,17 @@ import { useStrings } from '../../../contexts/language';
 import { useField } from '../../../contexts/records';
 import { reader } from '../../../services/storage/records/reader';
 
-export function ConsentSheet({ onAnswer }: { onAnswer: (agrees: boolean) => void }): ReactElement {
+type Props = { isDownload?: boolean; onAnswer: (agrees: boolean) => void };
+
+export function ConsentSheet({ isDownload, onAnswer }: Props): ReactElement {
   const t = useStrings();
   const [, , host = ''] = useField(reader, 'recitationUrl').split('/');
+  const { consentTitle, consent } = isDownload ? t.downloads : t.recitation;
+  const action = isDownload ? t.downloads.download : t.recitation.listen;
   return (
-    <Sheet title={t.recitation.consentTitle} onClose={() => onAnswer(false)}>
-      <Text testID="stream-notice">{t.recitation.consent(host)}</Text>
-      <Button label={t.recitation.listen} onPress={() => onAnswer(true)} testID="confirm" />
+    <Sheet title={consentTitle} onClose={() => onAnswer(false)}>
+      <Text testID="stream-notice">{consent(host)}</Text>
+      <Button label={action} onPress={() => onAnswer(true)} testID="confirm" />
       <Button kind="plain" label={t.cancel} onPress={() => onAnswer(false)} testID="cancel" />
     </Sheet>
   );

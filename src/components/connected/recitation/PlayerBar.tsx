@@ -10,15 +10,18 @@ import { radius, space, themedStyles, useColors, useLargeText } from '../../them
 import { useStrings } from '../../../contexts/language';
 import { useField } from '../../../contexts/records';
 import { useLoaded } from '../../../contexts/useLoaded';
-import { refText } from '../../../services/core/quran/quranOutline';
+import { refOf, refText } from '../../../services/core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../../services/core/quran/quranOutline';
+import { isNear, spanText } from '../../../services/core/quran/recitation';
 import type { Recited, Span } from '../../../services/core/quran/recitation';
+import { leftToRight } from '../../../services/i18n/format';
 import { present } from '../../../services/i18n/present';
+import { urlOf } from '../../../services/library/quran/reciting';
 import { findStreamProblem } from '../../../services/library/quran/streamProblem';
 import { reader } from '../../../services/storage/records/reader';
 import { ConsentSheet } from './ConsentSheet';
+import { DownloadSheet } from './DownloadSheet';
 import { ListeningSheet } from './ListeningSheet';
-import { urlOf } from '../../../contexts/useRecitation';
 import type { Recitation } from '../../../contexts/useRecitation';
 
 function Failure({ item }: { item: Recited }): ReactElement | null {
@@ -44,17 +47,21 @@ export function PlayerBar({ outline, recitation, current, page }: Props): ReactE
   const isLarge = useLargeText();
   const reciter = t.recitation.reciters[useField(reader, 'reciter')];
   const [isChoosing, setIsChoosing] = useState(false);
+  const [downloadAt, setDownloadAt] = useState<AyahRef>();
   const { state, ayah, repeat, isUnderWay: isOn } = recitation;
+  const hasRange = (): boolean =>
+    repeat.mode === 'range' && isNear(outline, repeat, ayah ?? current());
+  const repeats = repeat.mode === 'ayah' || hasRange();
 
   const action = isOn ? t.recitation.pause : ayah ? t.recitation.resume : t.recitation.listen;
   const press = isOn
     ? recitation.pause
     : ayah
       ? recitation.resume
-      : () => recitation.start(current());
-  const isCounted = state.item && repeat.mode !== 'off' && Number.isFinite(repeat.times);
+      : () => recitation.start(hasRange() ? refOf(outline, repeat.first) : current());
+  const isCounted = state.item && repeats && Number.isFinite(repeat.times);
   const details = present(
-    ayah && refText(ayah),
+    ayah ? refText(ayah) : hasRange() && leftToRight(spanText(outline, repeat)),
     isCounted && t.recitation.round(Math.min(state.item.round, repeat.times), repeat.times),
     reciter,
   );
@@ -87,7 +94,7 @@ export function PlayerBar({ outline, recitation, current, page }: Props): ReactE
           <IconButton icon="stop" label={t.stop} onPress={recitation.stop} testID="listen-stop" />
         )}
         <IconButton
-          icon={repeat.mode === 'off' ? 'options-outline' : 'repeat'}
+          icon={repeats ? 'repeat' : 'options-outline'}
           label={t.recitation.options}
           onPress={() => setIsChoosing(true)}
           testID="listen-options"
@@ -97,10 +104,17 @@ export function PlayerBar({ outline, recitation, current, page }: Props): ReactE
         <ListeningSheet
           outline={outline}
           at={ayah ?? current()}
- page={page}
+          page={page}
           recitation={recitation}
+          onDownload={(at) => {
+            setIsChoosing(false);
+            setDownloadAt(at);
+          }}
           onClose={() => setIsChoosing(false)}
         />
+      )}
+      {downloadAt && (
+        <DownloadSheet outline={outline} at={downloadAt} onClose={() => setDownloadAt(undefined)} />
       )}
       {recitation.answer && <ConsentSheet onAnswer={recitation.answer} />}
     </View>

@@ -1,12 +1,12 @@
 import { sourceOf } from './bundledSounds';
+import { openPlayer } from './player';
 import type { PlaySound } from './soundTypes';
 import { releaseSpeaker, takeSpeaker } from './speaker';
-import { openTrack } from './track';
 
 export const playSound: PlaySound = (sound, onEnd) => {
   const stop = (): void => {
     releaseSpeaker(giveWay);
-    track.close();
+    player.close();
   };
   const end = (played: boolean): void => {
     stop();
@@ -15,7 +15,7 @@ export const playSound: PlaySound = (sound, onEnd) => {
   const giveWay = (): void => end(true);
 
   takeSpeaker(giveWay);
-  const track = openTrack(sourceOf(sound) ?? '', { loop: sound === 'sehri', onEnd: end });
-  track.play();
+  const player = openPlayer({ loop: sound === 'sehri', onEnd: end });
+  player.start(sourceOf(sound) ?? '');
   return stop;
 };

@@ -47,6 +47,6 @@ export type Notifications = SystemLimits & {
   withdraw(id: string): Promise<void>;
   /** To be called once, as the bundle loads: a system can start it without any screen. */
   listen(handler: NoticeHandler): void;
-  /** For what must fall silent when a notice comes. Returns how to stop. */
-  onDeliveryWhileOpen(handler: (notice: SystemNotice) => unknown): () => void;
+  /** An iPhone reports one only while the app is in view. Returns how to stop. */
+  onDelivery(handler: (notice: SystemNotice) => unknown): () => void;
 };

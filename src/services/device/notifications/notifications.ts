@@ -13,9 +13,10 @@ import { isAudible } from '../../core/alarms/sounds';
 import { CHANNEL_IDS, blockedChannels, createChannels } from './androidChannels';
 import { eventFrom } from './nativeEvent';
 import { fromNative, iosCategories, toNative } from './nativeNotice';
-import type { Notifications, Obstacle } from './noticeTypes';
+import type { Notifications, Obstacle, SystemNotice } from './noticeTypes';
 
 const isAndroid = Platform.OS === 'android';
+const watchers = new Set<(notice: SystemNotice) => unknown>();
 
 export const notifications: Notifications = {
   system: isAndroid ? 'android' : 'ios',
@@ -100,6 +101,7 @@ export const notifications: Notifications = {
   listen(handler) {
     const handle = async (native: Event): Promise<void> => {
       const event = eventFrom(native);
+      if (event?.type === 'delivered') watchers.forEach((watcher) => watcher(event.notice));
       if (event) await handler(event);
     };
     notifee.onBackgroundEvent(handle);
@@ -114,9 +116,8 @@ export const notifications: Notifications = {
     );
   },
 
-  onDeliveryWhileOpen: (handler) =>
-    notifee.onForegroundEvent((native) => {
-      const event = eventFrom(native);
-      if (event?.type === 'delivered') handler(event.notice);
-    }),
+  onDelivery(watcher) {
+    watchers.add(watcher);
+    return () => watchers.delete(watcher);
+  },
 };

@@ -69,7 +69,7 @@ export const notifications: Notifications = {
     handle = handler;
   },
 
-  onDeliveryWhileOpen(watcher) {
+  onDelivery(watcher) {
     watchers.add(watcher);
     return () => watchers.delete(watcher);
   },

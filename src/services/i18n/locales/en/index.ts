@@ -9,6 +9,7 @@ import { dateWords } from './dateWords';
 import { devotions } from './devotions';
 import { download } from './download';
 import { fullerDay } from './fullerDay';
+import { listening } from './listening';
 import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
@@ -27,6 +28,7 @@ export const english = (words: MealWords) => ({
   ...devotions,
   ...download,
   ...fullerDay,
+  ...listening,
   ...methods(words),
   ...mosque(words),
   ...places(words),

@@ -7,6 +7,7 @@ import { dates } from './dates';
 import { devotions } from './devotions';
 import { download } from './download';
 import { fullerDay } from './fullerDay';
+import { listening } from './listening';
 import { methods } from './methods';
 import { mosque } from './mosque';
 import { places } from './places';
@@ -24,6 +25,7 @@ export const catalogue: Catalogue = {
   ...devotions,
   ...download,
   ...fullerDay,
+  ...listening,
   ...methods,
   ...mosque,
   ...places,
