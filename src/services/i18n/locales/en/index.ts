@@ -9,6 +9,7 @@ import { dateWords } from './dateWords';
 import { devotions } from './devotions';
 import { download } from './download';
 import { fullerDay } from './fullerDay';
+import { khatm } from './khatm';
 import { listening } from './listening';
 import { methods } from './methods';
 import { mosque } from './mosque';
@@ -29,6 +30,7 @@ export const english = (words: MealWords) => ({
   ...download,
   ...fullerDay,
   ...listening,
+  ...khatm,
   ...methods(words),
   ...mosque(words),
   ...places(words),

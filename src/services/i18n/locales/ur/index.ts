@@ -7,6 +7,7 @@ import { dates } from './dates';
 import { devotions } from './devotions';
 import { download } from './download';
 import { fullerDay } from './fullerDay';
+import { khatm } from './khatm';
 import { listening } from './listening';
 import { methods } from './methods';
 import { mosque } from './mosque';
@@ -26,6 +27,7 @@ export const catalogue: Catalogue = {
   ...download,
   ...fullerDay,
   ...listening,
+  ...khatm,
   ...methods,
   ...mosque,
   ...places,
