@@ -1,5 +1,4 @@
-import { searchLine } from '../../../src/services/core/devotions/hadithSearch';
-import type { Script } from '../../../src/services/core/devotions/hadithSearch';
+import { searchLines } from '../../../src/services/core/devotions/hadithSearch';
 import {
   HADITH_LISTS,
   HADITH_PARTS,
@@ -45,17 +44,18 @@ function editionOf(records: HadithRecord[], language: HadithLanguage): Output[] 
   return [json(titlesFile(language), Object.fromEntries(titles)), ...parts];
 }
 
-function keysOf(records: HadithRecord[], script: Script): Output {
-  const lines = records.map(({ id, [script]: own }) => searchLine(script, id, own.title, own.text));
-  return text(keysFile(script), lines.join('\n'));
+function keysOf(records: HadithRecord[], language: HadithLanguage): Output {
+  const written = records.flatMap(({ id, [language]: own }) => (own ? [{ id, ...own }] : []));
+  return text(keysFile(language), searchLines(language, written).join('\n'));
 }
 
 export function hadithFiles(records: HadithRecord[]): Output[] {
   if (records.length === 0) return [];
   return [
     json(HADITH_LISTS, listsOf(records)),
-    ...(['en', 'ar', 'ur'] as const).flatMap((language) => editionOf(records, language)),
-    keysOf(records, 'en'),
-    keysOf(records, 'ar'),
+    ...(['en', 'ar', 'ur'] as const).flatMap((language) => [
+      ...editionOf(records, language),
+      keysOf(records, language),
+    ]),
   ];
 }

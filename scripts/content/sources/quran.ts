@@ -1,11 +1,13 @@
-import { arabicKey } from '../../../src/services/core/quran/arabicKey';
 import { AYAH_COUNT, TRANSLATIONS, refText } from '../../../src/services/core/quran/quranOutline';
 import type { Outline, Surah, Translation } from '../../../src/services/core/quran/quranOutline';
+import { arabicLine } from '../../../src/services/core/quran/quranSearch';
+import { transliterationKey } from '../../../src/services/core/quran/transliterationKey';
 import {
   ARABIC_KEYS,
   MANZIL_STARTS,
   OUTLINE,
   PUBLICATIONS,
+  TRANSLITERATION_KEYS,
   footnotesFile,
   manzilFile,
 } from '../../../src/services/library/quran/files';
@@ -17,7 +19,7 @@ import type { Translated } from '../quran/translations';
 import { GITHUB_ADVICE, json, packageJson, text } from '../source';
 import type { Output, Source } from '../source';
 
-type Verse = { surah: number; text: string };
+type Verse = { surah: number; text: string; textSimple: string };
 
 /** Cuts a list of the surahs into the manzils, which are numbered from 1. */
 function byManzil<Item>(surahs: Item[], write: (manzil: number, part: Item[]) => Output): Output[] {
@@ -96,7 +98,8 @@ export const quran: Source = {
     return [
       json(OUTLINE, outline),
       json(PUBLICATIONS, Object.fromEntries(publications)),
-      text(ARABIC_KEYS, arabic.flat().map(arabicKey).join('\n')),
+      text(ARABIC_KEYS, verses.map((verse) => arabicLine(verse.text, verse.textSimple)).join('\n')),
+      text(TRANSLITERATION_KEYS, transliterated.flat().map(transliterationKey).join('\n')),
       ...manzils('arabic', arabic),
       ...manzils('transliteration', transliterated),
       ...translated.flatMap(([code, translation]) => translationFiles(code, translation)),

@@ -11,13 +11,16 @@ type Props = { query: string; titles: Record<number, string> };
 
 export function Found({ query, titles }: Props): ReactElement {
   const t = useStrings();
-  const found = useLoaded(useCallback(() => searchHadith(query), [query]));
+  const language = t.scriptureIn;
+  const found = useLoaded(useCallback(() => searchHadith(query, language), [query, language]));
   if (!found.value) return <Unloaded loaded={found} />;
-  if (found.value.length === 0) return <Note testID="nothing-found">{t.hadith.nothingFound}</Note>;
+  const { ids, isSimilar } = found.value;
+  if (ids.length === 0) return <Note testID="nothing-found">{t.hadith.nothingFound}</Note>;
+  const count = t.hadith.count(ids.length);
   return (
     <>
-      <Note testID="found-count">{t.hadith.count(found.value.length)}</Note>
-      <HadithRows key={query} ids={found.value} titles={titles} />
+      <Note testID="found-count">{isSimilar ? t.facts([t.quran.similar, count]) : count}</Note>
+      <HadithRows key={query} ids={ids} titles={titles} />
     </>
   );
 }

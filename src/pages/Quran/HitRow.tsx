@@ -5,11 +5,9 @@ import { TranslationText } from '../../components/connected/TranslationText';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { space, themedStyles } from '../../components/theme';
-import { searchWords } from '../../services/core/basics/searchKey';
-import { arabicKey } from '../../services/core/quran/arabicKey';
+import { markMatches } from '../../services/core/basics/wordSearch/matcher';
 import { refOf } from '../../services/core/quran/quranOutline';
 import type { Outline } from '../../services/core/quran/quranOutline';
-import { markMatches } from '../../services/core/quran/quranSearch';
 import type { Hit } from '../../services/library/quran/search';
 import { ayahName } from '../../services/library/quran/surahName';
 import type { Open } from './rows';
@@ -21,7 +19,7 @@ export function HitRow({ outline, hit, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const { id, edition, text, matcher } = hit;
   const ref = refOf(outline, id);
-  const pieces = markMatches(text, matcher, edition === 'arabic' ? arabicKey : searchWords);
+  const pieces = markMatches(text, matcher);
   const marked = pieces.map((piece, index) =>
     piece.isMatch ? (
       <Span key={index} style={edition === 'arabic' ? styles.inked : styles.washed} testID="match">
@@ -46,7 +44,9 @@ export function HitRow({ outline, hit, onOpen }: Props): ReactElement {
           {marked}
         </ArabicText>
       ) : (
-        <TranslationText language={edition}>{marked}</TranslationText>
+        <TranslationText language={edition === 'transliteration' ? 'en' : edition}>
+          {marked}
+        </TranslationText>
       )}
     </Touchable>
   );

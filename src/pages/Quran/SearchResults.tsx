@@ -2,74 +2,100 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { ListCard } from '../../components/plain/ListCard';
-import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { LoadFailedBanner, Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
+import { usePrinted } from '../../contexts/prints';
+import { useSetting } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
-import { refText } from '../../services/core/quran/quranOutline';
-import type { AyahRef, Outline, Surah, Translation } from '../../services/core/quran/quranOutline';
-import { referenceFinder } from '../../services/core/quran/surahSearch';
-import { searchQuran } from '../../services/library/quran/search';
-import type { Hit } from '../../services/library/quran/search';
-import { ayahName } from '../../services/library/quran/surahName';
+import { idOf, refText } from '../../services/core/quran/quranOutline';
+import type { Outline, Translation } from '../../services/core/quran/quranOutline';
+import { referenceFinder } from '../../services/core/quran/referenceSearch';
+import type { Reference, References } from '../../services/core/quran/referenceSearch';
+import { translationFor } from '../../services/library/quran/editions';
+import { NO_HITS, searchQuran } from '../../services/library/quran/search';
+import type { Hit, Hits } from '../../services/library/quran/search';
+import { surahName } from '../../services/library/quran/surahName';
 import { HitRow } from './HitRow';
-import { JuzRow, SurahRow } from './rows';
+import { ReferenceRow } from './ReferenceRow';
 import type { Open } from './rows';
 
-type Result =
-  | { kind: 'ayah'; ayah: AyahRef }
-  | { kind: 'juz'; juz: number }
-  | { kind: 'surah'; surah: Surah }
-  | { kind: 'hit'; hit: Hit };
+type Result = Reference | { kind: 'hit'; hit: Hit };
+
+/** What was named, then whole words, then surahs that may be meant, then similar words. */
+function inOrder(outline: Outline, { sure, maybe }: References, found: Hits): Result[] {
+  const hits = found.hits.map((hit): Result => ({ kind: 'hit', hit }));
+  const surahs = maybe.map((surah): Result => ({ kind: 'surah', surah }));
+  const isFirstHit = (named: Reference): boolean =>
+    named.kind === 'ayah' && idOf(outline, named.ayah) === found.hits[0]?.id;
+  return [
+    ...sure.filter((named) => !isFirstHit(named)),
+    ...(found.isSimilar ? [...surahs, ...hits] : [...hits, ...surahs]),
+  ];
+}
 
 type Props = { outline: Outline; query: string; translation: Translation };
 
-export function SearchResults({ outline, query, translation }: Props): ReactElement {
+export function SearchResults({ outline: unprinted, query, translation }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const findReferences = useMemo(() => referenceFinder(outline), [outline]);
-  const hits = useLoaded(useCallback(() => searchQuran(query, translation), [query, translation]));
-
-  const results = useMemo((): Result[] => {
-    const { ayah, juz, surahs } = findReferences(query);
-    return [
-      ...(ayah ? [{ kind: 'ayah', ayah } as const] : []),
-      ...(juz ? [{ kind: 'juz', juz } as const] : []),
-      ...surahs.map((surah) => ({ kind: 'surah', surah }) as const),
-      ...(hits.value ?? []).map((hit) => ({ kind: 'hit', hit }) as const),
-    ];
-  }, [findReferences, query, hits.value]);
+  const locale = useSetting('locale');
+  const outline = usePrinted(unprinted);
+  const findReferences = useMemo(
+    () => referenceFinder(outline, [locale, translation, 'en']),
+    [outline, locale, translation],
+  );
+  const references = useMemo(() => findReferences(query), [findReferences, query]);
+  const { beyond } = references;
+  const found = useLoaded(
+    useCallback(async () => {
+      const words = references.isWhole
+        ? NO_HITS
+        : await searchQuran(query, translation, translationFor(locale));
+      // Beside what was named, similar words are only noise.
+      return words.isSimilar && references.sure.length > 0 ? NO_HITS : words;
+    }, [references, query, translation, locale]),
+  );
+  const results = useMemo(
+    // A surah that may be meant waits to learn its place, so that no row moves under a finger.
+    () =>
+      found.state === 'loading'
+        ? references.sure
+        : inOrder(outline, references, found.value ?? NO_HITS),
+    [outline, references, found],
+  );
 
   const lookUp: Open = (ref) => navigation.navigate('Reader', { at: refText(ref) });
-
-  function row(result: Result): ReactElement {
-    if (result.kind === 'hit') return <HitRow outline={outline} hit={result.hit} onOpen={lookUp} />;
-    if (result.kind === 'surah') return <SurahRow surah={result.surah} onOpen={lookUp} />;
-    if (result.kind === 'juz') return <JuzRow outline={outline} juz={result.juz} onOpen={lookUp} />;
-    return (
-      <Row
-        icon="book-outline"
-        title={ayahName(outline, result.ayah)}
-        onPress={() => lookUp(result.ayah)}
-        testID={`found-${result.ayah.surah}-${result.ayah.ayah}`}
-      />
-    );
-  }
+  const problem =
+    beyond && t.quran.beyond[beyond.kind](beyond.last, beyond.surah ? surahName(beyond.surah) : '');
 
   if (results.length === 0) {
-    if (!hits.value) return <Unloaded loaded={hits} />;
-    return <Note testID="nothing-found">{t.quran.nothingFound}</Note>;
+    if (!found.value) return <Unloaded loaded={found} />;
+    return <Note testID="nothing-found">{problem ?? t.quran.nothingFound}</Note>;
   }
+  const { hits, isSimilar } = found.value ?? NO_HITS;
   return (
     <>
-      <LoadFailedBanner loaded={hits} />
-      {hits.value?.[0] && <Note testID="found-count">{t.quran.found(hits.value.length)}</Note>}
-      <ListCard
+      <LoadFailedBanner loaded={found} />
+      {problem && <Note testID="beyond">{problem}</Note>}
+      {hits.length > 0 && (
+        <Note testID="found-count">
+          {isSimilar
+            ? t.facts([t.quran.similar, t.quran.ayat(hits.length)])
+            : t.quran.found(hits.length)}
+        </Note>
+      )}
+      <ListCard<Result>
         key={query}
         data={results}
         getItemType={({ kind }) => kind}
-        renderItem={({ item }) => row(item)}
+        renderItem={({ item }) =>
+          item.kind === 'hit' ? (
+            <HitRow outline={outline} hit={item.hit} onOpen={lookUp} />
+          ) : (
+            <ReferenceRow outline={outline} reference={item} onOpen={lookUp} />
+          )
+        }
         testID="search-results"
       />
     </>

@@ -1,44 +1,74 @@
 // Each hadith is searched as one line: its id, its title's words in order, and its other words.
-import { searchWords } from '../basics/searchKey';
+import { holdsAll, similarMatcher, termFinder, wordMatcher } from '../basics/wordSearch/matcher';
+import type { Matcher } from '../basics/wordSearch/matcher';
+import { typedKey, wordKey } from '../basics/wordSearch/wordKey';
 
 export const MAX_HADITH_QUERY = 100;
 
-export type Script = 'en' | 'ar';
-export type Query = { script: Script; words: string[] };
+export type SearchedIn = 'en' | 'ar' | 'ur';
+export type FoundHadith = { ids: number[]; isSimilar: boolean };
 
-const WORD: Record<Script, RegExp> = { en: /[a-z]+/g, ar: /[\u0621-\u064a]+/g };
-/** The article, where a word of three letters or more is left without it. */
-const ARTICLE = /^\u0627\u0644(?=...)/;
+const LATIN_WORD = /^[a-z]+$/;
+const ARABIC_WORD = /^[\u0621-\u06d3]/;
 
-const wordsIn = (script: Script, text: string): string[] =>
-  searchWords(text).match(WORD[script]) ?? [];
+type Written = { id: number; title: string; text: string };
 
-export function searchLine(script: Script, id: number, title: string, text: string): string {
-  const inTitle = wordsIn(script, title);
-  const others = new Set(wordsIn(script, text));
-  inTitle.forEach((word) => others.delete(word));
-  return [id, ...inTitle, '|', ...others].join(' ');
+export function searchLines(language: SearchedIn, hadith: Written[]): string[] {
+  const termsIn = termFinder(language);
+  const wordsOf = (key: string): string[] =>
+    key.split(' ').filter((word) => (language === 'en' ? LATIN_WORD : ARABIC_WORD).test(word));
+  return hadith.map(({ id, title, text }) => {
+    const [inTitle, key] = [wordsOf(wordKey(title, language)), wordKey(text, language)];
+    const others = new Set([...wordsOf(key), ...termsIn(key)]);
+    inTitle.forEach((word) => others.delete(word));
+    return [`#${id}`, ...inTitle, '|', ...others].join(' ');
+  });
 }
 
-/** The script with more words wins. Undefined if there is no word of either. */
-export function parseQuery(typed: string): Query | undefined {
-  const [en, ar] = [wordsIn('en', typed), wordsIn('ar', typed)];
-  if (ar.length > en.length) return { script: 'ar', words: ar };
-  return en.length > 0 ? { script: 'en', words: en } : undefined;
+/** What stands beside the number in each language, and in its address at HadeethEnc.com. */
+const AROUND_A_NUMBER = new Set(
+  typedKey(`HadeethEnc hadith hadeeth hadis hadits no nr number num nomor numara numéro n
+    https www com en ar ur browse موسوعة الأحاديث النبوية حديث الحديث رقم نمبر হাদিস নং নম্বর`).split(
+    ' ',
+  ),
+);
+
+/** HadeethEnc's number. Beside any other word it may be another collection's, which we lack. */
+export function numberIn(typed: string): number | undefined {
+  const words = typedKey(typed).match(/\d+|[^\d ]+/g) ?? [];
+  const rest = words.filter((word) => !AROUND_A_NUMBER.has(word)).join(' ');
+  return /^\d+$/.test(rest) ? Number(rest) : undefined;
+}
+
+/** The script with more words wins. Urdu is searched only for those who read the hadith in it. */
+export function languagesToSearch(typed: string, reading: SearchedIn): SearchedIn[] {
+  const words = typedKey(typed).split(' ');
+  const count = (word: RegExp): number => words.filter((each) => word.test(each)).length;
+  if (count(ARABIC_WORD) <= count(LATIN_WORD)) return ['en'];
+  return reading === 'ur' ? ['ur', 'ar'] : ['ar'];
 }
 
 /** Those that hold every word: first with the phrase in their title, then with the words there. */
-export function findHadith(lines: string[], { script, words }: Query): number[] {
-  // An English word may have an ending. An Arabic one also has particles joined to its front.
-  const needles = words.map((word) => (script === 'en' ? ` ${word}` : word.replace(ARTICLE, '')));
-  const holdsAll = (text: string): boolean => needles.every((needle) => text.includes(needle));
-  const phrase = ` ${words.join(' ')} `;
-
+function ranked(lines: string[], matcher: Matcher): number[] {
   const ranks: [number[], number[], number[]] = [[], [], []];
   for (const line of lines) {
-    if (!holdsAll(line)) continue;
+    if (!holdsAll(matcher, line)) continue;
     const title = line.slice(0, line.indexOf('|'));
-    ranks[title.includes(phrase) ? 0 : holdsAll(title) ? 1 : 2].push(parseInt(line, 10));
+    const rank = matcher.phrase.test(title) ? 0 : holdsAll(matcher, title) ? 1 : 2;
+    ranks[rank].push(parseInt(line.slice(1), 10));
   }
   return ranks.flat();
+}
+
+/** Similar words are tried only once no text has the words themselves. */
+export function findHadith(texts: [SearchedIn, string[]][], typed: string): FoundHadith {
+  // The lines hold no digits.
+  const words = typed.replace(/\p{Nd}/gu, ' ');
+  for (const isSimilar of [false, true]) {
+    const ids = texts.flatMap(([language, lines]) =>
+      ranked(lines, (isSimilar ? similarMatcher : wordMatcher)(words, language, lines)),
+    );
+    if (ids.length > 0) return { ids: [...new Set(ids)], isSimilar };
+  }
+  return { ids: [], isSimilar: false };
 }

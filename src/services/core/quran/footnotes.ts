@@ -5,3 +5,7 @@ const MARK = /(\[\d+\])/;
 export function splitAtMarks(text: string): string[] {
   return text.split(MARK);
 }
+
+export function withoutMarks(text: string): string {
+  return text.replace(new RegExp(MARK, 'g'), '');
+}

@@ -1,68 +1,60 @@
-import { searchWords } from '../basics/searchKey';
-import { arabicPattern } from './arabicKey';
-
-/** Finds typed words in keys: `arabicKey`'s for the Arabic, and `searchWords`' for a translation. */
-export type Matcher = {
-  words: RegExp[];
-  /** All the words in their order, from the start of a word. */
-  phrase: RegExp;
-};
+import { holdsAll } from '../basics/wordSearch/matcher';
+import type { Matcher } from '../basics/wordSearch/matcher';
+import { ARABIC_PREFIXES } from '../basics/wordSearch/wordForms';
+import { typedKey } from '../basics/wordSearch/wordKey';
+import { arabicKey, arabicPattern } from './arabicKey';
 
 const MIN_LETTERS = 2;
 const ARABIC_LETTER = /[\u0621-\u06d3]/;
-/** "And", "so", "by", "for", "like" and "the" are joined to the word that follows. */
-const ARABIC_PREFIXES = '[\u0648\u0641]?[\u0628\u0644\u0643]?(?:\u0627?\u0644)?\\**';
+const [TA, TA_MARBUTA] = ['\u062a', '\u0629'];
 
-function matcherOf(patterns: string[], prefixes: string, gap: string): Matcher {
+export function isSearchable(query: string): boolean {
+  return typedKey(query).replace(/[\d ]/g, '').length >= MIN_LETTERS;
+}
+
+const fromWordStart = (source: string): string => `(?:^| )${ARABIC_PREFIXES}\\**${source}`;
+const wholeWords = (source: string): RegExp => new RegExp(`${fromWordStart(source)}\\**(?= |$)`);
+
+/** Urdu and Persian write a ta for a ta marbuta. It is read so where the Quran has that word. */
+function asArabicWrites(word: string, keys: string[]): string {
+  const bare = word.replace(/\p{M}+$/u, '');
+  if (!bare.endsWith(TA)) return word;
+  const tied = bare.slice(0, -1) + TA_MARBUTA;
+  const pattern = wholeWords(arabicPattern(bare).slice(0, -1) + TA_MARBUTA);
+  return keys.some((key) => key.includes(TA_MARBUTA) && pattern.test(key)) ? tied : word;
+}
+
+/** Finds typed Arabic in `keys`, which are `arabicKey`'s. */
+export function arabicMatcher(query: string, keys: string[]): Matcher | undefined {
+  const key = typedKey(query);
+  if (!ARABIC_LETTER.test(key) || /[a-z]/.test(key)) return undefined;
+  const patterns = query
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .split(/[^\p{L}\p{M}]+/u)
+    .map((word) => arabicPattern(asArabicWrites(word, keys)))
+    .filter(Boolean);
   return {
+    // Arabic builds its words on both sides of a stem, so any part of a word will do.
     words: [...new Set(patterns)].map((pattern) => new RegExp(pattern)),
-    phrase: new RegExp(`(?:^| )${prefixes}${patterns.join(gap)}`),
+    // The Quran joins some words that are typed apart.
+    phrase: wholeWords(patterns.join('\\** ?\\**')),
+    keyOf: arabicKey,
   };
 }
 
-export function isSearchable(query: string): boolean {
-  return searchWords(query).replace(/[\d ]/g, '').length >= MIN_LETTERS;
-}
-
-export function arabicMatcher(query: string): Matcher | undefined {
-  if (!ARABIC_LETTER.test(query) || /[a-z]/i.test(query)) return undefined;
-  const patterns = query
-    .split(/[^\p{L}\p{M}]+/u)
-    .map(arabicPattern)
-    .filter(Boolean);
-  // The Quran joins some words that are typed apart.
-  return matcherOf(patterns, ARABIC_PREFIXES, '\\** ?\\**');
-}
-
-export function translationMatcher(query: string): Matcher {
-  // Keys hold only letters and digits, so there is nothing to escape.
-  return matcherOf(searchWords(query).split(' '), '', ' ');
+/** An ayah's key, with the everyday spelling of any word that the Quran writes with other letters. */
+export function arabicLine(uthmani: string, everyday: string): string {
+  const key = arabicKey(uthmani);
+  const others = everyday.split(' ').filter((word) => !new RegExp(arabicPattern(word)).test(key));
+  return [key, ...others.map(arabicKey)].join(' ');
 }
 
 /** The ids of the ayat that hold every word: first as the phrase, and then in any other way. */
-export function findAyat(keys: string[], { words, phrase }: Matcher): [number[], number[]] {
+export function findAyat(keys: string[], matcher: Matcher): [number[], number[]] {
   const [close, loose]: [number[], number[]] = [[], []];
   keys.forEach((key, index) => {
-    if (words.every((word) => word.test(key))) (phrase.test(key) ? close : loose).push(index + 1);
+    if (holdsAll(matcher, key)) (matcher.phrase.test(key) ? close : loose).push(index + 1);
   });
   return [close, loose];
-}
-
-export type Piece = { text: string; isMatch: boolean };
-
-/** The whole text, cut only between words, with those that match marked. */
-export function markMatches(
-  text: string,
-  { words }: Matcher,
-  keyOf: (word: string) => string,
-): Piece[] {
-  const pieces: Piece[] = [];
-  for (const word of text.match(/\s*\S+\s*/g) ?? []) {
-    const key = keyOf(word);
-    const isMatch = words.some((pattern) => pattern.test(key));
-    const last = pieces[pieces.length - 1];
-    if (last?.isMatch === isMatch) last.text += word;
-    else pieces.push({ text: word, isMatch });
-  }
-  return pieces;
 }

@@ -1,111 +1,118 @@
-import { plainDigits } from '../basics/plainDigits';
-import { searchKey, searchWords } from '../basics/searchKey';
-import { JUZ_COUNT, exists } from './quranOutline';
-import type { AyahRef, Outline, Surah } from './quranOutline';
+import { termFor } from '../basics/wordSearch/matcher';
+import { differsInVowels, soundOf } from '../basics/wordSearch/soundOf';
+import { typedKey } from '../basics/wordSearch/wordKey';
+import type { Surah } from './quranOutline';
 
-/** Names in common use besides those that the sources give. */
-const OTHER_NAMES: Record<number, string[]> = {
-  1: ['Al-Hamd'],
-  3: ['Imran', 'Al Imran'],
-  9: ["Bara'ah", 'براءة'],
-  17: ["Bani Isra'il", 'بني إسرائيل'],
-  20: ['طاها'],
-  21: ['Al-Anbiya'],
-  36: ['ياسين'],
-  40: ["Al-Mu'min", 'المؤمن'],
-  41: ['Ha Mim Sajdah', 'حم السجدة'],
-  67: ['Tabarak', 'تبارك'],
-  76: ['Ad-Dahr', 'الدهر'],
-  78: ['Amma', 'عم'],
-  93: ['Dhuha'],
-  94: ['Al-Inshirah', 'Alam Nashrah', 'الانشراح'],
-  99: ['Az-Zilzal', 'الزلزال'],
-  111: ['Al-Lahab', 'Tabbat', 'اللهب'],
-  112: ['At-Tawhid', 'التوحيد'],
+/** Names in common use besides each language's own. */
+const OTHER_NAMES: Record<number, string> = {
+  1: 'Al-Hamd, Umm al-Kitab, الحمد, أم الكتاب',
+  3: 'Imran, Aal-e-Imran, عمران, ইমরান',
+  9: 'Bara’ah, براءة',
+  12: 'Youssef',
+  17: 'Bani Isra’il, বনী ইসরাঈল',
+  20: 'طاها',
+  32: 'Alif Lam Mim Sajdah, সিজদা',
+  36: 'ياسين',
+  40: 'Al-Mu’min, আল-মুমিন',
+  41: 'Ha Mim Sajdah, Ha Mim As-Sajdah, হা-মীম সাজদা, হা-মীম আস-সাজদা',
+  48: 'Al-Fatah',
+  67: 'Tabarak, تبارك',
+  71: 'Nooh',
+  76: 'Ad-Dahr, আদ-দাহর',
+  78: 'Amma, عم',
+  94: 'Al-Inshirah, Alam Nashrah, الانشراح, আলাম নাশরাহ, আশ-শারহ',
+  96: 'Iqra, اقرأ',
+  99: 'যালযালা',
+  111: 'Tabbat, تبت, আল-মাসাদ',
+  112: 'At-Tawhid, التوحيد',
 };
-const THRONE_VERSE = { surah: 2, ayah: 255 };
 
 // These are tested against folded text.
-const WORD_FOR_SURAH = /^(s[uo]+r[ae][ht]?|سور[هت]|সূরা|সুরা) | (suresi|surah?)$/;
-const WORD_FOR_JUZ = /^(juz+|cuz|para|parah|sipara|(ال)?جزء?|پاره|পারা) ?(\d+)$/;
-/** `2 255`, with a name before it or a range's end after it, or `baqarah 255`. */
-const REFERENCE = /^(?:(?:\D+ )?(\d+)|(\D+?)) (?:(?:ayah?|ayat|verse) )?(\d+)(?: \d+)?$/;
-const NAME_OF_THRONE_VERSE = /(kursi|كرسي)$/;
+const ARTICLE =
+  /^([aeu](l|[tdsz]h?|[nr]|sy|ch|dz|ts) |[aeu]l|a([tdsz]h?|[nr]|sy|ch)(?=\3)|ال|আ[লনতরদসজ] )(?=..)/;
+const ARTICLE_OF_MEANING = /^(the|les?|la|l) /;
 
-const ARTICLE = /^([aeu](l|[tdsz]h?|[nr]) |[aeu]l|ال|a([tdsz]h?|[nr])(?=\3))/;
+type Form = { key: string; sound: string };
 
-/** Ways of writing one sound in Latin letters. */
-const SOUNDS: [RegExp, string][] = [
-  [/ee|ie/g, 'i'],
-  [/oo|ou/g, 'u'],
-  [/(?<=a)[wv]/g, 'u'],
-  [/(?<=[ae])y(?![aeiou])/g, 'i'],
-  [/q/g, 'k'],
-  [/v/g, 'w'],
-  [/dh|dz/g, 'z'],
-  [/th|ts|sh|sy/g, 's'],
-  [/([kg])h/g, '$1'],
-  [/e/g, 'a'],
-  [/o/g, 'u'],
-  [/(.)\1+/g, '$1'],
-  [/(?<=a)h$/, ''],
-];
-
-const soundOf = (key: string): string =>
-  SOUNDS.reduce((text, [written, sound]) => text.replace(written, sound), key);
-
-/** A name as it sounds, with and without its article. */
-function formsOf(name: string): string[] {
-  const words = searchWords(name);
-  return [words, words.replace(ARTICLE, '')].map((form) => soundOf(searchKey(form)));
+/** A name with and without its article. */
+function formsOf(words: string): Form[] {
+  return [...new Set([words, words.replace(ARTICLE, '')])]
+    .filter(Boolean)
+    .map((form) => ({ key: form.replaceAll(' ', ''), sound: soundOf(form) }));
 }
 
-const consonants = (form: string): string => form.replace(/[aiuy]/g, '').replace(/z/g, 'd');
+/** Indonesian writes "th" and "o" for a heavy "t" and "a", and keeps a word's last vowel. */
+function readingsOf(words: string): Form[] {
+  const heavy = words.replaceAll('th', 't').replaceAll('o', 'a');
+  return [heavy, words.replace(/(..)[ui]$/, '$1'), heavy.replace(/(..)[ui]$/, '$1')].flatMap(
+    formsOf,
+  );
+}
 
-/** From the surest to the loosest. */
-const LIKENESSES: ((name: string, typed: string) => boolean)[] = [
-  (name, typed) => name === typed,
-  (name, typed) => name.startsWith(typed),
-  (name, typed) => typed.length > 2 && name.includes(typed),
-  (name, typed) => consonants(typed).length > 2 && consonants(name) === consonants(typed),
-];
+const meaningKey = (meaning: string): string =>
+  typedKey(meaning.replace(/^l['’]/i, '')).replace(ARTICLE_OF_MEANING, '');
 
-export type References = { surahs: Surah[]; ayah?: AyahRef; juz?: number };
+/** `sure` are named by what was typed. `maybe` only begin or sound like it. */
+export type NamedSurahs = { sure: Surah[]; maybe: Surah[] };
 
-/** Makes a search for a surah by number or name, an ayah by its reference, or a juz. */
-export function referenceFinder(outline: Outline): (query: string) => References {
-  const named = outline.surahs.map((surah) => {
-    const names = [...Object.values(surah.names), ...(OTHER_NAMES[surah.number] ?? [])];
-    const titles = Object.values(surah.meanings).map((title) => title.replace(/^The /, ''));
-    return { surah, forms: [names.flatMap(formsOf), titles.flatMap(formsOf)] };
+/** Finds a surah by its name or meaning. A meaning outside `languages` may be a chance word. */
+export function surahFinder(
+  surahs: Surah[],
+  languages: (keyof Surah['names'])[],
+): (words: string) => NamedSurahs {
+  const entries = surahs.map((surah) => {
+    const names = [
+      ...Object.values(surah.names),
+      ...(OTHER_NAMES[surah.number]?.split(', ') ?? []),
+    ];
+    return {
+      surah,
+      forms: [...new Set(names.map(typedKey))].flatMap(formsOf),
+      meanings: languages.flatMap((code) => surah.meanings[code] ?? []).map(meaningKey),
+      foreignMeanings: Object.values(surah.meanings).map(meaningKey),
+    };
   });
 
-  function byName(name: string): Surah[] {
-    const typed = formsOf(name.replace(/^the /, '')).filter(Boolean);
-    const alike = (isAlike: (typeof LIKENESSES)[number]): Surah[] =>
-      [0, 1].flatMap((kind) =>
-        typed.flatMap((form) =>
-          named
-            .filter(({ forms }) => forms[kind]?.some((other) => isAlike(other, form)))
-            .map(({ surah }) => surah),
+  const named = (typed: Form[], isAlike: (name: Form, typed: Form) => boolean): Surah[] =>
+    typed.flatMap((form) =>
+      entries
+        .filter(({ forms }) => forms.some((name) => isAlike(name, form)))
+        .map(({ surah }) => surah),
+    );
+  const meaning = (isAlike: (meaning: string) => boolean): Surah[] =>
+    entries.filter(({ meanings }) => meanings.some(isAlike)).map(({ surah }) => surah);
+  const firstFound = (...tries: (() => Surah[])[]): Surah[] =>
+    tries.reduce<Surah[]>((found, attempt) => (found.length > 0 ? found : attempt()), []);
+
+  return (words) => {
+    const [typed, meant] = [formsOf(words), meaningKey(words)];
+    if (typed.length === 0) return { sure: [], maybe: [] };
+    const sounding = named(typed, (name, { sound }) => name.sound === sound);
+    // Many plain words sound like a name, as "niche" and "room" do, but a prophet's name is none.
+    const isName = sounding.length > 0 && termFor(words, () => false) !== undefined;
+    const spelt = named(typed, (name, { key }) => name.key === key);
+    const sure = new Set([
+      ...(spelt.length === 0 && isName ? sounding : spelt),
+      ...meaning((key) => key === meant || `l${key}` === meant),
+    ]);
+    const near = [
+      ...sounding,
+      ...named(readingsOf(words), (name, { sound }) => name.sound === sound),
+      ...named(typed, (name, { key }) => name.key.startsWith(key)),
+      ...named(typed, (name, { sound }) => sound.length > 1 && name.sound.startsWith(sound)),
+      ...meaning((key) => meant.length > 2 && ` ${key}`.includes(` ${meant}`)),
+      ...entries
+        .filter(({ foreignMeanings }) => foreignMeanings.includes(meant))
+        .map(({ surah }) => surah),
+    ];
+    const maybe = firstFound(
+      () => [...sure, ...near],
+      () => named(typed, (name, { sound }) => sound.length > 3 && name.sound.includes(sound)),
+      () =>
+        named([...typed, ...readingsOf(words)], (name, { sound }) =>
+          differsInVowels(sound, name.sound),
         ),
-      );
-    const [same = [], begun = [], within = [], loose = []] = LIKENESSES.map(alike);
-    const sure = [...same, ...begun];
-    return [...new Set(sure.length > 0 ? sure : [...within, ...loose])];
-  }
-
-  return (query) => {
-    const text = searchWords(plainDigits(query)).replace(WORD_FOR_SURAH, '');
-    if (NAME_OF_THRONE_VERSE.test(text)) return { surahs: [], ayah: THRONE_VERSE };
-    const juz = Number(WORD_FOR_JUZ.exec(text)?.[3]);
-    if (juz >= 1 && juz <= JUZ_COUNT) return { surahs: [], juz };
-
-    const [, digits, name = digits ?? text, ayah] = REFERENCE.exec(text) ?? [];
-    const surahs = /^\d+$/.test(name)
-      ? outline.surahs.filter(({ number }) => number === Number(name))
-      : byName(name);
-    const ref = surahs[0] && { surah: surahs[0].number, ayah: Number(ayah) };
-    return ref && exists(outline, ref) ? { surahs: [], ayah: ref } : { surahs };
+    );
+    return { sure: [...sure], maybe: [...new Set(maybe)].filter((surah) => !sure.has(surah)) };
   };
 }

@@ -27,7 +27,7 @@ export function titlesFile(language: HadithLanguage): ContentFile<Record<number,
   return jsonFile(`devotions/hadith/titles-${language}`);
 }
 
-/** A line for each hadith, as `searchLine` writes it. */
+/** A line for each hadith, as `searchLines` writes it. */
 export function keysFile(language: HadithLanguage): ContentFile<string> {
   return textFile(`devotions/hadith/keys-${language}`);
 }

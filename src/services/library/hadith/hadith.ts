@@ -2,9 +2,8 @@
 import { cached } from '../../content/cached';
 import { loadContent } from '../../content/loadContent';
 import type { CalendarDay } from '../../core/basics/calendarDay';
-import { plainDigits } from '../../core/basics/plainDigits';
-import { findHadith, parseQuery } from '../../core/devotions/hadithSearch';
-import type { Script } from '../../core/devotions/hadithSearch';
+import { findHadith, languagesToSearch, numberIn } from '../../core/devotions/hadithSearch';
+import type { FoundHadith, SearchedIn } from '../../core/devotions/hadithSearch';
 import { ofTheDay } from '../../core/devotions/ofTheDay';
 import { HADITH_LISTS, keysFile, textsFile, titlesFile } from './files';
 import type { HadithLanguage, HadithLists, HadithText } from './files';
@@ -50,14 +49,17 @@ export async function loadHadithOfTheDay(
   return id === undefined ? undefined : loadHadith(id, language);
 }
 
-const linesOf = cached(
-  async (script: Script) => (await loadContent(keysFile(script)))?.split('\n') ?? [],
-);
+const textOf = cached(async (language: SearchedIn): Promise<[SearchedIn, string[]]> => {
+  const keys = await loadContent(keysFile(language));
+  return [language, keys?.split('\n') ?? []];
+});
 
-/** By words in Arabic or English, or by HadeethEnc's number. */
-export async function searchHadith(typed: string): Promise<number[]> {
-  const query = parseQuery(typed);
-  if (query) return findHadith(await linesOf(query.script), query);
-  const id = Number(/\d+/.exec(plainDigits(typed))?.[0]);
-  return (await loadHadith(id, 'ar')) ? [id] : [];
+/** By its words, or by HadeethEnc's number. */
+export async function searchHadith(
+  typed: string,
+  reading: HadithLanguage = 'en',
+): Promise<FoundHadith> {
+  const id = numberIn(typed);
+  if (id !== undefined) return { ids: (await loadHadith(id, 'ar')) ? [id] : [], isSimilar: false };
+  return findHadith(await Promise.all(languagesToSearch(typed, reading).map(textOf)), typed);
 }

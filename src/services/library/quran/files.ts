@@ -9,8 +9,9 @@ export const MANZIL_STARTS = [1, 5, 10, 17, 26, 37, 50];
 
 export const OUTLINE = jsonFile<Outline>('quran/outline');
 
-/** Each ayah's `arabicKey`, a line apiece. */
+/** Each ayah's `arabicLine` and `transliterationKey`, a line apiece. */
 export const ARABIC_KEYS = textFile('quran/arabic-keys');
+export const TRANSLITERATION_KEYS = textFile('quran/transliteration-keys');
 
 /** The ayat of each surah in a manzil, which is numbered from 1. */
 export function manzilFile(edition: Edition, manzil: number): ContentFile<string[][]> {

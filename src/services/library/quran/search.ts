@@ -1,15 +1,15 @@
 import { cached } from '../../content/cached';
 import { requireContent } from '../../content/loadContent';
-import { searchWords } from '../../core/basics/searchKey';
+import { similarMatcher, wordMatcher } from '../../core/basics/wordSearch/matcher';
+import type { Matcher } from '../../core/basics/wordSearch/matcher';
+import { wordKey } from '../../core/basics/wordSearch/wordKey';
+import { isInArabicScript } from '../../core/quran/ayahText';
+import { withoutMarks } from '../../core/quran/footnotes';
 import type { Translation } from '../../core/quran/quranOutline';
-import {
-  arabicMatcher,
-  findAyat,
-  isSearchable,
-  translationMatcher,
-} from '../../core/quran/quranSearch';
-import type { Matcher } from '../../core/quran/quranSearch';
-import { ARABIC_KEYS } from './files';
+import { arabicMatcher, findAyat, isSearchable } from '../../core/quran/quranSearch';
+import { transliterationMatcher } from '../../core/quran/transliterationKey';
+import { ARABIC_KEYS, TRANSLITERATION_KEYS } from './files';
+import type { Edition } from './files';
 import { loadEdition } from './text';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -17,15 +17,23 @@ export const MAX_QUERY_LENGTH = 100;
 /** Few enough that folding them does not hold up typing. */
 const AYAT_AT_ONCE = 250;
 
-export type Searched = 'arabic' | Translation;
-export type Hit = { id: number; edition: Searched; text: string; matcher: Matcher };
+export type Hit = { id: number; edition: Edition; text: string; matcher: Matcher };
+/** `isSimilar`: no ayah has the words themselves, and these have words like them. */
+export type Hits = { hits: Hit[]; isSimilar: boolean };
 
-async function makeKeys(edition: Searched): Promise<string[]> {
+export const NO_HITS: Hits = { hits: [], isSimilar: false };
+
+const keyIn = (translation: Translation) => (text: string) =>
+  wordKey(withoutMarks(text), translation);
+
+async function makeKeys(edition: Edition): Promise<string[]> {
   if (edition === 'arabic') return (await requireContent(ARABIC_KEYS)).split('\n');
+  if (edition === 'transliteration')
+    return (await requireContent(TRANSLITERATION_KEYS)).split('\n');
   const texts = await loadEdition(edition);
   const keys: string[] = [];
   while (keys.length < texts.length) {
-    keys.push(...texts.slice(keys.length, keys.length + AYAT_AT_ONCE).map(searchWords));
+    keys.push(...texts.slice(keys.length, keys.length + AYAT_AT_ONCE).map(keyIn(edition)));
     await new Promise<void>((resolve) => setTimeout(resolve));
   }
   return keys;
@@ -39,25 +47,59 @@ export async function prepareSearch(translation: Translation): Promise<void> {
   await Promise.all([keysOf('arabic'), loadEdition('arabic')]);
 }
 
-async function hitsIn(edition: Searched, matcher: Matcher | undefined): Promise<Hit[][]> {
-  if (!matcher) return [[], []];
-  const [keys, texts] = await Promise.all([keysOf(edition), loadEdition(edition)]);
-  return findAyat(keys, matcher).map((ids) =>
-    ids.map((id) => ({ id, edition, text: texts[id - 1] ?? '', matcher })),
-  );
+/** Those that hold the phrase, and the rest. */
+async function hitsIn(
+  edition: Edition,
+  matcherFor: (keys: string[]) => Matcher | undefined,
+): Promise<Hit[][]> {
+  const keys = await keysOf(edition);
+  const matcher = matcherFor(keys);
+  const found = matcher ? findAyat(keys, matcher) : [];
+  if (!matcher || found.flat().length === 0) return [];
+  const texts = await loadEdition(edition);
+  return found.map((ids) => ids.map((id) => ({ id, edition, text: texts[id - 1] ?? '', matcher })));
 }
 
-/** Each ayah that holds the words, once, with those that hold them as a phrase first. */
-export async function searchQuran(query: string, translation: Translation): Promise<Hit[]> {
-  if (!isSearchable(query)) return [];
-  const inArabic = arabicMatcher(query);
-  const mayBeTranslated = !inArabic || translation === 'ur';
-  const [arabic, translated] = await Promise.all([
-    hitsIn('arabic', inArabic),
-    hitsIn(translation, mayBeTranslated ? translationMatcher(query) : undefined),
-  ]);
+/** Each ayah once, with the phrases of every text first. */
+function merged(found: Hit[][][]): Hit[] {
   const seen = new Set<number>();
-  return [arabic[0], translated[0], arabic[1], translated[1]]
-    .flatMap((hits = []) => hits)
+  return [0, 1]
+    .flatMap((rank) => found.flatMap((hits) => hits[rank] ?? []))
     .filter(({ id }) => !seen.has(id) && seen.add(id));
+}
+
+/**
+ * Tries the Arabic with the translation that is shown, then the interface's own translation,
+ * similar words, and last the transliteration. The first that finds anything is the answer.
+ */
+export async function searchQuran(
+  query: string,
+  shown: Translation,
+  own: Translation,
+): Promise<Hits> {
+  if (!isSearchable(query)) return NO_HITS;
+  const isArabic = isInArabicScript(query.normalize('NFKC'));
+  const sounded = transliterationMatcher(query);
+  const translated = async (code: Translation, isSimilar = false): Promise<Hit[][]> => {
+    if (isArabic && code !== 'ur') return [];
+    const make = isSimilar ? similarMatcher : wordMatcher;
+    return hitsIn(code, (keys) => ({ ...make(query, code, keys), keyOf: keyIn(code) }));
+  };
+  const tries: [isSimilar: boolean, () => Promise<Hit[][]>[]][] = [
+    [
+      false,
+      () => [
+        ...(isArabic ? [hitsIn('arabic', (keys) => arabicMatcher(query, keys))] : []),
+        translated(shown),
+      ],
+    ],
+    [false, () => (own === shown ? [] : [translated(own)])],
+    [true, () => [translated(shown, true)]],
+    [true, () => (sounded ? [hitsIn('transliteration', () => sounded)] : [])],
+  ];
+  for (const [isSimilar, attempt] of tries) {
+    const hits = merged(await Promise.all(attempt()));
+    if (hits.length > 0) return { hits, isSimilar };
+  }
+  return NO_HITS;
 }

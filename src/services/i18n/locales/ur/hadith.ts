@@ -17,7 +17,7 @@ export const hadith: typeof english = {
     selection: 'یہ HadeethEnc.com کا انتخاب ہے، پوری بخاری یا مسلم نہیں۔',
     count: (count) => plural(count, { one: `${count} حدیث`, other: `${count} احادیث` }),
     place: (place) => `${place}`,
-    search: 'عربی یا انگریزی میں تلاش',
+    search: 'اردو، عربی یا انگریزی میں تلاش',
     clearSearch: 'تلاش صاف کریں',
     nothingFound: 'کچھ نہیں ملا۔ کم الفاظ یا دوسرے ہجے آزمائیں۔',
     grade: 'درجہ',

@@ -1,0 +1,108 @@
+// Reads a typed reference into a name and its numbers, in any of the app's languages.
+import { plainDigits } from '../basics/plainDigits';
+import { typedKey } from '../basics/wordSearch/wordKey';
+
+/** A para is a juz of the Indo-Pak print. */
+export type Label = 'surah' | 'ayah' | 'juz' | 'para' | 'page';
+
+const WORDS: Record<Label | 'filler', string> = {
+  surah: 'sure suresi suresinin chapter chapitre سورة السورة سورت সূরা ছুরা সূরার',
+  ayah: `ayah aya ayat ayats ayahs aayat ayet ayeti ayetler ayetleri verse verses verset versets v vs
+    آية الآية آيات الآيات آیت আয়াত`,
+  // The app's Urdu and Bengali call any print's juz a para.
+  juz: 'juz juzz juzu juzuk jus jouz djouz joz cüz cüzü جزء الجزء جز پارہ پارا سپارہ سیپارہ পারা জুয',
+  para: 'para parah paara sipara siparah separa',
+  page: 'page pg p halaman hal hlm sayfa sayfası sf safha صفحة الصفحة পৃষ্ঠা পাতা পেজ',
+  filler: `quran koran coran kuran qs q holy no nr n number nomor ke of from in the de du la le
+    st nd rd th e er eme inci nci uncu القرآن قرآن رقم من نمبر کی کا واں কুরআন কোরআন নং নম্বর তম`,
+};
+
+const KINDS = new Map(
+  Object.entries(WORDS).flatMap(([kind, words]) =>
+    typedKey(words)
+      .split(' ')
+      .map((word) => [word, kind as keyof typeof WORDS] as const),
+  ),
+);
+/** With the article that is often joined to it, as in "suratul". */
+const WORD_FOR_SURAH = /^s[uo]+r(a+[ht]?|eh?|ate|oh)([au][dlnrstz]h?)?$/;
+/** Once folded, this surah's Turkish and Bengali names would be the word for a surah. */
+const SHURA = /ş[uû]r[aâ]|(আশ[ -]?)?(শূ|শু)রা/i;
+const RANGE = /\d\s*(?:[-–—]|to|à|ile|sampai|إلى|تا|থেকে)\s*\d/i;
+const COLON = /(\d+)\P{L}*?(?::|\u0983)\P{L}*?(\d+)/u;
+
+const ARABIC_ORDINALS = new Map([
+  ...typedKey('الأول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر')
+    .split(' ')
+    .map((word, index) => [word, index + 1] as const),
+  ...Object.entries({ الحادي: 1, عشر: 10, العشرون: 20, والعشرون: 20, الثلاثون: 30 }),
+]);
+
+const kindOf = (word = ''): keyof typeof WORDS | undefined =>
+  WORD_FOR_SURAH.test(word) ? 'surah' : KINDS.get(word);
+
+export type Typed = {
+  /** The folded words that are neither a number nor a word for a part. */
+  name: string;
+  /** Each number that stands beside a word for a part. */
+  labelled: Partial<Record<Label, number>>;
+  others: number[];
+  /** The words for parts, with or without a number. */
+  labels: Label[];
+  /** As in `2:255`. */
+  pair?: [number, number];
+  isRange: boolean;
+  beginsWithNumber: boolean;
+};
+
+/** Arabic counts the juz in words. */
+function withOrdinal(words: string[]): string[] {
+  const [first = '', ...rest] = words;
+  const values = rest.map((word) => ARABIC_ORDINALS.get(word.replace(/ين$/, 'ون')) ?? NaN);
+  const sum = values.reduce((total, value) => total + value, 0);
+  return kindOf(first) === 'juz' && sum > 0 ? [first, String(sum)] : words;
+}
+
+export function readReference(query: string): Typed {
+  const text = plainDigits(query.normalize('NFKC')).replace(SHURA, 'shura');
+  const range = RANGE.exec(text);
+  const key = typedKey(range ? text.replace(range[0], range[0].replace(/\D+/, ' ')) : text);
+  const all = withOrdinal(key.match(/\d+|[^\d ]+/g) ?? []);
+  const hasNumber = all.some((word) => /\d/.test(word));
+  // Without a number, a short word is more likely part of a name.
+  const words = hasNumber ? all.filter((word) => kindOf(word) !== 'filler') : all;
+  const kinds = words.map((word) => {
+    const kind = kindOf(word);
+    return kind !== 'filler' && (hasNumber || (kind !== 'page' && words.length > 1))
+      ? kind
+      : undefined;
+  });
+  const name = words.filter((word, index) => !kinds[index] && !/\d/.test(word)).join(' ');
+  const labels = kinds.flatMap((kind) => kind ?? []);
+
+  // A label is before its number, or as in Turkish after it. With a name, "surah" is the name's.
+  const free = kinds.map((kind) => (kind === 'surah' && name ? undefined : kind));
+  const [labelled, others]: [Typed['labelled'], number[]] = [{}, []];
+  words.forEach((word, index) => {
+    if (!/\d/.test(word)) return;
+    const isOwn = (at: number): boolean =>
+      at < index || !/\d/.test(words[at + 1] ?? '') || !!free[at + 2];
+    const beside = [index - 1, index + 1].find((at) => free[at] && isOwn(at)) ?? -1;
+    const label = free[beside];
+    if (label) labelled[label] ??= Number(word);
+    else others.push(Number(word));
+    free[beside] = undefined;
+  });
+
+  const [, surah, ayah] = COLON.exec(text) ?? [];
+  const pair: Typed['pair'] = ayah ? [Number(surah), Number(ayah)] : undefined;
+  return {
+    name,
+    labelled,
+    others,
+    labels,
+    pair,
+    isRange: range !== null,
+    beginsWithNumber: /^\d/.test(key),
+  };
+}

@@ -1,0 +1,54 @@
+import { TERMS, WORDED_IN } from '../../src/services/core/basics/wordSearch/terms';
+import { formsOf } from '../../src/services/core/basics/wordSearch/wordForms';
+import { typedKey, wordKey } from '../../src/services/core/basics/wordSearch/wordKey';
+import { withoutMarks } from '../../src/services/core/quran/footnotes';
+import { HADITH_VERSIONS, keysFile } from '../../src/services/library/hadith/files';
+import { searchHadith } from '../../src/services/library/hadith/hadith';
+import { withDownloads } from '../support/devotionSources';
+import { shipped, surahsOf } from '../support/quranSources';
+
+test('each term has a column for each language, and no name is two terms’', () => {
+  expect(TERMS.filter((term) => term.length !== WORDED_IN.length + 1)).toEqual([]);
+  const names = TERMS.flatMap((term) => [...new Set(term.flat().map(typedKey))]);
+  expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+});
+
+withDownloads.each(WORDED_IN)('each wording in %s is one that its texts have', (language) => {
+  const hadith = language in HADITH_VERSIONS ? shipped(keysFile(language)) : '';
+  const quran = wordKey(withoutMarks(surahsOf(language).flat().join(' ')), language);
+  const text = ` ${quran} ${hadith.replaceAll('\n', ' ')} `;
+  const isThere = (wording) =>
+    new RegExp(
+      ` ${wordKey(wording, language).replace(/\S+/g, (word) => formsOf(word, language))} `,
+    ).test(text);
+  const wordings = TERMS.flatMap((term) => term[WORDED_IN.indexOf(language) + 1]);
+  expect(wordings.filter((wording) => !isThere(wording))).toEqual([]);
+});
+
+withDownloads.each([
+  ['intentions', 'en', 4560],
+  ['HadeethEnc no. 4560', 'en', 4560],
+  ['sahur blessing', 'en', 4498],
+  ['sehri', 'en', 4498],
+  ['suhoor', 'en', 4498],
+  ['iftar', 'en', 4438],
+  ['neighbour', 'en', 4965],
+  ['Rayyan', 'en', 3738],
+  ['بالنيات', 'en', 4560],
+  ['الريان', 'ar', 3738],
+  ['سحری برکت', 'ur', 4498],
+])(
+  'a search of the hadith for %s in %s has no. %i among its first three',
+  async (typed, reading, id) => {
+    expect((await searchHadith(typed, reading)).ids.slice(0, 3)).toContain(id);
+  },
+);
+
+withDownloads.each([
+  ['abu hurairah', 'Abu Hurayrah'],
+  ['ramadhan', 'Ramadan'],
+  ['ayesha', '‘Ā’ishah'],
+])('%s finds the same hadith as %s', async (typed, written) => {
+  const { ids } = await searchHadith(written, 'en');
+  expect([ids.length > 20, (await searchHadith(typed, 'en')).ids]).toEqual([true, ids]);
+});
