@@ -14,6 +14,17 @@ test('there are 99 names, no two alike in Arabic, spelling or meaning', () => {
     expect(new Set(values).size).toBe(99);
 });
 
+test.each([
+  ['ur', /^[\p{Script=Arabic}\p{M} ]+$/u, 'الحکیم'],
+  ['bn', /^[\p{Script=Bengali}\u200c -]+$/u, 'আল-হাকীম'],
+  ['tr', /^[^qwx]+$/i, 'El-Hakîm'],
+  ['id', /^[^c]+$/, 'Al-Hakim'],
+])('%s spells all 99 in its own way', (code, letters, fortySixth) => {
+  const { nameSpellings } = require(`../../src/services/i18n/locales/${code}/nameSpellings`);
+  expect([new Set(nameSpellings).size, nameSpellings[45]]).toEqual([99, fortySixth]);
+  expect(nameSpellings.filter((name) => !letters.test(name))).toEqual([]);
+});
+
 (existsSync(REFERENCE) ? test : test.skip)(
   'their Arabic and order are an independent list’s',
   () => {

@@ -12,14 +12,15 @@ export type DivineName = Record<'arabic' | 'transliteration' | 'meaning', string
 export type Names = { names: DivineName[]; hasRecordings: boolean };
 
 export async function loadNames(t: Strings): Promise<Names> {
-  const [meanings, recording] = await Promise.all([
+  const [meanings, spellings, recording] = await Promise.all([
     t.divineNames.meanings() as Promise<Record<number, string>>,
+    t.divineNames.spellings(),
     loadContent(recordingFile(1)),
   ]);
-  const names = NAME_LIST.map(([arabic, transliteration], index) => ({
+  const names = NAME_LIST.map(([arabic, latin], index) => ({
     number: index + 1,
     arabic,
-    transliteration,
+    transliteration: spellings[index] ?? latin,
     meaning: meanings[index + 1] ?? '',
   }));
   return { names, hasRecordings: recording !== undefined };

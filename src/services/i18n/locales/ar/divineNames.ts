@@ -5,6 +5,7 @@ export const divineNames: typeof english = {
     title: 'الأسماء الحسنى',
     detail: 'أسماء الله ومعانيها',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
+    spellings: async () => [],
     number: (number) => `${number}`,
     position: (number, count) => `${number} من ${count}`,
     play: 'تشغيل',

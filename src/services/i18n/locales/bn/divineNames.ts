@@ -5,6 +5,7 @@ export const divineNames: typeof english = {
     title: '99 নাম',
     detail: 'অর্থসহ আল্লাহর নামসমূহ',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
+    spellings: async () => (await import('./nameSpellings')).nameSpellings,
     number: (number) => `${number}`,
     position: (number, count) => `${count}টির মধ্যে ${number}`,
     play: 'শুনুন',

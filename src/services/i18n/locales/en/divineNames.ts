@@ -4,6 +4,8 @@ export const divineNames = {
     detail: 'The names of Allah, with their meanings',
     /** A file of its own, which is read only when the names are shown. */
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
+    /** The names as this language writes them, in order. Without them, the list's Latin stands. */
+    spellings: async (): Promise<string[]> => [],
     number: (number: number) => `${number}`,
     position: (number: number, count: number) => `${number} of ${count}`,
     play: 'Play',

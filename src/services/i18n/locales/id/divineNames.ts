@@ -5,6 +5,7 @@ export const divineNames: typeof english = {
     title: 'Asmaul Husna',
     detail: '99 nama Allah beserta artinya',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
+    spellings: async () => (await import('./nameSpellings')).nameSpellings,
     number: (number) => `${number}`,
     position: (number, count) => `${number} dari ${count}`,
     play: 'Putar',

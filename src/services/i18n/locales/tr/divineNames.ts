@@ -5,6 +5,7 @@ export const divineNames: typeof english = {
     title: 'Esmâ-i Hüsnâ',
     detail: 'Allah’ın 99 ismi ve anlamları',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
+    spellings: async () => (await import('./nameSpellings')).nameSpellings,
     number: (number) => `${number}`,
     position: (number, count) => `${number} / ${count}`,
     play: 'Dinle',

@@ -5,6 +5,7 @@ export const divineNames: typeof english = {
     title: 'اسمائے حسنیٰ',
     detail: 'اللہ کے 99 نام، معنی کے ساتھ',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
+    spellings: async () => (await import('./nameSpellings')).nameSpellings,
     number: (number) => `${number}`,
     position: (number, count) => `${count} میں سے ${number}`,
     play: 'سنیں',
