@@ -219,7 +219,7 @@ test.describe('with the network off', () => {
     await expect(app.get('arabic')).toHaveCSS('font-family', 'NotoNaskhArabic');
     await expect(app.get('hadith-grade')).toHaveText('Authentic hadith');
     await page.goto(`${site.url}?page=DuaDetail&id=ramadan-laylatAlQadr`);
-    await expect(app.get('dua-source')).toContainText('at-Tirmidhi');
+    await expect(app.get('dua-source')).toContainText('Tirmidhi');
 
     await page.goto(`${site.url}?page=Names`);
     await app.tap('name-2', 'name-play');

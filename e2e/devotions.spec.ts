@@ -21,6 +21,62 @@ test.describe('on a touch screen', () => {
       await Promise.all([page.touchscreen.tap(150 + tap, 400), page.waitForTimeout(100)]);
     await expect(app.get('tasbeeh-total')).toHaveText('All time: 30');
   });
+
+  /** Each event names the fingers that it changes. */
+  async function fingersOn(page, target) {
+    const browser = await page.context().newCDPSession(page);
+    const { x, y } = await target.boundingBox();
+    return (type, id, slide = 0) =>
+      browser.send('Input.dispatchTouchEvent', {
+        type: `touch${type}`,
+        touchPoints: [{ id, x: x + 60 + 90 * id, y: y + 200 - slide }],
+      });
+  }
+
+  for (const [name, taps, target, count, shows] of [
+    ['the tasbeeh', ['open-tasbeeh'], 'tasbeeh-tap', 'tasbeeh-count', '11'],
+    [
+      'a sitting',
+      ['open-duas', 'sitting-afterPrayer', ...Array(4).fill('adhkar-next')],
+      'adhkar-text',
+      'adhkar-count',
+      '11 of 33',
+    ],
+  ]) {
+    test(`in ${name}, overlapping thumbs and a tap that slides all count`, async ({
+      app,
+      page,
+      context,
+    }) => {
+      await openLibrary({ app, context });
+      await app.tap(...taps);
+      await app.get(target).click({ trial: true });
+      const finger = await fingersOn(page, app.get(target));
+      for (let pair = 0; pair < 5; pair++)
+        for (const type of ['Start', 'End']) for (const id of [0, 1]) await finger(type, id);
+      await finger('Start', 0);
+      await finger('Move', 0, 25);
+      await finger('End', 0, 25);
+      await expect(app.get(count)).toHaveText(shows);
+    });
+  }
+
+  test('scrolling a long dua does not count it', async ({ app, page, context }) => {
+    await openLibrary({ app, context });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.tap('open-duas', 'sitting-morning');
+    await app.get('adhkar-tap').click({ trial: true });
+    const before = await app.get('dua-title').boundingBox();
+    const finger = await fingersOn(page, app.get('adhkar-text'));
+    await finger('Start', 0);
+    for (const slide of [20, 40, 60]) await finger('Move', 0, slide);
+    await expect
+      .poll(async () => (await app.get('dua-title').boundingBox()).y)
+      .toBeLessThan(before.y);
+    await finger('End', 0, 60);
+    await expect(app.get('adhkar-place')).toContainText('1 of 19');
+    await expect(app.get('adhkar-count')).toContainText('0 of');
+  });
 });
 
 test('play-all moves on, keeps its name in view, and is silenced by leaving', async ({

@@ -21,6 +21,15 @@ export const DEVOTIONS_TOUR = {
   duas: stop(['open-duas'], 'duas-iftar'),
   'dua-list': stop(['open-duas', 'duas-morning'], 'dua-morning-ikhlas'),
   'dua-detail': stop(['open-duas', 'duas-iftar', 'dua-iftar-breakingFast'], 'dua-source'),
+  adhkar: stop(['open-duas', 'sitting-morning', 'adhkar-next', 'adhkar-text'], 'adhkar-count'),
+  'adhkar-phrase': stop(
+    ['open-duas', 'sitting-afterPrayer', ...Array(4).fill('adhkar-next')],
+    'adhkar-count',
+  ),
+  'adhkar-end': stop(
+    ['open-duas', 'sitting-evening', ...Array(19).fill('adhkar-next')],
+    'adhkar-end',
+  ),
   names: stop(['open-names'], 'name-1'),
   'name-detail': stop(['open-names', 'name-1'], 'name-play'),
   tasbeeh: stop(['open-tasbeeh', ...Array(5).fill('tasbeeh-tap')], 'tasbeeh-count'),

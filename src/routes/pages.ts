@@ -61,6 +61,7 @@ export const PAGES = definePages({
   Duas: () => import('../pages/Duas'),
   DuaList: () => import('../pages/DuaList'),
   DuaDetail: () => import('../pages/DuaDetail'),
+  Adhkar: () => import('../pages/Adhkar'),
   Names: () => import('../pages/Names'),
   NameDetail: () => import('../pages/NameDetail'),
   Tasbeeh: () => import('../pages/Tasbeeh'),

@@ -43,24 +43,42 @@ describe('on made-up files', () => {
     expect(phone.text('meaning')).toBe(`English ${DAILY[44]}`);
   });
 
-  test('a dua brings its repeat count to the tasbeeh, afresh once it was finished', async () => {
+  test('a dua brings its repeat count to the tasbeeh, and keeps its count for the day', async () => {
     const phone = await openAt(phoneWith('madeUp'), '?page=Duas');
     await phone.tap('duas-morning', 'dua-morning-nas', 'dua-next');
     expect(['transliteration', 'meaning', 'dua-source'].map((part) => phone.text(part))).toEqual([
       'latin morning-dhikr 4',
       'Meaning of morning-dhikr 4',
-      'Narrated by Nobody',
+      'Muslim 1, Ahmad',
     ]);
     await phone.tap('count-in-tasbeeh', 'tasbeeh-tap', 'tasbeeh-tap');
     await follow(phone, '?page=DuaDetail&id=morning-dominion');
     await phone.tap('count-in-tasbeeh', 'tasbeeh-tap');
     expect([phone.text('tasbeeh-count'), phone.text('tasbeeh-target')]).toEqual(['3', 'of 3']);
     await follow(phone, '?page=DuaDetail&id=morning-dominion');
-    await phone.tap('count-in-tasbeeh');
+    await phone.tap('count-in-tasbeeh', 'tasbeeh-tap');
+    expect(phone.text('tasbeeh-count')).toBe('4');
+    await phone.kill();
+    await phone.runUntil(Date.now() + 86_400_000);
+    await openAt(phone, '?page=Tasbeeh');
     expect([phone.text('tasbeeh-count'), phone.text('tasbeeh-total')]).toEqual([
       '0',
-      'All time: 3',
+      'All time: 4',
     ]);
+  });
+
+  test.each([
+    ['id', 'iftar-breakingFast', /^Meaning of harian 11$/, [true, false, false]],
+    ['id', 'morning-glory', /^Meaning of morning-dhikr 17$/, [true, false, true]],
+    ['ur', 'iftar-breakingFast', /^پیاس/, [false, true, false]],
+    ['bn', 'ramadan-bothWorlds', /^[^a-z]+$/, [false, false, false]],
+  ])('in %s, %s has its meaning, and says whose it is', async (locale, id, meaning, shown) => {
+    const stored = storedRecords({ settings: { locale } });
+    const phone = await openAt(phoneWith('madeUp', { stored }), `?page=DuaDetail&id=${id}`);
+    expect(phone.text('meaning')).toMatch(meaning);
+    expect(
+      ['transliteration', 'model-written', 'in-english'].map((part) => phone.has(part)),
+    ).toEqual(shown);
   });
 
   test('play-all goes through the names, shows where it is, and stops on leaving', async () => {
@@ -113,6 +131,7 @@ describe('on made-up files', () => {
       'HadithOfTheDay&date=2027-02-30',
       'HadithOfTheDay',
       'DuaList',
+      'Adhkar&sitting=daily',
       'DuaDetail&id=x',
       'NameDetail&number=100',
     ]) {

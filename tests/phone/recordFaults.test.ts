@@ -18,6 +18,7 @@ const USER = {
   whereabouts: storedText({ phoneZone: LONDON.timezone }),
   dhikrs: storedText([dhikr('a')]),
   tallies: storedText([{ id: 'a', count: 5, totalAllTime: 5 }]),
+  sittings: storedText([{ id: 'morning', occasion: '2027-02-03', step: 1 }]),
   tasbeeh: storedText({ chosenId: 'a' }),
 };
 
@@ -47,6 +48,7 @@ const RECORDS = [
   ['tallies', 'tasbeeh counts', '?page=Tasbeeh', ['tasbeeh-tap']],
   ['dhikrs', 'adhkar', '?page=EditDhikr&id=a', ['dhikr-delete', 'confirm']],
   ['tasbeeh', 'tasbeeh settings', '?page=Dhikrs', ['preset-takbir']],
+  ['sittings', 'places in the adhkar', '?page=Adhkar&sitting=morning', ['adhkar-next']],
 ];
 
 // Storage is the same code on both systems, so each takes half of the records.

@@ -129,7 +129,7 @@ test('two thumbs that overlap count twice, and a finger elsewhere changes nothin
   const touch = (event, changed, down) =>
     phone.testing.fireEvent(phone.screen.getByTestId('tasbeeh-tap'), event, {
       nativeEvent: {
-        changedTouches: [{ identifier: changed }],
+        changedTouches: [{ identifier: changed, pageX: 9, pageY: 9 }],
         touches: down.map((identifier) => ({ identifier })),
       },
     });

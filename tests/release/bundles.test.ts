@@ -38,6 +38,7 @@ const SUBJECTS = {
   HadithOfTheDay: { date: '2027-02-20' },
   DuaList: { category: 'morning' },
   DuaDetail: { id: 'morning-ikhlas' },
+  Adhkar: { sitting: 'morning' },
   NameDetail: { number: '1' },
 };
 

@@ -60,10 +60,11 @@ const urduHadith = (ids) =>
 
 const duas = (file) =>
   Array.from({ length: 40 }, (_, index) => ({
-    arabic: FILLER.slice(0, 65),
+    // No two alike, since duas with the same Arabic share a meaning.
+    arabic: `${FILLER.slice(0, 65)} ${file.length}${file.charCodeAt(0)}.${index}`,
     latin: `latin ${file} ${index}`,
     translation: `Meaning of ${file} ${index}`,
-    source: 'HR. Nobody',
+    source: 'HR. Muslim No. 1 and Ahmad 2/3',
     notes: file === 'daily-dua' ? null : 'Read 3x',
   }));
 
@@ -82,6 +83,8 @@ function madeUpDownloads() {
     ['hadeethenc-ur-1.33.0.json.gz', gzipSync(json({ records: urduHadith([...ids]) }))],
     ['riyad-as-salihin.json', json({ hadiths: [{ id: 41581, arabic: FILLER }] })],
     ...files.map((file) => [`duas/${file}.en.json`, json(duas(file))]),
+    // The Indonesian of the others is absent.
+    ['duas/daily-dua.id.json', json(duas('harian'))],
   ]);
 }
 

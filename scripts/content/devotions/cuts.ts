@@ -1,4 +1,5 @@
 // Takes Arabic out of the downloads by id and position, so that none is typed here.
+import type { Translation } from '../../../src/services/core/quran/quranOutline';
 import type { Entry, Words } from './duaPlan';
 
 export type Downloaded = ReadonlyMap<string, Buffer>;
@@ -24,15 +25,22 @@ const GAPS = RUN_TOGETHER.map((pair) => {
   return new RegExp(`(?<=${before})(?=${after})`, 'gu');
 });
 
+/** The one word that it prints with a space inside. */
+const SPLIT_WORD = new RegExp(`(?<=${withVowels('وبركا')}) `, 'u');
+
 function parsed<Value>(downloaded: Downloaded, file: string): Value | undefined {
   const data = downloaded.get(file);
   return data && (JSON.parse(data.toString()) as Value);
 }
 
-export function duaEntry(downloaded: Downloaded, [file, index]: Entry): DuaEntry | undefined {
-  const entry = parsed<DuaEntry[]>(downloaded, `duas/${file}.en.json`)?.[index];
+export function duaEntry(
+  downloaded: Downloaded,
+  [file, index]: Entry,
+  language: Translation = 'en',
+): DuaEntry | undefined {
+  const entry = parsed<DuaEntry[]>(downloaded, `duas/${file}.${language}.json`)?.[index];
   const arabic = GAPS.reduce((text, gap) => text.replace(gap, ' '), entry?.arabic ?? '');
-  return entry && { ...entry, arabic };
+  return entry && { ...entry, arabic: arabic.replace(SPLIT_WORD, '') };
 }
 
 /** Only its Arabic may be used: the English is not licensed. */

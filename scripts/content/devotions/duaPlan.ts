@@ -1,6 +1,6 @@
 // Which duas the app has, and where each is cut from. A model chose them, and wrote each
 // transliteration and meaning that stands here.
-import type { DuaCategory, DuaTitle } from '../../../src/services/library/duas/files';
+import type { Dua, DuaCategory, DuaTitle } from '../../../src/services/library/duas/files';
 
 export type DuaFile = 'daily-dua' | 'selected-dua' | 'dhikr-after-salah' | `${Adhkar}-dhikr`;
 type Adhkar = 'morning' | 'evening';
@@ -70,7 +70,7 @@ export const DUA_PLAN: Record<DuaCategory, Plan> = {
     laylatAlQadr: {
       riyad: 41581,
       words: [18, 24],
-      source: 'Narrated by at-Tirmidhi, as quoted in Riyad as-Salihin',
+      source: 'Tirmidhi, Riyad as-Salihin',
       transliteration: "allahumma innaka 'afuwwun tuhibbul-'afwa fa'fu 'anni",
       english: 'O Allah, You are the Pardoner and You love to pardon, so pardon me.',
     },
@@ -157,5 +157,31 @@ export const DUA_PLAN: Record<DuaCategory, Plan> = {
     ...run('selected-dua', 1, ['firmHeart', 'obedientHeart']),
     ...run('selected-dua', 4, ['keptBlessings', 'hardship']),
     goodNews: { entry: ['selected-dua', 7] },
+  },
+};
+
+type Practice = Pick<Dua, 'repeat' | 'practice' | 'hadithId'>;
+
+const MORNING_AND_EVENING: Partial<Record<DuaTitle, Practice>> = {
+  // The note says once, and the hadith that it cites, Abu Dawud 5090, three times.
+  health: { repeat: 3 },
+  // The note says 1, 10 or 100. The hadith that it cites has the hundred, and this one the ten.
+  oneness: { repeat: 10, practice: 'orHundredADay', hadithId: 5517 },
+  dailyIstighfar: { practice: 'aDay' },
+};
+
+// The note says three times, but the hadith that it cites, Abu Dawud 1523, gives no count.
+const ONCE: Practice = { repeat: 1, practice: 'oftenThrice' };
+
+/** Where the first number in an entry's note is not the whole truth. */
+export const PRACTICES: Partial<Record<DuaCategory, Partial<Record<DuaTitle, Practice>>>> = {
+  morning: MORNING_AND_EVENING,
+  evening: MORNING_AND_EVENING,
+  afterPrayer: {
+    oneness: { hadithId: 10948 },
+    ikhlas: ONCE,
+    falaq: ONCE,
+    nas: ONCE,
+    knowledge: { practice: 'afterFajr' },
   },
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AdhkarReminder } from '../../components/connected/AdhkarReminder';
 import { ReadingReminder } from '../../components/connected/ReadingReminder';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
@@ -32,6 +33,8 @@ export function Reminders(): ReactElement {
           testID="open-event-reminders"
         />
         {isHadithOffered && <ReadingReminder alarm={HADITH} title={t.alarms.hadith} />}
+        <AdhkarReminder sitting="morning" />
+        <AdhkarReminder sitting="evening" />
       </Card>
     </Section>
   );

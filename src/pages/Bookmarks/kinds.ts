@@ -1,7 +1,8 @@
 import type { IconName } from '../../components/plain/Icon';
+import { requireContent } from '../../services/content/loadContent';
 import { exists, idOf, parseRefText, partOf } from '../../services/core/quran/quranOutline';
 import type { Strings } from '../../services/i18n/catalogue';
-import { loadDuaBook } from '../../services/library/duas/duas';
+import { DUA_BOOK } from '../../services/library/duas/files';
 import { loadHadithIndex } from '../../services/library/hadith/hadith';
 import { loadNames } from '../../services/library/names/names';
 import { ayahName } from '../../services/library/quran/surahName';
@@ -49,7 +50,7 @@ export const KINDS: Record<BookmarkType, BookmarkKind> = {
   dua: {
     icon: 'heart-outline',
     async load(t) {
-      const { duas } = await loadDuaBook();
+      const { duas } = await requireContent(DUA_BOOK);
       return (refId) => {
         const dua = duas.find(({ id }) => id === refId);
         return dua && { title: t.duaTitles[dua.title], detail: t.duas.categories[dua.category] };

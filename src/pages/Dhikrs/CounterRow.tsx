@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/plain/IconButton';
 import { RadioRow } from '../../components/plain/RadioRow';
 import { useStrings } from '../../contexts/language';
-import { useSelected } from '../../contexts/records';
+import { useRecord } from '../../contexts/records';
 import { isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import type { Counter } from '../../services/library/tasbeeh/counters';
@@ -15,7 +15,7 @@ type Props = { counter: Counter; isOwn: boolean; isChosen: boolean };
 export function CounterRow({ counter: { id, name, steps }, isOwn, isChosen }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const { count, totalAllTime } = useSelected(tallies, (all) => tallyOf(all, id));
+  const { count, totalAllTime } = tallyOf(useRecord(tallies), { id });
   const facts = present(
     steps.length > 1 ? t.tasbeeh.roundDetail : t.tasbeeh.progress(count, steps[0].target),
     totalAllTime > 0 && t.tasbeeh.allTime(totalAllTime),

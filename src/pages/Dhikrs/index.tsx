@@ -7,15 +7,10 @@ import { ListCard } from '../../components/plain/ListCard';
 import { Note } from '../../components/plain/Section';
 import { SwitchRow } from '../../components/plain/SwitchRow';
 import { Unloaded } from '../../components/plain/Unloaded';
+import { useTasbeehTexts } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
 import { useField, useRecord } from '../../contexts/records';
-import { useLoaded } from '../../contexts/useLoaded';
-import {
-  counterOf,
-  openTasbeeh,
-  ownCounter,
-  presetCounters,
-} from '../../services/library/tasbeeh/counters';
+import { counterOf, ownCounter, presetCounters } from '../../services/library/tasbeeh/counters';
 import type { TasbeehTexts } from '../../services/library/tasbeeh/counters';
 import { setFields } from '../../services/storage/record';
 import { MAX_DHIKRS, dhikrs, tasbeeh } from '../../services/storage/records/tasbeeh';
@@ -71,7 +66,7 @@ function AddButton(): ReactElement {
 
 export function DhikrsPage(): ReactElement {
   const t = useStrings();
-  const texts = useLoaded(openTasbeeh);
+  const texts = useTasbeehTexts();
   return (
     <Screen title={t.tasbeeh.choose} body="list" footer={texts.value && <AddButton />}>
       {texts.value ? <Counters texts={texts.value} /> : <Unloaded loaded={texts} />}

@@ -13,19 +13,21 @@ import { Pager } from '../../components/plain/Pager';
 import { Text } from '../../components/plain/Text';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
+import { useDuaBook } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
-import { useLoaded } from '../../contexts/useLoaded';
 import { present } from '../../services/i18n/present';
-import { duasIn, loadDuaBook, sourceOf } from '../../services/library/duas/duas';
-import type { Dua } from '../../services/library/duas/files';
-import { chooseDua } from '../../services/library/tasbeeh/counting';
+import { duasIn } from '../../services/library/duas/duas';
+import type { TranslatedDua } from '../../services/library/duas/duas';
+import { howOften, sourceOf } from '../../services/library/duas/wording';
+import { chooseCounter } from '../../services/library/tasbeeh/counting';
 
-function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
+function Reading({ dua, among }: { dua: TranslatedDua; among: TranslatedDua[] }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'DuaDetail'>>();
   const [at, title] = [among.indexOf(dua), t.duaTitles[dua.title]];
+  const often = howOften(dua);
   const count = (): void => {
-    chooseDua(dua);
+    chooseCounter(dua.id);
     navigation.navigate('Tasbeeh');
   };
   return (
@@ -48,12 +50,7 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
       <ScrollView key={dua.id} tabIndex={0} contentContainerStyle={styles.content}>
         <Card padded>
           <Text variant="label" color="muted">
-            {t.facts(
-              present(
-                t.duas.place(at + 1, among.length),
-                dua.repeat && !dua.note && t.duas.repeat(dua.repeat),
-              ),
-            )}
+            {t.facts(present(t.duas.place(at + 1, among.length), !dua.practice && often))}
           </Text>
           <Text role="heading" aria-level={2} variant="heading" testID="dua-title">
             {title}
@@ -61,12 +58,12 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
           <DuaText dua={dua} />
         </Card>
         <Card>
-          {dua.note !== undefined && (
+          {dua.practice && often && (
             <Fact label={t.duas.said} testID="dua-note">
-              {dua.note}
+              {often}
             </Fact>
           )}
-          <Fact label={t.duas.source} testID="dua-source" lang={dua.source ? 'en' : undefined}>
+          <Fact label={t.duas.source} testID="dua-source">
             {sourceOf(dua)}
           </Fact>
         </Card>
@@ -77,7 +74,7 @@ function Reading({ dua, among }: { dua: Dua; among: Dua[] }): ReactElement {
 
 export function DuaDetailPage({ id }: { id: string }): ReactElement {
   const t = useStrings();
-  const book = useLoaded(loadDuaBook);
+  const book = useDuaBook();
   if (!book.value) {
     return (
       <Screen title={t.duas.title}>

@@ -4,16 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
 import { Absent } from '../../components/plain/Absent';
+import { Button } from '../../components/plain/Button';
 import { ListCard } from '../../components/plain/ListCard';
 import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
+import { useDuaBook } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
-import { useLoaded } from '../../contexts/useLoaded';
+import { SITTINGS } from '../../services/core/devotions/adhkar';
+import type { Sitting } from '../../services/core/devotions/adhkar';
 import { ROUND } from '../../services/core/devotions/tasbeehPresets';
 import { present } from '../../services/i18n/present';
-import { duasIn, loadDuaBook } from '../../services/library/duas/duas';
+import { duasIn } from '../../services/library/duas/duas';
 import { DUA_CATEGORIES } from '../../services/library/duas/files';
 import type { Dua, DuaBook, DuaCategory } from '../../services/library/duas/files';
 import { chooseCounter } from '../../services/library/tasbeeh/counting';
@@ -52,6 +55,13 @@ function RoundRow(): ReactElement {
   );
 }
 
+function SittingButton({ sitting }: { sitting: Sitting }): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const open = (): void => navigation.navigate('Adhkar', { sitting });
+  return <Button label={t.adhkar.begin} onPress={open} testID="open-sitting" />;
+}
+
 function Rows({ book, category }: { book: DuaBook; category: DuaCategory }): ReactElement {
   const t = useStrings();
   const duas = duasIn(book, category);
@@ -73,11 +83,16 @@ function Rows({ book, category }: { book: DuaBook; category: DuaCategory }): Rea
 
 export function DuaListPage(params: { category: string }): ReactElement {
   const t = useStrings();
-  const book = useLoaded(loadDuaBook);
+  const book = useDuaBook();
   const category = DUA_CATEGORIES.find((name) => name === params.category);
   if (!category) return <Gone />;
+  const sitting = SITTINGS.find((name) => name === category);
   return (
-    <Screen title={t.duas.categories[category]} body="list">
+    <Screen
+      title={t.duas.categories[category]}
+      body="list"
+      footer={sitting && <SittingButton sitting={sitting} />}
+    >
       {book.value ? <Rows book={book.value} category={category} /> : <Unloaded loaded={book} />}
     </Screen>
   );

@@ -6,10 +6,14 @@ import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { resetCount, undoTap } from '../../services/library/tasbeeh/counting';
+import type { Counted } from '../../services/library/tasbeeh/counting';
 
-type Props = { id: string; isAtZero: boolean };
+type Props = Counted & { isAtZero: boolean };
 
-export const Corrections = memo(function Corrections({ id, isAtZero }: Props): ReactElement {
+export const Corrections = memo(function Corrections({
+  isAtZero,
+  ...counted
+}: Props): ReactElement {
   const t = useStrings();
   const isLarge = useLargeText();
   const [isAsking, setIsAsking] = useState(false);
@@ -19,7 +23,7 @@ export const Corrections = memo(function Corrections({ id, isAtZero }: Props): R
         kind="plain"
         icon={isLarge ? undefined : 'arrow-undo-outline'}
         label={t.tasbeeh.undo}
-        onPress={() => undoTap(id)}
+        onPress={() => undoTap(counted)}
         testID="tasbeeh-undo"
       />
       <Button
@@ -34,7 +38,7 @@ export const Corrections = memo(function Corrections({ id, isAtZero }: Props): R
           title={t.tasbeeh.resetTitle}
           message={t.tasbeeh.resetMessage}
           confirmLabel={t.tasbeeh.reset}
-          onConfirm={() => resetCount(id)}
+          onConfirm={() => resetCount(counted)}
           onClose={() => setIsAsking(false)}
         />
       )}

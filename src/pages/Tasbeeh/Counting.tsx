@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CountingTarget } from '../../components/plain/CountingTarget';
 import { Text } from '../../components/plain/Text';
-import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { useSelected } from '../../contexts/records';
+import { useOccasion } from '../../contexts/occasion';
+import { useRecord } from '../../contexts/records';
 import { progressOf } from '../../services/core/devotions/tasbeeh';
 import { present } from '../../services/i18n/present';
 import type { Counter } from '../../services/library/tasbeeh/counters';
@@ -12,7 +13,6 @@ import { countTap, tallyOf } from '../../services/library/tasbeeh/counting';
 import { tallies } from '../../services/storage/records/tasbeeh';
 import { Beads } from './Beads';
 import { Corrections } from './Corrections';
-import { useOverlappingTaps } from './useOverlappingTaps';
 import { LongWords, ShortWords, isLong } from './Words';
 
 export function Counting({ counter }: { counter: Counter }): ReactElement {
@@ -20,12 +20,17 @@ export function Counting({ counter }: { counter: Counter }): ReactElement {
   const styles = useStyles();
   const isLarge = useLargeText();
   const { id, steps } = counter;
-  const { count, totalAllTime } = useSelected(tallies, (all) => tallyOf(all, id));
+  const category = steps[0].dua?.category;
+  const [current, hold] = useOccasion(category ?? '');
+  const occasion = category && current;
+  const { count, totalAllTime } = tallyOf(useRecord(tallies), { id, occasion });
   const targets = steps.map(({ target }) => target);
   const { step: at, shown, filled, rounds, completed } = progressOf(count, targets);
   const step = steps[at] ?? steps[0];
-  const tap = (): void => countTap(counter);
-  const overlappingTaps = useOverlappingTaps(tap);
+  const tap = (): void => {
+    hold();
+    countTap({ ...counter, occasion });
+  };
   const facts = present(
     count === 0 && t.tasbeeh.start,
     steps.length > 1 && completed !== 'round' && t.tasbeeh.part(at + 1, steps.length),
@@ -35,13 +40,7 @@ export function Counting({ counter }: { counter: Counter }): ReactElement {
   return (
     <>
       {isLong(step) && <LongWords step={step} />}
-      <Touchable
-        filled
-        onPress={tap}
-        {...overlappingTaps}
-        style={styles.target}
-        testID="tasbeeh-tap"
-      >
+      <CountingTarget filled onTap={tap} style={styles.target} testID="tasbeeh-tap">
         {!isLong(step) && <ShortWords step={step} />}
         <Beads filled={filled} target={step.target}>
           <Text
@@ -71,8 +70,8 @@ export function Counting({ counter }: { counter: Counter }): ReactElement {
             {t.tasbeeh.allTime(totalAllTime)}
           </Text>
         </View>
-      </Touchable>
-      <Corrections id={id} isAtZero={count === 0} />
+      </CountingTarget>
+      <Corrections id={id} occasion={occasion} isAtZero={count === 0} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ArabicText } from '../../components/connected/ArabicText';
-import { Meaning } from '../../components/connected/Meaning';
+import { DuaWords } from '../../components/connected/DuaText';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useArabicAlone } from '../../contexts/language';
@@ -12,8 +12,8 @@ import type { Step } from '../../services/library/tasbeeh/counters';
 const SHORT_ARABIC = 64;
 
 /** Long words scroll by themselves, since a drag on the target must never cancel a tap. */
-export function isLong({ arabic = '', transliteration }: Step): boolean {
-  return arabic.length > SHORT_ARABIC || transliteration !== undefined;
+export function isLong({ arabic = '', dua }: Step): boolean {
+  return arabic.length > SHORT_ARABIC || dua !== undefined;
 }
 
 export const ShortWords = memo(function ShortWords({ step }: { step: Step }): ReactElement {
@@ -44,13 +44,10 @@ export const LongWords = memo(function LongWords({ step }: { step: Step }): Reac
       <Text variant="label" color="muted" testID="dhikr-name">
         {step.name}
       </Text>
-      <ArabicText face={step.isQuran ? 'quran' : 'naskh'} size={20}>
-        {step.arabic}
-      </ArabicText>
-      {step.transliteration && (
-        <Meaning color="accent" testID="transliteration">
-          {step.transliteration}
-        </Meaning>
+      {step.dua ? (
+        <DuaWords dua={step.dua} size={20} />
+      ) : (
+        <ArabicText size={20}>{step.arabic}</ArabicText>
       )}
     </ScrollView>
   );

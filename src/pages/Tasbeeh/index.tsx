@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { IconButton } from '../../components/plain/IconButton';
 import { Unloaded } from '../../components/plain/Unloaded';
+import { useTasbeehTexts } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
 import { useField, useRecord } from '../../contexts/records';
 import { useKeepAwake } from '../../contexts/useKeepAwake';
-import { useLoaded } from '../../contexts/useLoaded';
-import { counterOf, openTasbeeh } from '../../services/library/tasbeeh/counters';
+import { counterOf } from '../../services/library/tasbeeh/counters';
 import type { TasbeehTexts } from '../../services/library/tasbeeh/counters';
 import { dhikrs, tasbeeh } from '../../services/storage/records/tasbeeh';
 import { Counting } from './Counting';
@@ -23,7 +23,7 @@ function Chosen({ texts }: { texts: TasbeehTexts }): ReactElement {
 export function TasbeehPage(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const texts = useLoaded(openTasbeeh);
+  const texts = useTasbeehTexts();
   useKeepAwake();
   return (
     <Screen

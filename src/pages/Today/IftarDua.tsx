@@ -1,21 +1,19 @@
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DuaText } from '../../components/connected/DuaText';
 import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
-import { useStrings } from '../../contexts/language';
+import { useLanguage } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
-import { loadContent } from '../../services/content/loadContent';
-import { IFTAR_DUA } from '../../services/library/duas/files';
-import type { Dua } from '../../services/library/duas/files';
-
-const load = (): Promise<Dua | undefined> => loadContent(IFTAR_DUA);
+import { loadIftarDua } from '../../services/library/duas/duas';
+import { shortSourceOf } from '../../services/library/duas/wording';
 
 /** Its text and font load when it is shown. A build without the duas shows nothing. */
 export function IftarDua(): ReactElement | null {
-  const t = useStrings();
-  const dua = useLoaded(load).value;
+  const { code, strings: t } = useLanguage();
+  const dua = useLoaded(useCallback(() => loadIftarDua(code), [code])).value;
   if (!dua) return null;
   return (
     <Card padded testID="iftar-dua">
@@ -24,8 +22,8 @@ export function IftarDua(): ReactElement | null {
           {t.duas.iftarDua}
         </Text>
         <DuaText dua={dua} size={20} />
-        <Text lang="en" variant="caption" color="muted">
-          {dua.source}
+        <Text variant="caption" color="muted" testID="dua-source">
+          {shortSourceOf(dua)}
         </Text>
       </View>
     </Card>

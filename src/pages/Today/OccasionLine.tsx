@@ -7,7 +7,9 @@ import { Touchable } from '../../components/plain/Touchable';
 import { TOUCH_TARGET, space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
+import { requireContent } from '../../services/content/loadContent';
 import type { Occasion } from '../../services/core/fasts/season';
+import { DUA_BOOK } from '../../services/library/duas/files';
 import type { DuaBook } from '../../services/library/duas/files';
 
 const DUAS: Record<Occasion['id'], string> = {
@@ -19,8 +21,7 @@ const DUAS: Record<Occasion['id'], string> = {
   ashura: 'ramadan-repentance',
 };
 
-const load = async (): Promise<DuaBook> =>
-  (await import('../../services/library/duas/duas')).loadDuaBook();
+const load = (): Promise<DuaBook> => requireContent(DUA_BOOK);
 
 type Props = { occasion: Occasion | undefined; onNight: boolean };
 

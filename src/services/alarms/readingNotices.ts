@@ -8,4 +8,12 @@ type ReadingNotice = { title: (t: Strings) => string; link: (date: CalendarDay) 
 /** What each daily reminder is headed, and the page that it opens. */
 export const READING_NOTICES: Record<ReadingKind, ReadingNotice> = {
   hadith: { title: (t) => t.notice.hadith, link: (date) => linkTo('HadithOfTheDay', { date }) },
+  morningAdhkar: {
+    title: (t) => t.adhkar.titles.morning,
+    link: () => linkTo('Adhkar', { sitting: 'morning' }),
+  },
+  eveningAdhkar: {
+    title: (t) => t.adhkar.titles.evening,
+    link: () => linkTo('Adhkar', { sitting: 'evening' }),
+  },
 };

@@ -1,18 +1,26 @@
-import { requireContent } from '../../content/loadContent';
-import { strings } from '../../i18n/language';
-import { present } from '../../i18n/present';
-import { DUA_BOOK } from './files';
-import type { Dua, DuaBook, DuaCategory } from './files';
+import { cached } from '../../content/cached';
+import { loadContent, requireContent } from '../../content/loadContent';
+import { translationFor } from '../quran/editions';
+import { DUA_BOOK, IFTAR_DUA, meaningsFile } from './files';
+import type { Dua, DuaBook, DuaCategory, DuaMeaning } from './files';
 
-export function loadDuaBook(): Promise<DuaBook> {
-  return requireContent(DUA_BOOK);
+export type TranslatedDua = Dua & DuaMeaning;
+
+export const loadDuaBook = cached(async (locale: string): Promise<DuaBook<TranslatedDua>> => {
+  const [book, meanings] = await Promise.all([
+    requireContent(DUA_BOOK),
+    requireContent(meaningsFile(translationFor(locale))),
+  ]);
+  const duas = book.duas.map((dua) => ({ ...dua, ...(meanings[dua.id] as DuaMeaning) }));
+  return { ...book, duas };
+});
+
+/** Undefined in a build without the duas. */
+export async function loadIftarDua(locale: string): Promise<TranslatedDua | undefined> {
+  const iftar = await loadContent(IFTAR_DUA);
+  return iftar && { ...iftar.dua, ...iftar.meanings[translationFor(locale)] };
 }
 
-export function sourceOf({ ayat, source, hadithId }: Dua): string {
-  const t = strings();
-  return t.facts(present(ayat && t.duas.ayat(ayat), source, hadithId && t.hadith.number(hadithId)));
-}
-
-export function duasIn({ duas }: DuaBook, category: DuaCategory): Dua[] {
+export function duasIn<Item extends Dua>({ duas }: DuaBook<Item>, category: DuaCategory): Item[] {
   return duas.filter((dua) => dua.category === category);
 }

@@ -1,4 +1,6 @@
 import { jsonFile } from '../../content/files';
+import type { ContentFile } from '../../content/files';
+import type { Translation } from '../../core/quran/quranOutline';
 import type { Strings } from '../../i18n/catalogue';
 
 export const DUA_CATEGORIES = [
@@ -13,32 +15,50 @@ export type DuaCategory = (typeof DUA_CATEGORIES)[number];
 
 export type DuaTitle = keyof Strings['duaTitles'];
 
+export type Book = keyof Strings['duaSources']['books'];
+/** The number is the one that the dua's source gives. Editions differ. */
+export type Citation = [book: Book, number?: number];
+
 export type Dua = {
   /** `<category>-<title>`. Bookmarks and counts keep it. */
   id: string;
   category: DuaCategory;
   title: DuaTitle;
   arabic: string;
-  transliteration: string;
-  english: string;
   /** As "2:255" or "112:1–4", for a passage of the Quran. */
   ayat?: string;
   /** Who narrates it, or narrates that the passage is to be said then. */
-  source?: string;
-  /** Its number at HadeethEnc, if it was cut from there. */
+  citations: Citation[];
+  grade?: keyof Strings['duaSources']['grades'];
+  /** The number at HadeethEnc of the hadith that it, or its count, comes from. */
   hadithId?: number;
   repeat?: number;
-  /** What the source says of when or how often, beyond a number. */
-  note?: string;
+  /** What there is to say of when or how often, beyond the number. */
+  practice?: keyof Strings['duaSources']['practices'];
 };
 
-export type DuaBook = {
-  duas: Dua[];
+export type DuaMeaning = {
+  /** English, where the reader's language has none. */
+  language: Translation;
+  meaning: string;
+  transliteration?: string;
+  isModelWritten?: boolean;
+};
+
+export type DuaBook<Item = Dua> = {
+  duas: Item[];
   /** The categories that lack something, since a download was absent. */
   incomplete: DuaCategory[];
 };
 
 export const DUA_BOOK = jsonFile<DuaBook>('devotions/duas');
 
+/** One for each dua of the book, by its id. */
+export function meaningsFile(language: Translation): ContentFile<Record<string, DuaMeaning>> {
+  return jsonFile(`devotions/dua-meanings-${language}`);
+}
+
 /** A copy of its own, so that Today need not read the rest. */
-export const IFTAR_DUA = jsonFile<Dua>('devotions/iftar-dua');
+export const IFTAR_DUA = jsonFile<{ dua: Dua; meanings: Record<Translation, DuaMeaning> }>(
+  'devotions/iftar-dua',
+);

@@ -1,5 +1,6 @@
-import { boolean, maxLength, object, optional, pipe, string } from 'valibot';
+import { boolean, maxLength, object, optional, picklist, pipe, string } from 'valibot';
 import type { InferOutput } from 'valibot';
+import { SITTINGS } from '../../core/devotions/adhkar';
 import { MAX_TARGET } from '../../core/devotions/tasbeeh';
 import { ROUND } from '../../core/devotions/tasbeehPresets';
 import { defineRecord } from '../record';
@@ -26,7 +27,13 @@ export const dhikrs = defineRecord({
 });
 
 const taps = optional(wholeBetween(0, Number.MAX_SAFE_INTEGER), 0);
-const tallySchema = object({ id: text, count: taps, totalAllTime: taps });
+const tallySchema = object({
+  id: text,
+  count: taps,
+  totalAllTime: taps,
+  /** A dua's count holds for this occasion only. */
+  occasion: optional(text),
+});
 
 export type Tally = InferOutput<typeof tallySchema>;
 
@@ -49,5 +56,16 @@ export const tasbeeh = defineRecord({
       tickEachTap: optional(boolean(), true),
     }),
   ),
+  version: 1,
+});
+
+const sittingSchema = object({ id: picklist(SITTINGS), occasion: text, step: taps });
+
+/** Where each sitting stands, so it has at most three items. Its counts are among the tallies. */
+export const sittings = defineRecord({
+  key: 'sittings',
+  name: (t) => t.adhkar.recordName,
+  shape: listOf(sittingSchema),
+  belongsToDevice: true,
   version: 1,
 });

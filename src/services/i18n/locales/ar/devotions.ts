@@ -1,11 +1,15 @@
 import type { devotions as english } from '../en/devotions';
+import { adhkar } from './adhkar';
 import { divineNames } from './divineNames';
 import { duas } from './duas';
+import { duaSources } from './duaSources';
 import { hadith } from './hadith';
 import { tasbeeh } from './tasbeeh';
 
 export const devotions: typeof english = {
   ...duas,
+  ...duaSources,
+  ...adhkar,
   ...hadith,
   ...divineNames,
   ...tasbeeh,
@@ -39,7 +43,7 @@ export const devotions: typeof english = {
     modelWritten: {
       title: 'ما كتبه الذكاء الاصطناعي',
       detail:
-        'كتب نموذج ذكاء اصطناعي المعاني والنطق بالحروف اللاتينية للأسماء الحسنى ولأذكار السبحة ولأربعة أدعية، وكتب عناوين الأدعية كلها. وهو الذي اختار الأدعية وأحاديث الصيام وحديث اليوم.',
+        'كتب نموذج ذكاء اصطناعي المعاني والنطق بالحروف اللاتينية للأسماء الحسنى ولأذكار السبحة وللأدعية التي ذُكر ذلك تحتها، وكتب عناوين الأدعية كلها. وهو الذي اختار الأدعية وأحاديث الصيام وحديث اليوم.',
     },
   },
 };

@@ -1,11 +1,15 @@
 import type { devotions as english } from '../en/devotions';
+import { adhkar } from './adhkar';
 import { divineNames } from './divineNames';
 import { duas } from './duas';
+import { duaSources } from './duaSources';
 import { hadith } from './hadith';
 import { tasbeeh } from './tasbeeh';
 
 export const devotions: typeof english = {
   ...duas,
+  ...duaSources,
+  ...adhkar,
   ...hadith,
   ...divineNames,
   ...tasbeeh,
@@ -39,7 +43,7 @@ export const devotions: typeof english = {
     modelWritten: {
       title: 'এআই মডেলের লেখা অংশ',
       detail:
-        'আল্লাহর নামগুলো, তাসবিহের জিকিরগুলো ও চারটি দোয়ার অর্থ ও উচ্চারণ এবং সব দোয়ার শিরোনাম একটি এআই মডেল লিখেছে। দোয়া, রোজার হাদিস ও প্রতিদিনের হাদিসও সেটিই বাছাই করেছে।',
+        'আল্লাহর নামগুলো, তাসবিহের জিকিরগুলো ও চিহ্নিত দোয়াগুলোর অর্থ ও উচ্চারণ এবং সব দোয়ার শিরোনাম একটি এআই মডেল লিখেছে। দোয়া, রোজার হাদিস ও প্রতিদিনের হাদিসও সেটিই বাছাই করেছে।',
     },
   },
 };

@@ -1,10 +1,14 @@
+import { adhkar } from './adhkar';
 import { divineNames } from './divineNames';
 import { duas } from './duas';
+import { duaSources } from './duaSources';
 import { hadith } from './hadith';
 import { tasbeeh } from './tasbeeh';
 
 export const devotions = {
   ...duas,
+  ...duaSources,
+  ...adhkar,
   ...hadith,
   ...divineNames,
   ...tasbeeh,
@@ -39,7 +43,7 @@ export const devotions = {
     modelWritten: {
       title: 'Model-written parts',
       detail:
-        'An AI model wrote the names’ and presets’ meanings and transliterations, those of four duas, and all the duas’ titles. It also chose the duas, the hadith on fasting and the hadith of the day.',
+        'An AI model wrote the names’ and presets’ meanings and transliterations, those of the duas that say so, and all the duas’ titles. It also chose the duas, the hadith on fasting and the hadith of the day.',
     },
   },
 };

@@ -1,11 +1,15 @@
 import type { devotions as english } from '../en/devotions';
+import { adhkar } from './adhkar';
 import { divineNames } from './divineNames';
 import { duas } from './duas';
+import { duaSources } from './duaSources';
 import { hadith } from './hadith';
 import { tasbeeh } from './tasbeeh';
 
 export const devotions: typeof english = {
   ...duas,
+  ...duaSources,
+  ...adhkar,
   ...hadith,
   ...divineNames,
   ...tasbeeh,
@@ -40,7 +44,7 @@ export const devotions: typeof english = {
     modelWritten: {
       title: 'Bagian yang ditulis model AI',
       detail:
-        'Model AI menulis arti dan transliterasi Asmaul Husna, zikir bawaan, dan empat doa, serta semua judul doa. Model itu juga memilih doa, hadis tentang puasa, dan hadis harian.',
+        'Model AI menulis arti dan transliterasi Asmaul Husna, zikir bawaan, dan doa yang ditandai, serta semua judul doa. Model itu juga memilih doa, hadis tentang puasa, dan hadis harian.',
     },
   },
 };

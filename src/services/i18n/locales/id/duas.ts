@@ -3,7 +3,7 @@ import type { duas as english } from '../en/duas';
 export const duas: typeof english = {
   duas: {
     title: 'Doa dan zikir',
-    detail: 'Ramadan, berbuka, dan harian. Arti berbahasa Inggris.',
+    detail: 'Ramadan, berbuka, dan harian',
     categories: {
       ramadan: 'Ramadan',
       iftar: 'Berbuka',

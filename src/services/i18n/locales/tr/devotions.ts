@@ -1,11 +1,15 @@
 import type { devotions as english } from '../en/devotions';
+import { adhkar } from './adhkar';
 import { divineNames } from './divineNames';
 import { duas } from './duas';
+import { duaSources } from './duaSources';
 import { hadith } from './hadith';
 import { tasbeeh } from './tasbeeh';
 
 export const devotions: typeof english = {
   ...duas,
+  ...duaSources,
+  ...adhkar,
   ...hadith,
   ...divineNames,
   ...tasbeeh,
@@ -39,7 +43,7 @@ export const devotions: typeof english = {
     modelWritten: {
       title: 'Yapay zekânın yazdığı kısımlar',
       detail:
-        'İsimlerin, hazır zikirlerin ve dört duanın anlam ve okunuşlarını, ayrıca tüm dua başlıklarını bir yapay zekâ modeli yazdı. Duaları, oruç hadislerini ve günün hadislerini de o seçti.',
+        'İsimlerin, hazır zikirlerin ve altında belirtilen duaların anlam ve okunuşlarını, ayrıca tüm dua başlıklarını bir yapay zekâ modeli yazdı. Duaları, oruç hadislerini ve günün hadislerini de o seçti.',
     },
   },
 };

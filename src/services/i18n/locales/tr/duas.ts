@@ -3,7 +3,7 @@ import type { duas as english } from '../en/duas';
 export const duas: typeof english = {
   duas: {
     title: 'Dua ve zikirler',
-    detail: 'Ramazan, iftar ve her gün için. Anlamlar İngilizce.',
+    detail: 'Ramazan, iftar ve her gün için',
     categories: {
       ramadan: 'Ramazan',
       iftar: 'İftar',

@@ -1,11 +1,15 @@
 import type { devotions as english } from '../en/devotions';
+import { adhkar } from './adhkar';
 import { divineNames } from './divineNames';
 import { duas } from './duas';
+import { duaSources } from './duaSources';
 import { hadith } from './hadith';
 import { tasbeeh } from './tasbeeh';
 
 export const devotions: typeof english = {
   ...duas,
+  ...duaSources,
+  ...adhkar,
   ...hadith,
   ...divineNames,
   ...tasbeeh,
@@ -39,7 +43,7 @@ export const devotions: typeof english = {
     modelWritten: {
       title: 'ماڈل کے لکھے ہوئے حصے',
       detail:
-        'اسمائے حسنیٰ، تسبیح کے اذکار اور چار دعاؤں کے معنی اور تلفظ، اور تمام دعاؤں کے عنوان مصنوعی ذہانت کے ایک ماڈل نے لکھے ہیں۔ دعاؤں، روزے کی احادیث اور آج کی حدیث کا انتخاب بھی اسی نے کیا ہے۔',
+        'اسمائے حسنیٰ، تسبیح کے اذکار اور نشان زدہ دعاؤں کے معنی اور تلفظ، اور تمام دعاؤں کے عنوان مصنوعی ذہانت کے ایک ماڈل نے لکھے ہیں۔ دعاؤں، روزے کی احادیث اور آج کی حدیث کا انتخاب بھی اسی نے کیا ہے۔',
     },
   },
 };

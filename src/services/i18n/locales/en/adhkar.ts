@@ -1,0 +1,23 @@
+export const adhkar = {
+  adhkar: {
+    titles: { morning: 'Morning adhkar', evening: 'Evening adhkar', afterPrayer: 'After prayer' },
+    sittings: 'In one sitting',
+    allDuas: 'All duas',
+    begin: 'Say them in one sitting',
+    said: (said: number, count: number) => `${said} of ${count} said`,
+    allSaid: 'All said',
+    tapText: 'Tap the text to count',
+    tapOn: 'Said. Tap to move on.',
+    skip: 'Skip',
+    undo: 'Undo the last tap',
+    restart: 'Start again',
+    restartTitle: 'Start again?',
+    restartMessage: 'The counts of this sitting go back to 0.',
+    finished: 'May Allah accept it from you',
+    toSkipped: 'Go to those skipped',
+    afreshNextDay: 'It starts afresh the next day.',
+    afreshNextPrayer: 'It starts afresh after the next prayer.',
+    reminders: { morning: 'Morning adhkar, after Fajr', evening: 'Evening adhkar, after Asr' },
+    recordName: 'places in the adhkar',
+  },
+};
