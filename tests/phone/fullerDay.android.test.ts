@@ -31,7 +31,7 @@ test.each([
   ['Tehran', true],
 ])('on %s the night of the 19th is listed: %s, until the switch is turned', async (method, has) => {
   const phone = await open('?page=Calendar', { settings: { method } });
-  expect(phone.has('event-night19')).toBe(has);
+  expect([phone.has('event-night19'), phone.has('event-eidAlFitr')]).toEqual([has, true]);
   await phone.tap('shia-dates');
   expect(phone.has('event-night19')).toBe(!has);
 });

@@ -10,6 +10,7 @@ import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useEvents } from '../../contexts/events';
 import { useStrings } from '../../contexts/language';
 import { addDays } from '../../services/core/basics/calendarDay';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { upcomingEvents } from '../../services/core/calendar/events';
 import type { Occurrence } from '../../services/core/calendar/events';
 import { firstOfMonth, toHijri } from '../../services/core/calendar/hijri';
@@ -51,6 +52,12 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   const days = daysOfMonth(month, calendar, events);
   const first = firstOfMonth(month.year, month.month, calendar);
   const isLast = (months: number): boolean => !isCalendarYear(addMonths(month, months).year);
+
+  // The list reaches as far for everyone, so that added nights do not push Eid off it.
+  const listedFrom = (from: CalendarDay): Occurrence[] => {
+    const last = upcomingEvents(from, calendar)[LISTED_EVENTS - 1]?.date ?? from;
+    return upcomingEvents(from, calendar, events).filter(({ date }) => date <= last);
+  };
 
   const openEvent = ({ event, year }: Occurrence): void =>
     navigation.navigate('Event', { eventId: event.id, year: String(year) });
@@ -103,10 +110,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
       </Card>
       <EventList
         title={isCurrent ? t.calendar.comingNext : t.calendar.comingFrom(formatHijriMonth(month))}
-        occurrences={upcomingEvents(isCurrent ? today : first, calendar, events).slice(
-          0,
-          LISTED_EVENTS,
-        )}
+        occurrences={listedFrom(isCurrent ? today : first)}
         today={today}
         onPress={openEvent}
       />
