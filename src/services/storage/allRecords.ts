@@ -8,6 +8,7 @@ import './records/bells';
 import './records/bookmarks';
 import './records/downloads';
 import './records/fasts';
+import './records/khatm';
 import './records/places';
 import './records/reader';
 import './records/reading';
