@@ -4,7 +4,7 @@ import { linkTo } from '../../services/navigation/links';
 type Entry = {
   icon: IconName;
   /** The part of the catalogue that has its title and detail. */
-  words: 'quran' | 'hadith' | 'duas' | 'divineNames' | 'tasbeeh' | 'bookmarks';
+  words: 'quran' | 'hadith' | 'duas' | 'divineNames' | 'tasbeeh' | 'bookmarks' | 'downloads';
   /** From `linkTo`. */
   link: string;
   testID: string;
@@ -28,3 +28,11 @@ export const ENTRIES: Entry[] = [
     testID: 'open-bookmarks',
   },
 ];
+
+/** Listed only for someone who has any. */
+export const DOWNLOADS: Entry = {
+  icon: 'download-outline',
+  words: 'downloads',
+  link: linkTo('Downloads'),
+  testID: 'open-downloads',
+};
