@@ -3,6 +3,7 @@ import { PAGES, TABS } from '../../src/routes/pages';
 import { ALARMS_TOUR } from '../tours/alarms';
 import { BACKUP_TOUR } from '../tours/backup';
 import { CALENDAR_TOUR } from '../tours/calendar';
+import { CONGREGATIONS_TOUR } from '../tours/congregations';
 import { DEVOTIONS_TOUR } from '../tours/devotions';
 import { MOSQUE_TOUR } from '../tours/mosque';
 import { QURAN_TOUR } from '../tours/quran';
@@ -12,6 +13,7 @@ export const TOUR = {
   ...ALARMS_TOUR,
   ...BACKUP_TOUR,
   ...CALENDAR_TOUR,
+  ...CONGREGATIONS_TOUR,
   ...DEVOTIONS_TOUR,
   ...MOSQUE_TOUR,
   ...QURAN_TOUR,

@@ -5,6 +5,7 @@ import { situationOf } from '../services/alarms/plan';
 import { alarmStatus, silencerOf } from '../services/alarms/status';
 import type { AlarmStatus } from '../services/alarms/status';
 import type { Reader } from '../services/alarms/wording';
+import { isAtMosque } from '../services/core/alarms/alarms';
 import type { Alarm } from '../services/core/alarms/alarms';
 import type { Alert } from '../services/core/alarms/notices';
 import { nextAlert } from '../services/core/alarms/owedAlerts';
@@ -114,7 +115,9 @@ export function useRingLine(alarm: Alarm): string {
   const t = useStrings();
   const when = useWhen();
   const { alert, state } = useNextRing(alarm);
-  if (!alert) return t.alarms.needsPlace;
+  const hasPlace = useAlmanac() !== undefined;
+  if (!alert)
+    return hasPlace && isAtMosque(alarm.anchor) ? t.congregation.noAlarm : t.alarms.needsPlace;
   if (state === 'forbidden' || state === 'muted' || state === 'unset')
     return t.alarms.cannot[state];
   const { day, time } = when(alert);

@@ -10,6 +10,9 @@ export const ADDRESS_BAR: LinkingOptions<object> | undefined = {
   getPathFromState(state) {
     const { name = 'Home', params } = findFocusedRoute(state) ?? {};
     const isHome = name === 'Home' || name === 'Today';
-    return location.pathname + (isHome ? '' : formatLink(name, params));
+    // A mosque's link stays in the fragment, which no server sees. One that is there is kept.
+    const { fragment, ...others } = (params ?? {}) as { fragment?: string };
+    const hash = fragment && !location.hash ? `#${fragment}` : '';
+    return location.pathname + (isHome ? '' : formatLink(name, others)) + hash;
   },
 };

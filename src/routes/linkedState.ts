@@ -2,7 +2,9 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import type { PartialState, NavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { closeSheets } from '../components/plain/openSheets';
-import { parseLink, requestedLink } from '../services/navigation/links';
+import { onOutsideLink } from '../services/device/links/outsideLinks';
+import { linkTo, openLink, parseLink, requestedLink } from '../services/navigation/links';
+import { mosqueFragmentIn } from '../services/navigation/mosqueFragment';
 import { PAGES, TABS } from './pages';
 
 export const navigator = createNavigationContainerRef();
@@ -30,6 +32,13 @@ export function openRequestedLink(): void {
   navigator.dispatch({ type: 'NAVIGATE', payload: { ...payload, pop: true } });
 }
 
+/** A mosque's is the only link that the app takes from outside. */
+function openOutsideLink(link: string): void {
+  const fragment = mosqueFragmentIn(link);
+  if (fragment) openLink(linkTo('MosqueLink', { fragment }));
+}
+
 export function useRequestedLinks(): void {
+  useEffect(() => onOutsideLink(openOutsideLink), []);
   useEffect(() => requestedLink.subscribe(openRequestedLink), []);
 }

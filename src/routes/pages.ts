@@ -38,6 +38,10 @@ export const PAGES = definePages({
   MosqueDay: () => import('../pages/MosqueDay'),
   MosqueImport: () => import('../pages/MosqueImport'),
   MosqueMatch: () => import('../pages/MosqueMatch'),
+  MosqueLink: () => import('../pages/MosqueLink'),
+  ShareMosque: () => import('../pages/ShareMosque'),
+  Congregations: () => import('../pages/Congregations'),
+  MonthSheet: () => import('../pages/MonthSheet'),
   ShareTimetable: () => import('../pages/ShareTimetable'),
 
   Alarms: () => import('../pages/Alarms'),

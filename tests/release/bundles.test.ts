@@ -9,6 +9,7 @@ import { english } from '../../src/services/i18n/locales/en';
 import { MEAL_SPELLINGS } from '../../src/services/i18n/mealWord';
 import { formatLink } from '../../src/services/navigation/links';
 import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
+import { SAMPLE_LINK } from '../support/mosqueLink';
 import { asDays, mosqueRows } from '../support/mosqueTable';
 import { LAHORE, LONDON, inLahore } from '../support/places';
 import { quranUser } from '../support/quranRecords';
@@ -31,6 +32,7 @@ const USER = {
 /** What a page needs in its link, beyond a place. One that lacks its subject leaves, and fails. */
 const SUBJECTS = {
   MosqueDay: { date: '2027-02-20' },
+  MosqueLink: { fragment: SAMPLE_LINK.split('#')[1] },
   ShareTimetable: { year: '1448' },
   Event: { eventId: 'eidAlFitr' },
   HadithList: { collection: 'nawawi' },

@@ -5,50 +5,65 @@ import { useSetting } from '../../contexts/records';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { dayTimes } from '../../services/core/times/dayTimes';
-import { PRAYERS } from '../../services/core/times/prayers';
+import { SLOTS } from '../../services/core/times/slots';
 import { minutesOf } from '../../services/core/times/tableDay';
-import type { Column } from '../../services/core/times/tableDay';
+import type { Column, TableDay } from '../../services/core/times/tableDay';
 import type { Calculation, Site } from '../../services/core/times/types';
 import { formatDayAndYear } from '../../services/i18n/format';
+import { slotName } from '../../services/mosque/congregationText';
 import { clockText, columnName } from '../../services/mosque/tableText';
 import { ListCard } from '../plain/ListCard';
 import { Text } from '../plain/Text';
 import { Touchable } from '../plain/Touchable';
 import { space, useLargeText } from '../theme';
 
+type CongregationsOn = (date: CalendarDay) => TableDay['congregation'];
+
 type Props = {
   site: Site;
   dates: CalendarDay[];
   columnsOn: (date: CalendarDay) => Column[];
   calculation: Calculation;
+  /** In place of the table's own. */
+  congregationsOn?: CongregationsOn;
   /** Its times go under the others, and `spoken` says what they are. */
-  beside?: { calculation: Calculation; spoken(name: string, time: string, other: string): string };
+  beside?: {
+    site?: Site;
+    calculation: Calculation;
+    congregationsOn?: CongregationsOn;
+    spoken(name: string, time: string, other: string): string;
+  };
   header: ReactElement;
   onPress?: (date: CalendarDay) => void;
 };
 
 /** Days to hold against a printed sheet. */
 export function TableDays(props: Props): ReactElement {
-  const { site, dates, columnsOn, calculation, beside, header, onPress } = props;
+  const { site, dates, columnsOn, calculation, congregationsOn, beside, header, onPress } = props;
   const t = useStrings();
   const isLarge = useLargeText();
   const clock24 = useSetting('clock24');
   const { marked } = useTimeFormat(site.timezone);
+  const otherSite = beside?.site ?? site;
+  const otherFormat = useTimeFormat(otherSite.timezone);
+  const shown = (clock: string): string => clockText(minutesOf(clock), clock24);
 
   const row = (date: CalendarDay): ReactElement => {
     const times = dayTimes(site, date, calculation);
-    const others = beside && dayTimes(site, date, beside.calculation);
-    const congregation = calculation.table?.days[date]?.congregation ?? {};
+    const others = beside && dayTimes(otherSite, date, beside.calculation);
+    const congregation =
+      (congregationsOn ? congregationsOn(date) : calculation.table?.days[date]?.congregation) ?? {};
+    const otherCongregation = beside?.congregationsOn?.(date) ?? {};
     const cells = [
       ...columnsOn(date).map((column) => ({
         name: columnName(column),
         time: marked(times[column]),
-        other: others && marked(others[column]),
+        other: others && otherFormat.marked(others[column]),
       })),
-      ...PRAYERS.filter((prayer) => congregation[prayer]).map((prayer) => ({
-        name: t.tableImport.congregation(t.names[prayer]),
-        time: clockText(minutesOf(congregation[prayer] as string), clock24),
-        other: undefined,
+      ...SLOTS.filter((slot) => congregation[slot] ?? otherCongregation[slot]).map((slot) => ({
+        name: slotName(slot),
+        time: congregation[slot] ? shown(congregation[slot]) : t.mosqueLink.none,
+        other: otherCongregation[slot] && shown(otherCongregation[slot]),
       })),
     ];
     const label = t.list([
@@ -63,8 +78,8 @@ export function TableDays(props: Props): ReactElement {
           {formatDayAndYear(date)}
         </Text>
         <View style={styles.cells}>
-          {cells.map(({ name, time, other }) => (
-            <View key={name} style={isLarge ? styles.wideCell : styles.cell}>
+          {cells.map(({ name, time, other }, at) => (
+            <View key={at} style={isLarge ? styles.wideCell : styles.cell}>
               <Text variant="tag" color="muted">
                 {name}
               </Text>

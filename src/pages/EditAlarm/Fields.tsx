@@ -15,10 +15,16 @@ import {
   CUSTOM_ANCHORS,
   MAX_ALARM_OFFSET_MINUTES,
   WEEKDAYS,
+  isAtMosque,
+  withoutMosque,
 } from '../../services/core/alarms/alarms';
+import type { Anchor } from '../../services/core/alarms/alarms';
 import { SOUNDS } from '../../services/core/alarms/sounds';
+import { congregationOf } from '../../services/core/mosque/roles/roles';
 import { isExtraTime } from '../../services/core/times/extraTimes';
+import { PRAYERS } from '../../services/core/times/prayers';
 import { reckoningText } from '../../services/times/reckoningText';
+import { AtMosque } from './AtMosque';
 import { SIDES } from './draft';
 import type { Draft } from './draft';
 
@@ -31,6 +37,10 @@ export function Fields({ form }: { form: FormikProps<Draft> }): ReactElement {
     form.submitCount > 0 || field !== 'label' ? form.errors[field]?.toString() : undefined;
   const toggleDay = (day: number): void =>
     set({ weekdays: WEEKDAYS.filter((each) => values.weekdays.includes(each) !== (each === day)) });
+  const follow = (anchor: Anchor): void => {
+    const prayer = PRAYERS.find((each) => each === anchor);
+    set({ anchor: prayer && isAtMosque(values.anchor) ? congregationOf(prayer) : anchor });
+  };
   const calculation = useAlmanac()?.calculation;
 
   return (
@@ -48,8 +58,13 @@ export function Fields({ form }: { form: FormikProps<Draft> }): ReactElement {
         role="radio"
         options={CUSTOM_ANCHORS}
         describe={(anchor) => anchorName(anchor, t)}
-        chosen={CUSTOM_ANCHORS.filter((anchor) => anchor === values.anchor)}
-        onPress={(anchor) => set({ anchor })}
+        chosen={CUSTOM_ANCHORS.filter((anchor) => anchor === withoutMosque(values.anchor))}
+        onPress={follow}
+      />
+      <AtMosque
+        anchor={values.anchor}
+        weekdays={values.weekdays}
+        onChange={(anchor) => set({ anchor })}
       />
       {isExtraTime(values.anchor) && calculation && (
         <Note testID="anchor-reckoning">{reckoningText(values.anchor, calculation, t)}</Note>

@@ -8,6 +8,7 @@ import { useAlarmStatus, usePlannedRing, useWhen } from '../../contexts/alarmSta
 import { useStrings } from '../../contexts/language';
 import { playableSound } from '../../services/alarms/inputs';
 import { silencerOf } from '../../services/alarms/status';
+import { isAtMosque } from '../../services/core/alarms/alarms';
 import { fromDraft, isTimed } from './draft';
 import type { Draft } from './draft';
 
@@ -16,18 +17,20 @@ function NextRing({ draft }: { draft: Draft }): ReactElement | null {
   const when = useWhen();
   const alert = usePlannedRing(fromDraft(draft));
   const silencer = silencerOf(playableSound(draft), useAlarmStatus().obstacles);
-  if (!alert) return null;
+  if (!alert && !isAtMosque(draft.anchor)) return null;
   return (
     <Text
       aria-live="polite"
       variant="label"
-      color={silencer ? 'warning' : 'muted'}
+      color={silencer || !alert ? 'warning' : 'muted'}
       centered
       testID="alarm-next"
     >
-      {silencer
-        ? t.editAlarm.cannot[silencer]
-        : t.editAlarm.wouldRing(when(alert).day, when(alert).time)}
+      {!alert
+        ? t.congregation.noAlarm
+        : silencer
+          ? t.editAlarm.cannot[silencer]
+          : t.editAlarm.wouldRing(when(alert).day, when(alert).time)}
     </Text>
   );
 }

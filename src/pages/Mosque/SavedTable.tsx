@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MosqueExtras } from '../../components/connected/MosqueExtras';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
 import { UnloadedTable } from '../../components/connected/UnloadedTable';
@@ -9,11 +11,12 @@ import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { IconButton } from '../../components/plain/IconButton';
 import { SavedField } from '../../components/plain/SavedField';
 import { Text } from '../../components/plain/Text';
+import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTableContext } from '../../contexts/mosque';
 import { useLoadedRecord } from '../../contexts/records';
 import { oneLine } from '../../services/core/basics/plainText';
-import { columnsIn, datesOf } from '../../services/core/mosque/mosqueTable';
+import { columnsIn, comingFirst, datesOf } from '../../services/core/mosque/mosqueTable';
 import { PRAYERS } from '../../services/core/times/prayers';
 import { tableNameSchema } from '../../services/forms/nameRules';
 import { isolate } from '../../services/i18n/format';
@@ -60,8 +63,7 @@ export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }
     >
       <TableDays
         site={place}
-        // The days that are still to come are the ones worth correcting.
-        dates={[...dates.filter((date) => date >= today), ...dates.filter((date) => date < today)]}
+        dates={comingFirst(dates, today)}
         columnsOn={(date) => columnsIn(days[date])}
         calculation={{ ...calculation, offsets: undefined, table: { name: owner.name, days } }}
         onPress={(date) => navigation.navigate('MosqueDay', { placeId, date })}
@@ -75,6 +77,9 @@ export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }
               onSave={(name) => renameTable(owner.id, name)}
               testID="saved-table-name"
             />
+            <View style={styles.edgeToEdge}>
+              <MosqueExtras placeId={placeId} canShare isBrief />
+            </View>
             <Text variant="caption" color="muted">
               {present(
                 spanOf(dates),
@@ -101,3 +106,5 @@ export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.lg } });

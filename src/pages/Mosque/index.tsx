@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
+import { MosqueExtras } from '../../components/connected/MosqueExtras';
 import { Screen } from '../../components/connected/Screen';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
@@ -8,6 +9,8 @@ import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useTableOwner } from '../../contexts/mosque';
 import { usePlace } from '../../contexts/records';
+import { hasTyped } from '../../services/core/times/congregations';
+import { congregationsAt } from '../../services/times/tableOwner';
 import { SavedTable } from './SavedTable';
 
 export function MosquePage({ placeId }: { placeId: string }): ReactElement {
@@ -36,6 +39,7 @@ export function MosquePage({ placeId }: { placeId: string }): ReactElement {
           testID="open-import"
         />
       </Card>
+      <MosqueExtras placeId={placeId} canShare={hasTyped(congregationsAt(place))} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { AtPlace } from '../../components/connected/AtPlace';
 import { Gone } from '../../components/connected/Gone';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
 import { TimeFields, faultOf } from '../../components/connected/TimeFields';
-import { UnloadedTable } from '../../components/connected/UnloadedTable';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
@@ -12,41 +12,49 @@ import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useTableOwner } from '../../contexts/mosque';
-import { useLoadedRecord, usePlace, useSetting } from '../../contexts/records';
+import { useSetting } from '../../contexts/records';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { cautionFor, readTypedDays, typedOf } from '../../services/core/mosque/typedDays';
 import type { Caution, TypedProblem } from '../../services/core/mosque/typedDays';
+import { hasCongregations } from '../../services/core/times/congregations';
 import { COLUMNS } from '../../services/core/times/tableDay';
-import type { TableDay, TableDays } from '../../services/core/times/tableDay';
+import type { TableDay } from '../../services/core/times/tableDay';
 import { formatDayAndYear } from '../../services/i18n/format';
 import { correctDay } from '../../services/mosque/saveTable';
 import { tableProblemText } from '../../services/mosque/tableProblemText';
-import { tableRecord } from '../../services/storage/records/mosques';
-import type { Place } from '../../services/storage/records/places';
+import type { PlaceAlmanac } from '../../services/times/almanac';
+import { DayCongregations, readCorrections } from './DayCongregations';
+import type { Corrections } from './DayCongregations';
 
-type Props = { place: Place; ownerId: string; date: CalendarDay };
-
-function DayForm({ place, ownerId, date, days }: Props & { days: TableDays }): ReactElement {
+function DayForm({ almanac, date }: { almanac: PlaceAlmanac; date: CalendarDay }): ReactElement {
+  const place = almanac.site;
+  const days = almanac.calculation.table?.days ?? {};
+  const owner = useTableOwner(place);
   const t = useStrings();
   const clock24 = useSetting('clock24');
   const [saved] = useState(Object.keys(days).includes(date) ? days[date] : undefined);
   const [opened] = useState(saved && typedOf(saved, clock24));
   const [typed, setTyped] = useState(opened);
+  const [corrections, setCorrections] = useState<Corrections>({});
   const [hasTried, setHasTried] = useState(false);
   const [problem, setProblem] = useState<TypedProblem>();
   const [doubted, setDoubted] = useState<{ caution: Caution; day: TableDay }>();
   const [isSaved, setIsSaved] = useState(false);
-  if (!typed) return <Gone />;
+  if (!typed || !owner) return <Gone />;
+
+  const result = readTypedDays([{ date, typed }], place);
+  const starts = 'days' in result ? result.days[date] : saved;
+  const corrected = readCorrections(corrections, date, starts, almanac);
 
   const store = (day: TableDay): void => {
-    correctDay(ownerId, date, day);
+    correctDay(owner.id, date, { ...day, congregation: corrected.clocks });
     setIsSaved(true);
   };
   const save = (): void => {
     setHasTried(true);
     if (COLUMNS.some((column) => faultOf(typed, column))) return;
-    const result = readTypedDays([{ date, typed }], place);
     if ('problem' in result) return setProblem(result.problem);
+    if (corrected.isWrong) return;
     const day = result.days[date] ?? {};
     const caution = cautionFor(date, day, days, place);
     if (caution) setDoubted({ caution, day });
@@ -72,6 +80,16 @@ function DayForm({ place, ownerId, date, days }: Props & { days: TableDays }): R
       ) : (
         <Note>{t.mosque.correctBlank}</Note>
       )}
+      {hasCongregations(almanac) && (
+        <DayCongregations
+          date={date}
+          almanac={almanac}
+          corrections={corrections}
+          readings={corrected.readings}
+          showsErrors={hasTried}
+          onChange={setCorrections}
+        />
+      )}
       <Button label={t.mosque.save} onPress={save} testID="save-day" />
       {doubted && (
         <ConfirmSheet
@@ -82,23 +100,18 @@ function DayForm({ place, ownerId, date, days }: Props & { days: TableDays }): R
           onClose={() => setDoubted(undefined)}
         />
       )}
-      <LeaveGuard isDirty={typed !== opened} isSaved={isSaved} />
+      <LeaveGuard
+        isDirty={typed !== opened || Object.keys(corrections).length > 0}
+        isSaved={isSaved}
+      />
     </Screen>
   );
 }
 
-function LoadedDay(props: Props): ReactElement {
-  const t = useStrings();
-  const table = useLoadedRecord(tableRecord(props.ownerId));
-  return table.value ? (
-    <DayForm {...props} days={table.value} />
-  ) : (
-    <UnloadedTable title={t.mosque.title} table={table} />
-  );
-}
-
 export function MosqueDayPage({ placeId, date }: { placeId: string; date: string }): ReactElement {
-  const place = usePlace(placeId);
-  const owner = useTableOwner(place);
-  return place && owner ? <LoadedDay place={place} ownerId={owner.id} date={date} /> : <Gone />;
+  return (
+    <AtPlace placeId={placeId} title={useStrings().mosque.title}>
+      {(almanac) => <DayForm almanac={almanac} date={date} />}
+    </AtPlace>
+  );
 }

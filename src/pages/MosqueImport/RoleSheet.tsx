@@ -5,14 +5,14 @@ import { RadioRow } from '../../components/plain/RadioRow';
 import { Sheet } from '../../components/plain/Sheet';
 import { useStrings } from '../../contexts/language';
 import type { SheetColumn } from '../../services/core/mosque/parseTimetable';
-import { ROLES } from '../../services/core/mosque/roles/roles';
+import { OCCASIONAL, ROLES } from '../../services/core/mosque/roles/roles';
 import type { Role } from '../../services/core/mosque/roles/roles';
 import { columnText, roleName } from '../../services/mosque/sheetText';
 
 type Props = { column: SheetColumn; onChoose: (role: Role) => void; onClose: () => void };
 
 /** Leaving a column out comes first, since it is what most who open this want. */
-const CHOICES: Role[] = ['leftOut', ...ROLES.filter((role) => role !== 'leftOut')];
+const CHOICES: Role[] = ['leftOut', ...ROLES.filter((role) => role !== 'leftOut'), ...OCCASIONAL];
 
 export function RoleSheet({ column, onChoose, onClose }: Props): ReactElement {
   const t = useStrings();

@@ -1,17 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { Gone } from '../../components/connected/Gone';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
+import { LinkPaste } from '../../components/connected/LinkPaste';
 import { Screen } from '../../components/connected/Screen';
 import { UnloadedTable } from '../../components/connected/UnloadedTable';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
-import { useTableContext, useTableOwner } from '../../contexts/mosque';
-import { useLoadedRecord, usePlace } from '../../contexts/records';
+import { usePlaceOrActive, useTableContext, useTableOwner } from '../../contexts/mosque';
+import { useLoadedRecord } from '../../contexts/records';
 import { oneLine } from '../../services/core/basics/plainText';
 import { withRole } from '../../services/core/mosque/changeRole';
 import { MAX_TABLE_BYTES, hasRoomFor } from '../../services/core/mosque/mosqueTable';
@@ -24,6 +26,7 @@ import type { TableDays } from '../../services/core/times/tableDay';
 import { pickFile } from '../../services/device/sharing/pickFile';
 import { tableNameSchema } from '../../services/forms/nameRules';
 import { addTableDays } from '../../services/mosque/saveTable';
+import { mosqueFragmentIn } from '../../services/navigation/mosqueFragment';
 import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
 import { Misprint, isMendable } from './Misprint';
@@ -39,6 +42,7 @@ type Reading = { result: ReadTable | Refusal; answers: Answers };
 
 function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation();
   const context = useTableContext(place);
   const owner = useTableOwner(place);
   const [reading, setReading] = useState<Reading>();
@@ -57,6 +61,8 @@ function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElem
     onSubmit: async ({ text }) => check(text),
   });
   const { text } = form.values;
+  // A link brings its own name, and has a preview of its own.
+  const fragment = mosqueFragmentIn(text);
   const name = oneLine(form.values.name);
   const close = (): void => setReading(undefined);
 
@@ -134,7 +140,7 @@ function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElem
           <TextField
             multiline
             label={t.tableImport.paste}
-            hint={t.tableImport.pasteHint}
+            hint={`${t.tableImport.pasteHint} ${t.mosqueLink.orLink}`}
             value={text}
             onChangeText={form.handleChange('text')}
             autoCapitalize="none"
@@ -150,8 +156,10 @@ function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElem
             testID="choose-file"
           />
           <Button
-            label={t.tableImport.check}
-            onPress={() => void form.submitForm()}
+            label={fragment ? t.mosqueLink.preview : t.tableImport.check}
+            onPress={() =>
+              fragment ? navigation.navigate('MosqueLink', { fragment }) : void form.submitForm()
+            }
             testID="check-table"
           />
         </Screen>
@@ -173,7 +181,11 @@ function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElem
           onClose={close}
         />
       )}
-      <LeaveGuard isDirty={form.dirty} isSaved={isSaved} onStepBack={reading && close} />
+      <LeaveGuard
+        isDirty={form.dirty && !fragment}
+        isSaved={isSaved}
+        onStepBack={reading && close}
+      />
     </>
   );
 }
@@ -188,7 +200,8 @@ function LoadedImport({ place }: { place: Place }): ReactElement {
   );
 }
 
-export function MosqueImportPage({ placeId }: { placeId: string }): ReactElement {
-  const place = usePlace(placeId);
-  return place ? <LoadedImport place={place} /> : <Gone />;
+export function MosqueImportPage({ placeId }: { placeId?: string }): ReactElement {
+  const place = usePlaceOrActive(placeId);
+  if (place) return <LoadedImport place={place} />;
+  return placeId ? <Gone /> : <LinkPaste />;
 }

@@ -71,6 +71,12 @@ export function WelcomeStep(): ReactElement {
           onPress={() => navigation.navigate('Backup')}
           testID="open-backup"
         />
+        <Button
+          kind="plain"
+          label={t.mosqueLink.open}
+          onPress={() => navigation.navigate('MosqueImport')}
+          testID="open-import"
+        />
       </View>
     </Screen>
   );

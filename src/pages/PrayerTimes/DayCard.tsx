@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/plain/Card';
+import { useCongregationLines } from '../../contexts/congregations';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
@@ -23,6 +24,7 @@ export function DayCard({ date, times, next, almanac }: Props): ReactElement {
   const t = useStrings();
   const zone = almanac.site.timezone;
   const format = useTimeFormat(zone);
+  const mosque = useCongregationLines(date, times, almanac);
   const [open, setOpen] = useState<Prayer>();
   const toggle = useCallback((prayer: Prayer) => {
     setOpen((last) => (last === prayer ? undefined : prayer));
@@ -40,6 +42,8 @@ export function DayCard({ date, times, next, almanac }: Props): ReactElement {
       shown: format.marked(times[name]),
       spoken: format.spoken(times[name]),
       note: t.facts(notes),
+      title: mosque.nameOf(name),
+      congregation: mosque.lineUnder(name),
       isNext: next.date === date && next.prayer === name,
       testID: `time-${name}`,
     };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import type { TimeName } from '../../services/core/times/prayers';
+import { present } from '../../services/i18n/present';
 
 export type TimeTextProps = {
   name: TimeName;
@@ -10,6 +11,10 @@ export type TimeTextProps = {
   spoken: string;
   /** Small print, which may be empty. */
   note: string;
+  /** In place of its own name. */
+  title?: string;
+  /** The congregation's line, which may be empty. */
+  congregation?: string;
   isNext: boolean;
   testID?: string;
 };
@@ -19,17 +24,20 @@ export function TimeText({
   shown,
   spoken,
   note,
+  title: given,
+  congregation,
   isNext,
   testID,
 }: TimeTextProps): ReactElement {
   const t = useStrings();
-  const title = isNext ? t.prayerTimes.nextOf(t.names[name]) : t.names[name];
+  const own = given ?? t.names[name];
+  const title = isNext ? t.prayerTimes.nextOf(own) : own;
   const label = t.prayerTimes.rowLabel(title, spoken);
   return (
     <View
       accessible
       role="group"
-      aria-label={note ? t.list([label, note]) : label}
+      aria-label={t.list(present(label, congregation, note))}
       style={styles.texts}
     >
       <Text variant="label" color={isNext ? 'accent' : 'muted'}>
@@ -38,6 +46,11 @@ export function TimeText({
       <Text variant="heading" color={name === 'sunrise' ? 'muted' : 'text'} testID={testID}>
         {shown}
       </Text>
+      {Boolean(congregation) && (
+        <Text variant="tag" color="accent" testID={`congregation-${name}`}>
+          {congregation}
+        </Text>
+      )}
       {note !== '' && (
         <Text variant="tag" color="muted">
           {note}

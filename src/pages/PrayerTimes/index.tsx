@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CalculatedNote } from '../../components/connected/CalculatedNote';
+import { CongregationAsk } from '../../components/connected/CongregationAsk';
 import { JumpNote } from '../../components/connected/JumpNote';
+import { MosqueExtras } from '../../components/connected/MosqueExtras';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
 import { QuietRow } from '../../components/connected/QuietRow';
@@ -16,6 +18,7 @@ import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
 import { dateIn } from '../../services/core/basics/zones';
+import { congregationsOn, hasCongregations } from '../../services/core/times/congregations';
 import { dayTimes } from '../../services/core/times/dayTimes';
 import { nextPrayer } from '../../services/core/times/nextPrayer';
 import type { PlaceAlmanac } from '../../services/times/almanac';
@@ -45,6 +48,9 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <Swipeable onSwipe={page}>
         <DayCard date={date} times={times} next={next} almanac={almanac} />
       </Swipeable>
+      {date >= today && (
+        <CongregationAsk place={site} congregations={congregationsOn(date, almanac, times)} />
+      )}
       <FullerDay date={date} now={now} almanac={almanac} />
       {quietUntil !== undefined && (
         <Card>
@@ -56,6 +62,7 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />
       <Note>{t.prayerTimes.hint}</Note>
+      {hasCongregations(almanac) && <MosqueExtras placeId={site.id} canShare isBrief />}
     </>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TextStyle } from 'react-native';
+import { Print } from '../../components/plain/Print';
 import { space } from '../../components/theme';
 import { lightColors } from '../../components/theme/colors';
-import { TEXT_START } from '../../components/theme/direction';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { Fast, Ramadan } from '../../services/core/fasts/ramadan';
 import { hasImsak } from '../../services/core/times/dayTimes';
-import { withDigits } from '../../services/i18n/digits';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { monthNotes, sourceLine } from '../../services/mosque/tableText';
@@ -17,21 +16,12 @@ import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = { ramadan: Ramadan; fasts: Fast[]; almanac: PlaceAlmanac; ref: Ref<View> };
 
-/** The picture is for other people, so it follows neither this phone's theme nor its text size. */
-function Print({ style, children }: { style: TextStyle[]; children: string }): ReactElement {
-  return (
-    <Text allowFontScaling={false} style={[styles.print, ...style]}>
-      {withDigits(children)}
-    </Text>
-  );
-}
-
 export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElement {
   const t = useStrings();
   const { site, calculation } = almanac;
   const { marked } = useTimeFormat(site.timezone);
   const showsFajr = fasts.some(({ times }) => hasImsak(times));
-  const size = showsFajr ? styles.small : styles.print;
+  const size = showsFajr && styles.small;
   const heading = (name: string, minutes?: number): string =>
     present(name, formatOffset(minutes)).join('\n');
   const cells = (number: string, day: string, times: string[], style: TextStyle): ReactElement => (
@@ -97,7 +87,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.sun,
   },
-  print: { fontSize: 15, lineHeight: 20, textAlign: TEXT_START, fontVariant: ['tabular-nums'] },
   small: { fontSize: 12.5 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '700', color: colors.onNight },
   place: { fontWeight: '600', color: colors.onNight },

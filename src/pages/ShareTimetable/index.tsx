@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { ShareBanner } from '../../components/plain/ShareBanner';
 import { space } from '../../components/theme';
@@ -22,6 +25,7 @@ type Form = (typeof FORMS)[number];
 
 function ShareAt({ almanac, year }: { almanac: PlaceAlmanac; year: number }): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation();
   const ramadan = useMemo(() => ramadanOf(year, almanac.calendar), [year, almanac]);
   const fasts = useMemo(() => fastsOf(ramadan, almanac), [ramadan, almanac]);
   const picture = useRef<View>(null);
@@ -76,6 +80,15 @@ function ShareAt({ almanac, year }: { almanac: PlaceAlmanac; year: number }): Re
         <MonthPicture ref={picture} ramadan={ramadan} fasts={fasts} almanac={almanac} />
       </View>
       <Note>{t.shareMonth.calendarHint(SEHRI_ALERT_MINUTES)}</Note>
+      <Card>
+        <Row
+          icon="calendar-outline"
+          title={t.monthSheet.title}
+          detail={t.monthSheet.detail}
+          onPress={() => navigation.navigate('MonthSheet', { month: `${year}-09` })}
+          testID="open-month"
+        />
+      </Card>
     </Screen>
   );
 }

@@ -4,10 +4,12 @@ import { Countdown } from '../../components/connected/Countdown';
 import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useCongregationLines } from '../../contexts/congregations';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
+import { awaitedCongregation } from '../../services/core/times/congregations';
 import { hasImsak } from '../../services/core/times/dayTimes';
 import type { NextPrayer } from '../../services/core/times/nextPrayer';
 import { TIME_NAMES } from '../../services/core/times/prayers';
@@ -15,6 +17,7 @@ import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import type { PlaceAlmanac } from '../../services/times/almanac';
+import { AwaitedCongregation } from './AwaitedCongregation';
 
 type Props = {
   next: NextPrayer;
@@ -34,6 +37,8 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
   const format = useTimeFormat(site.timezone);
   const onPhone = format.onPhone(next.at);
   const isToday = next.date === dateIn(site.timezone, now);
+  const mosque = useCongregationLines(next.date, next.times, almanac);
+  const awaited = awaitedCongregation(now, almanac);
   const captions = present(
     !isTight && t.today.nextPrayer,
     !isToday && t.today.timesOf(formatDay(next.date)),
@@ -41,6 +46,7 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
 
   return (
     <Card testID="today-times">
+      {awaited && <AwaitedCongregation congregation={awaited} zone={site.timezone} />}
       <View style={styles.next} testID="next-prayer">
         {captions.length > 0 && (
           <Text variant="caption" color="muted">
@@ -50,7 +56,7 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
         <View style={styles.line}>
           <View accessible style={styles.nextName}>
             <Text variant="heading">
-              {t.today.prayerAt(t.names[next.prayer], format.marked(next.times[next.prayer]))}
+              {t.today.prayerAt(mosque.nameOf(next.prayer), format.marked(next.times[next.prayer]))}
             </Text>
             {onPhone && (
               <Text variant="tag" color="muted">
@@ -66,6 +72,7 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
       <View style={styles.grid}>
         {TIME_NAMES.map((name) => {
           const isNext = name === next.prayer;
+          const congregation = mosque.lineUnder(name);
           const notes = present(
             formatMidnightNote(next.times[name].at, next.date, site.timezone),
             name !== 'sunrise' && formatOffset(calculation.offsets?.[name]),
@@ -78,7 +85,7 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
               testID={`today-${name}`}
             >
               <Text variant="caption" color={isNext ? 'accent' : 'muted'}>
-                {t.names[name]}
+                {mosque.nameOf(name)}
               </Text>
               <View style={styles.time}>
                 <Text variant="strong">{format.marked(next.times[name])}</Text>
@@ -88,6 +95,11 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
                   </Text>
                 )}
               </View>
+              {congregation !== '' && (
+                <Text variant="tag" color="accent">
+                  {congregation}
+                </Text>
+              )}
               {name === 'fajr' && hasImsak(next.times) && (
                 <Text variant="tag" color="muted" testID="today-imsak">
                   {t.today.prayerAt(t.names.imsak, format.marked(next.times.sehriEnd))}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CalculatedNote } from '../../components/connected/CalculatedNote';
+import { CongregationAsk } from '../../components/connected/CongregationAsk';
 import { JumpNote } from '../../components/connected/JumpNote';
 import { NoPlace } from '../../components/connected/NoPlace';
 import { QuietRow } from '../../components/connected/QuietRow';
@@ -21,6 +22,7 @@ import { leadingCard } from '../../services/core/fasts/leadingCard';
 import { eidPrompt } from '../../services/core/fasts/moonSighting';
 import { nearDay } from '../../services/core/fasts/nearDay';
 import { isInSeason, occasionAt } from '../../services/core/fasts/season';
+import { congregationsOn } from '../../services/core/times/congregations';
 import { hasImsak } from '../../services/core/times/dayTimes';
 import { nextPrayer } from '../../services/core/times/nextPrayer';
 import { LANGUAGES } from '../../services/i18n/languages';
@@ -62,6 +64,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const question = useQuestion(almanac, now, eid);
   const isElsewhere = clocksDiffer(zone, usePhoneZone(), now);
   const hasTallLines = LANGUAGES[useLanguage().code].lineScale !== undefined;
+  const congregations = congregationsOn(next.date, almanac, next.times);
   const extras = [
     hasTallLines,
     question,
@@ -70,6 +73,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
     quietUntil,
     isElsewhere,
     hasImsak(next.times),
+    congregations.length > 0,
   ];
   // Large text cannot fit the prayer times on a screen, so there nothing gives way to them.
   const isLarge = useLargeText();
@@ -113,6 +117,11 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
       />
       {card.kind === 'iftar' && <IftarDua />}
       {!isLarge && asked}
+      {/* A table's own misfit is the mosque's to mend, and is only shown as in doubt. */}
+      <CongregationAsk
+        place={site}
+        congregations={congregations.filter(({ isTyped }) => isTyped)}
+      />
       {undoable && card.kind !== 'eid' && <EidUndo ramadan={undoable} on="page" />}
       <CalculatedNote calculation={almanac.calculation} times={next.times} />
       <OtherClockNote zone={zone} at={now} />

@@ -1,5 +1,5 @@
 // All that the plan is made from. A change of anything else starts no sync.
-import { bellAlarm } from '../core/alarms/alarms';
+import { bellAlarm, withoutMosque } from '../core/alarms/alarms';
 import type { Alarm } from '../core/alarms/alarms';
 import { isWholeAzan } from '../core/alarms/sounds';
 import type { Sound } from '../core/alarms/sounds';
@@ -41,7 +41,7 @@ export function overruleDoubt(): void {
 export function playableSound({ sound, anchor }: Pick<Alarm, 'sound' | 'anchor'>): Sound {
   if (!isWholeAzan(sound) && sound !== 'short') return sound;
   // A Fajr azan has a line that the others lack, so neither recording can stand in for the other.
-  const whole = anchor === 'fajr' ? 'fajr' : 'full';
+  const whole = withoutMosque(anchor) === 'fajr' ? 'fajr' : 'full';
   const playsWhole = sound !== 'short' && notifications.playsLongSounds && isBundled(whole);
   return playsWhole ? whole : playableAzan('short');
 }

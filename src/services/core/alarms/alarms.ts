@@ -1,6 +1,7 @@
 // What the user has asked to be told of. The app's own alarms have fixed ids.
 import { EVENT_IDS } from '../calendar/events';
 import type { EventId } from '../calendar/events';
+import { congregationOf, prayerOf } from '../mosque/roles/roles';
 import { PRAYERS } from '../times/prayers';
 import type { Prayer } from '../times/prayers';
 import { READING_KINDS } from './readings';
@@ -24,8 +25,18 @@ export const CUSTOM_ANCHORS = [
   'sehriEnd', 'iftar', 'fajr', 'sunrise', 'duha', 'dhuhr', 'asr', 'maghrib', 'isha',
   'midnight', 'lastThird', 'clock',
 ] as const;
-export const ANCHORS = [...CUSTOM_ANCHORS, 'hijri'] as const;
+const AT_MOSQUE = PRAYERS.map(congregationOf);
+export const ANCHORS = [...CUSTOM_ANCHORS, ...AT_MOSQUE, 'hijri'] as const;
 export type Anchor = (typeof ANCHORS)[number];
+
+export function isAtMosque(anchor: Anchor): anchor is (typeof AT_MOSQUE)[number] {
+  return AT_MOSQUE.some((each) => each === anchor);
+}
+
+/** For a congregation, its prayer. */
+export function withoutMosque(anchor: Anchor): Anchor {
+  return prayerOf(anchor) ?? anchor;
+}
 
 /** What a new alarm of the user's own can start from. */
 export const STARTER_NAMES = ['cooking', 'lastCall', 'iftarCooking', 'iftarSoon'] as const;

@@ -3,10 +3,12 @@ import { HOUR, MINUTE, addDays } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { instantIn } from '../basics/zones';
 import type { Almanac } from '../times/almanac';
+import { congregationsOn } from '../times/congregations';
 import { dayTimes } from '../times/dayTimes';
 import { duhaOn, nightAfter } from '../times/extraTimes';
 import type { DayTimes } from '../times/types';
-import type { Alarm } from './alarms';
+import { isAtMosque, withoutMosque } from './alarms';
+import type { Alarm, Anchor } from './alarms';
 
 const knownDays = new WeakMap<Almanac, Map<CalendarDay, DayTimes>>();
 
@@ -18,12 +20,25 @@ export function timesOn(date: CalendarDay, almanac: Almanac): DayTimes {
   return times;
 }
 
+/** Friday's Dhuhr is the first Jumu'ah. */
+export function congregationAt(
+  date: CalendarDay,
+  anchor: Anchor,
+  almanac: Almanac,
+): Instant | undefined {
+  const prayer = withoutMosque(anchor);
+  return congregationsOn(date, almanac).find(
+    ({ follows, gathering, misfit }) => follows === prayer && gathering !== 'tarawih' && !misfit,
+  )?.at;
+}
+
 /** Undefined on a date that has no such moment. */
 export function anchorOn(
   date: CalendarDay,
   { anchor, clockTime }: Alarm,
   { almanac, phoneZone }: { almanac: Almanac; phoneZone: string },
 ): Instant | undefined {
+  if (isAtMosque(anchor)) return congregationAt(date, anchor, almanac);
   switch (anchor) {
     case 'clock':
     case 'hijri': {
@@ -46,5 +61,5 @@ export function anchorOn(
 
 /** Whether it lies in the night that follows its date. That night belongs to the next day. */
 export function isOfNextNight({ anchor }: Pick<Alarm, 'anchor'>): boolean {
-  return anchor === 'isha' || anchor === 'midnight';
+  return withoutMosque(anchor) === 'isha' || anchor === 'midnight';
 }

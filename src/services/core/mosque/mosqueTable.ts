@@ -16,6 +16,11 @@ export function datesOf(days: TableDays): CalendarDay[] {
   return Object.keys(days).sort();
 }
 
+/** The days that are still to come are the ones worth reading. */
+export function comingFirst(dates: CalendarDay[], today: CalendarDay): CalendarDay[] {
+  return [...dates.filter((date) => date >= today), ...dates.filter((date) => date < today)];
+}
+
 /** Only days that are past may be given up for new ones. */
 export function hasRoomFor(added: TableDays, saved: TableDays, today: CalendarDay): boolean {
   const coming = datesOf(saved).filter((date) => date >= today);

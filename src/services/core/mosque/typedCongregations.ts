@@ -11,18 +11,13 @@ import { clockOf, minutesOf } from '../times/tableDay';
 import type { TableDays } from '../times/tableDay';
 import type { Site } from '../times/types';
 import { congregationSpan, nearestTo, sunOn } from './sunSpans';
-import { asTyped, typedTime } from './typedTime';
+import { asTyped, isBlank, typedTime } from './typedTime';
 
 /** Three digits alone are a clock time, as they are in every other field. */
 const AFTER = /^(?:\+\s*(\d{1,3})|(\d{1,2}))\s*(?:m|min|mins|minutes?)?\.?$/i;
 
 /** The sun on `date` tells the half of the day. Undefined for what is no time. */
-export function readRule(
-  typed: string,
-  slot: Slot,
-  date: CalendarDay,
-  site: Site,
-): Rule | undefined {
+function parseRule(typed: string, slot: Slot, date: CalendarDay, site: Site): Rule | undefined {
   const [, signed, bare] = AFTER.exec(plainDigits(typed).trim()) ?? [];
   const minutes = Number(signed ?? bare);
   if (minutes <= MAX_MINUTES_AFTER) return minutes;
@@ -43,7 +38,7 @@ export function nextDateOf(slot: Slot, from: CalendarDay, { calendar }: Almanac)
 }
 
 /** What a rule would give on a date, were it that day's own. */
-export function tryRule(rule: Rule, slot: Slot, date: CalendarDay, almanac: Almanac): Congregation {
+function tryRule(rule: Rule, slot: Slot, date: CalendarDay, almanac: Almanac): Congregation {
   const { calculation, site, calendar } = almanac;
   const days = { [date]: { ...calculation.table?.days[date], congregation: undefined } };
   // Friday has no typed Dhuhr, but its first Jumu'ah is held to the same hours.
@@ -56,6 +51,27 @@ export function tryRule(rule: Rule, slot: Slot, date: CalendarDay, almanac: Alma
     congregations: { times: { [standIn]: rule } },
   });
   return tried as Congregation;
+}
+
+export type RuleReading = { rule?: Rule; tried?: Congregation; isWrong: boolean };
+type Dates = [CalendarDay, ...CalendarDay[]];
+
+/** It must fit one of the dates. */
+export function judgeRule(
+  rule: Rule | undefined,
+  slot: Slot,
+  dates: Dates,
+  almanac: Almanac,
+): RuleReading {
+  if (rule === undefined) return { isWrong: false };
+  const tries = dates.map((date) => tryRule(rule, slot, date, almanac));
+  const fitting = tries.find(({ misfit }) => !misfit);
+  return { rule, tried: fitting ?? tries[0], isWrong: !fitting };
+}
+
+export function readRule(typed: string, slot: Slot, dates: Dates, almanac: Almanac): RuleReading {
+  const rule = parseRule(typed, slot, dates[0], almanac.site);
+  return rule === undefined ? { isWrong: !isBlank(typed) } : judgeRule(rule, slot, dates, almanac);
 }
 
 /** The days from `from` on which the table has its own time for any of these. */

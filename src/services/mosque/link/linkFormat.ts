@@ -4,20 +4,18 @@ import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { object, optional, parse, pipe, regex, safeParse, string, transform } from 'valibot';
 import { oneLine } from '../../core/basics/plainText';
 import { MAX_TABLE_DAYS } from '../../core/mosque/mosqueTable';
-import { packDays, unpackDays } from '../../core/mosque/packDays';
+import { packTimes, unpackTimes } from '../../core/mosque/packTimes';
+import type { MosqueTimes } from '../../core/mosque/packTimes';
 import type { MethodChoice } from '../../core/times/methods';
-import type { TypedCongregations } from '../../core/times/slots';
-import type { TableDays } from '../../core/times/tableDay';
 import type { Site } from '../../core/times/types';
 import * as fields from '../../storage/placeFields';
 import { between } from '../../storage/shapes';
 
 export type SharedMosque = Site &
-  MethodChoice & {
+  MethodChoice &
+  MosqueTimes & {
     name: string;
     town: string;
-    congregations?: TypedCongregations;
-    days: TableDays;
   };
 
 export type LinkProblem = 'cut' | 'altered' | 'newer' | 'tooLarge';
@@ -31,7 +29,7 @@ const NEW_LINE = 10;
 // prettier-ignore
 const HEADER = [
   'name', 'town', 'lat', 'lon', 'timezone', 'country', 'elevation',
-  'method', 'imsak', 'ownAngles', 'congregations',
+  'method', 'imsak', 'ownAngles',
 ] as const;
 
 const name = pipe(string(), transform(oneLine), fields.name);
@@ -43,7 +41,6 @@ const text = object({
   elevation: optional(between(-500, 9000)),
   ownAngles: fields.methodChoice.ownAngles,
   imsak: fields.methodChoice.imsak,
-  congregations: optional(object(fields.typedCongregations)),
   timezone: string(),
   method: string(),
 });
@@ -65,7 +62,7 @@ function checksum(ascii: string): string {
 
 export function writeFragment(mosque: SharedMosque): string {
   const header = JSON.stringify(HEADER.map((field) => mosque[field])).replace(/(,null)+]$/, ']');
-  const bytes = Uint8Array.from([...strToU8(header), NEW_LINE, ...packDays(mosque.days)]);
+  const bytes = Uint8Array.from([...strToU8(header), NEW_LINE, ...packTimes(mosque)]);
   const data = fromByteArray(deflateSync(bytes, { level: 9 }))
     .replaceAll('+', '-')
     .replaceAll('/', '_')
@@ -84,18 +81,15 @@ function unpack(data: string): SharedMosque | LinkProblem {
   const values = JSON.parse(strFromU8(bytes.subarray(0, end))) as unknown[];
   const entries = HEADER.map((field, at) => [field, values[at] ?? undefined] as const);
   const header = parse(text, Object.fromEntries(entries));
-  const days = unpackDays(bytes.subarray(end + 1));
-  if (Object.keys(days).length > MAX_TABLE_DAYS) return 'tooLarge';
+  const times = unpackTimes(bytes.subarray(end + 1));
+  if (Object.keys(times.days).length > MAX_TABLE_DAYS) return 'tooLarge';
   const choices = safeParse(known, header);
-  return choices.success ? { ...header, ...choices.output, days } : 'newer';
+  return choices.success ? { ...header, ...choices.output, ...times } : 'newer';
 }
 
-/** `fragment` may run on into the rest of a message. */
 export function readFragment(fragment: string): SharedMosque | LinkProblem {
-  // Mail breaks a long line, and some chats put invisible marks in it.
-  const joined = fragment.replace(/[\s>\p{Cf}]/gu, '');
   const [, version, data = '', sum] =
-    /^mosque\.(\d+)\.([^.]*)(?:\.([0-9a-z]{8}))?/i.exec(joined) ?? [];
+    /^mosque\.(\d+)\.([^.]*)(?:\.([0-9a-f]{8}))?/.exec(fragment) ?? [];
   if (Number(version) > VERSION) return 'newer';
   if (data.length > MAX_LINK_LENGTH) return 'tooLarge';
   if (!sum) return 'cut';

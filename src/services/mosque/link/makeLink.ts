@@ -1,6 +1,4 @@
 // What a link tells of a place: its mosque and its town, and nothing of the sender.
-import type { TableDays } from '../../core/times/tableDay';
-import { hasTyped } from '../../core/times/congregations';
 import { appAddress } from '../../device/links/outsideLinks';
 import { formatPoint } from '../../i18n/format';
 import { methodChoiceOf } from '../../places/newPlace';
@@ -14,7 +12,7 @@ import {
   townNear,
 } from '../../places/towns/gazetteer';
 import type { Place } from '../../storage/records/places';
-import { congregationsAt } from '../../times/tableOwner';
+import type { PlaceAlmanac } from '../../times/almanac';
 import { writeFragment } from './linkFormat';
 import type { SharedMosque } from './linkFormat';
 
@@ -42,10 +40,10 @@ export async function townOf(saved: Place): Promise<LinkedTown> {
   return { town, ...square, elevation: place.elevation };
 }
 
-export function makeLink(place: Place, name: string, town: LinkedTown, days: TableDays): string {
+export function makeLink(almanac: PlaceAlmanac, name: string, town: LinkedTown): string {
+  const { site: place, calculation, congregations } = almanac;
   const { timezone, country } = place;
   const { method, imsak, ownAngles } = methodChoiceOf(place);
-  const typed = congregationsAt(place);
   const fragment = writeFragment({
     name,
     ...town,
@@ -54,8 +52,8 @@ export function makeLink(place: Place, name: string, town: LinkedTown, days: Tab
     method,
     imsak,
     ownAngles: method === 'Own' ? ownAngles : undefined,
-    congregations: typed && hasTyped(typed) ? { times: typed.times, eids: typed.eids } : undefined,
-    days,
+    congregations,
+    days: calculation.table?.days ?? {},
   });
   return `${appAddress()}#${fragment}`;
 }

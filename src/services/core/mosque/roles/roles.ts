@@ -9,8 +9,9 @@ import type { Column } from '../../times/tableDay';
 export type Congregation = `${Slot}Congregation`;
 export type Role = Column | Congregation | 'otherSchool' | 'leftOut';
 
-export const congregationOf = (slot: Slot): Congregation => `${slot}Congregation`;
-export const CONGREGATIONS = PRAYERS.map(congregationOf);
+export const congregationOf = <S extends Slot>(slot: S): `${S}Congregation` =>
+  `${slot}Congregation`;
+export const CONGREGATIONS: Congregation[] = PRAYERS.map(congregationOf);
 export const ROLES: Role[] = [...COLUMNS, ...CONGREGATIONS, 'otherSchool', 'leftOut'];
 /** Jumu'ah, tarawih and Eid. A column is one of these only where the user, or our own CSV, says so. */
 export const OCCASIONAL = SLOTS.map(congregationOf).filter((role) => !CONGREGATIONS.includes(role));

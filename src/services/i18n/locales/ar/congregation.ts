@@ -47,6 +47,7 @@ export const congregation: ReturnType<typeof english> = {
 
     open: 'فتح رابط مسجد',
     paste: 'الرابط، أو الرسالة التي فيها',
+    orLink: 'أو الصق رابط مسجدك.',
     preview: 'عرض مواقيته',
     title: 'مواقيت مسجدك',
     problems: {
@@ -75,6 +76,8 @@ export const congregation: ReturnType<typeof english> = {
     kinds: { gregorian: 'ميلادي', hijri: 'هجري' },
     csv: 'ملف CSV',
     jamaah: 'الإقامة',
+    partlyCalculated: (method, names) =>
+      `ما نقص في الجدول من هذه المواقيت محسوب بطريقة ${method}: ${names}.`,
     scan: (app) => `امسح الرمز لتجد هذه المواقيت في ${app}.`,
   },
 };

@@ -45,6 +45,7 @@ export const congregation: ReturnType<typeof english> = {
 
     open: 'মসজিদের লিংক খুলুন',
     paste: 'লিংক, বা যে বার্তায় লিংকটি আছে',
+    orLink: 'অথবা আপনার মসজিদের লিংক পেস্ট করুন।',
     preview: 'এর সময় দেখুন',
     title: 'আপনার মসজিদের সময়',
     problems: {
@@ -73,6 +74,8 @@ export const congregation: ReturnType<typeof english> = {
     kinds: { gregorian: 'ইংরেজি', hijri: 'হিজরি' },
     csv: 'CSV ফাইল',
     jamaah: 'জামাত',
+    partlyCalculated: (method, names) =>
+      `সময়সূচিতে না থাকলে এগুলো ${method} পদ্ধতিতে হিসাব করা: ${names}।`,
     scan: (app) => `এই সময়গুলো ${app} অ্যাপে পেতে স্ক্যান করুন।`,
   },
 };

@@ -47,6 +47,7 @@ export const congregation = ({ meal }: MealWords) => ({
 
     open: 'Open a mosque’s link',
     paste: 'The link, or the message that has it',
+    orLink: 'Or paste your mosque’s link.',
     preview: 'Show its times',
     title: 'Your mosque’s times',
     problems: {
@@ -75,6 +76,8 @@ export const congregation = ({ meal }: MealWords) => ({
     kinds: { gregorian: 'Gregorian', hijri: 'Hijri' },
     csv: 'CSV file',
     jamaah: 'Jama‘ah',
+    partlyCalculated: (method: string, names: string) =>
+      `Where the table lacks them, these are calculated by ${method}: ${names}.`,
     scan: (app: string) => `Scan for these times in ${app}.`,
   },
 });

@@ -45,6 +45,7 @@ export const congregation: ReturnType<typeof english> = {
 
     open: 'Buka tautan masjid',
     paste: 'Tautan, atau pesan yang memuatnya',
+    orLink: 'Atau tempel tautan masjid Anda.',
     preview: 'Lihat jadwalnya',
     title: 'Jadwal masjid Anda',
     problems: {
@@ -73,6 +74,8 @@ export const congregation: ReturnType<typeof english> = {
     kinds: { gregorian: 'Masehi', hijri: 'Hijriah' },
     csv: 'Berkas CSV',
     jamaah: 'Jemaah',
+    partlyCalculated: (method, names) =>
+      `Bila tidak ada di tabel, waktu ini dihitung dengan ${method}: ${names}.`,
     scan: (app) => `Pindai untuk memakai jadwal ini di ${app}.`,
   },
 };

@@ -45,6 +45,7 @@ export const congregation: ReturnType<typeof english> = {
 
     open: 'Cami bağlantısı aç',
     paste: 'Bağlantı ya da onu içeren mesaj',
+    orLink: 'Ya da caminizin bağlantısını yapıştırın.',
     preview: 'Vakitlerini göster',
     title: 'Caminizin vakitleri',
     problems: {
@@ -74,6 +75,8 @@ export const congregation: ReturnType<typeof english> = {
     kinds: { gregorian: 'Miladi', hijri: 'Hicri' },
     csv: 'CSV dosyası',
     jamaah: 'Cemaat',
+    partlyCalculated: (method, names) =>
+      `Tabloda olmayan günlerde şunlar ${method} ile hesaplanır: ${names}.`,
     scan: (app) => `Bu vakitleri ${app} uygulamasına almak için okutun.`,
   },
 };

@@ -46,6 +46,7 @@ export const congregation: ReturnType<typeof english> = {
 
     open: 'مسجد کا لنک کھولیں',
     paste: 'لنک، یا وہ پیغام جس میں لنک ہے',
+    orLink: 'یا اپنی مسجد کا لنک پیسٹ کریں۔',
     preview: 'اس کے اوقات دکھائیں',
     title: 'آپ کی مسجد کے اوقات',
     problems: {
@@ -74,6 +75,8 @@ export const congregation: ReturnType<typeof english> = {
     kinds: { gregorian: 'عیسوی', hijri: 'ہجری' },
     csv: 'CSV فائل',
     jamaah: 'جماعت',
+    partlyCalculated: (method, names) =>
+      `یہ اوقات جہاں نقشے میں نہیں، وہاں ${method} سے نکالے گئے ہیں: ${names}۔`,
     scan: (app) => `یہ اوقات ${app} میں لینے کے لیے اسکین کریں۔`,
   },
 };

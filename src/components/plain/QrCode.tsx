@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { encode } from 'uqr';
+
+/** What the largest code holds. */
+const MOST_BYTES = 2953;
+const QUIET_ZONE = 4;
+
+export type QrPattern = { modules: number; path: string };
+
+/** Undefined for a text that no code holds. */
+export function qrPattern(text: string): QrPattern | undefined {
+  if (text.length > MOST_BYTES) return undefined;
+  // Compressed data has no pattern for a mask to hide, so trying all eight would only cost time.
+  const { size, data } = encode(text, { border: QUIET_ZONE, boostEcc: true, maskPattern: 2 });
+  const rows = data.map((row, y) =>
+    [...row.map(Number).join('').matchAll(/1+/g)]
+      .map(({ 0: { length }, index }) => `M${index} ${y}h${length}v1h-${length}z`)
+      .join(''),
+  );
+  return { modules: size, path: rows.join('') };
+}
+
+type Props = { pattern: QrPattern; size: number; label: string };
+
+/** Black on white in every theme, as cameras expect. */
+export function QrCode({ pattern: { modules, path }, size, label }: Props): ReactElement {
+  return (
+    <View accessible role="img" aria-label={label} testID="qr-code">
+      <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>
+        <Rect width={modules} height={modules} fill="#fff" />
+        <Path d={path} fill="#000" />
+      </Svg>
+    </View>
+  );
+}

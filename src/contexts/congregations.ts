@@ -1,0 +1,34 @@
+import { FRIDAY, weekdayOf } from '../services/core/basics/calendarDay';
+import type { CalendarDay } from '../services/core/basics/calendarDay';
+import type { Almanac } from '../services/core/times/almanac';
+import { congregationsOn, hasTyped } from '../services/core/times/congregations';
+import type { Congregation } from '../services/core/times/congregations';
+import type { TimeName } from '../services/core/times/prayers';
+import type { DayTimes } from '../services/core/times/types';
+import { congregationLine } from '../services/mosque/congregationText';
+import { useStrings } from './language';
+import { useSetting } from './records';
+
+export type CongregationLines = {
+  all: Congregation[];
+  /** Friday's Dhuhr is Jumu'ah for those who pray with a mosque. */
+  nameOf(name: TimeName): string;
+  lineUnder(name: TimeName): string;
+};
+
+export function useCongregationLines(
+  date: CalendarDay,
+  times: DayTimes,
+  almanac: Almanac,
+): CongregationLines {
+  const t = useStrings();
+  const clock24 = useSetting('clock24');
+  const all = congregationsOn(date, almanac, times);
+  const isJumuah =
+    weekdayOf(date) === FRIDAY && (all.length > 0 || hasTyped(almanac.congregations));
+  return {
+    all,
+    nameOf: (name) => (isJumuah && name === 'dhuhr' ? t.congregation.names.jumuah : t.names[name]),
+    lineUnder: (name) => congregationLine(all, name, almanac.site.timezone, clock24),
+  };
+}

@@ -1,0 +1,46 @@
+// The form's fields, and what they add up to.
+import { addDays } from '../../services/core/basics/calendarDay';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { findEvent, nextOccurrence } from '../../services/core/calendar/events';
+import type { IslamicEvent } from '../../services/core/calendar/events';
+import { nextDateOf } from '../../services/core/mosque/typedCongregations';
+import type { Almanac } from '../../services/core/times/almanac';
+import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../../services/core/times/slots';
+import type { Eid, Rule, Slot, TypedCongregations } from '../../services/core/times/slots';
+
+export type Field = {
+  id: string;
+  slot: Slot;
+  eid?: { id: Eid; year: number };
+  /** A time must fit one of these days. The mosque may be changing it tomorrow. */
+  dates: [CalendarDay, ...CalendarDay[]];
+  saved?: Rule;
+};
+
+export function fieldsFor(almanac: Almanac, from: CalendarDay): Field[] {
+  const { congregations, calendar } = almanac;
+  const lasting = LASTING_SLOTS.map((slot): Field => {
+    const first = nextDateOf(slot, from, almanac);
+    const second = nextDateOf(slot, addDays(first, 1), almanac);
+    return { id: slot, slot, dates: [first, second], saved: congregations?.times[slot] };
+  });
+  const ofEids = EIDS.flatMap((id) => {
+    const { year, date } = nextOccurrence(findEvent(id) as IslamicEvent, from, calendar);
+    const typed = congregations?.eids?.[id];
+    return EID_SLOTS.map((slot): Field => {
+      const saved = typed?.year === year ? typed.times[slot] : undefined;
+      return { id: `${id}-${slot}`, slot, eid: { id, year }, dates: [date], saved };
+    });
+  });
+  return [...lasting, ...ofEids];
+}
+
+export function congregationsOf(fields: (Field & { rule?: Rule })[]): TypedCongregations {
+  const typed: TypedCongregations = { times: {} };
+  for (const { slot, eid, rule } of fields) {
+    if (rule === undefined) continue;
+    const holder = eid ? ((typed.eids ??= {})[eid.id] ??= { year: eid.year, times: {} }) : typed;
+    holder.times[slot] = rule;
+  }
+  return typed;
+}

@@ -1,0 +1,87 @@
+// All that a link's preview says, so that nothing changes unseen.
+import { datesOf } from '../../core/mosque/mosqueTable';
+import { imsakOf } from '../../core/times/methods';
+import type { MethodChoice } from '../../core/times/methods';
+import { PRAYERS } from '../../core/times/prayers';
+import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../../core/times/slots';
+import type { Rule, TypedCongregations } from '../../core/times/slots';
+import { minutesOf } from '../../core/times/tableDay';
+import { formatZoneName, isolate } from '../../i18n/format';
+import { strings } from '../../i18n/language';
+import { present } from '../../i18n/present';
+import { placeTitle } from '../../places/placeTitle';
+import { slotName } from '../congregationText';
+import { tableProblemText } from '../tableProblemText';
+import { clockText, spanOf } from '../tableText';
+import type { Outlook } from './outlook';
+import { movesUser } from './receiveLink';
+import type { Arrival } from './receiveLink';
+
+function besideBefore(now: string, before: string | undefined): string {
+  return before === undefined || before === now ? now : strings().mosqueLink.wasBefore(now, before);
+}
+
+function methodText(choice: MethodChoice): string {
+  const t = strings();
+  const imsak = imsakOf(choice);
+  return t.facts(present(t.methods[choice.method].name, imsak > 0 && t.tableMatch.imsak(imsak)));
+}
+
+/** A line for each typed time that is new, changed or gone. */
+function typedChanges(
+  after: TypedCongregations | undefined,
+  before: TypedCongregations | undefined,
+  clock24: boolean,
+): string[] {
+  const t = strings();
+  const text = (rule: Rule): string =>
+    typeof rule === 'number' ? t.congregation.after(rule) : clockText(minutesOf(rule), clock24);
+  const line = (name: string, ruleIn: (typed?: TypedCongregations) => Rule | undefined): string => {
+    const [now, was] = [ruleIn(after), ruleIn(before)];
+    if (now === was) return '';
+    const times = besideBefore(
+      now === undefined ? t.mosqueLink.none : text(now),
+      was === undefined ? undefined : text(was),
+    );
+    return t.facts([name, times]);
+  };
+  return [
+    ...LASTING_SLOTS.map((slot) => line(slotName(slot), (typed) => typed?.times[slot])),
+    ...EIDS.flatMap((eid) =>
+      EID_SLOTS.map((slot) => line(t.eventTitles[eid], (typed) => typed?.eids?.[eid]?.times[slot])),
+    ),
+  ].filter(Boolean);
+}
+
+export function outlookText(
+  arrival: Arrival,
+  { today, after, present: now, changed }: Outlook,
+  clock24: boolean,
+): Record<'facts' | 'warnings' | 'changes', string[]> {
+  const t = strings();
+  const words = t.mosqueLink;
+  const { mosque, place, isNewPlace, replaces, cautions } = arrival;
+  const before = isNewPlace ? undefined : now;
+  const dates = datesOf(mosque.days);
+  return {
+    facts: present(
+      t.facts([isolate(mosque.town), formatZoneName(mosque.timezone)]),
+      t.share.method(besideBefore(methodText(after.site), before && methodText(place))),
+      spanOf(dates),
+    ),
+    warnings: present(
+      replaces && words.replaces(isolate(replaces)),
+      dates.length > 0 && dates.every((date) => date < today) && t.tableImport.isOver,
+      ...cautions.map((caution) => tableProblemText(caution, clock24)),
+    ),
+    changes: present(
+      (movesUser(arrival) ? words.addsPlace : words.forPlace)(placeTitle(place)),
+      changed && (changed.length > 0 ? words.changes(changed.length) : words.noChanges),
+      changed && words.ownStay,
+      PRAYERS.some((prayer) => after.site.offsets[prayer] !== place.offsets[prayer]) &&
+        (dates.length > 0 ? t.tableImport.dropsOffsets : t.mosque.offsetsReturn),
+      ...typedChanges(after.congregations, before?.congregations, clock24),
+      now && t.tableMatch.legend,
+    ),
+  };
+}

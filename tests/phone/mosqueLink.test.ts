@@ -1,0 +1,129 @@
+import { follow } from '../support/devotionsOnPhone';
+import {
+  SAMPLE_LINK,
+  TYPED,
+  asSheet,
+  clockOf,
+  congregationRows,
+  following,
+  minutes,
+} from '../support/mosqueLink';
+import { asDays, inLondon, inLondonBy } from '../support/mosqueTable';
+import { newPhone } from '../support/phone';
+import { handOver, startBy } from '../support/phone/outsideLinks';
+import { LAHORE, LONDON } from '../support/places';
+import { sehri } from '../support/storedAlarms';
+
+const MONTH = congregationRows(8, 30);
+const TOMORROW = MONTH[5];
+const wakeUp = ({ date, fajr }) => inLondon(`${date} ${fajr}`) - 30 * 60_000;
+const isSetFor = (phone, at) => phone.pending().some((notice) => notice.at === at);
+const active = (phone) => phone.disk.record('places').find(({ isActive }) => isActive);
+const activeTable = (phone) => phone.disk.record(`table:${active(phone).id}`);
+const says = (phone, words) => phone.screen.queryByText(new RegExp(words)) !== null;
+
+async function open(stored, startLink?) {
+  const phone = newPhone({ stored, now: inLondon('2027-02-12 12:00'), zone: LONDON.timezone });
+  await startBy(phone, startLink);
+  return phone;
+}
+
+async function linkOf(phone) {
+  await follow(phone, '?page=ShareMosque');
+  const link = phone.text('mosque-link');
+  await phone.kill();
+  return link;
+}
+
+const read = (link) =>
+  require('../../src/services/mosque/link/linkFormat').readFragment(link.split('#')[1]);
+
+test('an imported year reaches a fresh install to the minute, and the alarm follows it', async () => {
+  const year = congregationRows(1, 365);
+  const home = { ...LONDON, name: '12 Acacia Road', source: 'manual', lat: 51.5432, lon: -0.1789 };
+  const sender = await open(inLondonBy({ places: [home] }));
+  await follow(sender, '?page=MosqueImport');
+  await sender.type('table-name', 'Mill Lane');
+  await sender.type('table-text', asSheet(year));
+  await sender.tap('check-table', 'use-table');
+  await follow(sender, '?page=ShareMosque');
+  await sender.tap('send-link');
+  const link = await linkOf(sender);
+  expect(sender.shared[0].message).toContain(`\n${link}`);
+  expect(link).toMatch(/^ramadanprayertime:\/\/open#/);
+  // The centre of London, and not the sender's house.
+  expect(read(link)).toMatchObject({ town: 'London', lat: 51.51, lon: -0.13 });
+
+  const phone = await open(undefined, link);
+  expect([phone.text('link-mosque'), phone.disk.entries.places]).toEqual(['Mill Lane', undefined]);
+  await phone.tap('use-mosque');
+  expect(activeTable(phone)).toEqual(asDays(year));
+  expect(phone.text('today-place')).toContain('London');
+  await phone.tap('open-alarms', 'sehri-switch');
+  expect(isSetFor(phone, wakeUp(TOMORROW))).toBe(true);
+});
+
+test('the released sample, in a pasted message, is taken by a new user', async () => {
+  const phone = await open();
+  await phone.tap('open-import');
+  await phone.type('table-text', `Salaam, our times: ${SAMPLE_LINK}. Please pass on.`);
+  await phone.tap('check-table', 'use-mosque');
+  expect(active(phone)).toMatchObject({ method: 'Moonsighting', congregations: TYPED });
+  expect([activeTable(phone), phone.has('fast-card')]).toEqual([asDays(MONTH), true]);
+});
+
+test('a later link names the days that change, and keeps alarms and offsets', async () => {
+  const changed = { ...TOMORROW, fajr: clockOf(minutes(TOMORROW.fajr) - 3) };
+  const link = await linkOf(await open(following([changed, MONTH[6]])));
+  const phone = await open(following(MONTH, { alarms: [sehri()], offsets: { maghrib: 2 } }));
+  const before = { ...phone.disk.entries };
+  await handOver(phone, link);
+  expect(phone.text('link-changes')).toContain('Days that change: 1.');
+  expect([phone.has(`day-${changed.date}`), phone.has(`day-${MONTH[6].date}`)]).toEqual([
+    true,
+    false,
+  ]);
+  expect(phone.text(`day-${changed.date}`)).toContain(`${changed.fajr} ${TOMORROW.fajr}`);
+  expect(phone.disk.entries).toEqual(before);
+
+  await phone.tap('use-mosque');
+  expect(activeTable(phone)).toEqual(asDays([...MONTH, changed]));
+  expect([active(phone).offsets.maghrib, phone.disk.entries.alarms]).toEqual([2, before.alarms]);
+  expect(isSetFor(phone, wakeUp(changed))).toBe(true);
+});
+
+test('another mosque’s link says what it replaces, and leaves none of its days', async () => {
+  const stored = following(congregationRows(1, 60), { name: 'High Street', place: { imsak: 10 } });
+  const phone = await open(stored, SAMPLE_LINK);
+  expect(phone.text('link-warnings')).toContain('replaces the times of High Street');
+  await phone.tap('use-mosque');
+  expect([activeTable(phone), active(phone).imsak]).toEqual([asDays(MONTH), 10]);
+});
+
+test('a far mosque is added as a place, but its next link does not move a traveller', async () => {
+  const phone = await open(inLondonBy({ places: [LAHORE] }), SAMPLE_LINK);
+  await phone.tap('use-mosque');
+  expect(phone.disk.record('places').map(({ name }) => name)).toEqual(['London', LAHORE.name]);
+  await phone.kill();
+
+  const places = [
+    { ...LONDON, isActive: false },
+    { ...LAHORE, isActive: true },
+  ];
+  const traveller = await open(following(MONTH.slice(0, 3), { places }), SAMPLE_LINK);
+  await traveller.tap('use-mosque');
+  expect(active(traveller).name).toBe(LAHORE.name);
+  expect(traveller.disk.record('table:place-0')).toEqual(asDays(MONTH));
+});
+
+test('a link that is refused says why, and any other link does nothing', async () => {
+  const phone = await open(inLondonBy());
+  const before = { ...phone.disk.entries };
+  await handOver(phone, 'ramadanprayertime://open?page=Backup');
+  expect(phone.has('backup-save')).toBe(false);
+  await handOver(phone, SAMPLE_LINK.slice(0, -20));
+  expect([says(phone, 'cut short'), phone.has('use-mosque')]).toEqual([true, false]);
+  await handOver(phone, SAMPLE_LINK.replace('.1.', '.2.'));
+  expect(says(phone, 'newer version')).toBe(true);
+  expect(phone.disk.entries).toEqual(before);
+});
