@@ -173,3 +173,9 @@ test.each([
 ])('the position %j is refused as %s', (text, problem) => {
   expect(parsePoint(text)).toEqual({ problem });
 });
+
+test('French names the sides in words, and its O is not guessed at', () => {
+  expect(parsePoint('33,57 nord 7,59 Ouest')).toEqual({ lat: 33.57, lon: -7.59 });
+  expect(parsePoint('4,27 Sud 15,28 est')).toEqual({ lat: -4.27, lon: 15.28 });
+  expect(parseCoordinate('7,59 O', 'lon')).toEqual({ problem: 'notANumber' });
+});

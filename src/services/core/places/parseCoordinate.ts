@@ -27,12 +27,15 @@ const NAMES_AXIS = /[a-z]/;
 /** Where one coordinate may end and the other begin. */
 const GAP = /[\s,;/|]+|(?<=[nsew])(?=\d)/g;
 
-/** The compass and the axes in the app's other languages. Turkish B, like Indonesian's, is west. */
+/**
+ * The compass and the axes in the app's other languages. Turkish B, like Indonesian's, is west.
+ * O is left out, since it is west in French and east in German.
+ */
 const WORDS = Object.entries({
-  n: 'k|kuzey|u|lu|utara|lintang utara|(?:ال)?شمال[ايی]?|উত্তর|উ',
-  s: 'g|güney|ls|selatan|lintang selatan|(?:ال)?جنوب[ايی]?|দক্ষিণ|দ',
-  e: 'd|doğu|t|bt|timur|bujur timur|(?:ال|م)?شرق[ايی]?|পূর্ব|পূ',
-  w: 'b|bat[ıi]|bb|barat|bujur barat|(?:ال|م)?غرب[ايی]?|পশ্চিম|প',
+  n: 'nord|k|kuzey|u|lu|utara|lintang utara|(?:ال)?شمال[ايی]?|উত্তর|উ',
+  s: 'sud|g|güney|ls|selatan|lintang selatan|(?:ال)?جنوب[ايی]?|দক্ষিণ|দ',
+  e: 'est|d|doğu|t|bt|timur|bujur timur|(?:ال|م)?شرق[ايی]?|পূর্ব|পূ',
+  w: 'ouest|b|bat[ıi]|bb|barat|bujur barat|(?:ال|م)?غرب[ايی]?|পশ্চিম|প',
   lat: 'enlem|lintang|خط العرض|عرض بلد|অক্ষাংশ',
   lon: 'boylam|bujur|خط الطول|طول بلد|দ্রাঘিমাংশ',
 }).map(([english, words]) => ({
