@@ -1,4 +1,5 @@
 // What matters stays in view on a small phone, in the states that crowd it most.
+import { LAHORE, inLahore } from '../tests/support/places';
 import { EVERY_ALARM, storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
 import { visit } from './support/tour';
@@ -53,3 +54,18 @@ test('Settings fits in two screens', async ({ app, page }) => {
   const { y, height } = await app.get('open-credits').boundingBox();
   expect(y + height).toBeLessThan(2 * page.viewportSize().height);
 });
+
+for (const locale of ['ur', 'bn']) {
+  test(`in ${locale} at 200% text, the countdown and its time need no scroll`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    const places = [{ ...LAHORE, name: 'Dera Ghazi Khan, Punjab, Pakistan' }];
+    const stored = storedRecords({ ...EVERY_ALARM, places, settings: { locale } });
+    const now = inLahore('2027-02-12 04:30');
+    await visit({ app, page, context }, { now, stored, shows: 'fast-fajr' }, 2);
+    await expect(app.get('fast-card').getByRole('timer')).toBeInViewport({ ratio: 1 });
+    await expect(app.get('fast-fajr')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -28,6 +28,7 @@ import { nextPrayer } from '../../services/core/times/nextPrayer';
 import { LANGUAGES } from '../../services/i18n/languages';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { ClockWarning } from './ClockWarning';
+import { Dates } from './Dates';
 import { EidUndo } from './EidUndo';
 import { IftarDua } from './IftarDua';
 import { LargeCard } from './LargeCard';
@@ -79,6 +80,8 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const isLarge = useLargeText();
   const isShort = useWindowDimensions().height < SHORT_SCREEN && !isLarge;
   const isTight = isShort && (card.kind === 'iftar' || extras.some(Boolean));
+  // In large text they would push the countdown off the screen, so they follow it.
+  const dates = <Dates almanac={almanac} now={now} />;
   const asked = (
     <>
       <UncheckedPosition place={site} now={now} />
@@ -88,7 +91,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
 
   return (
     <View style={isShort ? styles.close : styles.apart}>
-      <TodayHeader almanac={almanac} now={now} />
+      <TodayHeader site={site}>{!isLarge && dates}</TodayHeader>
       <ClockWarning zone={zone} now={now} />
       <LargeCard
         card={card}
@@ -108,6 +111,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
         </Card>
       )}
       {isLarge && asked}
+      {isLarge && dates}
       <PrayerCard
         isTight={isTight}
         isCounted={card.countsTo === next.at}
