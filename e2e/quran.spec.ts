@@ -103,7 +103,7 @@ test('the end of a surah leads to the next, and only the ninth has no basmala', 
 test('a word search marks its words, and a wrong link leads home', async ({ app, page }) => {
   await app.open({ stored: quranUser() });
   await app.tap('tab-library', 'open-quran');
-  await app.get('quran-search').fill('month of rama');
+  await app.get('quran-search').fill('month of ramadhan');
   await expect(app.get('found-count')).toHaveText('1 ayah has these words');
   await expect(app.get('match').first()).toHaveText(/^month of Rama/);
   await app.get('quran-search').fill('2:300 zzz');
