@@ -1,21 +1,6 @@
-import { quranUser } from '../tests/support/quranRecords';
-import { expect, test as base } from './support/app';
+import { expect } from './support/app';
 import { expectAtTop } from './support/reader';
-import { startRecitations } from './support/recitationStandIn';
-
-const test = base.extend({
-  service: async ({ app }, use) => {
-    const service = await startRecitations();
-    service.open = async (at, reader = { agreedUrl: service.url }) => {
-      await app.open({
-        stored: quranUser({ at, reader: { recitationUrl: service.url, ...reader } }),
-      });
-      await app.tap('tab-library', 'continue-reading');
-    };
-    await use(service);
-    await service.close();
-  },
-});
+import { setHidden, test, watchControls } from './support/recitations';
 
 const files = (reciter, ...ids) => ids.map((id) => `/ar.${reciter}/${id}.mp3`);
 
@@ -84,4 +69,28 @@ test('each way of failing has its message, and playing again recovers', async ({
   await app.tap('listen');
   await expect(app.get('ayah-2-6')).toHaveAttribute('aria-current', 'true');
   await expect(app.get('recitation-problem')).toHaveCount(0);
+});
+
+test('it goes on in a hidden tab, and the bar follows the system’s controls', async ({
+  app,
+  page,
+  service,
+}) => {
+  await watchControls(page);
+  await service.open('2:1');
+  await app.tap('listen');
+  await setHidden(page, true);
+  await expect(app.get('ayah-2-3')).toHaveAttribute('aria-current', 'true');
+  const shown = () => page.evaluate(() => navigator.mediaSession.metadata?.artist);
+  expect(await shown()).toBe('Mishary Alafasy');
+  // A press between two ayat finds nothing to pause.
+  await expect(async () => {
+    await page.evaluate(() => window.controls.pause());
+    await expect(app.get('listen')).toContainText('Play', { timeout: 500 });
+  }).toPass();
+  await page.evaluate(() => window.controls.play());
+  await expect(app.get('listen')).toContainText('Pause');
+  await setHidden(page, false);
+  await app.tap('back');
+  await expect.poll(shown).toBe(undefined);
 });

@@ -72,7 +72,7 @@ test('the bar follows a call, the system’s controls and the headphones', async
   expect([state(phone), phone.has('recitation-problem')]).toEqual([PAUSED, false]);
 });
 
-test('a pause just as an ayah ends holds the next one back', async () => {
+test('a pause holds back an ayah that is next or still loading, and a passing fault costs none', async () => {
   const phone = await playing();
   await phone.testing.act(async () => {
     phone.audio.open[0].finish();
@@ -82,6 +82,13 @@ test('a pause just as an ayah ends holds the next one back', async () => {
   expect(await hear(phone, 1)).toEqual([]);
   await phone.tap('listen');
   expect(await hear(phone, 1)).toEqual([4]);
+
+  await fail(phone);
+  await sound(phone);
+  expect([state(phone), phone.audio.shown.title]).toEqual([PLAYS, expect.stringMatching(/1:5/)]);
+  await phone.tap('listen-1-2', 'listen');
+  await sound(phone);
+  expect(state(phone)).toEqual(PAUSED);
 });
 
 test.each(['active', 'background'])('the azan silences it for good, in the %s app', async (as) => {

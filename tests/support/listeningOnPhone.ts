@@ -74,7 +74,7 @@ export async function hear(phone, limit) {
   for (let count = 0; count < limit && player(phone.audio)?.isPlaying; count++) {
     if (phone.service.answer === 'offline' && player(phone.audio).source.startsWith('http')) {
       await fail(phone);
-      break;
+      continue;
     }
     await sound(phone);
     await happen(phone, (audio) => player(audio).finish());

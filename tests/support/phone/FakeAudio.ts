@@ -61,6 +61,7 @@ class Player {
 
   replace(source) {
     this.use();
+    this.playsOnceLoaded = this.playing && !this.system.isAndroid;
     Object.assign(this, { source, isLoaded: false, hasEnded: false });
     this.report();
   }
@@ -83,6 +84,8 @@ class Player {
 
   sound() {
     this.isLoaded = true;
+    this.isPlaying ||= this.playsOnceLoaded ?? false;
+    this.playsOnceLoaded = false;
     if (this.playing) this.system.heard.push(this.source);
     this.report();
   }

@@ -35,6 +35,9 @@ export const openPlayer: OpenPlayer = (options) => {
   let isWanted = false;
   let hasReported = false;
   let dropPrepared = ignore;
+  let prepared: Asset | undefined;
+  /** What was fetched ahead may have met a fault that has passed, so it gets a second try. */
+  let retry: Asset | undefined;
   const listeners: { remove(): void }[] = [
     DeviceEventEmitter.addListener(UNPLUGGED, () => onUnplugged?.()),
   ];
@@ -58,14 +61,21 @@ export const openPlayer: OpenPlayer = (options) => {
     onHeld?.();
   }
 
+  function tryAgain(player: AudioPlayer, source: Asset): void {
+    retry = undefined;
+    player.replace(source);
+    if (isWanted) play();
+  }
+
   // A status can be older than our last call, so the player itself is asked how things stand.
   function follow(player: AudioPlayer, { didJustFinish, error }: AudioStatus): void {
-    if (error) return onEnd(false);
+    if (error) return retry === undefined ? onEnd(false) : tryAgain(player, retry);
     if (didJustFinish) return hasReported ? onEnd(true) : undefined;
     hasReported = true;
     if (player.playing) {
       // Android's own Play takes no audio focus, and the next call would not pause it.
       if (!isWanted) play();
+      retry = undefined;
       onProgress?.();
     } else if (isWanted && player.paused && player.isLoaded && !player.isBuffering) held();
   }
@@ -89,7 +99,10 @@ export const openPlayer: OpenPlayer = (options) => {
     start: (source, shown) =>
       inTurn(() => {
         hasReported = false;
+        retry = source === prepared ? source : undefined;
         if (native) {
+          // Otherwise iOS plays the new one once it has loaded, even after a pause.
+          if (native.playing) native.pause();
           native.replace(source);
           if (shown) native.updateLockScreenMetadata(shown);
         } else {
@@ -102,7 +115,7 @@ export const openPlayer: OpenPlayer = (options) => {
     prepare(source) {
       if (!/^https?:/.test(String(source))) return;
       dropPrepared();
-      // A failure is met again, and reported, when its turn comes.
+      prepared = source;
       const fetched = preload(source).catch(ignore);
       // Android keeps the bytes until told otherwise, even those that arrive too late.
       dropPrepared = () => {
