@@ -9,6 +9,15 @@ export type SourceLine =
 /** The word "surah", with vowels that no line of an ayah begins with. */
 const TITLE = /^\u0633\u064f\u0648\u0631\u064e\u0629\u064f /;
 
+/**
+ * The Indo-Pak Al-Fatihah ends its sixth ayah within our seventh. The file has a right-to-left
+ * override for that end mark, which would reorder whatever followed it on a page.
+ */
+function withInnerMark({ id, text }: SourceWord): SourceWord[] {
+  const words = text.replace(/\u202e([\u0660-\u0669]+)/, ` ${END_OF_AYAH}$1 `).split(' ');
+  return words.map((word) => ({ id, text: word }));
+}
+
 export function readLines(text: string): SourceLine[][] {
   let [surah, id, isBasmalaNext] = [0, 1, false];
 
@@ -23,7 +32,8 @@ export function readLines(text: string): SourceLine[][] {
     }
     const words = line
       .split(' ')
-      .map((word) => ({ text: word, id: word.startsWith(END_OF_AYAH) ? id++ : id }));
+      .map((word) => ({ text: word, id: word.startsWith(END_OF_AYAH) ? id++ : id }))
+.flatMap(withInnerMark);
     return { kind: 'words', words };
   }
 

@@ -1,9 +1,27 @@
-import { PRINT_PARTS } from '../../../src/services/library/quran/printFiles';
+import { SURAH_COUNT } from '../../../src/services/core/quran/quranOutline';
+import { MANZIL_STARTS } from '../../../src/services/library/quran/files';
+import {
+  PRINT_PARTS,
+  breaksFile,
+  indopakFile,
+} from '../../../src/services/library/quran/printFiles';
+import { ayatOf, madinahAyat } from '../mushaf/ayat';
+import type { Ayah } from '../mushaf/ayat';
 import { LINE_FILES } from '../mushaf/downloads';
+import { lineBreaks } from '../mushaf/lineBreaks';
 import { partsOf } from '../mushaf/parts';
-import { readLines } from '../mushaf/readLines';
+import { readLines, wordsIn } from '../mushaf/readLines';
 import { GITHUB_ADVICE, json } from '../source';
-import type { Source } from '../source';
+import type { Output, Source } from '../source';
+
+function indopakFiles(ayat: Ayah[]): Output[] {
+  const surahs = Array.from({ length: SURAH_COUNT }, (_, index) =>
+    ayat.filter(({ surah }) => surah === index + 1).map(({ text }) => text),
+  );
+  return MANZIL_STARTS.map((first, index) =>
+    json(indopakFile(index + 1), surahs.slice(first - 1, (MANZIL_STARTS[index + 1] ?? Infinity) - 1)),
+  );
+}
 
 export const mushaf: Source = {
   downloads: {
@@ -13,15 +31,20 @@ export const mushaf: Source = {
     files: Object.values(LINE_FILES),
   },
   async build(downloaded) {
-    const [madinah, indopak] = [LINE_FILES.madinah, LINE_FILES.indopak].map(({ file }) =>
-      downloaded.get(file)?.toString(),
-    );
+    const [madinah, indopak] = [LINE_FILES.madinah, LINE_FILES.indopak].map(({ file }) => {
+      const text = downloaded.get(file)?.toString();
+      return text === undefined ? undefined : readLines(text);
+    });
     if (!madinah || !indopak) return [];
+    const indopakAyat = ayatOf(wordsIn(indopak.flat()));
     return [
       json(PRINT_PARTS, {
-        madinah: await partsOf('madinah', readLines(madinah)),
-        indopak: await partsOf('indopak', readLines(indopak)),
+        madinah: await partsOf('madinah', madinah),
+        indopak: await partsOf('indopak', indopak),
       }),
+      json(breaksFile('madinah'), await lineBreaks('madinah', madinah, madinahAyat())),
+      json(breaksFile('indopak'), await lineBreaks('indopak', indopak, indopakAyat)),
+      ...indopakFiles(indopakAyat),
     ];
   },
 };

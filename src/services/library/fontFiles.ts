@@ -1,4 +1,5 @@
 import { assetFile } from '../content/files';
+import type { Print } from '../core/quran/prints';
 
 /** `ems` is the line's height, and the room for marks that reach past the first and last lines. */
 export const FONTS = {
@@ -6,6 +7,11 @@ export const FONTS = {
     family: 'AmiriQuran',
     file: assetFile('fonts/amiri_quran.ttf'),
     ems: { line: 2.2, above: 0.25, below: 0.45 },
+  },
+  indopak: {
+    family: 'ScheherazadeNewBold',
+    file: assetFile('fonts/scheherazade_new_bold.ttf'),
+    ems: { line: 2.1, above: 0.45, below: 0.2 },
   },
   naskh: {
     family: 'NotoNaskhArabic',
@@ -15,3 +21,5 @@ export const FONTS = {
 };
 
 export type Face = keyof typeof FONTS;
+
+export const FACE_OF_PRINT = { madinah: 'quran', indopak: 'indopak' } satisfies Record<Print, Face>;

@@ -1,0 +1,68 @@
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/plain/Button';
+import { Card } from '../../../components/plain/Card';
+import { Sheet } from '../../../components/plain/Sheet';
+import { Unloaded } from '../../../components/plain/Unloaded';
+import { useStrings } from '../../../contexts/language';
+import { useTranslation } from '../../../contexts/quran';
+import { useField, useSetting } from '../../../contexts/records';
+import { useLoaded } from '../../../contexts/useLoaded';
+import type { PrintedOutline } from '../../../services/core/quran/prints';
+import type { AyahRef } from '../../../services/core/quran/quranOutline';
+import { translationFor } from '../../../services/library/quran/editions';
+import { ayahName } from '../../../services/library/quran/surahName';
+import { loadSurahText } from '../../../services/library/quran/surahText';
+import { reader } from '../../../services/storage/records/reader';
+import { AyahRow } from '../AyahRow';
+
+type Props = {
+  outline: PrintedOutline;
+  at: AyahRef;
+  onListen: (ref: AyahRef) => void;
+  onClose: () => void;
+};
+
+/** A held ayah, as the ayah view shows it. */
+export function AyahSheet({ outline, at, onListen, onClose }: Props): ReactElement {
+  const t = useStrings();
+  const [chosen, locale] = [useTranslation(), useSetting('locale')];
+  const [isAsked, setIsAsked] = useState(false);
+  const language = isAsked ? translationFor(locale) : chosen;
+  const transliteration = useField(reader, 'transliteration');
+  const textSize = useField(reader, 'textSize');
+  const { print } = outline;
+  const text = useLoaded(
+    useCallback(
+      () => loadSurahText(print, at.surah, language, transliteration),
+      [print, at.surah, language, transliteration],
+    ),
+  );
+  return (
+    <Sheet title={ayahName(outline, at)} onClose={onClose}>
+      {text.value ? (
+        <Card>
+          <AyahRow
+            outline={outline}
+            at={at}
+            text={text.value}
+            textSize={textSize}
+            isRecited={false}
+            onListen={onListen}
+          />
+        </Card>
+      ) : (
+        <Unloaded loaded={text} />
+      )}
+      {language === 'off' && (
+        <Button
+          kind="secondary"
+          label={t.quran.translation}
+          onPress={() => setIsAsked(true)}
+          testID="show-translation"
+        />
+      )}
+      <Button label={t.done} onPress={onClose} testID="sheet-done" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,109 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Touchable } from '../../../components/plain/Touchable';
+import { Unloaded } from '../../../components/plain/Unloaded';
+import { space, themedStyles } from '../../../components/theme';
+import { useStrings } from '../../../contexts/language';
+import { useLoaded } from '../../../contexts/useLoaded';
+import type { Size } from '../../../services/core/quran/pageFit';
+import type { PrintedOutline } from '../../../services/core/quran/prints';
+import { loadPageText } from '../../../services/library/quran/pageText';
+import type { Marking } from './Lines';
+import { FlowingBody, PrintedBody } from './PageBody';
+import { HEAD_HEIGHT, RunningHead } from './RunningHead';
+import { SpokenAyat } from './SpokenAyat';
+import type { Flow } from './useFlow';
+
+/** Room for the marks under the last line. */
+const FOOT = space.md;
+
+export type LeafProps = Marking & {
+  outline: PrintedOutline;
+  size: Size;
+  flow: Flow;
+  showsControls: boolean;
+  /** With the ayah that was under the finger, if any. */
+  onTap: (id: number | undefined) => void;
+  onHold: (id: number) => void;
+  /** By a screen reader or a keyboard. */
+  onChoose: (id: number) => void;
+};
+
+/** One page. Its neighbours are drawn too, out of view, so that a turn finds them ready. */
+export function Leaf(props: LeafProps & { page: number; isInView: boolean }): ReactElement {
+  const { outline, page, size, flow, isInView, marked, isCovered } = props;
+  const t = useStrings();
+  const styles = useStyles();
+  const loaded = useLoaded(useCallback(() => loadPageText(outline, page), [outline, page]));
+  const text = loaded.value;
+  const area = useMemo(() => ({ ...size, height: size.height - HEAD_HEIGHT - FOOT }), [size]);
+
+  const touched = useRef<number>(undefined);
+  const onTouch = useCallback((id?: number) => void (touched.current = id), []);
+
+  const [scroller, paper, pointer] = [useRef<ScrollView>(null), useRef<View>(null), useRef<View>(null)];
+  useEffect(() => {
+    if (!pointer.current || !paper.current) return;
+    const y = pointer.current.getBoundingClientRect().top - paper.current.getBoundingClientRect().top;
+    scroller.current?.scrollTo({ y: y - flow.fontSize, animated: false });
+  }, [marked, text, flow.fontSize, scroller, paper, pointer]);
+
+  const head = <RunningHead outline={outline} page={page} isInView={isInView} />;
+  if (!text) {
+    return (
+      <View style={styles.leaf}>
+        {head}
+        <Unloaded loaded={loaded} />
+      </View>
+    );
+  }
+
+  const body = { outline, text, area, onTouch, marked, isCovered };
+  return (
+    <View style={styles.leaf} testID={isInView ? 'mushaf-page' : undefined}>
+      {head}
+      <ScrollView ref={scroller} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+        <Touchable
+          aria-label={t.mushaf.controls}
+          aria-expanded={props.showsControls}
+          tabIndex={isInView ? 0 : -1}
+          onPress={() => {
+            props.onTap(touched.current);
+            onTouch();
+          }}
+          onLongPress={() => {
+            if (touched.current !== undefined) props.onHold(touched.current);
+            onTouch();
+          }}
+          style={styles.fill}
+          testID={isInView ? 'mushaf-paper' : undefined}
+        >
+          <View ref={paper} onStartShouldSetResponderCapture={() => (onTouch(), false)} style={styles.paper}>
+            {text.breaks && !flow.isAsked ? (
+              <PrintedBody {...body} breaks={text.breaks} isInView={isInView} />
+            ) : (
+              <FlowingBody {...body} fontSize={flow.fontSize} pointer={<View ref={pointer} />} />
+            )}
+          </View>
+        </Touchable>
+        {isInView && (
+          <SpokenAyat outline={outline} text={text} isCovered={isCovered} onChoose={props.onChoose} />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  leaf: { flex: 1, backgroundColor: colors.surface },
+  fill: { flexGrow: 1 },
+  // It hides the tint of a press, which would flash across the whole page.
+  paper: {
+    flexGrow: 1,
+    paddingBottom: FOOT,
+    backgroundColor: colors.surface,
+    userSelect: 'none',
+    cursor: 'auto',
+  },
+}));

@@ -1,0 +1,164 @@
+// The parts of which a page is drawn. Each word is a text of its own, so that the gaps can stretch.
+import { memo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { radius, themedStyles } from '../../../components/theme';
+import { fitLine } from '../../../services/core/quran/pageFit';
+import type { PageFit } from '../../../services/core/quran/pageFit';
+import type { Paragraph, PrintedLine, Run } from '../../../services/core/quran/printedPage';
+
+export type Ink = {
+  /** The font, its size and its line's box. */
+  type: TextStyle;
+  /** Told which ayah a finger has come down on. */
+  onTouch: (id: number) => void;
+};
+
+type RunProps = {
+  run: Run;
+  ink: Ink;
+  gap: number;
+  isMarked: boolean;
+  isCovered: boolean;
+};
+
+const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunProps): ReactElement {
+  const styles = useStyles();
+  const isBlank = isCovered && run.words.some(({ kind }) => kind === 'word');
+  return (
+    <View
+      // The whole page takes the press, and only asks which ayah it was on.
+      onStartShouldSetResponder={() => (ink.onTouch(run.id), false)}
+      style={[styles.run, { flexGrow: run.words.length, columnGap: gap }, isMarked && styles.marked]}
+      testID={isMarked ? 'marked-words' : undefined}
+    >
+      {isBlank && <View style={styles.blank} />}
+      {run.words.map(({ text, kind }, index) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          style={[
+            styles.word,
+            ink.type,
+            kind === 'mark' && styles.accent,
+            kind === 'word' && isCovered && styles.hidden,
+          ]}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+export type Marking = { marked: number | undefined; isCovered: (id: number) => boolean };
+
+type LineProps = Marking & { line: PrintedLine; fit: PageFit; ink: Ink };
+
+export function LineOfAyat({ line, fit, ink, marked, isCovered }: LineProps): ReactElement {
+  const styles = useStyles();
+  const { width, scaleX, inset, gap } = fitLine(line, fit);
+  const shape = { width, paddingHorizontal: inset, columnGap: gap };
+  return (
+    <View style={[styles.line, shape, scaleX < 1 && { transform: [{ scaleX }] }]}>
+      {line.runs.map((run) => (
+        <Words
+          key={run.id}
+          run={run}
+          ink={ink}
+          gap={gap}
+          isMarked={run.id === marked}
+          isCovered={isCovered(run.id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+type FlowProps = Marking & {
+  paragraph: Paragraph;
+  ink: Ink;
+  lineHeight: number;
+  /** Stands at the start of the marked ayah. */
+  pointer: ReactNode;
+};
+
+export function FlowingAyat(props: FlowProps): ReactElement {
+  const { paragraph, ink, lineHeight, marked, isCovered, pointer } = props;
+  const styles = useStyles();
+  return (
+    <View style={styles.flow}>
+      {paragraph.runs.flatMap(({ id, words }) =>
+        // The end mark stays on a line with the last word.
+        words.slice(0, -1).map((word, index) => (
+          <View key={`${id} ${index}`} style={[styles.flowingWord, { height: lineHeight }]}>
+            {id === marked && index === 0 && pointer}
+            <Words
+              run={{ id, words: index === words.length - 2 ? words.slice(-2) : [word] }}
+              ink={ink}
+              gap={0}
+              isMarked={id === marked}
+              isCovered={isCovered(id)}
+            />
+          </View>
+        )),
+      )}
+      <View style={styles.restOfLine} />
+    </View>
+  );
+}
+
+type HeadingProps = { ink: Ink; isTitle: boolean; children: string };
+
+export function HeadingLine({ ink, isTitle, children }: HeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      {isTitle && <View style={styles.band} />}
+      <Text allowFontScaling={false} style={[styles.word, ink.type, isTitle && styles.accent]}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  line: { flexDirection: 'row', height: '100%' },
+  run: { flexDirection: 'row', alignItems: 'center' },
+  marked: { backgroundColor: colors.accentWash },
+  blank: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: '14%',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+  },
+  // Its box is taller than the line, for the highest marks, and must not take the next line's taps.
+  word: {
+    flexGrow: 1,
+    flexShrink: 0,
+    color: colors.text,
+    textAlign: 'center',
+    writingDirection: 'rtl',
+    pointerEvents: 'none',
+  },
+  accent: { color: colors.accent },
+  hidden: { opacity: 0 },
+  flow: { flexDirection: 'row', flexWrap: 'wrap' },
+  flowingWord: { flexDirection: 'row', flexGrow: 1 },
+  restOfLine: { flexGrow: 1000 },
+  heading: { width: '100%', height: '100%', flexDirection: 'row', alignItems: 'center' },
+  band: {
+    position: 'absolute',
+    start: '2%',
+    end: '2%',
+    top: '10%',
+    bottom: '4%',
+    borderWidth: 1,
+    borderColor: colors.sun,
+    borderRadius: radius.round,
+    backgroundColor: colors.ground,
+  },
+}));

@@ -1,0 +1,112 @@
+import { useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { space } from '../../../components/theme';
+import { laidOut } from '../../../components/theme/direction';
+import { asDrawn } from '../../../services/core/quran/asDrawn';
+import { fitPage } from '../../../services/core/quran/pageFit';
+import type { Size } from '../../../services/core/quran/pageFit';
+import { flowingLines, printedLines } from '../../../services/core/quran/printedPage';
+import type { Heading, LineBreak } from '../../../services/core/quran/printedPage';
+import type { Print, PrintedOutline } from '../../../services/core/quran/prints';
+import { FACE_OF_PRINT, FONTS } from '../../../services/library/fontFiles';
+import type { PageText } from '../../../services/library/quran/pageText';
+import { headingText } from './headingText';
+import { FlowingAyat, HeadingLine, LineOfAyat } from './Lines';
+import type { Ink, Marking } from './Lines';
+
+/** In ems: the room on each side of a flowing word, and the width that a heading needs. */
+const FLOW_PADDING = 0.15;
+const HEADING_WIDTH = 11;
+
+type Props = Marking & {
+  outline: PrintedOutline;
+  text: PageText;
+  area: Size;
+  onTouch: Ink['onTouch'];
+};
+
+function typeOf(print: Print, { fontFamily }: PageText, fontSize: number): TextStyle {
+  const { line, above, below } = FONTS[FACE_OF_PRINT[print]].ems;
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight: fontSize * line,
+    paddingTop: fontSize * above,
+    paddingBottom: fontSize * below,
+  };
+}
+
+function drawnHeading({ outline, text }: Props, heading: Heading, ink: Ink): ReactElement {
+  return (
+    <HeadingLine ink={ink} isTitle={heading.kind === 'title'}>
+      {asDrawn(outline.print, headingText(outline, text, heading))}
+    </HeadingLine>
+  );
+}
+
+export function PrintedBody(props: Props & { breaks: LineBreak[]; isInView: boolean }): ReactElement {
+  const { outline, text, breaks, area, onTouch, isInView, marked, isCovered } = props;
+  const { print } = outline;
+  const lines = useMemo(() => printedLines(print, text.ayat, breaks), [print, text, breaks]);
+  const fit = useMemo(() => fitPage(print, lines, area), [print, lines, area]);
+  const ink = useMemo(
+    () => ({ type: typeOf(print, text, fit.fontSize), onTouch }),
+    [print, text, fit, onTouch],
+  );
+  return (
+    <View {...laidOut('rtl', fit.isOpening ? styles.opening : styles.printed)}>
+      {lines.map((line, index) => (
+        <View
+          key={index}
+          style={[styles.line, { width: fit.width, height: fit.lineHeight }]}
+          testID={isInView ? 'mushaf-line' : undefined}
+        >
+          {line.kind === 'line' ? (
+            <LineOfAyat line={line} fit={fit} ink={ink} marked={marked} isCovered={isCovered} />
+          ) : (
+            drawnHeading(props, line, ink)
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNode }): ReactElement {
+  const { outline, text, area, fontSize, onTouch, marked, isCovered, pointer } = props;
+  const { print } = outline;
+  const lines = useMemo(() => flowingLines(print, text.ayat), [print, text]);
+  const lineHeight = fontSize * FONTS[FACE_OF_PRINT[print]].ems.line;
+  const type = { ...typeOf(print, text, fontSize), paddingHorizontal: fontSize * FLOW_PADDING };
+  const headingType = typeOf(print, text, Math.min(fontSize, area.width / HEADING_WIDTH));
+  return (
+    <View {...laidOut('rtl', styles.flowing)}>
+      {lines.map((line, index) =>
+        line.kind === 'paragraph' ? (
+          <FlowingAyat
+            key={index}
+            paragraph={line}
+            ink={{ type, onTouch }}
+            lineHeight={lineHeight}
+            marked={marked}
+            isCovered={isCovered}
+            pointer={pointer}
+          />
+        ) : (
+          <View key={index} style={{ height: lineHeight }}>
+            {drawnHeading(props, line, { type: headingType, onTouch })}
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  printed: { alignItems: 'center' },
+  opening: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  line: { alignItems: 'center' },
+  flowing: { padding: space.sm },
+});
