@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { Memorising } from '../../contexts/useMemorising';
+import type { Recitation } from '../../contexts/useRecitation';
+import type { PrintedOutline } from '../../services/core/quran/prints';
+import type { ReadingCursor } from './useCursor';
+
+/** What the pages and the ayat share, so that neither the position nor the sound is lost between them. */
+export type ViewProps = {
+  outline: PrintedOutline;
+  cursor: ReadingCursor;
+  recitation: Recitation;
+  memorising: Memorising;
+  /** Says whose position this is. */
+  bar: ReactNode;
+  /** The title bar's buttons. */
+  actions: ReactNode;
+};
