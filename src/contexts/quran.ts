@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import type { Print } from '../services/core/quran/prints';
 import type { Outline, Translation } from '../services/core/quran/quranOutline';
 import { chosenTranslation } from '../services/library/quran/editions';
 import { soundPositions } from '../services/library/quran/position';
@@ -20,11 +21,11 @@ export function useTranslation(): Translation | 'off' {
 }
 
 /** Loads a surah as the user has chosen to read it. */
-export function useSurahLoader(surah: number): () => Promise<SurahText> {
+export function useSurahLoader(print: Print, surah: number): () => Promise<SurahText> {
   const language = useTranslation();
   const transliteration = useField(reader, 'transliteration');
   return useCallback(
-    () => loadSurahText(surah, language, transliteration),
-    [surah, language, transliteration],
+    () => loadSurahText(print, surah, language, transliteration),
+    [print, surah, language, transliteration],
   );
 }

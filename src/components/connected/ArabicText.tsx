@@ -1,10 +1,12 @@
-import { useEffect } from 'react';
+import { Children, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import type { TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useDirection } from '../../contexts/language';
-import { FONTS } from '../../services/library/fontFiles';
+import { asDrawn } from '../../services/core/quran/asDrawn';
+import { PRINTS } from '../../services/core/quran/prints';
+import { FACE_OF_PRINT, FONTS } from '../../services/library/fontFiles';
 import type { Face } from '../../services/library/fontFiles';
 import { fontStates, loadFont } from '../../services/library/fonts';
 import { useColors } from '../theme';
@@ -15,7 +17,7 @@ import { MANUAL_TEXT_SCALE } from '../theme/textScale';
 const MAX_SCALE = 1.5;
 
 type Props = {
-  /** `quran` for the Quran's own text, and `naskh` for all else. */
+  /** `quran` or `indopak` for the Quran's own text, and `naskh` for all else. */
   face?: Face;
   size?: number;
   color?: ColorName;
@@ -27,6 +29,12 @@ type Props = {
   testID?: string;
   children: ReactNode;
 };
+
+function drawnIn(face: Face, children: ReactNode): ReactNode {
+  const print = PRINTS.find((each) => FACE_OF_PRINT[each] === face);
+  if (!print) return children;
+  return Children.map(children, (child) => (typeof child === 'string' ? asDrawn(print, child) : child));
+}
 
 /** Right to left in any interface language. It loads its font, and shows once that is there. */
 export function ArabicText(props: Props): ReactElement {
@@ -52,16 +60,18 @@ export function ArabicText(props: Props): ReactElement {
   };
   const text = { style, lang, accessibilityLanguage: lang, maxFontSizeMultiplier: MAX_SCALE };
 
+  const children = drawnIn(face, props.children);
+
   if (props.mark === undefined) {
     return (
       <Text {...text} testID={testID}>
-        {props.children}
+        {children}
       </Text>
     );
   }
   return (
     <Text {...text}>
-      <Text testID={testID}>{props.children}</Text>
+      <Text testID={testID}>{children}</Text>
       <Text aria-hidden style={{ color: colors.accent }}>
         {`\u00a0${props.mark}`}
       </Text>

@@ -14,8 +14,11 @@ type Props = {
   /** Gives the page a bar with a way back. */
   title?: string;
   titleAction?: ReactNode;
-  /** A `form` scrolls clear of the keyboard. A `list` brings its own scrolling. */
-  body?: 'scroll' | 'form' | 'list';
+  /**
+   * A `form` scrolls clear of the keyboard. A `list` brings its own scrolling, and so does `whole`,
+   * which has the screen from edge to edge.
+   */
+  body?: 'scroll' | 'form' | 'list' | 'whole';
   /** The tab bar already keeps clear of the home indicator. */
   inTab?: boolean;
   footer?: ReactNode;
@@ -59,12 +62,12 @@ export function Screen({
   return (
     <View
       role="main"
-      style={[styles.screen, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}
+      style={[styles.screen, body === 'whole' && styles.paper, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}
     >
-      <View style={styles.column}>
+      <View style={[styles.column, body !== 'whole' && styles.narrow]}>
         {title !== undefined && <TitleBar title={title} action={titleAction} />}
-        {body === 'list' ? (
-          <View style={styles.list}>
+        {body === 'list' || body === 'whole' ? (
+          <View style={body === 'list' ? styles.list : styles.fill}>
             <DamageBanner />
             {children}
           </View>
@@ -86,7 +89,9 @@ export function Screen({
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  paper: { backgroundColor: colors.surface },
+  column: { flex: 1, width: '100%' },
+  narrow: { maxWidth: MAX_CONTENT_WIDTH },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.xs },

@@ -7,7 +7,8 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { endMark, firstWord } from '../../services/core/quran/ayahText';
+import { firstWord } from '../../services/core/quran/ayahText';
+import { FACE_OF_PRINT } from '../../services/library/fontFiles';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { sizesAt } from './textSizes';
 
@@ -15,10 +16,11 @@ type Props = { text: SurahText; ayah: number; textSize: number };
 
 export const AyahText = memo(function AyahText({ text, ayah, textSize }: Props): ReactElement {
   const sizes = sizesAt(textSize);
+  const written = text.arabic(ayah);
   return (
     <>
-      <ArabicText face="quran" size={sizes.arabic} mark={endMark(ayah)}>
-        {text.arabic[ayah - 1]}
+      <ArabicText face={FACE_OF_PRINT[text.print]} size={sizes.arabic} mark={written.mark}>
+        {written.text}
       </ArabicText>
       {text.transliterated && (
         <TranslationText
@@ -47,10 +49,10 @@ type CoverProps = Props & { onPress: () => void; onLongPress: () => void };
 /** Stands in for a hidden ayah, with its first word as a hint. */
 export function AyahCover({ text, ayah, textSize, ...press }: CoverProps): ReactElement {
   const t = useStrings();
-  const hint = firstWord(text.arabic[ayah - 1] ?? '');
+  const hint = firstWord(text.arabic(ayah).text);
   return (
     <Touchable style={useStyles().cover} testID="ayah-cover" {...press}>
-      <ArabicText face="quran" size={sizesAt(textSize).arabic} mark="…" testID="hint">
+      <ArabicText face={FACE_OF_PRINT[text.print]} size={sizesAt(textSize).arabic} mark="…" testID="hint">
         {hint}
       </ArabicText>
       <Text variant="caption" color="muted">

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { ArabicText } from '../../components/connected/ArabicText';
 import { Button } from '../../components/plain/Button';
@@ -5,26 +6,32 @@ import { Card } from '../../components/plain/Card';
 import { Sheet } from '../../components/plain/Sheet';
 import { StepperRow } from '../../components/plain/StepperRow';
 import { SwitchRow } from '../../components/plain/SwitchRow';
+import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
+import { useChooseManner, useManner } from '../../contexts/prints';
 import { useRecord } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
-import { FIRST_AYAH } from '../../services/library/quran/position';
-import { loadAyah } from '../../services/library/quran/text';
+import type { PrintedOutline } from '../../services/core/quran/prints';
+import { FACE_OF_PRINT } from '../../services/library/fontFiles';
+import { loadBasmala } from '../../services/library/quran/script';
 import { setFields } from '../../services/storage/record';
-import { MAX_TEXT_SIZE, reader } from '../../services/storage/records/reader';
+import { MAX_TEXT_SIZE, USUAL_TEXT_SIZE, reader } from '../../services/storage/records/reader';
+import { MannerChoices } from './MannerChoices';
 import { sizesAt } from './textSizes';
 import { TranslationChoices } from './TranslationChoices';
 
-const loadSample = (): Promise<string> => loadAyah('arabic', FIRST_AYAH);
+type Props = { outline: PrintedOutline; onClose: () => void };
 
-export function DisplaySheet({ onClose }: { onClose: () => void }): ReactElement {
+export function DisplaySheet({ outline: { print, prints }, onClose }: Props): ReactElement {
   const t = useStrings();
   const { textSize, transliteration } = useRecord(reader);
-  const sample = useLoaded(loadSample).value;
+  const sample = useLoaded(useCallback(() => loadBasmala(print), [print])).value;
+  const [view, choose] = [useManner('view'), useChooseManner()];
   return (
     <Sheet title={t.quran.display} onClose={onClose}>
+      <MannerChoices manner={{ view, print }} hasPrints={prints !== undefined} onChoose={choose} />
       <Card>
-        <ArabicText face="quran" size={sizesAt(textSize).arabic} centered testID="sample">
+        <ArabicText face={FACE_OF_PRINT[print]} size={sizesAt(textSize).arabic} centered testID="sample">
           {sample}
         </ArabicText>
         <StepperRow
@@ -44,6 +51,11 @@ export function DisplaySheet({ onClose }: { onClose: () => void }): ReactElement
           testID="transliteration-switch"
         />
       </Card>
+      {view === 'pages' && prints && textSize > USUAL_TEXT_SIZE && (
+        <Text variant="caption" color="muted" testID="page-flows">
+          {t.mushaf.flows}
+        </Text>
+      )}
       <TranslationChoices />
       <Button label={t.done} onPress={onClose} testID="sheet-done" />
     </Sheet>

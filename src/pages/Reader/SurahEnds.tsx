@@ -9,12 +9,14 @@ import { useSetting } from '../../contexts/records';
 import { opensWithBasmala } from '../../services/core/quran/quranOutline';
 import type { Outline, Surah } from '../../services/core/quran/quranOutline';
 import { present } from '../../services/i18n/present';
+import { FACE_OF_PRINT } from '../../services/library/fontFiles';
 import { surahName, surahTitle } from '../../services/library/quran/surahName';
+import type { SurahText } from '../../services/library/quran/surahText';
 import { sizesAt } from './textSizes';
 
-type HeadProps = { surah: Surah; basmala: string; textSize: number };
+type HeadProps = { surah: Surah; text: SurahText; textSize: number };
 
-export function SurahHead({ surah, basmala, textSize }: HeadProps): ReactElement {
+export function SurahHead({ surah, text, textSize }: HeadProps): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const title = surahTitle(surah, useSetting('locale'));
@@ -29,10 +31,15 @@ export function SurahHead({ surah, basmala, textSize }: HeadProps): ReactElement
           {t.facts(present(title, revealed, t.quran.ayat(surah.ayahCount)))}
         </Text>
       </View>
+      {surah.number === 1 && text.print === 'indopak' && (
+        <Text variant="caption" color="muted" style={styles.note} testID="fatihah-numbers">
+          {t.mushaf.fatihahNumbers}
+        </Text>
+      )}
       {opensWithBasmala(surah.number) && (
         <View style={styles.basmala}>
-          <ArabicText face="quran" size={sizesAt(textSize).arabic} centered testID="basmala">
-            {basmala}
+          <ArabicText face={FACE_OF_PRINT[text.print]} size={sizesAt(textSize).arabic} centered testID="basmala">
+            {text.basmala}
           </ArabicText>
         </View>
       )}
@@ -74,5 +81,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.night,
   },
   basmala: { paddingHorizontal: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
+  note: { paddingHorizontal: space.lg, paddingTop: space.md },
   end: { gap: space.sm, padding: space.lg },
 }));

@@ -1,6 +1,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { Ref } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { TOUCH_TARGET } from '../../components/theme';
 import type { Surah } from '../../services/core/quran/quranOutline';
 import { HAS_SCROLL_ANCHOR } from './scrollAnchor';
@@ -16,7 +17,7 @@ const rowOf = (ayah: number): number => (ayah === 1 ? HEAD : ayah);
 
 type Scrolling = Pick<
   FlashListProps<number>,
-  'data' | 'onLoad' | 'onScroll' | 'onCommitLayoutEffect'
+  'data' | 'ListFooterComponentStyle' | 'onLoad' | 'onScroll' | 'onCommitLayoutEffect'
 > & {
   ref: Ref<FlashListRef<number>>;
 };
@@ -40,6 +41,17 @@ export function useAyahScrolling(
   /** The row at the top, where it lay, and how far into it the list was scrolled. */
   const anchor = useRef({ row: firstRow, top: 0, scrolled: 0 });
 
+  // Below the last ayah is just the room for it to reach the top, where it can be the position.
+  const { height } = useWindowDimensions();
+  const [room, setRoom] = useState(height);
+  function measureRoom(): void {
+    const last = rows.length - 1;
+    // Until it is in view, its height is only a guess.
+    if (list.current?.computeVisibleIndices().endIndex !== last) return;
+    const own = list.current.getLayout(last)?.height ?? 0;
+    setRoom(Math.max(0, Math.ceil(list.current.getWindowSize().height - own)));
+  }
+
   const followed = useRef(recited);
   const follow = useEffectEvent((ayah: number) => {
     const index = rowOf(ayah) - firstRow;
@@ -53,11 +65,13 @@ export function useAyahScrolling(
   return {
     ref: list,
     data: rows,
+    ListFooterComponentStyle: { minHeight: room },
     // The first frame does not wait for them.
     onLoad: () => void setTimeout(() => setFirstRow(HEAD)),
     onScroll({ nativeEvent: { contentOffset } }) {
       // A browser reports once more after the list has gone.
       if (!list.current) return;
+      measureRoom();
       const line = contentOffset.y + READ_MARGIN;
       const { startIndex } = list.current.computeVisibleIndices();
       let row = rows[Math.max(0, startIndex)] ?? surah.ayahCount;
@@ -68,6 +82,7 @@ export function useAyahScrolling(
       if (recited === undefined) cursor.moveTo({ surah: surah.number, ayah: Math.max(1, row) });
     },
     onCommitLayoutEffect() {
+      measureRoom();
       const { row, top, scrolled } = anchor.current;
       const now = topOf(row) ?? top;
       if (HAS_SCROLL_ANCHOR || now === top) return;

@@ -10,6 +10,7 @@ import { serviceUrl } from './settings';
 export const DEFAULT_RECITATION_URL = 'https://cdn.islamic.network/quran/audio/64';
 export const TRANSLATION_CHOICES = [...TRANSLATIONS, 'off'] as const;
 export const VIEWS = ['pages', 'ayat'] as const;
+export const USUAL_TEXT_SIZE = 3;
 export const MAX_TEXT_SIZE = 7;
 
 const schema = object({
@@ -18,7 +19,7 @@ const schema = object({
   print: optional(picklist(PRINTS)),
   view: optional(picklist(VIEWS)),
   transliteration: optional(boolean(), false),
-  textSize: optional(wholeBetween(1, MAX_TEXT_SIZE), 3),
+  textSize: optional(wholeBetween(1, MAX_TEXT_SIZE), USUAL_TEXT_SIZE),
   reciter: optional(picklist(RECITERS), 'alafasy'),
   recitationUrl: optional(serviceUrl, DEFAULT_RECITATION_URL),
   /** The address that the user has agreed to stream from. */
