@@ -108,7 +108,7 @@ describe('the Madinah text, as it is drawn', () => {
 
   test('each Indo-Pak line is its source’s, once what the font needs is undone', () => {
     const undone = (text) =>
-      text.replaceAll('\u06cc', '\u064a').replaceAll('\u06e1', '\u0652').replaceAll('\u00a0', '');
+      text.replaceAll('\u06cc', '\u064a').replaceAll('\u06e1', '\u0652').replace(/[\u00a0\u200f]/g, '');
     const [basmala] = indopakAyat();
     const source = sourcePages('indopak');
     const ours = pages.indopak.map((lines, page) =>

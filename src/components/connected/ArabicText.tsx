@@ -73,7 +73,7 @@ export function ArabicText(props: Props): ReactElement {
     <Text {...text}>
       <Text testID={testID}>{children}</Text>
       <Text aria-hidden style={{ color: colors.accent }}>
-        {`\u00a0${props.mark}`}
+        {drawnIn(face, `\u00a0${props.mark}`)}
       </Text>
     </Text>
   );

@@ -33,7 +33,9 @@ const INDOPAK: Mend[] = [
     /([\u0621-\u0657\u0670\u06cc\u06e1\u06e2\u06ed])([\u0615\u0617\u06d6-\u06db\u08d5\u08d7]*[\u08dd-\u08df]\S*)/g,
     '$1\u00a0\u00a0$2\u00a0',
   ],
-  [/\u00a0\u08dd/g, '\u00a0$&'],
+  // Several signs on an end mark, or the word sajda, would reach the line above, so they follow it.
+  [/(\u06dd[\u0660-\u0669]+)([^\s\u0660-\u0669]{2,}|[\u08db\u08dd-\u08df])/g, '$1\u200f\u00a0\u00a0$2\u00a0'],
+  [/\u00a0\S?[\u08db\u08dd]\S*/g, '\u00a0\u00a0$&\u00a0'],
 ];
 
 const MENDS: Record<Print, Mend[]> = { madinah: MADINAH, indopak: INDOPAK };

@@ -33,7 +33,7 @@ function runOfAyah(print: Print, { id, text, mark }: PageAyah): Run {
   const words = wordsOf(print, text).map(
     (word, index): Word => ({ text: word, kind: hasHint && index === 0 ? 'hint' : 'word' }),
   );
-  return { id, words: [...words, { text: mark, kind: 'mark' }] };
+  return { id, words: [...words, { text: asDrawn(print, mark), kind: 'mark' }] };
 }
 
 export function printedLines(
