@@ -172,7 +172,7 @@ describe('the Madinah text, as it is drawn', () => {
     const reaching = /[\u0615\u0617\u06d6-\u06db\u08d5-\u08df]{2}|[\u06ed\u0655]|[\u062c-\u062e\u0639\u063a]\u064d/;
     const boxes = words
       .filter((word) => reaching.test(word))
-      .map((word) => font.layout(word, [], 'arab', undefined, word[0] === '\u06dd' ? 'ltr' : 'rtl').bbox);
+      .map((word) => font.layout(word, [], 'arab', undefined, word.includes('\u06dd') ? 'ltr' : 'rtl').bbox);
     const inEms = (units) => units / font.unitsPerEm;
     const { line, above, below } = FONTS.indopak.ems;
     const [ascent, descent] = [inEms(font.ascent), -inEms(font.descent)];

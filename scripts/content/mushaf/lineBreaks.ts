@@ -15,7 +15,7 @@ async function rulerFor(print: Print): Promise<(word: string) => number> {
   const known = new Map<string, number>();
   return (word) => {
     // An end mark is a number, and so runs from the left.
-    const direction = word.startsWith(END_OF_AYAH) ? 'ltr' : 'rtl';
+    const direction = word.includes(END_OF_AYAH) ? 'ltr' : 'rtl';
     const ems =
       known.get(word) ??
       font.layout(word, [], 'arab', undefined, direction).advanceWidth / font.unitsPerEm;
@@ -36,7 +36,7 @@ export async function lineBreaks(
     if (line.kind !== 'words') return line.kind;
     const ems = line.words.reduce((sum, { id, text }) => {
       const word = left[id - 1]?.shift();
-      if (word?.startsWith(END_OF_AYAH) !== text.startsWith(END_OF_AYAH))
+      if (word?.includes(END_OF_AYAH) !== text.includes(END_OF_AYAH))
         throw new Error(`Ayah ${id} has another number of words in the ${print} lines`);
       return sum + widthOf(word);
     }, 0);

@@ -24,18 +24,23 @@ const MADINAH: Mend[] = [
   [/(\s\u06dc)(\s[\u06d6-\u06da])/g, '$1\u00a0$2'],
 ];
 
+const SIGN = '[\u0614\u0615\u0617\u06d6-\u06db\u08d5-\u08d7\u08db\u08dd-\u08df]';
+const WORD_SIGN = '[\u08db\u08dd-\u08df]';
+
 const INDOPAK: Mend[] = [
   // Scheherazade New would dot a last ya, and draw the sukun as a ring.
   [/\u064a/g, '\u06cc'],
   [/\u0652/g, '\u06e1'],
-  // The signs sakta, qif and waqfa are whole words, too wide to stand on a letter.
+  // Several pause signs would reach the line above, and one that is a word would cover the letters.
+  // So they follow their word or end mark. U+200F keeps them on its left, though it is a number.
   [
-    /([\u0621-\u0657\u0670\u06cc\u06e1\u06e2\u06ed])([\u0615\u0617\u06d6-\u06db\u08d5\u08d7]*[\u08dd-\u08df]\S*)/g,
-    '$1\u00a0\u00a0$2\u00a0',
+    new RegExp(`(${SIGN}{2,}|${WORD_SIGN})\u06e2?(?= |$)`, 'g'),
+    '\u200f\u00a0\u00a0$&\u00a0',
   ],
-  // Several signs on an end mark, or the word sajda, would reach the line above, so they follow it.
-  [/(\u06dd[\u0660-\u0669]+)([^\s\u0660-\u0669]{2,}|[\u08db\u08dd-\u08df])/g, '$1\u200f\u00a0\u00a0$2\u00a0'],
-  [/\u00a0\S?[\u08db\u08dd]\S*/g, '\u00a0\u00a0$&\u00a0'],
+  // Sajda and sakta are the widest.
+  [/\u00a0[^ \u00a0]?[\u08db\u08dd]\S*/g, '\u00a0$&\u00a0'],
+  // A lone sign reaches past its end mark's right side, where Android would cut it off.
+  [new RegExp(`\u06dd[\u0660-\u0669]+${SIGN}`, 'g'), '\u200f\u00a0$&'],
 ];
 
 const MENDS: Record<Print, Mend[]> = { madinah: MADINAH, indopak: INDOPAK };
