@@ -38,7 +38,7 @@ const INDOPAK: Mend[] = [
     '\u200f\u00a0\u00a0$&\u00a0',
   ],
   // Sajda and sakta are the widest.
-  [/\u00a0[^ \u00a0]?[\u08db\u08dd]\S*/g, '\u00a0$&\u00a0'],
+  [/\u00a0[^ \u00a0]?[\u08db\u08dd]\S*/g, '\u00a0\u00a0$&\u00a0'],
   // A lone sign reaches past its end mark's right side, where Android would cut it off.
   [new RegExp(`\u06dd[\u0660-\u0669]+${SIGN}`, 'g'), '\u200f\u00a0$&'],
 ];

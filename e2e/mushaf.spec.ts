@@ -1,0 +1,162 @@
+import { PRINTS } from '../src/services/core/quran/prints';
+import { FACE_OF_PRINT, FONTS } from '../src/services/library/fontFiles';
+import { HAS_PRINTS, NEEDS_PRINTS, setPages, undrawn, wordsOfLine } from '../tests/support/printSources';
+import { quranUser } from '../tests/support/quranRecords';
+import { verseAt } from '../tests/support/quranSources';
+import { expect, test } from './support/app';
+import { startRecitations } from './support/recitationStandIn';
+
+test.skip(!HAS_PRINTS, NEEDS_PRINTS);
+
+async function read(app, at, { reader, ...others } = {}) {
+  await app.open({ stored: quranUser({ at, reader: { view: 'pages', ...reader }, ...others }) });
+  await app.tap('tab-library', 'continue-reading');
+  await app.get('mushaf-page').waitFor();
+}
+
+const lineAt = (app, number) => app.get('mushaf-line').nth(number - 1);
+const marked = async (app) => undrawn((await app.get('mushaf-page').getByTestId('marked-words').allTextContents()).join(''));
+
+/** For each line: where its letters begin and end, and whether a word has wrapped or meets the next. */
+const shapesOf = (app) =>
+  app.get('mushaf-line').evaluateAll((lines) =>
+    lines.map((line) => {
+      const words = [...line.querySelectorAll('[dir=auto]')].map((word) => {
+        const range = new Range();
+        range.selectNodeContents(word);
+        return range.getBoundingClientRect();
+      });
+      const { bottom } = line.getBoundingClientRect();
+      const [first] = words;
+      const isSound = words.every(
+        (word, at) =>
+          Math.abs(word.top - first.top) < 1 &&
+          Math.abs(word.height - first.height) < 1 &&
+          word.right <= (words[at - 1]?.left ?? Infinity),
+      );
+      return { right: first.right, left: words.at(-1).left, bottom, isSound };
+    }),
+  );
+
+for (const print of PRINTS) {
+  test(`Chromium sets every ${print} line as wide as it was measured`, async ({ app, page }) => {
+    await read(app, '2:6', { reader: { print } });
+    const lines = setPages(print).flat().filter(({ kind }) => kind === 'line');
+    const words = [...new Set(lines.flatMap(wordsOfLine))];
+    const ems = await page.evaluate(
+      ([all, family]) => {
+        const ruler = document.createElement('canvas').getContext('2d');
+        Object.assign(ruler, { font: `100px ${family}`, direction: 'rtl' });
+        return all.split('\n').map((word) => ruler.measureText(word).width / 100).join();
+      },
+      [words.join('\n'), FONTS[FACE_OF_PRINT[print]].family],
+    );
+    const widths = new Map(ems.split(',').map((width, at) => [words[at], Number(width)]));
+    const errors = lines.map(
+      (line) => wordsOfLine(line).reduce((sum, word) => sum + widths.get(word), 0) - line.ems,
+    );
+    // A line keeps a fifth of an em spare for each word.
+    expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.3);
+  });
+
+  test(`the first, widest and last ${print} pages fill a small phone and a tablet`, async ({ app, page }) => {
+    const pages = setPages(print);
+    const widths = pages.map((lines) => Math.max(...lines.map(({ ems = 0 }) => ems)));
+    await app.open({ stored: quranUser({ at: '2:6' }) });
+    for (const number of [1, widths.indexOf(Math.max(...widths)) + 1, pages.length]) {
+      await page.goto(`./?page=Mushaf&print=${print}&number=${number}`);
+      await expect(app.get('mushaf-line')).toHaveCount(pages[number - 1].length);
+      for (const [width, height] of [[320, 568], [820, 1180]]) {
+        await page.setViewportSize({ width, height });
+        await expect(async () => {
+          const shapes = await shapesOf(app);
+          const isOut = ({ left, right, bottom }) => left < 2 || right > width - 2 || bottom > height;
+          const isOffCentre = ({ left, right }) => Math.abs(left + right - width) > 8;
+          expect(shapes.filter((line) => !line.isSound || isOut(line) || isOffCentre(line))).toEqual([]);
+          const spans = shapes.map(({ left, right }) => (right - left) / width);
+          expect(Math.max(...spans)).toBeGreaterThan(0.8);
+          // Both prints end on a short line, but for the Indo-Pak's last surah.
+          if (print === 'madinah' && number === 604) expect(spans.at(-1)).toBeLessThan(0.5);
+        }).toPass({ timeout: 3000 });
+      }
+    }
+  });
+}
+
+for (const locale of ['en', 'ur']) {
+  test(`in ${locale}, swipes, keys and buttons all find the next page on the left`, async ({ app, page }) => {
+    await read(app, '2:6', { settings: { locale } });
+    const isAt = (number) => expect(app.get('mushaf-number')).toHaveText(`${number}`);
+    const swipe = async (from, to) => {
+      await page.mouse.move(from, 400);
+      await page.mouse.down();
+      await page.mouse.move(to, 405, { steps: 6 });
+      await page.mouse.up();
+    };
+    await swipe(80, 300);
+    await isAt(4);
+    await page.keyboard.press('ArrowLeft');
+    await isAt(5);
+    await swipe(300, 80);
+    await isAt(4);
+    await page.keyboard.press('ArrowRight');
+    await isAt(3);
+    await expect(page.getByTestId('mushaf-page')).toHaveCount(1);
+    await expect(app.get('back')).toHaveCount(0);
+
+    await app.tap('mushaf-paper', 'mushaf-next');
+    await isAt(4);
+    const [next, previous] = await Promise.all(['mushaf-next', 'mushaf-previous'].map((id) => app.get(id).boundingBox()));
+    expect(next.x).toBeLessThan(previous.x);
+    // The controls hide no line.
+    const last = await lineAt(app, 15).boundingBox();
+    expect(last.y + last.height).toBeLessThan(next.y);
+
+    await app.tap('mushaf-go-to');
+    await page.keyboard.type('50');
+    await page.keyboard.press('ArrowLeft');
+    await isAt(4);
+    await page.keyboard.press('Enter');
+    await isAt(50);
+  });
+}
+
+test('a held ayah is marked and recited, and the recitation turns the page', async ({ app }) => {
+  const service = await startRecitations({ seconds: 1 });
+  await read(app, '2:6', { reader: { recitationUrl: service.url } });
+  await lineAt(app, 15).click({ delay: 700 });
+  await expect(app.get('ayah-2-16')).toBeVisible();
+  expect(await marked(app)).toContain(undrawn(verseAt(2, 16).text));
+  await app.tap('listen-2-16', 'confirm');
+  await expect(app.get('mushaf-number')).toHaveText('4');
+  await expect.poll(() => marked(app)).toContain(undrawn(verseAt(2, 17).text));
+
+  // Whatever is on screen, a failure is shown.
+  await app.tap('mushaf-paper');
+  await expect(app.get('listen')).toHaveCount(0);
+  service.answer = 404;
+  await expect(app.get('recitation-problem')).toBeVisible({ timeout: 15_000 });
+  await service.close();
+});
+
+test('memorising hides all but first words and end marks, and a tap shows one ayah', async ({ app }) => {
+  await read(app, '112:1');
+  const shown = (line) =>
+    lineAt(app, line).locator('[dir=auto]').evaluateAll(
+      (words) => words.filter((word) => word.checkVisibility({ opacityProperty: true })).length,
+    );
+  await app.tap('mushaf-paper', 'memorise');
+  await expect.poll(() => shown(4)).toBe(2);
+  await lineAt(app, 4).click();
+  await expect.poll(() => shown(4)).toBe(verseAt(112, 4).text.split(' ').length + 1);
+  expect(await shown(9)).toBe(2);
+});
+
+test('in large text a page keeps its ayat, and opens at the one that was sought', async ({ app }) => {
+  await read(app, '2:16', { reader: { textSize: 6 } });
+  await expect(app.get('mushaf-line')).toHaveCount(0);
+  await expect(app.get('marked-words').first()).toBeInViewport();
+  const text = undrawn(await app.get('mushaf-page').textContent());
+  const held = [5, 6, 16, 17].map((ayah) => text.includes(undrawn(verseAt(2, ayah).text)));
+  expect(held).toEqual([false, true, true, false]);
+});
