@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { List } from '../../components/plain/List';
 import { radius, themedStyles } from '../../components/theme';
 import type { Memorising } from '../../contexts/useMemorising';
@@ -26,7 +26,6 @@ type Props = {
 export function AyahList(props: Props): ReactElement {
   const { outline, surah, text, textSize, memorising, cursor, recited, onListen, onTurn } = props;
   const styles = useStyles();
-  const { height } = useWindowDimensions();
   const recitedAyah = recited?.surah === surah.number ? recited.ayah : undefined;
   const scrolling = useAyahScrolling(surah, cursor, props.isReciting ? recitedAyah : undefined);
 
@@ -39,7 +38,7 @@ export function AyahList(props: Props): ReactElement {
         getItemType={(row) => (row === HEAD ? 'head' : 'ayah')}
         renderItem={({ item: ayah }) =>
           ayah === HEAD ? (
-            <SurahHead surah={surah} basmala={text.basmala} textSize={textSize} />
+            <SurahHead surah={surah} text={text} textSize={textSize} />
           ) : (
             <AyahRow
               outline={outline}
@@ -52,8 +51,6 @@ onListen={onListen}
             />
           )
         }
-        // It leaves room for the last ayah to reach the top, where it can be the position that is kept.
-        ListFooterComponentStyle={{ minHeight: height }}
         ListFooterComponent={<SurahEnd outline={outline} surah={surah} onTurn={onTurn} />}
         testID="ayat"
       />
