@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from '../../components/plain/ListCard';
 import { Segments } from '../../components/plain/Segments';
 import { useStrings } from '../../contexts/language';
+import { usePrinted } from '../../contexts/prints';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import { startReading } from '../../services/library/quran/position';
 import { JuzRow, SurahRow } from './rows';
@@ -11,7 +12,8 @@ import type { Open } from './rows';
 
 const LISTS = ['surahs', 'juz'] as const;
 
-export function Contents({ outline }: { outline: Outline }): ReactElement {
+export function Contents(props: { outline: Outline }): ReactElement {
+  const outline = usePrinted(props.outline);
   const t = useStrings();
   const navigation = useNavigation();
   const [chosen, choose] = useState<(typeof LISTS)[number]>('surahs');
