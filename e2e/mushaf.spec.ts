@@ -21,7 +21,7 @@ const marked = async (app) => undrawn((await app.get('mushaf-page').getByTestId(
 const shapesOf = (app) =>
   app.get('mushaf-line').evaluateAll((lines) =>
     lines.map((line) => {
-      const words = [...line.querySelectorAll('[dir=auto]')].map((word) => {
+      const words = [...line.querySelectorAll('[dir=auto]')].filter((text) => !/^\s[\s\u06d6-\u06dc]+$/.test(text.textContent)).map((word) => {
         const range = new Range();
         range.selectNodeContents(word);
         return range.getBoundingClientRect();

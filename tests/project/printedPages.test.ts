@@ -88,7 +88,7 @@ describe('the Madinah text, as it is drawn', () => {
   test('the Madinah pages hold every word of Tanzil’s, in order', () => {
     const drawn = VERSES.map(() => '');
     for (const { id, words } of linesOf('madinah').flatMap(({ runs }) => runs))
-      drawn[id - 1] += words.map(({ text, kind }) => (kind === 'mark' ? '' : text)).join('');
+      drawn[id - 1] += words.map(({ text, kind, pause = '' }) => (kind === 'mark' ? '' : text + pause)).join('');
     expect(drawn.map(undrawn)).toEqual(VERSES.map(({ text }) => undrawn(text)));
   });
 

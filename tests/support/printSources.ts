@@ -35,7 +35,7 @@ export function setPages(print) {
   });
 }
 
-export const wordsOfLine = ({ runs }) => runs.flatMap(({ words }) => words.map(({ text }) => text));
+export const wordsOfLine = ({ runs }) => runs.flatMap(({ words }) => words.map(({ text, pause = '' }) => text + pause));
 
 /** Without tatweels and spaces, which only place the marks. */
 export const undrawn = (text) => text.replace(/[\u0640\u00a0\u202f ]/g, '');

@@ -1,5 +1,5 @@
 // The parts of which a page is drawn. Each word is a text of its own, so that the gaps can stretch.
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import type { TextStyle } from 'react-native';
@@ -11,6 +11,8 @@ import type { Paragraph, PrintedLine, Run } from '../../../services/core/quran/p
 export type Ink = {
   /** The font, its size and its line's box. */
   type: TextStyle;
+  /** Moves a pause mark down within that box, clear of the line above. */
+  lowered: TextStyle;
   /** Told which ayah a finger has come down on. */
   onTouch: (id: number) => void;
 };
@@ -34,20 +36,26 @@ const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunPro
       testID={isMarked ? 'marked-words' : undefined}
     >
       {isBlank && <View style={styles.blank} />}
-      {run.words.map(({ text, kind }, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          style={[
-            styles.word,
-            ink.type,
-            kind === 'mark' && styles.accent,
-            kind === 'word' && isCovered && styles.hidden,
-          ]}
-        >
-          {text}
-        </Text>
-      ))}
+      {run.words.map(({ text, kind, pause }, index) => {
+        const style = [
+          styles.word,
+          ink.type,
+          kind === 'mark' && styles.accent,
+          kind === 'word' && isCovered && styles.hidden,
+        ];
+        return (
+          <Fragment key={index}>
+            <Text allowFontScaling={false} style={style}>
+              {text}
+            </Text>
+            {pause && (
+              <Text allowFontScaling={false} style={[style, ink.lowered, { flexGrow: 0, marginStart: -gap }]}>
+                {pause}
+              </Text>
+            )}
+          </Fragment>
+        );
+      })}
     </View>
   );
 });
@@ -154,8 +162,8 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     start: '2%',
     end: '2%',
-    top: '10%',
-    bottom: '4%',
+    top: '16%',
+    bottom: 0,
     borderWidth: 1,
     borderColor: colors.sun,
     borderRadius: radius.round,

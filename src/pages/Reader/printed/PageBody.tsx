@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TextStyle } from 'react-native';
 import { space } from '../../../components/theme';
 import { laidOut } from '../../../components/theme/direction';
 import { asDrawn } from '../../../services/core/quran/asDrawn';
@@ -27,14 +26,12 @@ type Props = Marking & {
   onTouch: Ink['onTouch'];
 };
 
-function typeOf(print: Print, { fontFamily }: PageText, fontSize: number): TextStyle {
+function typeOf(print: Print, { fontFamily }: PageText, fontSize: number): Omit<Ink, 'onTouch'> {
   const { line, above, below } = FONTS[FACE_OF_PRINT[print]].ems;
+  const [paddingTop, paddingBottom] = [fontSize * above, fontSize * below];
   return {
-    fontFamily,
-    fontSize,
-    lineHeight: fontSize * line,
-    paddingTop: fontSize * above,
-    paddingBottom: fontSize * below,
+    type: { fontFamily, fontSize, lineHeight: fontSize * line, paddingTop, paddingBottom },
+    lowered: { paddingTop: paddingTop + paddingBottom, paddingBottom: 0, paddingHorizontal: 0 },
   };
 }
 
@@ -52,7 +49,7 @@ export function PrintedBody(props: Props & { breaks: LineBreak[]; isInView: bool
   const lines = useMemo(() => printedLines(print, text.ayat, breaks), [print, text, breaks]);
   const fit = useMemo(() => fitPage(print, lines, area), [print, lines, area]);
   const ink = useMemo(
-    () => ({ type: typeOf(print, text, fit.fontSize), onTouch }),
+    () => ({ ...typeOf(print, text, fit.fontSize), onTouch }),
     [print, text, fit, onTouch],
   );
   return (
@@ -79,7 +76,8 @@ export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNod
   const { print } = outline;
   const lines = useMemo(() => flowingLines(print, text.ayat), [print, text]);
   const lineHeight = fontSize * FONTS[FACE_OF_PRINT[print]].ems.line;
-  const type = { ...typeOf(print, text, fontSize), paddingHorizontal: fontSize * FLOW_PADDING };
+  const { type, lowered } = typeOf(print, text, fontSize);
+  const ink = { type: { ...type, paddingHorizontal: fontSize * FLOW_PADDING }, lowered, onTouch };
   const headingType = typeOf(print, text, Math.min(fontSize, area.width / HEADING_WIDTH));
   return (
     <View {...laidOut('rtl', styles.flowing)}>
@@ -88,7 +86,7 @@ export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNod
           <FlowingAyat
             key={index}
             paragraph={line}
-            ink={{ type, onTouch }}
+            ink={ink}
             lineHeight={lineHeight}
             marked={marked}
             isCovered={isCovered}
@@ -96,7 +94,7 @@ export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNod
           />
         ) : (
           <View key={index} style={{ height: lineHeight }}>
-            {drawnHeading(props, line, { type: headingType, onTouch })}
+            {drawnHeading(props, line, { ...headingType, onTouch })}
           </View>
         ),
       )}

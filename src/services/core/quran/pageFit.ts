@@ -21,7 +21,7 @@ const LEAST_SQUEEZE = 0.9;
 /** On a wide screen, a line spreads to no more than this many times its measure. */
 const MOST_SPREAD = 1.15;
 /** A line that fills less of the measure than this is centred. */
-const SHORT = { endingSurah: 0.68, other: 0.54 };
+const SHORT = { endingSurah: 0.75, other: 0.54 };
 /** Rather than be set smaller than this, a page on a low screen scrolls. */
 const LEAST_FONT_SIZE = 13;
 

@@ -1,6 +1,6 @@
 // Sets a page's ayat out in its lines.
 import { asDrawn } from './asDrawn';
-import { firstWord } from './ayahText';
+import { END_OF_AYAH, firstWord } from './ayahText';
 import type { Print } from './prints';
 import { opensWithBasmala } from './quranOutline';
 import type { AyahRef } from './quranOutline';
@@ -10,7 +10,12 @@ export type LineBreak = 'title' | 'basmala' | [words: number, ems: number];
 
 export type PageAyah = AyahRef & { id: number; text: string; mark: string; endsSurah: boolean };
 
-export type Word = { text: string; kind: 'word' | 'hint' | 'mark' };
+export type Word = {
+  text: string;
+  kind: 'word' | 'hint' | 'mark';
+  /** Tanzil's pause mark after it. Amiri Quran sets that so high that it must be drawn apart. */
+  pause?: string;
+};
 /** As much of one ayah as a line holds. */
 export type Run = { id: number; words: Word[] };
 
@@ -21,18 +26,24 @@ export type Paragraph = { kind: 'paragraph'; runs: Run[] };
 
 const PAUSE_OR_PROSTRATION = / (?=[\u06d6-\u06dc\u06e9])/g;
 const QUARTER = /\u06de /g;
+const LAST_PAUSE = /\u00a0[\u00a0\u06d6-\u06dc]+$/;
 
 /** As they are drawn. Tanzil writes some marks apart, and each joins the word that it belongs to. */
 export function wordsOf(print: Print, text: string): string[] {
   const joined = text.replace(PAUSE_OR_PROSTRATION, '\u00a0').replace(QUARTER, '\u06de\u00a0');
-  return asDrawn(print, joined).split(' ');
+  const words = asDrawn(print, joined).split(' ');
+  // A pause mark stands between two spaces.
+  return print === 'madinah' ? words.map((word) => word.replace(LAST_PAUSE, '$&\u00a0')) : words;
 }
 
 function runOfAyah(print: Print, { id, text, mark }: PageAyah): Run {
   const hasHint = firstWord(text) !== undefined;
-  const words = wordsOf(print, text).map(
-    (word, index): Word => ({ text: word, kind: hasHint && index === 0 ? 'hint' : 'word' }),
-  );
+  const words = wordsOf(print, text).map((word, index): Word => {
+    if (word.includes(END_OF_AYAH)) return { text: word, kind: 'mark' };
+    const pause = print === 'madinah' ? LAST_PAUSE.exec(word)?.[0] : undefined;
+    const kind = hasHint && index === 0 ? 'hint' : 'word';
+    return { text: pause ? word.slice(0, -pause.length) : word, kind, pause };
+  });
   return { id, words: [...words, { text: asDrawn(print, mark), kind: 'mark' }] };
 }
 
