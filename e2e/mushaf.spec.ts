@@ -1,6 +1,12 @@
 import { PRINTS } from '../src/services/core/quran/prints';
 import { FACE_OF_PRINT, FONTS } from '../src/services/library/fontFiles';
-import { HAS_PRINTS, NEEDS_PRINTS, setPages, undrawn, wordsOfLine } from '../tests/support/printSources';
+import {
+  HAS_PRINTS,
+  NEEDS_PRINTS,
+  setPages,
+  undrawn,
+  wordsOfLine,
+} from '../tests/support/printSources';
 import { quranUser } from '../tests/support/quranRecords';
 import { verseAt } from '../tests/support/quranSources';
 import { expect, test } from './support/app';
@@ -15,17 +21,20 @@ async function read(app, at, { reader, ...others } = {}) {
 }
 
 const lineAt = (app, number) => app.get('mushaf-line').nth(number - 1);
-const marked = async (app) => undrawn((await app.get('mushaf-page').getByTestId('marked-words').allTextContents()).join(''));
+const marked = async (app) =>
+  undrawn((await app.get('mushaf-page').getByTestId('marked-words').allTextContents()).join(''));
 
 /** For each line: where its letters begin and end, and whether a word has wrapped or meets the next. */
 const shapesOf = (app) =>
   app.get('mushaf-line').evaluateAll((lines) =>
     lines.map((line) => {
-      const words = [...line.querySelectorAll('[dir=auto]')].filter((text) => !/^\s[\s\u06d6-\u06dc]+$/.test(text.textContent)).map((word) => {
-        const range = new Range();
-        range.selectNodeContents(word);
-        return range.getBoundingClientRect();
-      });
+      const words = [...line.querySelectorAll('[dir=auto]')]
+        .filter((text) => !/^\s[\s\u06d6-\u06dc]+$/.test(text.textContent))
+        .map((word) => {
+          const range = new Range();
+          range.selectNodeContents(word);
+          return range.getBoundingClientRect();
+        });
       const { bottom } = line.getBoundingClientRect();
       const [first] = words;
       const isSound = words.every(
@@ -41,13 +50,18 @@ const shapesOf = (app) =>
 for (const print of PRINTS) {
   test(`Chromium sets every ${print} line as wide as it was measured`, async ({ app, page }) => {
     await read(app, '2:6', { reader: { print } });
-    const lines = setPages(print).flat().filter(({ kind }) => kind === 'line');
+    const lines = setPages(print)
+      .flat()
+      .filter(({ kind }) => kind === 'line');
     const words = [...new Set(lines.flatMap(wordsOfLine))];
     const ems = await page.evaluate(
       ([all, family]) => {
         const ruler = document.createElement('canvas').getContext('2d');
         Object.assign(ruler, { font: `100px ${family}`, direction: 'rtl' });
-        return all.split('\n').map((word) => ruler.measureText(word).width / 100).join();
+        return all
+          .split('\n')
+          .map((word) => ruler.measureText(word).width / 100)
+          .join();
       },
       [words.join('\n'), FONTS[FACE_OF_PRINT[print]].family],
     );
@@ -59,20 +73,29 @@ for (const print of PRINTS) {
     expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.3);
   });
 
-  test(`the first, widest and last ${print} pages fill a small phone and a tablet`, async ({ app, page }) => {
+  test(`the first, widest and last ${print} pages fill a small phone and a tablet`, async ({
+    app,
+    page,
+  }) => {
     const pages = setPages(print);
     const widths = pages.map((lines) => Math.max(...lines.map(({ ems = 0 }) => ems)));
     await app.open({ stored: quranUser({ at: '2:6' }) });
     for (const number of [1, widths.indexOf(Math.max(...widths)) + 1, pages.length]) {
       await page.goto(`./?page=Mushaf&print=${print}&number=${number}`);
       await expect(app.get('mushaf-line')).toHaveCount(pages[number - 1].length);
-      for (const [width, height] of [[320, 568], [820, 1180]]) {
+      for (const [width, height] of [
+        [320, 568],
+        [820, 1180],
+      ]) {
         await page.setViewportSize({ width, height });
         await expect(async () => {
           const shapes = await shapesOf(app);
-          const isOut = ({ left, right, bottom }) => left < 2 || right > width - 2 || bottom > height;
+          const isOut = ({ left, right, bottom }) =>
+            left < 2 || right > width - 2 || bottom > height;
           const isOffCentre = ({ left, right }) => Math.abs(left + right - width) > 8;
-          expect(shapes.filter((line) => !line.isSound || isOut(line) || isOffCentre(line))).toEqual([]);
+          expect(
+            shapes.filter((line) => !line.isSound || isOut(line) || isOffCentre(line)),
+          ).toEqual([]);
           const spans = shapes.map(({ left, right }) => (right - left) / width);
           expect(Math.max(...spans)).toBeGreaterThan(0.8);
           // Both prints end on a short line, but for the Indo-Pak's last surah.
@@ -84,7 +107,10 @@ for (const print of PRINTS) {
 }
 
 for (const locale of ['en', 'ur']) {
-  test(`in ${locale}, swipes, keys and buttons all find the next page on the left`, async ({ app, page }) => {
+  test(`in ${locale}, swipes, keys and buttons all find the next page on the left`, async ({
+    app,
+    page,
+  }) => {
     await read(app, '2:6', { settings: { locale } });
     const isAt = (number) => expect(app.get('mushaf-number')).toHaveText(`${number}`);
     const swipe = async (from, to) => {
@@ -106,7 +132,9 @@ for (const locale of ['en', 'ur']) {
 
     await app.tap('mushaf-paper', 'mushaf-next');
     await isAt(4);
-    const [next, previous] = await Promise.all(['mushaf-next', 'mushaf-previous'].map((id) => app.get(id).boundingBox()));
+    const [next, previous] = await Promise.all(
+      ['mushaf-next', 'mushaf-previous'].map((id) => app.get(id).boundingBox()),
+    );
     expect(next.x).toBeLessThan(previous.x);
     // The controls hide no line.
     const last = await lineAt(app, 15).boundingBox();
@@ -139,12 +167,16 @@ test('a held ayah is marked and recited, and the recitation turns the page', asy
   await service.close();
 });
 
-test('memorising hides all but first words and end marks, and a tap shows one ayah', async ({ app }) => {
+test('memorising hides all but first words and end marks, and a tap shows one ayah', async ({
+  app,
+}) => {
   await read(app, '112:1');
   const shown = (line) =>
-    lineAt(app, line).locator('[dir=auto]').evaluateAll(
-      (words) => words.filter((word) => word.checkVisibility({ opacityProperty: true })).length,
-    );
+    lineAt(app, line)
+      .locator('[dir=auto]')
+      .evaluateAll(
+        (words) => words.filter((word) => word.checkVisibility({ opacityProperty: true })).length,
+      );
   await app.tap('mushaf-paper', 'memorise');
   await expect.poll(() => shown(4)).toBe(2);
   await lineAt(app, 4).click();
@@ -152,7 +184,9 @@ test('memorising hides all but first words and end marks, and a tap shows one ay
   expect(await shown(9)).toBe(2);
 });
 
-test('in large text a page keeps its ayat, and opens at the one that was sought', async ({ app }) => {
+test('in large text a page keeps its ayat, and opens at the one that was sought', async ({
+  app,
+}) => {
   await read(app, '2:16', { reader: { textSize: 6 } });
   await expect(app.get('mushaf-line')).toHaveCount(0);
   await expect(app.get('marked-words').first()).toBeInViewport();

@@ -7,7 +7,7 @@ import { shipped } from '../../tests/support/quranSources';
 const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
   London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm search.example`;
 const LANGUAGES = 'English Bahasa Indonesia Türkçe Français';
-const CREDITED = `OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Tanzil net Quran
+const CREDITED = `DigitalKhatt Scheherazade New OpenStreetMap GeoNames SimpleMaps country coder Nominatim Islamic Network HadeethEnc com QUL QuranEnc Tanzil net Quran
   JSON Meta MIT ISC SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
   Moment Timezone CLDR Ionicons bangladesh geocode`;
 const CODES = 'UTC CSV PDF https';

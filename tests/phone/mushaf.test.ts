@@ -15,9 +15,16 @@ const position = (phone) => {
 const lineCount = (phone) => phone.screen.queryAllByTestId('mushaf-line').length;
 
 async function swipe(phone, translationX) {
-  const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+  const {
+    fireGestureHandler,
+    getByGestureTestId,
+  } = require('react-native-gesture-handler/jest-utils');
   await phone.testing.act(async () =>
-    fireGestureHandler(getByGestureTestId('mushaf-swipe'), [{ translationX: 0 }, { translationX }, { state: 5, translationX, velocityX: 0 }]),
+    fireGestureHandler(getByGestureTestId('mushaf-swipe'), [
+      { translationX: 0 },
+      { translationX },
+      { state: 5, translationX, velocityX: 0 },
+    ]),
   );
   await phone.wait(1000);
 }
@@ -51,7 +58,9 @@ async function swipe(phone, translationX) {
 
   test('a screen reader gets whole ayat, and from one its translation, bookmark and share', async () => {
     const phone = await reading({ at: '2:6', reader: PAGES });
-    const spoken = phone.screen.getAllByTestId(/^spoken-/).map(({ props }) => props.accessibilityLabel);
+    const spoken = phone.screen
+      .getAllByTestId(/^spoken-/)
+      .map(({ props }) => props.accessibilityLabel);
     expect(spoken).toEqual(Array.from({ length: 11 }, (_, at) => verseAt(2, at + 6).text));
     await phone.tap('spoken-2-8', 'bookmark-2-8', 'share-2-8');
     expect(phone.text('ayah-2-8')).toContain(surahsOf('en')[1][7]);
@@ -75,7 +84,10 @@ async function swipe(phone, translationX) {
     await phone.tap('reader-display', 'view-pages', 'sheet-done');
     expect(phone.text('mushaf-head')).toMatch(/442 Juz 23$/);
     await phone.tap('mushaf-paper', 'reader-display', 'print-madinah', 'sheet-done');
-    expect([phone.text('mushaf-head'), position(phone)]).toEqual([expect.stringMatching(/441 Juz 22$/), '36:22']);
+    expect([phone.text('mushaf-head'), position(phone)]).toEqual([
+      expect.stringMatching(/441 Juz 22$/),
+      '36:22',
+    ]);
   });
 
   test.each([
@@ -84,15 +96,18 @@ async function swipe(phone, translationX) {
     ['bn', undefined, { view: 'ayat', print: 'indopak' }],
     ['ar', '1:1', {}],
     ['ur', '1:1', {}],
-  ])('in %s with the position %s, reading begins as %j and stays so', async (locale, at, manner) => {
-    const phone = await reading({ at, settings: { locale } });
-    await phone.kill();
-    await openAt(phone, '?page=Reader');
-    expect([phone.has('mushaf-page'), phone.has('fatihah-numbers')]).toEqual([
-      manner.view === 'pages',
-      manner.print === 'indopak',
-    ]);
-  });
+  ])(
+    'in %s with the position %s, reading begins as %j and stays so',
+    async (locale, at, manner) => {
+      const phone = await reading({ at, settings: { locale } });
+      await phone.kill();
+      await openAt(phone, '?page=Reader');
+      expect([phone.has('mushaf-page'), phone.has('fatihah-numbers')]).toEqual([
+        manner.view === 'pages',
+        manner.print === 'indopak',
+      ]);
+    },
+  );
 
   test('a link shows its page, and changes neither the position nor the user’s manner', async () => {
     const phone = await reading({ at: '18:10' }, {}, '?page=Mushaf&print=indopak&number=610');
@@ -102,7 +117,12 @@ async function swipe(phone, translationX) {
     expect([phone.text('mushaf-number'), position(phone)]).toEqual(['609', '109:3']);
     expect([phone.has('read-from-here'), phone.disk.record('reader')]).toEqual([false, {}]);
 
-    for (const wrong of ['print=madinah&number=605', 'number=0', 'number=x', 'print=warsh&number=5']) {
+    for (const wrong of [
+      'print=madinah&number=605',
+      'number=0',
+      'number=x',
+      'print=warsh&number=5',
+    ]) {
       await follow(phone, `?page=Mushaf&${wrong}`);
       await phone.wait(1000);
       expect([wrong, phone.has('mushaf-page')]).toEqual([wrong, false]);
@@ -120,7 +140,11 @@ test('a build without the line files lets a page’s ayat flow, and offers no In
   jest.doMock('../../content/mushaf/index.js', () => ({ files: {} }));
   const phone = await reading({ at: '112:1', reader: { ...PAGES, print: 'indopak' } });
   expect([phone.text('mushaf-number'), lineCount(phone)]).toEqual(['604', 0]);
-  for (const [surah, ayah] of [[112, 1], [113, 5], [114, 6]])
+  for (const [surah, ayah] of [
+    [112, 1],
+    [113, 5],
+    [114, 6],
+  ])
     expect(undrawn(phone.text('mushaf-page'))).toContain(undrawn(verseAt(surah, ayah).text));
   await phone.tap('mushaf-paper', 'reader-display');
   expect([phone.has('view-ayat'), phone.has('print-indopak')]).toEqual([true, false]);

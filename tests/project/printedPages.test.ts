@@ -88,7 +88,9 @@ describe('the Madinah text, as it is drawn', () => {
   test('the Madinah pages hold every word of Tanzil’s, in order', () => {
     const drawn = VERSES.map(() => '');
     for (const { id, words } of linesOf('madinah').flatMap(({ runs }) => runs))
-      drawn[id - 1] += words.map(({ text, kind, pause = '' }) => (kind === 'mark' ? '' : text + pause)).join('');
+      drawn[id - 1] += words
+        .map(({ text, kind, pause = '' }) => (kind === 'mark' ? '' : text + pause))
+        .join('');
     expect(drawn.map(undrawn)).toEqual(VERSES.map(({ text }) => undrawn(text)));
   });
 
@@ -100,7 +102,9 @@ describe('the Madinah text, as it is drawn', () => {
       lines.flatMap((line, at) => {
         if (line.kind !== 'line') return [];
         const [ours, theirs] = [wordsOfLine(line), source[page][at].split(' ')];
-        return `${ours.map(consonants)}` === `${theirs.map(consonants)}` ? [] : [[page + 1, at + 1]];
+        return `${ours.map(consonants)}` === `${theirs.map(consonants)}`
+          ? []
+          : [[page + 1, at + 1]];
       }),
     );
     expect(wrong).toEqual([]);
@@ -108,7 +112,10 @@ describe('the Madinah text, as it is drawn', () => {
 
   test('each Indo-Pak line is its source’s, once what the font needs is undone', () => {
     const undone = (text) =>
-      text.replaceAll('\u06cc', '\u064a').replaceAll('\u06e1', '\u0652').replace(/[\u00a0\u200f]/g, '');
+      text
+        .replaceAll('\u06cc', '\u064a')
+        .replaceAll('\u06e1', '\u0652')
+        .replace(/[\u00a0\u200f]/g, '');
     const [basmala] = indopakAyat();
     const source = sourcePages('indopak');
     const ours = pages.indopak.map((lines, page) =>
@@ -157,7 +164,9 @@ describe('the Madinah text, as it is drawn', () => {
       '3:92 5:83 9:94 15:2 27:60 29:45 36:22',
     );
     expect(indopak.juzStarts.filter((id) => !indopak.pageStarts.includes(id))).toEqual([]);
-    expect([verseAt(2, 255), verseAt(18, 1)].map(({ id }) => pageOf(madinah, id))).toEqual([42, 293]);
+    expect([verseAt(2, 255), verseAt(18, 1)].map(({ id }) => pageOf(madinah, id))).toEqual([
+      42, 293,
+    ]);
     const metas = shipped(OUTLINE);
     expect(VERSES.filter(({ id }) => pageOf(madinah, id) !== pageOf(metas, id))).toHaveLength(56);
   });
@@ -169,10 +178,14 @@ describe('the Madinah text, as it is drawn', () => {
     expect(chars.filter((char) => !font.hasGlyphForCodePoint(char.charCodeAt(0)))).toEqual([]);
 
     // Stacked pause signs reach highest, and a small meem or a kasratan under a tail lowest.
-    const reaching = /[\u0615\u0617\u06d6-\u06db\u08d5-\u08df]{2}|[\u06ed\u0655]|[\u062c-\u062e\u0639\u063a]\u064d/;
+    const reaching =
+      /[\u0615\u0617\u06d6-\u06db\u08d5-\u08df]{2}|[\u06ed\u0655]|[\u062c-\u062e\u0639\u063a]\u064d/;
     const boxes = words
       .filter((word) => reaching.test(word))
-      .map((word) => font.layout(word, [], 'arab', undefined, word.includes('\u06dd') ? 'ltr' : 'rtl').bbox);
+      .map(
+        (word) =>
+          font.layout(word, [], 'arab', undefined, word.includes('\u06dd') ? 'ltr' : 'rtl').bbox,
+      );
     const inEms = (units) => units / font.unitsPerEm;
     const { line, above, below } = FONTS.indopak.ems;
     const [ascent, descent] = [inEms(font.ascent), -inEms(font.descent)];
@@ -197,7 +210,12 @@ describe('the Madinah text, as it is drawn', () => {
           const count = wordsOfLine(line).length;
           const spare = own.width - 2 * own.inset - (count - 1) * own.gap - line.ems * fit.fontSize;
           const leastSpare = count * 0.199 * fit.fontSize;
-          return own.width * own.scaleX > width + 0.01 || own.scaleX < 0.89 || own.inset < -0.01 || spare < leastSpare;
+          return (
+            own.width * own.scaleX > width + 0.01 ||
+            own.scaleX < 0.89 ||
+            own.inset < -0.01 ||
+            spare < leastSpare
+          );
         };
         const isTooTall = lines.length * fit.lineHeight > height + 0.01;
         const isFaulty = lines.some((line) => line.kind === 'line' && isUnfit(line));

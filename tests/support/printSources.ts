@@ -21,7 +21,8 @@ export const sourcePages = (print) =>
 export const outlineIn = (print) =>
   inPrint({ ...shipped(OUTLINE), prints: shipped(PRINT_PARTS) }, print);
 
-export const indopakAyat = () => MANZIL_STARTS.flatMap((_, n) => shipped(indopakFile(n + 1))).flat();
+export const indopakAyat = () =>
+  MANZIL_STARTS.flatMap((_, n) => shipped(indopakFile(n + 1))).flat();
 
 export function setPages(print) {
   const [outline, own] = [outlineIn(print), print === 'indopak' && indopakAyat()];
@@ -35,7 +36,8 @@ export function setPages(print) {
   });
 }
 
-export const wordsOfLine = ({ runs }) => runs.flatMap(({ words }) => words.map(({ text, pause = '' }) => text + pause));
+export const wordsOfLine = ({ runs }) =>
+  runs.flatMap(({ words }) => words.map(({ text, pause = '' }) => text + pause));
 
 /** Without tatweels and spaces, which only place the marks. */
 export const undrawn = (text) => text.replace(/[\u0640\u00a0\u202f ]/g, '');

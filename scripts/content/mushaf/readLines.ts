@@ -33,7 +33,7 @@ export function readLines(text: string): SourceLine[][] {
     const words = line
       .split(' ')
       .map((word) => ({ text: word, id: word.startsWith(END_OF_AYAH) ? id++ : id }))
-.flatMap(withInnerMark);
+      .flatMap(withInnerMark);
     return { kind: 'words', words };
   }
 

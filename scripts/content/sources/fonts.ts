@@ -5,5 +5,6 @@ import { asset } from '../source';
 import type { Source } from '../source';
 
 export const fonts: Source = {
-  build: () => (Object.keys(FONTS) as Face[]).map((face) => asset(FONTS[face].file, fontBytes(face))),
+  build: () =>
+    (Object.keys(FONTS) as Face[]).map((face) => asset(FONTS[face].file, fontBytes(face))),
 };

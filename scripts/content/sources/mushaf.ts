@@ -19,7 +19,10 @@ function indopakFiles(ayat: Ayah[]): Output[] {
     ayat.filter(({ surah }) => surah === index + 1).map(({ text }) => text),
   );
   return MANZIL_STARTS.map((first, index) =>
-    json(indopakFile(index + 1), surahs.slice(first - 1, (MANZIL_STARTS[index + 1] ?? Infinity) - 1)),
+    json(
+      indopakFile(index + 1),
+      surahs.slice(first - 1, (MANZIL_STARTS[index + 1] ?? Infinity) - 1),
+    ),
   );
 }
 

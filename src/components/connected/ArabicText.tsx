@@ -33,7 +33,9 @@ type Props = {
 function drawnIn(face: Face, children: ReactNode): ReactNode {
   const print = PRINTS.find((each) => FACE_OF_PRINT[each] === face);
   if (!print) return children;
-  return Children.map(children, (child) => (typeof child === 'string' ? asDrawn(print, child) : child));
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? asDrawn(print, child) : child,
+  );
 }
 
 /** Right to left in any interface language. It loads its font, and shows once that is there. */

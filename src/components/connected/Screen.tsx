@@ -62,7 +62,11 @@ export function Screen({
   return (
     <View
       role="main"
-      style={[styles.screen, body === 'whole' && styles.paper, { paddingTop: top, paddingBottom: inTab ? 0 : bottom }]}
+      style={[
+        styles.screen,
+        body === 'whole' && styles.paper,
+        { paddingTop: top, paddingBottom: inTab ? 0 : bottom },
+      ]}
     >
       <View style={[styles.column, body !== 'whole' && styles.narrow]}>
         {title !== undefined && <TitleBar title={title} action={titleAction} />}

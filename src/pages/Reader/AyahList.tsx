@@ -47,7 +47,7 @@ export function AyahList(props: Props): ReactElement {
               textSize={textSize}
               isRecited={ayah === recitedAyah}
               cover={memorising.coverOf(surah.firstId + ayah - 1)}
-onListen={onListen}
+              onListen={onListen}
             />
           )
         }

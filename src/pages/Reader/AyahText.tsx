@@ -52,7 +52,12 @@ export function AyahCover({ text, ayah, textSize, ...press }: CoverProps): React
   const hint = firstWord(text.arabic(ayah).text);
   return (
     <Touchable style={useStyles().cover} testID="ayah-cover" {...press}>
-      <ArabicText face={FACE_OF_PRINT[text.print]} size={sizesAt(textSize).arabic} mark="…" testID="hint">
+      <ArabicText
+        face={FACE_OF_PRINT[text.print]}
+        size={sizesAt(textSize).arabic}
+        mark="…"
+        testID="hint"
+      >
         {hint}
       </ArabicText>
       <Text variant="caption" color="muted">

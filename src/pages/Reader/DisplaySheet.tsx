@@ -31,7 +31,12 @@ export function DisplaySheet({ outline: { print, prints }, onClose }: Props): Re
     <Sheet title={t.quran.display} onClose={onClose}>
       <MannerChoices manner={{ view, print }} hasPrints={prints !== undefined} onChoose={choose} />
       <Card>
-        <ArabicText face={FACE_OF_PRINT[print]} size={sizesAt(textSize).arabic} centered testID="sample">
+        <ArabicText
+          face={FACE_OF_PRINT[print]}
+          size={sizesAt(textSize).arabic}
+          centered
+          testID="sample"
+        >
           {sample}
         </ArabicText>
         <StepperRow

@@ -59,5 +59,7 @@ export function MushafPage({ print, number }: Props): ReactElement {
       </Screen>
     );
   }
-  return <LinkedPage key={`${print} ${number}`} outline={outline.value} print={print} number={number} />;
+  return (
+    <LinkedPage key={`${print} ${number}`} outline={outline.value} print={print} number={number} />
+  );
 }

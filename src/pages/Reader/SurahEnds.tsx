@@ -38,7 +38,12 @@ export function SurahHead({ surah, text, textSize }: HeadProps): ReactElement {
       )}
       {opensWithBasmala(surah.number) && (
         <View style={styles.basmala}>
-          <ArabicText face={FACE_OF_PRINT[text.print]} size={sizesAt(textSize).arabic} centered testID="basmala">
+          <ArabicText
+            face={FACE_OF_PRINT[text.print]}
+            size={sizesAt(textSize).arabic}
+            centered
+            testID="basmala"
+          >
             {text.basmala}
           </ArabicText>
         </View>

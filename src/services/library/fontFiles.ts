@@ -11,7 +11,7 @@ export const FONTS = {
   indopak: {
     family: 'ScheherazadeNewBold',
     file: assetFile('fonts/scheherazade_new_bold.ttf'),
-    ems: { line: 2.1, above: 0.6, below: 0.2 },
+    ems: { line: 2.1, above: 0.6, below: 0.5 },
   },
   naskh: {
     family: 'NotoNaskhArabic',

@@ -42,10 +42,15 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
   const touched = useRef<number>(undefined);
   const onTouch = useCallback((id?: number) => void (touched.current = id), []);
 
-  const [scroller, paper, pointer] = [useRef<ScrollView>(null), useRef<View>(null), useRef<View>(null)];
+  const [scroller, paper, pointer] = [
+    useRef<ScrollView>(null),
+    useRef<View>(null),
+    useRef<View>(null),
+  ];
   useEffect(() => {
     if (!pointer.current || !paper.current) return;
-    const y = pointer.current.getBoundingClientRect().top - paper.current.getBoundingClientRect().top;
+    const y =
+      pointer.current.getBoundingClientRect().top - paper.current.getBoundingClientRect().top;
     scroller.current?.scrollTo({ y: y - flow.fontSize, animated: false });
   }, [marked, text, flow.fontSize, scroller, paper, pointer]);
 
@@ -79,7 +84,11 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
           style={styles.fill}
           testID={isInView ? 'mushaf-paper' : undefined}
         >
-          <View ref={paper} onStartShouldSetResponderCapture={() => (onTouch(), false)} style={styles.paper}>
+          <View
+            ref={paper}
+            onStartShouldSetResponderCapture={() => (onTouch(), false)}
+            style={styles.paper}
+          >
             {text.breaks && !flow.isAsked ? (
               <PrintedBody {...body} breaks={text.breaks} isInView={isInView} />
             ) : (
@@ -88,7 +97,12 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
           </View>
         </Touchable>
         {isInView && (
-          <SpokenAyat outline={outline} text={text} isCovered={isCovered} onChoose={props.onChoose} />
+          <SpokenAyat
+            outline={outline}
+            text={text}
+            isCovered={isCovered}
+            onChoose={props.onChoose}
+          />
         )}
       </ScrollView>
     </View>

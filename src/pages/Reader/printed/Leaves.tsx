@@ -52,7 +52,8 @@ export function Leaves({ page, onTurn, ...leaf }: Props): ReactElement {
     });
 
   const drawn = [page - 1, page, page + 1].filter(
-    (each) => each === page || (hasPage(leaf.outline, each) && Math.abs(each - (restedAt ?? NaN)) <= 1),
+    (each) =>
+      each === page || (hasPage(leaf.outline, each) && Math.abs(each - (restedAt ?? NaN)) <= 1),
   );
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -74,7 +75,10 @@ export function Leaves({ page, onTurn, ...leaf }: Props): ReactElement {
 }
 
 function placed(position: Animated.Value, page: number, width: number): object {
-  const translateX = position.interpolate({ inputRange: [page, page + 1], outputRange: [0, width] });
+  const translateX = position.interpolate({
+    inputRange: [page, page + 1],
+    outputRange: [0, width],
+  });
   const opacity = position.interpolate({
     inputRange: [page - 1, page - 0.99, page + 0.99, page + 1],
     outputRange: [0, 1, 1, 0],

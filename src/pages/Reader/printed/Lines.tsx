@@ -32,7 +32,11 @@ const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunPro
     <View
       // The whole page takes the press, and only asks which ayah it was on.
       onStartShouldSetResponder={() => (ink.onTouch(run.id), false)}
-      style={[styles.run, { flexGrow: run.words.length, columnGap: gap }, isMarked && styles.marked]}
+      style={[
+        styles.run,
+        { flexGrow: run.words.length, columnGap: gap },
+        isMarked && styles.marked,
+      ]}
       testID={isMarked ? 'marked-words' : undefined}
     >
       {isBlank && <View style={styles.blank} />}
@@ -49,7 +53,10 @@ const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunPro
               {text}
             </Text>
             {pause && (
-              <Text allowFontScaling={false} style={[style, ink.lowered, { flexGrow: 0, marginStart: -gap }]}>
+              <Text
+                allowFontScaling={false}
+                style={[style, ink.lowered, { flexGrow: 0, marginStart: -gap }]}
+              >
                 {pause}
               </Text>
             )}

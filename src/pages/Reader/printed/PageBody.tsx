@@ -43,7 +43,9 @@ function drawnHeading({ outline, text }: Props, heading: Heading, ink: Ink): Rea
   );
 }
 
-export function PrintedBody(props: Props & { breaks: LineBreak[]; isInView: boolean }): ReactElement {
+export function PrintedBody(
+  props: Props & { breaks: LineBreak[]; isInView: boolean },
+): ReactElement {
   const { outline, text, breaks, area, onTouch, isInView, marked, isCovered } = props;
   const { print } = outline;
   const lines = useMemo(() => printedLines(print, text.ayat, breaks), [print, text, breaks]);

@@ -85,7 +85,12 @@ export function PageView(props: ViewProps): ReactElement {
           onTurn={turn}
           onGoTo={() => setIsGoingTo(true)}
         />
-        <PlayerBar outline={outline} recitation={recitation} current={cursor.current} page={range} />
+        <PlayerBar
+          outline={outline}
+          recitation={recitation}
+          current={cursor.current}
+          page={range}
+        />
       </View>
       {held !== undefined && (
         <AyahSheet

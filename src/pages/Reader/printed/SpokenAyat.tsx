@@ -29,7 +29,10 @@ export function SpokenAyat({ outline, text, isCovered, onChoose }: Props): React
   return (
     <View style={styles.layer}>
       {text.ayat.flatMap((ayah, index) => {
-        const spot = [styles.spot, { top: `${(100 * before(index)) / before(Infinity)}%` as const }];
+        const spot = [
+          styles.spot,
+          { top: `${(100 * before(index)) / before(Infinity)}%` as const },
+        ];
         const name = ayahName(outline, ayah);
         const choose = (): void => onChoose(ayah.id);
         return [

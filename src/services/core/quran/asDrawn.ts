@@ -33,10 +33,7 @@ const INDOPAK: Mend[] = [
   [/\u0652/g, '\u06e1'],
   // Several pause signs would reach the line above, and one that is a word would cover the letters.
   // So they follow their word or end mark. U+200F keeps them on its left, though it is a number.
-  [
-    new RegExp(`(${SIGN}{2,}|${WORD_SIGN})\u06e2?(?= |$)`, 'g'),
-    '\u200f\u00a0\u00a0$&\u00a0',
-  ],
+  [new RegExp(`(${SIGN}{2,}|${WORD_SIGN})\u06e2?(?= |$)`, 'g'), '\u200f\u00a0\u00a0$&\u00a0'],
   // Sajda and sakta are the widest.
   [/\u00a0[^ \u00a0]?[\u08db\u08dd]\S*/g, '\u00a0\u00a0$&\u00a0'],
   // A lone sign reaches past its end mark's right side, where Android would cut it off.

@@ -26,7 +26,7 @@ export type Paragraph = { kind: 'paragraph'; runs: Run[] };
 
 const PAUSE_OR_PROSTRATION = / (?=[\u06d6-\u06dc\u06e9])/g;
 const QUARTER = /\u06de /g;
-const LAST_PAUSE = /\u00a0[\u00a0\u06d6-\u06dc]+$/;
+const LAST_PAUSE = /\u00a0[\u06d6-\u06dc\u00a0]+$/;
 
 /** As they are drawn. Tanzil writes some marks apart, and each joins the word that it belongs to. */
 export function wordsOf(print: Print, text: string): string[] {

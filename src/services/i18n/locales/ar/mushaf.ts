@@ -20,8 +20,14 @@ export const mushaf: typeof english = {
     flows: 'بهذا الحجم تحتفظ الصفحة بآياتها دون أسطرها المطبوعة.',
     fatihahNumbers: 'لا تُرقَّم البسملة في هذا المصحف، فتختلف أرقامه هنا عن أرقام الإحالات.',
     credits: {
-      lines: { title: 'DigitalKhatt', detail: 'أسطر المصحفين ونص المصحف الهندي الباكستاني. رخصة MIT.' },
-      font: { title: 'Scheherazade New', detail: 'خط المصحف الهندي الباكستاني، من SIL. رخصة الخطوط المفتوحة.' },
+      lines: {
+        title: 'DigitalKhatt',
+        detail: 'أسطر المصحفين ونص المصحف الهندي الباكستاني. رخصة MIT.',
+      },
+      font: {
+        title: 'Scheherazade New',
+        detail: 'خط المصحف الهندي الباكستاني، من SIL. رخصة الخطوط المفتوحة.',
+      },
     },
   },
 };

@@ -20,8 +20,14 @@ export const mushaf: typeof english = {
     flows: 'এই আকারে পৃষ্ঠার আয়াত একই থাকে, তবে লাইন ছাপার মতো থাকে না।',
     fatihahNumbers: 'এই মুসহাফে বিসমিল্লাহর নম্বর নেই, তাই এখানে এর নম্বর সূত্রের নম্বর থেকে আলাদা।',
     credits: {
-      lines: { title: 'DigitalKhatt', detail: 'দুই মুসহাফের ছাপার লাইন ও ইন্দো-পাক পাঠ। MIT লাইসেন্স।' },
-      font: { title: 'Scheherazade New', detail: 'ইন্দো-পাক পাঠের ফন্ট, SIL-এর তৈরি। ওপেন ফন্ট লাইসেন্স।' },
+      lines: {
+        title: 'DigitalKhatt',
+        detail: 'দুই মুসহাফের ছাপার লাইন ও ইন্দো-পাক পাঠ। MIT লাইসেন্স।',
+      },
+      font: {
+        title: 'Scheherazade New',
+        detail: 'ইন্দো-পাক পাঠের ফন্ট, SIL-এর তৈরি। ওপেন ফন্ট লাইসেন্স।',
+      },
     },
   },
 };

@@ -13,6 +13,7 @@ import { khatm } from './khatm';
 import { listening } from './listening';
 import { methods } from './methods';
 import { mosque } from './mosque';
+import { mushaf } from './mushaf';
 import { places } from './places';
 import { quran } from './quran';
 import { settings } from './settings';
@@ -33,6 +34,7 @@ export const english = (words: MealWords) => ({
   ...khatm,
   ...methods(words),
   ...mosque(words),
+  ...mushaf,
   ...places(words),
   ...quran,
   ...settings,

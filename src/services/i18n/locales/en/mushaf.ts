@@ -16,10 +16,17 @@ export const mushaf = {
       indopak: { title: 'Indo-Pak', detail: '15 lines, 610 pages' },
     },
     flows: 'At this size a page keeps its ayat, but not its printed lines.',
-    fatihahNumbers: 'This print leaves the basmala unnumbered, so its numbers here differ from the references.',
+    fatihahNumbers:
+      'This print leaves the basmala unnumbered, so its numbers here differ from the references.',
     credits: {
-      lines: { title: 'DigitalKhatt', detail: 'The printed lines of both prints, and the Indo-Pak text. MIT licence.' },
-      font: { title: 'Scheherazade New', detail: 'The Indo-Pak font, by SIL. SIL Open Font Licence.' },
+      lines: {
+        title: 'DigitalKhatt',
+        detail: 'The printed lines of both prints, and the Indo-Pak text. MIT licence.',
+      },
+      font: {
+        title: 'Scheherazade New',
+        detail: 'The Indo-Pak font, by SIL. SIL Open Font Licence.',
+      },
     },
   },
 };

@@ -18,9 +18,13 @@ export const mushaf: typeof english = {
       indopak: { title: 'Indo-Pak', detail: '15 baris, 610 halaman' },
     },
     flows: 'Pada ukuran ini, ayat tiap halaman tetap sama, tetapi barisnya tidak seperti cetakan.',
-    fatihahNumbers: 'Mushaf ini tidak menomori basmalah, sehingga nomornya di sini berbeda dari rujukan.',
+    fatihahNumbers:
+      'Mushaf ini tidak menomori basmalah, sehingga nomornya di sini berbeda dari rujukan.',
     credits: {
-      lines: { title: 'DigitalKhatt', detail: 'Baris cetak kedua mushaf, dan teks Indo-Pak. Lisensi MIT.' },
+      lines: {
+        title: 'DigitalKhatt',
+        detail: 'Baris cetak kedua mushaf, dan teks Indo-Pak. Lisensi MIT.',
+      },
       font: { title: 'Scheherazade New', detail: 'Fon Indo-Pak, oleh SIL. Lisensi SIL Open Font.' },
     },
   },

@@ -18,10 +18,17 @@ export const mushaf: typeof english = {
       indopak: { title: 'Hint-Pakistan', detail: '15 satır, 610 sayfa' },
     },
     flows: 'Bu boyutta sayfanın ayetleri aynı kalır, ancak satırları baskıdaki gibi olmaz.',
-    fatihahNumbers: 'Bu mushafta besmele numaralanmaz; bu yüzden buradaki numaraları atıflardan farklıdır.',
+    fatihahNumbers:
+      'Bu mushafta besmele numaralanmaz; bu yüzden buradaki numaraları atıflardan farklıdır.',
     credits: {
-      lines: { title: 'DigitalKhatt', detail: 'İki mushafın satır düzeni ve Hint-Pakistan metni. MIT lisansı.' },
-      font: { title: 'Scheherazade New', detail: 'Hint-Pakistan metninin yazı tipi, SIL. SIL Açık Yazı Tipi Lisansı.' },
+      lines: {
+        title: 'DigitalKhatt',
+        detail: 'İki mushafın satır düzeni ve Hint-Pakistan metni. MIT lisansı.',
+      },
+      font: {
+        title: 'Scheherazade New',
+        detail: 'Hint-Pakistan metninin yazı tipi, SIL. SIL Açık Yazı Tipi Lisansı.',
+      },
     },
   },
 };

@@ -11,6 +11,7 @@ import { khatm } from './khatm';
 import { listening } from './listening';
 import { methods } from './methods';
 import { mosque } from './mosque';
+import { mushaf } from './mushaf';
 import { places } from './places';
 import { quran } from './quran';
 import { settings } from './settings';
@@ -30,6 +31,7 @@ export const catalogue: Catalogue = {
   ...khatm,
   ...methods,
   ...mosque,
+  ...mushaf,
   ...places,
   ...quran,
   ...settings,

@@ -18,10 +18,17 @@ export const mushaf: typeof english = {
       indopak: { title: 'پاک و ہند', detail: '15 سطری، 610 صفحات' },
     },
     flows: 'اس سائز پر صفحے کی آیات وہی رہتی ہیں، مگر سطریں مطبوعہ جیسی نہیں رہتیں۔',
-    fatihahNumbers: 'اس مصحف میں بسم اللہ کا نمبر نہیں، اس لیے یہاں اس کے نمبر حوالوں سے مختلف ہیں۔',
+    fatihahNumbers:
+      'اس مصحف میں بسم اللہ کا نمبر نہیں، اس لیے یہاں اس کے نمبر حوالوں سے مختلف ہیں۔',
     credits: {
-      lines: { title: 'DigitalKhatt', detail: 'دونوں مصاحف کی سطریں، اور پاک و ہند کا متن۔ MIT لائسنس۔' },
-      font: { title: 'Scheherazade New', detail: 'پاک و ہند کے متن کا فونٹ، از SIL۔ اوپن فونٹ لائسنس۔' },
+      lines: {
+        title: 'DigitalKhatt',
+        detail: 'دونوں مصاحف کی سطریں، اور پاک و ہند کا متن۔ MIT لائسنس۔',
+      },
+      font: {
+        title: 'Scheherazade New',
+        detail: 'پاک و ہند کے متن کا فونٹ، از SIL۔ اوپن فونٹ لائسنس۔',
+      },
     },
   },
 };
