@@ -5,6 +5,7 @@ import { BACKUP_TOUR } from '../tours/backup';
 import { CALENDAR_TOUR } from '../tours/calendar';
 import { CONGREGATIONS_TOUR } from '../tours/congregations';
 import { DEVOTIONS_TOUR } from '../tours/devotions';
+import { KHATM_TOUR } from '../tours/khatm';
 import { MOSQUE_TOUR } from '../tours/mosque';
 import { QURAN_TOUR } from '../tours/quran';
 import { TIMES_TOUR } from '../tours/times';
@@ -15,6 +16,7 @@ export const TOUR = {
   ...CALENDAR_TOUR,
   ...CONGREGATIONS_TOUR,
   ...DEVOTIONS_TOUR,
+  ...KHATM_TOUR,
   ...MOSQUE_TOUR,
   ...QURAN_TOUR,
   ...TIMES_TOUR,

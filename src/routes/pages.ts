@@ -55,6 +55,8 @@ export const PAGES = definePages({
 
   Quran: () => import('../pages/Quran'),
   Reader: () => import('../pages/Reader'),
+  Khatm: () => import('../pages/Khatm'),
+  EditKhatm: () => import('../pages/EditKhatm'),
   Bookmarks: () => import('../pages/Bookmarks'),
   Downloads: () => import('../pages/Downloads'),
 

@@ -1,4 +1,5 @@
 import { addDays } from '../../src/services/core/basics/calendarDay';
+import { khatmRecords } from './khatmRecords';
 import { LAHORE } from './places';
 import { quranUser } from './quranRecords';
 import { iftar, manyCustom, sehri } from './storedAlarms';
@@ -40,6 +41,7 @@ export function atEveryLimit(tables) {
   return {
     ...quranUser({ at: '3:106', marked }),
     ...storedRecords({ ...EVERY_ALARM, places, alarms: [sehri(), iftar(), ...manyCustom(20)] }),
+    ...khatmRecords({ finished: 1000 }),
     dhikrs: storedText(ids.map((id) => ({ id, name: id, arabic: 'ب'.repeat(1000), target: 33 }))),
     tallies: storedText(ids.map((id) => ({ id, count: 12, totalAllTime: 3456 }))),
     mosques: storedText(Object.fromEntries(numbered(tables, (at) => [`place-${at}`, 'Mosque']))),

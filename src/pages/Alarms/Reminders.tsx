@@ -11,7 +11,9 @@ import { useSelected } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
 import { HADITH } from '../../services/core/alarms/alarms';
 import { hasHadith } from '../../services/library/hadith/hadith';
+import { KHATM_REMINDER, isUnderWay } from '../../services/library/khatm/khatm';
 import { alarms } from '../../services/storage/records/alarms';
+import { khatm } from '../../services/storage/records/khatm';
 
 export function Reminders(): ReactElement {
   const t = useStrings();
@@ -19,6 +21,8 @@ export function Reminders(): ReactElement {
   const hadith = useAlarm(HADITH);
   // Shown while that is found out, so that the rows below do not move under a finger.
   const isHadithOffered = useLoaded(hasHadith).value !== false || hadith.enabled;
+  const khatmReminder = useAlarm(KHATM_REMINDER);
+  const isKhatmOffered = useSelected(khatm, isUnderWay) || khatmReminder.enabled;
   const eventsOn = useSelected(
     alarms,
     (list) => list.filter(({ kind, enabled }) => kind === 'event' && enabled).length,
@@ -35,6 +39,7 @@ export function Reminders(): ReactElement {
         {isHadithOffered && <ReadingReminder alarm={HADITH} title={t.alarms.hadith} />}
         <AdhkarReminder sitting="morning" />
         <AdhkarReminder sitting="evening" />
+        {isKhatmOffered && <ReadingReminder alarm={KHATM_REMINDER} title={t.khatm.reminder} />}
       </Card>
     </Section>
   );

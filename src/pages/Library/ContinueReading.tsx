@@ -1,71 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ArabicText } from '../../components/connected/ArabicText';
+import { KhatmCard } from '../../components/connected/KhatmCard';
+import { ReadingCard } from '../../components/connected/ReadingCard';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
 import { Text } from '../../components/plain/Text';
-import { Touchable } from '../../components/plain/Touchable';
-import { radius, space, themedStyles, useLargeText } from '../../components/theme';
+import { useKhatm } from '../../contexts/khatm';
 import { useStrings } from '../../contexts/language';
-import { usePositions, useSurahLoader } from '../../contexts/quran';
-import { useAhead } from '../../contexts/useAhead';
-import { idOf, partOf, surahOf } from '../../services/core/quran/quranOutline';
+import { usePrinted } from '../../contexts/prints';
+import { usePositions } from '../../contexts/quran';
+import { useSelected } from '../../contexts/records';
 import type { Outline } from '../../services/core/quran/quranOutline';
+import { formatDayAndYear } from '../../services/i18n/format';
 import { FIRST_AYAH } from '../../services/library/quran/position';
-import { surahName } from '../../services/library/quran/surahName';
-import { ReadingLine } from './ReadingLine';
+import { ayahName } from '../../services/library/quran/surahName';
+import { finishedKhatms } from '../../services/storage/records/khatm';
 
-export function ContinueReading({ outline }: { outline: Outline }): ReactElement {
+/** A khatm leads while there is one, with the last-read position apart from it. */
+export function ContinueReading(props: { outline: Outline }): ReactElement {
   const t = useStrings();
-  const styles = useStyles();
   const navigation = useNavigation();
-  const isLarge = useLargeText();
+  const outline = usePrinted(props.outline);
   const [position] = usePositions(outline);
-  const start = position ?? FIRST_AYAH;
-  const surah = surahOf(outline, start.surah);
-  const name = surahName(surah);
-  const juz = partOf(outline.juzStarts, idOf(outline, start));
+  const khatm = useKhatm(outline);
+  const lastFinished = useSelected(finishedKhatms, ([last]) => last?.finishedOn);
+  const read = (): void => navigation.navigate('Reader');
+  const openKhatm = (): void => navigation.navigate('Khatm');
 
-  useAhead(useSurahLoader(start.surah));
-
-  return (
-    <View style={styles.card}>
-      <Touchable
-        filled
-        onPress={() => navigation.navigate('Reader')}
-        style={styles.sky}
-        testID="continue-reading"
-      >
-        <View style={styles.texts}>
-          <Text variant="label" color="onNightMuted">
-            {position ? t.quran.continueReading : t.quran.startReading}
-          </Text>
-          <Text variant="title" color="onNight">
-            {name}
-          </Text>
-          <Text color="onNightMuted">{t.facts([t.quran.ayah(start.ayah), t.quran.juz(juz)])}</Text>
-        </View>
-        {!isLarge && name !== surah.arabic && (
-          <View aria-hidden>
-            <ArabicText size={30} color="onNight" testID="surah-name">
-              {surah.arabic}
-            </ArabicText>
-          </View>
+  if (khatm) {
+    return (
+      <>
+        <KhatmCard outline={outline} khatm={khatm} onOpenKhatm={openKhatm} />
+        {position && (
+          <Card>
+            <Row
+              icon="time-outline"
+              title={t.quran.continueReading}
+              detail={ayahName(outline, position)}
+              onPress={read}
+              testID="continue-reading"
+            />
+          </Card>
         )}
-      </Touchable>
-      <ReadingLine outline={outline} position={position} />
-    </View>
+      </>
+    );
+  }
+  return (
+    <ReadingCard
+      outline={outline}
+      at={position ?? FIRST_AYAH}
+      label={position ? t.quran.continueReading : t.quran.startReading}
+      onPress={read}
+      onOpenKhatm={openKhatm}
+      testID="continue-reading"
+    >
+      <Text variant="label" color="onNight">
+        {t.khatm.start}
+      </Text>
+      <Text variant="caption" color="onNightMuted">
+        {lastFinished ? t.khatm.lastFinished(formatDayAndYear(lastFinished)) : t.khatm.startDetail}
+      </Text>
+    </ReadingCard>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.nightGround },
-  sky: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xl,
-    backgroundColor: colors.night,
-  },
-  texts: { flex: 1, gap: space.xs },
-}));

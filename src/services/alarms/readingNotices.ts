@@ -8,6 +8,7 @@ type ReadingNotice = { title: (t: Strings) => string; link: (date: CalendarDay) 
 /** What each daily reminder is headed, and the page that it opens. */
 export const READING_NOTICES: Record<ReadingKind, ReadingNotice> = {
   hadith: { title: (t) => t.notice.hadith, link: (date) => linkTo('HadithOfTheDay', { date }) },
+  khatm: { title: (t) => t.khatm.notice, link: () => linkTo('Khatm') },
   morningAdhkar: {
     title: (t) => t.adhkar.titles.morning,
     link: () => linkTo('Adhkar', { sitting: 'morning' }),

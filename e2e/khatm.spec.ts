@@ -1,0 +1,42 @@
+import { khatmRecords } from '../tests/support/khatmRecords';
+import { quranUser } from '../tests/support/quranRecords';
+import { expect, test } from './support/app';
+import { expectAtTop, scrollBy, topAyah } from './support/reader';
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+test('with a khatm too, each way into the Quran is the second tap from Today', async ({ app }) => {
+  await app.open({ stored: { ...quranUser({ at: '18:10' }), ...khatmRecords() } });
+  await app.tap('tab-library');
+  for (const id of ['continue-khatm', 'continue-reading', 'open-quran']) {
+    await expect(app.get(id)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a khatm is started for a date, read, reloaded and finished, with hurried taps', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: quranUser({ at: '2:30', reader: { print: 'madinah' } }) });
+  await app.tap('tab-library', 'open-khatm', 'start-khatm', 'khatm-start-1', 'khatm-goal-date');
+  await app.get('khatm-date').fill('2027-02-21');
+  // 2:30 begins page 6, which leaves 599 for ten days.
+  await expect(app.get('khatm-pace')).toHaveText('About 60 pages a day');
+  await app.doubleTap('save-khatm');
+  await expect(app.get('khatm-today')).toHaveText('Today: pages 6 to 65');
+
+  await app.tap('continue-khatm');
+  await expectAtTop(app, 2, 30);
+  await scrollBy({ app, page }, 3000);
+  const reached = await topAyah(page);
+  expect(reached).toBeGreaterThan(30);
+  await page.reload();
+  await expectAtTop(app, 2, reached);
+
+  await page.goto('./?page=Library');
+  await expect(app.get('continue-reading')).toContainText('2:30');
+  await app.tap('open-khatm');
+  await app.doubleTap('finish-khatm');
+  await expect(app.get('finished-khatm')).toHaveCount(1);
+  await expect(app.get('undo')).toContainText('Your khatm is complete');
+});
