@@ -16,7 +16,7 @@ const searching = (typed, shows) => ({
 });
 
 export const QURAN_TOUR = {
-  library: { stored, taps: ['tab-library'], shows: 'reading-line' },
+  library: { stored, taps: ['tab-library'], shows: 'open-khatm' },
   surahs: { stored, taps: ['tab-library', 'open-quran'], shows: 'surah-1' },
   'quran-search': searching('الصيام', 'match'),
   'quran-search-page': searching('page 50', 'found-page-50'),
