@@ -17,7 +17,7 @@ const lahore = almanacFor(LAHORE, { method: 'Karachi' });
 test.each([
   ['2027-01-20 12:00', 'waiting', undefined],
   ['2027-02-07 17:00', 'waiting', undefined],
-  ['2027-02-07 18:00', 'waiting', 1],
+  ['2027-02-07 18:00', 'sehri', 1],
   ['2027-02-08 00:00', 'sehri', 1],
   ['2027-02-13 05:23', 'sehri', 6],
   ['2027-02-13 05:24', 'fasting', 6],

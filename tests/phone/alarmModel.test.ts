@@ -12,9 +12,11 @@ import { newPhone } from '../support/phone';
 import { LAHORE, MAKKAH, TORONTO, inLahore } from '../support/places';
 import { Sleeper, alertsOf } from '../support/sleeper';
 import { sehri } from '../support/storedAlarms';
+import { marked, storedFasts } from '../support/storedFasts';
 import { storedRecords } from '../support/storedRecords';
 
 const MINUTE = 60_000;
+const OUT_OF_SEASON = '2027-10-12';
 const NIGHTS_A_RUN = 4;
 const RUNS = Math.ceil(Number(process.env.NIGHTS ?? 48) / NIGHTS_A_RUN);
 const SEED = Number(process.env.SEED ?? 1448);
@@ -26,7 +28,12 @@ const setFields = (name, fields) =>
 const movePlace = (fields) => app('places/savedPlaces').updatePlace('place-0', fields);
 const actions = () => app('alarms/actions');
 const announcements = () => app('fasts/announcements');
+const myFasts = () => app('fasts/myFasts');
 const pick = (options, n) => options[n % options.length];
+
+/** From the morning that is being lived, for up to three days. */
+const mark = (first, n, marking) =>
+  myFasts().markDays({ first, last: datesFrom(first, 1 + (n % 3)).at(-1) }, { marking });
 
 /** Each takes any whole number. Together they move the end of sehri by under an hour. */
 const CHANGES = {
@@ -76,6 +83,13 @@ const CHANGES = {
   firstFast: (n) =>
     announcements().setFirstDay(1448, 9, pick([undefined, ...datesFrom('2027-02-06', 5)], n)),
   eid: (n) => announcements().setRamadanLength(1448, pick([undefined, 29, 30], n)),
+  plan: (n, _home, date) => mark(date, n, pick(['makeUp', 'voluntary', 'voluntary', 'clear'], n)),
+  skip: (n, _home, date) => mark(date, n, 'off'),
+  resume: (n, _home, date) => mark(date, n, 'resume'),
+  /** A slip of the finger, taken back at once. */
+  skipAndUndo: (n, _home, date) => mark(date, n, 'off')(),
+  habit: (n, _home, date) =>
+    myFasts().switchHabit(pick(['mondayThursday', 'whiteDays', 'shawwal'], n), n % 4 > 0, date),
   clock24: (n) => setFields('settings', { clock24: n % 2 > 0 }),
   drive: (n, home) => movePlace({ lon: home.lon + ((n % 9) - 4) / 4 }),
 };
@@ -100,6 +114,9 @@ const anyStep = fc.record({
       'nudgeLead',
       'drive',
       'ownWaking',
+      'plan',
+      'skip',
+      'resume',
     ),
     fc.constantFrom(...MISHAPS),
   ),
@@ -118,7 +135,12 @@ class Trial {
   home = LAHORE;
 
   constructor(firstDate) {
-    const stored = storedRecords({ alarms: [sehri()] });
+    const onlyInRamadan = firstDate === OUT_OF_SEASON;
+    const plans = [marked(firstDate, 3, { plan: 'makeUp' }), { mondayThursday: firstDate }];
+    const stored = {
+      ...storedRecords({ alarms: [sehri({ onlyInRamadan })] }),
+      ...storedFasts(...(onlyInRamadan ? plans : [])),
+    };
     this.phone = newPhone({ stored, now: inLahore(`${firstDate} 00:00`) - 6 * 60 * MINUTE });
     this.phone.hasScreens = false;
     this.phone.notifee.deletesLate = true;
@@ -207,7 +229,7 @@ class Trial {
         return;
       case 'damage': {
         await phone.kill();
-        const key = pick(['alarms', 'settings', 'places', 'bells'], n);
+        const key = pick(['alarms', 'settings', 'places', 'bells', 'fastDays', 'fastOptions'], n);
         const sound = phone.disk.entries[key];
         phone.disk.entries[key] = '{"format":1,"da';
         await this.passUntil(Date.now() + (n % 20) * MINUTE);
@@ -250,7 +272,7 @@ class Trial {
       phone.life.dieAfter(diesAfter);
       await this.passUntil(Date.now() + wait * 1000);
       this.latest = Math.max(this.latest, Date.now());
-      if (action in CHANGES) await this.open(() => CHANGES[action](n, this.home));
+      if (action in CHANGES) await this.open(() => CHANGES[action](n, this.home, date));
       else await this.suffer(action, n);
       phone.life.dieAfter(Infinity);
       sleeper.listen();
@@ -265,7 +287,7 @@ class Trial {
 test('whatever happens, each covered morning rings once, in time, with at most 60 pending', async () => {
   let promised = 0;
   const anyNights = fc.array(anyNight, { minLength: NIGHTS_A_RUN, maxLength: NIGHTS_A_RUN });
-  const anyStart = fc.constantFrom('2027-02-06', '2027-02-13', '2027-03-07');
+  const anyStart = fc.constantFrom('2027-02-06', '2027-02-13', '2027-03-07', OUT_OF_SEASON);
   await fc.assert(
     fc.asyncProperty(anyStart, anyNights, async (first, nights) => {
       const trial = new Trial(first);

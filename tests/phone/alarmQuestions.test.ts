@@ -34,7 +34,7 @@ test.each([[[sehri()]], [[]]])('"Stop them" stops own alarms for the fast too', 
     custom({ id: anchor + 1, anchor, offsetMin: -9 }),
   );
   const phone = await opened([...others, ...own], '2027-03-10 08:00');
-  await phone.tap('alarm-question-yes');
+  await phone.tap('eid-question-dismiss', 'alarm-question-yes');
   const firstOf = ({ id }) => phone.pending().find((notice) => notice.id.startsWith(id)).id;
   expect(own.map(firstOf)).toEqual([
     'sehriEnd1-2028-01-28',
@@ -43,9 +43,9 @@ test.each([[[sehri()]], [[]]])('"Stop them" stops own alarms for the fast too', 
   ]);
 });
 
-test('after the last iftar, one tap stops sehri and iftar until next Ramadan', async () => {
+test('once Eid is answered, one tap stops sehri and iftar until next Ramadan', async () => {
   const phone = await opened([sehri(), iftar()], '2027-03-09 20:00');
-  await phone.tap('alarm-question-yes');
+  await phone.tap('eid-question-dismiss', 'alarm-question-yes');
   const firstIds = ['sehri', 'iftar'].map((kind) => phone.pending(kind)[0].id);
   expect(firstIds).toEqual(['sehri-2028-01-28', 'iftar-2028-01-28']);
 });

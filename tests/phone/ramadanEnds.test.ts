@@ -100,11 +100,11 @@ test.each([
   expect(titleOf(phone, `sehri-2027-03-${day}`)).toMatch(/^If you are fasting today/);
 });
 
-test('while Eid is unanswered, the offer to stop the alarms says that it rests on Eid', async () => {
+test('the offer to stop the alarms waits for the answer about Eid', async () => {
   const phone = await openAt('03-09 20:00', [sehri()]);
-  expect(phone.text('alarm-question-after')).toContain('only if Eid has been announced');
+  expect(phone.has('alarm-question-after')).toBe(false);
   await phone.tap('eid-question-dismiss');
-  expect(phone.text('alarm-question-after')).not.toContain('only if');
+  expect(phone.text('alarm-question-after')).toContain('Stop until next Ramadan?');
 });
 
 test('a first fast on 9 February moves neither Arafah nor the next Ramadan, and is undone', async () => {
@@ -161,6 +161,7 @@ test.each([
   ['dismiss', { calendar: 'tabular', hijriAdjust: 1 }],
 ])('someone already in Turkey is offered its calendar once: %s', async (answer, settings) => {
   const phone = await openAt('01-20 12:00', [], { hijriAdjust: 1 }, [ISTANBUL]);
+  await phone.tap('zone-offer-dismiss');
   expect(phone.text('calendar-offer')).toContain(
     'Umm al-Qura: first fast Mon 8 Feb, Eid Tue 9 Mar',
   );
@@ -177,6 +178,6 @@ test('no calendar is offered in Pakistan, or to someone who has picked one', asy
   expect(inPakistan.has('calendar-offer')).toBe(false);
   await inPakistan.kill();
   const phone = await openAt('01-20 12:00', [], UMM_AL_QURA, [ISTANBUL]);
-  await phone.tap('open-settings', 'calendar-tabular', 'back');
+  await phone.tap('zone-offer-dismiss', 'open-settings', 'calendar-tabular', 'back');
   expect(phone.has('calendar-offer')).toBe(false);
 });

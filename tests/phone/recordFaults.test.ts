@@ -3,6 +3,7 @@ import { asCsv, inLondon, mosqueRows, withTable } from '../support/mosqueTable';
 import { LAHORE, LONDON } from '../support/places';
 import { quranUser } from '../support/quranRecords';
 import { custom, manyCustom } from '../support/storedAlarms';
+import { missed, storedFasts } from '../support/storedFasts';
 import { storedRecords, storedText } from '../support/storedRecords';
 
 const dhikr = (id) => ({ id, name: `Dhikr ${id}`, arabic: '', target: 33 });
@@ -19,6 +20,7 @@ const USER = {
   dhikrs: storedText([dhikr('a')]),
   tallies: storedText([{ id: 'a', count: 5, totalAllTime: 5 }]),
   sittings: storedText([{ id: 'morning', occasion: '2027-02-03', step: 1 }]),
+  ...storedFasts({ '2027-01-26': { plan: 'makeUp' } }, { arafah: '2027-01-01' }),
   tasbeeh: storedText({ chosenId: 'a' }),
 };
 
@@ -38,8 +40,10 @@ const MOSQUE = '?page=Mosque&placeId=place-0';
 const RECORDS = [
   ['bells', 'prayer bells', '?page=PrayerTimes', ['bell-asr']],
   ['alarms', 'alarms', '?page=Alarms', ['custom-switch']],
-  ['alarmOptions', 'alarm options', '', ['alarm-question-no']],
+  ['alarmOptions', 'alarm options', '?page=Alarms', ['open-quiet', 'quiet-hours-1']],
   ['whereabouts', 'travel notes', '', ['zone-offer-dismiss']],
+  ['fastDays', 'marked fast days', '?page=Fasts', ['make-up-question-action']],
+  ['fastOptions', 'fasting habits and counts', '?page=Fasts', ['habit-whiteDays']],
   ['mosques', 'mosque timetables', MOSQUE, ['remove-table', 'confirm']],
   ['table:place-0', 'mosque timetables', MOSQUE, ['remove-table', 'confirm']],
   ['reading', 'reading places', '?page=Quran', ['surah-3']],
@@ -117,6 +121,13 @@ describe('a record past its limit opens whole, and takes no more', () => {
     expect(phone.disk.record('bookmarks')).toHaveLength(5002);
   });
 
+  test('15,002 marked days', async () => {
+    const phone = await open('?page=Fasts', storedFasts(missed('2030-01-01', 15_002)));
+    await phone.tap('mark-days', 'save-marks');
+    expect(phone.text('run-problem')).toMatch(/15,?000/);
+    expect(Object.keys(phone.disk.record('fastDays'))).toHaveLength(15_002);
+  });
+
   test('202 adhkar', async () => {
     const all = numbered(202, (index) => dhikr(`own-${index}`));
     const phone = await open('?page=EditDhikr', { dhikrs: storedText(all) });
@@ -154,6 +165,7 @@ test.each([
   ['dhikrs', storedText([{ ...dhikr('a'), name: 'x'.repeat(101) }]), '?page=Tasbeeh'],
   ['dhikrs', storedText([{ ...dhikr('a'), arabic: 'x'.repeat(1001) }]), '?page=Tasbeeh'],
   ['table:place-0', storedText({ '2027-02-08': [] }), ''],
+  ['fastDays', storedText({ '2027-02-30': { off: 'ramadan' } }), ''],
 ])('%s with a field that no form could have saved is damaged', async (key, text, link) => {
   expect((await open(link, { [key]: text })).has('storage-damaged')).toBe(true);
 });

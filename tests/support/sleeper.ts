@@ -34,10 +34,18 @@ export class Sleeper {
     return this.end + this.choices.at(-1).sehri.offsetMin * MINUTE;
   }
 
-  covers({ almanac: { calendar }, sehri }) {
-    if (!sehri.enabled) return false;
+  /** For dates far from Dhul Hijjah and Muharram. */
+  covers({ almanac: { calendar, fasts }, sehri }) {
+    const { off, plan } = fasts.marks[this.date] ?? {};
+    if (!sehri.enabled || off) return false;
     const { month, day } = toHijri(this.date, calendar);
-    if (month !== 10 || day !== 1) return month === 9 || !sehri.onlyInRamadan;
+    const { mondayThursday, whiteDays, shawwal } = fasts.habits;
+    const isPlanned =
+      plan ||
+      (mondayThursday && /^(Mon|Thu)/.test(new Date(this.date).toUTCString())) ||
+      (whiteDays && [13, 14, 15].includes(day)) ||
+      (shawwal && month === 10 && day <= 7);
+    if (month !== 10 || day !== 1) return month === 9 || Boolean(isPlanned) || !sehri.onlyInRamadan;
     // Eid is covered until the user's answers rule out a fast.
     if (calendar.shortRamadans.length + calendar.longRamadans.length > 0) return false;
     const eve = new Date(Date.parse(this.date) - MINUTE).toISOString().slice(0, 10);
@@ -81,6 +89,8 @@ export class Sleeper {
       );
       for (const { kind, at } of ours) {
         if (kind === 'sehri' && ++this.rings > 1) throw new Error(`${this.date} rang twice`);
+        if (this.choices.every(({ almanac }) => almanac.fasts.marks[this.date]?.off))
+          throw new Error(`${this.date} rang, and was marked as no fast`);
         if (kind === 'repeat' && this.isUp) throw new Error(`${this.date} rang after Stop`);
         // With no lead, the alarm has the minute in which sehri ends.
         const limit = kind === 'repeat' ? latestEnd - 5 * MINUTE : latestEnd + MINUTE - 1;
