@@ -29,7 +29,9 @@ test.describe('on a small phone in Jakarta', () => {
     );
     await app.tap('onboarding-done');
     await expect(app.get('today-fajr')).toHaveText(/Fajr04:3[56].*Imsak 04:2[56]/);
+    await app.tap('open-settings');
     await expect(app.get('open-method')).toContainText('Kemenag');
+    await app.tap('back');
     expect(nominatim.requests).toEqual([]);
 
     await app.tap('open-timetable');
@@ -65,12 +67,14 @@ test('each place keeps its own method, and own angles show their result', async 
     now: inLahore('2027-02-13 03:00'),
     stored: storedRecords({ places: [TORONTO, LAHORE] }),
   });
-  await app.tap('open-method', 'method-Own', 'own-fajr-less', 'own-isha-interval');
+  await app.tap('open-settings', 'open-method', 'method-Own', 'own-fajr-less', 'own-isha-interval');
   await expect(app.get('own-fajr')).toHaveText('17.5°');
   await expect(app.get('own-isha')).toHaveText('90');
   await app.tap('back', 'today-place');
   await app.get('saved-place').last().click();
+  await app.tap('open-settings');
   await expect(app.get('open-method')).toContainText('Karachi');
+  await app.tap('back');
   await expect(app.get('fast-fajr')).toHaveText('Sehri ends05:24');
 });
 
@@ -81,6 +85,8 @@ test('London’s summer jump is explained, and a seasonal method ends it', async
   });
   await expect(app.get('summer-jump')).toContainText('from 01:01 to 02:33 on Mon 24 May');
   await app.tap('summer-jump-action', 'method-Moonsighting', 'back');
+  await app.tap('open-settings');
   await expect(app.get('open-method')).toContainText('Moonsighting');
+  await app.tap('back');
   await expect(app.get('summer-jump')).toHaveCount(0);
 });

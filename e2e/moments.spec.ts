@@ -29,7 +29,7 @@ test('on a small phone, each moment shows its card and the alarm without scrolli
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ now: inLahore('2027-02-07 19:00'), stored });
   for (const [time, text] of [
-    ['02-07 20:00', 'Ramadan begins in'],
+    ['02-07 20:00', 'The first fast begins in'],
     ['03-05 18:05', 'It’s time for iftar'],
     ['03-05 22:00', 'Time left to eat'],
   ]) {

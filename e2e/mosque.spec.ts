@@ -25,7 +25,7 @@ test('a misprint is named, nothing is lost, and the mended table is used', async
   page,
 }) => {
   await app.open({ now, stored: inLondonBy() });
-  await app.tap('open-method', 'open-mosque', 'open-import');
+  await app.tap('open-settings', 'open-method', 'open-mosque', 'open-import');
   await app.get('table-name').fill('Mill Lane');
   const misprinted = asCsv(MONTH.map((row, at) => (at === 2 ? { ...row, maghrib: '16:40' } : row)));
   await app.get('table-text').fill(misprinted);
@@ -46,14 +46,16 @@ test('a misprint is named, nothing is lost, and the mended table is used', async
   await app.tap('check-table', 'use-table');
   await expect(app.get('saved-table-name')).toHaveValue('Mill Lane');
   await reopenOnceSaved(page, 'mosques', 'Mill Lane');
+  await app.tap('open-settings');
   await expect(app.get('open-method')).toContainText('Mill Lane');
+  await app.tap('back');
   await app.tap('tab-prayer-times');
   await expect(app.get('time-fajr')).toHaveText(mosqueRow(12).fajr);
 });
 
 test('a time is corrected, and one left blank is calculated and says so', async ({ app, page }) => {
   await app.open({ now, stored: withTable(MONTH) });
-  await app.tap('open-method');
+  await app.tap('open-settings', 'open-method');
   await expect(app.get('method-MWL')).not.toContainText(mosqueRow(12).fajr);
   await app.tap('open-mosque', 'day-2027-02-12');
   await app.get('correct-maghrib').fill('440');
@@ -69,7 +71,7 @@ test('a time is corrected, and one left blank is calculated and says so', async 
 
 test('one row sets the method, after the month has been shown', async ({ app, page }) => {
   await app.open({ now, stored: inLondonBy() });
-  await app.tap('open-method', 'open-mosque', 'open-match');
+  await app.tap('open-settings', 'open-method', 'open-mosque', 'open-match');
   await app.get('match-0-sehriEnd').fill(mosqueRow(12).fajr);
   await app.get('match-0-maghrib').fill(mosqueRow(12).maghrib);
   await app.tap('find-match');
@@ -79,6 +81,7 @@ test('one row sets the method, after the month has been shown', async ({ app, pa
   await app.tap('use-match');
   await expect(app.get('method-Own')).toBeChecked();
   await reopenOnceSaved(page, 'places', 'Own');
+  await app.tap('open-settings');
   await expect(app.get('open-method')).toContainText('Own angles');
 });
 
@@ -96,7 +99,7 @@ test('the picture holds the whole month', async ({ app, page }) => {
 
 async function paste(app, text) {
   await app.open({ now, stored: inLondonBy() });
-  await app.tap('open-method', 'open-mosque', 'open-import');
+  await app.tap('open-settings', 'open-method', 'open-mosque', 'open-import');
   await app.get('table-name').fill('Mill Lane');
   await app.get('table-text').fill(text);
   await app.tap('check-table');
@@ -153,13 +156,13 @@ test('a day is corrected on the user’s 12-hour clock', async ({ app }) => {
     now,
     stored: withTable(MONTH, { settings: { method: 'MWL', clock24: false } }),
   });
-  await app.tap('open-method', 'open-mosque', 'day-2027-02-12');
+  await app.tap('open-settings', 'open-method', 'open-mosque', 'day-2027-02-12');
   await expect(app.get('correct-maghrib')).toHaveValue(mosqueRow(12).maghrib.replace('17', '5'));
 });
 
 test('the row to match is today’s, or that of a date that is picked', async ({ app }) => {
   await app.open({ now, stored: inLondonBy() });
-  await app.tap('open-method', 'open-mosque', 'open-match');
+  await app.tap('open-settings', 'open-method', 'open-mosque', 'open-match');
   await expect(app.get('match-0-date')).toHaveValue('2027-02-12');
   await app.get('match-0-date').fill(mosqueRow(40).date);
   await app.get('match-0-sehriEnd').fill(mosqueRow(40).fajr);
@@ -181,6 +184,8 @@ test('the row that Today asks for is saved, and Today is shown again', async ({ 
   await app.get('match-1-sehriEnd').fill(mosqueRow(12).fajr);
   await app.get('match-1-maghrib').fill(mosqueRow(12).maghrib);
   await app.tap('find-match', 'use-match');
+  await app.tap('open-settings');
   await expect(app.get('open-method')).toContainText('Own angles');
+  await app.tap('back');
   await expect(app.get('match-ending')).toHaveCount(0);
 });

@@ -46,7 +46,9 @@ test.describe('with GPS in Toronto', () => {
 
     await arrive(TORONTO);
     await expect(app.get('today-place')).toContainText('Home');
+    await app.tap('open-settings');
     await expect(app.get('open-method')).toContainText('ISNA');
+    await app.tap('back');
     await expect(app.get('fast-fajr')).toContainText('Suhoor ends05:57');
     await expect.poll(nextAlarm).toBe('2027-02-13T10:27:00.000Z');
   });

@@ -4,7 +4,7 @@ import { LONDON } from '../../tests/support/places';
 
 const now = inLondon('2027-02-12 12:00');
 const NAME = 'London District';
-const MOSQUE = ['open-method', 'open-mosque'];
+const MOSQUE = ['open-settings', 'open-method', 'open-mosque'];
 const without = (...taps) => ({ now, stored: inLondonBy(), taps: [...MOSQUE, ...taps] });
 const within = (...taps) => ({ now, stored: withTable(mosqueRows(8, 6), {}, NAME), taps });
 const pasting =

@@ -1,5 +1,5 @@
 import { JAKARTA, LAHORE, LONGYEARBYEN, TORONTO, inLahore } from '../../tests/support/places';
-import { EVERY_ALARM, storedRecords } from '../../tests/support/storedRecords';
+import { EVERY_ALARM, storedRecords, storedText } from '../../tests/support/storedRecords';
 
 const TROMSO = { name: 'Tromsø', lat: 69.65, lon: 18.96, timezone: 'Europe/Oslo' };
 
@@ -19,6 +19,10 @@ const user = (changes = {}) =>
     settings: { clock24: false, ...changes.settings },
   });
 const stored = user(EVERY_ALARM);
+const offered = {
+  ...user({ places: [{ ...JAKARTA, hasOffer: true }] }),
+  whereabouts: storedText({ phoneZone: LAHORE.timezone }),
+};
 const today = (clock, shows, records = stored) => ({
   stored: records,
   now: inLahore(clock),
@@ -53,7 +57,7 @@ export const TIMES_TOUR = {
   ),
   method: { stored: user({ settings: { onboarded: false } }), shows: 'onboarding-done' },
   'no-place': { stored: user({ places: [] }), shows: 'message-action' },
-  'before-ramadan': today('2027-01-05 14:00', 'ramadan-card', user()),
+  'before-ramadan': today('2027-01-15 14:00', 'ramadan-card', user()),
   eve: today('2027-02-07 20:00', 'fast-card'),
   sehri: today('2027-02-08 04:00', 'fast-card'),
   fasting: today('2027-02-13 14:10', 'fast-card'),
@@ -85,18 +89,10 @@ export const TIMES_TOUR = {
   },
   timetable: { stored, taps: ['open-timetable'], shows: 'timetable-today' },
   'moon-sighting': { stored, taps: ['open-timetable', 'moon-sighting'], shows: 'short-ramadan' },
-  methods: { stored, taps: ['open-method', 'method-Own'], shows: 'own-fajr' },
-  offer: today(
-    '2027-02-13 02:00',
-    'timetable-offer',
-    user({ places: [{ ...JAKARTA, hasOffer: true }] }),
-  ),
+  methods: { stored, taps: ['open-settings', 'open-method', 'method-Own'], shows: 'own-fajr' },
+  offer: today('2027-02-13 02:00', 'timetable-offer', offered),
   imsak: {
-    ...today(
-      '2027-02-13 02:00',
-      'timetable-today',
-      user({ places: [{ ...JAKARTA, hasOffer: true }] }),
-    ),
+    ...today('2027-02-13 02:00', 'timetable-today', offered),
     taps: ['timetable-offer-action', 'open-timetable'],
   },
   unchecked: today(

@@ -40,7 +40,7 @@ test.each([
 ])('a method chosen %d km from home leaves %j', async (km, methods) => {
   const phone = await openAt(TORONTO, RECORDS);
   await goTo(phone, north(TORONTO, km));
-  await phone.tap('open-method', 'method-Moonsighting', 'back');
+  await phone.tap('open-settings', 'open-method', 'method-Moonsighting', 'back', 'back');
   await goTo(phone, TORONTO);
   expect(saved(phone).map(({ method }) => method)).toEqual(methods);
   expect(active(phone)).toMatchObject({ name: 'Toronto', offsets: { maghrib: 2 } });

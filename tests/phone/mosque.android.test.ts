@@ -27,7 +27,7 @@ async function open(stored, point?) {
 test('a file sets the times and the alarm as printed, until the table is removed', async () => {
   const phone = await open(inLondonBy({ ...SEHRI_ON, offsets: { fajr: -4 } }));
   phone.fileToPick = asCsv(MONTH);
-  await phone.tap('open-method', 'open-mosque', 'open-import', 'choose-file');
+  await phone.tap('open-settings', 'open-method', 'open-mosque', 'open-import', 'choose-file');
   await phone.type('table-name', 'Mill Lane');
   await phone.tap('check-table', 'use-table');
   await phone.wait();
@@ -40,7 +40,7 @@ test('a file sets the times and the alarm as printed, until the table is removed
 test('Settings names the table that stands in for its methods', async () => {
   const phone = await open(withTable(MONTH));
   await phone.tap('open-settings');
-  expect(phone.text('open-mosque')).toContain('Mill Lane Mosque');
+  expect(phone.text('open-method')).toContain('Mill Lane Mosque');
 });
 
 test('only the active place’s table is read, and deleting a place deletes its table', async () => {
@@ -84,6 +84,7 @@ test.each([
   const phone = await open(stored, { ...LONDON, lat: LONDON.lat + km / 111.2 });
   await phone.wait();
   expect(phone.disk.record('places')).toHaveLength(2);
+  await phone.tap('open-settings');
   expect(phone.text('open-method')).toMatch(name);
 });
 
@@ -104,7 +105,7 @@ test('the calendar file has every fast at the table’s times', async () => {
 const WITH_JAMAAT = 'Date,Fajr,Fajr Jamaat,Maghrib\n13 Feb,5:53,6:15,17:17\n14 Feb,5:51,6:15,17:19';
 
 async function importing(phone, text) {
-  await phone.tap('open-method', 'open-mosque', 'open-import');
+  await phone.tap('open-settings', 'open-method', 'open-mosque', 'open-import');
   await phone.type('table-name', 'Mill Lane');
   await phone.type('table-text', text);
   await phone.tap('check-table');
@@ -121,7 +122,7 @@ test('congregations are stored, move no alarm, and outlive a restart and a corre
   expect(phone.has('storage-damaged')).toBe(false);
   expect(isSetFor(phone, inLondon('2027-02-13 05:23'))).toBe(true);
 
-  await phone.tap('open-method', 'open-mosque', 'day-2027-02-13');
+  await phone.tap('open-settings', 'open-method', 'open-mosque', 'day-2027-02-13');
   await phone.type('correct-maghrib', '518');
   await phone.tap('save-day');
   await phone.wait();
@@ -158,7 +159,7 @@ test('removing a table brings back the offsets that it replaced', async () => {
 
 test('a correction that moves sehri an hour is put to the user first', async () => {
   const phone = await open(withTable(MONTH, SEHRI_ON));
-  await phone.tap('open-method', 'open-mosque', 'day-2027-02-13');
+  await phone.tap('open-settings', 'open-method', 'open-mosque', 'day-2027-02-13');
   await phone.type('correct-fajr', '6:39');
   await phone.tap('save-day');
   await phone.wait();
@@ -176,13 +177,14 @@ test.each([
     await phone.open();
     await phone.wait();
     expect(phone.has('calculated-note')).toBe(isShown);
+    await phone.tap('open-settings');
     expect(phone.text('open-method')).toMatch(name);
   },
 );
 
 test('Today asks for another row before a match stops telling, and the first row is kept', async () => {
   const phone = await open(inLondonBy());
-  await phone.tap('open-method', 'open-mosque', 'open-match');
+  await phone.tap('open-settings', 'open-method', 'open-mosque', 'open-match');
   expect(phone.text('match-0-date')).toBe('Fri 12 Feb');
   // 15°, which Moonsighting gives too in February.
   await phone.type('match-0-sehriEnd', '546');

@@ -80,7 +80,7 @@ test('a new place takes its country’s timetable, or the method already in use 
 
 test('someone on Jafari keeps it everywhere', async () => {
   const phone = await openAt(LONDON);
-  await phone.tap('open-method', 'method-Jafari', 'back');
+  await phone.tap('open-settings', 'open-method', 'method-Jafari', 'back', 'back');
   await goTo(phone, DUBAI);
   expect([active(phone).method, phone.has('method-changed')]).toEqual(['Jafari', false]);
   expect(phone.text('method-carried')).toMatch(/elsewhere, Jafari.*here is United Arab Emirates/);
@@ -141,7 +141,7 @@ test.each([
 test('imsak moves the countdown and the sehri alarm, and not the Fajr azan', async () => {
   const records = { alarms: [sehri()], bells: { fajr: 'azan' } };
   const phone = await openAt(LAHORE, records, 'search');
-  await phone.tap('open-method', 'imsak-more', 'imsak-more', 'back');
+  await phone.tap('open-settings', 'open-method', 'imsak-more', 'imsak-more', 'back', 'back');
   expect(phone.text('fast-fajr')).toBe('Sehri ends 05:22 Imsak · Fajr is at 05:24');
   expect([phone.pending('sehri')[0].at, phone.pending('fajr')[0].at]).toEqual([
     inLahore('2027-02-13 04:52'),

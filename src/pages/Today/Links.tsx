@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { MethodRow } from '../../components/connected/MethodRow';
-import { useActivePlace } from '../../contexts/records';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
@@ -11,7 +9,6 @@ type Props = { myFasts: ReactNode; hasTimetable: boolean; hasAlarms: boolean };
 export function Links({ myFasts, hasTimetable, hasAlarms }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const place = useActivePlace();
   return (
     <Card>
       {myFasts}
@@ -39,7 +36,6 @@ export function Links({ myFasts, hasTimetable, hasAlarms }: Props): ReactElement
           testID="open-alarms"
         />
       )}
-      {place && <MethodRow place={place} />}
     </Card>
   );
 }
