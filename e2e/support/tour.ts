@@ -6,6 +6,7 @@ import { CALENDAR_TOUR } from '../tours/calendar';
 import { CONGREGATIONS_TOUR } from '../tours/congregations';
 import { DEVOTIONS_TOUR } from '../tours/devotions';
 import { KHATM_TOUR } from '../tours/khatm';
+import { FASTS_TOUR } from '../tours/fasts';
 import { MOSQUE_TOUR } from '../tours/mosque';
 import { QURAN_TOUR } from '../tours/quran';
 import { TIMES_TOUR } from '../tours/times';
@@ -17,6 +18,7 @@ export const TOUR = {
   ...CONGREGATIONS_TOUR,
   ...DEVOTIONS_TOUR,
   ...KHATM_TOUR,
+  ...FASTS_TOUR,
   ...MOSQUE_TOUR,
   ...QURAN_TOUR,
   ...TIMES_TOUR,
