@@ -70,7 +70,7 @@ export const nameMeanings = {
   68: 'The Eternal Refuge',
   69: 'The All-Able',
   70: 'The All-Powerful',
-  71: 'The One Who Advances',
+  71: 'The One Who Brings Forward',
   72: 'The One Who Delays',
   73: 'The First',
   74: 'The Last',

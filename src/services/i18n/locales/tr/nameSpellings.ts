@@ -18,7 +18,7 @@ export const nameSpellings = [
   'Er-Rezzâk',
   'El-Fettâh',
   'El-Alîm',
-  'El-Kâbız',
+  'El-Kâbıd',
   'El-Bâsıt',
   'El-Hâfıd',
   'Er-Râfi‘',
