@@ -39,6 +39,7 @@ function openOutsideLink(link: string): void {
 }
 
 export function useRequestedLinks(): void {
-  useEffect(() => onOutsideLink(openOutsideLink), []);
   useEffect(() => requestedLink.subscribe(openRequestedLink), []);
+  // Second, since a browser tells of its link at once.
+  useEffect(() => onOutsideLink(openOutsideLink), []);
 }

@@ -228,3 +228,15 @@ describe('iOS', () => {
     expect(phases.filter((name) => inOrder.includes(name))).toEqual(inOrder);
   });
 });
+
+test('both systems hand the app the links that it makes', async () => {
+  const [, scheme, host] = read('src/services/device/links/outsideLinks.ts').match(
+    /OWN_ADDRESS = '(\w+):\/\/(\w+)'/,
+  );
+  const [activity] = (await manifestOf(MAIN)).application[0].activity;
+  expect(activity['intent-filter'].flatMap(({ data = [] }) => data)).toEqual([
+    { $: { 'android:scheme': scheme, 'android:host': host } },
+  ]);
+  const { CFBundleURLTypes } = plist.parse(read('ios/RamadanPrayerTime/Info.plist'));
+  expect(CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toEqual([scheme]);
+});

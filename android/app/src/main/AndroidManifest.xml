@@ -50,6 +50,13 @@
         <action android:name="android.intent.action.MAIN"/>
         <category android:name="android.intent.category.LAUNCHER"/>
       </intent-filter>
+      <!-- A mosque's link. -->
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <category android:name="android.intent.category.BROWSABLE"/>
+        <data android:scheme="ramadanprayertime" android:host="open"/>
+      </intent-filter>
     </activity>
     <service
       android:name="expo.modules.audio.service.AudioControlsService"
