@@ -38,18 +38,22 @@ export function DownloadRow({ outline, download, ask, action }: Props): ReactEle
   const status = isWanted ? (problem ? 'waiting' : 'underWay') : problem ? 'stopped' : 'paused';
   const facts = present(
     stored && t.downloads.states[isShort ? status : 'complete'],
-    isShort && t.downloads.progress(have, total),
     stored?.bytes && sizeText(stored.bytes),
   );
 
   return (
     <View style={styles.row} testID={`download-${key}`}>
       <View style={styles.line}>
-        <View accessible style={styles.texts}>
+        <View accessible style={styles.texts} testID="download-status">
           <Text variant="strong">{name}</Text>
-          <Text variant="caption" color="muted" testID="download-status">
+          <Text variant="caption" color="muted">
             {stored ? t.facts(facts) : '…'}
           </Text>
+          {isShort && (
+            <Text variant="caption" color="muted">
+              {t.downloads.progress(have, total)}
+            </Text>
+          )}
         </View>
         {isShort && (
           <IconButton

@@ -18,7 +18,7 @@ import type { AyahRef, Outline } from '../../../services/core/quran/quranOutline
 import type { Reciter } from '../../../services/core/quran/recitation';
 import { startDownload } from '../../../services/library/downloads/actions';
 import { roomLeft } from '../../../services/library/downloads/stored';
-import { portionName, sizeText } from '../../../services/library/downloads/wording';
+import { estimateText, portionName, sizeText } from '../../../services/library/downloads/wording';
 import { keyOf } from '../../../services/storage/records/downloads';
 import { reader } from '../../../services/storage/records/reader';
 import { Banner } from '../../plain/Banner';
@@ -45,13 +45,13 @@ function Offer({ outline, reciter, portion, onStart }: OfferProps): ReactElement
     return <Banner tone="info" message={t.downloads.alreadyStored} testID="download-stored" />;
   }
   if (needed > room) {
-    const message = t.downloads.noRoom(sizeText(needed), sizeText(room));
+    const message = t.downloads.noRoom(estimateText(needed), sizeText(room));
     return <Banner message={message} testID="download-no-room" />;
   }
   return (
     <Button
       icon="download-outline"
-      label={t.downloads.start(sizeText(needed))}
+      label={t.downloads.start(estimateText(needed))}
       onPress={onStart}
       testID="download-start"
     />
@@ -74,7 +74,7 @@ export function DownloadSheet({ at, onClose, ...props }: Props): ReactElement {
 
   const describe = (option: PortionKind): { title: string; detail: string } => {
     const offered = portionAt(outline, option, at);
-    const size = sizeText(estimateBytes(outline, reciter, recordingsOf(offered)));
+    const size = estimateText(estimateBytes(outline, reciter, recordingsOf(offered)));
     return { title: portionName(outline, offered), detail: t.downloads.about(size) };
   };
   const openAll = (): void => {

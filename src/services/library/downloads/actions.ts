@@ -8,18 +8,19 @@ import type { Download } from '../../storage/records/downloads';
 import { hurry } from './downloader';
 import { ALL_RECORDINGS, removeStored } from './stored';
 
-/** The newest goes first, so that a surah never waits for the whole Quran. */
-export function startDownload(reciter: Reciter, portion: Portion): void {
-  const { kind, number, first, last, needsBasmala } = portion;
-  const added: Download = { reciter, kind, number, first, last, needsBasmala, state: 'wanted' };
-  downloads.update((all) => [added, ...all.filter((each) => keyOf(each) !== keyOf(added))]);
-  resumeDownload(added);
-  askForLastingStorage().catch(() => undefined);
+const without = (all: Download[], gone: Download): Download[] =>
+  all.filter((each) => keyOf(each) !== keyOf(gone));
+
+/** It goes first, so that a surah never waits for the whole Quran. */
+export function resumeDownload(download: Download): void {
+  const wanted: Download = { ...download, state: 'wanted', problem: undefined };
+  hurry(keyOf(wanted));
+  downloads.update((all) => [wanted, ...without(all, wanted)]);
 }
 
-export function resumeDownload(download: Download): void {
-  changeDownload(keyOf(download), { state: 'wanted' });
-  hurry(keyOf(download));
+export function startDownload(reciter: Reciter, portion: Portion): void {
+  resumeDownload({ ...portion, reciter, state: 'wanted' });
+  askForLastingStorage().catch(() => undefined);
 }
 
 export function pauseDownload(download: Download): void {
@@ -34,9 +35,6 @@ function notIn(kept: Download[], reciter: Reciter, ids: number[]): number[] {
   }
   return ids.filter((id) => !isKept[id]);
 }
-
-const without = (all: Download[], gone: Download): Download[] =>
-  all.filter((each) => keyOf(each) !== keyOf(gone));
 
 /** Its recordings that no other download needs. */
 export function ownRecordings(download: Download): number[] {

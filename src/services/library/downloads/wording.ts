@@ -12,3 +12,7 @@ export function portionName(outline: Outline, { kind, number }: Portion): string
 export function sizeText(bytes: number): string {
   return strings().downloads.megabytes(Math.ceil(bytes / 1_000_000));
 }
+
+export function estimateText(bytes: number): string {
+  return sizeText(Number(bytes.toPrecision(2)));
+}

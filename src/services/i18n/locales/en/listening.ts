@@ -45,7 +45,7 @@ export const listening = {
       slow: 'The connection is too slow just now. The download goes on when it improves.',
       missing:
         'The service has no recording of some of these ayat by this reciter. The rest can be played.',
-      refused: 'The recitation service refused the request. Try again later.',
+      refused: 'The recitation service refused the request.',
       damaged:
         'What arrived was not a whole recording, so it was not kept. If this network has a sign-in page, sign in first.',
       blocked:

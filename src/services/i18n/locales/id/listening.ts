@@ -45,7 +45,7 @@ export const listening: typeof english = {
       offline: 'Layanan murotal tidak bisa dihubungi. Unduhan dilanjutkan begitu ada koneksi.',
       slow: 'Koneksi sedang terlalu lambat. Unduhan dilanjutkan saat koneksi membaik.',
       missing: 'Layanan tidak punya rekaman sebagian ayat ini dari qari ini. Sisanya bisa diputar.',
-      refused: 'Layanan murotal menolak permintaan. Coba lagi nanti.',
+      refused: 'Layanan murotal menolak permintaan.',
       damaged:
         'Yang diterima bukan rekaman utuh, jadi tidak disimpan. Jika jaringan ini punya halaman masuk, masuklah dulu.',
       blocked:

@@ -45,7 +45,7 @@ export const listening: typeof english = {
       offline: 'Tilavet hizmetine ulaşılamıyor. Bağlantı gelince indirme sürer.',
       slow: 'Bağlantı şu an çok yavaş. Düzelince indirme sürer.',
       missing: 'Hizmette bu ayetlerden bazılarının bu okuyandan kaydı yok. Kalanlar dinlenebilir.',
-      refused: 'Tilavet hizmeti isteği reddetti. Daha sonra yeniden deneyin.',
+      refused: 'Tilavet hizmeti isteği reddetti.',
       damaged:
         'Gelen dosya tam bir kayıt değildi, bu yüzden saklanmadı. Bu ağın giriş sayfası varsa önce giriş yapın.',
       blocked:
