@@ -2,7 +2,7 @@ import { openAt, phoneWith } from '../support/devotionsOnPhone';
 
 const at = (text) => {
   const [surah, ayah] = text.split(':').map(Number);
-  return { surah, ayah, updatedAt: '2027-02-01T10:00:00.000Z', day: '2027-02-01', dayBeganAt: 1 };
+  return { surah, ayah, updatedAt: '2027-02-01T10:00:00.000Z' };
 };
 
 async function afterOpening(kept, ...rows) {

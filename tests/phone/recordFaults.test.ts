@@ -1,4 +1,5 @@
 import { follow, openAt, phoneWith } from '../support/devotionsOnPhone';
+import { khatmRecords } from '../support/khatmRecords';
 import { asCsv, inLondon, mosqueRows, withTable } from '../support/mosqueTable';
 import { LAHORE, LONDON } from '../support/places';
 import { quranUser } from '../support/quranRecords';
@@ -12,6 +13,7 @@ const numbered = (count, make) => Array.from({ length: count }, (_, index) => ma
 /** Someone who has used everything, a few days before Ramadan, with the phone on another clock. */
 const USER = {
   ...quranUser({ at: '2:1', marked: ['2:255'] }),
+  ...khatmRecords({ finished: 1 }),
   ...withTable(mosqueRows(1, 30)),
   places: storedRecords({ places: [LONDON], settings: { method: 'MWL' } }).places,
   alarms: storedText([custom({ id: 'mine', enabled: false })], 2),
@@ -48,6 +50,8 @@ const RECORDS = [
   ['table:place-0', 'mosque timetables', MOSQUE, ['remove-table', 'confirm']],
   ['reading', 'reading places', '?page=Quran', ['surah-3']],
   ['reader', 'Quran settings', '?page=Reader', ['reader-display', 'text-size-more', 'sheet-done']],
+  ['khatm', 'khatm', '?page=Khatm', ['delete-khatm']],
+  ['finishedKhatms', 'finished khatms', '?page=Khatm', ['delete-finished-khatm']],
   ['bookmarks', 'bookmarks', '?page=Bookmarks', ['bookmark-delete']],
   ['tallies', 'tasbeeh counts', '?page=Tasbeeh', ['tasbeeh-tap']],
   ['dhikrs', 'adhkar', '?page=EditDhikr&id=a', ['dhikr-delete', 'confirm']],

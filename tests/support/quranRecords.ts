@@ -5,7 +5,7 @@ export function quranUser({ at, marked = [], reader = {}, ...others } = {}) {
   const time = '2027-01-05T10:00:00.000Z';
   const positions = [at ?? []].flat().map((place) => {
     const [surah, ayah] = place.split(':').map(Number);
-    return { surah, ayah, updatedAt: time, day: '2027-01-05', dayBeganAt: 1 };
+    return { surah, ayah, updatedAt: time };
   });
   const bookmarks = marked.map((refId, index) => ({
     id: `mark-${index}`,

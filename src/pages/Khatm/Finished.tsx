@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { IconButton } from '../../components/plain/IconButton';
 import { Row } from '../../components/plain/Row';
 import { Section } from '../../components/plain/Section';
+import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
 import { offerUndo } from '../../contexts/undoOffer';
@@ -23,22 +25,21 @@ export function Finished(): ReactElement | null {
     <Section title={words.finished}>
       <Card>
         {all.slice(0, listed).map((finished) => (
-          <Row
-            key={finished.id}
-            title={formatDayAndYear(finished.finishedOn)}
-            detail={finished.startedOn && words.begun(formatDayAndYear(finished.startedOn))}
-            action={
-              <IconButton
-                icon="trash-outline"
-                label={words.deleteFinished(formatDayAndYear(finished.finishedOn))}
-                onPress={() =>
-                  offerUndo({ message: words.deleted, undo: deleteFinished(finished) })
-                }
-                testID="delete-finished-khatm"
+          <View key={finished.id} style={styles.row}>
+            <View style={styles.dates}>
+              <Row
+                title={formatDayAndYear(finished.finishedOn)}
+                detail={finished.startedOn && words.begun(formatDayAndYear(finished.startedOn))}
+                testID="finished-khatm"
               />
-            }
-            testID="finished-khatm"
-          />
+            </View>
+            <IconButton
+              icon="trash-outline"
+              label={words.deleteFinished(formatDayAndYear(finished.finishedOn))}
+              onPress={() => offerUndo({ message: words.deleted, undo: deleteFinished(finished) })}
+              testID="delete-finished-khatm"
+            />
+          </View>
         ))}
       </Card>
       {all.length > listed && (
@@ -52,3 +53,8 @@ export function Finished(): ReactElement | null {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
+  dates: { flex: 1 },
+});

@@ -6,10 +6,10 @@ import { space, useLargeText } from '../../components/theme';
 
 type Props = { note: string; action?: { label: string; onPress: () => void; testID: string } };
 
-/** What reading here does to the position that is kept. At large text, an action stands alone. */
-export function ReaderBar({ note, action }: Props): ReactElement {
+/** What reading here does to the position that is kept. Large text leaves room for its action alone. */
+export function ReaderBar({ note, action }: Props): ReactElement | undefined {
   const button = action && <Button kind="secondary" {...action} />;
-  if (useLargeText() && button) return button;
+  if (useLargeText()) return button;
   return (
     <View style={styles.bar}>
       <Text variant="caption" color="muted" style={styles.note} testID="reader-note">

@@ -1,17 +1,25 @@
 // Starts, moves and ends the khatm. Each way of ending it returns its own undo.
 import { readingAlarm } from '../../core/alarms/alarms';
+import type { CalendarDay } from '../../core/basics/calendarDay';
+import { dateIn } from '../../core/basics/zones';
 import { movedTo } from '../../core/quran/khatmPlan';
 import type { Goal, Khatm } from '../../core/quran/khatmPlan';
 import { newId } from '../../storage/newId';
 import { alarms, asStored, changeAlarm } from '../../storage/records/alarms';
 import { finishedKhatms, khatm } from '../../storage/records/khatm';
 import type { FinishedKhatm } from '../../storage/records/khatm';
+import { activePlace } from '../../times/almanac';
+import { phoneZone, usableZone } from '../../times/phoneZone';
 import { settleManner } from '../quran/chosenPrint';
-import { readingDay } from '../quran/readingDay';
 
 type Undo = () => void;
 
 export const KHATM_REMINDER = readingAlarm('khatm', { clockTime: '21:00' });
+
+/** On the place's clock, or without a place on the phone's. */
+function readingDay(): CalendarDay {
+  return dateIn(activePlace()?.timezone ?? usableZone(phoneZone.getState()), Date.now());
+}
 
 export function isUnderWay(stored: Partial<Khatm>): stored is Khatm {
   return stored.at !== undefined;

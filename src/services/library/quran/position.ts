@@ -1,12 +1,8 @@
 // The positions where the user has been reading. The first is the one that reading moves.
-import type { CalendarDay } from '../../core/basics/calendarDay';
-import { dateIn } from '../../core/basics/zones';
 import { exists, idOf, partOf, surahOf } from '../../core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../core/quran/quranOutline';
 import { reading } from '../../storage/records/reading';
 import type { Position } from '../../storage/records/reading';
-import { activePlace } from '../../times/almanac';
-import { phoneZone, usableZone } from '../../times/phoneZone';
 import { settleManner } from './chosenPrint';
 
 const MAX_POSITIONS = 5;
@@ -17,17 +13,8 @@ const LAST_SCREEN = 4;
 
 export const FIRST_AYAH: AyahRef = { surah: 1, ayah: 1 };
 
-function readingDay(now: number): CalendarDay {
-  return dateIn(activePlace()?.timezone ?? usableZone(phoneZone.getState()), now);
-}
-
 export function soundPositions(outline: Outline, positions: Position[]): Position[] {
   return positions.filter((position) => exists(outline, position));
-}
-
-/** The id of the ayah at which this position stood when `today` began. */
-export function dayBeganAt(outline: Outline, position: Position, today: CalendarDay): number {
-  return position.day === today ? position.dayBeganAt : idOf(outline, position);
 }
 
 /** One that is kept within a surah, and not at the start of a juz, was read up to there. */
@@ -58,8 +45,7 @@ function keep(
   ref: AyahRef,
   moves: (position: Position, index: number) => boolean,
 ): void {
-  const now = Date.now();
-  const [day, updatedAt] = [readingDay(now), new Date(now).toISOString()];
+  const updatedAt = new Date().toISOString();
   settleManner();
   reading.update((stored) => {
     const positions = soundPositions(outline, stored);
@@ -68,8 +54,6 @@ function keep(
       surah: ref.surah,
       ayah: ref.ayah,
       updatedAt,
-      day,
-      dayBeganAt: moved ? dayBeganAt(outline, moved, day) : idOf(outline, ref),
       beganAt: beganAt(outline, moved ?? ref),
     };
     return worthKeeping(outline, [position, ...positions.filter((other) => other !== moved)]);

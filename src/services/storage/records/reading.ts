@@ -8,9 +8,6 @@ const schema = object({
   surah: wholeBetween(1, SURAH_COUNT),
   ayah: wholeBetween(1, AYAH_COUNT),
   updatedAt: text,
-  /** The day on which it last moved, and the id of the ayah at which it began that day. */
-  day: text,
-  dayBeganAt: wholeBetween(1, AYAH_COUNT),
   /** The id of the ayah from which this reading has come. Without it, its surah's first. */
   beganAt: optional(wholeBetween(1, AYAH_COUNT)),
 });

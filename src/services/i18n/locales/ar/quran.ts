@@ -39,13 +39,6 @@ export const quran: typeof english = {
     continueReading: 'متابعة القراءة',
     startReading: 'بدء القراءة',
     earlier: 'حيث توقفت سابقًا',
-    pace: (day, juz) => `أنت في الجزء ${juz}. ومن يقرأ جزءًا كل يوم فوِرده اليوم الجزء ${day}.`,
-    share: {
-      open: (pages, reference) =>
-        `لتختم بنهاية الشهر، اقرأ اليوم إلى ${reference}: بقيت ${counted('صفحة واحدة', 'صفحتان', 'صفحات', 'صفحة', 'صفحة')(pages)}.`,
-      read: 'أتممت وِرد اليوم.',
-      finished: 'بلغت آخر المصحف.',
-    },
 
     lists: { label: 'العرض حسب', surahs: 'السور', juz: 'الأجزاء' },
     search: 'ابحث في القرآن',

@@ -38,13 +38,6 @@ export const quran: typeof english = {
     continueReading: 'পড়া চালিয়ে যান',
     startReading: 'পড়া শুরু করুন',
     earlier: 'আগে যেখানে ছিলেন',
-    pace: (day, juz) => `আপনি ${juz} নম্বর পারায় আছেন। দিনে এক পারা হিসাবে আজ ${day} নম্বর পারা।`,
-    share: {
-      open: (pages, reference) =>
-        `মাসের মধ্যে খতম করতে আজ ${reference} পর্যন্ত পড়ুন: আর ${pages} পৃষ্ঠা বাকি।`,
-      read: 'আজকের অংশ পড়া হয়েছে।',
-      finished: 'আপনি কুরআনের শেষে পৌঁছেছেন।',
-    },
 
     lists: { label: 'তালিকার ধরন', surahs: 'সূরা', juz: 'পারা' },
     search: 'কুরআনে খুঁজুন',

@@ -42,17 +42,6 @@ export const quran = {
     continueReading: 'Continue reading',
     startReading: 'Start reading',
     earlier: 'Where you were before',
-    pace: (day: number, juz: number) =>
-      `You are in juz ${juz}. At a juz a day, today’s is juz ${day}.`,
-    share: {
-      open: (pages: number, reference: string) =>
-        plural(pages, {
-          one: `To finish by the month’s end, read to ${reference} today: ${pages} page to go.`,
-          other: `To finish by the month’s end, read to ${reference} today: ${pages} pages to go.`,
-        }),
-      read: 'You have read today’s share.',
-      finished: 'You have reached the end of the Quran.',
-    },
 
     lists: { label: 'List by', surahs: 'Surahs', juz: 'Juz' },
     search: 'Search the Quran',

@@ -40,13 +40,6 @@ export const quran: typeof english = {
     continueReading: 'Lanjut membaca',
     startReading: 'Mulai membaca',
     earlier: 'Bacaan sebelumnya',
-    pace: (day, juz) => `Anda di juz ${juz}. Dengan satu juz sehari, hari ini juz ${day}.`,
-    share: {
-      open: (pages, reference) =>
-        `Agar khatam di akhir bulan, baca sampai ${reference} hari ini: ${pages} halaman lagi.`,
-      read: 'Bagian hari ini sudah Anda baca.',
-      finished: 'Anda sudah sampai di akhir Al-Qur’an.',
-    },
 
     lists: { label: 'Daftar menurut', surahs: 'Surah', juz: 'Juz' },
     search: 'Cari di Al-Qur’an',

@@ -39,13 +39,6 @@ export const quran: typeof english = {
     continueReading: 'Okumaya devam et',
     startReading: 'Okumaya başla',
     earlier: 'Önceden kaldığınız yerler',
-    pace: (day, juz) => `${juz}. cüzdesiniz. Günde bir cüzle bugün sıra ${day}. cüzde.`,
-    share: {
-      open: (pages, reference) =>
-        `Ay sonunda hatim için bugün ${reference} ayetine kadar okuyun: ${pages} sayfa kaldı.`,
-      read: 'Bugünkü bölümü okudunuz.',
-      finished: 'Kur’an’ın sonuna ulaştınız.',
-    },
 
     lists: { label: 'Listeleme', surahs: 'Sureler', juz: 'Cüzler' },
     search: 'Kur’an’da ara',

@@ -40,16 +40,6 @@ export const quran: typeof english = {
     continueReading: 'تلاوت جاری رکھیں',
     startReading: 'تلاوت شروع کریں',
     earlier: 'جہاں آپ پہلے تھے',
-    pace: (day, juz) => `آپ پارہ ${juz} میں ہیں۔ روزانہ ایک پارے کے حساب سے آج پارہ ${day} ہے۔`,
-    share: {
-      open: (pages, reference) =>
-        plural(pages, {
-          one: `مہینے کے آخر تک مکمل کرنے کے لیے آج ${reference} تک پڑھیں: ${pages} صفحہ باقی ہے۔`,
-          other: `مہینے کے آخر تک مکمل کرنے کے لیے آج ${reference} تک پڑھیں: ${pages} صفحے باقی ہیں۔`,
-        }),
-      read: 'آپ نے آج کا حصہ پڑھ لیا۔',
-      finished: 'آپ قرآن کے آخر تک پہنچ گئے ہیں۔',
-    },
 
     lists: { label: 'فہرست', surahs: 'سورتیں', juz: 'پارے' },
     search: 'قرآن میں تلاش',
