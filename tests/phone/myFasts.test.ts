@@ -52,7 +52,7 @@ test('a habit offers its alarm, and a skip that is undone after the alarm’s mi
     false,
     expect.not.stringContaining('Sehri'),
   ]);
-  await phone.tap('tab-calendar', 'calendar-fasts', 'habit-mondayThursday', 'fasts-sehri');
+  await phone.tap('tab-calendar', 'calendar-fasts', 'habit-mondayThursday', 'wake-for-fasts');
   expect(datesSet(phone, 'sehri').slice(0, 3)).toEqual(['2027-04-05', '2027-04-08', '2027-04-12']);
 
   await phone.tap('back', 'tab-today');
@@ -106,6 +106,19 @@ test('a make-up counts only once it is confirmed, which is asked after its iftar
     await phone.tap('moved-out-dismiss', 'open-fasts');
     expect(phone.text('fasts-owed')).toBe('1 fast to make up');
     expect(Object.keys(phone.disk.record('fastDays'))).toEqual(datesFrom('2027-02-08', 2));
+  });
+
+  test('a run that is shortened gives its last days their alarms back', async () => {
+    const phone = await openAt('02-13 12:00', { marks: missed('2027-02-14', 5) });
+    await phone.tap('open-fasts', 'marked-run', 'run-last');
+    const picker = phone.screen.getByTestId('run-last-picker');
+    await phone.testing.act(async () =>
+      picker.props.onValueChange({}, new Date('2027-02-15T12:00Z')),
+    );
+    await phone.tap('save-marks');
+    expect(datesSet(phone, 'sehri')[0]).toBe('2027-02-16');
+    await phone.tap('undo-action');
+    expect(datesSet(phone, 'sehri')[0]).toBe('2027-02-19');
   });
 
   test('Today asks one thing at a time, and mentions what is owed once', async () => {

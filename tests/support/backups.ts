@@ -3,6 +3,7 @@ import { khatmRecords } from './khatmRecords';
 import { LAHORE } from './places';
 import { quranUser } from './quranRecords';
 import { iftar, manyCustom, sehri } from './storedAlarms';
+import { everyHabit, missed, storedFasts } from './storedFasts';
 import { EVERY_ALARM, storedRecords, storedText } from './storedRecords';
 
 const mapValues = (object, change) =>
@@ -44,6 +45,7 @@ export function atEveryLimit(tables) {
     ...khatmRecords({ finished: 1000 }),
     dhikrs: storedText(ids.map((id) => ({ id, name: id, arabic: 'ب'.repeat(1000), target: 33 }))),
     tallies: storedText(ids.map((id) => ({ id, count: 12, totalAllTime: 3456 }))),
+    ...storedFasts(missed('2028-01-01', 15_000), { ...everyHabit(), earlier: 3000 }),
     mosques: storedText(Object.fromEntries(numbered(tables, (at) => [`place-${at}`, 'Mosque']))),
     ...Object.fromEntries(numbered(tables, (at) => [`table:place-${at}`, storedText(days)])),
   };

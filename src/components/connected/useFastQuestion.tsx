@@ -13,27 +13,33 @@ import { Banner } from '../plain/Banner';
 /** As many dates as can be read and answered for at once. */
 const DATES_ASKED = 3;
 
+/** Asks about missed days that a change of the calendar has taken out of Ramadan. */
+export function useMovedOutQuestion(): ReactElement | null {
+  const t = useStrings();
+  const [marks, calendar] = [useRecord(fastDays), useHijriOptions()];
+  const moved = useMemo(() => movedOut(marks, calendar).slice(-DATES_ASKED), [marks, calendar]);
+  if (moved.length === 0) return null;
+  const words = t.fasts.movedOut;
+  return (
+    <Banner
+      key={moved.join()}
+      tone="info"
+      title={words.title}
+      message={words.message(t.list(moved.map(formatDayAndYear)))}
+      action={{ label: words.yes, onPress: () => answerMovedOut(moved, true) }}
+      dismiss={{ label: words.no, onPress: () => answerMovedOut(moved, false) }}
+      testID="moved-out"
+    />
+  );
+}
+
 /** What the count of fasts waits to be told. Every fast before `begun` has had its iftar. */
 export function useFastQuestion(begun: CalendarDay): ReactElement | null {
-  const t = useStrings();
-  const marks = useRecord(fastDays);
-  const calendar = useHijriOptions();
-  const moved = useMemo(() => movedOut(marks, calendar).slice(-DATES_ASKED), [marks, calendar]);
+  const { confirm } = useStrings().fasts;
+  const [marks, calendar] = [useRecord(fastDays), useHijriOptions()];
   const [makeUp] = useMemo(() => unconfirmed(marks, begun, calendar), [marks, begun, calendar]);
-  const { confirm, movedOut: words } = t.fasts;
-  if (moved.length > 0)
-    return (
-      <Banner
-        key={moved.join()}
-        tone="info"
-        title={words.title}
-        message={words.message(t.list(moved.map(formatDayAndYear)))}
-        action={{ label: words.yes, onPress: () => answerMovedOut(moved, true) }}
-        dismiss={{ label: words.no, onPress: () => answerMovedOut(moved, false) }}
-        testID="moved-out"
-      />
-    );
-  if (!makeUp) return null;
+  const moved = useMovedOutQuestion();
+  if (moved || !makeUp) return moved;
   return (
     <Banner
       key={makeUp}

@@ -6,13 +6,16 @@ import { ShareBanner } from '../../components/plain/ShareBanner';
 import { Text } from '../../components/plain/Text';
 import { useToday } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
+import { useSelected } from '../../contexts/records';
 import { useLoaded } from '../../contexts/useLoaded';
 import { saveBackup } from '../../services/backup/saveBackup';
 import type { FileOutcome } from '../../services/device/sharing/shareTypes';
 import { askForLastingStorage } from '../../services/device/storage/lastingStorage';
+import { fastDays } from '../../services/storage/records/fasts';
 
 export function Saving(): ReactElement {
   const t = useStrings();
+  const hasMarks = useSelected(fastDays, (marks) => Object.keys(marks).length > 0);
   const today = useToday();
   const mayBeCleared = useLoaded(askForLastingStorage).value === false;
   const [outcome, setOutcome] = useState<FileOutcome | 'busy'>();
@@ -24,7 +27,7 @@ export function Saving(): ReactElement {
     <Card padded>
       <Text>{t.backup.saveIntro}</Text>
       <Text variant="caption" color="muted" testID="backup-privacy">
-        {t.backup.privacy}
+        {hasMarks ? `${t.backup.privacy} ${t.fasts.inBackup}` : t.backup.privacy}
       </Text>
       <Button
         icon="download-outline"

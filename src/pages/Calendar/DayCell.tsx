@@ -90,6 +90,6 @@ const useStyles = themedStyles((colors) => ({
   today: { backgroundColor: colors.accent },
   numbers: { alignItems: 'center' },
   small: { fontWeight: '400' },
-  standing: { position: 'absolute', top: 2, start: 3 },
+  standing: { position: 'absolute', top: 0, start: 3 },
   mark: { position: 'absolute', top: 3, end: 5 },
 }));

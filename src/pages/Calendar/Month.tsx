@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { HijriAdjustRow } from '../../components/connected/HijriAdjustRow';
+import { useMovedOutQuestion } from '../../components/connected/useFastQuestion';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
@@ -33,6 +34,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   const today = useToday();
   const calendar = useHijriOptions();
   const events = useEvents();
+  const movedOut = useMovedOutQuestion();
   const hijriToday = toHijri(today, calendar);
   const { year: thisYear, month: thisMonth } = hijriToday;
 
@@ -118,6 +120,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
         <HijriAdjustRow ramadanStart={ramadanFor(today, calendar).start} />
         <ShiaDatesRow />
       </Card>
+      {movedOut}
       <Note>{t.calendar.forecast}</Note>
     </>
   );

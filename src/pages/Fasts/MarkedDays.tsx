@@ -61,7 +61,7 @@ export function MarkedDays({ onPress }: { onPress: (draft: Draft) => void }): Re
               icon={stands ? STANDING_ICONS[stands] : 'alert-circle-outline'}
               title={formatRun(run, formatDayAndYear)}
               detail={t.facts(facts)}
-              onPress={() => onPress({ ...run, marking, quietsBells })}
+              onPress={() => onPress({ ...run, marking, quietsBells, isSaved: true })}
               testID="marked-run"
             />
           );

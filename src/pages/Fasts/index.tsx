@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NavigationProp } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +9,13 @@ import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
+import { useAlarm } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useFastPlans } from '../../contexts/fasts';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useRecord } from '../../contexts/records';
+import { SEHRI } from '../../services/core/alarms/alarms';
 import { addDays } from '../../services/core/basics/calendarDay';
 import { dateBegun } from '../../services/core/fasts/afterMaghrib';
 import { plansFrom } from '../../services/core/fasts/dayKind';
@@ -19,7 +23,7 @@ import { canBePlanned } from '../../services/core/fasts/marks';
 import { owedFasts } from '../../services/core/fasts/owedFasts';
 import { fastOptions } from '../../services/storage/records/fasts';
 import { Carried } from './Carried';
-import { FastAlarms } from './FastAlarms';
+import { FastAlarms, WakeOffer } from './FastAlarms';
 import { Habits } from './Habits';
 import { MarkedDays } from './MarkedDays';
 import { MarkSheet } from './MarkSheet';
@@ -30,6 +34,8 @@ const OWED_PARTS = ['missed', 'earlier', 'madeUp', 'settled', 'ahead'] as const;
 /** With `mark=off`, it opens on the sheet that marks days. */
 export function FastsPage({ mark }: { mark?: string }): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Fasts'>>();
+  const wakes = useAlarm(SEHRI).enabled;
   const [now, today, almanac] = [useMinute(), useToday(), useAlmanac()];
   const [calendar, fasts, options] = [useHijriOptions(), useFastPlans(), useRecord(fastOptions)];
   const question = useFastQuestion(almanac ? dateBegun(now, almanac) : today);
@@ -44,12 +50,18 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
     while (!canBePlanned(first, calendar)) first = addDays(first, 1);
     setDraft({ marking: owed.left > 0 ? 'makeUp' : 'voluntary', first, last: first });
   };
+  const close = (): void => {
+    setDraft(undefined);
+    // A reload would open it again.
+    if (mark) navigation.setParams({ mark: undefined });
+  };
+  const hasPlans = plansFrom(today, fasts);
   const parts = OWED_PARTS.filter((part) => owed[part] > 0).map((part) =>
     t.fasts.owedParts[part](owed[part]),
   );
 
   return (
-    <Screen title={t.fasts.title} body="form">
+    <Screen title={t.fasts.title} body="form" footer={hasPlans && !wakes && <WakeOffer />}>
       <Card padded>
         <View>
           <Text
@@ -81,10 +93,10 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
       </Card>
       {question}
       <Habits />
-      {plansFrom(today, fasts) && <FastAlarms />}
+      {hasPlans && <FastAlarms />}
       <MarkedDays onPress={setDraft} />
       <Carried owed={owed} />
-      {draft && <MarkSheet initial={draft} onClose={() => setDraft(undefined)} />}
+      {draft && <MarkSheet initial={draft} onClose={close} />}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { QuietRow } from '../../components/connected/QuietRow';
 import { Screen } from '../../components/connected/Screen';
 import { EstimateNote, OtherClockNote } from '../../components/connected/TimeNotes';
 import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
 import { Swipeable } from '../../components/plain/Swipeable';
 import { useLargeText } from '../../components/theme';
@@ -36,6 +37,7 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
   const { date, page, backToToday } = useShownDate(today, linked);
   const times = dayTimes(site, date, calculation);
   const next = nextPrayer(now, almanac);
+  const hasAnyBell = useHasAnyBell();
   const quietUntil = useQuietUntil();
   return (
     <>
@@ -55,6 +57,17 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       {quietUntil !== undefined && (
         <Card>
           <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
+        </Card>
+      )}
+      {hasAnyBell && almanac.fasts.marks[date]?.quietsBells && (
+        <Card>
+          <Row
+            icon="moon-outline"
+            title={t.fasts.bellsQuiet}
+            detail={t.fasts.title}
+            onPress={() => navigation.navigate('Fasts')}
+            testID="bells-quiet"
+          />
         </Card>
       )}
       <CalculatedNote calculation={almanac.calculation} times={times} />

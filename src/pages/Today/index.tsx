@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Children } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CalculatedNote } from '../../components/connected/CalculatedNote';
 import { CongregationAsk } from '../../components/connected/CongregationAsk';
@@ -45,6 +46,10 @@ import { useQuestion } from './useQuestion';
 /** Below this height, the full card and anything more would leave no room for the prayer times. */
 const SHORT_SCREEN = 760;
 
+function Lines({ lines }: { lines: ReactNode[] }): ReactElement | null {
+  return lines.length > 0 ? <Card>{lines}</Card> : null;
+}
+
 function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const navigation = useNavigation();
   const now = useMinute();
@@ -69,9 +74,8 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const extras = [
     hasTallLines,
     question,
-    occasion,
+    card.fast && occasion,
     near,
-    quietUntil,
     isElsewhere,
     hasImsak(next.times),
     congregations.length > 0,
@@ -82,6 +86,15 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const isTight = isShort && (card.kind === 'iftar' || extras.some(Boolean));
   // In large text they would push the countdown off the screen, so they follow it.
   const dates = <Dates almanac={almanac} now={now} />;
+  const lines = Children.toArray([
+    near && <NearDayRow key="near" day={near} marks={fasts.marks} />,
+    alarmLine,
+    quietUntil !== undefined && (
+      <QuietRow key="quiet" until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
+    ),
+  ]);
+  // A coming fast keeps its alarm beside it. What else does not fit goes under the prayer times.
+  const room = isShort ? (near?.kind === 'planned' ? 2 : 1) : lines.length;
   const asked = (
     <>
       <UncheckedPosition place={site} now={now} />
@@ -101,15 +114,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
         isTight={isTight}
         eidUndo={undoable && <EidUndo ramadan={undoable} on="night" />}
       />
-      {[near, alarmLine, quietUntil].some(Boolean) && (
-        <Card>
-          {near && <NearDayRow day={near} marks={fasts.marks} />}
-          {alarmLine}
-          {quietUntil !== undefined && (
-            <QuietRow until={quietUntil} onPress={() => navigation.navigate('Alarms')} />
-          )}
-        </Card>
-      )}
+      <Lines lines={lines.slice(0, room)} />
       {isLarge && asked}
       {isLarge && dates}
       <PrayerCard
@@ -121,6 +126,7 @@ function TodayAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
       />
       {card.kind === 'iftar' && <IftarDua />}
       {!isLarge && asked}
+      <Lines lines={lines.slice(room)} />
       {/* A table's own misfit is the mosque's to mend, and is only shown as in doubt. */}
       <CongregationAsk
         place={site}

@@ -58,5 +58,7 @@ export function useAlarmLine(
 
   const row = describe();
   if (!row) return null;
-  return <Row {...row} onPress={() => navigation.navigate('Alarms')} testID="open-alarms" />;
+  return (
+    <Row key="alarm" {...row} onPress={() => navigation.navigate('Alarms')} testID="open-alarms" />
+  );
 }

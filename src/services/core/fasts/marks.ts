@@ -89,6 +89,15 @@ export function canBePlanned(date: CalendarDay, calendar: HijriOptions): boolean
   return ['ordinary', 'tashriq'].includes(dayKind(date, calendar));
 }
 
+/** What is left of `old` on either side of `run`. */
+export function partsOutside(old: Run, run: Run): Run[] {
+  const [before, after] = [addDays(run.first, -1), addDays(run.last, 1)];
+  return [
+    { first: old.first, last: before < old.last ? before : old.last },
+    { first: after > old.first ? after : old.first, last: old.last },
+  ].filter(({ first, last }) => first <= last);
+}
+
 /** The days of no fasting from this date on. Undefined if it is not one. */
 export function offRunFrom(first: CalendarDay, marks: DayMarks): Run | undefined {
   if (!marks[first]?.off) return undefined;

@@ -18,6 +18,8 @@ export const fasts: ReturnType<typeof english> = {
     keptNote: 'تُحسب أيام رمضان صيامًا ما لم تحدّدها.',
     plan: 'خطّط لصيام',
     earlier: 'الفائت من سنوات سابقة',
+    wakeMe: 'أيقظني للسحور',
+    inBackup: 'ويُظهر أيضًا الأيام التي حدّدتها في «صيامي».',
     earlierInvalid: (limit) => `أدخل عددًا صحيحًا من 0 إلى ${limit}.`,
     settled: 'ما أُدّي بوجه آخر',
     settledLess: 'أعد يومًا إلى العدد',

@@ -23,6 +23,8 @@ export const fasts = ({ meal }: MealWords) => ({
     keptNote: 'Days of Ramadan count as kept unless you mark them.',
     plan: 'Plan a fast',
     earlier: 'Missed in earlier years',
+    wakeMe: `Wake me for ${meal}`,
+    inBackup: 'It also shows the days that you marked in My fasts.',
     earlierInvalid: (limit: number) => `Enter a whole number from 0 to ${limit}.`,
     settled: 'Settled in another way',
     settledLess: 'Put one fast back',

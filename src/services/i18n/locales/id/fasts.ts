@@ -17,6 +17,8 @@ export const fasts: ReturnType<typeof english> = {
     keptNote: 'Hari Ramadan dihitung berpuasa, kecuali yang Anda tandai.',
     plan: 'Rencanakan puasa',
     earlier: 'Terlewat pada tahun-tahun lalu',
+    wakeMe: 'Bangunkan saya untuk sahur',
+    inBackup: 'Berkas ini juga memuat hari yang Anda tandai di Puasa saya.',
     earlierInvalid: (limit) => `Masukkan bilangan bulat dari 0 sampai ${limit}.`,
     settled: 'Ditunaikan dengan cara lain',
     settledLess: 'Kembalikan satu hari',

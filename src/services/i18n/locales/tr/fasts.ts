@@ -17,6 +17,8 @@ export const fasts: ReturnType<typeof english> = {
     keptNote: 'İşaretlemediğiniz Ramazan günleri tutulmuş sayılır.',
     plan: 'Oruç planla',
     earlier: 'Önceki yıllardan kalan',
+    wakeMe: 'Beni sahura uyandır',
+    inBackup: 'Oruçlarım’da işaretlediğiniz günleri de gösterir.',
     earlierInvalid: (limit) => `0 ile ${limit} arasında bir tam sayı girin.`,
     settled: 'Başka yolla ödenen',
     settledLess: 'Bir orucu geri ekle',
