@@ -3,7 +3,7 @@ import { formsOf } from '../../src/services/core/basics/wordSearch/wordForms';
 import { typedKey, wordKey } from '../../src/services/core/basics/wordSearch/wordKey';
 import { withoutMarks } from '../../src/services/core/quran/footnotes';
 import { HADITH_VERSIONS, keysFile } from '../../src/services/library/hadith/files';
-import { searchHadith } from '../../src/services/library/hadith/hadith';
+import { searchHadith } from '../../src/services/library/hadith/search';
 import { withDownloads } from '../support/devotionSources';
 import { shipped, surahsOf } from '../support/quranSources';
 

@@ -5,7 +5,7 @@ import { Note } from '../../components/plain/Section';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
-import { searchHadith } from '../../services/library/hadith/hadith';
+import { searchHadith } from '../../services/library/hadith/search';
 
 type Props = { query: string; titles: Record<number, string> };
 

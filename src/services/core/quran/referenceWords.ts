@@ -27,7 +27,10 @@ const KINDS = new Map(
 /** With the article that is often joined to it, as in "suratul". */
 const WORD_FOR_SURAH = /^s[uo]+r(a+[ht]?|eh?|ate|oh)([au][dlnrstz]h?)?$/;
 /** Once folded, this surah's Turkish and Bengali names would be the word for a surah. */
-const SHURA = /ş[uû]r[aâ]|(আশ[ -]?)?(শূ|শু)রা/i;
+const SHURA = /ş[uû]r[aâ]|sura(?= suresi)|(আশ[ -]?)?(শূ|শু)রা/i;
+/** A word of respect after a name, or a second name in brackets. */
+const AFTER_A_NAME =
+  /(?:[ -]i)? (?:sh[ae]r(?:i|ee)f|[şs]erif|شر[يی]ف|(?:শরী|শরি)ফ)|(?<=\S) ?\([^\d)]+\)/gi;
 const RANGE = /\d\s*(?:[-–—]|to|à|ile|sampai|إلى|تا|থেকে)\s*\d/i;
 const COLON = /(\d+)\P{L}*?(?::|\u0983)\P{L}*?(\d+)/u;
 
@@ -64,7 +67,9 @@ function withOrdinal(words: string[]): string[] {
 }
 
 export function readReference(query: string): Typed {
-  const text = plainDigits(query.normalize('NFKC')).replace(SHURA, 'shura');
+  const text = plainDigits(query.replaceAll('´', '').normalize('NFKC'))
+    .replace(SHURA, 'shura')
+    .replace(AFTER_A_NAME, '');
   const range = RANGE.exec(text);
   const key = typedKey(range ? text.replace(range[0], range[0].replace(/\D+/, ' ')) : text);
   const all = withOrdinal(key.match(/\d+|[^\d ]+/g) ?? []);

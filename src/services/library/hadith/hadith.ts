@@ -1,11 +1,8 @@
 // Each load gives undefined in a build without the hadith.
-import { cached } from '../../content/cached';
 import { loadContent } from '../../content/loadContent';
 import type { CalendarDay } from '../../core/basics/calendarDay';
-import { findHadith, languagesToSearch, numberIn } from '../../core/devotions/hadithSearch';
-import type { FoundHadith, SearchedIn } from '../../core/devotions/hadithSearch';
 import { ofTheDay } from '../../core/devotions/ofTheDay';
-import { HADITH_LISTS, keysFile, textsFile, titlesFile } from './files';
+import { HADITH_LISTS, textsFile, titlesFile } from './files';
 import type { HadithLanguage, HadithLists, HadithText } from './files';
 
 export type Hadith = Required<HadithText> & { id: number; language: HadithLanguage };
@@ -47,19 +44,4 @@ export async function loadHadithOfTheDay(
 ): Promise<Hadith | undefined> {
   const id = ofTheDay((await loadContent(HADITH_LISTS))?.daily ?? [], date);
   return id === undefined ? undefined : loadHadith(id, language);
-}
-
-const textOf = cached(async (language: SearchedIn): Promise<[SearchedIn, string[]]> => {
-  const keys = await loadContent(keysFile(language));
-  return [language, keys?.split('\n') ?? []];
-});
-
-/** By its words, or by HadeethEnc's number. */
-export async function searchHadith(
-  typed: string,
-  reading: HadithLanguage = 'en',
-): Promise<FoundHadith> {
-  const id = numberIn(typed);
-  if (id !== undefined) return { ids: (await loadHadith(id, 'ar')) ? [id] : [], isSimilar: false };
-  return findHadith(await Promise.all(languagesToSearch(typed, reading).map(textOf)), typed);
 }

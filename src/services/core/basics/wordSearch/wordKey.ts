@@ -10,8 +10,8 @@ export function rewritten(text: string, rewrites: Rewrite[] = []): string {
   return rewrites.reduce((sofar, [written, folded]) => sofar.replace(written, folded), text);
 }
 
-/** Soft hyphens, joiners and the marks of direction, which part no words. */
-const UNSEEN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** Soft hyphens, joiners, marks of direction, and an accent typed for an apostrophe part no words. */
+const UNSEEN = /[\u00ad\u00b4\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** These need what `searchWords` would fold away. */
 const BEFORE: Partial<Record<TextLanguage, Rewrite[]>> = {
