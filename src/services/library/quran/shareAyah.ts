@@ -21,15 +21,17 @@ async function translationOf(ref: AyahRef, code: Translation): Promise<string[]>
   ];
 }
 
-export async function shareAyah(
-  ref: AyahRef,
-  translation: Translation | 'off',
-): Promise<ShareOutcome> {
+async function messageOf(ref: AyahRef, translation: Translation | 'off'): Promise<string> {
   const name = surahName(surahOf(await loadOutline(), ref.surah));
   const lines = [
     await loadAyah('arabic', ref),
     strings().quran.sharedReference(name, ref.surah, ref.ayah),
     ...(translation === 'off' ? [] : await translationOf(ref, translation)),
   ];
-  return shareText(lines.join('\n\n'));
+  return lines.join('\n\n');
+}
+
+/** It fails if the footnotes cannot be loaded, since a translation may not go without them. */
+export function shareAyah(ref: AyahRef, translation: Translation | 'off'): Promise<ShareOutcome> {
+  return messageOf(ref, translation).then(shareText, () => 'failed');
 }
