@@ -1,4 +1,5 @@
 import { khatmRecords } from '../tests/support/khatmRecords';
+import { HAS_PRINTS, NEEDS_PRINTS } from '../tests/support/printSources';
 import { quranUser } from '../tests/support/quranRecords';
 import { expect, test } from './support/app';
 import { expectAtTop, scrollBy, topAyah } from './support/reader';
@@ -38,5 +39,27 @@ test('a khatm is started for a date, read, reloaded and finished, with hurried t
   await app.tap('open-khatm');
   await app.doubleTap('finish-khatm');
   await expect(app.get('finished-khatm')).toHaveCount(1);
+  await expect(app.get('undo')).toContainText('Your khatm is complete');
+});
+
+test('on Indo-Pak pages, turning moves it, “Go to page” does not, and the end finishes it', async ({
+  app,
+  page,
+}) => {
+  test.skip(!HAS_PRINTS, NEEDS_PRINTS);
+  const reader = { print: 'indopak', view: 'pages' };
+  await app.open({ stored: { ...quranUser({ reader }), ...khatmRecords() } });
+  await app.tap('tab-library', 'open-khatm', 'khatm-set-position');
+  await app.get('khatm-number').fill('608');
+  await app.tap('save-khatm', 'continue-khatm', 'mushaf-paper', 'mushaf-next', 'mushaf-go-to');
+  await app.get('page-number').fill('300');
+  await app.tap('confirm');
+  await page.keyboard.press('ArrowLeft');
+  await app.tap('mushaf-paper', 'back-to-khatm', 'mushaf-paper');
+  await expect(app.get('mushaf-go-to')).toContainText('609');
+
+  await app.tap('mushaf-next');
+  await expect(app.get('finish-khatm')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
   await expect(app.get('undo')).toContainText('Your khatm is complete');
 });
