@@ -1,4 +1,5 @@
 import { follow } from '../support/devotionsOnPhone';
+import { active, goTo, north } from '../support/journeys';
 import {
   SAMPLE_LINK,
   TYPED,
@@ -18,7 +19,6 @@ const MONTH = congregationRows(8, 30);
 const TOMORROW = MONTH[5];
 const wakeUp = ({ date, fajr }) => inLondon(`${date} ${fajr}`) - 30 * 60_000;
 const isSetFor = (phone, at) => phone.pending().some((notice) => notice.at === at);
-const active = (phone) => phone.disk.record('places').find(({ isActive }) => isActive);
 const activeTable = (phone) => phone.disk.record(`table:${active(phone).id}`);
 const says = (phone, words) => phone.screen.queryByText(new RegExp(words)) !== null;
 
@@ -114,6 +114,15 @@ test('a far mosque is added as a place, but its next link does not move a travel
   await traveller.tap('use-mosque');
   expect(active(traveller).name).toBe(LAHORE.name);
   expect(traveller.disk.record('table:place-0')).toEqual(asDays(MONTH));
+});
+
+test('a link goes to where the phone is now, if the GPS place moves under its preview', async () => {
+  const place = { ...LONDON, source: 'gps', isPersonal: false };
+  const phone = await open(inLondonBy({ places: [place] }), SAMPLE_LINK);
+  phone.gps.permission = 'granted';
+  await goTo(phone, north(LONDON, 8));
+  await phone.tap('use-mosque');
+  expect([phone.disk.record('places').length, activeTable(phone)]).toEqual([1, asDays(MONTH)]);
 });
 
 test('a link that is refused says why, and any other link does nothing', async () => {

@@ -7,6 +7,7 @@ import { QrCode, qrPattern } from '../../components/plain/QrCode';
 import { space } from '../../components/theme';
 import { lightColors } from '../../components/theme/colors';
 import { useStrings } from '../../contexts/language';
+import type { MosqueLink } from '../../contexts/mosqueLink';
 import { useSetting } from '../../contexts/records';
 import { FRIDAY, weekdayOf } from '../../services/core/basics/calendarDay';
 import { capturePicture } from '../../services/device/sharing/capturePicture';
@@ -22,7 +23,7 @@ const LARGEST_MODULE = 4;
 
 type Props = {
   sheet: NoticeSheet;
-  link: string | undefined;
+  link: MosqueLink | undefined;
   /** With the PNG, in base 64. */
   onDrawn: (picture: Promise<string>) => void;
 };
@@ -33,7 +34,7 @@ export function SheetPicture({ sheet, link, onDrawn }: Props): ReactElement {
   const clock24 = useSetting('clock24');
   const view = useRef<View>(null);
   const isTaken = useRef(false);
-  const pattern = useMemo(() => (link ? qrPattern(link) : undefined), [link]);
+  const pattern = useMemo(() => (link ? qrPattern(link.link) : undefined), [link]);
   const columns = printedColumns(sheet, clock24);
   const { site } = sheet.almanac;
   const take = (): void => {
@@ -62,7 +63,9 @@ export function SheetPicture({ sheet, link, onDrawn }: Props): ReactElement {
         testID="sheet-picture"
       >
         <View style={styles.sky}>
-          <Print style={styles.title}>{t.facts([sheet.title, isolate(outsideName(site))])}</Print>
+          <Print style={styles.title}>
+            {t.facts([sheet.title, isolate(link?.town ?? outsideName(site))])}
+          </Print>
           <Print style={styles.source}>{sheet.source}</Print>
         </View>
         <View style={[styles.row, styles.headings]}>

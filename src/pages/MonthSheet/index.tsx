@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AtPlace } from '../../components/connected/AtPlace';
@@ -32,7 +32,7 @@ function Sheet({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
   const [month, setMonth] = useState(
     () => months.parseMonth(linked) ?? months.monthOf(today, 'gregorian', calendar),
   );
-  const sheet = useMemo(() => noticeSheet(month, almanac), [month, almanac]);
+  const sheet = noticeSheet(month, almanac);
   const link = useMosqueLink(almanac);
   const [isDrawing, setIsDrawing] = useState(false);
   const [outcome, setOutcome] = useState<FileOutcome>();
@@ -92,7 +92,7 @@ function Sheet({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
             </View>
           </View>
           {isDrawing && link.state !== 'loading' && (
-            <SheetPicture sheet={sheet} link={link.value?.link} onDrawn={sharePicture} />
+            <SheetPicture sheet={sheet} link={link.value} onDrawn={sharePicture} />
           )}
         </View>
       }

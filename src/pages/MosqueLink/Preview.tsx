@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
@@ -8,7 +8,7 @@ import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { congregationClocks } from '../../services/core/mosque/monthSheet';
-import { hasImsak, dayTimes } from '../../services/core/times/dayTimes';
+import { dayTimes, hasImsak } from '../../services/core/times/dayTimes';
 import { TIME_NAMES } from '../../services/core/times/prayers';
 import { COLUMNS } from '../../services/core/times/tableDay';
 import { isolate } from '../../services/i18n/format';
@@ -28,9 +28,8 @@ type Props = {
 export function Preview({ arrival, before }: Props): ReactElement {
   const t = useStrings();
   const clock24 = useSetting('clock24');
-  // It stays as it is while the page closes, though by then nothing would change.
-  const [outlook] = useState(() => outlookOf(arrival, before, Date.now()));
-  const [{ facts, warnings, changes }] = useState(() => outlookText(arrival, outlook, clock24));
+  const outlook = useMemo(() => outlookOf(arrival, before, Date.now()), [arrival, before]);
+  const { facts, warnings, changes } = outlookText(arrival, outlook, clock24);
   const { after, present, dates } = outlook;
   const use = (): void => {
     adoptMosque(arrival);

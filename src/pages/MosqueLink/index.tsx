@@ -6,15 +6,15 @@ import { UnloadedTable } from '../../components/connected/UnloadedTable';
 import { Message } from '../../components/plain/Message';
 import { useStrings } from '../../contexts/language';
 import { useAlmanacAt } from '../../contexts/mosque';
-import { useSetting } from '../../contexts/records';
+import { useRecord, useSetting } from '../../contexts/records';
 import { dateIn } from '../../services/core/basics/zones';
 import { MAX_TABLE_DAYS, hasRoomFor } from '../../services/core/mosque/mosqueTable';
 import { MAX_UNPACKED_KB, readFragment } from '../../services/mosque/link/linkFormat';
 import { arrivalOf } from '../../services/mosque/link/receiveLink';
 import type { Arrival } from '../../services/mosque/link/receiveLink';
 import { tableProblemText } from '../../services/mosque/tableProblemText';
-import { findPlace, isListFull } from '../../services/places/savedPlaces';
-import { MAX_PLACES } from '../../services/storage/records/places';
+import { isListFull } from '../../services/places/savedPlaces';
+import { MAX_PLACES, places } from '../../services/storage/records/places';
 import { Preview } from './Preview';
 
 function Refused({ reason }: { reason: string }): ReactElement {
@@ -49,18 +49,20 @@ function AtSavedPlace({ arrival }: { arrival: Arrival }): ReactElement {
 export function MosqueLinkPage({ fragment = '' }: { fragment?: string }): ReactElement {
   const t = useStrings();
   const clock24 = useSetting('clock24');
+  // The GPS place may move on just as a link brings the app forward.
+  const saved = useRecord(places);
   const read = useMemo(() => {
     const mosque = readFragment(fragment);
-    return typeof mosque === 'string' ? mosque : arrivalOf(mosque);
-  }, [fragment]);
+    return typeof mosque === 'string' ? mosque : arrivalOf(mosque, saved);
+  }, [fragment, saved]);
   if (read === 'tooLarge')
     return <Refused reason={t.mosqueLink.tooLarge(MAX_TABLE_DAYS, MAX_UNPACKED_KB)} />;
   if (typeof read === 'string') return <Refused reason={t.mosqueLink.problems[read]} />;
   if ('fault' in read) return <Refused reason={tableProblemText(read.fault, clock24)} />;
-  if (!read.isNewPlace) return <AtSavedPlace key={fragment} arrival={read} />;
-  return isListFull() && !findPlace(({ id }) => id === read.place.id) ? (
+  if (!read.isNewPlace) return <AtSavedPlace arrival={read} />;
+  return isListFull() ? (
     <Refused reason={t.location.full(MAX_PLACES)} />
   ) : (
-    <Preview key={fragment} arrival={read} />
+    <Preview arrival={read} />
   );
 }

@@ -19,7 +19,7 @@ import type { PlaceAlmanac } from '../times/almanac';
 import { mosqueNameAt } from '../times/tableOwner';
 import { gatheringName, misfitText } from './congregationText';
 import { offsetsBeside } from './saveTable';
-import { clockText, columnName } from './tableText';
+import { clockText, columnName, spanOf } from './tableText';
 
 export type NoticeSheet = {
   title: string;
@@ -66,7 +66,7 @@ export function noticeSheet(month: Month, own: PlaceAlmanac): NoticeSheet {
     ...own,
     calculation: { ...calculation, offsets: offsetsBeside(printed, site) },
   };
-  const name = mosqueNameAt(site);
+  const [name, inTable] = [mosqueNameAt(site), dates.filter((date) => printed[date])];
   return {
     title:
       kindOf(month) === 'hijri'
@@ -75,7 +75,8 @@ export function noticeSheet(month: Month, own: PlaceAlmanac): NoticeSheet {
     source: t.facts(
       present(
         name && isolate(name),
-        Object.keys(printed).length === 0 && t.share.method(t.methods[calculation.method].name),
+        inTable.length < dates.length && spanOf(inTable),
+        inTable.length === 0 && t.share.method(t.methods[calculation.method].name),
       ),
     ),
     notes: present(

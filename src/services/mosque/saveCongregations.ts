@@ -1,24 +1,22 @@
 import type { CalendarDay } from '../core/basics/calendarDay';
 import { withCongregation } from '../core/mosque/mosqueTable';
 import { datesWith } from '../core/mosque/typedCongregations';
+import { hasTyped } from '../core/times/congregations';
 import type { Slot } from '../core/times/slots';
 import { findPlace, personalisePlace } from '../places/savedPlaces';
 import { tableRecord } from '../storage/records/mosques';
 import type { Place } from '../storage/records/places';
 import { congregationsAt, congregationsOwner, tableOwner } from '../times/tableOwner';
-import { renameTable } from './saveTable';
 
 /** They go to the place that this one borrows from, so that home and a commute agree. */
 export function saveCongregations(place: Place, congregations: Place['congregations']): void {
   const home = findPlace(({ id }) => id === place.homeId);
   const { id } = congregationsOwner(place) ?? tableOwner(place) ?? home ?? place;
-  personalisePlace(id, { congregations });
+  personalisePlace(id, { congregations: hasTyped(congregations) ? congregations : undefined });
 }
 
 export function nameMosque(place: Place, name: string): void {
-  const owner = tableOwner(place);
-  if (owner) renameTable(owner.id, name);
-  else saveCongregations(place, { times: {}, ...congregationsAt(place), name });
+  saveCongregations(place, { times: {}, ...congregationsAt(place), name });
 }
 
 /** From that date on, the table gives way to what is typed for these. */

@@ -50,13 +50,12 @@ function follows(place: Place, { name }: SharedMosque): boolean {
 }
 
 /** The saved place in the mosque's town: one that follows it, the one in use, or the nearest. */
-function savedPlaceFor(mosque: SharedMosque): Place | undefined {
+function savedPlaceFor(mosque: SharedMosque, all: Place[]): Place | undefined {
   const isInTown = (place: Place): boolean =>
     distanceKm(place, mosque) < SAME_TABLE_KM && keepSameClock(place.timezone, mosque.timezone);
   const rank = (place: Place): number =>
     2 * Number(follows(place, mosque)) + Number(place.isActive);
-  return places
-    .get()
+  return all
     .filter(isInTown)
     .sort((a, b) => rank(b) - rank(a) || distanceKm(a, mosque) - distanceKm(b, mosque))[0];
 }
@@ -67,8 +66,8 @@ function townPlace({ town, lat, lon, timezone, country, elevation }: SharedMosqu
 }
 
 /** A saved place whose sun the table does not fit keeps its times, and the town is added. */
-export function arrivalOf(mosque: SharedMosque): Arrival | { fault: TimeFault } {
-  const saved = savedPlaceFor(mosque);
+export function arrivalOf(mosque: SharedMosque, all: Place[]): Arrival | { fault: TimeFault } {
+  const saved = savedPlaceFor(mosque, all);
   const atSaved = saved && checkLinkedDays(mosque.days, saved);
   if (saved && atSaved && 'cautions' in atSaved) {
     const isUpdate = follows(saved, mosque);
@@ -84,7 +83,10 @@ export function arrivalOf(mosque: SharedMosque): Arrival | { fault: TimeFault } 
 
 /** The mosque's. Someone who waits for dusk, or has set an earlier imsak, keeps that. */
 function methodAfter({ mosque, place }: Arrival): MethodChoice {
-  if (isShiaMethod(place.method) && !isShiaMethod(mosque.method)) return methodChoiceOf(place);
+  // Before that, it is only the country's default.
+  const hasChosen = settings.get().methodChosen;
+  if (hasChosen && isShiaMethod(place.method) && !isShiaMethod(mosque.method))
+    return methodChoiceOf(place);
   const keepsImsak = (place.imsak ?? 0) > imsakOf(mosque);
   return { ...methodChoiceOf(mosque), ...(keepsImsak && { imsak: place.imsak }) };
 }
@@ -92,9 +94,8 @@ function methodAfter({ mosque, place }: Arrival): MethodChoice {
 function congregationsAfter({ mosque, place, replaces }: Arrival): Place['congregations'] {
   const own = congregationsAt(place);
   const keepsOwn = own && !mosque.congregations && !own.isFromLink && !replaces;
-  return keepsOwn
-    ? { ...own, name: mosque.name }
-    : { times: {}, ...mosque.congregations, name: mosque.name, isFromLink: true };
+  if (keepsOwn) return { ...own, name: mosque.name };
+  return mosque.congregations && { ...mosque.congregations, name: mosque.name, isFromLink: true };
 }
 
 /** The place as it would be, with the congregations that it would use. */
