@@ -45,11 +45,10 @@ export function useAyahScrolling(
   const { height } = useWindowDimensions();
   const [room, setRoom] = useState(height);
   function measureRoom(): void {
-    const last = rows.length - 1;
-    // Until it is in view, its height is only a guess.
-    if (list.current?.computeVisibleIndices().endIndex !== last) return;
-    const own = list.current.getLayout(last)?.height ?? 0;
-    setRoom(Math.max(0, Math.ceil(list.current.getWindowSize().height - own)));
+    const last = list.current?.getLayout(rows.length - 1);
+    // Until it has been drawn, its height is only a guess.
+    if (!list.current || !last?.isHeightMeasured) return;
+    setRoom(Math.max(0, Math.ceil(list.current.getWindowSize().height - last.height)));
   }
 
   const followed = useRef(recited);
@@ -71,7 +70,6 @@ export function useAyahScrolling(
     onScroll({ nativeEvent: { contentOffset } }) {
       // A browser reports once more after the list has gone.
       if (!list.current) return;
-      measureRoom();
       const line = contentOffset.y + READ_MARGIN;
       const { startIndex } = list.current.computeVisibleIndices();
       let row = rows[Math.max(0, startIndex)] ?? surah.ayahCount;

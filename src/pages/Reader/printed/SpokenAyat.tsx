@@ -10,6 +10,7 @@ import { ayahName } from '../../../services/library/quran/surahName';
 import { headingText } from './headingText';
 
 const ARABIC = { lang: 'ar', accessibilityLanguage: 'ar' };
+const ACTIVATE = [{ name: 'activate' }];
 /** Still a thumb's size once the page has shrunk to make room for its controls. */
 const HEIGHT = 2 * TOUCH_TARGET;
 
@@ -52,8 +53,10 @@ export function SpokenAyat({ outline, text, isCovered, onChoose }: Props): React
               ? { 'aria-label': t.quran.show(name) }
               : { 'aria-label': ayah.text, accessibilityHint: name, ...ARABIC })}
             onPress={choose}
-            // Left to itself, VoiceOver would tap the drawn page under this.
+            // Left to itself, a screen reader would tap the drawn page under this.
             onAccessibilityTap={choose}
+            accessibilityActions={ACTIVATE}
+            onAccessibilityAction={choose}
             style={spot}
             testID={`spoken-${ayah.surah}-${ayah.ayah}`}
           />,
