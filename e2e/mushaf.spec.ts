@@ -183,6 +183,8 @@ test('memorising hides all but first words and end marks, and a tap shows one ay
   await lineAt(app, 4).click();
   await expect.poll(() => shown(4)).toBe(verseAt(112, 4).text.split(' ').length + 1);
   expect(await shown(9)).toBe(2);
+  await app.tap('mushaf-head');
+  await expect(app.get('memorise')).toHaveCount(0);
 });
 
 test('in large text a page keeps its ayat, and opens at the one that was sought', async ({

@@ -8,6 +8,7 @@ import { DEVOTIONS_TOUR } from '../tours/devotions';
 import { KHATM_TOUR } from '../tours/khatm';
 import { FASTS_TOUR } from '../tours/fasts';
 import { MOSQUE_TOUR } from '../tours/mosque';
+import { MUSHAF_TOUR } from '../tours/mushaf';
 import { QURAN_TOUR } from '../tours/quran';
 import { TIMES_TOUR } from '../tours/times';
 
@@ -20,6 +21,7 @@ export const TOUR = {
   ...KHATM_TOUR,
   ...FASTS_TOUR,
   ...MOSQUE_TOUR,
+  ...MUSHAF_TOUR,
   ...QURAN_TOUR,
   ...TIMES_TOUR,
 };

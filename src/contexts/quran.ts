@@ -8,7 +8,6 @@ import type { SurahText } from '../services/library/quran/surahText';
 import { reader } from '../services/storage/records/reader';
 import { reading } from '../services/storage/records/reading';
 import type { Position } from '../services/storage/records/reading';
-import { useManner } from './prints';
 import { useField, useRecord, useSetting } from './records';
 
 /** Where the user has been reading, the latest first. */
@@ -22,9 +21,7 @@ export function useTranslation(): Translation | 'off' {
 }
 
 /** Loads a surah as the user has chosen to read it. */
-export function useSurahLoader(surah: number, shown?: Print): () => Promise<SurahText> {
-  const chosen = useManner('print');
-  const print = shown ?? chosen;
+export function useSurahLoader(print: Print, surah: number): () => Promise<SurahText> {
   const language = useTranslation();
   const transliteration = useField(reader, 'transliteration');
   return useCallback(

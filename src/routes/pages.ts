@@ -57,6 +57,7 @@ export const PAGES = definePages({
   Reader: () => import('../pages/Reader'),
   Khatm: () => import('../pages/Khatm'),
   EditKhatm: () => import('../pages/EditKhatm'),
+  Mushaf: () => import('../pages/Reader/MushafPage'),
   Bookmarks: () => import('../pages/Bookmarks'),
   Downloads: () => import('../pages/Downloads'),
 

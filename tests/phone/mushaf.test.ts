@@ -1,10 +1,28 @@
-import { follow, openAt } from '../support/devotionsOnPhone';
+import { follow } from '../support/devotionsOnPhone';
 import { newPhone } from '../support/phone';
 import { HAS_PRINTS, NEEDS_PRINTS, undrawn } from '../support/printSources';
 import { quranUser } from '../support/quranRecords';
 import { surahsOf, verseAt } from '../support/quranSources';
 
+// The gesture library's helper loads the testing library, which must not add hooks within a test.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
 const PAGES = { view: 'pages' };
+
+/** React Native's own stand-in screen has text at twice the usual size. */
+async function openAt(phone, link) {
+  await phone.open();
+  const screen = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  phone.testing.act(() => require('react-native').Dimensions.set({ window: screen, screen }));
+  await follow(phone, link);
+  return phone;
+}
+
+async function activate(phone, id) {
+  const { act, fireEvent } = phone.testing;
+  await act(async () => fireEvent(phone.screen.getByTestId(id), 'accessibilityAction'));
+  await phone.wait(1000);
+}
 
 const reading = (user, options, link = '?page=Reader') =>
   openAt(newPhone({ stored: quranUser(user), ...options }), link);
@@ -62,7 +80,8 @@ async function swipe(phone, translationX) {
       .getAllByTestId(/^spoken-/)
       .map(({ props }) => props.accessibilityLabel);
     expect(spoken).toEqual(Array.from({ length: 11 }, (_, at) => verseAt(2, at + 6).text));
-    await phone.tap('spoken-2-8', 'bookmark-2-8', 'share-2-8');
+    await activate(phone, 'spoken-2-8');
+    await phone.tap('bookmark-2-8', 'share-2-8');
     expect(phone.text('ayah-2-8')).toContain(surahsOf('en')[1][7]);
     expect(phone.disk.record('bookmarks')).toMatchObject([{ refId: '2:8' }]);
     expect(phone.shared[0].message).toContain(verseAt(2, 8).text);
@@ -70,13 +89,13 @@ async function swipe(phone, translationX) {
     await phone.tap('sheet-done', 'mushaf-paper', 'memorise');
     const label = () => phone.screen.getByTestId('spoken-2-8').props.accessibilityLabel;
     expect(label()).toBe('Show Al-Baqarah 2:8');
-    await phone.tap('spoken-2-8');
+    await activate(phone, 'spoken-2-8');
     expect(label()).toBe(verseAt(2, 8).text);
   });
 
   test('Aa changes the view and the script at the same ayah, and the juz follow the script', async () => {
     const phone = await reading({ at: '36:22' });
-    expect(phone.has('juz-mark')).toBe(false);
+    expect(phone.text('ayah-36-22')).not.toContain('Juz');
     await phone.tap('reader-display', 'print-indopak', 'sheet-done');
     expect(phone.text('ayah-36-22')).toContain('Juz 23');
     expect(undrawn(phone.text('ayah-36-22'))).not.toContain(undrawn(verseAt(36, 22).text));

@@ -1,12 +1,15 @@
+import { useCallback } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../contexts/language';
+import { useManner } from '../../contexts/prints';
 import { useSurahLoader } from '../../contexts/quran';
 import { useAhead } from '../../contexts/useAhead';
 import { juzOf, pageOf } from '../../services/core/quran/prints';
 import type { PrintedOutline } from '../../services/core/quran/prints';
 import { idOf, surahOf } from '../../services/core/quran/quranOutline';
 import type { AyahRef } from '../../services/core/quran/quranOutline';
+import { loadPageText } from '../../services/library/quran/pageText';
 import { surahName } from '../../services/library/quran/surahName';
 import { Icon } from '../plain/Icon';
 import { Text } from '../plain/Text';
@@ -35,14 +38,13 @@ export function ReadingCard(props: Props): ReactElement {
   const surah = surahOf(outline, at.surah);
   const name = surahName(surah);
   const id = idOf(outline, at);
-  const facts = [
-    t.quran.ayah(at.ayah),
-    t.quran.page(pageOf(outline, id)),
-    t.quran.juz(juzOf(outline, id)),
-  ];
+  const page = pageOf(outline, id);
+  const facts = [t.quran.ayah(at.ayah), t.quran.page(page), t.quran.juz(juzOf(outline, id))];
   const ground = <View style={styles.texts}>{children}</View>;
 
-  useAhead(useSurahLoader(at.surah));
+  const loadAyat = useSurahLoader(outline.print, at.surah);
+  const loadPage = useCallback(() => loadPageText(outline, page), [outline, page]);
+  useAhead(useManner('view') === 'pages' ? loadPage : loadAyat);
 
   return (
     <View style={styles.card}>

@@ -5,6 +5,7 @@ import type { Strings } from '../../services/i18n/catalogue';
 import { DUA_BOOK } from '../../services/library/duas/files';
 import { loadHadithIndex } from '../../services/library/hadith/hadith';
 import { loadNames } from '../../services/library/names/names';
+import { inChosenPrint } from '../../services/library/quran/chosenPrint';
 import { ayahName } from '../../services/library/quran/surahName';
 import { loadOutline } from '../../services/library/quran/text';
 import { linkTo } from '../../services/navigation/links';
@@ -26,7 +27,7 @@ export const KINDS: Record<BookmarkType, BookmarkKind> = {
   ayah: {
     icon: 'book-outline',
     async load(t) {
-      const outline = await loadOutline();
+      const outline = inChosenPrint(await loadOutline());
       return (refId) => {
         const ref = parseRefText(refId);
         if (!exists(outline, ref)) return undefined;

@@ -6,6 +6,7 @@ import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { space, themedStyles } from '../../components/theme';
 import { markMatches } from '../../services/core/basics/wordSearch/matcher';
+import { asDrawn } from '../../services/core/quran/asDrawn';
 import { refOf } from '../../services/core/quran/quranOutline';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import type { Hit } from '../../services/library/quran/search';
@@ -23,7 +24,7 @@ export function HitRow({ outline, hit, onOpen }: Props): ReactElement {
   const marked = pieces.map((piece, index) =>
     piece.isMatch ? (
       <Span key={index} style={edition === 'arabic' ? styles.inked : styles.washed} testID="match">
-        {piece.text}
+        {edition === 'arabic' ? asDrawn('madinah', piece.text) : piece.text}
       </Span>
     ) : (
       piece.text

@@ -15,7 +15,7 @@ import type { ViewProps } from './viewProps';
 export function AyahView(props: ViewProps): ReactElement {
   const { outline, cursor, recitation, memorising, bar, actions } = props;
   const surah = surahOf(outline, cursor.surah);
-  const text = useLoaded(useSurahLoader(surah.number, outline.print));
+  const text = useLoaded(useSurahLoader(outline.print, surah.number));
   // A control answers its tap at once, and the ayat follow.
   const textSize = useDeferredValue(useField(reader, 'textSize'));
 

@@ -1,19 +1,14 @@
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
-import { Screen } from '../../components/connected/Screen';
-import { Unloaded } from '../../components/plain/Unloaded';
-import { useStrings } from '../../contexts/language';
 import { LinkedManner } from '../../contexts/prints';
-import { useKeepAwake } from '../../contexts/useKeepAwake';
-import { useLoaded } from '../../contexts/useLoaded';
 import { PRINTS, firstOnPage, hasPage, inPrint } from '../../services/core/quran/prints';
 import { refOf } from '../../services/core/quran/quranOutline';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import { inChosenPrint } from '../../services/library/quran/chosenPrint';
 import type { Manner } from '../../services/library/quran/chosenPrint';
-import { openQuran } from '../../services/library/quran/open';
 import { PositionReader } from './PositionReader';
+import { WithOutline } from './WithOutline';
 
 type Props = {
   /** Without it, the user's own. */
@@ -49,17 +44,11 @@ function LinkedPage({ outline, print, number }: Props & { outline: Outline }): R
 
 /** The reader, opened on a printed page whichever way the user reads. */
 export function MushafPage({ print, number }: Props): ReactElement {
-  const t = useStrings();
-  useKeepAwake();
-  const outline = useLoaded(openQuran);
-  if (!outline.value) {
-    return (
-      <Screen title={t.quran.title} body="list">
-        <Unloaded loaded={outline} />
-      </Screen>
-    );
-  }
   return (
-    <LinkedPage key={`${print} ${number}`} outline={outline.value} print={print} number={number} />
+    <WithOutline>
+      {(outline) => (
+        <LinkedPage key={`${print} ${number}`} outline={outline} print={print} number={number} />
+      )}
+    </WithOutline>
   );
 }

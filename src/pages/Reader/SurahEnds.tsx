@@ -86,6 +86,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.night,
   },
   basmala: { paddingHorizontal: space.md, borderBottomWidth: 1, borderBottomColor: colors.line },
-  note: { paddingHorizontal: space.lg, paddingTop: space.md },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.md },
   end: { gap: space.sm, padding: space.lg },
 }));

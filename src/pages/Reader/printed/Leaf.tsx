@@ -54,7 +54,10 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
     scroller.current?.scrollTo({ y: y - flow.fontSize, animated: false });
   }, [marked, text, flow.fontSize, scroller, paper, pointer]);
 
-  const head = <RunningHead outline={outline} page={page} isInView={isInView} />;
+  const onControls = (): void => props.onTap(undefined);
+  const head = (
+    <RunningHead outline={outline} page={page} isInView={isInView} onPress={onControls} />
+  );
   if (!text) {
     return (
       <View style={styles.leaf}>
@@ -70,9 +73,10 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
       {head}
       <ScrollView ref={scroller} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
         <Touchable
-          aria-label={t.mushaf.controls}
-          aria-expanded={props.showsControls}
-          tabIndex={isInView ? 0 : -1}
+          // A picture to a screen reader, which would otherwise read it word by word.
+          role="img"
+          aria-label={t.quran.page(page)}
+          tabIndex={-1}
           onPress={() => {
             props.onTap(touched.current);
             onTouch();
@@ -101,6 +105,8 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
             outline={outline}
             text={text}
             isCovered={isCovered}
+            showsControls={props.showsControls}
+            onControls={onControls}
             onChoose={props.onChoose}
           />
         )}

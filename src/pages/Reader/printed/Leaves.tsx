@@ -1,6 +1,6 @@
-import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import type { ReactElement } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { noteSwipe } from '../../../contexts/lastTap';
 import { hasPage } from '../../../services/core/quran/prints';
@@ -11,9 +11,38 @@ const SIDEWAYS = 15;
 const UPRIGHT = 25;
 /** A swipe turns the page if it would have come this far after a moment's more travel. */
 const TURNING = { distance: 40, seconds: 0.1 };
-const SLIDE = { duration: 160, useNativeDriver: Platform.OS !== 'web' };
+const SLIDE = { duration: 160, useNativeDriver: false };
 /** Time for a turn to be drawn, before the page beyond it is. */
 const REST = 200;
+
+type PlacedProps = {
+  /** The page in view, with a fraction while one slides. */
+  position: Animated.Value;
+  page: number;
+  width: number;
+  isInView: boolean;
+  children: ReactNode;
+};
+
+function Placed({ position, page, width, isInView, children }: PlacedProps): ReactElement {
+  const style = useMemo(() => {
+    const translateX = position.interpolate({
+      inputRange: [page, page + 1],
+      outputRange: [0, width],
+    });
+    const opacity = position.interpolate({
+      inputRange: [page - 1, page - 0.99, page + 0.99, page + 1],
+      outputRange: [0, 1, 1, 0],
+      extrapolate: 'clamp',
+    });
+    return [StyleSheet.absoluteFill, { opacity, transform: [{ translateX }] }];
+  }, [position, page, width]);
+  return (
+    <Animated.View aria-hidden={!isInView || undefined} style={style}>
+      {children}
+    </Animated.View>
+  );
+}
 
 type Props = LeafProps & { page: number; onTurn: (pages: 1 | -1) => void };
 
@@ -60,31 +89,20 @@ export function Leaves({ page, onTurn, ...leaf }: Props): ReactElement {
       <GestureDetector gesture={pan} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>
           {drawn.map((each) => (
-            <Animated.View
+            <Placed
               key={each}
-              aria-hidden={each !== page || undefined}
-              style={[StyleSheet.absoluteFill, placed(position, each, width)]}
+              position={position}
+              page={each}
+              width={width}
+              isInView={each === page}
             >
               <Leaf {...leaf} page={each} isInView={each === page} />
-            </Animated.View>
+            </Placed>
           ))}
         </View>
       </GestureDetector>
     </GestureHandlerRootView>
   );
-}
-
-function placed(position: Animated.Value, page: number, width: number): object {
-  const translateX = position.interpolate({
-    inputRange: [page, page + 1],
-    outputRange: [0, width],
-  });
-  const opacity = position.interpolate({
-    inputRange: [page - 1, page - 0.99, page + 0.99, page + 1],
-    outputRange: [0, 1, 1, 0],
-    extrapolate: 'clamp',
-  });
-  return { opacity, transform: [{ translateX }] };
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

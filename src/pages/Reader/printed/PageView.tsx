@@ -32,7 +32,7 @@ export function PageView(props: ViewProps): ReactElement {
   const { outline, cursor, recitation, memorising, bar, actions } = props;
   const t = useStrings();
   const size = usePageSize();
-  const flow = useFlow();
+  const flow = useFlow(size.width);
   const recited = recitation.ayah && idOf(outline, recitation.ayah);
   const { page, sought, isAtEnd, turn, goTo } = usePageTurning(outline, cursor, recited);
   const [isTapped, setIsTapped] = useState(false);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/plain/Text';
+import { Touchable } from '../../../components/plain/Touchable';
 import { space } from '../../../components/theme';
 import { useStrings } from '../../../contexts/language';
 import { firstOnPage, juzOf, lastOnPage } from '../../../services/core/quran/prints';
@@ -10,16 +11,18 @@ import { surahName } from '../../../services/library/quran/surahName';
 
 export const HEAD_HEIGHT = 30;
 
-type Props = { outline: Outline; page: number; isInView: boolean };
+type Props = { outline: Outline; page: number; isInView: boolean; onPress: () => void };
 
-export function RunningHead({ outline, page, isInView }: Props): ReactElement {
+/** A tap on it works the controls, also while taps on the ayat show and hide those. */
+export function RunningHead({ outline, page, isInView, onPress }: Props): ReactElement {
   const t = useStrings();
   const surah = surahName(surahOf(outline, refOf(outline, firstOnPage(outline, page)).surah));
   // A few Madinah juz begin part of the way down a page, which is then known by the new one.
   const juz = t.quran.juz(juzOf(outline, lastOnPage(outline, page)));
   return (
-    <View
-      accessible
+    <Touchable
+      tabIndex={-1}
+      onPress={onPress}
       role="heading"
       aria-label={t.facts([t.quran.page(page), surah, juz])}
       style={styles.head}
@@ -36,7 +39,7 @@ export function RunningHead({ outline, page, isInView }: Props): ReactElement {
           {juz}
         </Text>
       </View>
-    </View>
+    </Touchable>
   );
 }
 
@@ -46,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     height: HEAD_HEIGHT,
+    minHeight: HEAD_HEIGHT,
     paddingHorizontal: space.md,
   },
   side: { flex: 1 },

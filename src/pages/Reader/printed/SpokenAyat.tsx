@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/plain/Touchable';
+import type { TouchableProps } from '../../../components/plain/Touchable';
 import { TOUCH_TARGET } from '../../../components/theme';
 import { useStrings } from '../../../contexts/language';
 import { headingsBefore } from '../../../services/core/quran/printedPage';
@@ -10,32 +11,48 @@ import { ayahName } from '../../../services/library/quran/surahName';
 import { headingText } from './headingText';
 
 const ARABIC = { lang: 'ar', accessibilityLanguage: 'ar' };
-const ACTIVATE = [{ name: 'activate' }];
 /** Still a thumb's size once the page has shrunk to make room for its controls. */
 const HEIGHT = 2 * TOUCH_TARGET;
+
+/** Left to itself, a phone's screen reader would tap the drawn page underneath. */
+const activatedBy = (act: () => void): TouchableProps => ({
+  onPress: act,
+  onAccessibilityTap: act,
+  accessibilityActions: [{ name: 'activate' }],
+  onAccessibilityAction: act,
+});
 
 type Props = {
   outline: Outline;
   text: PageText;
   isCovered: (id: number) => boolean;
+  showsControls: boolean;
+  onControls: () => void;
   onChoose: (id: number) => void;
 };
 
 /** Lines cut ayat up, so a screen reader and a keyboard get these instead, each about where it lies. */
-export function SpokenAyat({ outline, text, isCovered, onChoose }: Props): ReactElement {
+export function SpokenAyat(props: Props): ReactElement {
+  const { outline, text, isCovered, onChoose } = props;
   const t = useStrings();
   const lengths = text.ayat.map((ayah) => ayah.text.length);
   const before = (index: number): number => lengths.slice(0, index).reduce((a, b) => a + b, 0);
 
   return (
     <View style={styles.layer}>
+      <Touchable
+        aria-label={t.mushaf.controls}
+        aria-expanded={props.showsControls}
+        {...activatedBy(props.onControls)}
+        style={styles.spot}
+        testID="mushaf-controls"
+      />
       {text.ayat.flatMap((ayah, index) => {
         const spot = [
           styles.spot,
           { top: `${(100 * before(index)) / before(Infinity)}%` as const },
         ];
         const name = ayahName(outline, ayah);
-        const choose = (): void => onChoose(ayah.id);
         return [
           ...headingsBefore(ayah).map((heading) => (
             <View
@@ -52,11 +69,7 @@ export function SpokenAyat({ outline, text, isCovered, onChoose }: Props): React
             {...(isCovered(ayah.id)
               ? { 'aria-label': t.quran.show(name) }
               : { 'aria-label': ayah.text, accessibilityHint: name, ...ARABIC })}
-            onPress={choose}
-            // Left to itself, a screen reader would tap the drawn page under this.
-            onAccessibilityTap={choose}
-            accessibilityActions={ACTIVATE}
-            onAccessibilityAction={choose}
+            {...activatedBy(() => onChoose(ayah.id))}
             style={spot}
             testID={`spoken-${ayah.surah}-${ayah.ayah}`}
           />,

@@ -6,8 +6,8 @@ import { USUAL_TEXT_SIZE, reader } from '../../../services/storage/records/reade
 import { sizesAt } from '../textSizes';
 
 const MAX_SCALE = 1.5;
-/** The longest word must fit across the narrowest phone. */
-const MAX_FONT_SIZE = 50;
+/** In ems. The longest last word must fit across the page with its end mark. */
+const WIDEST_WORD = 7.5;
 
 export type Flow = {
   fontSize: number;
@@ -15,11 +15,11 @@ export type Flow = {
   isAsked: boolean;
 };
 
-export function useFlow(): Flow {
+export function useFlow(width: number): Flow {
   const textSize = useDeferredValue(useField(reader, 'textSize'));
   const scale = Math.min(useTextScale(), MAX_SCALE);
   return {
-    fontSize: Math.min(MAX_FONT_SIZE, (sizesAt(textSize).arabic ?? MAX_FONT_SIZE) * scale),
+    fontSize: Math.min(width / WIDEST_WORD, (sizesAt(textSize).arabic ?? Infinity) * scale),
     isAsked: useLargeText() || textSize > USUAL_TEXT_SIZE,
   };
 }
