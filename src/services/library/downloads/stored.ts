@@ -44,25 +44,32 @@ export function forgetShelves(): void {
 }
 otherTabs.onWrite(forgetShelves);
 
-/** Returns whether it found any file. */
+/** Returns whether that changed what is known. */
 const readShelf = (reciter: Reciter, place: number): Promise<boolean> =>
   inTurn(async () => {
     const shelf = shelfAt(reciter, place);
     if (shelvesRead.has(shelf)) return false;
     const files = await shelves.files(shelf);
-    sizes[reciter].fill(0, place * SHELF_SIZE, (place + 1) * SHELF_SIZE);
+    const known = sizes[reciter].subarray(place * SHELF_SIZE, (place + 1) * SHELF_SIZE);
+    const hadAny = known.some(Boolean);
+    known.fill(0);
     for (const file of files) {
       const [, id, size] = FILE_NAME.exec(file) ?? [];
       if (id) sizes[reciter][Number(id)] = Number(size);
     }
     shelvesRead.add(shelf);
-    return files.length > 0;
+    return hadAny || files.length > 0;
   });
 
 /** `absent` and `bytesOf` know of these from then on. */
 export async function readShelves(reciter: Reciter, ids: number[]): Promise<void> {
-  for (const place of placesOf(ids)) if (await readShelf(reciter, place)) await breathe();
-  changed();
+  let hasNews = false;
+  for (const place of placesOf(ids)) {
+    if (!(await readShelf(reciter, place))) continue;
+    hasNews = true;
+    await breathe();
+  }
+  if (hasNews) changed();
 }
 
 export async function readEveryShelf(): Promise<void> {
