@@ -7,6 +7,7 @@ import { CONGREGATIONS_TOUR } from '../tours/congregations';
 import { DEVOTIONS_TOUR } from '../tours/devotions';
 import { KHATM_TOUR } from '../tours/khatm';
 import { FASTS_TOUR } from '../tours/fasts';
+import { LISTENING_TOUR } from '../tours/listening';
 import { MOSQUE_TOUR } from '../tours/mosque';
 import { MUSHAF_TOUR } from '../tours/mushaf';
 import { QURAN_TOUR } from '../tours/quran';
@@ -20,6 +21,7 @@ export const TOUR = {
   ...DEVOTIONS_TOUR,
   ...KHATM_TOUR,
   ...FASTS_TOUR,
+  ...LISTENING_TOUR,
   ...MOSQUE_TOUR,
   ...MUSHAF_TOUR,
   ...QURAN_TOUR,
