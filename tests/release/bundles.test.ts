@@ -9,8 +9,8 @@ import { english } from '../../src/services/i18n/locales/en';
 import { MEAL_SPELLINGS } from '../../src/services/i18n/mealWord';
 import { formatLink } from '../../src/services/navigation/links';
 import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
-import { SAMPLE_LINK } from '../support/mosqueLink';
-import { asDays, mosqueRows } from '../support/mosqueTable';
+import { SAMPLE_LINK, congregationRows, following } from '../support/mosqueLink';
+import { asDays, inLondon, mosqueRows } from '../support/mosqueTable';
 import { LAHORE, LONDON, inLahore } from '../support/places';
 import { quranUser } from '../support/quranRecords';
 import { surahsOf, verseAt } from '../support/quranSources';
@@ -182,5 +182,32 @@ for (const platform of PLATFORMS) {
         { hasScreen: false },
       );
     }
+  });
+}
+
+for (const [from, to] of [PLATFORMS, [...PLATFORMS].reverse()]) {
+  test(`a mosque’s year on ${from} reaches a fresh install on ${to}, with its alarm`, async () => {
+    const year = congregationRows(1, 365);
+    const started = async (platform, stored) => {
+      const now = inLondon('2027-02-12 12:00');
+      const phone = new ReleasePhone(platform, bundlePath(platform), { now, stored });
+      phone.zone = LONDON.timezone;
+      phone.start();
+      await phone.wait();
+      return phone;
+    };
+    const sender = await started(from, following(year));
+    await sender.tap('tab-prayer-times', 'share-mosque', 'send-link');
+    const phone = await started(to, {});
+    await phone.tap('open-import');
+    await phone.type('table-text', sender.shared[0].message);
+    await phone.tap('check-table', 'use-mosque', 'open-alarms', 'sehri-switch');
+    [sender, phone].forEach(assertSound);
+
+    const [{ id }] = phone.disk.record('places');
+    assert.deepEqual(phone.disk.record(`table:${id}`), asDays(year));
+    const { date, fajr } = year[12];
+    const rings = [...phone.notifee.triggers.values()].map(({ trigger }) => trigger.timestamp);
+    assert.ok(rings.includes(inLondon(`${date} ${fajr}`) - 30 * 60_000));
   });
 }
