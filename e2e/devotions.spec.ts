@@ -61,6 +61,24 @@ test.describe('on a touch screen', () => {
     });
   }
 
+  test('a tap too many at the end does not land on what follows', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await openLibrary({ app, context });
+    await app.tap('open-duas', 'sitting-evening', ...Array(19).fill('adhkar-next'));
+    const { x, y } = await app.get('adhkar-done').boundingBox();
+    await app.tap('adhkar-previous');
+    await app.get('adhkar-text').click({ trial: true });
+    // The cover's time must not run out on a busy machine.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    for (let tap = 0; tap < 4; tap++) await page.touchscreen.tap(x + 99, y + 5);
+    await page.clock.resume();
+    await page.waitForTimeout(500);
+    await expect(app.get('adhkar-end')).toContainText('1 of 19');
+  });
+
   test('scrolling a long dua does not count it', async ({ app, page, context }) => {
     await openLibrary({ app, context });
     await page.setViewportSize({ width: 320, height: 568 });

@@ -1,6 +1,5 @@
 // Latin words that may stand on a page in any language: they are names.
 import moment from 'moment-timezone';
-import { NAME_LIST } from '../../src/services/library/names/list';
 import { OUTLINE } from '../../src/services/library/quran/files';
 import { shipped } from '../../tests/support/quranSources';
 
@@ -14,16 +13,9 @@ const CODES = 'UTC CSV PDF https';
 const SURAHS = shipped(OUTLINE).surahs.flatMap(({ names }) => [names.id, names.tr, names.fr]);
 
 const NAMES = new Set(
-  [
-    TOURED,
-    LANGUAGES,
-    CREDITED,
-    CODES,
-    'Yasin',
-    ...SURAHS,
-    ...NAME_LIST.map(([, latin]) => latin),
-    ...moment.tz.names(),
-  ].flatMap((text) => text.match(/\p{L}+/gu)),
+  [TOURED, LANGUAGES, CREDITED, CODES, 'Yasin', ...SURAHS, ...moment.tz.names()].flatMap((text) =>
+    text.match(/\p{L}+/gu),
+  ),
 );
 
 export const isName = (word) => NAMES.has(word);

@@ -9,6 +9,6 @@ import { useOccasion } from './occasion';
 export function useSession(id: Sitting, texts: TasbeehTexts): [Session, hold: () => void] {
   const t = useStrings();
   const [occasion, hold] = useOccasion(id);
-  const steps = useMemo(() => stepsOf(t, texts, id), [t, texts, id]);
+  const steps = useMemo(() => stepsOf(t, texts, id, occasion), [t, texts, id, occasion]);
   return [{ id, occasion, steps }, hold];
 }

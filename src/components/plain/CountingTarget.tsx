@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform } from 'react-native';
 import type { GestureResponderEvent, NativeTouchEvent, ViewStyle } from 'react-native';
+import { coverIfLastTapped, noteTap } from '../../contexts/lastTap';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable';
 
@@ -25,6 +26,8 @@ type Props = Omit<TouchableProps, 'onPress'> & { onTap: () => void; fingers?: Re
 export function CountingTarget({ onTap, fingers, style, ...props }: Props): ReactElement {
   const down = useRef(new Map<string, Pick<NativeTouchEvent, 'pageX' | 'pageY'>>());
   useImperativeHandle(fingers, () => ({ forget: () => down.current.clear() }), []);
+  // As Touchable does for the taps that it sees.
+  useLayoutEffect(() => () => coverIfLastTapped(down), []);
 
   const land = ({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent): void => {
     // A finger whose end was never reported must not stay for good.
@@ -43,6 +46,8 @@ export function CountingTarget({ onTap, fingers, style, ...props }: Props): Reac
     const taps = lift(event);
     const pressed = IS_BROWSER || down.current.size > 0 ? 0 : 1;
     if (IS_BROWSER && event.cancelable) event.preventDefault();
+    const [finger] = Array.from(event.nativeEvent.changedTouches);
+    if (finger && taps > pressed) noteTap(down, finger.pageX, finger.pageY);
     for (let tap = pressed; tap < taps; tap++) onTap();
   };
 

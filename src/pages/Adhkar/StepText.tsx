@@ -27,7 +27,7 @@ const Words = memo(function Words({ step, place }: Shown): ReactElement {
       <Text variant="heading" aria-live="polite" testID="dua-title">
         {name}
       </Text>
-      {dua ? <DuaText dua={dua} /> : <ArabicText size={32}>{arabic}</ArabicText>}
+      {dua ? <DuaText dua={dua} size={22} /> : <ArabicText size={32}>{arabic}</ArabicText>}
       {meaning && !isArabic && <Text>{meaning}</Text>}
       <Text variant="caption" color="muted" testID="dua-source">
         {dua ? shortSourceOf(dua) : sourceOf(PHRASES_SOURCE)}

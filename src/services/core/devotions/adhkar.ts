@@ -20,3 +20,8 @@ export function occasionOf(category: string, now: Instant, almanac: Almanac): st
   if (category === 'afterPrayer') return `${date} before ${prayer}`;
   return prayer === 'fajr' ? addDays(date, -1) : date;
 }
+
+/** For an occasion of the adhkar after prayer. */
+export function followsFajr(occasion: string): boolean {
+  return occasion.endsWith('before dhuhr');
+}

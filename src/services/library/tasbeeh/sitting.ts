@@ -1,4 +1,5 @@
 // The morning's, the evening's or the prayer's adhkar, counted one after another.
+import { followsFajr } from '../../core/devotions/adhkar';
 import type { Sitting } from '../../core/devotions/adhkar';
 import { ROUND } from '../../core/devotions/tasbeehPresets';
 import type { Strings } from '../../i18n/catalogue';
@@ -19,7 +20,12 @@ export const PHRASES_SOURCE: Pick<Dua, 'citations' | 'hadithId'> = {
   hadithId: 10948,
 };
 
-export function stepsOf(t: Strings, texts: TasbeehTexts, sitting: Sitting): SittingStep[] {
+export function stepsOf(
+  t: Strings,
+  texts: TasbeehTexts,
+  sitting: Sitting,
+  occasion: string,
+): SittingStep[] {
   const phrases = ROUND.steps.map((preset) => ({
     ...presetStep(t, texts, preset),
     id: `afterPrayer-${preset}`,
@@ -27,6 +33,7 @@ export function stepsOf(t: Strings, texts: TasbeehTexts, sitting: Sitting): Sitt
   }));
   return texts.duas
     .filter(({ category }) => category === sitting)
+    .filter(({ practice }) => practice !== 'afterFajr' || followsFajr(occasion))
     .flatMap((dua) => [
       ...(dua.id === HUNDREDTH ? phrases : []),
       { ...duaStep(t, dua), id: dua.id },
