@@ -1,4 +1,5 @@
 // A browser stores the app and the translations in use, and others once they are chosen.
+import { readdirSync } from 'node:fs';
 import { quranUser } from '../tests/support/quranRecords';
 import { surahsOf } from '../tests/support/quranSources';
 import { expect, test } from './support/app';
@@ -37,7 +38,7 @@ function holdBack(site, part) {
 const untilStored = (page, code) =>
   expect
     .poll(async () => (await storedFiles(page)).filter((path) => path.includes(`/${code}/`)))
-    .toHaveLength(7);
+    .toHaveLength(readdirSync(`dist/translations/${code}`).length);
 
 /** The first and the last of the seven parts. */
 async function expectToRead(page, site, code) {
