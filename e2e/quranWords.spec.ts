@@ -51,5 +51,5 @@ test('a reference has one result, and whole words come before surahs', async ({ 
   await expect(rows).toHaveText([hasIndoPak ? /Ya-Sin 36:22/ : /Ya-Sin 36:28/]);
   await search('page 50');
   await app.tap('found-page-50');
-  await expect(app.get('ayah-3-1')).toBeInViewport();
+  await expect(app.get('mushaf-page')).toContainText('Al Imran');
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
@@ -13,6 +14,7 @@ type Props = { outline: PrintedOutline; reference: Reference; onOpen: Open };
 
 export function ReferenceRow({ outline, reference, onOpen }: Props): ReactElement {
   const t = useStrings();
+  const navigation = useNavigation();
   switch (reference.kind) {
     case 'surah':
       return <SurahRow surah={reference.surah} onOpen={onOpen} />;
@@ -28,7 +30,7 @@ export function ReferenceRow({ outline, reference, onOpen }: Props): ReactElemen
           icon="document-text-outline"
           title={t.quran.page(reference.page)}
           detail={t.facts([ayahName(outline, first), t.quran.juz(juzOf(outline, id))])}
-          onPress={() => onOpen(first)}
+          onPress={() => navigation.navigate('Mushaf', { number: String(reference.page) })}
           testID={`found-page-${reference.page}`}
         />
       );

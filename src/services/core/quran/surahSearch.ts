@@ -10,19 +10,24 @@ const OTHER_NAMES: Record<number, string> = {
   9: 'Bara’ah, براءة',
   12: 'Youssef',
   17: 'Bani Isra’il, আল-ইসরা',
-  20: 'طاها',
+  20: 'طاها, ত্বোয়া-হা',
   32: 'Alif Lam Mim Sajdah, সিজদা',
   36: 'ياسين',
   40: 'Al-Mu’min, গাফির',
   41: 'Ha Mim Sajdah, Ha Mim As-Sajdah, হা-মীম সাজদা, হা-মীম সেজদাহ, ফুসসিলাত',
+  45: 'Al-Jatiya',
   48: 'Al-Fatah',
+  62: 'Jumma, জুমা',
   67: 'Tabarak, تبارك',
   71: 'Nooh',
+  74: 'Al-Mouddattir',
   76: 'Ad-Dahr, আল-ইনসান',
   78: 'Amma, عم',
   94: 'Al-Inshirah, Alam Nashrah, الانشراح, আলাম নাশরাহ, আশ-শারহ',
   96: 'Iqra, اقرأ',
   99: 'যালযালা',
+  102: 'At-Takatour',
+  108: 'Al-Kawtar',
   111: 'Tabbat, تبت, আল-মাসাদ',
   112: 'At-Tawhid, التوحيد',
 };
@@ -41,10 +46,10 @@ function formsOf(words: string): Form[] {
     .map((form) => ({ key: form.replaceAll(' ', ''), sound: soundOf(form) }));
 }
 
-/** Indonesian writes "th" and "o" for a heavy "t" and "a", and keeps a word's last vowel. */
+/** Indonesian writes "th" and "o" for a heavy "t" and "a", and like French may end on a vowel. */
 function readingsOf(words: string): Form[] {
   const heavy = words.replaceAll('th', 't').replaceAll('o', 'a');
-  return [heavy, words.replace(/(..)[ui]$/, '$1'), heavy.replace(/(..)[ui]$/, '$1')].flatMap(
+  return [heavy, words.replace(/(..)[eiu]$/, '$1'), heavy.replace(/(..)[eiu]$/, '$1')].flatMap(
     formsOf,
   );
 }
@@ -55,23 +60,34 @@ const meaningKey = (meaning: string): string =>
 /** `sure` are named by what was typed. `maybe` only begin or sound like it. */
 export type NamedSurahs = { sure: Surah[]; maybe: Surah[] };
 
+type Entry = { surah: Surah; forms: Form[]; allMeanings: string[] };
+const indexes = new WeakMap<Surah[], Entry[]>();
+
+/** Folds every name once. It can be called ahead, to spare the first search. */
+export function indexNames(surahs: Surah[]): Entry[] {
+  const entries =
+    indexes.get(surahs) ??
+    surahs.map((surah) => {
+      const others = OTHER_NAMES[surah.number]?.split(', ') ?? [];
+      const names = new Set([...Object.values(surah.names), ...others].map(typedKey));
+      const allMeanings = Object.values(surah.meanings).map(meaningKey);
+      return { surah, forms: [...names].flatMap(formsOf), allMeanings };
+    });
+  indexes.set(surahs, entries);
+  return entries;
+}
+
 /** Finds a surah by its name or meaning. A meaning outside `languages` may be a chance word. */
 export function surahFinder(
   surahs: Surah[],
   languages: (keyof Surah['names'])[],
 ): (words: string) => NamedSurahs {
-  const entries = surahs.map((surah) => {
-    const names = [
-      ...Object.values(surah.names),
-      ...(OTHER_NAMES[surah.number]?.split(', ') ?? []),
-    ];
-    return {
-      surah,
-      forms: [...new Set(names.map(typedKey))].flatMap(formsOf),
-      meanings: languages.flatMap((code) => surah.meanings[code] ?? []).map(meaningKey),
-      foreignMeanings: Object.values(surah.meanings).map(meaningKey),
-    };
-  });
+  const entries = indexNames(surahs).map((entry) => ({
+    ...entry,
+    meanings: [...new Set(languages)]
+      .flatMap((code) => entry.surah.meanings[code] ?? [])
+      .map(meaningKey),
+  }));
 
   const named = (typed: Form[], isAlike: (name: Form, typed: Form) => boolean): Surah[] =>
     typed.flatMap((form) =>
@@ -101,9 +117,7 @@ export function surahFinder(
       ...named(typed, (name, { key }) => name.key.startsWith(key)),
       ...named(typed, (name, { sound }) => sound.length > 1 && name.sound.startsWith(sound)),
       ...meaning((key) => meant.length > 2 && ` ${key}`.includes(` ${meant}`)),
-      ...entries
-        .filter(({ foreignMeanings }) => foreignMeanings.includes(meant))
-        .map(({ surah }) => surah),
+      ...entries.filter(({ allMeanings }) => allMeanings.includes(meant)).map(({ surah }) => surah),
     ];
     const maybe = firstFound(
       () => [...sure, ...near],

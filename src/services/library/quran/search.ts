@@ -1,16 +1,17 @@
 import { cached } from '../../content/cached';
 import { requireContent } from '../../content/loadContent';
-import { similarMatcher, wordMatcher } from '../../core/basics/wordSearch/matcher';
+import { similarMatcher, vocabularyOf, wordMatcher } from '../../core/basics/wordSearch/matcher';
 import type { Matcher } from '../../core/basics/wordSearch/matcher';
 import { wordKey } from '../../core/basics/wordSearch/wordKey';
 import { isInArabicScript } from '../../core/quran/ayahText';
 import { withoutMarks } from '../../core/quran/footnotes';
 import type { Translation } from '../../core/quran/quranOutline';
 import { arabicMatcher, findAyat, isSearchable } from '../../core/quran/quranSearch';
+import { indexNames } from '../../core/quran/surahSearch';
 import { transliterationMatcher } from '../../core/quran/transliterationKey';
 import { ARABIC_KEYS, TRANSLITERATION_KEYS } from './files';
 import type { Edition } from './files';
-import { loadEdition } from './text';
+import { loadEdition, loadOutline } from './text';
 
 export const MAX_QUERY_LENGTH = 100;
 
@@ -23,6 +24,8 @@ export type Hits = { hits: Hit[]; isSimilar: boolean };
 
 export const NO_HITS: Hits = { hits: [], isSimilar: false };
 
+const letTypingThrough = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
 const keyIn = (translation: Translation) => (text: string) =>
   wordKey(withoutMarks(text), translation);
 
@@ -34,7 +37,7 @@ async function makeKeys(edition: Edition): Promise<string[]> {
   const keys: string[] = [];
   while (keys.length < texts.length) {
     keys.push(...texts.slice(keys.length, keys.length + AYAT_AT_ONCE).map(keyIn(edition)));
-    await new Promise<void>((resolve) => setTimeout(resolve));
+    await letTypingThrough();
   }
   return keys;
 }
@@ -43,8 +46,11 @@ const keysOf = cached(makeKeys);
 
 /** Makes the first search as quick as the rest. */
 export async function prepareSearch(translation: Translation): Promise<void> {
-  await keysOf(translation);
+  indexNames((await loadOutline()).surahs);
+  const keys = await keysOf(translation);
   await Promise.all([keysOf('arabic'), loadEdition('arabic')]);
+  await letTypingThrough();
+  vocabularyOf(keys);
 }
 
 /** Those that hold the phrase, and the rest. */

@@ -98,7 +98,8 @@ export function wordMatcher(query: string, language: TextLanguage, keys: string[
 type Vocabulary = { words: string[]; sounds: string[] };
 const vocabularies = new WeakMap<string[], Vocabulary>();
 
-function vocabularyOf(keys: string[]): Vocabulary {
+/** Made once. It can be called ahead, to spare the first search for similar words. */
+export function vocabularyOf(keys: string[]): Vocabulary {
   const known = vocabularies.get(keys);
   if (known) return known;
   const words = [...new Set(keys.join(' ').split(' '))];
