@@ -72,12 +72,12 @@ test.each(TRANSLATIONS)('without a download, %s is the package’s copy', async 
 
 describe('the surahs’ names', () => {
   const { surahs } = shipped(OUTLINE);
-  const LATIN = /^[\p{Script=Latin}‘’. -]+$/u;
+  const LATIN = /^[\p{Script=Latin}‘’., -]+$/u;
   const SCRIPTS = {
     ar: /^[\u0621-\u0652 ]+$/,
     // Urdu has its own kaf, ya and ha.
-    ur: /^(?:(?![كيهةى])[\u0621-\u06d3 ])+$/,
-    bn: /^[\p{Script=Bengali} -]+$/u,
+    ur: /^(?:(?![كيهةى])[\u0621-\u06d3ﷺ ])+$/,
+    bn: /^[\p{Script=Bengali}(). -]+$/u,
   };
 
   test.each([...TRANSLATIONS, 'ar'])('in %s are 114, each its own, in that script', (code) => {
