@@ -25,6 +25,8 @@ type Props = {
   text: SurahText;
   textSize: number;
   isRecited: boolean;
+  /** It is shown without the ayat before it. */
+  isAlone?: boolean;
   /** Given while memorising. */
   cover?: { isOn: boolean; toggle: () => void };
   onListen: (ref: AyahRef) => void;
@@ -36,6 +38,7 @@ export function AyahRow({
   text,
   textSize,
   isRecited,
+  isAlone,
   cover,
   onListen,
 }: Props): ReactElement {
@@ -110,7 +113,7 @@ export function AyahRow({
             onLongPress={mark}
           />
         ) : (
-          <AyahText text={text} ayah={at.ayah} textSize={textSize} />
+          <AyahText isAlone={isAlone} text={text} ayah={at.ayah} textSize={textSize} />
         )}
         <ProstrationMark outline={outline} at={at} />
       </View>

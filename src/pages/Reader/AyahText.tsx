@@ -14,7 +14,12 @@ import { sizesAt } from './textSizes';
 
 type Props = { text: SurahText; ayah: number; textSize: number };
 
-export const AyahText = memo(function AyahText({ text, ayah, textSize }: Props): ReactElement {
+export const AyahText = memo(function AyahText({
+  text,
+  ayah,
+  textSize,
+  isAlone,
+}: Props & { isAlone?: boolean }): ReactElement {
   const sizes = sizesAt(textSize);
   const written = text.arabic(ayah);
   return (
@@ -34,7 +39,7 @@ export const AyahText = memo(function AyahText({ text, ayah, textSize }: Props):
       )}
       {text.translated && (
         <AyahTranslation
-          isListed
+          isListed={!isAlone}
           {...text.translated}
           at={{ surah: text.surah, ayah }}
           size={sizes.translated}
