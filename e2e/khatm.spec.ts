@@ -28,6 +28,7 @@ test('a khatm is started for a date, read, reloaded and finished, with hurried t
 
   await app.tap('continue-khatm');
   await expectAtTop(app, 2, 30);
+  await expect(app.get('reader-note')).toHaveText('Khatm: 60 pages to go today');
   await scrollBy({ app, page }, 3000);
   const reached = await topAyah(page);
   expect(reached).toBeGreaterThan(30);
