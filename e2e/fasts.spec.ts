@@ -19,10 +19,11 @@ for (const name of CROWDED) {
   test(`at 360×640, ${name} leaves all six times on the screen`, async ({ app, page, context }) => {
     await page.setViewportSize(SMALL);
     await visit({ app, page, context }, TOUR[name]);
-    for (const locale of ['en', 'ur', 'id']) {
+    for (const locale of ['en', 'ur', 'bn', 'id', 'tr']) {
       await changeSettings(page, { locale });
       await expect(page.locator('html')).toHaveAttribute('lang', locale);
-      for (const time of TIMES) await expect(app.get(`today-${time}`)).toBeInViewport({ ratio: 1 });
+      for (const time of TIMES)
+        await expect(app.get(`today-${time}`), locale).toBeInViewport({ ratio: 1 });
     }
   });
 }

@@ -34,7 +34,7 @@ test.describe('on a small phone in Jakarta', () => {
     await app.tap('back');
     expect(nominatim.requests).toEqual([]);
 
-    await app.tap('open-timetable');
+    await app.tap('tab-calendar', 'calendar-timetable');
     await expect(app.get('timetable-row').first()).toContainText(/04:2\d\s*Fajr 04:3\d/);
   });
 
@@ -70,7 +70,7 @@ test('each place keeps its own method, and own angles show their result', async 
   await app.tap('open-settings', 'open-method', 'method-Own', 'own-fajr-less', 'own-isha-interval');
   await expect(app.get('own-fajr')).toHaveText('17.5°');
   await expect(app.get('own-isha')).toHaveText('90');
-  await app.tap('back', 'today-place');
+  await app.tap('back', 'back', 'today-place');
   await app.get('saved-place').last().click();
   await app.tap('open-settings');
   await expect(app.get('open-method')).toContainText('Karachi');

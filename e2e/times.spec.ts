@@ -23,7 +23,7 @@ test('an open page lives through Ramadan, from the eve to Eid', async ({ app }) 
   await app.open({ now: inLahore('2027-02-07 17:00'), stored });
   await expect(app.get('ramadan-card')).toBeVisible();
   for (const [time, text] of [
-    ['02-07 18:00', /Ramadan begins in.*Fast 1 .*Sehri ends05:28/],
+    ['02-07 18:00', /Fast 1 .*The first fast begins in.*Sehri ends05:28/],
     ['02-08 04:00', /Fast 1 .*Time left to eat1:27:5/],
     ['02-08 05:28', /Sehri has ended\. Iftar in12:15:5.*Sehri ended05:28/],
     ['02-08 17:44', /Fast 1 .*It’s time for iftar/],

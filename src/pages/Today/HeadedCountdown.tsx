@@ -13,7 +13,7 @@ export function HeadedCountdown({ heading, to, color, isTight, testID }: Props):
     <View style={isTight && styles.sideBySide}>
       <Text
         role="heading"
-        variant={isTight ? 'strong' : 'heading'}
+        variant={isTight ? 'label' : 'heading'}
         color={color}
         style={isTight && styles.heading}
       >
