@@ -1,4 +1,4 @@
-import { inLahore } from '../tests/support/places';
+import { LAHORE, inLahore } from '../tests/support/places';
 import { sehri } from '../tests/support/storedAlarms';
 import { storedFasts } from '../tests/support/storedFasts';
 import { storedRecords } from '../tests/support/storedRecords';
@@ -15,11 +15,21 @@ const CROWDED = [
   'not-fasting', 'planned-eve', 'make-up-question', 'odd-night', 'arafah', 'clock-change',
 ];
 
-for (const name of CROWDED) {
+const withImsak = (stop) => {
+  const { places } = storedRecords({ places: [{ ...LAHORE, imsak: 10 }] });
+  return { ...stop, stored: { ...stop.stored, places } };
+};
+const STOPS = [
+  ...CROWDED.map((name) => [name, TOUR[name]]),
+  ['odd-night with imsak', withImsak(TOUR['odd-night']), ['en', 'id', 'tr']],
+  ['planned-eve with imsak', withImsak(TOUR['planned-eve']), ['en', 'id', 'tr']],
+];
+
+for (const [name, stop, locales = ['en', 'ur', 'bn', 'id', 'tr']] of STOPS) {
   test(`at 360×640, ${name} leaves all six times on the screen`, async ({ app, page, context }) => {
     await page.setViewportSize(SMALL);
-    await visit({ app, page, context }, TOUR[name]);
-    for (const locale of ['en', 'ur', 'bn', 'id', 'tr']) {
+    await visit({ app, page, context }, stop);
+    for (const locale of locales) {
       await changeSettings(page, { locale });
       await expect(page.locator('html')).toHaveAttribute('lang', locale);
       for (const time of TIMES)

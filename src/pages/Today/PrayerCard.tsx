@@ -43,16 +43,19 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
     !isTight && t.today.nextPrayer,
     !isToday && t.today.timesOf(formatDay(next.date)),
   );
+  const caption = captions.length > 0 && (
+    <Text variant="caption" color="muted">
+      {t.facts(captions)}
+    </Text>
+  );
+  // It takes the room that the countdown has left.
+  const isCaptionBeside = isTight && isCounted;
 
   return (
     <Card testID="today-times">
       {awaited && <AwaitedCongregation congregation={awaited} zone={site.timezone} />}
       <View style={styles.next} testID="next-prayer">
-        {captions.length > 0 && (
-          <Text variant="caption" color="muted">
-            {t.facts(captions)}
-          </Text>
-        )}
+        {!isCaptionBeside && caption}
         <View style={styles.line}>
           <View accessible style={styles.nextName}>
             <Text variant="heading">
@@ -64,6 +67,7 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
               </Text>
             )}
           </View>
+          {isCaptionBeside && caption}
           {!isCounted && (
             <Countdown to={next.at} variant="heading" color="accent" testID="prayer-countdown" />
           )}
@@ -123,6 +127,7 @@ const useStyles = themedStyles((colors) => ({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
