@@ -1,6 +1,7 @@
 // Writes the git-ignored texts, recordings and fonts for Android, iOS and the browser.
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { catalogueModules } from './catalogues';
 import { findDownloads } from './downloads';
 import type { Found } from './downloads';
 import { SOURCES } from './list';
@@ -53,6 +54,7 @@ async function update(name: string, { downloads, build }: Source): Promise<void>
 async function main(): Promise<void> {
   await Promise.all(Object.entries(SOURCES).map(([name, source]) => update(name, source)));
   writeFiles(rootIndex(Object.keys(SOURCES)));
+  writeFiles(catalogueModules());
 }
 
 void main();

@@ -8,7 +8,7 @@ export const TEXT_SUFFIX = '.text.js';
 
 export type Files = Map<string, Uint8Array | string>;
 
-function loaders(exported: string, entries: [key: string, path: string][]): string {
+export function loaders(exported: string, entries: [key: string, path: string][]): string {
   const lines = entries.map(([key, path]) => `  '${key}': () => import('./${path}'),\n`);
   return `export const ${exported} = {\n${lines.join('')}};\n`;
 }

@@ -101,7 +101,7 @@ test('a phone whose zone is newer than the app still opens every dated page', as
   await openAt(phone, '?page=Hadith');
   expect(phone.text('hadith-of-the-day')).toContain('12 Feb');
   await follow(phone, '?page=Reader');
-  expect(phone.disk.record('reading')).toMatchObject([{ day: '2027-02-12' }]);
+  expect(phone.disk.record('reading')).toMatchObject([{ surah: 1, ayah: 1 }]);
   await follow(phone, '?page=Calendar');
   expect(phone.text('pager-month')).toContain('Ramadan 1448');
 });

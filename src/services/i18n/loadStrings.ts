@@ -1,17 +1,10 @@
 // Only the language in use is ever loaded.
+import { catalogues } from '../../../content/catalogues';
 import { requireContent } from '../content/loadContent';
 import type { Strings } from './catalogue';
 import { cldrDatesFile, dateWordsFrom } from './dateWords';
 import type { LanguageCode } from './languages';
 import type { MealWords } from './mealWord';
-
-const catalogues = {
-  ar: () => import('./locales/ar'),
-  ur: () => import('./locales/ur'),
-  id: () => import('./locales/id'),
-  tr: () => import('./locales/tr'),
-  bn: () => import('./locales/bn'),
-};
 
 export async function loadStrings(code: LanguageCode, words: MealWords): Promise<Strings> {
   if (code === 'en') return (await import('./locales/en')).english(words);
