@@ -42,7 +42,7 @@ const MOSQUE = '?page=Mosque&placeId=place-0';
 const RECORDS = [
   ['bells', 'prayer bells', '?page=PrayerTimes', ['bell-asr']],
   ['alarms', 'alarms', '?page=Alarms', ['custom-switch']],
-  ['alarmOptions', 'alarm options', '?page=Alarms', ['open-quiet', 'quiet-hours-1']],
+  ['alarmOptions', 'alarm options', '?page=Alarms', ['azan-switch', 'open-quiet', 'quiet-hours-1']],
   ['whereabouts', 'travel notes', '', ['zone-offer-dismiss']],
   ['fastDays', 'marked fast days', '?page=Fasts', ['make-up-question-action']],
   ['fastOptions', 'fasting habits and counts', '?page=Fasts', ['habit-whiteDays']],
