@@ -11,8 +11,11 @@ const DOWNLOADS = [
   download('husary', 'quran', 1, 1, 6236, { state: 'ended', problem: 'full' }),
 ];
 
+/** The question names the host, and this one has no English in it. */
+const reader = { recitationUrl: 'https://127.0.0.1/audio' };
+
 const offer = (records, ...taps) => ({
-  stored: { ...quranUser({ at: '2:1' }), ...records },
+  stored: { ...quranUser({ at: '2:1', reader }), ...records },
   taps: ['tab-library', 'continue-reading', 'listen-options', 'listen-download', ...taps],
 });
 

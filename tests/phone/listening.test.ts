@@ -149,6 +149,14 @@ test('a range is kept, and is always played from its start', async () => {
   expect(range()).toEqual(['4', '7']);
 });
 
+test('on printed pages the range is the page, across its surahs’ ends', async () => {
+  const phone = await listener({ at: '112:1', reader: { view: 'pages' } });
+  await phone.tap('mushaf-paper', 'listen-options', 'repeat-range');
+  expect([phone.text('repeat-from'), phone.text('repeat-to')]).toEqual(['112:1', '114:6']);
+  await phone.tap('listen-start');
+  expect(await hear(phone, 7)).toEqual([1, 6222, 6223, 6224, 6225, 1, 6226]);
+});
+
 test('“Read on from here” leaves the sound on, and a new reciter clears a failure', async () => {
   const phone = await listener({ at: '2:1' });
   await happen(phone, () =>
