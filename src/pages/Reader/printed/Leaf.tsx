@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Touchable } from '../../../components/plain/Touchable';
@@ -9,8 +9,7 @@ import { useLoaded } from '../../../contexts/useLoaded';
 import type { Size } from '../../../services/core/quran/pageFit';
 import type { PrintedOutline } from '../../../services/core/quran/prints';
 import { loadPageText } from '../../../services/library/quran/pageText';
-import type { Marking } from './Lines';
-import { FlowingBody, PrintedBody } from './PageBody';
+import { FlowingBody, IsInView, PrintedBody } from './PageBody';
 import { HEAD_HEIGHT, RunningHead } from './RunningHead';
 import { SpokenAyat } from './SpokenAyat';
 import type { Flow } from './useFlow';
@@ -18,7 +17,9 @@ import type { Flow } from './useFlow';
 /** Room for the marks under the last line. */
 const FOOT = space.md;
 
-export type LeafProps = Marking & {
+export type LeafProps = {
+  marked: number | undefined;
+  isCovered: (id: number) => boolean;
   outline: PrintedOutline;
   size: Size;
   flow: Flow;
@@ -32,12 +33,20 @@ export type LeafProps = Marking & {
 
 /** One page. Its neighbours are drawn too, out of view, so that a turn finds them ready. */
 export function Leaf(props: LeafProps & { page: number; isInView: boolean }): ReactElement {
-  const { outline, page, size, flow, isInView, marked, isCovered } = props;
+  const { outline, page, size, flow, isInView, isCovered } = props;
   const t = useStrings();
   const styles = useStyles();
   const loaded = useLoaded(useCallback(() => loadPageText(outline, page), [outline, page]));
   const text = loaded.value;
   const area = useMemo(() => ({ ...size, height: size.height - HEAD_HEIGHT - FOOT }), [size]);
+
+  // These keep their identity unless this page's own ayat change, so a turn redraws no word.
+  const marked = text?.ayat.find(({ id }) => id === props.marked)?.id;
+  const coveredIds = JSON.stringify(text?.ayat.map(({ id }) => id).filter(isCovered) ?? []);
+  const covered = useMemo(() => JSON.parse(coveredIds) as number[], [coveredIds]);
+
+  // What is seen is drawn first.
+  const isSpoken = useDeferredValue(isInView && text !== undefined);
 
   const touched = useRef<number>(undefined);
   const onTouch = useCallback((id?: number) => void (touched.current = id), []);
@@ -67,7 +76,7 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
     );
   }
 
-  const body = { outline, text, area, onTouch, marked, isCovered };
+  const body = { outline, text, area, onTouch, marked, covered };
   return (
     <View style={styles.leaf} testID={isInView ? 'mushaf-page' : undefined}>
       {head}
@@ -94,13 +103,15 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
             style={styles.paper}
           >
             {text.breaks && !flow.isAsked ? (
-              <PrintedBody {...body} breaks={text.breaks} isInView={isInView} />
+              <IsInView value={isInView}>
+                <PrintedBody {...body} breaks={text.breaks} />
+              </IsInView>
             ) : (
-              <FlowingBody {...body} fontSize={flow.fontSize} pointer={<View ref={pointer} />} />
+              <FlowingBody {...body} fontSize={flow.fontSize} pointer={pointer} />
             )}
           </View>
         </Touchable>
-        {isInView && (
+        {isInView && isSpoken && (
           <SpokenAyat
             outline={outline}
             text={text}

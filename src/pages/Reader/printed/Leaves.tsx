@@ -80,10 +80,10 @@ export function Leaves({ page, onTurn, ...leaf }: Props): ReactElement {
       if (turns) onTurn(pages);
     });
 
-  const drawn = [page - 1, page, page + 1].filter(
-    (each) =>
-      each === page || (hasPage(leaf.outline, each) && Math.abs(each - (restedAt ?? NaN)) <= 1),
-  );
+  const around = restedAt === undefined ? [] : [restedAt - 1, restedAt, restedAt + 1];
+  const drawn = [...new Set([...around, page])]
+    .filter((each) => hasPage(leaf.outline, each))
+    .sort((a, b) => a - b);
   return (
     <GestureHandlerRootView style={styles.fill}>
       <GestureDetector gesture={pan} touchAction="pan-y">

@@ -1,6 +1,6 @@
 // The parts of which a page is drawn. Each word is a text of its own, so that the gaps can stretch.
 import { Fragment, memo } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, View } from 'react-native';
 import type { TextStyle } from 'react-native';
 import { radius, themedStyles } from '../../../components/theme';
@@ -67,11 +67,13 @@ const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunPro
   );
 });
 
-export type Marking = { marked: number | undefined; isCovered: (id: number) => boolean };
+/** By id: the ayah that is picked out, and those hidden for memorising. */
+export type Marking = { marked: number | undefined; covered: readonly number[] };
 
 type LineProps = Marking & { line: PrintedLine; fit: PageFit; ink: Ink };
 
-export function LineOfAyat({ line, fit, ink, marked, isCovered }: LineProps): ReactElement {
+export const LineOfAyat = memo(function LineOfAyat(props: LineProps): ReactElement {
+  const { line, fit, ink, marked, covered } = props;
   const styles = useStyles();
   const { width, scaleX, inset, gap } = fitLine(line, fit);
   const shape = { width, paddingHorizontal: inset, columnGap: gap };
@@ -84,37 +86,40 @@ export function LineOfAyat({ line, fit, ink, marked, isCovered }: LineProps): Re
           ink={ink}
           gap={gap}
           isMarked={run.id === marked}
-          isCovered={isCovered(run.id)}
+          isCovered={covered.includes(run.id)}
         />
       ))}
     </View>
   );
-}
+});
 
 type FlowProps = Marking & {
   paragraph: Paragraph;
   ink: Ink;
   lineHeight: number;
-  /** Stands at the start of the marked ayah. */
-  pointer: ReactNode;
+  /** Given the marked ayah's first word. */
+  pointer: Ref<View>;
 };
 
 export function FlowingAyat(props: FlowProps): ReactElement {
-  const { paragraph, ink, lineHeight, marked, isCovered, pointer } = props;
+  const { paragraph, ink, lineHeight, marked, covered, pointer } = props;
   const styles = useStyles();
   return (
     <View style={styles.flow}>
       {paragraph.runs.flatMap(({ id, words }) =>
         // The end mark stays on a line with the last word.
         words.slice(0, -1).map((word, index) => (
-          <View key={`${id} ${index}`} style={[styles.flowingWord, { height: lineHeight }]}>
-            {id === marked && index === 0 && pointer}
+          <View
+            key={`${id} ${index}`}
+            ref={id === marked && index === 0 ? pointer : undefined}
+            style={[styles.flowingWord, { height: lineHeight }]}
+          >
             <Words
               run={{ id, words: index === words.length - 2 ? words.slice(-2) : [word] }}
               ink={ink}
               gap={0}
               isMarked={id === marked}
-              isCovered={isCovered(id)}
+              isCovered={covered.includes(id)}
             />
           </View>
         )),

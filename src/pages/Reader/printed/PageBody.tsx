@@ -1,11 +1,11 @@
-import { useMemo } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../components/theme';
 import { laidOut } from '../../../components/theme/direction';
 import { asDrawn } from '../../../services/core/quran/asDrawn';
 import { fitPage } from '../../../services/core/quran/pageFit';
-import type { Size } from '../../../services/core/quran/pageFit';
+import type { PageFit, Size } from '../../../services/core/quran/pageFit';
 import { flowingLines, printedLines } from '../../../services/core/quran/printedPage';
 import type { Heading, LineBreak } from '../../../services/core/quran/printedPage';
 import type { Print, PrintedOutline } from '../../../services/core/quran/prints';
@@ -43,10 +43,24 @@ function drawnHeading({ outline, text }: Props, heading: Heading, ink: Ink): Rea
   );
 }
 
-export function PrintedBody(
-  props: Props & { breaks: LineBreak[]; isInView: boolean },
+/** A context, since a browser redraws every word once the view that sets their direction is redrawn. */
+export const IsInView = createContext(false);
+
+function Line({ fit, children }: { fit: PageFit; children: ReactNode }): ReactElement {
+  return (
+    <View
+      style={[styles.line, { width: fit.width, height: fit.lineHeight }]}
+      testID={useContext(IsInView) ? 'mushaf-line' : undefined}
+    >
+      {children}
+    </View>
+  );
+}
+
+export const PrintedBody = memo(function PrintedBody(
+  props: Props & { breaks: LineBreak[] },
 ): ReactElement {
-  const { outline, text, breaks, area, onTouch, isInView, marked, isCovered } = props;
+  const { outline, text, breaks, area, onTouch, marked, covered } = props;
   const { print } = outline;
   const lines = useMemo(() => printedLines(print, text.ayat, breaks), [print, text, breaks]);
   const fit = useMemo(() => fitPage(print, lines, area), [print, lines, area]);
@@ -57,24 +71,22 @@ export function PrintedBody(
   return (
     <View {...laidOut('rtl', fit.isOpening ? styles.opening : styles.printed)}>
       {lines.map((line, index) => (
-        <View
-          key={index}
-          style={[styles.line, { width: fit.width, height: fit.lineHeight }]}
-          testID={isInView ? 'mushaf-line' : undefined}
-        >
+        <Line key={index} fit={fit}>
           {line.kind === 'line' ? (
-            <LineOfAyat line={line} fit={fit} ink={ink} marked={marked} isCovered={isCovered} />
+            <LineOfAyat line={line} fit={fit} ink={ink} marked={marked} covered={covered} />
           ) : (
             drawnHeading(props, line, ink)
           )}
-        </View>
+        </Line>
       ))}
     </View>
   );
-}
+});
 
-export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNode }): ReactElement {
-  const { outline, text, area, fontSize, onTouch, marked, isCovered, pointer } = props;
+export const FlowingBody = memo(function FlowingBody(
+  props: Props & { fontSize: number; pointer: Ref<View> },
+): ReactElement {
+  const { outline, text, area, fontSize, onTouch, marked, covered, pointer } = props;
   const { print } = outline;
   const lines = useMemo(() => flowingLines(print, text.ayat), [print, text]);
   const lineHeight = fontSize * FONTS[FACE_OF_PRINT[print]].ems.line;
@@ -91,7 +103,7 @@ export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNod
             ink={ink}
             lineHeight={lineHeight}
             marked={marked}
-            isCovered={isCovered}
+            covered={covered}
             pointer={pointer}
           />
         ) : (
@@ -102,7 +114,7 @@ export function FlowingBody(props: Props & { fontSize: number; pointer: ReactNod
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   printed: { alignItems: 'center' },

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { PlayerBar } from '../../../components/connected/recitation/PlayerBar';
 import { Screen } from '../../../components/connected/Screen';
 import { Button } from '../../../components/plain/Button';
 import { MAX_CONTENT_WIDTH, space } from '../../../components/theme';
 import { useStrings } from '../../../contexts/language';
+import { useIsDrawn } from '../../../contexts/useIsDrawn';
 import { firstOnPage, lastOnPage } from '../../../services/core/quran/prints';
 import { idOf, refOf, surahOf } from '../../../services/core/quran/quranOutline';
 import { surahName } from '../../../services/library/quran/surahName';
@@ -23,6 +24,7 @@ import { usePageTurning } from './usePageTurning';
 function useOwnSwipes(): void {
   const navigation = useNavigation();
   useEffect(() => {
+    if (Platform.OS !== 'ios') return;
     navigation.setOptions({ gestureEnabled: false });
     return () => navigation.setOptions({ gestureEnabled: undefined });
   }, [navigation]);
@@ -38,6 +40,7 @@ export function PageView(props: ViewProps): ReactElement {
   const [isTapped, setIsTapped] = useState(false);
   const [held, setHeld] = useState<number>();
   const [isGoingTo, setIsGoingTo] = useState(false);
+  const isDrawn = useIsDrawn();
   useOwnSwipes();
 
   // Each of these needs the user, so the controls come of themselves. A tap sends them away again.
@@ -74,24 +77,26 @@ export function PageView(props: ViewProps): ReactElement {
         />
       </Stage>
       {/* The player is there while hidden, since it owns the sheet that asks before streaming. */}
-      <View style={isTapped ? styles.controls : styles.hidden}>
-        {bar}
-        {isAtEnd && (
-          <Button label={t.quran.startAgain} onPress={() => goTo(1)} testID="begin-again" />
-        )}
-        <Turner
-          page={page}
-          count={outline.pageStarts.length}
-          onTurn={turn}
-          onGoTo={() => setIsGoingTo(true)}
-        />
-        <PlayerBar
-          outline={outline}
-          recitation={recitation}
-          current={cursor.current}
-          page={range}
-        />
-      </View>
+      {isDrawn && (
+        <View style={isTapped ? styles.controls : styles.hidden}>
+          {bar}
+          {isAtEnd && (
+            <Button label={t.quran.startAgain} onPress={() => goTo(1)} testID="begin-again" />
+          )}
+          <Turner
+            page={page}
+            count={outline.pageStarts.length}
+            onTurn={turn}
+            onGoTo={() => setIsGoingTo(true)}
+          />
+          <PlayerBar
+            outline={outline}
+            recitation={recitation}
+            current={cursor.current}
+            page={range}
+          />
+        </View>
+      )}
       {held !== undefined && (
         <AyahSheet
           outline={outline}
