@@ -37,6 +37,8 @@ test.describe('on an Arabic phone in Cairo', () => {
     await app.jumpTo(Date.parse(id.replace('pending-sehri-', '')));
     await expect(page.getByRole('dialog')).toContainText('السحور');
     await app.tap('stop-ringing', 'tab-library', 'open-quran', 'surah-1');
+    await expect(app.get('mushaf-head')).toContainText('الفاتحة');
+    await app.tap('mushaf-paper', 'reader-display', 'view-ayat', 'sheet-done');
     await expect(app.get('ayah-1-2').getByTestId('arabic')).toHaveText(verseAt(1, 2).text);
     await expect(app.get('translation')).toHaveCount(0);
   });

@@ -16,14 +16,16 @@ import type { Output, Source } from '../source';
 
 function indopakFiles(ayat: Ayah[]): Output[] {
   const surahs = Array.from({ length: SURAH_COUNT }, (_, index) =>
-    ayat.filter(({ surah }) => surah === index + 1).map(({ text }) => text),
+    ayat
+      .filter(({ surah }) => surah === index + 1)
+      .map(({ text }) => text)
+      .join('\n'),
   );
-  return MANZIL_STARTS.map((first, index) =>
-    json(
-      indopakFile(index + 1),
-      surahs.slice(first - 1, (MANZIL_STARTS[index + 1] ?? Infinity) - 1),
-    ),
-  );
+  return MANZIL_STARTS.map((first, index) => ({
+    kind: 'text',
+    name: indopakFile(index + 1).name,
+    data: surahs.slice(first - 1, (MANZIL_STARTS[index + 1] ?? Infinity) - 1).join('\n\n'),
+  }));
 }
 
 export const mushaf: Source = {

@@ -14,5 +14,10 @@ export function breaksFile(print: Print): ContentFile<LineBreak[][]> {
 
 /** The ayat of each surah in a manzil. Each ends with its end mark, which bears its pause signs. */
 export function indopakFile(manzil: number): ContentFile<string[][]> {
-  return jsonFile(`mushaf/indopak-${manzil}`);
+  // Split, the ayat share the bundle's memory. Parsed from JSON, they would be a second copy.
+  const read = (text: unknown): string[][] =>
+    String(text)
+      .split('\n\n')
+      .map((surah) => surah.split('\n'));
+  return { name: `mushaf/indopak-${manzil}`, read };
 }
