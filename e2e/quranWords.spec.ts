@@ -6,6 +6,8 @@ import { shipped, surahsOf } from '../tests/support/quranSources';
 import { expect, test } from './support/app';
 import { expectAtTop } from './support/reader';
 
+const hasLines = existsSync(`content/${PRINT_PARTS.name}.text.js`);
+
 test('footnotes open in place and stay with their ayah, and the credits give the version', async ({
   app,
   page,
@@ -47,9 +49,20 @@ test('a reference has one result, and whole words come before surahs', async ({ 
   await search('page 700');
   await expect(app.get('nothing-found')).toHaveText('The last page of this print is 604.');
   await search('para 23');
-  const hasIndoPak = existsSync(`content/${PRINT_PARTS.name}.text.js`);
-  await expect(rows).toHaveText([hasIndoPak ? /Ya-Sin 36:22/ : /Ya-Sin 36:28/]);
+  await expect(rows).toHaveText([hasLines ? /Ya-Sin 36:22/ : /Ya-Sin 36:28/]);
   await search('page 50');
   await app.tap('found-page-50');
   await expect(app.get('mushaf-page')).toContainText('Al Imran');
+});
+
+test('an ayah held on a page has the translation that it shares with others', async ({
+  app,
+  page,
+}) => {
+  test.skip(!hasLines, 'This build lacks the printed lines.');
+  await app.open({ stored: quranUser({ at: '1:1', reader: { translation: 'tr' } }) });
+  await page.goto('./?page=Mushaf&print=madinah&number=604');
+  const lines = app.get('mushaf-page').getByTestId('mushaf-line');
+  await lines.last().click({ delay: 700 });
+  await expect(app.get('ayah-114-6').getByTestId('translation')).toHaveText(surahsOf('tr')[113][5]);
 });

@@ -48,6 +48,7 @@ export function AyahSheet({ outline, at, onListen, onClose }: Props): ReactEleme
             text={text.value}
             textSize={textSize}
             isRecited={false}
+            isAlone
             onListen={onListen}
           />
         </Card>
