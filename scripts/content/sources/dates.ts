@@ -2,6 +2,7 @@
 import { cldrDatesFile } from '../../../src/services/i18n/dateWords';
 import type { CldrDates } from '../../../src/services/i18n/dateWords';
 import { LANGUAGES, LANGUAGE_CODES } from '../../../src/services/i18n/languages';
+import type { LanguageCode } from '../../../src/services/i18n/languages';
 import { json, packageJson } from '../source';
 import type { Source } from '../source';
 
@@ -23,7 +24,11 @@ function digitsOf(system: string): string {
   return supplemental.numberingSystems[system]?._digits as string;
 }
 
-function datesOf(code: string, numbering = 'latn'): CldrDates {
+/** CLDR's Urdu has a stray space inside "Rabi", and its French a backtick for an apostrophe. */
+const mended = (month: string): string => month.replace(/^ر /, 'ر').replace(' qi`', '-qi’');
+
+function datesOf(code: LanguageCode): CldrDates {
+  const { numbering = 'latn', firstOfMonth = '1' } = LANGUAGES[code];
   const { months, days, dayPeriods, dateFormats, dateTimeFormats } = calendarOf(
     'cldr-dates-full',
     code,
@@ -37,8 +42,7 @@ function datesOf(code: string, numbering = 'latn'): CldrDates {
     shortWeekdays: Object.values(days.format.abbreviated),
     months: Object.values(months.format.wide),
     shortMonths: Object.values(months.format.abbreviated),
-    // CLDR's Urdu has a stray space inside "Rabi".
-    hijriMonths: Object.values(hijri.months.format.wide).map((name) => name.replace(/^ر /, 'ر')),
+    hijriMonths: Object.values(hijri.months.format.wide).map(mended),
     digits: digitsOf(numbering),
     patterns: {
       day: MMMEd,
@@ -49,12 +53,13 @@ function datesOf(code: string, numbering = 'latn'): CldrDates {
     },
     am,
     pm,
+    firstOfMonth,
   };
 }
 
 export const dates: Source = {
   build: () =>
     LANGUAGE_CODES.filter((code) => code !== 'en').map((code) =>
-      json(cldrDatesFile(code), datesOf(code, LANGUAGES[code].numbering)),
+      json(cldrDatesFile(code), datesOf(code)),
     ),
 };

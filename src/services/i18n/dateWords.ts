@@ -15,6 +15,7 @@ export type CldrDates = Names & {
   patterns: Record<'day' | 'dayAndYear' | 'fullDate' | 'hijriDate' | 'time12', string>;
   am: string;
   pm: string;
+  firstOfMonth: string;
 };
 
 export type DateWords = Names & {
@@ -33,13 +34,14 @@ function fill(pattern: string, fields: Record<string, string | number>): string 
   return pattern.replace(/h[:.]mm|E+|d+|M+|y|a/g, (field) => String(fields[field.charAt(0)]));
 }
 
-export function dateWordsFrom({ patterns, am, pm, ...names }: CldrDates): DateWords {
+export function dateWordsFrom({ patterns, am, pm, firstOfMonth, ...names }: CldrDates): DateWords {
+  const dated = (day: number): string | number => (day === 1 ? firstOfMonth : day);
   return {
     ...names,
-    day: (E, d, M) => fill(patterns.day, { E, d, M }),
-    dayAndYear: (E, d, M, y) => fill(patterns.dayAndYear, { E, d, M, y }),
-    fullDate: (E, d, M, y) => fill(patterns.fullDate, { E, d, M, y }),
-    hijriDate: (d, M, y) => fill(patterns.hijriDate, { d, M, y }),
+    day: (E, d, M) => fill(patterns.day, { E, d: dated(d), M }),
+    dayAndYear: (E, d, M, y) => fill(patterns.dayAndYear, { E, d: dated(d), M, y }),
+    fullDate: (E, d, M, y) => fill(patterns.fullDate, { E, d: dated(d), M, y }),
+    hijriDate: (d, M, y) => fill(patterns.hijriDate, { d: dated(d), M, y }),
     time12: (h, isMorning) => fill(patterns.time12, { h, a: isMorning ? am : pm }),
   };
 }

@@ -11,6 +11,8 @@ type Language = {
   numbering?: string;
   /** Whether its own digits are the usual ones, as CLDR has it. */
   prefersOwnDigits?: boolean;
+  /** How a date writes the first of a month, if not as 1. CLDR's patterns do not say. */
+  firstOfMonth?: string;
 };
 
 const TABLE = {
@@ -26,6 +28,7 @@ const TABLE = {
     numbering: 'beng',
     prefersOwnDigits: true,
   },
+  fr: { name: 'Français', direction: 'ltr', firstOfMonth: '1er' },
 } satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof TABLE;

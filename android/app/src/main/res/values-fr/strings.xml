@@ -1,0 +1,3 @@
+<resources>
+  <string name="sehri_channel_name">Alarme du sahur</string>
+</resources>
