@@ -43,7 +43,8 @@ test.each([
 test.each([
   ['in-ID', 'id'],
   ['ur-PK', 'ur'],
-  ['fr-FR', 'en'],
+  ['fr-SN', 'fr'],
+  ['de-DE', 'en'],
 ])('a new phone in %s starts in %s', async (tag, code) => {
   const phone = newPhone();
   phone.language = tag;
