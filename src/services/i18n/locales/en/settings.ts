@@ -5,7 +5,7 @@ export const settings = {
   language: {
     title: 'Language',
     failed: 'That language could not be loaded. Check your connection, then reload the app.',
-    note: 'The translations are model-written, and not yet read by native speakers. The meanings of hadith and duas are in English.',
+    note: 'The app’s translations are model-written, and not yet read by native speakers. The hadith are in Arabic, English and Urdu only.',
     digits: 'Digits',
     mealWord: 'The meal before dawn',
   },

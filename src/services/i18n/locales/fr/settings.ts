@@ -6,7 +6,7 @@ export const settings: typeof english = {
   language: {
     title: 'Langue',
     failed: 'Impossible de charger cette langue. Vérifiez votre connexion, puis rechargez l’appli.',
-    note: 'Les traductions sont écrites par un modèle d’IA et n’ont pas encore été relues par des locuteurs natifs. Les hadiths sont en anglais.',
+    note: 'Les traductions de l’appli sont écrites par un modèle d’IA et n’ont pas encore été relues par des locuteurs natifs. Les hadiths sont traduits en anglais seulement.',
     digits: 'Chiffres',
     mealWord: 'Le repas avant l’aube',
   },

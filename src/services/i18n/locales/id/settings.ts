@@ -6,7 +6,7 @@ export const settings: typeof english = {
   language: {
     title: 'Bahasa',
     failed: 'Bahasa itu tidak bisa dimuat. Periksa koneksi, lalu muat ulang aplikasi.',
-    note: 'Terjemahan aplikasi ini ditulis model AI dan belum diperiksa penutur asli. Arti hadis dan doa ditampilkan dalam bahasa Inggris.',
+    note: 'Terjemahan aplikasi ini ditulis model AI dan belum diperiksa penutur asli. Arti hadis ditampilkan dalam bahasa Inggris.',
     digits: 'Angka',
     mealWord: 'Makan sebelum fajar',
   },

@@ -6,7 +6,7 @@ export const settings: typeof english = {
   language: {
     title: 'Dil',
     failed: 'Bu dil yüklenemedi. Bağlantınızı kontrol edip uygulamayı yeniden açın.',
-    note: 'Uygulamanın çevirilerini bir yapay zekâ modeli yazdı; bu dilleri ana dili olarak konuşanlar henüz okumadı. Hadis ve duaların anlamları İngilizcedir.',
+    note: 'Uygulamanın çevirilerini bir yapay zekâ modeli yazdı; bu dilleri ana dili olarak konuşanlar henüz okumadı. Hadislerin anlamları İngilizcedir.',
     digits: 'Rakamlar',
     mealWord: 'İmsakten önceki yemek',
   },
