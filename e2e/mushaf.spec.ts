@@ -150,6 +150,38 @@ for (const locale of ['en', 'ur']) {
   });
 }
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a finger turns the page and holds an ayah, and a double tap presses no control', async ({
+    app,
+    page,
+  }) => {
+    await read(app, '2:6');
+    const devTools = await page.context().newCDPSession(page);
+    const touch = (type, ...xs) =>
+      devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: xs.map((x) => ({ x, y: 60 })),
+      });
+    await touch('touchStart', 60);
+    for (let x = 80; x < 300; x += 30) await touch('touchMove', x);
+    await touch('touchEnd');
+    await expect(app.get('mushaf-number')).toHaveText('4');
+    await expect.poll(async () => (await app.get('mushaf-page').boundingBox()).x).toBe(0);
+
+    await touch('touchStart', 200);
+    await expect(app.get('ayah-2-17')).toBeVisible();
+    await touch('touchEnd');
+    await app.tap('sheet-done');
+
+    // Listen comes up under the last line.
+    await app.doubleTap('mushaf-line', 14);
+    await expect(app.get('listen')).toBeVisible();
+    await expect(app.get('stream-notice')).toHaveCount(0);
+  });
+});
+
 test('a held ayah is marked and recited, and the recitation turns the page', async ({ app }) => {
   const service = await startRecitations({ seconds: 1 });
   await read(app, '2:6', { reader: { recitationUrl: service.url } });

@@ -48,6 +48,7 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
   // What is seen is drawn first.
   const isSpoken = useDeferredValue(isInView && text !== undefined);
 
+  const wasHeld = useRef(false);
   const touched = useRef<number>(undefined);
   const onTouch = useCallback((id?: number) => void (touched.current = id), []);
 
@@ -91,8 +92,14 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
             onTouch();
           }}
           onLongPress={() => {
+            wasHeld.current = touched.current !== undefined;
             if (touched.current !== undefined) props.onHold(touched.current);
             onTouch();
+          }}
+          // A browser would end the touch with a click, on the sheet that the hold has opened.
+          onTouchEnd={(event) => {
+            if (wasHeld.current && event.cancelable) event.preventDefault();
+            wasHeld.current = false;
           }}
           style={styles.fill}
           testID={isInView ? 'mushaf-paper' : undefined}

@@ -14,10 +14,10 @@ export function breaksFile(print: Print): ContentFile<LineBreak[][]> {
 
 /** The ayat of each surah in a manzil. Each ends with its end mark, which bears its pause signs. */
 export function indopakFile(manzil: number): ContentFile<string[][]> {
-  // Split, the ayat share the bundle's memory. Parsed from JSON, they would be a second copy.
+  // Split by a pattern, the ayat share the bundle's memory. Otherwise V8 keeps a second copy.
   const read = (text: unknown): string[][] =>
     String(text)
-      .split('\n\n')
-      .map((surah) => surah.split('\n'));
+      .split(/\n\n/)
+      .map((surah) => surah.split(/\n/));
   return { name: `mushaf/indopak-${manzil}`, read };
 }
