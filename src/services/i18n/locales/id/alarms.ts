@@ -41,8 +41,8 @@ export const alarms: ReturnType<typeof english> = {
       unset: 'Aktif, tetapi belum diterima sistem.',
     },
     needsPlace: 'Alarm baru bisa berbunyi setelah Anda memilih lokasi.',
-    sehriRings: (day, time, end) => `Berbunyi ${day} ${time} · batas sahur ${end}`,
-    lead: 'Menit sebelum batas sahur',
+    sehriRings: (day, time, end) => `Berbunyi ${day} ${time} · imsak ${end}`,
+    lead: 'Menit sebelum imsak',
     leadLess: 'Bunyikan lima menit lebih lambat',
     leadMore: 'Bunyikan lima menit lebih awal',
     onlyInRamadan: 'Hanya pada hari puasa saya',
@@ -118,7 +118,7 @@ export const alarms: ReturnType<typeof english> = {
     before: {
       title: 'Mau dibangunkan sahur?',
       message: (minutes) =>
-        `Alarm bisa berbunyi ${minutes} menit sebelum batas sahur, setiap hari puasa Ramadan.`,
+        `Alarm bisa berbunyi ${minutes} menit sebelum imsak, setiap hari puasa Ramadan.`,
       yes: 'Aktifkan',
       no: 'Tidak usah',
     },
@@ -138,13 +138,13 @@ export const alarms: ReturnType<typeof english> = {
     noWakeUp: 'Alarm sahur mati, jadi tidak ada yang membangunkan Anda untuk sahur selama jeda.',
     hours: (hours) => `Selama ${hours} jam`,
     days: 'Atau beberapa hari',
-    fewerDays: 'Lanjutkan sehari lebih awal',
-    moreDays: 'Lanjutkan sehari lebih lambat',
+    fewerDays: 'Aktifkan sehari lebih awal',
+    moreDays: 'Aktifkan sehari lebih lambat',
     resumesOn: (day) => `Berbunyi lagi pada ${day}`,
     until: (day, time) => `Senyap sampai ${day} ${time}`,
     untilDay: (day) => `Senyap hingga awal ${day}`,
     paused: 'Lonceng dan alarm buatan Anda',
-    resume: 'Lanjutkan',
+    resume: 'Bunyikan',
   },
 
   fajrAzan: {
@@ -177,8 +177,8 @@ export const alarms: ReturnType<typeof english> = {
   },
 
   notice: {
-    sehri: (time) => `Sahur berakhir pukul ${time}`,
-    sehriIf: (time) => `Jika Anda berpuasa hari ini, sahur berakhir pukul ${time}`,
+    sehri: (time) => `Imsak pukul ${time}`,
+    sehriIf: (time) => `Jika Anda berpuasa hari ini, imsak pukul ${time}`,
     iftarIf: (time) => `Jika Anda berpuasa hari ini, berbuka pukul ${time}`,
     ifRamadan: 'Jika masih Ramadan',
     event: (name, time) => `${name} pukul ${time}`,

@@ -22,7 +22,7 @@ export const backup: typeof english = {
     more: (count) => `dan ${count} lainnya`,
     counted: (name, count) => `${name} (${count})`,
     keptAside: 'salinan data yang rusak',
-    changesAddress: 'File ini mengubah tujuan permintaan aplikasi',
+    changesAddress: 'File ini mengubah alamat server yang dihubungi aplikasi',
     replaces: 'Semua isi aplikasi saat ini akan diganti. Anda bisa mengurungkannya.',
     confirm: 'Pulihkan',
     restored: 'Cadangan dipulihkan',

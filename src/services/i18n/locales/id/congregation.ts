@@ -5,7 +5,7 @@ export const congregation: ReturnType<typeof english> = {
     title: 'Waktu berjemaah',
     detail: 'Lima waktu, Jumat, tarawih, dan Id',
     names: { jumuah: 'Jumat', tarawih: 'Tarawih', eid: 'Salat Id' },
-    line: (times) => `Jemaah ${times}`,
+    line: (times) => `Berjemaah ${times}`,
     inDoubt: 'belum pasti',
     intro:
       'Ketik jam, misalnya 5:45, atau menit setelah masuk waktu, misalnya 15. Ini tidak menggeser imsak, berbuka, atau azan.',
@@ -25,12 +25,12 @@ export const congregation: ReturnType<typeof english> = {
     atMosque: 'Di masjid',
     atMosqueDetail: 'Mengikuti waktu berjemaah. Pada hari tanpa waktu itu, alarm ini tidak ada.',
     noAlarm: 'Waktu berjemaahnya tidak diketahui, jadi alarm tidak akan berbunyi.',
-    noAlarmOn: (day) => `${day} tidak punya waktu berjemaah ini, jadi tidak ada alarm.`,
+    noAlarmOn: (day) => `Waktu berjemaah ini tidak ada pada ${day}, jadi alarm tidak berbunyi.`,
   },
 
   mosqueLink: {
     share: 'Bagikan masjid saya',
-    shareDetail: 'Satu tautan, atau kode QR-nya, untuk setiap keluarga',
+    shareDetail: 'Satu tautan, atau kode QR-nya, untuk semua keluarga',
     send: 'Bagikan tautan',
     code: 'Kode QR tautan',
     holds: (town) =>
@@ -56,8 +56,8 @@ export const congregation: ReturnType<typeof english> = {
     },
     tooLarge: (days, kilobytes) =>
       `Tautan ini terlalu besar: isinya lebih dari ${days} hari atau ${kilobytes} KB.`,
-    addsPlace: (town) => `${town} menjadi tempat Anda.`,
-    forPlace: (place) => `Untuk tempat Anda: ${place}.`,
+    addsPlace: (town) => `${town} menjadi lokasi Anda.`,
+    forPlace: (place) => `Untuk lokasi Anda: ${place}.`,
     replaces: (name) => `Ini menggantikan jadwal ${name}, yang akan dihapus.`,
     changes: (days) => `Hari yang berubah: ${days}. Daftarnya ada di bawah.`,
     noChanges: 'Tidak ada hari di tabel Anda yang berubah.',
@@ -72,7 +72,7 @@ export const congregation: ReturnType<typeof english> = {
     detail: 'Bulan apa saja, untuk dibaca, dicetak, atau dibagikan',
     calendar: 'Kalender',
     kinds: { gregorian: 'Masehi', hijri: 'Hijriah' },
-    csv: 'Berkas CSV',
+    csv: 'File CSV',
     jamaah: 'Jemaah',
     partlyCalculated: (method, names) =>
       `Bila tidak ada di tabel, waktu ini dihitung dengan ${method}: ${names}.`,

@@ -14,7 +14,7 @@ export const editAlarm: ReturnType<typeof english> = {
     label: 'Label',
     labelMissing: 'Beri label agar Anda mengenali alarm ini saat berbunyi.',
     follows: 'Mengikuti',
-    anchors: { sehriEnd: 'Batas sahur', clock: 'Jam tertentu' },
+    anchors: { sehriEnd: 'Imsak', clock: 'Jam tertentu' },
     time: 'Pukul',
     side: 'Sebelum atau sesudah',
     sides: { before: 'Sebelum', after: 'Sesudah' },
@@ -34,11 +34,11 @@ export const editAlarm: ReturnType<typeof english> = {
       silent: 'Senyap',
     },
     wakingNote:
-      'Berbunyi seperti alarm sahur, dengan Hentikan dan Tunda. Antara batas sahur dan Magrib, bunyinya diganti denting.',
+      'Berbunyi seperti alarm sahur, dengan Hentikan dan Tunda. Antara imsak dan Magrib, bunyinya diganti denting.',
     wouldRing: (day, time) => `Bunyi berikutnya: ${day} ${time}`,
     cannot: {
       forbidden: 'Tidak bisa berbunyi sebelum notifikasi diizinkan.',
-      muted: 'Bunyinya dibisukan di setelan sistem.',
+      muted: 'Suaranya dibisukan di setelan sistem.',
     },
     save: 'Simpan',
     full: (most) =>

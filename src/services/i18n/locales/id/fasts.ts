@@ -12,13 +12,13 @@ export const fasts: ReturnType<typeof english> = {
       earlier: (count) => `${count} dari tahun-tahun lalu`,
       madeUp: (count) => `${count} sudah diqada`,
       settled: (count) => `${count} ditunaikan dengan cara lain`,
-      ahead: (count) => `${count} lagi ditandai ke depan`,
+      ahead: (count) => `${count} lagi sudah direncanakan`,
     },
     keptNote: 'Hari Ramadan dihitung berpuasa, kecuali yang Anda tandai.',
     plan: 'Rencanakan puasa',
     earlier: 'Terlewat pada tahun-tahun lalu',
     wakeMe: 'Bangunkan saya untuk sahur',
-    inBackup: 'Berkas ini juga memuat hari yang Anda tandai di Puasa saya.',
+    inBackup: 'File ini juga memuat hari yang Anda tandai di Puasa saya.',
     earlierInvalid: (limit) => `Masukkan bilangan bulat dari 0 sampai ${limit}.`,
     settled: 'Ditunaikan dengan cara lain',
     settledLess: 'Kembalikan satu hari',
@@ -52,8 +52,8 @@ export const fasts: ReturnType<typeof english> = {
     },
 
     marked: 'Hari yang ditandai',
-    showMore: 'Tampilkan lagi',
-    displaced: 'Batal direncanakan: kini Ramadan atau hari raya',
+    showMore: 'Tampilkan lebih banyak',
+    displaced: 'Rencana batal: kini jatuh pada Ramadan atau hari raya',
     standings: {
       kept: 'Berpuasa',
       missed: 'Terlewat',
@@ -77,7 +77,7 @@ export const fasts: ReturnType<typeof english> = {
       ashura: '10 Muharam dan sehari sebelumnya',
     },
     habitsNote:
-      'Kedua hari raya serta 11 sampai 13 Zulhijah dilewati. Ada perbedaan pendapat tentang sebagian hari ini.',
+      'Kedua hari raya serta 11 sampai 13 Zulhijah dilewati. Ada perbedaan pendapat tentang sebagian hari tersebut.',
 
     isFast: { today: 'Hari ini puasa', tomorrow: 'Besok puasa' },
     isOff: { today: 'Hari ini tidak puasa', tomorrow: 'Besok tidak puasa' },
@@ -106,7 +106,7 @@ export const fasts: ReturnType<typeof english> = {
     nextIn: (prayer) => `${prayer} dalam`,
     ramadanIn: (days, hours, minutes) => `Ramadan ${days} hari ${hours} jam ${minutes} mnt lagi`,
     firstFastIn: 'Puasa pertama dimulai dalam',
-    oddNight: 'Malam ganjil sepuluh terakhir',
+    oddNight: 'Malam ganjil di sepuluh malam terakhir',
     adhaGreeting: 'Selamat Iduladha',
     dua: 'Doa',
     clocks: {

@@ -49,7 +49,7 @@ export const listening: typeof english = {
       damaged:
         'Yang diterima bukan rekaman utuh, jadi tidak disimpan. Jika jaringan ini punya halaman masuk, masuklah dulu.',
       blocked:
-        'Layanan ini tidak mengizinkan peramban menyimpan rekamannya. Anda tetap bisa mendengarkan secara online.',
+        'Layanan ini tidak mengizinkan browser menyimpan rekamannya. Anda tetap bisa mendengarkan secara online.',
       full: 'Tidak ada ruang lagi. Yang sudah diunduh tetap tersimpan. Kosongkan sebagian ruang, lalu lanjutkan.',
     },
   },

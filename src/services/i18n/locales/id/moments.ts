@@ -19,7 +19,7 @@ export const moments: ReturnType<typeof english> = {
       'Kalender memperkirakan begitu. Jika hilal tidak terlihat, puasa bertambah sehari.',
     eidNo: 'Tidak, masih puasa ke-30',
     ifFasting: (end, iftar) =>
-      `Jika Anda masih berpuasa, sahur berakhir pukul ${end} dan berbuka pukul ${iftar}.`,
+      `Jika Anda masih berpuasa, imsak pukul ${end} dan berbuka pukul ${iftar}.`,
     saidDate: (year) => `Anda menetapkan tanggal ini hanya untuk ${year}.`,
     saidShort: (year) => `Anda menetapkan Ramadan ${year} selama 29 hari.`,
     saidLong: (year) => `Anda menetapkan Ramadan ${year} selama 30 hari.`,

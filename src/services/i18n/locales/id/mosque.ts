@@ -37,7 +37,7 @@ export const mosque: ReturnType<typeof english> = {
       `Tidak ada di jadwal ${name}, jadi dihitung dengan metode ${method}: ${list}.`,
     fastsCalculated: (_count, numbers, name, method) =>
       `Sebagian waktu untuk puasa ke-${numbers} tidak ada di jadwal ${name}, jadi dihitung dengan metode ${method}.`,
-    offsetsReturn: 'Koreksi menit yang digantikannya berlaku lagi.',
+    offsetsReturn: 'Koreksi waktu yang digantikannya berlaku lagi.',
     checkMatch:
       'Waktu masjid Anda mungkin mulai berbeda dari ini. Ketik baris hari ini dari jadwalnya agar tetap sama.',
     stillRight: 'Masih sama',
@@ -65,16 +65,20 @@ export const mosque: ReturnType<typeof english> = {
     columns: 'Kolom di jadwal Anda, dan dibaca sebagai apa. Ketuk untuk mengubahnya.',
     noHeading: 'Tanpa judul',
     iftar: 'Magrib dan berbuka',
-    congregation: (prayer) => `Jemaah ${prayer}`,
+    congregation: (prayer) => `${prayer} berjemaah`,
     otherSchool: 'Mazhab lain',
     leftOut: 'Diabaikan',
     noSehri: 'Jadwal ini tidak memuat imsak maupun awal Subuh. Keduanya akan dihisab.',
     noIftar: 'Jadwal ini tidak memuat waktu berbuka. Waktunya akan dihisab.',
     nothingLeft: 'Semua waktu diabaikan. Ketuk sebuah kolom untuk memakainya.',
     daysWithout: (name, days, first) =>
-      `“${name}” tidak ada pada ${days} hari, dan akan dihisab. Yang pertama: ${first}.`,
+      days === 1
+        ? `“${name}” tidak ada pada ${first}, dan akan dihisab.`
+        : `“${name}” tidak ada pada ${days} hari, dan akan dihisab. Yang pertama: ${first}.`,
     timesLeftOut: (name, days, first) =>
-      `“${name}” diabaikan pada ${days} hari karena tidak terbaca atau janggal. Yang pertama: ${first}.`,
+      days === 1
+        ? `“${name}” diabaikan pada ${first} karena tidak terbaca atau janggal.`
+        : `“${name}” diabaikan pada ${days} hari karena tidak terbaca atau janggal. Yang pertama: ${first}.`,
     linesLeftOut: (lines, first) => `${lines} baris berisi waktu tidak dipakai. ${first}`,
   },
 
@@ -112,7 +116,7 @@ export const mosque: ReturnType<typeof english> = {
     newHeadings: 'Judul kolom berubah di baris ini. Tambahkan dulu baris di atasnya, lalu sisanya.',
     tooWide: 'Baris ini memuat lebih dari satu hari. Tulis tiap hari di barisnya sendiri.',
     shortFast: (minutes, day) =>
-      `Pada ${day}, sahur berakhir ${minutes} mnt setelah fajar paling akhir dari semua metode yang ada, sehingga puasanya lebih pendek. Pastikan ini bukan waktu jemaah.`,
+      `Pada ${day}, imsak jatuh ${minutes} mnt setelah fajar paling akhir dari semua metode yang ada, sehingga puasanya lebih pendek. Pastikan ini bukan waktu berjemaah.`,
     firstDate: 'Jadwal ini hanya menomori harinya, tanpa tanggal. Baris ini untuk tanggal berapa?',
     whichColumn: 'Kolom ini bisa dibaca lebih dari satu cara. Kolom apa ini?',
     otherRole: 'Lainnya',
@@ -123,7 +127,7 @@ export const mosque: ReturnType<typeof english> = {
     datesAreRight: 'Tanggalnya sudah benar',
     leaveTimeOut: 'Abaikan waktu ini',
     leaveRowOut: 'Abaikan baris ini',
-    leaveAllOut: (count) => `Abaikan semua ${count} yang meragukan`,
+    leaveAllOut: (count) => `Abaikan semua yang meragukan (${count})`,
     changeColumn: 'Ubah atau abaikan kolomnya',
   },
 

@@ -3,12 +3,12 @@ import type { places as english } from '../en/places';
 export const places: ReturnType<typeof english> = {
   noPlace: {
     title: 'Pilih lokasi',
-    body: 'Waktu sahur, buka puasa, dan salat bergantung pada lokasi Anda.',
+    body: 'Waktu imsak, buka puasa, dan salat bergantung pada lokasi Anda.',
     action: 'Cari lokasi saya',
   },
 
   onboarding: {
-    promise: 'Ketahui batas sahur, waktu berbuka, dan waktu salat, serta bangun tepat waktu.',
+    promise: 'Ketahui waktu imsak, berbuka, dan salat, serta bangun tepat waktu.',
     privacy: 'Waktu dihitung di ponsel ini. Tanpa akun, iklan, atau pelacakan.',
     gpsNote:
       'Untuk mengetahui nama kota, posisi Anda dikirim ke OpenStreetMap, dibulatkan sekitar 1 km.',
@@ -86,7 +86,7 @@ export const places: ReturnType<typeof english> = {
       'Posisi ini dekat perbatasan, dan jadwal di kedua sisinya berbeda. Di sisi mana letaknya?',
     chooseSideFirst: 'Pilih salah satu sisi perbatasan di atas.',
     noTown:
-      'Tidak ada kota bernama itu di aplikasi. Tekan Cari untuk mencari secara daring, atau coba ejaan Inggrisnya, kota besar terdekat, atau GPS.',
+      'Tidak ada kota bernama itu di aplikasi. Tekan Cari untuk mencari secara online, atau coba ejaan Inggrisnya, kota besar terdekat, atau GPS.',
     saved: 'Lokasi tersimpan',
     inUse: 'Dipakai',
     followsPhone: 'Mengikuti ponsel',

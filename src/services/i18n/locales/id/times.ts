@@ -50,7 +50,7 @@ export const times: ReturnType<typeof english> = {
     nextPrayer: 'Salat berikutnya',
     prayerAt: (name, time) => `${name} ${time}`,
     timesOf: (day) => `Jadwal ${day}`,
-    timetableDetail: 'Sahur dan berbuka sebulan penuh',
+    timetableDetail: 'Imsak dan berbuka sebulan penuh',
   },
 
   prayerTimes: {

@@ -29,7 +29,7 @@ export const timetable: ReturnType<typeof english> = {
     method: (method) => `Metode: ${method}`,
     offsets: (list) => `Koreksi: ${list}`,
     offsetNames: {
-      fajr: 'Subuh dan sahur',
+      fajr: 'Subuh dan imsak',
       dhuhr: 'Zuhur',
       asr: 'Asar',
       maghrib: 'Magrib dan berbuka',

@@ -41,8 +41,8 @@ export const alarms: ReturnType<typeof english> = {
       unset: 'Açık, ancak sistem kabul etmedi.',
     },
     needsPlace: 'Çalabilmesi için önce konum seçin.',
-    sehriRings: (day, time, end) => `Çalacak: ${day} ${time} · sahur bitişi ${end}`,
-    lead: 'Sahur bitmeden kaç dakika önce',
+    sehriRings: (day, time, end) => `Çalacak: ${day} ${time} · imsak ${end}`,
+    lead: 'İmsakten kaç dakika önce',
     leadLess: 'Beş dakika daha geç çal',
     leadMore: 'Beş dakika daha erken çal',
     onlyInRamadan: 'Yalnızca oruç günlerimde',
@@ -116,7 +116,7 @@ export const alarms: ReturnType<typeof english> = {
     before: {
       title: 'Sahura uyandıralım mı?',
       message: (minutes) =>
-        `Ramazan’da her oruç için, sahur bitmeden ${minutes} dakika önce alarm çalabilir.`,
+        `Ramazan’da her oruç için, imsakten ${minutes} dakika önce alarm çalabilir.`,
       yes: 'Alarmı aç',
       no: 'Gerek yok',
     },
@@ -132,21 +132,21 @@ export const alarms: ReturnType<typeof english> = {
     title: 'Bir süre sessiz…',
     detail: 'Zilleri ve kendi alarmlarınızı duraklatın',
     explanation:
-      'Ziller ve kendi alarmlarınız duraklar, sonra kendiliğinden açılır. Sahur alarmı ve iftar uyarısı duraklatılmaz.',
+      'Ziller ve kendi alarmlarınız duraklatılır, sonra kendiliğinden açılır. Sahur alarmı ve iftar uyarısı duraklatılmaz.',
     noWakeUp: 'Sahur alarmı kapalı. Bu süre boyunca sizi sahura kaldıracak bir alarm çalmaz.',
     hours: (hours) => `${hours} saat boyunca`,
     days: 'Ya da birkaç gün',
-    fewerDays: 'Bir gün erken sürdür',
-    moreDays: 'Bir gün geç sürdür',
+    fewerDays: 'Sessizliği bir gün erken bitir',
+    moreDays: 'Sessizliği bir gün geç bitir',
     resumesOn: (day) => `Yeniden çalacakları gün: ${day}`,
     until: (day, time) => `Sessizlik bitişi: ${day} ${time}`,
     untilDay: (day) => `Sessizlik bitişi: ${day}`,
     paused: 'Ziller ve kendi alarmlarınız',
-    resume: 'Sürdür',
+    resume: 'Bitir',
   },
 
   fajrAzan: {
-    detail: 'Sabahın kendi ezanı var, yaklaşık dört dakika',
+    detail: 'Sabah ezanı ayrıdır, yaklaşık dört dakika',
     credit: {
       title: 'Sabah ezanı, Malmö İslam Merkezi',
       detail: 'Wikimedia Commons’tan alınıp düzenlendi: sonu kesildi. CC BY 3.0.',
@@ -175,9 +175,9 @@ export const alarms: ReturnType<typeof english> = {
   },
 
   notice: {
-    sehri: (time) => `Sahur bitişi: ${time}`,
-    sehriIf: (time) => `Bugün oruç tutuyorsanız sahur bitişi: ${time}`,
-    iftarIf: (time) => `Bugün oruçluysanız iftar vakti: ${time}`,
+    sehri: (time) => `İmsak vakti: ${time}`,
+    sehriIf: (time) => `Bugün oruç tutuyorsanız imsak vakti: ${time}`,
+    iftarIf: (time) => `Bugün oruç tutuyorsanız iftar vakti: ${time}`,
     ifRamadan: 'Ramazan sürüyorsa',
     event: (name, time) => `${name} vakti: ${time}`,
     reminder: (day) => `Alarmların ${day} gününden sonra da çalması için uygulamayı açın`,

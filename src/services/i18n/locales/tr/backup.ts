@@ -5,7 +5,7 @@ export const backup: typeof english = {
     title: 'Yedek',
     recordName: 'son geri yükleme notları',
     saveIntro:
-      'Konumlarınız, ayarlarınız, alarmlarınız, takvimleriniz, yer imleriniz ve sayaçlarınız tek dosyada durur.',
+      'Konumlarınız, ayarlarınız, alarmlarınız, cami takvimleriniz, yer imleriniz ve sayaçlarınız tek dosyada durur.',
     privacy:
       'Dosya kayıtlı konumlarınızı gösterir; eviniz de bunlardan biri olabilir. Yalnızca sizin okuyabileceğiniz bir yerde saklayın.',
     save: 'Yedek kaydet',

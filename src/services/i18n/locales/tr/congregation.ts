@@ -8,7 +8,7 @@ export const congregation: ReturnType<typeof english> = {
     line: (times) => `Cemaat ${times}`,
     inDoubt: 'belirsiz',
     intro:
-      '5:45 gibi bir saat ya da 15 gibi, vaktin girişinden sonraki dakikayı yazın. Bunlar imsakı, iftarı ve ezanı değiştirmez.',
+      '5:45 gibi bir saat ya da 15 gibi, vaktin girişinden sonraki dakikayı yazın. Bunlar imsaki, iftarı ve ezanı değiştirmez.',
     daily: 'Her gün',
     weekly: 'Cuma ve Ramazan',
     after: (minutes) => `Vakit girdikten ${minutes} dk sonra`,
@@ -30,7 +30,7 @@ export const congregation: ReturnType<typeof english> = {
 
   mosqueLink: {
     share: 'Camimi paylaş',
-    shareDetail: 'Her aile için tek bağlantı ya da karekodu',
+    shareDetail: 'Bütün aileler için tek bir bağlantı ya da karekod',
     send: 'Bağlantıyı paylaş',
     code: 'Bağlantının karekodu',
     holds: (town) =>
@@ -57,8 +57,8 @@ export const congregation: ReturnType<typeof english> = {
     },
     tooLarge: (days, kilobytes) =>
       `Bu bağlantı çok büyük: ${days} gün ya da ${kilobytes} KB sınırını aşıyor.`,
-    addsPlace: (town) => `Yeriniz ${town} olacak.`,
-    forPlace: (place) => `Şu yeriniz için: ${place}.`,
+    addsPlace: (town) => `Konumunuz ${town} olacak.`,
+    forPlace: (place) => `Şu konumunuz için: ${place}.`,
     replaces: (name) => `${name} vakitlerinin yerini alır; onlar silinir.`,
     changes: (days) => `Değişen gün sayısı: ${days}. Aşağıda listelenmiştir.`,
     noChanges: 'Tablonuzda hiçbir gün değişmiyor.',

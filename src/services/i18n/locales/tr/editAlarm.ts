@@ -14,7 +14,7 @@ export const editAlarm: ReturnType<typeof english> = {
     label: 'Etiket',
     labelMissing: 'Çaldığında tanıyabilmek için alarma bir etiket verin.',
     follows: 'Neye göre',
-    anchors: { sehriEnd: 'Sahur bitişi', clock: 'Sabit saat' },
+    anchors: { sehriEnd: 'İmsak', clock: 'Sabit saat' },
     time: 'Saat',
     side: 'Önce mi, sonra mı',
     sides: { before: 'Önce', after: 'Sonra' },
@@ -34,7 +34,7 @@ export const editAlarm: ReturnType<typeof english> = {
       silent: 'Sessiz',
     },
     wakingNote:
-      'Sahur alarmı gibi, Durdur ve Ertele düğmeleriyle çalar. Sahur bitişi ile akşam ezanı arasında onun yerine kısa melodi çalar.',
+      'Sahur alarmı gibi, Durdur ve Ertele düğmeleriyle çalar. İmsak ile akşam ezanı arasında onun yerine kısa melodi çalar.',
     wouldRing: (day, time) => `Sonraki çalış: ${day} ${time}`,
     cannot: {
       forbidden: 'Bildirimlere izin verilmeden çalamaz.',

@@ -12,7 +12,7 @@ export const fasts: ReturnType<typeof english> = {
       earlier: (count) => `${count} önceki yıllardan`,
       madeUp: (count) => `${count} kaza edildi`,
       settled: (count) => `${count} başka yolla ödendi`,
-      ahead: (count) => `${count} gün daha işaretli`,
+      ahead: (count) => `${count} gün daha planlandı`,
     },
     keptNote: 'İşaretlemediğiniz Ramazan günleri tutulmuş sayılır.',
     plan: 'Oruç planla',
@@ -35,8 +35,8 @@ export const fasts: ReturnType<typeof english> = {
     last: 'Son gün',
     save: 'Kaydet',
     offEffect: 'Bu günlerde sahur veya iftar için hiçbir şey çalmaz.',
-    quietBells: 'Namaz zillerini de sustur',
-    bellsQuiet: 'Namaz zilleri sessiz',
+    quietBells: 'Vakit zillerini de sustur',
+    bellsQuiet: 'Vakit zilleri sessiz',
     oneDay: 'Bir gün',
     runFrom: (day) => `${day} gününden başlayarak`,
     until: (day) => `Son gün ${day}`,
@@ -52,7 +52,7 @@ export const fasts: ReturnType<typeof english> = {
 
     marked: 'İşaretli günler',
     showMore: 'Daha fazla göster',
-    displaced: 'Plan dışı: artık Ramazan veya bayram',
+    displaced: 'Plandan çıktı: artık Ramazan’a ya da bayrama denk geliyor',
     standings: { kept: 'Tutuldu', missed: 'Tutulamadı', planned: 'Planlandı', off: 'Oruç yok' },
 
     habitsTitle: 'Düzenli oruçlar',
@@ -65,7 +65,7 @@ export const fasts: ReturnType<typeof english> = {
     },
     habitDays: {
       mondayThursday: 'Her hafta',
-      whiteDays: 'Her hicrî ayın 13, 14 ve 15’i',
+      whiteDays: 'Her hicri ayın 13, 14 ve 15’i',
       shawwal: '2–7 Şevval',
       arafah: '9 Zilhicce',
       ashura: '10 Muharrem ve önceki gün',
@@ -77,7 +77,7 @@ export const fasts: ReturnType<typeof english> = {
     isOff: { today: 'Bugün oruç yok', tomorrow: 'Yarın oruç yok' },
     askOff: 'Tutmuyor musunuz?',
     skip: 'Atla',
-    resume: 'Yarın tut',
+    resume: 'Yarın tutacağım',
     confirm: {
       title: (day) => `${day} günkü kaza orucunu tuttunuz mu?`,
       message: 'Siz onaylayınca sayılır.',

@@ -24,7 +24,7 @@ export const khatm: typeof english = {
     setByHand: 'Kaldığınız yeri belirleyin',
     setByHandDetail: 'Basılı mushaftan okuduktan sonra',
     finishBy: 'Bitiş tarihi',
-    reminder: 'Günlük hatim hatırlatması',
+    reminder: 'Günlük hatim hatırlatıcısı',
     notice: 'Hatminizin bugünkü sayfaları',
     prints: {
       madinah: 'Sayfalar Medine baskısına göredir.',

@@ -39,7 +39,7 @@ export const mosque: ReturnType<typeof english> = {
       count === 1
         ? `${name} takviminde ${numbers}. orucun vakitleri eksik. Eksikler ${method} yöntemiyle hesaplandı.`
         : `${name} takviminde şu oruç günlerinin vakitleri eksik: ${numbers}. Eksikler ${method} yöntemiyle hesaplandı.`,
-    offsetsReturn: 'Yerini aldığı dakika ayarları geri gelir.',
+    offsetsReturn: 'Yerini aldığı düzeltmeler geri gelir.',
     checkMatch:
       'Caminizin vakitleri artık bunlardan ayrılabilir. Uyumlu kalmaları için takvimindeki bugünün satırını yazın.',
     stillRight: 'Hâlâ uyuyor',
@@ -67,15 +67,19 @@ export const mosque: ReturnType<typeof english> = {
     noHeading: 'Başlıksız',
     iftar: 'Akşam ve iftar',
     congregation: (prayer) => `${prayer} cemaati`,
-    otherSchool: 'Başka mezhebin',
+    otherSchool: 'Başka mezhebe göre',
     leftOut: 'Kullanılmaz',
     noSehri: 'Bu takvimde imsak da sabah vakti de yok. İkisi de hesaplanacak.',
     noIftar: 'Bu takvimde iftar vakti yok. Hesaplanacak.',
     nothingLeft: 'Hiçbir vakit kullanılmıyor. Kullanmak için bir sütuna dokunun.',
     daysWithout: (name, days, first) =>
-      `“${name}” ${days} günde eksik ve hesaplanacak. İlki: ${first}.`,
+      days === 1
+        ? `“${name}” ${first} günü eksik ve hesaplanacak.`
+        : `“${name}” ${days} günde eksik ve hesaplanacak. İlki: ${first}.`,
     timesLeftOut: (name, days, first) =>
-      `“${name}” okunamadığı ya da yerine uymadığı için ${days} günde alınmadı. İlki: ${first}.`,
+      days === 1
+        ? `“${name}” okunamadığı ya da yerine uymadığı için ${first} günü alınmadı.`
+        : `“${name}” okunamadığı ya da yerine uymadığı için ${days} günde alınmadı. İlki: ${first}.`,
     linesLeftOut: (lines, first) => `Saat içeren ${lines} satır kullanılmadı. ${first}`,
   },
 
@@ -114,7 +118,7 @@ export const mosque: ReturnType<typeof english> = {
       'Sütun başlıkları bu satırda değişiyor. Önce üstündeki satırları, sonra kalanını ekleyin.',
     tooWide: 'Bu satırda birden çok gün var. Her günü ayrı bir satıra yazın.',
     shortFast: (minutes, day) =>
-      `${day} günü sahur, listedeki yöntemlerin en geç sabah vaktinden ${minutes} dk sonra bitiyor; oruç hepsinden kısa oluyor. Bunun cemaat saati olmadığını kontrol edin.`,
+      `${day} günü imsak, listedeki yöntemlerin en geç sabah vaktinden ${minutes} dk sonraya düşüyor; oruç hepsinden kısa oluyor. Bunun cemaat saati olmadığını kontrol edin.`,
     firstDate: 'Takvimde günler numaralı, ama tarih yok. Bu satır hangi güne ait?',
     whichColumn: 'Bu sütun birden çok şekilde okunabilir. Hangi vakit?',
     otherRole: 'Başka bir şey',
@@ -168,7 +172,7 @@ export const mosque: ReturnType<typeof english> = {
     calendar: 'Takvim dosyası',
     timeWithNote: (time, note) => `${time} (${note})`,
     calendarHint: (minutes) =>
-      `Takvim dosyasında, sahur bitmeden ${minutes} dk önce ve iftarda birer uyarı var. Bir değişiklikten sonra yeniden içe aktarın.`,
+      `Takvim dosyasında, imsakten ${minutes} dk önce ve iftarda birer uyarı var. Bir değişiklikten sonra yeniden içe aktarın.`,
     saved: 'Dosya, indirilenler klasörünüzde.',
     source: (name) => `Cami takvimi: ${name}`,
     date: 'Tarih',

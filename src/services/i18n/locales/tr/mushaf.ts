@@ -19,7 +19,7 @@ export const mushaf: typeof english = {
     },
     flows: 'Bu boyutta sayfanın ayetleri aynı kalır, ancak satırları baskıdaki gibi olmaz.',
     fatihahNumbers:
-      'Bu mushafta besmele numaralanmaz; bu yüzden buradaki numaraları atıflardan farklıdır.',
+      'Bu mushafta besmele numaralanmaz; bu yüzden buradaki ayet numaraları başka yerde verilenlerden farklıdır.',
     credits: {
       lines: {
         title: 'DigitalKhatt',
@@ -27,7 +27,7 @@ export const mushaf: typeof english = {
       },
       font: {
         title: 'Scheherazade New',
-        detail: 'Hint-Pakistan metninin yazı tipi, SIL. SIL Açık Yazı Tipi Lisansı.',
+        detail: 'Hint-Pakistan metninin yazı tipi, SIL. SIL Open Font lisansı.',
       },
     },
   },

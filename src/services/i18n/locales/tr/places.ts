@@ -3,12 +3,12 @@ import type { places as english } from '../en/places';
 export const places: ReturnType<typeof english> = {
   noPlace: {
     title: 'Konum seçin',
-    body: 'Sahur, iftar ve namaz vakitleri bulunduğunuz yere göre değişir.',
+    body: 'İmsak, iftar ve namaz vakitleri bulunduğunuz yere göre değişir.',
     action: 'Konumumu bul',
   },
 
   onboarding: {
-    promise: 'Sahurun bitişini, iftarı ve namaz vakitlerini bilin, vaktinde uyanın.',
+    promise: 'İmsak, iftar ve namaz vakitlerini bilin, vaktinde uyanın.',
     privacy: 'Vakitler bu telefonda hesaplanır. Üyelik yok, reklam yok, takip yok.',
     gpsNote:
       'Şehrinizin adını bulmak için konumunuz, yaklaşık 1 km’ye yuvarlanarak OpenStreetMap’e gönderilir.',

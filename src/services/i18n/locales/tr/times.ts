@@ -50,7 +50,7 @@ export const times: ReturnType<typeof english> = {
     nextPrayer: 'Sıradaki vakit',
     prayerAt: (name, time) => `${name} ${time}`,
     timesOf: (day) => `${day} vakitleri`,
-    timetableDetail: 'Her oruç için sahur ve iftar',
+    timetableDetail: 'Her oruç için imsak ve iftar',
   },
 
   prayerTimes: {
@@ -66,7 +66,7 @@ export const times: ReturnType<typeof english> = {
     rowLabel: (name, time) => `${name}, ${time}`,
     shortenTitle: 'Bu, orucu kısaltır',
     shortenFajr:
-      'Sabahı geciktirmek, imsaki de hesaplanan tan vaktinden sonraya kaydırır. Bunu yalnızca güvendiğiniz bir takvime uymak için yapın.',
+      'Sabah vaktini geciktirmek, imsaki de hesaplanan tan vaktinden sonraya kaydırır. Bunu yalnızca güvendiğiniz bir takvime uymak için yapın.',
     shortenMaghrib:
       'Akşamı erkene almak, iftarı da hesaplanan gün batımından önceye kaydırır. Bunu yalnızca güvendiğiniz bir takvime uymak için yapın.',
     shortenConfirm: 'Yine de değiştir',
