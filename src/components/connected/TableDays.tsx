@@ -17,6 +17,9 @@ import { Text } from '../plain/Text';
 import { Touchable } from '../plain/Touchable';
 import { space, useLargeText } from '../theme';
 
+/** A day is several lines tall, so few fill a screen. */
+const FIRST_SCREEN = { initialDrawBatchSize: 4 };
+
 type CongregationsOn = (date: CalendarDay) => TableDay['congregation'];
 
 type Props = {
@@ -112,6 +115,7 @@ export function TableDays(props: Props): ReactElement {
       keyExtractor={(date) => date}
       renderItem={({ item }) => row(item)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      overrideProps={FIRST_SCREEN}
       tabIndex={0}
       testID="table-days"
     />
