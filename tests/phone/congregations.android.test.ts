@@ -32,8 +32,8 @@ test('someone with none sees nothing of them, and typing some moves no alarm', a
   expect([phone.has('congregations-refused'), typed(phone)]).toEqual([true, undefined]);
   await phone.type('typed-isha', '8:00');
   await phone.tap('save-congregations');
-  expect(phone.text('row-dhuhr')).toMatch(/^Jumu‘ah.* Jama‘ah 13:15, 14:00/);
-  expect([phone.text('congregation-isha'), times(phone)]).toEqual(['Jama‘ah 20:00', before]);
+  expect(phone.text('row-dhuhr')).toMatch(/^Jumu’ah.* Jama’ah 13:15, 14:00/);
+  expect([phone.text('congregation-isha'), times(phone)]).toEqual(['Jama’ah 20:00', before]);
 });
 
 test('a typed time replaces the table’s only when the user says so, and not in the past', async () => {
@@ -41,7 +41,7 @@ test('a typed time replaces the table’s only when the user says so, and not in
   await follow(phone, '?page=Congregations');
   await phone.type('typed-isha', '9:00');
   await phone.tap('save-congregations', 'use-typed', 'tab-prayer-times');
-  expect(phone.text('congregation-isha')).toBe('Jama‘ah 21:00');
+  expect(phone.text('congregation-isha')).toBe('Jama’ah 21:00');
   expect(phone.disk.record('table:place-0')).toMatchObject(asDays(MONTH.slice(0, 4)));
 });
 
@@ -62,7 +62,7 @@ test('a day’s congregation is corrected, and nothing else of the table changes
 
 test('Today counts down from the azan to the congregation', async () => {
   const phone = await open(following(STARTS, { place: { congregations: TYPED } }));
-  expect(phone.text('today-dhuhr')).toMatch(/Jumu‘ah.*13:15/);
+  expect(phone.text('today-dhuhr')).toMatch(/Jumu’ah.*13:15/);
   expect(phone.has('congregation-countdown')).toBe(false);
   await phone.runUntil(inLondon('2027-02-12 13:05'));
   await phone.wait();

@@ -1,3 +1,4 @@
+import { HADITH_VERSIONS } from '../../src/services/library/hadith/files';
 import { newPhone } from '../support/phone';
 import { LAHORE, inLahore } from '../support/places';
 import { custom, sehri } from '../support/storedAlarms';
@@ -28,8 +29,8 @@ test('pages that are already open follow a change of language, and so do the not
 test.each([
   ['ar', /السحور.*05:24/],
   ['ur', /سحری.*05:24/],
-  ['id', /sahur.*05:24/i],
-  ['tr', /sahur.*05:24/i],
+  ['id', /^Imsak.*05:24/],
+  ['tr', /^İmsak.*05:24/],
   ['bn', /সেহরি.*০৫:২৪/],
 ])('with no screen open, a notice arrives in %s', async (locale, title) => {
   const phone = newPhone({ stored: storedRecords({ ...SEHRI_ON, settings: { locale } }) });
@@ -77,6 +78,22 @@ test('Bengali digits replace the app’s own numbers, and not the user’s', asy
   const { title, body } = phone.pending('custom')[0];
   expect(`${title} ${body}`).toMatch(/B12 500mg.*০৫:২৪.*Sector 12/s);
 });
+
+test.each(['ar', 'ur', 'bn'])(
+  'with the digits of %s, licences and versions keep theirs',
+  async (locale) => {
+    const stored = storedRecords();
+    stored.settings = storedText({ onboarded: true, locale });
+    const phone = newPhone({ stored });
+    await phone.open();
+    await phone.tap('open-settings', 'open-language', 'digits-own', 'back', 'open-credits');
+    const credits = phone.text('credits');
+    expect(new Set(credits.match(/CC BY\S* \p{Nd}\.\p{Nd}/gu))).toEqual(
+      new Set(['CC BY-SA 4.0', 'CC BY 3.0', 'CC BY 4.0']),
+    );
+    expect(credits).toContain(HADITH_VERSIONS.en);
+  },
+);
 
 test('each language has its own choice of digits', async () => {
   const stored = storedRecords();

@@ -56,7 +56,7 @@ const RECORDS = [
   ['tallies', 'tasbeeh counts', '?page=Tasbeeh', ['tasbeeh-tap']],
   ['dhikrs', 'adhkar', '?page=EditDhikr&id=a', ['dhikr-delete', 'confirm']],
   ['tasbeeh', 'tasbeeh settings', '?page=Dhikrs', ['preset-takbir']],
-  ['sittings', 'places in the adhkar', '?page=Adhkar&sitting=morning', ['adhkar-next']],
+  ['sittings', 'adhkar counts', '?page=Adhkar&sitting=morning', ['adhkar-next']],
 ];
 
 // Storage is the same code on both systems, so each takes half of the records.

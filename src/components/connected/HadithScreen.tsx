@@ -5,6 +5,7 @@ import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Loaded } from '../../contexts/useLoaded';
 import type { ShareOutcome } from '../../services/device/sharing/shareTypes';
+import { isolate } from '../../services/i18n/format';
 import { HADITH_VERSIONS } from '../../services/library/hadith/files';
 import { hasHadith } from '../../services/library/hadith/hadith';
 import type { Hadith } from '../../services/library/hadith/hadith';
@@ -47,7 +48,7 @@ function Reading({ hadith }: { hadith: Hadith }): ReactElement {
         <Row
           role="link"
           title={t.hadith.number(hadith.id)}
-          detail={t.hadith.version(HADITH_VERSIONS[language])}
+          detail={t.hadith.version(isolate(HADITH_VERSIONS[language]))}
           onPress={() => Linking.openURL(`${AT_SOURCE}/${language}/browse/hadith/${hadith.id}`)}
           end={<Icon name="open-outline" color="muted" size={18} />}
           testID="hadith-credit"

@@ -8,6 +8,7 @@ import { LoadFailedBanner } from '../../components/plain/Unloaded';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Strings } from '../../services/i18n/catalogue';
+import { isolate } from '../../services/i18n/format';
 import { HADITH_VERSIONS } from '../../services/library/hadith/files';
 import type { Publications } from '../../services/library/quran/files';
 import { loadPublications, translationCredits } from './translationCredits';
@@ -34,7 +35,10 @@ function creditsIn(t: Strings, publications?: Publications): [credit: Credit, ur
     [quran.recitation, 'https://islamic.network'],
     [quran.fonts, 'https://openfontlicense.org'],
     [t.mushaf.credits.font, 'https://software.sil.org/scheherazade/'],
-    [library.hadith(HADITH_VERSIONS.en, HADITH_VERSIONS.ur), 'https://hadeethenc.com'],
+    [
+      library.hadith(isolate(HADITH_VERSIONS.en), isolate(HADITH_VERSIONS.ur)),
+      'https://hadeethenc.com',
+    ],
     [library.duas, 'https://github.com/fitrahive/dua-dhikr'],
     [library.riyad, 'https://github.com/AhmedBaset/hadith-json'],
     [library.recordings, 'https://creativecommons.org/licenses/by-sa/4.0/'],

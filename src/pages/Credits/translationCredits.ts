@@ -1,6 +1,7 @@
 import { requireContent } from '../../services/content/loadContent';
 import { TRANSLATIONS } from '../../services/core/quran/quranOutline';
 import type { Strings } from '../../services/i18n/catalogue';
+import { isolate } from '../../services/i18n/format';
 import { PUBLICATIONS } from '../../services/library/quran/files';
 import type { Publications } from '../../services/library/quran/files';
 
@@ -18,7 +19,7 @@ export function translationCredits(
     const published = publications[code];
     if (published)
       return [
-        { title, detail: credits.published(published.publisher, published.version) },
+        { title, detail: credits.published(published.publisher, isolate(published.version)) },
         published.url,
       ];
     // The package took the Indonesian from QuranEnc, and the rest from Tanzil.

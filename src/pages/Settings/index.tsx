@@ -9,6 +9,7 @@ import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
 import { useActivePlace } from '../../contexts/records';
 import { ZONE_DATA_VERSION } from '../../services/core/basics/zones';
+import { isolate } from '../../services/i18n/format';
 import { AzanSoundChoices } from './AzanSoundChoices';
 import { ClockAndCalendar } from './ClockAndCalendar';
 import { LanguageRow } from './LanguageRow';
@@ -42,7 +43,7 @@ export function SettingsPage(): ReactElement {
         <Row
           icon="information-circle-outline"
           title={t.settings.credits}
-          detail={t.settings.version(version, ZONE_DATA_VERSION)}
+          detail={t.settings.version(isolate(version), isolate(ZONE_DATA_VERSION))}
           onPress={() => navigation.navigate('Credits')}
           testID="open-credits"
         />

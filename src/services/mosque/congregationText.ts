@@ -5,7 +5,7 @@ import type { Gathering, Slot } from '../core/times/slots';
 import { formatDay, formatTime } from '../i18n/format';
 import { strings } from '../i18n/language';
 
-/** "Isha congregation", "Jumu‘ah" or "Tarawih" */
+/** "Isha congregation", "Jumu’ah" or "Tarawih" */
 export function gatheringName(gathering: Gathering): string {
   const t = strings();
   return gathering === 'jumuah' || gathering === 'tarawih' || gathering === 'eid'

@@ -4,6 +4,7 @@ import { Sheet } from '../../plain/Sheet';
 import { Text } from '../../plain/Text';
 import { useStrings } from '../../../contexts/language';
 import { useField } from '../../../contexts/records';
+import { isolate } from '../../../services/i18n/format';
 import { reader } from '../../../services/storage/records/reader';
 
 type Props = { isDownload?: boolean; onAnswer: (agrees: boolean) => void };
@@ -15,7 +16,7 @@ export function ConsentSheet({ isDownload, onAnswer }: Props): ReactElement {
   const action = isDownload ? t.downloads.download : t.recitation.listen;
   return (
     <Sheet title={consentTitle} onClose={() => onAnswer(false)}>
-      <Text testID="stream-notice">{consent(host)}</Text>
+      <Text testID="stream-notice">{consent(isolate(host))}</Text>
       <Button label={action} onPress={() => onAnswer(true)} testID="confirm" />
       <Button kind="plain" label={t.cancel} onPress={() => onAnswer(false)} testID="cancel" />
     </Sheet>

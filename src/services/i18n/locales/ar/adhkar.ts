@@ -20,6 +20,6 @@ export const adhkar: typeof english = {
     afreshNextDay: 'تبدأ من جديد في اليوم التالي.',
     afreshNextPrayer: 'تبدأ من جديد بعد الصلاة التالية.',
     reminders: { morning: 'أذكار الصباح، بعد الفجر', evening: 'أذكار المساء، بعد العصر' },
-    recordName: 'مواضع الأذكار',
+    recordName: 'ما قُرئ من الأذكار',
   },
 };

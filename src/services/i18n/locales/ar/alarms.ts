@@ -138,20 +138,20 @@ export const alarms: ReturnType<typeof english> = {
     noWakeUp: 'منبّه السحور متوقف، فلن يوقظك شيء للسحور خلال فترة الهدوء.',
     hours: (hours) => `لمدة ${ofHours(hours)}`,
     days: 'أو لعدة أيام',
-    fewerDays: 'الاستئناف قبل ذلك بيوم',
-    moreDays: 'الاستئناف بعد ذلك بيوم',
+    fewerDays: 'تقصير الهدوء يومًا',
+    moreDays: 'تمديد الهدوء يومًا',
     resumesOn: (day) => `تعود إلى الرنين يوم ${day}`,
     until: (day, time) => `هدوء حتى ${day} الساعة ${time}`,
     untilDay: (day) => `هدوء حتى بداية ${day}`,
     paused: 'الأجراس ومنبّهاتك',
-    resume: 'استئناف',
+    resume: 'إنهاء',
   },
 
   fajrAzan: {
     detail: 'للفجر أذانه الخاص، نحو أربع دقائق',
     credit: {
       title: 'أذان الفجر، المركز الإسلامي في مالمو',
-      detail: 'من ويكيميديا كومنز، بعد تعديله بقصّ آخره. CC BY 3.0.',
+      detail: 'من ويكيميديا كومنز، بعد تعديله بقصّ آخره. رخصة \u2068CC BY 3.0\u2069.',
     },
   },
 

@@ -38,7 +38,7 @@ export const devotions: typeof english = {
     recordings: {
       title: 'تسجيلات الأسماء الحسنى',
       detail:
-        'محمد صادق وميرزا عابد علي بيغ وGraphic Junction، من ويكيميديا كومنز. رخصة CC BY-SA 4.0. وُحّد مستوى صوتها.',
+        'محمد صادق وميرزا عابد علي بيغ وGraphic Junction، من ويكيميديا كومنز. رخصة \u2068CC BY-SA 4.0\u2069. وُحّد مستوى صوتها.',
     },
     modelWritten: {
       title: 'ما كتبه الذكاء الاصطناعي',

@@ -15,7 +15,7 @@ export const fasts: ReturnType<typeof english> = {
       settled: (count) => `ما أُدّي بوجه آخر: ${count}`,
       ahead: (count) => `أيام قادمة محدّدة: ${count}`,
     },
-    keptNote: 'تُحسب أيام رمضان صيامًا ما لم تحدّدها.',
+    keptNote: 'يُعدّ كل يوم من رمضان يومًا صمته، ما لم تحدّد غير ذلك.',
     plan: 'خطّط لصيام',
     earlier: 'الفائت من سنوات سابقة',
     wakeMe: 'أيقظني للسحور',
@@ -63,15 +63,16 @@ export const fasts: ReturnType<typeof english> = {
       mondayThursday: 'كل أسبوع',
       whiteDays: 'من 13 إلى 15 من كل شهر هجري',
       shawwal: 'من 2 إلى 7 شوال',
-      arafah: '9 ذو الحجة',
+      arafah: '9 من ذي الحجة',
       ashura: '10 محرم واليوم الذي قبله',
     },
-    habitsNote: 'يُستثنى منها العيدان ومن 11 إلى 13 ذي الحجة. وتختلف المذاهب في بعض هذه الأيام.',
+    habitsNote:
+      'يُستثنى منها العيدان وأيام التشريق، من 11 إلى 13 من ذي الحجة. وتختلف المذاهب في بعض هذه الأيام.',
 
     isFast: { today: 'اليوم صيام', tomorrow: 'غدًا صيام' },
     isOff: { today: 'لا صيام اليوم', tomorrow: 'لا صيام غدًا' },
     askOff: 'بلا صيام؟',
-    skip: 'تخطَّ',
+    skip: 'تخطٍّ',
     resume: 'أصوم غدًا',
     confirm: {
       title: (day) => `هل تم صيام القضاء يوم ${day}؟`,

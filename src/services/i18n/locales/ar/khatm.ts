@@ -30,7 +30,7 @@ export const khatm: typeof english = {
     notice: 'وِرد اليوم من ختمتك',
     prints: {
       madinah: 'الصفحات بحسب مصحف المدينة.',
-      indopak: 'الصفحات بحسب المصحف الباكستاني ذي 15 سطرًا.',
+      indopak: 'الصفحات بحسب المصحف الهندي الباكستاني ذي 15 سطرًا.',
     },
     spread: 'يُوزَّع وِرد اليوم الفائت على الأيام الباقية.',
 
@@ -47,7 +47,7 @@ export const khatm: typeof english = {
     backToIt: 'العودة إليه',
 
     startFrom: 'البدء من',
-    readNext: 'ما تقرؤه بعد ذلك',
+    readNext: 'موضع القراءة التالي',
     beginning: 'أول المصحف',
     unit: 'تحديد الموضع حسب',
     units: { page: 'الصفحة', juz: 'الجزء', ayah: 'الآية' },

@@ -2,6 +2,12 @@ import type { mosque as english } from '../en/mosque';
 import { counted, ofDays, ofMinutes, plural } from './plural';
 
 const dayCount = counted('يوم واحد', 'يومان', 'أيام', 'يومًا', 'يوم');
+const onDays = (days: number, first: string): string =>
+  plural(days, {
+    one: `يوم ${first}`,
+    two: `في يومين، أولهما ${first}`,
+    other: `في ${ofDays(days)}، أولها ${first}`,
+  });
 
 export const mosque: ReturnType<typeof english> = {
   mosque: {
@@ -69,13 +75,13 @@ export const mosque: ReturnType<typeof english> = {
     congregation: (prayer) => `إقامة ${prayer}`,
     otherSchool: 'لمذهب آخر',
     leftOut: 'مستبعد',
-    noSehri: 'ليس في هذا الجدول وقت الإمساك ولا دخول الفجر، وسيُحسبان حسابًا.',
-    noIftar: 'ليس في هذا الجدول وقت الإفطار، وسيُحسب حسابًا.',
+    noSehri: 'ليس في هذا الجدول وقت نهاية السحور ولا دخول الفجر، وسيحسبهما التطبيق.',
+    noIftar: 'ليس في هذا الجدول وقت الإفطار، وسيحسبه التطبيق.',
     nothingLeft: 'كل الأوقات مستبعدة. اضغط على عمود لاعتماده.',
     daysWithout: (name, days, first) =>
-      `وقت «${name}» ناقص في أيام عددها ${days}، أولها ${first}، وسيُحسب حسابًا.`,
+      `وقت «${name}» ناقص ${onDays(days, first)}، وسيحسبه التطبيق.`,
     timesLeftOut: (name, days, first) =>
-      `استُبعد وقت «${name}» لتعذّر قراءته أو لوقوعه في غير موضعه، في أيام عددها ${days}، أولها ${first}.`,
+      `استُبعد وقت «${name}» ${onDays(days, first)}، لتعذّر قراءته أو لوقوعه في غير موضعه.`,
     linesLeftOut: (lines, first) => `أسطر فيها أوقات ولم تُستعمل: ${lines}. ${first}`,
   },
 
@@ -87,7 +93,8 @@ export const mosque: ReturnType<typeof english> = {
     noRoom: (limit) =>
       `مع الأيام المحفوظة التي لم تأتِ بعد، سيزيد الجدول على ${ofDays(limit)}. أضف أيامًا أقل الآن، والباقي لاحقًا.`,
     tooManyDays: (days) => `لا يتسع الجدول لأكثر من ${ofDays(days)}. أضف سنة واحدة في كل مرة.`,
-    notText: 'هذا ليس نصًا عاديًا. احفظ الجدول بصيغة «CSV UTF-8»، أو انسخ صفوفه والصقها هنا.',
+    notText:
+      'هذا ليس نصًا عاديًا. احفظ الجدول بصيغة «\u2068CSV UTF-8\u2069»، أو انسخ صفوفه والصقها هنا.',
     noTimes: 'لم يُعثر على صفوف مواقيت. يُكتب الصف هكذا: 8 فبراير, 5:47, 17:04',
     noDates: 'لم يُعثر على تواريخ. اكتب في كل صف يومه وشهره، مثل 8 فبراير.',
     badDate: 'ليس في هذا الصف تاريخ يمكن قراءته. اكتبه هكذا: 8 فبراير 2027.',
@@ -111,7 +118,7 @@ export const mosque: ReturnType<typeof english> = {
     newHeadings: 'تتغير عناوين الأعمدة عند هذا السطر. أضف الصفوف التي فوقه أولًا، ثم الباقي.',
     tooWide: 'في هذا السطر أكثر من يوم واحد. اجعل لكل يوم سطرًا.',
     shortFast: (minutes, day) =>
-      `في ${day} ينتهي السحور بعد آخر فجر في الطرق المدرجة بفارق ${minutes} د، فيكون الصوم أقصر مما تسمح به. تأكد أنه ليس وقت الإقامة.`,
+      `في ${day} ينتهي السحور بعد آخر فجر في الطرق المدرجة بفارق ${ofMinutes(minutes)}، فيكون الصوم أقصر مما تسمح به. تأكد أنه ليس وقت الإقامة.`,
     firstDate: 'الجدول يرقّم أيامه ولا يذكر تواريخها. ما تاريخ هذا الصف؟',
     whichColumn: 'يحتمل هذا العمود أكثر من قراءة. ماذا يمثّل؟',
     otherRole: 'شيء آخر',
@@ -158,7 +165,7 @@ export const mosque: ReturnType<typeof english> = {
     use: 'اعتماد هذه المواقيت',
     date: 'تاريخ الصف',
     parts: (minutes, day) =>
-      `تنطبق طرق أخرى أيضًا، ويزيد فرقها عن هذه على ${minutes} د ابتداءً من ${day}، فاختير أطولها صومًا. صف من ذلك الوقت يحسم الأمر، وستطلبه منك صفحة اليوم.`,
+      `تنطبق طرق أخرى أيضًا، ويزيد فرقها عن هذه على ${ofMinutes(minutes)} ابتداءً من ${day}، فاختير أطولها صومًا. صف من ذلك الوقت يحسم الأمر، وستطلبه منك صفحة «اليوم».`,
   },
 
   shareMonth: {

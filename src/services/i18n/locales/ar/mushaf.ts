@@ -5,7 +5,7 @@ export const mushaf: typeof english = {
     controls: 'أدوات التحكم',
     next: 'الصفحة التالية',
     previous: 'الصفحة السابقة',
-    pageOf: (page, count) => `صفحة ${page} من ${count}`,
+    pageOf: (page, count) => `الصفحة ${page} من ${count}`,
     goTo: 'الانتقال إلى صفحة',
     pageNumber: (count) => `رقم الصفحة، من 1 إلى ${count}`,
     go: 'انتقال',

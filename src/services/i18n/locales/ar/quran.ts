@@ -102,14 +102,13 @@ export const quran: typeof english = {
         detail:
           'النص بالرسم العثماني دون تغيير، عبر مكتبة QUL من «ترتيل»، والنطق بالحروف اللاتينية',
       },
-      published: (publisher, version) =>
-        `من موقع ${publisher}، الإصدار \u2066${version}\u2069، دون تغيير`,
+      published: (publisher, version) => `من موقع ${publisher}، الإصدار ${version}، دون تغيير`,
       copied: (publisher) => `من موقع ${publisher}، كما نقلها مشروع Quran JSON`,
       surahNames: { title: 'أسماء السور ومعانيها', detail: 'كتبها نموذج ذكاء اصطناعي لكل لغة' },
       collection: {
         title: 'مشروع Quran JSON',
         detail:
-          'النطق بالحروف اللاتينية وبعض الترجمات، جمعها ريسان باغجا برادانا. رخصة CC BY-SA 4.0. ترجمات مشروع تنزيل للاستخدام غير التجاري.',
+          'النطق بالحروف اللاتينية وبعض الترجمات، جمعها ريسان باغجا برادانا. رخصة \u2068CC BY-SA 4.0\u2069. ترجمات مشروع تنزيل للاستخدام غير التجاري.',
       },
       outline: { title: 'مشروع Quran Meta', detail: 'الأجزاء والصفحات والسجدات. رخصة MIT.' },
       fonts: { title: 'خط أميري قرآن وخط نوتو نسخ', detail: 'رخصة SIL للخطوط المفتوحة' },

@@ -54,15 +54,18 @@ export const settings: typeof english = {
         title: 'تسجيل «الأذان، نداء المسلمين للصلاة»',
         detail: 'لعاقب عزيز، من ويكيميديا كومنز. والأذان القصير مقتطع منه.',
       },
-      azanLicence: { title: 'رخصة CC BY-SA 4.0', detail: 'رخصة التسجيل والمقطع المأخوذ منه' },
+      azanLicence: {
+        title: 'رخصة \u2068CC BY-SA 4.0\u2069',
+        detail: 'رخصة التسجيل والمقطع المأخوذ منه',
+      },
       places: {
         title: '© مساهمو OpenStreetMap',
         detail:
           'البحث عن الأماكن عبر Nominatim، وحدود المناطق الزمنية. رخصة قواعد البيانات المفتوحة.',
       },
       towns: {
-        title: 'GeoNames, SimpleMaps, country-coder',
-        detail: 'المدن، مختصرة وبأسماء مضافة: CC BY 4.0. الحدود: رخصة ISC.',
+        title: 'بيانات GeoNames وSimpleMaps وcountry-coder',
+        detail: 'المدن، مختصرة وبأسماء مضافة: رخصة \u2068CC BY 4.0\u2069. الحدود: رخصة ISC.',
       },
       cldr: { title: 'بيانات يونيكود CLDR', detail: 'البلدان والأسابيع وصيغ الجمع. رخصة يونيكود.' },
       magnetism: { title: 'النموذج المغناطيسي العالمي', detail: 'الشمال الجغرافي، عبر magvar' },
@@ -70,6 +73,6 @@ export const settings: typeof english = {
       zones: { title: 'قاعدة IANA للمناطق الزمنية', detail: 'قواعد التوقيت، عبر Moment Timezone' },
       icons: { title: 'مجموعة Ionicons', detail: 'الأيقونات. رخصة MIT.' },
     },
-    version: (app, zones) => `الإصدار ${app} · قواعد التوقيت \u2066${zones}\u2069`,
+    version: (app, zones) => `الإصدار ${app} · قواعد التوقيت ${zones}`,
   },
 };

@@ -10,7 +10,7 @@ export const common: typeof english = {
   tryAgain: 'আবার চেষ্টা করুন',
   next: 'পরবর্তী',
   removed: (name) => `সরানো হয়েছে: ${name}`,
-  undo: 'ফিরিয়ে আনুন',
+  undo: 'ফিরিয়ে নিন',
   deletesTable: (name) => `এর সঙ্গে মসজিদের সময়সূচি, ${name}, মুছে যাবে।`,
   leave: {
     title: 'সেভ না করেই বের হবেন?',

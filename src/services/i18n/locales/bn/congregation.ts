@@ -54,8 +54,7 @@ export const congregation: ReturnType<typeof english> = {
       altered: 'লিংকটি বদলে গেছে বা নষ্ট হয়েছে। আবার চেয়ে নিন।',
       newer: 'লিংকটি অ্যাপের নতুন সংস্করণের। অ্যাপ আপডেট করে আবার খুলুন।',
     },
-    tooLarge: (days, kilobytes) =>
-      `লিংকটি খুব বড়: এতে ${days} দিন বা ${kilobytes} কিলোবাইটের বেশি আছে।`,
+    tooLarge: (days, kilobytes) => `লিংকটি খুব বড়: এতে ${days} দিন বা ${kilobytes} কেবির বেশি আছে।`,
     addsPlace: (town) => `আপনার স্থান হবে ${town}।`,
     forPlace: (place) => `আপনার এই স্থানের জন্য: ${place}।`,
     replaces: (name) => `আগের সময়সূচি (${name}) মুছে তার জায়গায় এটি বসবে।`,

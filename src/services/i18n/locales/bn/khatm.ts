@@ -20,7 +20,7 @@ export const khatm: typeof english = {
     read: 'আজকের পৃষ্ঠাগুলো পড়া হয়েছে।',
     late: 'তারিখ পেরিয়ে গেছে। নতুন তারিখ বেছে নিন।',
 
-    setByHand: 'আপনার জায়গা ঠিক করুন',
+    setByHand: 'কতদূর পড়েছেন জানান',
     setByHandDetail: 'ছাপা কুরআন থেকে পড়ার পর',
     finishBy: 'শেষ করার তারিখ',
     reminder: 'প্রতিদিন খতমের রিমাইন্ডার',
@@ -46,7 +46,7 @@ export const khatm: typeof english = {
     startFrom: 'যেখান থেকে শুরু',
     readNext: 'এরপর যেখান থেকে পড়বেন',
     beginning: 'একদম শুরু থেকে',
-    unit: 'জায়গা বলার ধরন',
+    unit: 'যে হিসাবে জানাবেন',
     units: { page: 'পৃষ্ঠা', juz: 'পারা', ayah: 'আয়াত' },
     surah: 'সূরার নম্বর',
     range: (most) => `1 থেকে ${most} পর্যন্ত একটি পূর্ণ সংখ্যা লিখুন।`,

@@ -22,7 +22,7 @@ export const mushaf: typeof english = {
     credits: {
       lines: {
         title: 'DigitalKhatt',
-        detail: 'দুই মুসহাফের ছাপার লাইন ও ইন্দো-পাক পাঠ। MIT লাইসেন্স।',
+        detail: 'দুই মুসহাফের ছাপার লাইন ও ইন্দো-পাক পাঠ। এমআইটি লাইসেন্স।',
       },
       font: {
         title: 'Scheherazade New',

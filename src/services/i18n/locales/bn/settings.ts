@@ -55,14 +55,17 @@ export const settings: typeof english = {
         title: '“দ্য আজান - মুসলিম কল টু প্রেয়ার”',
         detail: 'আকিব আজিজ, উইকিমিডিয়া কমন্স। ছোট আজানটি এখান থেকে কেটে নেওয়া।',
       },
-      azanLicence: { title: 'CC BY-SA 4.0', detail: 'রেকর্ডিং ও তার কাটা অংশের লাইসেন্স' },
+      azanLicence: {
+        title: '\u2068CC BY-SA 4.0\u2069',
+        detail: 'রেকর্ডিং ও তার কাটা অংশের লাইসেন্স',
+      },
       places: {
         title: '© OpenStreetMap-এর অবদানকারীরা',
         detail: 'Nominatim দিয়ে স্থান খোঁজা, আর টাইম জোনের সীমানা। ওপেন ডেটাবেস লাইসেন্স।',
       },
       towns: {
         title: 'GeoNames, SimpleMaps, country-coder',
-        detail: 'শহর, বাছাই করা ও নাম যোগ করা: CC BY 4.0। সীমান্ত: ISC লাইসেন্স।',
+        detail: 'শহর, বাছাই করা ও নাম যোগ করা: \u2068CC BY 4.0\u2069। সীমান্ত: ISC লাইসেন্স।',
       },
       cldr: { title: 'ইউনিকোড সিএলডিআর', detail: 'দেশ, সপ্তাহ ও বহুবচন। ইউনিকোড লাইসেন্স।' },
       magnetism: { title: 'বিশ্ব চৌম্বক মডেল', detail: 'প্রকৃত উত্তর, magvar-এর মাধ্যমে' },

@@ -18,6 +18,6 @@ export const adhkar = {
     afreshNextDay: 'It starts afresh the next day.',
     afreshNextPrayer: 'It starts afresh after the next prayer.',
     reminders: { morning: 'Morning adhkar, after Fajr', evening: 'Evening adhkar, after Asr' },
-    recordName: 'places in the adhkar',
+    recordName: 'adhkar counts',
   },
 };

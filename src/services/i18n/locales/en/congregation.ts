@@ -3,9 +3,9 @@ import type { MealWords } from '../../mealWord';
 export const congregation = ({ meal }: MealWords) => ({
   congregation: {
     title: 'Congregation times',
-    detail: 'The five prayers, Jumu‘ah, tarawih and Eid',
-    names: { jumuah: 'Jumu‘ah', tarawih: 'Tarawih', eid: 'Eid prayer' },
-    line: (times: string) => `Jama‘ah ${times}`,
+    detail: 'The five prayers, Jumu’ah, tarawih and Eid',
+    names: { jumuah: 'Jumu’ah', tarawih: 'Tarawih', eid: 'Eid prayer' },
+    line: (times: string) => `Jama’ah ${times}`,
     inDoubt: 'in doubt',
     intro: `Type a time such as 5:45, or the minutes after the start, such as 15. These never move ${meal}, iftar or the azan.`,
     daily: 'Every day',
@@ -32,7 +32,7 @@ export const congregation = ({ meal }: MealWords) => ({
 
   mosqueLink: {
     share: 'Share my mosque',
-    shareDetail: 'One link, or its QR code, for every family',
+    shareDetail: 'One link or QR code for all its families',
     send: 'Share the link',
     code: 'QR code of the link',
     holds: (town: string) =>
@@ -75,7 +75,7 @@ export const congregation = ({ meal }: MealWords) => ({
     calendar: 'Calendar',
     kinds: { gregorian: 'Gregorian', hijri: 'Hijri' },
     csv: 'CSV file',
-    jamaah: 'Jama‘ah',
+    jamaah: 'Jama’ah',
     partlyCalculated: (method: string, names: string) =>
       `Where the table lacks them, these are calculated by ${method}: ${names}.`,
     scan: (app: string) => `Scan for these times in ${app}.`,

@@ -39,7 +39,7 @@ export const mosque = ({ meal, Meal }: MealWords) => ({
       }),
     offsetsReturn: 'The offsets that it replaced come back.',
     checkMatch:
-      'Your mosque’s times may now part from these. Type today’s row of its sheet to keep them together.',
+      'Your mosque’s times may now differ from these. Type today’s row of its sheet to check.',
     stillRight: 'They still agree',
   },
 

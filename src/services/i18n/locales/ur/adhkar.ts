@@ -24,6 +24,6 @@ export const adhkar: typeof english = {
     afreshNextDay: 'یہ اذکار اگلے دن نئے سرے سے شروع ہوں گے۔',
     afreshNextPrayer: 'یہ اذکار اگلی نماز کے بعد نئے سرے سے شروع ہوں گے۔',
     reminders: { morning: 'صبح کے اذکار، فجر کے بعد', evening: 'شام کے اذکار، عصر کے بعد' },
-    recordName: 'اذکار کے مقامات',
+    recordName: 'اذکار کی گنتی',
   },
 };

@@ -14,9 +14,9 @@ export const fasts: ReturnType<typeof english> = {
     owedParts: {
       missed: (count) => `چھوٹے ہوئے: ${count}`,
       earlier: (count) => `پچھلے برسوں کے: ${count}`,
-      madeUp: (count) => `قضا ہو چکے: ${count}`,
-      settled: (count) => `اور طرح ادا ہوئے: ${count}`,
-      ahead: (count) => `آگے کے نشان زدہ: ${count}`,
+      madeUp: (count) => `قضا رکھ لیے: ${count}`,
+      settled: (count) => `کسی اور طرح ادا ہوئے: ${count}`,
+      ahead: (count) => `آئندہ کے لیے طے شدہ: ${count}`,
     },
     keptNote: 'رمضان کے جن دنوں پر نشان نہ ہو، ان کا روزہ رکھا ہوا شمار ہوتا ہے۔',
     plan: 'روزہ طے کریں',
@@ -58,7 +58,7 @@ export const fasts: ReturnType<typeof english> = {
     marked: 'نشان زدہ دن',
     showMore: 'مزید دکھائیں',
     displaced: 'طے نہیں رہا: اب رمضان یا عید ہے',
-    standings: { kept: 'رکھا', missed: 'چھوٹا ہوا', planned: 'طے شدہ', off: 'روزہ نہیں' },
+    standings: { kept: 'رکھا', missed: 'چھوٹ گیا', planned: 'طے شدہ', off: 'روزہ نہیں' },
 
     habitsTitle: 'معمول کے روزے',
     habits: {

@@ -18,7 +18,7 @@ export const moments: ReturnType<typeof english> = {
     eidExpected: 'کیلنڈر کے مطابق عید متوقع ہے۔ چاند نظر نہ آیا ہو تو ایک روزہ اور ہے۔',
     eidNo: 'نہیں، 30واں روزہ ہے',
     ifFasting: (end, iftar) =>
-      `اگر آپ کا ابھی روزہ ہے تو سحری ${end} پر ختم اور افطار ${iftar} پر ہے۔`,
+      `اگر آپ کے روزے ابھی جاری ہیں تو سحری ${end} پر ختم اور افطار ${iftar} پر ہے۔`,
     saidDate: (year) => `آپ نے یہ تاریخ صرف ${year} کے لیے رکھی ہے۔`,
     saidShort: (year) => `آپ نے رمضان ${year} کو 29 دن کا رکھا ہے۔`,
     saidLong: (year) => `آپ نے رمضان ${year} کو 30 دن کا رکھا ہے۔`,

@@ -23,11 +23,11 @@ export const mushaf: typeof english = {
     credits: {
       lines: {
         title: 'DigitalKhatt',
-        detail: 'دونوں مصاحف کی سطریں، اور پاک و ہند کا متن۔ MIT لائسنس۔',
+        detail: 'دونوں مصاحف کی سطریں، اور پاک و ہند کا متن۔ ایم آئی ٹی لائسنس۔',
       },
       font: {
         title: 'Scheherazade New',
-        detail: 'پاک و ہند کے متن کا فونٹ، از SIL۔ اوپن فونٹ لائسنس۔',
+        detail: 'پاک و ہند کے متن کا فونٹ، از ایس آئی ایل۔ اوپن فونٹ لائسنس۔',
       },
     },
   },

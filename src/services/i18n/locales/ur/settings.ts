@@ -55,14 +55,17 @@ export const settings: typeof english = {
         title: '”اذان - مسلمانوں کی نماز کی پکار“',
         detail: 'از عاقب عزیز، ویکی میڈیا کامنز۔ مختصر اذان اسی سے لی گئی ہے۔',
       },
-      azanLicence: { title: 'CC BY-SA 4.0', detail: 'ریکارڈنگ اور اس کے مختصر حصے کا لائسنس' },
+      azanLicence: {
+        title: 'لائسنس \u2068CC BY-SA 4.0\u2069',
+        detail: 'ریکارڈنگ اور اس کے مختصر حصے کا لائسنس',
+      },
       places: {
         title: 'معاونینِ \u2066© OpenStreetMap\u2069',
         detail: 'مقام کی تلاش بذریعہ Nominatim، اور ٹائم زون کی حدود۔ اوپن ڈیٹابیس لائسنس۔',
       },
       towns: {
-        title: 'GeoNames, SimpleMaps, country-coder',
-        detail: 'شہر، منتخب اور اضافی ناموں کے ساتھ: CC BY 4.0۔ سرحدیں: ISC لائسنس۔',
+        title: 'ماخذ: GeoNames\u200f، SimpleMaps اور country-coder',
+        detail: 'شہر، منتخب اور اضافی ناموں کے ساتھ: \u2068CC BY 4.0\u2069۔ سرحدیں: ISC لائسنس۔',
       },
       cldr: { title: 'یونیکوڈ CLDR', detail: 'ممالک، ہفتے اور جمع کے صیغے۔ یونیکوڈ لائسنس۔' },
       magnetism: { title: 'عالمی مقناطیسی ماڈل', detail: 'حقیقی شمال، بذریعہ magvar' },
@@ -73,6 +76,6 @@ export const settings: typeof english = {
       },
       icons: { title: 'Ionicons', detail: 'آئیکن۔ ایم آئی ٹی لائسنس۔' },
     },
-    version: (app, zones) => `ورژن \u2066${app}\u2069 · ٹائم زون کے قواعد \u2066${zones}\u2069`,
+    version: (app, zones) => `ورژن ${app} · ٹائم زون کے قواعد ${zones}`,
   },
 };
