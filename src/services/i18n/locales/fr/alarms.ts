@@ -54,7 +54,7 @@ export const alarms: ReturnType<typeof english> = {
       'Sans cette option, l’alarme du sahur et l’alerte de l’iftar valent toute l’année.',
     onlySehriInRamadan:
       'L’alarme du sahur ne vaut que pour vos jours de jeûne. L’alerte de l’iftar vaut toute l’année.',
-    inCase: 'Au cas où vous jeûnez',
+    inCase: 'Au cas où vous jeûneriez',
     ringsAgain: 'Sonner jusqu’à mon réveil',
     ringsAgainDetail:
       'Jusqu’à quatre fois de plus, toutes les six minutes, tant que vous ne touchez pas Arrêter.',
@@ -63,7 +63,7 @@ export const alarms: ReturnType<typeof english> = {
     iftar: 'Alerte de l’iftar',
     yours: 'Vos alarmes',
     add: 'Ajouter une alarme',
-    addDetail: 'Pour cuisiner, pour un dernier appel ou pour une prière',
+    addDetail: 'Pour cuisiner, pour un dernier rappel ou pour une prière',
     switchLabel: (label) => `${label}, activer ou désactiver`,
     reminders: 'Rappels',
     hadith: 'Hadith du jour',
@@ -156,7 +156,7 @@ export const alarms: ReturnType<typeof english> = {
     resumesOn: (day) => `Elles reprennent le ${day}`,
     until: (day, time) => `Silence ${until(day)}, ${time}`,
     untilDay: (day) => `Silence ${until(day)}`,
-    paused: 'Cloches et vos propres alarmes',
+    paused: 'Cloches et alarmes personnelles',
     resume: 'Reprendre',
   },
 
@@ -199,7 +199,7 @@ export const alarms: ReturnType<typeof english> = {
     ifRamadan: 'Si c’est encore le Ramadan',
     event: (name, time) => `${name} à ${time}`,
     reminder: (day) => `Ouvrez l’appli pour que les alarmes sonnent encore après le ${day}`,
-    lapsed: 'Les alarmes ont pu s’arrêter. Ouvrez l’appli pour les reprogrammer',
+    lapsed: 'Les alarmes se sont peut-être arrêtées. Ouvrez l’appli pour les reprogrammer',
     hadith: 'Hadith du jour',
     nightBegins: (day) => `Début prévu au Maghrib, le ${day}`,
     expected: (day) => `Date prévue\u00a0: ${day}`,

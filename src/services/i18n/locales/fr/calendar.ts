@@ -14,7 +14,8 @@ export const calendar: ReturnType<typeof english> = {
 
   calendar: {
     title: 'Calendrier',
-    month: (month, year) => `${month} ${year}`,
+    // CLDR's names are for the middle of a date, and this is a heading.
+    month: (month, year) => `${month.charAt(0).toUpperCase()}${month.slice(1)} ${year}`,
     span: (first, last) => `${first} – ${last}`,
     dayOfMonth,
     previousMonth: 'Mois précédent',

@@ -1,5 +1,5 @@
 import type { congregation as english } from '../en/congregation';
-import { withStop } from './days';
+import { on, withStop } from './days';
 
 export const congregation: ReturnType<typeof english> = {
   congregation: {
@@ -30,7 +30,7 @@ export const congregation: ReturnType<typeof english> = {
     atMosqueDetail:
       'Elle suit la prière en groupe. Les jours où il n’y en a pas, elle ne sonne pas.',
     noAlarm: 'Aucune heure d’iqama n’est connue pour cette prière\u00a0: l’alarme ne sonnera pas.',
-    noAlarmOn: (day) => `${day}\u00a0: pas de prière en groupe correspondante, donc pas d’alarme.`,
+    noAlarmOn: (day) => `Cette prière en groupe n’a pas lieu ${on(day)}\u00a0: pas d’alarme.`,
   },
 
   mosqueLink: {

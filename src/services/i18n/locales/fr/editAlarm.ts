@@ -7,7 +7,7 @@ export const editAlarm: ReturnType<typeof english> = {
     startFrom: 'Modèles',
     starters: {
       cooking: 'Commencer à cuisiner',
-      lastCall: 'Dernier appel',
+      lastCall: 'Dernier rappel',
       iftarCooking: 'Préparer l’iftar',
       iftarSoon: 'Iftar dans 15 minutes',
     },

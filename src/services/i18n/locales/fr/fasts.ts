@@ -95,7 +95,7 @@ export const fasts: ReturnType<typeof english> = {
     movedOut: {
       title: 'Désormais hors du Ramadan',
       message: (days) =>
-        `Les dates du Ramadan ont changé depuis que vous avez marqué sans jeûne\u00a0: ${withStop(days)} Faut-il toujours les compter parmi les jours manqués\u00a0?`,
+        `Jours marqués sans jeûne\u00a0: ${withStop(days)} Les dates du Ramadan ont changé depuis. Faut-il toujours les compter parmi les jours manqués\u00a0?`,
       yes: 'Compter',
       no: 'Ne pas compter',
     },

@@ -12,7 +12,7 @@ export const hadith: typeof english = {
       fasting: 'Jeûne et Ramadan',
       bukhari: 'Rapportés par al-Boukhari',
       muslim: 'Rapportés par Mouslim',
-      others: 'Autres rapporteurs',
+      others: 'Autres recueils',
     },
     selection:
       'Il s’agit de la sélection de HadeethEnc.com, et non de l’intégralité d’al-Boukhari ou de Mouslim.',

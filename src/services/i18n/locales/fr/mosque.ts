@@ -47,7 +47,7 @@ export const mosque: ReturnType<typeof english> = {
       }),
     offsetsReturn: 'Les ajustements qu’il remplaçait sont rétablis.',
     checkMatch:
-      'Les horaires de votre mosquée peuvent maintenant s’écarter de ceux-ci. Saisissez la ligne d’aujourd’hui de sa feuille pour les garder alignés.',
+      'Les horaires de votre mosquée peuvent maintenant s’écarter de ceux-ci. Saisissez la ligne du jour de sa feuille pour les garder alignés.',
     stillRight: 'Ils concordent toujours',
   },
 
@@ -64,8 +64,8 @@ export const mosque: ReturnType<typeof english> = {
     isOver: 'Tous ces jours sont passés. Vérifiez l’année, ou ajoutez le tableau de cette année.',
     missingDays: (days, first) =>
       plural(days, {
-        one: `Il manque ${days}\u00a0jour entre ses lignes, qui sera calculé\u00a0: le ${first}.`,
-        other: `Il manque ${days}\u00a0jours entre ses lignes, qui seront calculés. Le premier est le ${first}.`,
+        one: `Il manque ${days}\u00a0jour entre ses lignes, qui sera calculé\u00a0: le ${withStop(first)}`,
+        other: `Il manque ${days}\u00a0jours entre ses lignes, qui seront calculés. Le premier est le ${withStop(first)}`,
       }),
     dropsOffsets:
       'Les ajustements de ce lieu pour ces horaires reviennent à 0, pour suivre la feuille.',
@@ -84,12 +84,12 @@ export const mosque: ReturnType<typeof english> = {
     daysWithout: (name, days, first) =>
       plural(days, {
         one: `L’heure «\u00a0${name}\u00a0» manque le ${first} et sera calculée.`,
-        other: `L’heure «\u00a0${name}\u00a0» manque pour ${days}\u00a0jours et sera calculée. Le premier est le ${first}.`,
+        other: `L’heure «\u00a0${name}\u00a0» manque pour ${days}\u00a0jours et sera calculée. Le premier est le ${withStop(first)}`,
       }),
     timesLeftOut: (name, days, first) =>
       plural(days, {
         one: `L’heure «\u00a0${name}\u00a0» est ignorée le ${first}, car illisible ou incohérente.`,
-        other: `L’heure «\u00a0${name}\u00a0» est ignorée pour ${days}\u00a0jours, car illisible ou incohérente. Le premier est le ${first}.`,
+        other: `L’heure «\u00a0${name}\u00a0» est ignorée pour ${days}\u00a0jours, car illisible ou incohérente. Le premier est le ${withStop(first)}`,
       }),
     linesLeftOut: (lines, first) =>
       plural(lines, {
@@ -115,7 +115,7 @@ export const mosque: ReturnType<typeof english> = {
       'Aucune date n’a été trouvée. Donnez à chaque ligne son jour et son mois, par exemple 8 février.',
     badDate: 'Cette ligne n’a pas de date lisible. Écrivez par exemple 8 février 2027.',
     weekday: (day) =>
-      `Le jour de la semaine de cette ligne ne correspond pas à sa date, le ${day}. La feuille est-elle d’une autre année\u00a0?`,
+      `Le jour de la semaine de cette ligne ne correspond pas à sa date, le ${withStop(day)} La feuille est-elle d’une autre année\u00a0?`,
     twice: (day) => `Le ${day} figure deux fois. Supprimez une ligne, ou corrigez sa date.`,
     badTime: (name, day) =>
       `L’heure «\u00a0${name}\u00a0» du ${day} est illisible. Écrivez par exemple 5:10 ou 17:40.`,

@@ -15,7 +15,7 @@ export const places: ReturnType<typeof english> = {
     useLocation: 'Utiliser ma position',
     chooseCity: 'Choisir une ville',
     skip: 'Plus tard',
-    title: 'Comme votre mosquée',
+    title: 'Suivre votre mosquée',
     finish: 'Voir mes horaires',
   },
 

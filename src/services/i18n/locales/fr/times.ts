@@ -25,7 +25,7 @@ export const times: ReturnType<typeof english> = {
     noShadow:
       '≈ Estimation\u00a0: le soleil est ici trop bas pour projeter une ombre. L’Asr est celui de la latitude la plus proche où il en projette une.',
     polar:
-      '≈ Estimation\u00a0: ce jour-là, le soleil ne se lève ou ne se couche pas ici. Son lever et son coucher sont ceux de la latitude la plus proche où ils ont lieu.',
+      '≈ Estimation\u00a0: ce jour-là, le soleil ne se lève pas ou ne se couche pas ici. Son lever et son coucher sont ceux de la latitude la plus proche où ils ont lieu.',
   },
 
   otherClock: (placeZone, phoneZone) =>
