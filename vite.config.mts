@@ -45,8 +45,9 @@ const OPENING = {
   screens: /src\//,
 };
 
-/** A part of the Quran that is named for a language's code, or of the hadith in Urdu. */
-const TRANSLATION = /content[\\/](?:quran[\\/]([a-z]{2})-\d|.+[\\/]hadith[\\/](?:\w+-)?(ur)\b)/;
+/** A part of the Quran or the hadith, named for a language. Everyone has the English and Arabic hadith. */
+const TRANSLATION =
+  /content[\\/](?:quran[\\/]([a-z]{2,3})-\d|.+[\\/]hadith[\\/](?:\w+-)?(?!en\b|ar\b)([a-z]{2,3})\b)/;
 
 const output = {
   // The service worker tells a translation's files by their folder.

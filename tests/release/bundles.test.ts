@@ -5,6 +5,7 @@ import { describe, test } from 'node:test';
 import { PLATFORMS, bundlePath } from '../../scripts/bytecode';
 import { PAGES, TABS } from '../../src/routes/pages';
 import { LANGUAGE_CODES } from '../../src/services/i18n/languages';
+import { translationFor } from '../../src/services/library/quran/editions';
 import { english } from '../../src/services/i18n/locales/en';
 import { MEAL_SPELLINGS } from '../../src/services/i18n/mealWord';
 import { formatLink } from '../../src/services/navigation/links';
@@ -117,7 +118,7 @@ for (const platform of PLATFORMS) {
         await open(phone, 'Reader', { at: '112:1' });
         const ayah = phone.text('ayah-112-1');
         assert.ok(ayah.includes(verseAt(112, 1).text));
-        if (code !== 'ar') assert.ok(ayah.includes(surahsOf(code)[111][0]));
+        if (code !== 'ar') assert.ok(ayah.includes(surahsOf(translationFor(code))[111][0]));
         await open(phone, 'Today');
         titles.add(phone.text('tab-calendar') + phone.text('tab-library'));
       }

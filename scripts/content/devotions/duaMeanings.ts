@@ -16,8 +16,7 @@ export type PlannedDua = { dua: Dua; origin: Origin };
 /** By the id of any one of the duas that have the same Arabic. */
 type Written = Record<string, Pick<DuaMeaning, 'meaning' | 'transliteration'>>;
 
-const FILES = { en: {}, bn, fr, id, tr, ur };
-export const WRITTEN: Record<Translation, Written> = FILES;
+export const WRITTEN: Partial<Record<Translation, Written>> = { en: {}, bn, fr, id, tr, ur };
 
 export function meaningsIn(
   language: Translation,
@@ -30,7 +29,7 @@ export function meaningsIn(
   ];
   const written = new Map(
     planned.flatMap(({ dua }) => {
-      const own = WRITTEN[language][dua.id];
+      const own = WRITTEN[language]?.[dua.id];
       return own ? [[dua.arabic.normalize(), own]] : [];
     }),
   );

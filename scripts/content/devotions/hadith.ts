@@ -2,6 +2,7 @@ import { searchLines } from '../../../src/services/core/devotions/hadithSearch';
 import {
   HADITH_LISTS,
   HADITH_PARTS,
+  HADITH_VERSIONS,
   keysFile,
   textsFile,
   titlesFile,
@@ -53,7 +54,7 @@ export function hadithFiles(records: HadithRecord[]): Output[] {
   if (records.length === 0) return [];
   return [
     json(HADITH_LISTS, listsOf(records)),
-    ...(['en', 'ar', 'ur'] as const).flatMap((language) => [
+    ...(Object.keys(HADITH_VERSIONS) as HadithLanguage[]).flatMap((language) => [
       ...editionOf(records, language),
       keysOf(records, language),
     ]),

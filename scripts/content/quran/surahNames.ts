@@ -1,5 +1,6 @@
 // Model-written. Each file gives a surah's name, and what that name means where it is not plain.
 import type { Surah } from '../../../src/services/core/quran/quranOutline';
+import type { LanguageCode } from '../../../src/services/i18n/languages';
 import ar from './surahNames/ar.json';
 import bn from './surahNames/bn.json';
 import en from './surahNames/en.json';
@@ -8,7 +9,7 @@ import id from './surahNames/id.json';
 import tr from './surahNames/tr.json';
 import ur from './surahNames/ur.json';
 
-const FILES: Record<keyof Surah['names'], Record<string, string[]>> = {
+const FILES: Partial<Record<LanguageCode, Record<string, string[]>>> = {
   ar,
   bn,
   en,

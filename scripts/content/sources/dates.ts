@@ -2,7 +2,7 @@
 import { cldrDatesFile } from '../../../src/services/i18n/dateWords';
 import type { CldrDates } from '../../../src/services/i18n/dateWords';
 import { LANGUAGES, LANGUAGE_CODES } from '../../../src/services/i18n/languages';
-import type { LanguageCode } from '../../../src/services/i18n/languages';
+import type { Language } from '../../../src/services/i18n/languages';
 import { json, packageJson } from '../source';
 import type { Source } from '../source';
 
@@ -27,8 +27,16 @@ function digitsOf(system: string): string {
 /** CLDR's Urdu has a stray space inside "Rabi", and its French a backtick for an apostrophe. */
 const mended = (month: string): string => month.replace(/^ر /, 'ر').replace(' qi`', '-qi’');
 
-function datesOf(code: LanguageCode): CldrDates {
-  const { numbering = 'latn', firstOfMonth = '1' } = LANGUAGES[code];
+/** Keeps to the fields that `dateWordsFrom` fills: a stand-alone form is taken as the usual one. */
+function plain(pattern: string): string {
+  const forms: Record<string, string> = { c: 'E', L: 'M', K: 'h', B: 'a' };
+  return pattern.replace(/'[^']*'|[cLKB]/g, (field) => forms[field] ?? field);
+}
+
+export function datesOf(
+  code: string,
+  { numbering = 'latn', firstOfMonth = '1' }: Language,
+): CldrDates {
   const { months, days, dayPeriods, dateFormats, dateTimeFormats } = calendarOf(
     'cldr-dates-full',
     code,
@@ -45,11 +53,11 @@ function datesOf(code: LanguageCode): CldrDates {
     hijriMonths: Object.values(hijri.months.format.wide).map(mended),
     digits: digitsOf(numbering),
     patterns: {
-      day: MMMEd,
-      dayAndYear: yMMMEd,
-      fullDate: dateFormats.full,
-      hijriDate: dateFormats.long,
-      time12: hm.replace(/\s/, '\u00a0'),
+      day: plain(MMMEd),
+      dayAndYear: plain(yMMMEd),
+      fullDate: plain(dateFormats.full),
+      hijriDate: plain(dateFormats.long),
+      time12: plain(hm).replace(/\s/, '\u00a0'),
     },
     am,
     pm,
@@ -60,6 +68,6 @@ function datesOf(code: LanguageCode): CldrDates {
 export const dates: Source = {
   build: () =>
     LANGUAGE_CODES.filter((code) => code !== 'en').map((code) =>
-      json(cldrDatesFile(code), datesOf(code)),
+      json(cldrDatesFile(code), datesOf(code, LANGUAGES[code])),
     ),
 };

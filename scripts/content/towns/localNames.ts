@@ -1,5 +1,6 @@
 // GeoNames' list does not say which language a name is in, so its letters and its sound must tell.
 import { soundOf } from '../../../src/services/core/places/townKey';
+import { usesArabicScript } from '../../../src/services/i18n/languages';
 import type { LanguageCode } from '../../../src/services/i18n/languages';
 import type { RawTown } from './readTowns';
 
@@ -20,8 +21,7 @@ const SCRIPTS: Partial<Record<LanguageCode, Script>> = {
   bn: { spelt: /^[\u0980-\u09e3 ]+$/ },
 };
 
-/** The name in a language's script, if the town has one that can be trusted. */
-export function localName(town: RawTown, language: LanguageCode): string | undefined {
+function ownName(town: RawTown, language: LanguageCode): string | undefined {
   const script = SCRIPTS[language];
   if (!script) return undefined;
   const isSpelt = (name: string): boolean => script.spelt.test(name);
@@ -30,7 +30,7 @@ export function localName(town: RawTown, language: LanguageCode): string | undef
 
   // An old name, or a slip of GeoNames', does not sound like today's.
   const rank = (name: string): number => (script.telling?.test(name) ? 0 : 1);
-  const found = town.aliases
+  return town.aliases
     .map((name) => name.normalize().replace(/[\u064b-\u0652\u0640\p{Cf}]/gu, ''))
     .filter(
       (name) =>
@@ -39,6 +39,9 @@ export function localName(town: RawTown, language: LanguageCode): string | undef
         [town.name, ...town.own].map(soundOf).includes(soundOf(name)),
     )
     .sort((a, b) => rank(a) - rank(b))[0];
-  // Readers of Urdu read Arabic's letters.
-  return found ?? (language === 'ur' ? localName(town, 'ar') : undefined);
+}
+
+/** The name in a language's script, if the town has one that can be trusted. */
+export function localName(town: RawTown, language: LanguageCode): string | undefined {
+  return ownName(town, language) ?? (usesArabicScript(language) ? ownName(town, 'ar') : undefined);
 }

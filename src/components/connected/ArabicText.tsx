@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useDirection } from '../../contexts/language';
 import { asDrawn } from '../../services/core/quran/asDrawn';
 import { PRINTS } from '../../services/core/quran/prints';
+import type { LanguageCode } from '../../services/i18n/languages';
 import { FACE_OF_PRINT, FONTS } from '../../services/library/fontFiles';
 import type { Face } from '../../services/library/fontFiles';
 import { fontStates, loadFont } from '../../services/library/fonts';
@@ -22,7 +23,7 @@ type Props = {
   size?: number;
   color?: ColorName;
   centered?: boolean;
-  lang?: 'ar' | 'ur';
+  lang?: LanguageCode;
   /** Follows the text on its line, and is no part of it. */
   mark?: string;
   /** `arabic`, unless this is not an item's own text. */

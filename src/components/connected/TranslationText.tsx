@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useDirection } from '../../contexts/language';
 import type { Translation } from '../../services/core/quran/quranOutline';
+import { LANGUAGES, usesArabicScript } from '../../services/i18n/languages';
 import { Text } from '../plain/Text';
 import { typeScale } from '../theme';
 import type { ColorName } from '../theme';
@@ -9,8 +10,8 @@ import { MANUAL_TEXT_SCALE } from '../theme/textScale';
 import { ArabicText } from './ArabicText';
 
 const LINE = 1.5;
-/** Urdu's letters are smaller than Latin ones of the same size. */
-const URDU_SCALE = 1.15;
+/** Arabic letters are smaller than Latin ones of the same size. */
+const ARABIC_SCALE = 1.15;
 
 type Props = {
   language: Translation;
@@ -23,9 +24,10 @@ type Props = {
 /** Runs in its own language's direction, whatever the interface's. */
 export function TranslationText(props: Props): ReactElement {
   const { language, size = typeScale.body.size, testID = 'translation', ...text } = props;
-  const side = textSide('ltr', useDirection());
-  if (language === 'ur')
-    return <ArabicText lang="ur" size={size * URDU_SCALE} testID={testID} {...text} />;
+  const { direction } = LANGUAGES[language];
+  const side = textSide(direction, useDirection());
+  if (usesArabicScript(language))
+    return <ArabicText lang={language} size={size * ARABIC_SCALE} testID={testID} {...text} />;
 
   const fontSize = size * Math.min(MANUAL_TEXT_SCALE, typeScale.body.maxScale);
   return (
@@ -33,7 +35,7 @@ export function TranslationText(props: Props): ReactElement {
       style={{
         fontSize,
         lineHeight: Math.round(fontSize * LINE),
-        writingDirection: 'ltr',
+        writingDirection: direction,
         textAlign: side,
       }}
       verbatim

@@ -31,7 +31,10 @@ export function cldrDatesFile(code: string): ContentFile<CldrDates> {
 }
 
 function fill(pattern: string, fields: Record<string, string | number>): string {
-  return pattern.replace(/h[:.]mm|E+|d+|M+|y|a/g, (field) => String(fields[field.charAt(0)]));
+  return pattern.replace(
+    /'([^']*)'|h[:.]mm|E+|d+|M+|y|a/g,
+    (field, quoted?: string) => quoted ?? String(fields[field.charAt(0)]),
+  );
 }
 
 export function dateWordsFrom({ patterns, am, pm, firstOfMonth, ...names }: CldrDates): DateWords {

@@ -10,13 +10,14 @@ export type FoundHadith = { ids: number[]; isSimilar: boolean };
 
 const LATIN_WORD = /^[a-z]+$/;
 const ARABIC_WORD = /^[\u0621-\u06d3]/;
+const WORD: Record<SearchedIn, RegExp> = { en: LATIN_WORD, ar: ARABIC_WORD, ur: ARABIC_WORD };
 
 type Written = { id: number; title: string; text: string };
 
 export function searchLines(language: SearchedIn, hadith: Written[]): string[] {
   const termsIn = termFinder(language);
   const wordsOf = (key: string): string[] =>
-    key.split(' ').filter((word) => (language === 'en' ? LATIN_WORD : ARABIC_WORD).test(word));
+    key.split(' ').filter((word) => WORD[language].test(word));
   return hadith.map(({ id, title, text }) => {
     const [inTitle, key] = [wordsOf(wordKey(title, language)), wordKey(text, language)];
     const others = new Set([...wordsOf(key), ...termsIn(key)]);
@@ -40,12 +41,12 @@ export function numberIn(typed: string): number | undefined {
   return /^\d+$/.test(rest) ? Number(rest) : undefined;
 }
 
-/** The script with more words wins. Urdu is searched only for those who read the hadith in it. */
+/** The script with more words wins. Another edition in it is searched only for its readers. */
 export function languagesToSearch(typed: string, reading: SearchedIn): SearchedIn[] {
   const words = typedKey(typed).split(' ');
   const count = (word: RegExp): number => words.filter((each) => word.test(each)).length;
-  if (count(ARABIC_WORD) <= count(LATIN_WORD)) return ['en'];
-  return reading === 'ur' ? ['ur', 'ar'] : ['ar'];
+  const usual = count(ARABIC_WORD) > count(LATIN_WORD) ? 'ar' : 'en';
+  return reading !== usual && WORD[reading] === WORD[usual] ? [reading, usual] : [usual];
 }
 
 /** Those that hold every word: first with the phrase in their title, then with the words there. */

@@ -12,9 +12,9 @@ export type AyahRef = { surah: number; ayah: number };
 export type Surah = {
   number: number;
   arabic: string;
-  /** What readers of each language call it, and what that name means where it is not plain. */
-  names: Record<Translation | 'ar', string>;
-  meanings: Partial<Record<Translation | 'ar', string>>;
+  /** By language: what its readers call it, and what that name means where it is not plain. */
+  names: Record<'ar' | 'en', string> & Record<string, string>;
+  meanings: Record<string, string>;
   isMeccan: boolean;
   firstId: number;
   ayahCount: number;

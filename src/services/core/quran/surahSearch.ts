@@ -78,10 +78,7 @@ export function indexNames(surahs: Surah[]): Entry[] {
 }
 
 /** Finds a surah by its name or meaning. A meaning outside `languages` may be a chance word. */
-export function surahFinder(
-  surahs: Surah[],
-  languages: (keyof Surah['names'])[],
-): (words: string) => NamedSurahs {
+export function surahFinder(surahs: Surah[], languages: string[]): (words: string) => NamedSurahs {
   const entries = indexNames(surahs).map((entry) => ({
     ...entry,
     meanings: [...new Set(languages)]

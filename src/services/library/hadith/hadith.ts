@@ -2,6 +2,7 @@
 import { loadContent } from '../../content/loadContent';
 import type { CalendarDay } from '../../core/basics/calendarDay';
 import { ofTheDay } from '../../core/devotions/ofTheDay';
+import { usesArabicScript } from '../../i18n/languages';
 import { HADITH_LISTS, textsFile, titlesFile } from './files';
 import type { HadithLanguage, HadithLists, HadithText } from './files';
 
@@ -23,7 +24,7 @@ export async function loadHadithIndex(language: HadithLanguage): Promise<HadithI
 
 /** The language of a title in the index of `language`. */
 export function languageOfTitle(title: string, language: HadithLanguage): HadithLanguage {
-  return language === 'ur' && !/[\u0621-\u06d3]/.test(title) ? 'en' : language;
+  return usesArabicScript(language) && !/[\u0621-\u06d3]/.test(title) ? 'en' : language;
 }
 
 /** In English, if the language lacks it. */

@@ -2,7 +2,7 @@
 import { inPrint } from '../../core/quran/prints';
 import type { PrintedOutline } from '../../core/quran/prints';
 import type { Outline } from '../../core/quran/quranOutline';
-import type { LanguageCode } from '../../i18n/languages';
+import { LANGUAGES } from '../../i18n/languages';
 import { setFields } from '../../storage/record';
 import { reader } from '../../storage/records/reader';
 import type { ReaderSettings } from '../../storage/records/reader';
@@ -13,15 +13,9 @@ export type Manner = Required<Pick<ReaderSettings, 'print' | 'view'>>;
 
 const PLAIN: Manner = { print: 'madinah', view: 'ayat' };
 
-const USUAL: Partial<Record<LanguageCode, Partial<Manner>>> = {
-  ar: { view: 'pages' },
-  ur: { print: 'indopak' },
-  bn: { print: 'indopak' },
-};
-
 /** The language suggests a manner only to someone who has not begun to read. */
 function suggested(): Partial<Manner> | undefined {
-  return reading.get().length === 0 ? USUAL[settings.get().locale] : undefined;
+  return reading.get().length === 0 ? LANGUAGES[settings.get().locale].reading : undefined;
 }
 
 export function chosen<Field extends keyof Manner>(field: Field): Manner[Field] {

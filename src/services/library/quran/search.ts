@@ -9,6 +9,7 @@ import type { Translation } from '../../core/quran/quranOutline';
 import { arabicMatcher, findAyat, isSearchable } from '../../core/quran/quranSearch';
 import { indexNames } from '../../core/quran/surahSearch';
 import { transliterationMatcher } from '../../core/quran/transliterationKey';
+import { usesArabicScript } from '../../i18n/languages';
 import { ARABIC_KEYS, TRANSLITERATION_KEYS } from './files';
 import type { Edition } from './files';
 import { loadEdition, loadOutline } from './text';
@@ -87,7 +88,7 @@ export async function searchQuran(
   const isArabic = isInArabicScript(query.normalize('NFKC'));
   const sounded = transliterationMatcher(query);
   const translated = async (code: Translation, isSimilar = false): Promise<Hit[][]> => {
-    if (isArabic && code !== 'ur') return [];
+    if (isArabic && !usesArabicScript(code)) return [];
     const make = isSimilar ? similarMatcher : wordMatcher;
     return hitsIn(code, (keys) => ({ ...make(query, code, keys), keyOf: keyIn(code) }));
   };

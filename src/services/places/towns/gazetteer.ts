@@ -5,7 +5,7 @@ import type { Point } from '../../core/basics/geography';
 import { townKey } from '../../core/places/townKey';
 import type { Site } from '../../core/times/types';
 import { language } from '../../i18n/language';
-import { LANGUAGES, LANGUAGE_CODES } from '../../i18n/languages';
+import { LANGUAGE_CODES, usesArabicScript } from '../../i18n/languages';
 import type { LanguageCode } from '../../i18n/languages';
 import { TOWNS } from './files';
 import type { Country, Province, TownTable } from './files';
@@ -50,9 +50,7 @@ export function townName({ name, localNames }: Town, code = language.getState().
 /** "Lahore, Punjab, Pakistan". Provinces have only English names, so other languages go without. */
 export function fullNameIn(code: LanguageCode, town: Town): string {
   const parts = [townName(town, code), code === 'en' && town.province, town.countryNames[code]];
-  return [...new Set(parts.filter(Boolean))].join(
-    LANGUAGES[code].direction === 'rtl' ? '، ' : ', ',
-  );
+  return [...new Set(parts.filter(Boolean))].join(usesArabicScript(code) ? '، ' : ', ');
 }
 
 export function fullName(town: Town): string {

@@ -108,11 +108,16 @@ export function vocabularyOf(keys: string[]): Vocabulary {
   return vocabulary;
 }
 
+/** Without them, too many words sound alike. */
+// prettier-ignore
+const WRITES_VOWELS: Record<TextLanguage, boolean> = {
+  ar: false, ur: false, bn: true, en: true, fr: true, id: true, tr: true,
+};
+
 /** For a search that has found nothing: also words that begin as typed, or that sound so. */
 export function similarMatcher(query: string, language: TextLanguage, keys: string[]): Matcher {
-  const isInArabicScript = language === 'ar' || language === 'ur';
   const soundingLike = (typed: string): string[] => {
-    if (isInArabicScript || typed.length < TELLING_SOUND - 1) return [];
+    if (!WRITES_VOWELS[language] || typed.length < TELLING_SOUND - 1) return [];
     const [{ words, sounds }, sound] = [vocabularyOf(keys), soundOf(typed)];
     return words.filter((word, index) => sounds[index] === sound && /^[\p{L}\p{M}]+$/u.test(word));
   };
