@@ -61,6 +61,7 @@ export default [
       ],
     },
   },
+  { files: ['metro.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     // Tests load the app afresh with require() to stand for a new process.
     files: ['tests/**', 'e2e/**'],

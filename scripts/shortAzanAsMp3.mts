@@ -8,13 +8,13 @@ async function toMp3(bytes: Uint8Array): Promise<Uint8Array> {
   wav.toBitDepth('32f');
   const { sampleRate } = wav.fmt as { sampleRate: number };
   const encoder = await createMp3Encoder();
-  encoder.configure({ sampleRate, channels: 1, bitrate: 96 });
+  encoder.configure({ sampleRate, channels: 1, bitrate: 64 });
   // The encoder writes over what it last returned.
   const frames = encoder.encode([Float32Array.from(wav.getSamples())]).slice();
   return Buffer.concat([frames, encoder.finalize()]);
 }
 
-/** The clip is a WAV for the phones' notifications. A browser would fetch seven times the bytes. */
+/** The clip is a WAV for the phones' notifications. A browser would fetch five times the bytes. */
 export const shortAzanAsMp3: Plugin = {
   name: 'short-azan-as-mp3',
   apply: 'build',

@@ -4,6 +4,8 @@ import { toWav } from './wav';
 /** It ends in a natural pause, under iOS's limit of 30 seconds. */
 const CLIP_SECONDS = { from: 0.4, to: 27.8 };
 const FADE_SECONDS = 0.05;
+/** Enough for a voice, at half the size. */
+const VOICE_RATE = 22_050;
 
 export async function shortClip(mp3: Uint8Array): Promise<Uint8Array> {
   const decoder = new MPEGDecoder();
@@ -18,5 +20,5 @@ export async function shortClip(mp3: Uint8Array): Promise<Uint8Array> {
     const fade = Math.min(1, Math.min(index, length - index) / (FADE_SECONDS * sampleRate));
     return (sum / channelData.length) * fade;
   });
-  return toWav(mono, sampleRate);
+  return toWav(mono, sampleRate, VOICE_RATE);
 }
