@@ -118,7 +118,9 @@ for (const platform of PLATFORMS) {
         await open(phone, 'Reader', { at: '112:1' });
         const ayah = phone.text('ayah-112-1');
         assert.ok(ayah.includes(verseAt(112, 1).text));
-        if (code !== 'ar') assert.ok(ayah.includes(surahsOf(translationFor(code))[111][0]));
+        // A footnote's mark is a text of its own.
+        const translated = () => surahsOf(translationFor(code))[111][0].split('[')[0];
+        if (code !== 'ar') assert.ok(ayah.includes(translated()));
         await open(phone, 'Today');
         titles.add(phone.text('tab-calendar') + phone.text('tab-library'));
       }
