@@ -2,13 +2,25 @@ import { gunzipSync } from 'node:zlib';
 import { citationsIn } from '../../scripts/content/devotions/citations';
 import { WRITTEN } from '../../scripts/content/devotions/duaMeanings';
 import { DUA_PLAN } from '../../scripts/content/devotions/duaPlan';
+import {
+  ARABIC_MISPRINTS,
+  LATIN_MISPRINTS,
+  mendArabic,
+  mendLatin,
+} from '../../scripts/content/devotions/misprints';
 import { packageJson } from '../../scripts/content/source';
 import { PRESETS } from '../../src/services/core/devotions/tasbeehPresets';
 import { TRANSLATIONS } from '../../src/services/core/quran/quranOutline';
-import { DUA_BOOK, IFTAR_DUA, meaningsFile } from '../../src/services/library/duas/files';
+import {
+  DUA_BOOK,
+  IFTAR_DUA,
+  meaningsFile,
+  passagesFile,
+} from '../../src/services/library/duas/files';
 import { PRESET_ARABIC } from '../../src/services/library/tasbeeh/files';
 import { original, shipped, withDownloads } from '../support/devotionSources';
 import { HAS_DEVOTIONS } from '../support/madeUpDevotions';
+import { surahsOf, verseAt } from '../support/quranSources';
 
 if (!HAS_DEVOTIONS) {
   console.warn(
@@ -20,7 +32,7 @@ const unspaced = (text) => text.replace(/\s/g, '');
 const entryAt = ([file, index], code = 'en') =>
   JSON.parse(original(`duas/${file}.${code}.json`))[index];
 function duasIn(code) {
-  const meanings = shipped(meaningsFile(code));
+  const meanings = { ...shipped(passagesFile(code)), ...shipped(meaningsFile(code)) };
   return shipped(DUA_BOOK).duas.map((dua) => ({ ...dua, ...meanings[dua.id] }));
 }
 const hadith = () => JSON.parse(gunzipSync(original('hadeethenc-en-1.24.0.json.gz'))).records;
@@ -41,7 +53,65 @@ test('a passage of the Quran is its whole ayat, unchanged', () => {
   }
 });
 
-withDownloads('every other dua is its source’s, with nothing empty', () => {
+test.each(TRANSLATIONS)(
+  'in %s a passage has the reader’s translation, with its footnotes',
+  (code) => {
+    const surahs = surahsOf(code);
+    const marks = (text = '', pattern) => text.match(pattern) ?? [];
+    for (const { ayat, meaning, footnotes } of duasIn(code).filter((dua) => dua.ayat)) {
+      const [surah, first, last = first] = ayat.split(/\D/).map(Number);
+      expect(meaning).toBe([...new Set(surahs[surah - 1].slice(first - 1, last))].join('\n'));
+      expect(marks(footnotes, /^\[\d+\]/gm)).toEqual(marks(meaning, /\[\d+\]/g));
+    }
+  },
+);
+
+withDownloads('each misprint is in the source, and its right word in a second one', () => {
+  const records = hadith();
+  const entries = (code) =>
+    duasIn(code).flatMap((dua) =>
+      dua.ayat || !originOf(dua).entry ? [] : entryAt(originOf(dua).entry, code),
+    );
+  const words = (text) => text.match(/[\p{L}\p{M}]+/gu);
+  const [before, after] = [entries('en'), duasIn('en')].map((duas) =>
+    duas.flatMap(({ arabic }) => words(arabic)),
+  );
+  for (const [printed, right, witness] of ARABIC_MISPRINTS) {
+    expect([printed, before.includes(printed), after.includes(printed)]).toEqual([
+      printed,
+      true,
+      false,
+    ]);
+    if (typeof witness === 'number')
+      expect(words(records.find(({ id }) => id === witness).hadith_text_arabic)).toContain(right);
+    // Without "and the", and the last vowel.
+    else expect(verseAt(...witness.split(':').map(Number)).text).toContain(right.slice(5, -1));
+  }
+  for (const [code, misprints] of Object.entries(LATIN_MISPRINTS)) {
+    const latin = entries(code)
+      .map((entry) => entry.latin)
+      .join('\n');
+    expect(misprints.filter(([printed]) => !latin.includes(printed))).toEqual([]);
+  }
+});
+
+/** The consonants that Latin letters write in one way only, and that no rule of reciting hides. */
+const PLAIN = { ب: 'b', ج: 'j', ف: 'f', ق: 'q', ك: 'k', م: 'm', ر: 'r' };
+
+withDownloads.each(['en', 'id'])(
+  'in %s the Latin says no word more or fewer than the Arabic',
+  (code) => {
+    const once = (letters) => letters.replace(/[^bjfqkmr]/g, '').replace(/(.)\1+/g, '$1');
+    for (const { id, arabic, transliteration } of duasIn(code).filter(({ ayat }) => !ayat)) {
+      expect([id, once(transliteration.toLowerCase().replace(/k?kh/g, ''))]).toEqual([
+        id,
+        once([...arabic].map((letter) => PLAIN[letter]).join('')),
+      ]);
+    }
+  },
+);
+
+withDownloads('every other dua is its source’s but for its misprints, with nothing empty', () => {
   const [duas, { incomplete }] = [duasIn('en'), shipped(DUA_BOOK)];
   const records = hadith();
   const riyad = JSON.parse(original('riyad-as-salihin.json')).hadiths;
@@ -54,8 +124,8 @@ withDownloads('every other dua is its source’s, with nothing empty', () => {
     if (origin.entry) {
       const { arabic, latin, translation } = entryAt(origin.entry);
       expect([unspaced(dua.arabic), dua.transliteration, dua.meaning]).toEqual([
-        unspaced(arabic),
-        latin,
+        unspaced(mendArabic(arabic)),
+        mendLatin(latin, 'en'),
         translation,
       ]);
     } else if (origin.hadith) {

@@ -1,6 +1,7 @@
 // Takes Arabic out of the downloads by id and position, so that none is typed here.
 import type { Translation } from '../../../src/services/core/quran/quranOutline';
 import type { Entry, Words } from './duaPlan';
+import { mendArabic, mendLatin } from './misprints';
 
 export type Downloaded = ReadonlyMap<string, Buffer>;
 
@@ -39,8 +40,11 @@ export function duaEntry(
   language: Translation = 'en',
 ): DuaEntry | undefined {
   const entry = parsed<DuaEntry[]>(downloaded, `duas/${file}.${language}.json`)?.[index];
-  const arabic = GAPS.reduce((text, gap) => text.replace(gap, ' '), entry?.arabic ?? '');
-  return entry && { ...entry, arabic: arabic.replace(SPLIT_WORD, '') };
+  if (!entry) return undefined;
+  const spaced = GAPS.reduce((text, gap) => text.replace(gap, ' '), entry.arabic)
+    .replace(SPLIT_WORD, '')
+    .replace(/ *\u060c */g, '\u060c ');
+  return { ...entry, arabic: mendArabic(spaced), latin: mendLatin(entry.latin, language) };
 }
 
 /** Only its Arabic may be used: the English is not licensed. */

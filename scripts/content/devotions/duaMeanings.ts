@@ -1,4 +1,4 @@
-// A dua's meaning is its language's Quran translation, its source's, or model-written, in that order.
+// The meaning of a dua that is not from the Quran is its source's, or else model-written.
 import type { Translation } from '../../../src/services/core/quran/quranOutline';
 import type { Dua, DuaMeaning } from '../../../src/services/library/duas/files';
 import { duaEntry } from './cuts';
@@ -9,7 +9,7 @@ import fr from './meanings/fr.json';
 import id from './meanings/id.json';
 import tr from './meanings/tr.json';
 import ur from './meanings/ur.json';
-import { translatedAyat } from './passages';
+import { withLatin } from './withLatin';
 
 export type PlannedDua = { dua: Dua; origin: Origin };
 
@@ -23,10 +23,6 @@ export function meaningsIn(
   planned: PlannedDua[],
   downloaded: Downloaded,
 ): Record<string, DuaMeaning> {
-  const [translated, transliterated] = [
-    translatedAyat(language),
-    translatedAyat('transliteration'),
-  ];
   const written = new Map(
     planned.flatMap(({ dua }) => {
       const own = WRITTEN[language]?.[dua.id];
@@ -45,16 +41,7 @@ export function meaningsIn(
     return entry && { language: code, meaning: entry.translation, transliteration: entry.latin };
   }
 
-  /** Latin letters help only those whose own language is written in them. */
-  const withLatin = (own: DuaMeaning, latin?: string): DuaMeaning =>
-    /[a-z]/.test(own.meaning) ? { transliteration: latin, ...own } : own;
-
   function meaningOf({ dua, origin }: PlannedDua): DuaMeaning {
-    if ('quran' in origin)
-      return withLatin(
-        { language, meaning: translated(origin.quran) },
-        transliterated(origin.quran),
-      );
     const english = fromSource(origin, 'en') as DuaMeaning;
     const own = written.get(dua.arabic.normalize());
     return (
@@ -65,5 +52,6 @@ export function meaningsIn(
     );
   }
 
-  return Object.fromEntries(planned.map((each) => [each.dua.id, meaningOf(each)]));
+  const others = planned.filter(({ dua }) => !dua.ayat);
+  return Object.fromEntries(others.map((each) => [each.dua.id, meaningOf(each)]));
 }

@@ -1,5 +1,6 @@
 // Which duas the app has, and where each is cut from. A model chose them, and wrote each
 // transliteration and meaning that stands here.
+import { DUA_CATEGORIES } from '../../../src/services/library/duas/files';
 import type { Dua, DuaCategory, DuaTitle } from '../../../src/services/library/duas/files';
 
 export type DuaFile = 'daily-dua' | 'selected-dua' | 'dhikr-after-salah' | `${Adhkar}-dhikr`;
@@ -159,6 +160,16 @@ export const DUA_PLAN: Record<DuaCategory, Plan> = {
     goodNews: { entry: ['selected-dua', 7] },
   },
 };
+
+/** Every dua, in the book's order. */
+export const PLANNED = DUA_CATEGORIES.flatMap((category) =>
+  (Object.entries(DUA_PLAN[category]) as [DuaTitle, Origin][]).map(([title, origin]) => ({
+    id: `${category}-${title}`,
+    category,
+    title,
+    origin,
+  })),
+);
 
 type Practice = Pick<Dua, 'repeat' | 'practice' | 'hadithId'>;
 

@@ -6,7 +6,7 @@ import {
   IFTAR_DUA,
   meaningsFile,
 } from '../../../src/services/library/duas/files';
-import type { Dua, DuaMeaning, DuaTitle } from '../../../src/services/library/duas/files';
+import type { Dua, DuaMeaning } from '../../../src/services/library/duas/files';
 import { json } from '../source';
 import type { Output } from '../source';
 import { citationsIn } from './citations';
@@ -14,7 +14,7 @@ import { cutWords, duaEntry, riyadArabic } from './cuts';
 import type { Downloaded, DuaEntry } from './cuts';
 import { meaningsIn } from './duaMeanings';
 import type { PlannedDua } from './duaMeanings';
-import { DUA_PLAN, PRACTICES } from './duaPlan';
+import { DUA_PLAN, PLANNED, PRACTICES } from './duaPlan';
 import type { Origin } from './duaPlan';
 import type { HadithRecord } from './hadithRecords';
 import { arabicAyat } from './passages';
@@ -46,13 +46,10 @@ function plannedDuas(downloaded: Downloaded, hadith: HadithRecord[]): PlannedDua
     return entry && { arabic: entry.arabic, ...factsOf(entry) };
   }
 
-  return DUA_CATEGORIES.flatMap((category) =>
-    (Object.entries(DUA_PLAN[category]) as [DuaTitle, Origin][]).flatMap(([title, origin]) => {
-      const wording = wordingOf(origin);
-      const [id, practice] = [`${category}-${title}`, PRACTICES[category]?.[title]];
-      return wording ? [{ origin, dua: { id, category, title, ...wording, ...practice } }] : [];
-    }),
-  );
+  return PLANNED.flatMap(({ origin, ...named }) => {
+    const [wording, practice] = [wordingOf(origin), PRACTICES[named.category]?.[named.title]];
+    return wording ? [{ origin, dua: { ...named, ...wording, ...practice } }] : [];
+  });
 }
 
 export function duaFiles(downloaded: Downloaded, hadith: HadithRecord[]): Output[] {

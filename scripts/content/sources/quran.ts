@@ -2,6 +2,7 @@ import { AYAH_COUNT, TRANSLATIONS, refText } from '../../../src/services/core/qu
 import type { Outline, Surah, Translation } from '../../../src/services/core/quran/quranOutline';
 import { arabicLine } from '../../../src/services/core/quran/quranSearch';
 import { transliterationKey } from '../../../src/services/core/quran/transliterationKey';
+import { passagesFile } from '../../../src/services/library/duas/files';
 import {
   ARABIC_KEYS,
   MANZIL_STARTS,
@@ -12,6 +13,7 @@ import {
   manzilFile,
 } from '../../../src/services/library/quran/files';
 import type { Edition } from '../../../src/services/library/quran/files';
+import { passageMeanings } from '../devotions/passages';
 import { chaptersOf } from '../quran/chapters';
 import { namesOf } from '../quran/surahNames';
 import { TRANSLATION_DOWNLOADS, readTranslation } from '../quran/translations';
@@ -102,7 +104,10 @@ export const quran: Source = {
       text(TRANSLITERATION_KEYS, transliterated.flat().map(transliterationKey).join('\n')),
       ...manzils('arabic', arabic),
       ...manzils('transliteration', transliterated),
-      ...translated.flatMap(([code, translation]) => translationFiles(code, translation)),
+      ...translated.flatMap(([code, translation]) => [
+        ...translationFiles(code, translation),
+        json(passagesFile(code), passageMeanings(code, translation, transliterated)),
+      ]),
     ];
   },
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useArabicAlone, useStrings } from '../../contexts/language';
 import type { TranslatedDua } from '../../services/library/duas/duas';
 import { Text } from '../plain/Text';
+import { typeScale } from '../theme';
 import { ArabicText } from './ArabicText';
 import { InEnglishNote } from './InEnglishNote';
 import { Meaning } from './Meaning';
@@ -31,6 +32,16 @@ export function DuaText({ dua, size }: Props): ReactElement {
     <>
       <DuaWords dua={dua} size={size} />
       <Meaning language={dua.language}>{dua.meaning}</Meaning>
+      {dua.footnotes && (
+        <Meaning
+          language={dua.language}
+          size={typeScale.caption.size}
+          color="muted"
+          testID="footnotes"
+        >
+          {dua.footnotes}
+        </Meaning>
+      )}
       {dua.isModelWritten && !isArabic && (
         <Text variant="caption" color="muted" testID="model-written">
           {t.duaSources.modelWritten}

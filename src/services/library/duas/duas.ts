@@ -1,16 +1,19 @@
 import { cached } from '../../content/cached';
 import { loadContent, requireContent } from '../../content/loadContent';
 import { translationFor } from '../quran/editions';
-import { DUA_BOOK, IFTAR_DUA, meaningsFile } from './files';
+import { DUA_BOOK, IFTAR_DUA, meaningsFile, passagesFile } from './files';
 import type { Dua, DuaBook, DuaCategory, DuaMeaning } from './files';
 
 export type TranslatedDua = Dua & DuaMeaning;
 
 export const loadDuaBook = cached(async (locale: string): Promise<DuaBook<TranslatedDua>> => {
-  const [book, meanings] = await Promise.all([
+  const language = translationFor(locale);
+  const [book, passages, others] = await Promise.all([
     requireContent(DUA_BOOK),
-    requireContent(meaningsFile(translationFor(locale))),
+    requireContent(passagesFile(language)),
+    requireContent(meaningsFile(language)),
   ]);
+  const meanings = { ...passages, ...others };
   const duas = book.duas.map((dua) => ({ ...dua, ...(meanings[dua.id] as DuaMeaning) }));
   return { ...book, duas };
 });

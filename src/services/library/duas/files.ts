@@ -41,6 +41,8 @@ export type DuaMeaning = {
   /** English, where the reader's language has none. */
   language: Translation;
   meaning: string;
+  /** A line apiece, for a passage of the Quran. Its translation may not be shown without them. */
+  footnotes?: string;
   transliteration?: string;
   isModelWritten?: boolean;
 };
@@ -53,7 +55,12 @@ export type DuaBook<Item = Dua> = {
 
 export const DUA_BOOK = jsonFile<DuaBook>('devotions/duas');
 
-/** One for each dua of the book, by its id. */
+/** Those of the Quran's passages, by the dua's id. They are cut from the reader's translation. */
+export function passagesFile(language: Translation): ContentFile<Record<string, DuaMeaning>> {
+  return jsonFile(`quran/dua-passages-${language}`);
+}
+
+/** One for each of the book's other duas. */
 export function meaningsFile(language: Translation): ContentFile<Record<string, DuaMeaning>> {
   return jsonFile(`devotions/dua-meanings-${language}`);
 }
