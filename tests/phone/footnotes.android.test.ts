@@ -33,6 +33,7 @@ withPublishersFile(
       surahsOf('en')[1][2],
       ...footnotes,
       'Translation: Saheeh International',
+      'From QuranEnc.com, version 1.1.2, unchanged',
     ]);
   },
 );

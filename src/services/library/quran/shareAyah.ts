@@ -1,3 +1,4 @@
+import { requireContent } from '../../content/loadContent';
 import { runOf } from '../../core/quran/ayahText';
 import { surahOf } from '../../core/quran/quranOutline';
 import type { AyahRef, Translation } from '../../core/quran/quranOutline';
@@ -5,6 +6,7 @@ import { shareText } from '../../device/sharing/share';
 import type { ShareOutcome } from '../../device/sharing/shareTypes';
 import { strings } from '../../i18n/language';
 import { joinsAyat } from './editions';
+import { PUBLICATIONS } from './files';
 import { surahName } from './surahName';
 import { loadAyah, loadFootnotes, loadOutline, loadSurah } from './text';
 
@@ -14,10 +16,12 @@ async function translationOf(ref: AyahRef, code: Translation): Promise<string[]>
   const ayat = await loadSurah(code, surah);
   const [first, last] = joinsAyat(code) ? runOf(ayat, ayah) : [ayah, ayah];
   const translator = t.translations[code].detail;
+  const published = (await requireContent(PUBLICATIONS))[code];
   return [
     ayat[ayah - 1] ?? '',
     ...(await loadFootnotes(code, ref)),
     first === last ? t.translatedBy(translator) : t.runTranslatedBy(first, last, translator),
+    ...(published ? [t.credits.published(published.publisher, published.version)] : []),
   ];
 }
 
