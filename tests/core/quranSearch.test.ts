@@ -90,6 +90,8 @@ describe('a translation', () => {
     ['2:185', ['ramadan', 'Ramadhan', 'ramzan', 'রমজান']],
     ['2:43', ['zakat', 'zakaat', 'sholat', 'namaz']],
     ['97:1', ['laylatul qadr', 'Lailat-ul-Qadar', 'night of power']],
+    ['2:219', ['alcohol', 'khamr']],
+    ['2:51', ['Hz. Musa', 'Hazrat Musa (AS)', 'হযরত মুসা (আঃ)']],
     ['2:136', ['ibraheem', 'Moussa']],
   ])('%s is found in each language, whatever its translator wrote', async (ref, spellings) => {
     for (const code of ['en', 'id', 'tr', 'fr', 'ur', 'bn'])
@@ -103,6 +105,11 @@ describe('a translation', () => {
 
   test.each([
     ['tr', 'ORUÇ', '2:185', '2:186'],
+    ['tr', 'şükür', '14:7', '2:186'],
+    ['tr', 'başörtüsü', '24:31', '2:186'],
+    ['en', 'pork', '2:173', '2:186'],
+    ['id', 'rejeki', '2:3', '2:186'],
+    ['ur', 'حضرت موسی علیہ السلام', '2:51', '2:186'],
     ['id', 'puasa', '2:183', '2:186'],
     ['id', 'dekat', '2:186', '2:43'],
     ['fr', 'aumône', '2:263', '2:186'],

@@ -33,6 +33,8 @@ withDownloads.each([
   ['suhoor', 'en', 4498],
   ['iftar', 'en', 4438],
   ['neighbour', 'en', 4965],
+  ['komşu', 'en', 4965],
+  ['actions by intentions', 'en', 4560],
   ['Rayyan', 'en', 3738],
   ['بالنيات', 'en', 4560],
   ['الريان', 'ar', 3738],
@@ -47,8 +49,18 @@ withDownloads.each([
 withDownloads.each([
   ['abu hurairah', 'Abu Hurayrah'],
   ['ramadhan', 'Ramadan'],
+  ['anas bin malik', 'Anas ibn Mālik'],
+  ['Hz. Ayesha (ra)', '‘Ā’ishah'],
+  ['ابو هريرة', 'أبي هريرة'],
+  ['عبدالله بن عمر', 'عبد الله بن عمر'],
   ['ayesha', '‘Ā’ishah'],
 ])('%s finds the same hadith as %s', async (typed, written) => {
-  const { ids } = await searchHadith(written, 'en');
-  expect([ids.length > 20, (await searchHadith(typed, 'en')).ids]).toEqual([true, ids]);
+  const found = async (query) => new Set((await searchHadith(query, 'en')).ids);
+  const ids = await found(written);
+  expect([ids.size > 20, await found(typed)]).toEqual([true, ids]);
 });
+
+withDownloads.each(['Bukhari 1', 'Sahih Muslim no. 2564', 'البخاري ١'])(
+  '%s finds nothing, since no hadith here has that collection’s number',
+  async (typed) => expect((await searchHadith(typed, 'en')).ids).toEqual([]),
+);

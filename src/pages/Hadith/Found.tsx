@@ -15,7 +15,13 @@ export function Found({ query, titles }: Props): ReactElement {
   const found = useLoaded(useCallback(() => searchHadith(query, language), [query, language]));
   if (!found.value) return <Unloaded loaded={found} />;
   const { ids, isSimilar } = found.value;
-  if (ids.length === 0) return <Note testID="nothing-found">{t.hadith.nothingFound}</Note>;
+  if (ids.length === 0)
+    return (
+      <>
+        <Note testID="nothing-found">{t.hadith.nothingFound}</Note>
+        <Note>{t.hadith.selection}</Note>
+      </>
+    );
   const count = t.hadith.count(ids.length);
   return (
     <>

@@ -1,4 +1,5 @@
 // Each hadith is searched as one line: its id, its title's words in order, and its other words.
+import { withoutHonorifics } from '../basics/wordSearch/honorifics';
 import { holdsAll, similarMatcher, termFinder, wordMatcher } from '../basics/wordSearch/matcher';
 import type { Matcher } from '../basics/wordSearch/matcher';
 import { typedKey, wordKey } from '../basics/wordSearch/wordKey';
@@ -49,22 +50,31 @@ export function languagesToSearch(typed: string, reading: SearchedIn): SearchedI
   return reading !== usual && WORD[reading] === WORD[usual] ? [reading, usual] : [usual];
 }
 
-/** Those that hold every word: first with the phrase in their title, then with the words there. */
+/**
+ * Those that hold every word: first with the phrase in their title, then with the words there.
+ * The shorter a title, the more it is about them.
+ */
 function ranked(lines: string[], matcher: Matcher): number[] {
-  const ranks: [number[], number[], number[]] = [[], [], []];
-  for (const line of lines) {
-    if (!holdsAll(matcher, line)) continue;
-    const title = line.slice(0, line.indexOf('|'));
-    const rank = matcher.phrase.test(title) ? 0 : holdsAll(matcher, title) ? 1 : 2;
-    ranks[rank].push(parseInt(line.slice(1), 10));
-  }
-  return ranks.flat();
+  return lines
+    .filter((line) => holdsAll(matcher, line))
+    .map((line) => {
+      const title = line.slice(0, line.indexOf('|'));
+      const rank = matcher.phrase.test(title) ? 0 : holdsAll(matcher, title) ? 1 : 2;
+      return { id: parseInt(line.slice(1), 10), rank, length: title.length };
+    })
+    .sort((one, other) => one.rank - other.rank || one.length - other.length)
+    .map(({ id }) => id);
 }
+
+/** Without its number, such a search would list whatever mentions the collector. */
+const COLLECTORS_NUMBER =
+  /(?:b[uo]k?h[ao]ri|muslim|tirmi[dz]+h?i|nawawi|بخاري|مسلم|ترمذي|বুখারি|মুসলিম)\D*\d/;
 
 /** Similar words are tried only once no text has the words themselves. */
 export function findHadith(texts: [SearchedIn, string[]][], typed: string): FoundHadith {
+  if (COLLECTORS_NUMBER.test(typedKey(typed))) return { ids: [], isSimilar: false };
   // The lines hold no digits.
-  const words = typed.replace(/\p{Nd}/gu, ' ');
+  const words = withoutHonorifics(typed).replace(/\p{Nd}/gu, ' ');
   for (const isSimilar of [false, true]) {
     const ids = texts.flatMap(([language, lines]) =>
       ranked(lines, (isSimilar ? similarMatcher : wordMatcher)(words, language, lines)),

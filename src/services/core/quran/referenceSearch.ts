@@ -48,9 +48,12 @@ const LAST_JUZ_AS_ONE_WORD = bySound([[30, 'Juzamma, Ampara, আমপারা'
 const AYAH_NAMES = bySound<AyahRef>([
   [
     { surah: 2, ayah: 255 },
-    'Kursi, al-Kursi, ul Kursi, Ayatul Kursi, Ayatal Kursi, Ayatoul Koursiy, الكرسي, কুরসি, আয়াতুল কুরসি, আয়তুল কুরসি',
+    'Kursi, al-Kursi, Throne, The Throne, du Trône, ul Kursi, Ayatul Kursi, Ayatal Kursi, Ayatoul Koursiy, الكرسي, কুরসি, আয়াতুল কুরসি, আয়তুল কুরসি',
   ],
-  [{ surah: 2, ayah: 285 }, 'Amanar Rasul, Amenerrasulü, Amana ar-Rasul, Amana Rasul'],
+  [
+    { surah: 2, ayah: 285 },
+    'Amanar Rasul, Amenerrasulü, Amana ar-Rasul, Amana Rasul, خواتيم البقرة',
+  ],
   // The Quran has these subjects without these words, and so have most translations.
   [{ surah: 2, ayah: 187 }, 'Sehri, Suhoor, Sahur, Iftar, سحور, إفطار, سحری, সেহরি, ইফতার'],
   [{ surah: 18, ayah: 65 }, 'Khidr, al-Khidr, Khidir, Khizar, Hızır, خضر, الخضر, খিজির'],

@@ -13,7 +13,7 @@ const WORDS: Record<Label | 'filler', string> = {
   juz: 'juz juzz juzu juzuk jus jouz djouz joz cüz cüzü جزء الجزء جز پارہ پارا سپارہ سیپارہ পারা জুয',
   para: 'para parah paara sipara siparah separa',
   page: 'page pg p halaman hal hlm sayfa sayfası sf safha صفحة الصفحة পৃষ্ঠা পাতা পেজ',
-  filler: `quran koran coran kuran qs q holy no nr n number nomor ke of from in the de du la le
+  filler: `quran koran coran kuran qs q s holy no nr n number nomor ke of from in the de du la le
     st nd rd th e er eme inci nci uncu القرآن قرآن رقم من نمبر کی کا واں কুরআন কোরআন নং নম্বর তম`,
 };
 
@@ -34,7 +34,14 @@ const AFTER_A_NAME =
 const RANGE = /\d\s*(?:[-–—]|to|à|ile|sampai|إلى|تا|থেকে)\s*\d/i;
 const COLON = /(\d+)\P{L}*?(?::|\u0983)\P{L}*?(\d+)/u;
 
-const ARABIC_ORDINALS = new Map([
+const counted = (words: string, value: number): [string, number][] =>
+  typedKey(words)
+    .split(' ')
+    .map((word) => [word, value]);
+
+const ORDINALS = new Map([
+  ...counted('first premier ilk birinci pertama پہلا প্রথম', 1),
+  ...counted('last dernier son otuzuncu terakhir الأخير آخری تیسواں শেষ', 30),
   ...typedKey('الأول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر')
     .split(' ')
     .map((word, index) => [word, index + 1] as const),
@@ -58,12 +65,14 @@ export type Typed = {
   beginsWithNumber: boolean;
 };
 
-/** Arabic counts the juz in words. */
+/** Arabic counts the juz in words, and every language names the first and the last. */
 function withOrdinal(words: string[]): string[] {
-  const [first = '', ...rest] = words;
-  const values = rest.map((word) => ARABIC_ORDINALS.get(word.replace(/ين$/, 'ون')) ?? NaN);
+  const juz = words.find((word) => ['juz', 'para'].includes(kindOf(word) ?? ''));
+  const values = words
+    .filter((word) => word !== juz && kindOf(word) !== 'filler')
+    .map((word) => ORDINALS.get(word.replace(/ين$/, 'ون')) ?? NaN);
   const sum = values.reduce((total, value) => total + value, 0);
-  return kindOf(first) === 'juz' && sum > 0 ? [first, String(sum)] : words;
+  return juz && sum > 0 ? [juz, String(sum)] : words;
 }
 
 export function readReference(query: string): Typed {

@@ -1,5 +1,6 @@
 import { cached } from '../../content/cached';
 import { requireContent } from '../../content/loadContent';
+import { withoutHonorifics } from '../../core/basics/wordSearch/honorifics';
 import { similarMatcher, vocabularyOf, wordMatcher } from '../../core/basics/wordSearch/matcher';
 import type { Matcher } from '../../core/basics/wordSearch/matcher';
 import { wordKey } from '../../core/basics/wordSearch/wordKey';
@@ -80,10 +81,11 @@ function merged(found: Hit[][][]): Hit[] {
  * similar words, and last the transliteration. The first that finds anything is the answer.
  */
 export async function searchQuran(
-  query: string,
+  typed: string,
   shown: Translation,
   own: Translation,
 ): Promise<Hits> {
+  const query = withoutHonorifics(typed);
   if (!isSearchable(query)) return NO_HITS;
   const isArabic = isInArabicScript(query.normalize('NFKC'));
   const sounded = transliterationMatcher(query);

@@ -23,7 +23,11 @@ function english(word: string): string {
 
 const SOFTENED: Record<string, string> = { k: '[kg]', p: '[pb]', t: '[td]' };
 
+/** These lose their last vowel before an ending, as in "sabrı" and "şükredin". */
+const SHORTENED = /^(sabir|sukur|zikir|zulum|ogul|akil|gonul|sehir|omur|emir|hukum|kufur)$/;
+
 function turkish(word: string): string {
+  if (SHORTENED.test(word)) return `${word.slice(0, -1)}?${word.slice(-1)}${ANY_ENDING}`;
   const joint = /[aeiou]$/.test(word) ? '[nsy]' : '';
   if (word.length < 4) return `${word}(?:l[ae]r${ANY_ENDING}|${joint}[aeiu]n?|[dt][ae]n?)?`;
   return word.replace(/[kpt]$/, (last) => SOFTENED[last] ?? last) + ANY_ENDING;
@@ -35,6 +39,8 @@ function indonesian(word: string): string {
 }
 
 function arabic(word: string): string {
+  // The "Abu" of a name changes with its case.
+  if (/^اب[وي]$/.test(word)) return `${ARABIC_PREFIXES}اب[ويا]`;
   const stem = word.replace(/^ال(?=...)/, '').replace(/ه$/, '[هت]');
   return `${ARABIC_PREFIXES}[يتن]?${stem}(?:[هك]م?|ها|نا|[اوي]ن?|وا|ات)?`;
 }

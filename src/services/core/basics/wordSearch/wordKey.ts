@@ -21,6 +21,9 @@ const BEFORE: Partial<Record<TextLanguage, Rewrite[]>> = {
 };
 
 const AFTER: Partial<Record<TextLanguage, Rewrite[]>> = {
+  // A name such as Abdullah is written as one word or two.
+  ar: [[/عبد(?=ال)/g, 'عبد ']],
+  ur: [[/عبد(?=ال)/g, 'عبد ']],
   en: [
     // Arabic names, as in Ramadhan and Hurayrah.
     [/dh/g, 'd'],
