@@ -8,8 +8,8 @@ import {
   titlesFile,
 } from '../../../src/services/library/hadith/files';
 import type { HadithLanguage, HadithLists } from '../../../src/services/library/hadith/files';
-import { packed } from '../packed';
-import { json, text } from '../source';
+import { byWords, packed } from '../packed';
+import { json } from '../source';
 import type { Output } from '../source';
 import { DAILY, FASTING, NAWAWI } from './hadithLists';
 import type { HadithRecord } from './hadithRecords';
@@ -47,7 +47,7 @@ function editionOf(records: HadithRecord[], language: HadithLanguage): Output[] 
 
 function keysOf(records: HadithRecord[], language: HadithLanguage): Output {
   const written = records.flatMap(({ id, [language]: own }) => (own ? [{ id, ...own }] : []));
-  return text(keysFile(language), searchLines(language, written).join('\n'));
+  return byWords(keysFile(language), searchLines(language, written).join('\n'));
 }
 
 export function hadithFiles(records: HadithRecord[]): Output[] {

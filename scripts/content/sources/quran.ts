@@ -14,6 +14,7 @@ import {
 } from '../../../src/services/library/quran/files';
 import type { Edition } from '../../../src/services/library/quran/files';
 import { passageMeanings } from '../devotions/passages';
+import { byWords } from '../packed';
 import { chaptersOf } from '../quran/chapters';
 import { namesOf } from '../quran/surahNames';
 import { TRANSLATION_DOWNLOADS, readTranslation } from '../quran/translations';
@@ -100,7 +101,10 @@ export const quran: Source = {
     return [
       json(OUTLINE, outline),
       json(PUBLICATIONS, Object.fromEntries(publications)),
-      text(ARABIC_KEYS, verses.map((verse) => arabicLine(verse.text, verse.textSimple)).join('\n')),
+      byWords(
+        ARABIC_KEYS,
+        verses.map((verse) => arabicLine(verse.text, verse.textSimple)).join('\n'),
+      ),
       text(TRANSLITERATION_KEYS, transliterated.flat().map(transliterationKey).join('\n')),
       ...manzils('arabic', arabic),
       ...manzils('transliteration', transliterated),

@@ -1,6 +1,7 @@
-import { jsonFile, textFile } from '../../content/files';
+import { jsonFile } from '../../content/files';
 import type { ContentFile } from '../../content/files';
 import { packedFile } from '../../content/packedFile';
+import { wordsFile } from '../../content/wordsFile';
 
 /** The Arabic comes from the English edition. */
 export const HADITH_VERSIONS = { en: '1.24.0', ar: '1.24.0', ur: '1.33.0' };
@@ -29,7 +30,7 @@ export function titlesFile(language: HadithLanguage): ContentFile<Record<number,
 
 /** A line for each hadith, as `searchLines` writes it. */
 export function keysFile(language: HadithLanguage): ContentFile<string> {
-  return textFile(`devotions/hadith/keys-${language}`);
+  return wordsFile(`devotions/hadith/keys-${language}`);
 }
 
 /** The part that holds this hadith. */

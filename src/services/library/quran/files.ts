@@ -1,5 +1,6 @@
 import { jsonFile, textFile } from '../../content/files';
 import type { ContentFile } from '../../content/files';
+import { wordsFile } from '../../content/wordsFile';
 import type { Outline, Translation } from '../../core/quran/quranOutline';
 
 export type Edition = 'arabic' | 'transliteration' | Translation;
@@ -10,7 +11,7 @@ export const MANZIL_STARTS = [1, 5, 10, 17, 26, 37, 50];
 export const OUTLINE = jsonFile<Outline>('quran/outline');
 
 /** Each ayah's `arabicLine` and `transliterationKey`, a line apiece. */
-export const ARABIC_KEYS = textFile('quran/arabic-keys');
+export const ARABIC_KEYS = wordsFile('quran/arabic-keys');
 export const TRANSLITERATION_KEYS = textFile('quran/transliteration-keys');
 
 /** The ayat of each surah in a manzil, which is numbered from 1. */
