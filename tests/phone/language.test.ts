@@ -120,3 +120,15 @@ test.each([
   await phone.open();
   expect(phone.text('fast-fajr')).toMatch(words);
 });
+
+test.each([
+  ['ar', /الجمعة/g],
+  ['ur', /جمعہ/g],
+  ['id', /Jum/g],
+  ['tr', /Cum/g],
+])('in %s, a row of the timetable says Friday once', async (locale, friday) => {
+  const phone = newPhone({ stored: storedRecords({ settings: { locale } }) });
+  await phone.open();
+  await phone.tap('open-timetable');
+  expect(phone.text('timetable-today').match(friday)).toHaveLength(1);
+});

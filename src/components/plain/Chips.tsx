@@ -67,6 +67,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.accentWash,
   },
   // A week takes two lines, since in many languages it cannot fit on one.
-  even: { minWidth: '24%', paddingHorizontal: space.xs },
+  even: { minWidth: '24%', paddingHorizontal: space.sm },
   chosen: { backgroundColor: colors.accent },
 }));

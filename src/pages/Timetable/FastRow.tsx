@@ -64,7 +64,7 @@ export const FastRow = memo(function FastRow({
   const spokenDay = isToday ? t.timetable.todayIs(day) : day;
   const isFriday = weekdayOf(date) === FRIDAY;
   // In most languages the prayer's name is also the weekday's.
-  const jumuah = isFriday && !day.includes(t.moments.friday) && t.moments.friday;
+  const jumuah = isFriday && t.weekdays[FRIDAY] !== t.moments.friday && t.moments.friday;
   const isLastTen = number >= FIRST_OF_LAST_TEN;
   const marks = present(isOff && t.fasts.standings.off, jumuah, isLastTen && t.moments.lastTen);
 

@@ -1,7 +1,5 @@
 import type { moments as english } from '../en/moments';
-
-/** The genitive ending is র after a vowel sign, and ের after a consonant. */
-const genitive = (word: string) => word + (/[\u09be-\u09cc]$/.test(word) ? 'র' : 'ের');
+import { genitive } from './genitive';
 
 export const moments: ReturnType<typeof english> = {
   moments: {

@@ -1,4 +1,5 @@
 import type { mosque as english } from '../en/mosque';
+import { genitive } from './genitive';
 import { plural } from './plural';
 
 export const mosque: ReturnType<typeof english> = {
@@ -62,7 +63,7 @@ export const mosque: ReturnType<typeof english> = {
     columns: 'আপনার সময়সূচির কলাম, আর কোনটিকে কী ধরা হয়েছে। বদলাতে চাইলে চাপুন।',
     noHeading: 'শিরোনাম নেই',
     iftar: 'মাগরিব ও ইফতার',
-    congregation: (prayer) => `${prayer} জামাত`,
+    congregation: (prayer) => `${genitive(prayer)} জামাত`,
     otherSchool: 'অন্য মাজহাবের',
     leftOut: 'বাদ',
     noSehri: 'এই সময়সূচিতে সেহরির শেষ বা ফজরের শুরু নেই। এগুলো হিসাব করে নেওয়া হবে।',

@@ -73,7 +73,7 @@ export const congregation: ReturnType<typeof english> = {
     detail: 'کوئی بھی مہینہ، پڑھنے، چھاپنے یا بھیجنے کے لیے',
     calendar: 'کیلنڈر',
     kinds: { gregorian: 'عیسوی', hijri: 'ہجری' },
-    csv: 'CSV فائل',
+    csv: '\u200fCSV فائل',
     jamaah: 'جماعت',
     partlyCalculated: (method, names) =>
       `یہ اوقات جہاں نقشے میں نہیں، وہاں ${method} سے نکالے گئے ہیں: ${names}۔`,

@@ -23,7 +23,7 @@ export const hadith: typeof english = {
     grade: 'درجہ',
     reference: 'حوالہ',
     explanation: 'شرح',
-    number: (id) => `حدیث نمبر ${id}، HadeethEnc`,
+    number: (id) => `\u200fHadeethEnc نمبر ${id}`,
     version: (version) => `ماخذ: HadeethEnc.com، ورژن ${version}`,
     share: 'یہ حدیث شیئر کریں',
     copied: 'حدیث کاپی ہو گئی۔ کسی بھی چیٹ میں پیسٹ کر دیں۔',
