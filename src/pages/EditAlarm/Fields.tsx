@@ -16,6 +16,8 @@ import {
   MAX_ALARM_OFFSET_MINUTES,
   WEEKDAYS,
   isAtMosque,
+  isForFasting,
+  ringsForPlans,
   withoutMosque,
 } from '../../services/core/alarms/alarms';
 import type { Anchor } from '../../services/core/alarms/alarms';
@@ -117,6 +119,14 @@ export function Fields({ form }: { form: FormikProps<Draft> }): ReactElement {
           onChange={(onlyInRamadan) => set({ onlyInRamadan })}
           testID="alarm-only-in-ramadan"
         />
+        {values.onlyInRamadan && !isForFasting(values) && (
+          <SwitchRow
+            title={t.fasts.alsoPlanned}
+            value={ringsForPlans(values)}
+            onChange={(followsPlans) => set({ followsPlans })}
+            testID="alarm-follows-plans"
+          />
+        )}
       </Card>
       <Chips
         title={words.sound}

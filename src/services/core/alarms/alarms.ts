@@ -60,6 +60,8 @@ export type Alarm = {
   weekdays: number[];
   /** "Only on my fast days", by the name that it is stored under. */
   onlyInRamadan: boolean;
+  /** Whether those days include the fasts outside Ramadan, where the user has said. */
+  followsPlans?: boolean;
   sound: Sound;
 };
 
@@ -108,6 +110,11 @@ export function customOnly(alarms: Alarm[]): Alarm[] {
 
 export function isForFasting({ anchor }: Pick<Alarm, 'anchor'>): boolean {
   return anchor === 'sehriEnd' || anchor === 'iftar';
+}
+
+/** For an alarm that is only for fast days. One that follows Isha is taken to be for tarawih. */
+export function ringsForPlans(alarm: Pick<Alarm, 'anchor' | 'followsPlans'>): boolean {
+  return isForFasting(alarm) || (alarm.followsPlans ?? withoutMosque(alarm.anchor) !== 'isha');
 }
 
 export function isBell({ kind }: Pick<Alarm, 'kind'>): boolean {

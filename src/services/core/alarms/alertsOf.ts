@@ -5,7 +5,7 @@ import { dateIn, instantIn } from '../basics/zones';
 import { findEvent, nextOccurrence } from '../calendar/events';
 import { dayKind, isCertainEid, isFast, possibleFastFrom } from '../fasts/dayKind';
 import type { Almanac } from '../times/almanac';
-import { canBeQuieted, isBell, isForFasting } from './alarms';
+import { canBeQuieted, isBell, isForFasting, ringsForPlans } from './alarms';
 import type { Alarm } from './alarms';
 import { anchorOn, isOfNextNight, timesOn } from './anchors';
 import { wakes } from './notices';
@@ -71,6 +71,7 @@ function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing> {
     if (!alarm.weekdays.includes(weekdayOf(date))) continue;
     const kind = followsFasts ? dayKind(addDays(date, shift), calendar, fasts) : 'ordinary';
     if (kind === 'off' || (kind === 'eid' && isCertainEid(date, calendar))) continue;
+    if (kind === 'planned' && !ringsForPlans(alarm)) continue;
     if (isBell(alarm) && fasts?.marks[date]?.quietsBells) continue;
     const timing = timingOn(date, alarm, moment);
     absences = timing ? 0 : absences + 1;

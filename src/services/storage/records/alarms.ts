@@ -34,6 +34,7 @@ const alarmSchema = object({
   daysBefore: optional(wholeBetween(0, rules.MAX_DAYS_BEFORE), PLAIN_ALARM.daysBefore),
   weekdays: optional(pipe(array(picklist(rules.WEEKDAYS)), nonEmpty()), rules.WEEKDAYS),
   onlyInRamadan: optional(boolean(), false),
+  followsPlans: optional(boolean()),
   sound: optional(picklist(SOUNDS), 'sehri'),
 });
 

@@ -24,6 +24,7 @@ export const fasts = ({ meal }: MealWords) => ({
     plan: 'Plan a fast',
     earlier: 'Missed in earlier years',
     wakeMe: `Wake me for ${meal}`,
+    alsoPlanned: 'Also for fasts outside Ramadan',
     inBackup: 'It also shows the days that you marked in My fasts.',
     earlierInvalid: (limit: number) => `Enter a whole number from 0 to ${limit}.`,
     settled: 'Settled in another way',
@@ -72,7 +73,7 @@ export const fasts = ({ meal }: MealWords) => ({
     habitDays: {
       mondayThursday: 'Every week',
       whiteDays: '13 to 15 of each Hijri month',
-      shawwal: '2 to 7 Shawwal',
+      shawwal: 'From 2 Shawwal. A skipped day is added at the end.',
       arafah: '9 Dhul Hijjah',
       ashura: '10 Muharram and the day before',
     },
@@ -107,6 +108,7 @@ export const fasts = ({ meal }: MealWords) => ({
     ramadanIn: (days: number, hours: number, minutes: number) =>
       `Ramadan begins in ${ofDays(days)}, ${hours} h ${minutes} min`,
     firstFastIn: 'The first fast begins in',
+    pressing: { place: 'Check place', eid: 'Is it Eid?', firstFast: 'First fast?' },
     oddNight: 'An odd night of the last ten',
     adhaGreeting: 'Eid Mubarak',
     dua: 'Dua',

@@ -23,6 +23,7 @@ export const fasts: ReturnType<typeof english> = {
     plan: 'Prévoir un jeûne',
     earlier: 'Manqués les années passées',
     wakeMe: 'Me réveiller pour le sahur',
+    alsoPlanned: 'Aussi pour les jeûnes hors Ramadan',
     inBackup: 'Il indique aussi les jours que vous avez marqués dans Mes jeûnes.',
     earlierInvalid: (limit) => `Saisissez un nombre entier de 0 à ${limit}.`,
     settled: 'Compensés autrement',
@@ -74,7 +75,7 @@ export const fasts: ReturnType<typeof english> = {
     habitDays: {
       mondayThursday: 'Chaque semaine',
       whiteDays: 'Du 13 au 15 de chaque mois hégirien',
-      shawwal: 'Du 2 au 7 chawwal',
+      shawwal: 'Dès le 2 chawwal. Un jour sauté s’ajoute à la fin.',
       arafah: '9 dhou al-hijja',
       ashura: '10 mouharram et la veille',
     },
@@ -109,6 +110,7 @@ export const fasts: ReturnType<typeof english> = {
     ramadanIn: (days, hours, minutes) =>
       `Le Ramadan commence dans ${ofDays(days)}, ${hours}\u00a0h ${minutes}\u00a0min`,
     firstFastIn: 'Le premier jeûne commence dans',
+    pressing: { place: 'Vérifier le lieu', eid: 'L’Aïd\u00a0?', firstFast: 'Premier jeûne\u00a0?' },
     oddNight: 'Une nuit impaire des dix dernières',
     adhaGreeting: 'Aïd Moubarak',
     dua: 'Invocation',

@@ -22,6 +22,7 @@ export const fasts: ReturnType<typeof english> = {
     plan: 'روزہ طے کریں',
     earlier: 'پچھلے برسوں کے چھوٹے ہوئے روزے',
     wakeMe: 'مجھے سحری کے لیے جگائیں',
+    alsoPlanned: 'رمضان کے علاوہ روزوں میں بھی',
     inBackup: 'اس میں وہ دن بھی ہیں جن پر آپ نے ”میرے روزے“ میں نشان لگایا۔',
     earlierInvalid: (limit) => `0 سے ${limit} تک کا پورا عدد لکھیں۔`,
     settled: 'کسی اور طرح ادا ہوئے',
@@ -71,7 +72,7 @@ export const fasts: ReturnType<typeof english> = {
     habitDays: {
       mondayThursday: 'ہر ہفتے',
       whiteDays: 'ہر ہجری مہینے کی 13 سے 15 تاریخ',
-      shawwal: '2 سے 7 شوال',
+      shawwal: '2 شوال سے۔ چھوڑا ہوا دن آخر میں شامل ہو جاتا ہے۔',
       arafah: '9 ذوالحجہ',
       ashura: '10 محرم اور اس سے پہلے کا دن',
     },
@@ -106,6 +107,7 @@ export const fasts: ReturnType<typeof english> = {
     ramadanIn: (days, hours, minutes) =>
       `رمضان میں ${days} دن، ${hours} ${plural(hours, { one: 'گھنٹہ', other: 'گھنٹے' })}، ${minutes} منٹ باقی`,
     firstFastIn: 'پہلا روزہ شروع ہونے میں باقی',
+    pressing: { place: 'مقام جانچیں', eid: 'کیا عید ہے؟', firstFast: 'پہلا روزہ؟' },
     oddNight: 'آخری عشرے کی طاق رات',
     adhaGreeting: 'عید مبارک',
     dua: 'دعا',
