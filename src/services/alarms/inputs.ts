@@ -12,6 +12,7 @@ import { isInDoubt, storageHealth } from '../storage/health';
 import { alarmOptions } from '../storage/records/alarmOptions';
 import { alarms } from '../storage/records/alarms';
 import { bells } from '../storage/records/bells';
+import { fastDays } from '../storage/records/fasts';
 import { settings } from '../storage/records/settings';
 import { ALMANAC_RECORDS, activeAlmanac, isTableInDoubt, onAlmanacChange } from '../times/almanac';
 import type { PlaceAlmanac } from '../times/almanac';
@@ -71,9 +72,14 @@ export function alarmInputs(): AlarmInputs {
 }
 
 export function onAlarmInputsChange(listener: () => void): () => void {
-  let known = JSON.stringify(alarmInputs());
+  // The marks can be thousands, so they are left out of the text and heard of directly.
+  const asText = (): string => {
+    const { almanac, ...others } = alarmInputs();
+    return JSON.stringify([others, { ...almanac, fasts: almanac?.fasts.habits }]);
+  };
+  let known = asText();
   const compare = (): void => {
-    const current = JSON.stringify(alarmInputs());
+    const current = asText();
     if (current !== known) listener();
     known = current;
   };
@@ -81,6 +87,7 @@ export function onAlarmInputsChange(listener: () => void): () => void {
     ...[alarms, bells].map((record) => record.subscribe(overruleDoubt)),
     onAlmanacChange(compare),
     ...[alarms, bells, alarmOptions, storageHealth].map((store) => store.subscribe(compare)),
+    fastDays.subscribe(listener),
     language.subscribe(listener),
   ];
   return () => stops.forEach((stop) => stop());

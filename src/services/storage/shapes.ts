@@ -89,17 +89,16 @@ export function listOf<S extends Fields>(schema: S): Shape<InferOutput<S>[]> {
 
 /** Values by their keys. A bad entry costs only itself. */
 export function entriesOf<T>(
-  key: GenericSchema<string>,
-  entry: GenericSchema<unknown, T>,
+  isSound: (key: string, value: unknown) => boolean,
 ): Shape<Record<string, T>> {
   return {
     initial: () => ({}),
     read(data) {
       if (!isObject(data)) return { value: {}, damaged: true };
-      const all = Object.entries(data);
-      const sound = all.filter(([name, value]) => is(key, name) && is(entry, value));
-      const damaged = sound.length < all.length;
-      return { value: (damaged ? Object.fromEntries(sound) : data) as Record<string, T>, damaged };
+      const bad = Object.keys(data).filter((key) => !isSound(key, data[key]));
+      const value = (bad.length > 0 ? { ...data } : data) as Record<string, T>;
+      for (const key of bad) delete value[key];
+      return { value, damaged: bad.length > 0 };
     },
   };
 }

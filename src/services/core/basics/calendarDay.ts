@@ -26,8 +26,12 @@ export function daysBetween(from: CalendarDay, to: CalendarDay): number {
   return toDayNumber(to) - toDayNumber(from);
 }
 
+/** An opening checks thousands of dates, and these need no `Date`. */
+const DAY_OF_ANY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+
 /** For text from outside: whether it names a real day. */
 export function isCalendarDay(text: string): boolean {
+  if (DAY_OF_ANY_MONTH.test(text)) return true;
   // Some engines read 30 February as a day in March.
   return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }

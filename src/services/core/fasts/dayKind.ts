@@ -2,10 +2,11 @@
 import { addDays } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
 import { NO_PLANS } from '../calendar/fastPlans';
-import type { DayMarks, FastPlans } from '../calendar/fastPlans';
+import type { FastPlans } from '../calendar/fastPlans';
 import { DHUL_HIJJAH, RAMADAN, SHAWWAL, isAnnounced, toHijri } from '../calendar/hijri';
 import type { HijriOptions } from '../calendar/hijri';
 import { habitsOn, hasHabit } from './habits';
+import { indexOf } from './markIndex';
 import { isLengthStated, isShort, ramadanFor, ramadanOf } from './ramadan';
 
 export const DAY_OF_ADHA = 10;
@@ -49,16 +50,9 @@ export function isCertainEid(date: CalendarDay, calendar: HijriOptions): boolean
   return month === SHAWWAL || isAnnounced(year, month, calendar);
 }
 
-const lastPlans = new WeakMap<DayMarks, CalendarDay>();
-
 /** Whether anything is planned for this date or a later one. */
 export function plansFrom(date: CalendarDay, fasts: FastPlans): boolean {
-  const { marks } = fasts;
-  const later = (last: CalendarDay, day: CalendarDay): CalendarDay =>
-    day > last && marks[day]?.plan ? day : last;
-  const last = lastPlans.get(marks) ?? Object.keys(marks).reduce(later, '');
-  lastPlans.set(marks, last);
-  return date <= last || hasHabit(fasts);
+  return hasHabit(fasts) || date <= indexOf(fasts.marks).lastPlan;
 }
 
 /** The first date from this one that is, or may be, a fast. */

@@ -1,32 +1,23 @@
 // What is missed, and what is left to make up.
 import type { CalendarDay } from '../basics/calendarDay';
-import type { DayMark, DayMarks, FastPlans } from '../calendar/fastPlans';
+import type { DayMark, DayMarks, FastPlans, Habit } from '../calendar/fastPlans';
 import { toHijri } from '../calendar/hijri';
 import type { HijriOptions } from '../calendar/hijri';
 import { dayKind } from './dayKind';
 import { habitsOn } from './habits';
+import { indexOf } from './markIndex';
 import { canBePlanned } from './marks';
+import { ramadanTest } from './ramadan';
 
 /** A day that has left Ramadan since it was marked counts until the user says otherwise. */
-export function isMissed(date: CalendarDay, { off }: DayMark, calendar: HijriOptions): boolean {
-  return off === 'other' ? dayKind(date, calendar) === 'ramadan' : off !== undefined;
-}
-
-function datesWhere(
-  marks: DayMarks,
-  holds: (mark: DayMark, date: CalendarDay) => boolean,
-): CalendarDay[] {
-  return Object.keys(marks)
-    .filter((date) => holds(marks[date] ?? {}, date))
-    .sort();
+function isMissed({ off }: DayMark, isRamadan: boolean): boolean {
+  return off === 'other' ? isRamadan : off !== undefined;
 }
 
 /** Marked as missed, and since taken out of Ramadan by a change of its dates. */
 export function movedOut(marks: DayMarks, calendar: HijriOptions): CalendarDay[] {
-  return datesWhere(
-    marks,
-    ({ off }, date) => off === 'ramadan' && dayKind(date, calendar) !== 'ramadan',
-  );
+  const isRamadan = ramadanTest(calendar);
+  return indexOf(marks).missed.filter((date) => !isRamadan(date));
 }
 
 /** The make-up fasts before this date that the user has not yet confirmed. */
@@ -35,11 +26,7 @@ export function unconfirmed(
   before: CalendarDay,
   calendar: HijriOptions,
 ): CalendarDay[] {
-  return datesWhere(
-    marks,
-    ({ plan, off }, date) =>
-      plan === 'makeUp' && !off && date < before && canBePlanned(date, calendar),
-  );
+  return indexOf(marks).makeUps.filter((date) => date < before && canBePlanned(date, calendar));
 }
 
 export type Carried = { earlier: number; settled: number };
@@ -60,11 +47,12 @@ export function owedFasts(
   calendar: HijriOptions,
 ): Owed {
   let [missed, madeUp, ahead] = [0, 0, 0];
-  const isCounted = (mark: DayMark, date: CalendarDay): boolean =>
-    mark.off ? isMissed(date, mark, calendar) : mark.plan === 'madeUp';
-  for (const date of datesWhere(marks, isCounted)) {
-    if (!marks[date]?.off) madeUp = Math.min(madeUp + 1, earlier + missed);
-    else if (date > today) ahead++;
+  const isRamadan = ramadanTest(calendar);
+  for (const date of Object.keys(marks).sort()) {
+    const mark = marks[date] ?? {};
+    if (!mark.off && mark.plan === 'madeUp') madeUp = Math.min(madeUp + 1, earlier + missed);
+    if (!isMissed(mark, isRamadan(date))) continue;
+    if (date > today) ahead++;
     else missed++;
   }
   const left = Math.max(0, earlier + missed - madeUp - settled);
@@ -82,13 +70,15 @@ export function standingOf(
   fasts: FastPlans,
 ): Standing | undefined {
   const mark = fasts.marks[date] ?? {};
-  if (mark.off) return isMissed(date, mark, calendar) ? 'missed' : 'off';
+  if (mark.off) return isMissed(mark, dayKind(date, calendar) === 'ramadan') ? 'missed' : 'off';
   const kind = dayKind(date, calendar, fasts);
   if (kind === 'ramadan') return date < today ? 'kept' : undefined;
   if (mark.plan === 'madeUp') return 'kept';
   if (kind !== 'planned') return undefined;
   if (date >= today || mark.plan === 'makeUp') return 'planned';
   const habits = habitsOn(date, toHijri(date, calendar), fasts);
-  const wasPlanned = mark.plan ?? habits.some((habit) => (fasts.habits[habit] ?? '') < date);
+  const wasOn = (habit: Habit): boolean =>
+    habit === 'shawwal' || (fasts.habits[habit] ?? '') < date;
+  const wasPlanned = mark.plan ?? habits.some(wasOn);
   return wasPlanned ? 'kept' : undefined;
 }

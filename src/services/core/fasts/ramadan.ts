@@ -37,6 +37,16 @@ export function ramadanFor(date: CalendarDay, calendar: HijriOptions): Ramadan {
   return date <= thisYears.eid ? thisYears : ramadanOf(thisYears.year + 1, calendar);
 }
 
+/** For thousands of dates in order: it asks the calendar once for each year. */
+export function ramadanTest(calendar: HijriOptions): (date: CalendarDay) => boolean {
+  let known: (Ramadan & { from: CalendarDay }) | undefined;
+  return (date) => {
+    if (!known || date < known.from || date > known.eid)
+      known = { ...ramadanFor(date, calendar), from: date };
+    return date >= known.start && date < known.eid;
+  };
+}
+
 export function firstFastFrom(date: CalendarDay, calendar: HijriOptions): CalendarDay {
   if (toHijri(date, calendar).month === RAMADAN) return date;
   return ramadanFor(addDays(date, 1), calendar).start;

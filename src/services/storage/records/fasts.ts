@@ -1,4 +1,4 @@
-import { check, custom, integer, number, object, optional, pipe, string } from 'valibot';
+import { check, integer, number, object, optional, pipe, string } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
 import {
   HABITS,
@@ -25,10 +25,7 @@ function isMark(mark: unknown): boolean {
 export const fastDays = defineRecord({
   key: 'fastDays',
   name: (t) => t.fasts.recordNames.days,
-  shape: entriesOf(
-    custom<string>((date) => isCalendarDay(date as string)),
-    custom<DayMark>(isMark),
-  ),
+  shape: entriesOf<DayMark>((date, mark) => isCalendarDay(date) && isMark(mark)),
   version: 1,
 });
 

@@ -1,5 +1,5 @@
 // Each table's days are a record of their own, so that opening reads only the active place's.
-import { custom, string } from 'valibot';
+import { is } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
 import type { TableDay, TableDays } from '../../core/times/tableDay';
 import { defineRecord } from '../record';
@@ -11,7 +11,7 @@ import type { StoredRecord } from '../storedRecord';
 export const mosques = defineRecord({
   key: 'mosques',
   name: (t) => t.mosque.recordName,
-  shape: entriesOf(string(), text),
+  shape: entriesOf<string>((_id, name) => is(text, name)),
   version: 1,
 });
 
@@ -29,9 +29,8 @@ function holdsTimes(day: unknown, mayNest = true): boolean {
   return true;
 }
 
-const daysShape: Shape<TableDays> = entriesOf(
-  custom<string>((date) => isCalendarDay(date as string)),
-  custom<TableDay>((day) => holdsTimes(day)),
+const daysShape: Shape<TableDays> = entriesOf<TableDay>(
+  (date, day) => isCalendarDay(date) && holdsTimes(day),
 );
 
 const TABLE_KEYS = 'table:';

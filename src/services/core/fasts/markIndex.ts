@@ -1,0 +1,32 @@
+// What an opening needs of the marks, found in one pass, since they can be thousands.
+import type { CalendarDay } from '../basics/calendarDay';
+import type { DayMarks } from '../calendar/fastPlans';
+
+type MarkIndex = {
+  /** In Ramadan when they were marked as no fast. Earliest first, as are the make-ups. */
+  missed: CalendarDay[];
+  /** Neither confirmed nor skipped. */
+  makeUps: CalendarDay[];
+  lastPlan: CalendarDay;
+};
+
+const known = new WeakMap<DayMarks, MarkIndex>();
+
+function makeIndex(marks: DayMarks): MarkIndex {
+  const index: MarkIndex = { missed: [], makeUps: [], lastPlan: '' };
+  for (const date in marks) {
+    const { off, plan } = marks[date] ?? {};
+    if (off === 'ramadan') index.missed.push(date);
+    if (plan === 'makeUp' && !off) index.makeUps.push(date);
+    if (plan && date > index.lastPlan) index.lastPlan = date;
+  }
+  index.missed.sort();
+  index.makeUps.sort();
+  return index;
+}
+
+export function indexOf(marks: DayMarks): MarkIndex {
+  const index = known.get(marks) ?? makeIndex(marks);
+  known.set(marks, index);
+  return index;
+}
