@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { playableSound } from '../services/alarms/inputs';
 import { situationOf } from '../services/alarms/plan';
-import { alarmStatus, silencerOf } from '../services/alarms/status';
+import { alarmStatus, obstacleTo, silencerOf } from '../services/alarms/status';
 import type { AlarmStatus } from '../services/alarms/status';
 import type { Reader } from '../services/alarms/wording';
 import { isAtMosque } from '../services/core/alarms/alarms';
@@ -41,6 +41,15 @@ export function useHasAnyAlarm(): boolean {
 /** Whether `ObstacleBanners` has anything to say. */
 export function useHasObstacles(): boolean {
   return useStore(alarmStatus, ({ obstacles, failed }) => failed || obstacles.length > 0);
+}
+
+/** What keeps the sehri alarm from ringing, in a line. Battery saving is only a risk. */
+export function useAlarmBlocker(): string | undefined {
+  const t = useStrings().alarmLine;
+  const { obstacles, failed } = useAlarmStatus();
+  const obstacle = obstacleTo('sehri', obstacles);
+  if (useHasAnyAlarm() && obstacle && obstacle.kind !== 'battery') return t.blocked[obstacle.kind];
+  return failed ? t.failed : undefined;
 }
 
 /** `waiting`: it lies beyond what the system has room for. */

@@ -16,7 +16,7 @@ import { clockChangeAt, isInSeason, occasionAt } from '../../src/services/core/f
 import { TABULAR, almanacFor, instantAt } from '../support/almanac';
 import { datesFrom } from '../support/expectedSehri';
 import { LAHORE, LONDON, inLahore } from '../support/places';
-import { sehri } from '../support/storedAlarms';
+import { custom, sehri } from '../support/storedAlarms';
 import { everyHabit, marked, missed } from '../support/storedFasts';
 
 const plans = (marks = {}, habits = {}) => ({ marks, habits });
@@ -42,6 +42,28 @@ test.each([
   expect(dayKind(date, TABULAR, plans(mark && { [date]: mark }, everyHabit()))).toBe(kind);
 });
 
+test.each([
+  ['as a rule', '01-01', {}, [11, 12, 13, 14, 15, 16]],
+  [
+    'with two skipped',
+    '01-01',
+    marked('2027-03-12', 2, { off: 'other' }),
+    [11, 14, 15, 16, 17, 18],
+  ],
+  ['after a make-up', '01-01', { '2027-03-11': { plan: 'makeUp' } }, [11, 12, 13, 14, 15, 16, 17]],
+  ['switched on late', '03-20', {}, [20, 21, 22, 23, 24, 25]],
+  ['cut short by the month’s end', '04-05', {}, [5, 6, 7]],
+])('the six of Shawwal, %s', (_name, since, marks, days) => {
+  const fasts = plans(marks, { shawwal: `2027-${since}` });
+  const planned = (first) =>
+    datesFrom(first, 60)
+      .filter((date) => dayKind(date, TABULAR, fasts) === 'planned')
+      .map((date) => Number(date.slice(8)));
+  expect(planned('2027-03-01')).toEqual(days);
+  // The next Eid is on 27 February.
+  expect(planned('2028-02-20')).toEqual([28, 29, 1, 2, 3, 4]);
+});
+
 describe('the plan', () => {
   function datesOf(alarm, time, fasts) {
     const moment = {
@@ -61,6 +83,17 @@ describe('the plan', () => {
       ...datesFrom('2027-03-03', 14),
       '2027-12-01',
     ]);
+  });
+
+  test.each([
+    ['Isha', { anchor: 'isha' }, '2028-01-27'],
+    ['Isha, when asked', { anchor: 'isha', followsPlans: true }, '2027-04-04'],
+    ['the clock', { anchor: 'clock' }, '2027-04-05'],
+    ['the clock, for Ramadan alone', { anchor: 'clock', followsPlans: false }, '2028-01-28'],
+    ['sehri, whatever it was told', { followsPlans: false }, '2027-04-05'],
+  ])('an own alarm for fast days that follows %s', (_name, fields, first) => {
+    const alarm = custom({ onlyInRamadan: true, ...fields });
+    expect(datesOf(alarm, '04-03 12:00', MONDAYS)[0]).toBe(first);
   });
 
   test('passes over a whole Ramadan that is marked', () => {

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { ObstacleBanners } from '../../components/connected/ObstacleBanners';
-import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Section } from '../../components/plain/Section';
 import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useAlarm, useRingLine } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
-import { switchForFastDays, wakeForRamadan } from '../../services/alarms/actions';
+import { switchForFastDays } from '../../services/alarms/actions';
 import { IFTAR, SEHRI } from '../../services/core/alarms/alarms';
 import type { Alarm } from '../../services/core/alarms/alarms';
 import { setOnlyInRamadan } from '../../services/storage/records/alarms';
@@ -49,13 +48,5 @@ export function FastAlarms(): ReactElement {
       </Card>
       {on.length > 0 && <ObstacleBanners gravestOnly />}
     </Section>
-  );
-}
-
-/** It stays in view, since a plan can be made with the switches far below. */
-export function WakeOffer(): ReactElement {
-  const t = useStrings();
-  return (
-    <Button icon="alarm" label={t.fasts.wakeMe} onPress={wakeForRamadan} testID="wake-for-fasts" />
   );
 }

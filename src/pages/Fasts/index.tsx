@@ -9,25 +9,24 @@ import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
-import { useAlarm } from '../../contexts/alarmStatus';
 import { useMinute } from '../../contexts/clock';
 import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useFastPlans } from '../../contexts/fasts';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useRecord } from '../../contexts/records';
-import { SEHRI } from '../../services/core/alarms/alarms';
 import { addDays } from '../../services/core/basics/calendarDay';
-import { dateBegun } from '../../services/core/fasts/afterMaghrib';
+import { dateBegun, dateOfNextSehri } from '../../services/core/fasts/afterMaghrib';
 import { plansFrom } from '../../services/core/fasts/dayKind';
 import { canBePlanned } from '../../services/core/fasts/marks';
 import { owedFasts } from '../../services/core/fasts/owedFasts';
 import { fastOptions } from '../../services/storage/records/fasts';
 import { Carried } from './Carried';
-import { FastAlarms, WakeOffer } from './FastAlarms';
+import { FastAlarms } from './FastAlarms';
 import { Habits } from './Habits';
 import { MarkedDays } from './MarkedDays';
 import { MarkSheet } from './MarkSheet';
 import type { Draft } from './MarkSheet';
+import { useWakeWarning } from './useWakeWarning';
 
 const OWED_PARTS = ['missed', 'earlier', 'madeUp', 'settled', 'ahead'] as const;
 
@@ -35,7 +34,6 @@ const OWED_PARTS = ['missed', 'earlier', 'madeUp', 'settled', 'ahead'] as const;
 export function FastsPage({ mark }: { mark?: string }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Fasts'>>();
-  const wakes = useAlarm(SEHRI).enabled;
   const [now, today, almanac] = [useMinute(), useToday(), useAlmanac()];
   const [calendar, fasts, options] = [useHijriOptions(), useFastPlans(), useRecord(fastOptions)];
   const question = useFastQuestion(almanac ? dateBegun(now, almanac) : today);
@@ -45,9 +43,10 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
   );
   const notFasting: Draft = { marking: 'off', first: today, last: today };
   const [draft, setDraft] = useState(mark === 'off' ? notFasting : undefined);
+  const nextSehri = almanac ? dateOfNextSehri(now, almanac) : addDays(today, 1);
   const plan = (): void => {
-    let first = addDays(today, 1);
-    while (!canBePlanned(first, calendar)) first = addDays(first, 1);
+    let first = nextSehri;
+    while (!canBePlanned(first, calendar) || fasts.marks[first]) first = addDays(first, 1);
     setDraft({ marking: owed.left > 0 ? 'makeUp' : 'voluntary', first, last: first });
   };
   const close = (): void => {
@@ -55,13 +54,14 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
     // A reload would open it again.
     if (mark) navigation.setParams({ mark: undefined });
   };
+  const wakeWarning = useWakeWarning();
   const hasPlans = plansFrom(today, fasts);
   const parts = OWED_PARTS.filter((part) => owed[part] > 0).map((part) =>
     t.fasts.owedParts[part](owed[part]),
   );
 
   return (
-    <Screen title={t.fasts.title} body="form" footer={hasPlans && !wakes && <WakeOffer />}>
+    <Screen title={t.fasts.title} body="form" footer={hasPlans && wakeWarning}>
       <Card padded>
         <View>
           <Text
@@ -92,7 +92,7 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
         </View>
       </Card>
       {question}
-      <Habits />
+      <Habits today={today} nextSehri={nextSehri} />
       {hasPlans && <FastAlarms />}
       <MarkedDays onPress={setDraft} />
       <Carried owed={owed} />

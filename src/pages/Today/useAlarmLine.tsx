@@ -4,14 +4,13 @@ import { Row } from '../../components/plain/Row';
 import type { RowProps } from '../../components/plain/Row';
 import {
   useAlarm,
+  useAlarmBlocker,
   useAlarmStatus,
-  useHasAnyAlarm,
   useNextRing,
   useRingAgain,
 } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import { obstacleTo } from '../../services/alarms/status';
 import { SEHRI } from '../../services/core/alarms/alarms';
 import type { Alert } from '../../services/core/alarms/notices';
 import { DAY } from '../../services/core/basics/calendarDay';
@@ -32,17 +31,13 @@ export function useAlarmLine(
   const zone = almanac.site.timezone;
   const format = useTimeFormat(zone);
   const { alert, state } = useNextRing(useAlarm(SEHRI));
-  const hasAnyAlarm = useHasAnyAlarm();
-  const { obstacles, failed } = useAlarmStatus();
+  const blocker = useAlarmBlocker();
+  const savesBattery = useAlarmStatus().obstacles.some(({ kind }) => kind === 'battery');
   const again = useRingAgain();
 
   const describe = (): RowProps | undefined => {
-    const obstacle = hasAnyAlarm ? obstacleTo('sehri', obstacles) : undefined;
-    const warning = obstacle && t.alarmLine.blocked[obstacle.kind];
-    // Battery saving is only a risk, so it does not take the alarm's place.
-    const blocker = obstacle?.kind === 'battery' ? undefined : warning;
-    if (blocker || failed)
-      return { icon: 'warning', color: 'warning', title: blocker ?? t.alarmLine.failed };
+    if (blocker) return { icon: 'warning', color: 'warning', title: blocker };
+    const warning = savesBattery ? t.alarmLine.blocked.battery : undefined;
     const upcoming = (title: string, { at, isUnsure }: Alert): RowProps => ({
       icon: 'alarm',
       title,

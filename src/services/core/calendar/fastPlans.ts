@@ -20,7 +20,7 @@ export type DayMarks = Record<CalendarDay, DayMark>;
 
 export type FastPlans = {
   marks: DayMarks;
-  /** Those that are on, each with the day on which it was switched on. */
+  /** Those that are on, each with the day from which it has been. */
   habits: Partial<Record<Habit, CalendarDay>>;
 };
 

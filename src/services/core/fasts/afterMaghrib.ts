@@ -19,6 +19,13 @@ export function dateBegun(now: Instant, { site, calculation }: Almanac): Calenda
   return date;
 }
 
+/** The first date on which a fast can still be begun. In the small hours, that is today. */
+export function dateOfNextSehri(now: Instant, almanac: Almanac): CalendarDay {
+  const date = dateBegun(now, almanac);
+  const { sehriEnd } = dayTimes(almanac.site, date, almanac.calculation);
+  return now < sehriEnd.at ? date : addDays(date, 1);
+}
+
 /** From Maghrib until Fajr, the Hijri date whose night it is. */
 export function nightAt(now: Instant, almanac: Almanac): HijriDate | undefined {
   const date = dateBegun(now, almanac);

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/plain/Button';
+import { Card } from '../../components/plain/Card';
+import { Row } from '../../components/plain/Row';
+import { Text } from '../../components/plain/Text';
+import { useAlarm, useAlarmBlocker } from '../../contexts/alarmStatus';
+import { useStrings } from '../../contexts/language';
+import { wakeForRamadan } from '../../services/alarms/actions';
+import { SEHRI } from '../../services/core/alarms/alarms';
+
+/** Why a plan would wake nobody. It stays in view, since the switches are far below. */
+export function useWakeWarning(): ReactElement | null {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const [{ enabled }, blocker] = [useAlarm(SEHRI), useAlarmBlocker()];
+  if (!enabled)
+    return (
+      <>
+        <Text variant="label" centered>
+          {t.alarmLine.off}
+        </Text>
+        <Button
+          icon="alarm"
+          label={t.fasts.wakeMe}
+          onPress={wakeForRamadan}
+          testID="wake-for-fasts"
+        />
+      </>
+    );
+  if (!blocker) return null;
+  return (
+    <Card>
+      <Row
+        icon="warning"
+        color="warning"
+        title={blocker}
+        onPress={() => navigation.navigate('Alarms')}
+        testID="fasts-will-not-wake"
+      />
+    </Card>
+  );
+}
