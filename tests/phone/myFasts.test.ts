@@ -139,6 +139,37 @@ test('a make-up counts only once it is confirmed, which is asked after its iftar
     expect(phone.has('owed-reminder')).toBe(false);
   });
 
+  test('a plan made in the small hours is for that dawn, and the next is for the day after', async () => {
+    const phone = await openAt('04-06 00:30');
+    await phone.tap('tab-calendar', 'calendar-fasts', 'plan-fast', 'save-marks');
+    await phone.tap('plan-fast', 'save-marks');
+    expect(datesSet(phone, 'sehri').slice(0, 2)).toEqual(['2027-04-06', '2027-04-07']);
+  });
+
+  test('the six of Shawwal, switched on at noon in mid-month, wake six mornings', async () => {
+    const phone = await openAt('03-20 12:00');
+    await phone.tap('tab-calendar', 'calendar-fasts', 'habit-shawwal');
+    expect(datesSet(phone, 'sehri').filter((date) => date < '2028')).toEqual(
+      datesFrom('2027-03-21', 6),
+    );
+  });
+
+  test('a plan says that it will wake nobody while notifications are refused', async () => {
+    const phone = await openAt('04-04 17:00', { alarms: [] });
+    phone.notifee.permission = 'denied';
+    await phone.tap('tab-calendar', 'calendar-fasts', 'habit-mondayThursday', 'wake-for-fasts');
+    expect(phone.text('fasts-will-not-wake')).toContain('Alarms will not ring');
+  });
+
+  test.each([
+    ['03-08 19:00', 'eid-question'],
+    ['02-06 20:00', 'first-fast'],
+  ])('at %s, nothing lesser holds back the %s', async (time, question) => {
+    const phone = await openAt(time, { alarms: [], places: [{ ...LAHORE, isSideNews: true }] });
+    const all = [question, 'side-news', 'alarm-question-before'];
+    expect(all.filter((id) => phone.has(id))).toEqual([question]);
+  });
+
   test('a number that is refused is never stored', async () => {
     const phone = await openAt('02-13 12:00', { options: { earlier: 4 } });
     await phone.tap('open-fasts');

@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../contexts/language';
@@ -22,6 +22,8 @@ type Props = {
   /** The tab bar already keeps clear of the home indicator. */
   inTab?: boolean;
   footer?: ReactNode;
+  /** For a `scroll` body. */
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -54,6 +56,7 @@ export function Screen({
   body = 'scroll',
   inTab,
   footer,
+  scrollRef,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -76,7 +79,11 @@ export function Screen({
             {children}
           </View>
         ) : (
-          <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Scroller
+            {...(scrollRef && { ref: scrollRef })}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <DamageBanner />
             {children}
           </Scroller>

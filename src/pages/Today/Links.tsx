@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
+import type { Moment } from './moment';
+import { MyFastsRow } from './MyFastsRow';
 
-type Props = { myFasts: ReactNode; hasTimetable: boolean; hasAlarms: boolean };
+type Props = { moment: Moment; hasAlarms: boolean };
 
-export function Links({ myFasts, hasTimetable, hasAlarms }: Props): ReactElement {
+export function Links({ moment, hasAlarms }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
+  const { today, begun, card, near, mayFast, inSeason } = moment;
   return (
     <Card>
-      {myFasts}
-      {hasTimetable && (
+      {(mayFast || near || card.kind === 'iftar') && (
+        <MyFastsRow date={card.fast?.date ?? begun} today={today} near={near} />
+      )}
+      {inSeason && (
         <Row
           icon="calendar-outline"
           title={t.timetable.title}

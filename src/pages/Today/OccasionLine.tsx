@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     marginVertical: -space.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: space.xs },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

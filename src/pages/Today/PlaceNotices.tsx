@@ -19,7 +19,7 @@ import { awaitsOffer } from '../../services/places/timetableOffer';
 import type { Place } from '../../services/storage/records/places';
 import { whereabouts } from '../../services/storage/records/whereabouts';
 
-type Props = { place: Place; now: Instant };
+type Props = { place: Place };
 
 function useLocateAction(label: string): { label: string; onPress(): void } {
   const t = useStrings();
@@ -28,7 +28,7 @@ function useLocateAction(label: string): { label: string; onPress(): void } {
 }
 
 /** No question, since only a position can answer it. */
-export function UncheckedPosition({ place, now }: Props): ReactElement | null {
+export function useUncheckedPosition(place: Place, now: Instant): ReactElement | null {
   const t = useStrings();
   const { time } = useTimeFormat(place.timezone);
   const since = useField(whereabouts, 'checkedAt') ?? now;
@@ -43,7 +43,7 @@ export function UncheckedPosition({ place, now }: Props): ReactElement | null {
   );
 }
 
-function SwitchOffer({ place }: Pick<Props, 'place'>): ReactElement {
+function SwitchOffer({ place }: Props): ReactElement {
   const t = useStrings();
   const phoneZone = usePhoneZone();
   const action = useLocateAction(t.travel.useHere);
@@ -58,7 +58,7 @@ function SwitchOffer({ place }: Pick<Props, 'place'>): ReactElement {
   );
 }
 
-function SideNews({ place }: Pick<Props, 'place'>): ReactElement {
+function SideNews({ place }: Props): ReactElement {
   const t = useStrings();
   return (
     <Banner
@@ -84,7 +84,7 @@ function Arrival({ place, before }: { place: Place; before: MethodChoice }): Rea
   );
 }
 
-function CarriedMethod({ place }: Pick<Props, 'place'>): ReactElement {
+function CarriedMethod({ place }: Props): ReactElement {
   const t = useStrings();
   const { method } = defaultsFor(place);
   return (
@@ -104,13 +104,17 @@ function CarriedMethod({ place }: Pick<Props, 'place'>): ReactElement {
   );
 }
 
-/** Why these may not be the times that a traveller expects. */
-export function usePlaceQuestion(place: Place, now: Instant): ReactElement | null {
+/** While it is open, the times may be those of the wrong place. */
+export function usePlaceDoubt(place: Place, now: Instant): ReactElement | null {
   const phoneZone = usePhoneZone();
   const isZoneKnown = isSameZone(useField(whereabouts, 'phoneZone') ?? '', phoneZone);
   if (place.otherSides) return <SideQuestion place={place} />;
-  if (place.source !== 'gps' && !isZoneKnown && clocksDiffer(place.timezone, phoneZone, now))
-    return <SwitchOffer place={place} />;
+  const hasMoved = !isZoneKnown && clocksDiffer(place.timezone, phoneZone, now);
+  return place.source !== 'gps' && hasMoved ? <SwitchOffer place={place} /> : null;
+}
+
+/** What a journey has changed, or has left as it was. */
+export function placeNews(place: Place): ReactElement | null {
   if (place.isSideNews) return <SideNews place={place} />;
   if (place.before) return <Arrival place={place} before={place.before} />;
   const isCarried = place.hasCarriedMethod && defaultsFor(place).method !== place.method;

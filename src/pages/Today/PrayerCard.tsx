@@ -50,28 +50,35 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
   );
   // It takes the room that the countdown has left.
   const isCaptionBeside = isTight && isCounted;
+  // A short screen has room for one of them, and the grid still marks the next prayer.
+  const namesNext = !(isTight && awaited);
 
   return (
     <Card testID="today-times">
       {awaited && <AwaitedCongregation congregation={awaited} zone={site.timezone} />}
-      <View style={styles.next} testID="next-prayer">
-        {!isCaptionBeside && caption}
-        <View style={styles.line}>
-          <View accessible style={styles.nextName}>
-            <Text variant="heading">
-              {t.today.prayerAt(mosque.nameOf(next.prayer), format.marked(next.times[next.prayer]))}
-            </Text>
-            {onPhone && (
-              <Text variant="tag" color="muted">
-                {onPhone}
+      <View style={[styles.head, namesNext && styles.next]} testID="next-prayer">
+        {!(namesNext && isCaptionBeside) && caption}
+        {namesNext && (
+          <View style={styles.line}>
+            <View accessible style={styles.nextName}>
+              <Text variant="heading">
+                {t.today.prayerAt(
+                  mosque.nameOf(next.prayer),
+                  format.marked(next.times[next.prayer]),
+                )}
               </Text>
+              {onPhone && (
+                <Text variant="tag" color="muted">
+                  {onPhone}
+                </Text>
+              )}
+            </View>
+            {isCaptionBeside && caption}
+            {!isCounted && (
+              <Countdown to={next.at} variant="heading" color="accent" testID="prayer-countdown" />
             )}
           </View>
-          {isCaptionBeside && caption}
-          {!isCounted && (
-            <Countdown to={next.at} variant="heading" color="accent" testID="prayer-countdown" />
-          )}
-        </View>
+        )}
       </View>
       <View style={styles.grid}>
         {TIME_NAMES.map((name) => {
@@ -123,7 +130,8 @@ export function PrayerCard({ next, almanac, now, isCounted, isTight }: Props): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  next: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+  head: { paddingHorizontal: space.lg },
+  next: { paddingTop: space.sm, paddingBottom: space.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

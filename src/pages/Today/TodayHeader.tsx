@@ -10,13 +10,9 @@ import { placeHeading, placeTitle } from '../../services/places/placeTitle';
 import type { Place } from '../../services/storage/records/places';
 import { SettingsButton } from './SettingsButton';
 
-export function TodayHeader({
-  site,
-  children,
-}: {
-  site: Place;
-  children: ReactNode;
-}): ReactElement {
+type Props = { site: Place; pointer: ReactNode; children: ReactNode };
+
+export function TodayHeader({ site, pointer, children }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   return (
@@ -33,6 +29,7 @@ export function TodayHeader({
           </Text>
           <Icon name="chevron-down" size={18} />
         </Touchable>
+        {pointer}
         <SettingsButton />
       </View>
       {children}

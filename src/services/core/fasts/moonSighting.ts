@@ -37,6 +37,11 @@ export function asksFirstFast(today: CalendarDay, calendar: HijriOptions): boole
   return today >= addDays(forecastFirst(year, RAMADAN, calendar), -DAYS_OF_NOTICE);
 }
 
+/** From the day on whose evening the earliest announcement is likely. */
+export function isFirstFastNear(today: CalendarDay, calendar: HijriOptions): boolean {
+  return today >= addDays(firstOfMonth(toHijri(today, calendar).year, RAMADAN, calendar), -2);
+}
+
 /** The Ramadan whose length can be changed: through Shawwal, the one that has just ended. */
 export function ramadanToSettle(today: CalendarDay, calendar: HijriOptions): Ramadan {
   const { year, month } = toHijri(today, calendar);

@@ -1,0 +1,36 @@
+// Today on a small screen, for someone who prays with a mosque: its most crowded state.
+import { LANGUAGE_CODES } from '../src/services/i18n/languages';
+import { inLondon } from '../tests/support/mosqueTable';
+import { expect, test } from './support/app';
+import { changeSettings } from './support/browserStorage';
+import { TOUR } from './support/tour';
+
+test.use({ viewport: { width: 360, height: 640 }, timezoneId: 'Europe/London' });
+
+const { stored } = TOUR['congregation-awaited'];
+
+for (const [name, time] of [
+  ['before Jumu’ah', '2027-02-12 12:40'],
+  ['before tarawih on an odd night', '2027-03-05 19:35'],
+]) {
+  test(`${name}, the last of the six times is on the screen`, async ({ app, page }) => {
+    await app.open({ stored, now: inLondon(time) });
+    await expect(app.get('awaited-congregation')).toBeVisible();
+    for (const locale of LANGUAGE_CODES) {
+      await changeSettings(page, { locale });
+      await expect(page.locator('html')).toHaveAttribute('lang', locale);
+      const time = app.get('today-isha').locator('> *').nth(1);
+      await expect(time, locale).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
+
+test('the header leads to an Eid question that is out of sight', async ({ app, page }) => {
+  await app.open({ stored, now: inLondon('2027-03-08 18:05') });
+  await expect(app.get('eid-question')).not.toBeInViewport();
+  await app.doubleTap('to-question');
+  await expect(app.get('eid-question')).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 360, height: 1400 });
+  await expect(app.get('to-question')).toHaveCount(0);
+});

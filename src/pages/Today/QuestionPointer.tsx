@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/plain/Icon';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
+import { radius, space, themedStyles } from '../../components/theme';
+import { useStrings } from '../../contexts/language';
+import type { Pressing } from './useQuestion';
+
+/** The tab bar, and enough of a question to read it and reach an answer. */
+const ROOM_NEEDED = 210;
+
+type Props = { about: Pressing; questionTop: number; onPress: () => void };
+
+/** Leads to a question that lies under the screen's edge. It takes no height from the page. */
+export function QuestionPointer({ about, questionTop, onPress }: Props): ReactElement | null {
+  const t = useStrings();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const room = useWindowDimensions().height - top - bottom - questionTop;
+  if (room >= ROOM_NEEDED) return null;
+  return (
+    <Touchable filled onPress={onPress} style={styles.target} testID="to-question">
+      <View style={styles.pill}>
+        <Text variant="label" color="onAccent">
+          {t.now.pressing[about]}
+        </Text>
+        <Icon name="arrow-down" color="onAccent" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { justifyContent: 'center', marginStart: 'auto', paddingStart: space.sm },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+}));

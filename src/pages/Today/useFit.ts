@@ -1,0 +1,44 @@
+import { useWindowDimensions } from 'react-native';
+import { useLargeText } from '../../components/theme';
+import { useLanguage } from '../../contexts/language';
+import { usePhoneZone } from '../../contexts/timeFormat';
+import { clocksDiffer } from '../../services/core/basics/zones';
+import { hasImsak } from '../../services/core/times/dayTimes';
+import { LANGUAGES } from '../../services/i18n/languages';
+import type { Moment } from './moment';
+
+/** Below this height, the full card and anything more would leave no room for the prayer times. */
+const SHORT_SCREEN = 760;
+
+export type Fit = {
+  isShort: boolean;
+  /** The cards shrink. */
+  isTight: boolean;
+  /** How many lines can stand between the large card and the prayer times. */
+  linesAbove: number;
+};
+
+/** What gives way, so that a short screen holds all six prayer times. */
+export function useFit(moment: Moment, hasQuestion: boolean): Fit {
+  const { almanac, now, card, occasion, near, next, congregations } = moment;
+  const extras = [
+    LANGUAGES[useLanguage().code].lineScale,
+    clocksDiffer(almanac.site.timezone, usePhoneZone(), now),
+    hasQuestion,
+    card.kind === 'iftar',
+    card.fast && occasion,
+    near,
+    hasImsak(next.times),
+    congregations.length > 0,
+  ];
+  // Large text cannot fit the prayer times on a screen, so there nothing gives way to them.
+  const isLarge = useLargeText();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN && !isLarge;
+  // A coming fast keeps its alarm beside it.
+  const room = near?.kind === 'planned' ? 2 : 1;
+  return {
+    isShort,
+    isTight: isShort && extras.some(Boolean),
+    linesAbove: isShort ? room : Infinity,
+  };
+}
