@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
 import { Absent } from '../../components/plain/Absent';
@@ -6,8 +6,10 @@ import { SearchField } from '../../components/plain/SearchField';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useHadithIndex } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
+import { useAhead } from '../../contexts/useAhead';
 import { MAX_HADITH_QUERY } from '../../services/core/devotions/hadithSearch';
 import type { HadithIndex } from '../../services/library/hadith/hadith';
+import { prepareHadithSearch } from '../../services/library/hadith/search';
 import { Collections } from './Collections';
 import { Found } from './Found';
 
@@ -15,6 +17,7 @@ function Finder({ index }: { index: HadithIndex }): ReactElement {
   const t = useStrings();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
+  useAhead(useCallback(() => prepareHadithSearch(t.scriptureIn), [t.scriptureIn]));
   return (
     <>
       <SearchField

@@ -11,6 +11,11 @@ const textOf = cached(async (language: SearchedIn): Promise<[SearchedIn, string[
   return [language, keys?.split('\n') ?? []];
 });
 
+/** Makes the first search in the reader's own script as quick as the rest. */
+export async function prepareHadithSearch(reading: HadithLanguage): Promise<void> {
+  await Promise.all([textOf(reading), reading !== 'en' && textOf('ar')]);
+}
+
 /** By its words, or by HadeethEnc's number. */
 export async function searchHadith(typed: string, reading: HadithLanguage): Promise<FoundHadith> {
   const id = numberIn(typed);
