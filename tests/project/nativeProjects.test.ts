@@ -240,3 +240,10 @@ test('both systems hand the app the links that it makes', async () => {
   const { CFBundleURLTypes } = plist.parse(read('ios/RamadanPrayerTime/Info.plist'));
   expect(CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toEqual([scheme]);
 });
+
+test('Android neither repeats an old link nor drops one that revives the app', () => {
+  const activity = read(`${KOTLIN}/MainActivity.kt`);
+  expect(activity).toContain('import android.content.Intent');
+  expect(activity).toMatch(/LAUNCHED_FROM_HISTORY[^]*savedInstanceState != null.*setData\(null\)/);
+  expect(activity).toMatch(/fun onNewIntent.*\n.*intent\.data != null\) setIntent\(intent\)/);
+});
