@@ -69,17 +69,18 @@ export function createPlayback<Item>(): Playback<Item> {
     ];
   }
 
-  function close(): void {
+  function close(options?: { leavesSilence: boolean }): void {
     turn++;
     stage = 'sought';
     expectSound(false);
     releaseSpeaker(giveWay);
-    player?.close();
+    player?.close(options);
     player = undefined;
   }
 
   function closeIn(phase: 'paused' | 'slow' | 'failed'): void {
-    close();
+    // Otherwise the music that it interrupted would start up over the azan.
+    close({ leavesSilence: true });
     enter(phase);
   }
   const giveWay = (): void => closeIn('paused');
@@ -137,7 +138,7 @@ export function createPlayback<Item>(): Playback<Item> {
     if (following === undefined) return stop();
     if (!isHalted) return void start(following, 'playing');
     // The end came just behind a pause.
-    close();
+    giveWay();
     store.setState({ phase: 'paused', item: following });
   }
 

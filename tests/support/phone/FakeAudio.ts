@@ -114,6 +114,8 @@ export class FakeAudio {
   heard = [];
   preloaded = new Set();
   headsetHandlers = 0;
+  /** An iPhone then starts whichever app was interrupted. */
+  hasInvitedOthers = false;
 
   constructor(phone) {
     Object.assign(this, { phone, isAndroid: phone.isAndroid });
@@ -134,6 +136,7 @@ export class FakeAudio {
         await null;
         if (this.isInCall && !this.isAndroid) throw new Error('Session activation failed');
         this.isEnabled = this.isSessionOn = isActive;
+        this.hasInvitedOthers = !isActive;
         if (isActive) return;
         this.hasFocus = false;
         this.open.forEach((player) => player.playing && player.set(false));

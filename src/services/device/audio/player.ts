@@ -129,7 +129,7 @@ export const openPlayer: OpenPlayer = (options) => {
         native?.pause();
       }),
     resume: () => inTurn(play),
-    close() {
+    close(closing) {
       if (!isOpen) return;
       isOpen = false;
       listeners.forEach((listener) => listener.remove());
@@ -139,7 +139,7 @@ export const openPlayer: OpenPlayer = (options) => {
       native?.remove();
       // Otherwise its decoder lives until it is collected.
       native?.release();
-      // Gives the speaker back to whichever app had it.
+      if (closing?.leavesSilence) return;
       turns = turns.then(() => setIsAudioActiveAsync(false)).catch(ignore);
     },
   };

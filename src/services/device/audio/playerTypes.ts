@@ -23,8 +23,11 @@ export type Player = {
   prepare(source: Asset): void;
   pause(): void;
   resume(): void;
-  /** Silences it for good, and takes the system's controls away. It reports nothing more. */
-  close(): void;
+  /**
+   * Silences it for good, and takes the system's controls away. It reports nothing more.
+   * An app that it interrupted is invited to play again, unless it `leavesSilence`.
+   */
+  close(options?: { leavesSilence: boolean }): void;
 };
 
 export type OpenPlayer = (options: PlayerOptions) => Player;
