@@ -30,6 +30,21 @@ test('listening asks first, then follows into the next surah, and stops on leavi
   expect(service.requests).toHaveLength(heard);
 });
 
+test('the page waits while it is hidden, and then shows the ayah that was reached', async ({
+  app,
+  page,
+  service,
+}) => {
+  await service.open('2:5');
+  service.answer = (id) => (id < 7 + 30 ? 200 : 404);
+  await app.tap('listen');
+  await setHidden(page, true);
+  await app.get('recitation-problem').waitFor({ timeout: 40_000 });
+  await expectAtTop(app, 2, 5);
+  await setHidden(page, false);
+  await expectAtTop(app, 2, 30);
+});
+
 test('a range is repeated by the chosen reciter', async ({ app, service }) => {
   await service.open('1:6');
   await app.tap('listen-options', 'reciter-husary', 'repeat-range', 'repeat-times-less');

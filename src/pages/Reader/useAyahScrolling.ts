@@ -4,6 +4,7 @@ import type { Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { TOUCH_TARGET } from '../../components/theme';
 import type { Surah } from '../../services/core/quran/quranOutline';
+import { isAppVisible, onVisibilityChange } from '../../services/device/screen/appVisibility';
 import { HAS_SCROLL_ANCHOR } from './scrollAnchor';
 import type { ReadingCursor } from './useReadingCursor';
 
@@ -52,14 +53,19 @@ export function useAyahScrolling(
   }
 
   const followed = useRef(recited);
-  const follow = useEffectEvent((ayah: number) => {
-    const index = rowOf(ayah) - firstRow;
-    void list.current?.scrollToIndex({ index, animated: true });
+  /** A hidden app draws no frames, and Android would save up each scroll for its return. */
+  const owed = useRef<number>(undefined);
+  const follow = useEffectEvent(() => {
+    if (owed.current === undefined || !isAppVisible()) return;
+    void list.current?.scrollToIndex({ index: rowOf(owed.current) - firstRow, animated: true });
+    owed.current = undefined;
   });
   useEffect(() => {
-    if (recited !== undefined && recited !== followed.current) follow(recited);
+    if (recited !== undefined && recited !== followed.current) owed.current = recited;
     followed.current = recited;
+    follow();
   }, [recited]);
+  useEffect(() => onVisibilityChange(() => follow()), []);
 
   return {
     ref: list,
