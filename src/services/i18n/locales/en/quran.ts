@@ -157,7 +157,8 @@ export const quran = {
     consent: (host: string) =>
       `Recitations are streamed from ${host}, which sees your IP address, the reciter and each ayah that you play. An hour uses about 30 MB. Nothing else in the Library uses the internet.`,
     problems: {
-      offline: 'Listening needs a connection, and the recitation service could not be reached.',
+      offline:
+        'This ayah is not downloaded for this reciter, so it needs a connection. The recitation service could not be reached.',
       slow: 'The recitation is taking too long to load. Try again on a better connection.',
       missing: 'The service has no recording of this ayah by this reciter. Choose another reciter.',
       refused: 'The recitation service refused the request. Try again later.',

@@ -157,7 +157,8 @@ export const quran: typeof english = {
     consent: (host) =>
       `Les récitations sont diffusées par ${host}, qui voit votre adresse IP, le récitateur et chaque verset écouté. Une heure consomme environ 30\u00a0Mo. Rien d’autre dans la Bibliothèque n’utilise Internet.`,
     problems: {
-      offline: 'L’écoute demande une connexion, et le service de récitation est injoignable.',
+      offline:
+        'Ce verset n’est pas téléchargé pour ce récitateur et demande une connexion. Le service de récitation est injoignable.',
       slow: 'La récitation met trop de temps à charger. Réessayez avec une meilleure connexion.',
       missing: 'Le service n’a pas ce verset par ce récitateur. Choisissez un autre récitateur.',
       refused: 'Le service de récitation a refusé la demande. Réessayez plus tard.',

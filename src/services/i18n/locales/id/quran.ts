@@ -149,7 +149,8 @@ export const quran: typeof english = {
     consent: (host) =>
       `Murotal diputar dari ${host}, yang bisa melihat alamat IP Anda, qari, dan tiap ayat yang Anda putar. Satu jam memakai sekitar 30 MB. Isi Pustaka lainnya tidak memakai internet.`,
     problems: {
-      offline: 'Murotal perlu koneksi, dan layanannya tidak bisa dihubungi.',
+      offline:
+        'Ayat ini belum diunduh untuk qari ini, jadi perlu koneksi. Layanan murotal tidak bisa dihubungi.',
       slow: 'Murotal terlalu lama dimuat. Coba lagi dengan koneksi yang lebih baik.',
       missing: 'Layanan tidak punya rekaman ayat ini dari qari ini. Pilih qari lain.',
       refused: 'Layanan murotal menolak permintaan. Coba lagi nanti.',
