@@ -24,6 +24,9 @@ const USER = {
   sittings: storedText([{ id: 'morning', occasion: '2027-02-03', step: 1 }]),
   ...storedFasts({ '2027-01-26': { plan: 'makeUp' } }, { arafah: '2027-01-01' }),
   tasbeeh: storedText({ chosenId: 'a' }),
+  downloads: storedText([
+    { reciter: 'husary', kind: 'surah', number: 1, first: 1, last: 7, needsBasmala: false },
+  ]),
 };
 
 const open = (link, records = {}) =>
@@ -57,6 +60,7 @@ const RECORDS = [
   ['dhikrs', 'adhkar', '?page=EditDhikr&id=a', ['dhikr-delete', 'confirm']],
   ['tasbeeh', 'tasbeeh settings', '?page=Dhikrs', ['preset-takbir']],
   ['sittings', 'adhkar counts', '?page=Adhkar&sitting=morning', ['adhkar-next']],
+  ['downloads', 'list of downloads', '?page=Downloads', ['download-delete', 'confirm']],
 ];
 
 // Storage is the same code on both systems, so each takes half of the records.
