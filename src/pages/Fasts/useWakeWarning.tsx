@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Text } from '../../components/plain/Text';
+import { space } from '../../components/theme';
 import { useAlarm, useAlarmBlocker } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { wakeForRamadan } from '../../services/alarms/actions';
@@ -16,7 +18,7 @@ export function useWakeWarning(): ReactElement | null {
   const [{ enabled }, blocker] = [useAlarm(SEHRI), useAlarmBlocker()];
   if (!enabled)
     return (
-      <>
+      <View style={styles.offer}>
         <Text variant="label" centered>
           {t.alarmLine.off}
         </Text>
@@ -26,7 +28,7 @@ export function useWakeWarning(): ReactElement | null {
           onPress={wakeForRamadan}
           testID="wake-for-fasts"
         />
-      </>
+      </View>
     );
   if (!blocker) return null;
   return (
@@ -41,3 +43,5 @@ export function useWakeWarning(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ offer: { gap: space.xs } });

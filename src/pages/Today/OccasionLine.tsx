@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/plain/Icon';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
-import { TOUCH_TARGET, space } from '../../components/theme';
+import { TOUCH_TARGET, space, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { requireContent } from '../../services/content/loadContent';
@@ -30,9 +30,10 @@ function Line({ occasion: { id }, onNight }: Props & { occasion: Occasion }): Re
   const navigation = useNavigation();
   // A build can lack some of the duas.
   const dua = useLoaded(load).value?.duas.find((each) => each.id === DUAS[id]);
+  const isLarge = useLargeText();
   const ink = onNight ? 'onNight' : 'accent';
   return (
-    <View style={styles.line} testID="occasion">
+    <View style={[styles.line, !isLarge && styles.close]} testID="occasion">
       <Text variant="label" color={onNight ? 'onNight' : 'text'} style={styles.name}>
         {id === 'oddNight' ? t.now.oddNight : t.eventTitles[id]}
       </Text>
@@ -62,10 +63,12 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
     minHeight: TOUCH_TARGET,
-    marginVertical: -space.sm,
   },
-  name: { flex: 1, paddingVertical: space.xs },
+  close: { marginVertical: -space.sm },
+  name: { flexGrow: 1, flexBasis: '50%', paddingVertical: space.xs },
   link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -77,9 +77,10 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
           almanac={almanac}
           now={now}
         />
-        {card.kind === 'iftar' && <IftarDua />}
       </View>
-      {!isLarge && question?.element}
+      {!isLarge && question?.pressing && question.element}
+      {card.kind === 'iftar' && <IftarDua />}
+      {!isLarge && !question?.pressing && question?.element}
       <Lines lines={lines.slice(linesAbove)} />
       {undoable && card.kind !== 'eid' && <EidUndo ramadan={undoable} on="page" />}
       <Notes moment={moment} />

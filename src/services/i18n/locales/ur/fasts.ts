@@ -45,7 +45,7 @@ export const fasts: ReturnType<typeof english> = {
     oneDay: 'ایک دن',
     runFrom: (day) => `${day} سے کئی دن`,
     until: (day) => `${day} تک`,
-    otherDays: 'دوسرے دن',
+    otherDays: 'دیگر دن',
     problems: {
       backwards: 'آخری دن پہلے دن سے پہلے ہے۔',
       tooLong: (limit) => `ایک بار میں زیادہ سے زیادہ ${limit} دن چنیں۔`,
