@@ -1,19 +1,35 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Icon } from '../components/plain/Icon';
 import { Text } from '../components/plain/Text';
 import { Touchable } from '../components/plain/Touchable';
-import { radius, space, themedStyles } from '../components/theme';
+import { radius, space, themedStyles, typeScale } from '../components/theme';
+import { MANUAL_TEXT_SCALE } from '../components/theme/textScale';
 import { useStrings } from '../contexts/language';
 import type { TabLook } from './definePages';
 
 type Props = BottomTabBarProps & { looks: Record<string, TabLook> };
 
+const TAB_PADDING = 2;
+/** A bold letter's usual width, in ems. */
+const LETTER = 0.52;
+
+/** A word cannot wrap, so the labels grow only as far as the longest one fits its tab. */
+function largestScale(labels: string[], barWidth: number): number {
+  const words = labels.join(' ').replace(/\p{M}/gu, '').split(' ');
+  const longest = Math.max(...words.map((word) => word.length)) * LETTER * typeScale.tab.size;
+  const room = barWidth / labels.length - 2 * TAB_PADDING;
+  return Math.max(1, Math.min(typeScale.tab.maxScale, room / longest));
+}
+
 /** Grows with the text size, which the stock bar's fixed height would clip. */
 export function TabBar({ looks, state, navigation, insets }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
+  const labels = Object.values(looks).map(({ label }) => label(t));
+  const maxScale = largestScale(labels, useWindowDimensions().width);
+  const size = { fontSize: typeScale.tab.size * Math.min(MANUAL_TEXT_SCALE, maxScale) };
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {Object.entries(looks).map(([name, { label, icon, testID }]) => {
@@ -31,7 +47,13 @@ export function TabBar({ looks, state, navigation, insets }: Props): ReactElemen
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon name={selected ? icon : `${icon}-outline`} color={color} size={20} />
             </View>
-            <Text variant="tab" color={color} centered>
+            <Text
+              variant="tab"
+              color={color}
+              centered
+              maxFontSizeMultiplier={maxScale}
+              style={size}
+            >
               {label(t)}
             </Text>
           </Touchable>
@@ -55,7 +77,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 2,
     paddingVertical: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: TAB_PADDING,
   },
   pill: {
     paddingHorizontal: 20,

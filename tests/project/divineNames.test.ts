@@ -19,6 +19,7 @@ test.each([
   ['bn', /^[\p{Script=Bengali}\u200c -]+$/u, 'আল-হাকীম'],
   ['tr', /^[^qwx]+$/i, 'El-Hakîm'],
   ['id', /^[^c]+$/, 'Al-Hakim'],
+  ['fr', /^(?!.*(sh|[^o]u))/i, 'Al-Hakim'],
 ])('%s spells all 99 in its own way', (code, letters, fortySixth) => {
   const { nameSpellings } = require(`../../src/services/i18n/locales/${code}/nameSpellings`);
   expect([new Set(nameSpellings).size, nameSpellings[45]]).toEqual([99, fortySixth]);

@@ -31,8 +31,9 @@ export function AnswerUndo({ said, onUndo, on, testID }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   inset: { paddingHorizontal: space.lg },
-  said: { flex: 1 },
+  // A button that needs more than half the line takes one of its own.
+  said: { flexGrow: 1, flexBasis: '50%' },
   undo: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ export const divineNames: typeof english = {
     title: '99 Noms',
     detail: 'Les noms d’Allah et leur sens',
     meanings: async () => (await import('./nameMeanings')).nameMeanings,
-    spellings: async () => [],
+    spellings: async () => (await import('./nameSpellings')).nameSpellings,
     number: (number) => `${number}`,
     position: (number, count) => `${number} sur ${count}`,
     play: 'Écouter',

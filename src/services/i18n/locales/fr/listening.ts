@@ -6,7 +6,8 @@ export const listening: typeof english = {
   },
 
   downloads: {
-    title: 'Téléchargements',
+    // "Téléchargements" is wider than a small phone at large text.
+    title: 'Hors ligne',
     detail: 'Des récitations à écouter sans connexion',
     recordName: 'liste des téléchargements',
     offer: 'Télécharger pour écouter hors ligne',

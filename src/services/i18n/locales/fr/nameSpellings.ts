@@ -1,0 +1,23 @@
+// prettier-ignore
+export const nameSpellings = [
+  'Ar-Rahman', 'Ar-Rahim', 'Al-Malik', 'Al-Qouddous', 'As-Salam',
+  'Al-Mou’min', 'Al-Mouhaymin', 'Al-‘Aziz', 'Al-Jabbar', 'Al-Moutakabbir',
+  'Al-Khaliq', 'Al-Bari’', 'Al-Moussawwir', 'Al-Ghaffar', 'Al-Qahhar',
+  'Al-Wahhab', 'Ar-Razzaq', 'Al-Fattah', 'Al-‘Alim', 'Al-Qabid',
+  'Al-Bassit', 'Al-Khafid', 'Ar-Rafi‘', 'Al-Mou‘izz', 'Al-Moudhill',
+  'As-Sami‘', 'Al-Bassir', 'Al-Hakam', 'Al-‘Adl', 'Al-Latif',
+  'Al-Khabir', 'Al-Halim', 'Al-‘Azim', 'Al-Ghafour', 'Ach-Chakour',
+  'Al-‘Aliyy', 'Al-Kabir', 'Al-Hafiz', 'Al-Mouqit', 'Al-Hassib',
+  'Al-Jalil', 'Al-Karim', 'Ar-Raqib', 'Al-Moujib', 'Al-Wassi‘',
+  'Al-Hakim', 'Al-Wadoud', 'Al-Majîd', 'Al-Ba‘ith', 'Ach-Chahid',
+  'Al-Haqq', 'Al-Wakil', 'Al-Qawiyy', 'Al-Matin', 'Al-Waliyy',
+  'Al-Hamid', 'Al-Mouhsi', 'Al-Moubdi’', 'Al-Mou‘id', 'Al-Mouhyi',
+  'Al-Moumit', 'Al-Hayy', 'Al-Qayyoum', 'Al-Wajid', 'Al-Mâjid',
+  'Al-Wahid', 'Al-Ahad', 'As-Samad', 'Al-Qadir', 'Al-Mouqtadir',
+  'Al-Mouqaddim', 'Al-Mou’akhkhir', 'Al-Awwal', 'Al-Akhir', 'Az-Zahir',
+  'Al-Batin', 'Al-Wali', 'Al-Mouta‘ali', 'Al-Barr', 'At-Tawwab',
+  'Al-Mountaqim', 'Al-‘Afouww', 'Ar-Ra’ouf', 'Malik al-Moulk', 'Dhoul-Jalali wal-Ikram',
+  'Al-Mouqsit', 'Al-Jami‘', 'Al-Ghaniyy', 'Al-Moughni', 'Al-Mani‘',
+  'Ad-Darr', 'An-Nafi‘', 'An-Nour', 'Al-Hadi', 'Al-Badi‘',
+  'Al-Baqi', 'Al-Warith', 'Ar-Rachid', 'As-Sabour',
+];
