@@ -1,14 +1,17 @@
 // SCREENSHOTS names a folder for a picture of each stop. EVERY_LOOK adds the slower checks.
-import { LANGUAGE_CODES } from '../src/services/i18n/languages';
+import { LANGUAGES, LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { expect, test } from './support/app';
 import { changeSettings, withSettings } from './support/browserStorage';
+import { vocabularyOf, wordsIn } from './support/englishLeft';
 import { isName } from './support/latinNames';
-import { latinWords, layoutFaults, seriousFindings } from './support/pageChecks';
+import { layoutFaults, ownTexts, seriousFindings } from './support/pageChecks';
 import { STOP_OF_PAGE, TOUR, visit } from './support/tour';
 
 const { SCREENSHOTS, EVERY_LOOK } = process.env;
 const NARROW = { width: 320, height: 568 };
-const OTHER_SCRIPTS = ['ar', 'ur', 'bn'];
+const OTHER_SCRIPTS = LANGUAGE_CODES.filter((code) => LANGUAGES[code].script !== 'Latn');
+const LATIN = LANGUAGE_CODES.filter((code) => code !== 'en' && !OTHER_SCRIPTS.includes(code));
+const VOCABULARY = Object.fromEntries(LATIN.map((code) => [code, vocabularyOf(code)]));
 
 test.use({ deviceScaleFactor: SCREENSHOTS ? 2 : 1 });
 
@@ -20,21 +23,27 @@ async function inspect(page, look, name, withAxe = true) {
 
 /** The page stays open, so this also shows that a change takes effect at once. */
 async function inspectLanguages({ app, page }, { shows }, size, name, locales) {
+  const latinWords = async () => [...new Set(wordsIn(await ownTexts(page)))];
+  const inEnglish = await latinWords();
   for (const locale of locales) {
     await changeSettings(page, { locale });
     await expect(page.locator('html')).toHaveAttribute('lang', locale);
     await app.get(shows).first().waitFor();
-    if (OTHER_SCRIPTS.includes(locale)) {
-      const english = async () => (await latinWords(page)).filter((word) => !isName(word));
-      await expect.poll(english, { message: locale, timeout: 3000 }).toEqual([]);
-    }
+    const isEnglish = LATIN.includes(locale)
+      ? (word) => inEnglish.includes(word) && VOCABULARY[locale].lacks(word)
+      : (word) => !isName(word);
+    const english = async () => (await latinWords()).filter(isEnglish);
+    await expect.poll(english, { message: locale, timeout: 3000 }).toEqual([]);
     await inspect(page, `${locale}-${size}`, name, Boolean(EVERY_LOOK));
   }
 }
 
+/** They share their code, so a stop takes just one, and always the same. */
+const latinFor = (name) => (EVERY_LOOK ? LATIN : [LATIN[name.length % LATIN.length]]);
+
 /** A message stays in the language that it was raised in, so such a stop begins in each. */
 function stopsFor(name, stop) {
-  if (!stop.raisesMessage) return [[name, stop, OTHER_SCRIPTS]];
+  if (!stop.raisesMessage) return [[name, stop, [...latinFor(name), ...OTHER_SCRIPTS]]];
   const stored = (locale) => ({
     ...stop.stored,
     settings: withSettings(stop.stored?.settings, { locale }),
@@ -65,6 +74,12 @@ test('the fit check finds scripture past the window, and text cut off in a box',
   ]);
 });
 
+for (const code of LATIN) {
+  test(`no string of ${code} is left in English`, () => {
+    expect(VOCABULARY[code].untranslated).toEqual([]);
+  });
+}
+
 test('every page has a stop on the tour', () => {
   expect(Object.values(STOP_OF_PAGE).filter((name) => !(name in TOUR))).toEqual([]);
 });
@@ -78,17 +93,10 @@ for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stop
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.setViewportSize(NARROW);
     await inspect(page, 'dark-320', name);
-    if (EVERY_LOOK)
-      await inspectLanguages(
-        { app, page },
-        stop,
-        '320',
-        name,
-        stop.raisesMessage ? locales : [...locales, 'id', 'tr'],
-      );
+    if (EVERY_LOOK) await inspectLanguages({ app, page }, stop, '320', name, locales);
   });
 
-  test(`${name} fits at 200% text, and keeps no English in other scripts`, async ({
+  test(`${name} fits at 200% text, and keeps no English in other languages`, async ({
     app,
     page,
     context,

@@ -1,3 +1,4 @@
+import { LANGUAGES, LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { LAHORE, inLahore } from '../tests/support/places';
 import { sehri } from '../tests/support/storedAlarms';
 import { storedFasts } from '../tests/support/storedFasts';
@@ -19,13 +20,14 @@ const withImsak = (stop) => {
   const { places } = storedRecords({ places: [{ ...LAHORE, imsak: 10 }] });
   return { ...stop, stored: { ...stop.stored, places } };
 };
+const LATIN = LANGUAGE_CODES.filter((code) => LANGUAGES[code].script === 'Latn');
 const STOPS = [
   ...CROWDED.map((name) => [name, TOUR[name]]),
-  ['odd-night with imsak', withImsak(TOUR['odd-night']), ['en', 'id', 'tr']],
-  ['planned-eve with imsak', withImsak(TOUR['planned-eve']), ['en', 'id', 'tr']],
+  ['odd-night with imsak', withImsak(TOUR['odd-night']), LATIN],
+  ['planned-eve with imsak', withImsak(TOUR['planned-eve']), LATIN],
 ];
 
-for (const [name, stop, locales = ['en', 'ur', 'bn', 'id', 'tr']] of STOPS) {
+for (const [name, stop, locales = LANGUAGE_CODES] of STOPS) {
   test(`at 360×640, ${name} leaves all six times on the screen`, async ({ app, page, context }) => {
     await page.setViewportSize(SMALL);
     await visit({ app, page, context }, stop);

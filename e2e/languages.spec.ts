@@ -1,3 +1,4 @@
+import { LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { quranUser } from '../tests/support/quranRecords';
 import { verseAt } from '../tests/support/quranSources';
 import { storedRecords } from '../tests/support/storedRecords';
@@ -26,7 +27,8 @@ test.describe('on an Arabic phone in Cairo', () => {
     expect(await leftOf(app.get('tab-today'))).toBeGreaterThan(
       await leftOf(app.get('tab-library')),
     );
-    expect(chunks.filter((name) => /^(en|ur|id|tr|bn)[-.]/.test(name))).toEqual([]);
+    const others = LANGUAGE_CODES.filter((code) => code !== 'ar');
+    expect(chunks.filter((name) => others.includes(name.split(/[-.]/)[0]))).toEqual([]);
 
     await app.tap('open-alarms', 'sehri-switch', 'open-pending');
     const id = await app

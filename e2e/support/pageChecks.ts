@@ -70,19 +70,18 @@ export function layoutFaults(page) {
   }, SHORTENED);
 }
 
-/** The Latin words that are shown or spoken, but for text that is marked as another language. */
-export function latinWords(page) {
+/** What is shown or spoken, but for text that is marked as another language. */
+export function ownTexts(page) {
   return page.evaluate(() => {
     const own = [...document.body.querySelectorAll('*')].filter(
       (element) =>
         element.checkVisibility({ visibilityProperty: true }) &&
         element.closest('[lang]') === document.documentElement,
     );
-    const texts = own.flatMap((element) => [
+    return own.flatMap((element) => [
       element.getAttribute('aria-label') ?? '',
       element.getAttribute('placeholder') ?? '',
       ...[...element.childNodes].map((node) => (node.nodeType === Node.TEXT_NODE ? node.data : '')),
     ]);
-    return [...new Set(texts.join(' ').match(/\p{Script=Latin}{3,}/gu))];
   });
 }
