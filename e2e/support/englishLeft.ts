@@ -39,7 +39,10 @@ export function vocabularyOf(code) {
     cldrDatesFile(code),
   );
   const translated = own.filter((text) => !english.has(text));
-  const surahs = shipped(OUTLINE).surahs.map(({ meanings }) => meanings[code]);
+  const surahs = shipped(OUTLINE).surahs.flatMap(({ names, meanings }) => [
+    names[code] ?? names.en,
+    meanings[code],
+  ]);
   const known = new Set(
     wordsIn(
       [translated, surahs, weekdays, shortWeekdays, months, shortMonths, hijriMonths, ALIKE].flat(),

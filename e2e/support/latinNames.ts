@@ -1,8 +1,6 @@
 // Latin words that may stand on a page in any language: they are names.
 import moment from 'moment-timezone';
 import { LANGUAGES } from '../../src/services/i18n/languages';
-import { OUTLINE } from '../../src/services/library/quran/files';
-import { shipped } from '../../tests/support/quranSources';
 
 const TOURED = `Lahore Punjab Pakistan City Tehsil District Virginia United States Orange County
   London Makkah Toronto Tromsø Longyearbyen Jakarta Alarm search.example`;
@@ -11,10 +9,9 @@ const CREDITED = `DigitalKhatt Scheherazade New OpenStreetMap GeoNames SimpleMap
   JSON Meta MIT ISC SIL Fitrahive hadith json AhmedBaset Graphic Junction magvar Astronomy Engine IANA
   Moment Timezone CLDR Ionicons bangladesh geocode`;
 const CODES = 'UTC CSV PDF https';
-const SURAHS = shipped(OUTLINE).surahs.flatMap(({ names }) => Object.values({ ...names, en: '' }));
 
 const NAMES = new Set(
-  [TOURED, ...TONGUES, CREDITED, CODES, 'Yasin', ...SURAHS, ...moment.tz.names()].flatMap(
+  [TOURED, ...TONGUES, CREDITED, CODES, ...moment.tz.names()].flatMap(
     (text) => text.match(/\p{L}+/gu) ?? [],
   ),
 );
