@@ -82,10 +82,10 @@ export const fasts: ReturnType<typeof english> = {
     habitsNote:
       'Les deux Aïds et les 11, 12 et 13 dhou al-hijja en sont exclus. Les communautés divergent sur certains de ces jours.',
 
-    isFast: { today: 'Jour de jeûne aujourd’hui', tomorrow: 'Jour de jeûne demain' },
+    isFast: { today: 'Jeûne aujourd’hui', tomorrow: 'Jeûne demain' },
     isOff: { today: 'Pas de jeûne aujourd’hui', tomorrow: 'Pas de jeûne demain' },
     askOff: 'Vous ne jeûnez pas\u00a0?',
-    skip: 'Ne pas jeûner',
+    skip: 'Passer',
     resume: 'Jeûner demain',
     confirm: {
       title: (day) => `Avez-vous fait le jeûne de rattrapage du ${day}\u00a0?`,

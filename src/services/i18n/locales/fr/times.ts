@@ -35,7 +35,7 @@ export const times: ReturnType<typeof english> = {
     title: 'Aujourd’hui',
     changePlace: (name) => `${name}. Changer de lieu`,
     fastOn: (number, day) => `Jour ${number} · ${day}`,
-    timeToEat: 'Temps restant pour manger',
+    timeToEat: 'Fin du sahur dans',
     sehriOver: 'Sahur terminé. Iftar dans',
     imsakBefore: (fajr) => `Imsak · le Fajr est à ${fajr}`,
     sehriEnded: 'Sahur terminé',
