@@ -71,9 +71,11 @@ const MOST_DATINGS = 6;
 
 type Attempt = Dating & { rows: DatedRow[]; assignment: Assignment; doubt: number };
 
+const ownRolesOf = ({ headings }: Sheet): Role[] => ownRoles(headings.map(({ text }) => text));
+
 /** Our own CSV needs no guess. Nor does an occasional congregation, of which the sun says nothing. */
 function assign(evidence: Evidence, given: Record<string, string> = {}): Assignment {
-  const own = ownRoles(evidence.sheet.headings.map(({ text }) => text))
+  const own = ownRolesOf(evidence.sheet)
     .map((role, at) => [roleKey(at + 1), role] as const)
     .filter(([, role]) => !Object.values(given).includes(role));
   const answers: Record<string, string> = { ...Object.fromEntries(own), ...given };
@@ -188,7 +190,8 @@ export function readTimetable(text: string, context: TableContext): ReadTable | 
   }
 
   const isKept = ({ line }: Row): boolean => answers[lineKey(line)] !== LEFT_OUT;
-  const read = readDays(dated.rows.filter(isKept), roles, site, answers);
+  const own = ownRolesOf(sheet).length > 0 ? context.calculation : undefined;
+  const read = readDays(dated.rows.filter(isKept), roles, site, answers, own);
   if ('misprints' in read) {
     const [first, ...others] = read.misprints as [Misprint];
     return { problem: { ...first, others: others.length }, columns };

@@ -4,13 +4,13 @@ import { startOf } from '../times/slots';
 import type { Slot } from '../times/slots';
 import { clockOf } from '../times/tableDay';
 import type { Column, TableDay, TableDays } from '../times/tableDay';
-import type { Site } from '../times/types';
+import type { Calculation, Site } from '../times/types';
 import { isStart, slotOf } from './roles/roles';
 import type { Role } from './roles/roles';
 import { isAfter, isPrinted } from './sheet/cells';
 import type { Cell } from './sheet/cells';
 import type { Row } from './sheet/sheet';
-import { congregationSpan, isWithin, nearestTo, sunOn } from './sunSpans';
+import { congregationSpan, isWithin, minutesOn, nearestTo, sunOn } from './sunSpans';
 import { jumpFaults, sunFaults } from './tableChecks';
 import type { Day, TimeFault } from './tableChecks';
 import { typedTime } from './typedTime';
@@ -39,12 +39,19 @@ const cellKey = (line: number, at: number): string => `cell-${line}-${at}`;
 type RowDay = Day & { row: DatedRow };
 
 /** One that comes before its start, or lies outside its prayer's time, is a misprint. */
-function congregationAt({ sun, times }: Day, slot: Slot, cell: Cell): number | undefined {
+function congregationAt(
+  { sun, times }: Day,
+  slot: Slot,
+  cell: Cell,
+  isOwn: boolean,
+): number | undefined {
   const [span, prayer] = [congregationSpan(sun, slot), startOf(slot)];
   const start = times[prayer] ?? (prayer === 'fajr' ? times.sehriEnd : undefined);
   if (isAfter(cell)) return start === undefined ? undefined : start + cell.after;
   if (!isPrinted(cell)) return undefined;
   const time = Math.ceil(nearestTo(span, cell));
+  // The app wrote only those that fit, by wider hours than a guess at a column can allow.
+  if (isOwn) return time;
   // The mosque may pray at the other school's Asr.
   const from = prayer === 'asr' ? Math.min(start ?? Infinity, sun.shadows.standard) : start;
   return isWithin(time, { from: from ?? span.from, to: span.to }) ? time : undefined;
@@ -55,6 +62,8 @@ export function readDays(
   roles: Map<number, Role>,
   site: Site,
   answers: Record<string, string>,
+  /** The app's present one, if the sheet is its own CSV. */
+  own?: Calculation,
 ): { days: TableDays; omitted: Omission[] } | { misprints: Misprint[] } {
   const starts = new Map(
     [...roles].flatMap(([at, role]) => (isStart(role) ? [[role, at] as const] : [])),
@@ -93,7 +102,14 @@ export function readDays(
     return day;
   });
   const byDate = new Map(days.map((day) => [day.date, day]));
-  for (const fault of jumpFaults(days)) refuse(byDate.get(fault.date) as RowDay, fault);
+  // Where a table begins or ends within the month, the calculated day beside it is no misprint.
+  const isCalculated = ({ date, column, minutes }: TimeFault): boolean =>
+    own !== undefined &&
+    [own, { ...own, offsets: {} }].some(
+      (calculation) => minutesOn(site, date, calculation, 'at')(column) === minutes,
+    );
+  for (const fault of jumpFaults(days).filter((each) => !isCalculated(each)))
+    refuse(byDate.get(fault.date) as RowDay, fault);
   if (misprints.length > 0) return { misprints };
 
   const columns = [...roles].map(([at, role]) => ({ at, role, slot: slotOf(role) }));
@@ -102,7 +118,7 @@ export function readDays(
     const entry: TableDay = {};
     for (const { at, role, slot } of columns) {
       const cell = day.row.cells[at];
-      const time = isStart(role) ? day.times[role] : slot && congregationAt(day, slot, cell);
+      const time = isStart(role) ? day.times[role] : slot && congregationAt(day, slot, cell, !!own);
       if (time === undefined) {
         if (slot && cell) omitted.push({ date: day.date, role });
       } else if (slot) (entry.congregation ??= {})[slot] = clockOf(time);
