@@ -54,6 +54,11 @@ test('the user’s own offset does not put the table’s congregation in doubt',
   expect(on('2027-02-02', almanac)).toContain(`maghrib ${after(2, 'maghrib', 5)}`);
 });
 
+test('minutes count from the printed start, whatever the user’s offset', () => {
+  const almanac = mosque({ times: { maghrib: 5 } }, STARTS, { maghrib: 3 });
+  expect(on('2027-02-02', almanac)).toEqual([`maghrib ${after(2, 'maghrib', 5)}`]);
+});
+
 test('one is awaited from its azan until it begins, also across midnight', () => {
   const almanac = mosque({ times: { isha: '00:10', asr: '12:00' } });
   const awaited = (time) => awaitedCongregation(inLondon(time), almanac)?.at;
@@ -75,6 +80,9 @@ test.each([
   ['dhuhr', '1.30 pm', '13:30'],
   ['fajr', '15', 15],
   ['fajr', ' +১৫ min', 15],
+  ['fajr', '١٥ دقيقة', 15],
+  ['fajr', '20+', 20],
+  ['fajr', '10 dk', 10],
   ['maghrib', '0', 0],
   ['isha', '+120', 120],
 ])('%s typed as “%s” is %s', (slot, typed, rule) => {
@@ -99,6 +107,21 @@ describe('the month’s CSV', () => {
   test('has the table’s own times', () => {
     const rows = congregationRows(60, 30);
     expect(monthOf('2027-04', mosque(undefined, rows))).toEqual(asDays(rows));
+  });
+
+  test.each([
+    ['begins on the second', 2, 30],
+    ['ends a day early', 1, 27],
+  ])('imports back unchanged where the table %s', (_name, first, count) => {
+    const almanac = mosque({ times: { maghrib: 50 } }, mosqueRows(first, count));
+    const days = monthOf('2027-02', almanac);
+    expect(imported(days, almanac)).toEqual({ days });
+  });
+
+  test('is still checked for a jump, once it has been edited', () => {
+    const days = monthOf('2027-02', mosque());
+    days['2027-02-10'].fajr = after(10, 'fajr', 10);
+    expect(imported(days, mosque()).problem).toMatchObject({ kind: 'jump', date: '2027-02-10' });
   });
 
   test.each(

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { checkLinkedDays } from '../../src/services/core/mosque/checkLinkedDays';
+import { roughSunAt, sunOn } from '../../src/services/core/mosque/sunSpans';
 import { SLOTS } from '../../src/services/core/times/slots';
 import { COLUMNS } from '../../src/services/core/times/tableDay';
 import { readFragment, writeFragment } from '../../src/services/mosque/link/linkFormat';
@@ -15,6 +16,7 @@ import {
   minutes,
 } from '../support/mosqueLink';
 import { asDays } from '../support/mosqueTable';
+import { LONDON, REYKJAVIK } from '../support/places';
 
 const MONTH = asDays(congregationRows(8, 30));
 const SAMPLE = { ...MILL_LANE, congregations: TYPED, days: MONTH };
@@ -64,9 +66,17 @@ test.each([
   ['a chat message', `[05/01/2027, 9:14] Imam: Salaam! #mosque times (${SAMPLE_LINK}). 5:30 ok?`],
   ['a quoted mail', SAMPLE_LINK.replace(/.{60}/g, '$&\r\n> ')],
   ['invisible marks', `\u200f${SAMPLE_LINK.replace(/.{70}/g, '$&\u200b')}\u200eشکریہ`],
+  ['a narrow column', SAMPLE_LINK.replace(/.{9}/g, '$&-\n')],
+  ['an address bar, with its line breaks', SAMPLE_LINK.replace(/.{72}/g, '$&%20')],
+  ['a reply that quotes its start', `> ${SAMPLE_LINK.slice(0, 70)}…\nAgain: *${SAMPLE_LINK}*`],
   ['an escaped hash', SAMPLE_LINK.replace('#', '%23')],
 ])('it is found in %s', (_name, text) => {
   expect(read(text)).toEqual(SAMPLE);
+});
+
+test('it has no sign that a chat could take for formatting', () => {
+  const fragment = writeFragment({ ...SAMPLE, days: asDays(congregationRows(1, 365)) });
+  expect(fragment).toMatch(/^[a-zA-Z\d.]+$/);
 });
 
 test('a table with a hashtag is no link', () => {
@@ -115,6 +125,14 @@ test('its names become one plain line', () => {
   expect(readFragment(withField('name', '<b>Mill\n\u202eLane</b>')).name).toBe('<b>Mill Lane</b>');
 });
 
+test.each([LONDON, REYKJAVIK])('the rough sun sets within 30 s of the exact in $name', (site) => {
+  const roughSunOn = roughSunAt(site);
+  for (const { date } of congregationRows(1, 365))
+    expect(
+      Math.abs(roughSunOn(date).maghrib.anchor - sunOn(site, date).maghrib.anchor),
+    ).toBeLessThan(0.5);
+});
+
 describe('the import’s checks', () => {
   const DATE = '2027-02-20';
   const moved = (column, by) =>
@@ -131,6 +149,16 @@ describe('the import’s checks', () => {
     expect(moved('maghrib', -10).fault).toMatchObject({ kind: 'beforeSunset', date: DATE });
     const inParis = checkLinkedDays(MONTH, { ...MILL_LANE, timezone: 'Europe/Paris' });
     expect(inParis.fault.kind).toBe('hourOut');
+  });
+
+  test.each([101, 102, 103, 104])('tell of three late dawns from day %i of a year', (first) => {
+    const rows = congregationRows(1, 365).map((row) => ({
+      date: row.date,
+      sehriEnd: clockOf(minutes(row.sunrise) - 120),
+    }));
+    for (const row of rows.slice(first, first + 3))
+      row.sehriEnd = clockOf(minutes(row.sehriEnd) + 75);
+    expect(kinds(checkLinkedDays(asDays(rows), MILL_LANE))).toContain('shortFast');
   });
 
   test('tell of an iftar that only the size of a town could excuse, and of a jump', () => {

@@ -1,12 +1,14 @@
 import { follow } from '../support/devotionsOnPhone';
 import { active, goTo, north } from '../support/journeys';
 import {
+  MILL_LANE,
   SAMPLE_LINK,
   TYPED,
   asSheet,
   clockOf,
   congregationRows,
   following,
+  fragmentOf,
   minutes,
 } from '../support/mosqueLink';
 import { asDays, inLondon, inLondonBy } from '../support/mosqueTable';
@@ -98,6 +100,41 @@ test('another mosque’s link says what it replaces, and leaves none of its days
   expect(phone.text('link-warnings')).toContain('replaces the times of High Street');
   await phone.tap('use-mosque');
   expect([activeTable(phone), active(phone).imsak]).toEqual([asDays(MONTH), 10]);
+});
+
+test('a link says which offsets go, and that the fast would be shorter', async () => {
+  const stored = following(MONTH, { name: 'High Street', offsets: { fajr: -10, maghrib: 5 } });
+  const phone = await open(stored, SAMPLE_LINK);
+  expect(phone.text('link-warnings')).toMatch(/end later than it does now: by \d+ min/);
+  expect(phone.text('link-warnings')).toMatch(/Iftar would be earlier than it is now: by \d min/);
+  expect(phone.text('link-changes')).toMatch(/go back to 0.*\nFajr .*10.*Maghrib .*5/);
+});
+
+test('a new user is told of angles that end sehri later than any method', async () => {
+  const header = Object.values({ ...MILL_LANE, method: 'Own', imsak: 0 });
+  const fragment = fragmentOf([...header, { fajrAngle: 9, ishaAngle: 15 }]);
+  const phone = await open(undefined, `ramadanprayertime://open#${fragment}`);
+  expect(phone.text('link-facts')).toContain('Fajr at 9°');
+  expect(phone.text('link-warnings')).toContain('after the latest dawn');
+});
+
+test('a new user keeps the school of the mosque’s Asr for the days after its table', async () => {
+  const rows = MONTH.map(({ date, asr }) => ({ date, asr: clockOf(minutes(asr) + 45) }));
+  const phone = await open(undefined, await linkOf(await open(following(rows))));
+  expect(phone.text('link-facts')).toContain('Hanafi');
+  await phone.tap('use-mosque');
+  expect(phone.disk.record('settings').asrSchool).toBe('hanafi');
+});
+
+test('minutes after a Hanafi Asr give the same time to someone of the other school', async () => {
+  const place = { congregations: { name: 'Mill Lane', times: { asr: 15 } } };
+  const sender = await open(following([], { place, settings: { asrSchool: 'hanafi' } }));
+  await sender.tap('tab-prayer-times');
+  const expected = sender.text('congregation-asr');
+  const phone = await open(inLondonBy(), await linkOf(sender));
+  await phone.tap('use-mosque', 'tab-prayer-times');
+  expect(phone.text('congregation-asr')).toBe(expected);
+  expect(phone.disk.record('settings').asrSchool).toBe('standard');
 });
 
 test('a far mosque is added as a place, but its next link does not move a traveller', async () => {

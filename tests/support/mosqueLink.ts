@@ -64,6 +64,11 @@ export const NOTHING_TYPED = Array(11).fill(0);
 
 export function fragmentOf(header, bytes = [...NOTHING_TYPED, 0, 0]) {
   const unpacked = Buffer.concat([Buffer.from(`${JSON.stringify(header)}\n`), Buffer.from(bytes)]);
-  const data = deflateRawSync(unpacked).toString('base64url');
+  const data = deflateRawSync(unpacked)
+    .toString('base64')
+    .replaceAll('=', '')
+    .replaceAll('z', 'z0')
+    .replaceAll('+', 'z1')
+    .replaceAll('/', 'z2');
   return `mosque.1.${data}.${crc32(data)}`;
 }

@@ -19,6 +19,7 @@ import { space, useLargeText } from '../theme';
 
 /** A day is several lines tall, so few fill a screen. */
 const FIRST_SCREEN = { initialDrawBatchSize: 4 };
+const FIRST_SCREEN_OF_PAIRS = { initialDrawBatchSize: 2 };
 
 type CongregationsOn = (date: CalendarDay) => TableDay['congregation'];
 
@@ -115,7 +116,7 @@ export function TableDays(props: Props): ReactElement {
       keyExtractor={(date) => date}
       renderItem={({ item }) => row(item)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      overrideProps={FIRST_SCREEN}
+      overrideProps={beside ? FIRST_SCREEN_OF_PAIRS : FIRST_SCREEN}
       tabIndex={0}
       testID="table-days"
     />

@@ -63,7 +63,8 @@ function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }):
 
   const store = (overTable: boolean): void => {
     if (owner && overTable) dropTableCongregations(owner.id, hidden, today);
-    saveCongregations(place, { ...congregationsOf(all), name: congregationsAt(place)?.name });
+    const { name, asrSchool } = congregationsAt(place) ?? {};
+    saveCongregations(place, { ...congregationsOf(all), name, asrSchool });
     setIsAsking(false);
     setIsSaved(true);
   };

@@ -14,6 +14,7 @@ import { COLUMNS } from '../../services/core/times/tableDay';
 import type { TableDays as Rows } from '../../services/core/times/tableDay';
 import { formatDay, formatSigned } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import { methodFacts } from '../../services/mosque/tableText';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 /** `rows`: those that were typed. */
@@ -31,12 +32,9 @@ export function Found({ almanac, found, month, onAddRow, onSave }: Props): React
   const typed = Object.values(found.rows).flatMap(columnsIn);
   const changed = changedColumns(almanac.site, month, almanac.calculation, found.calculation);
   const columns = COLUMNS.filter((column) => typed.includes(column) || changed.includes(column));
-  const { method, ownAngles, imsak, offsets, asrSchool } = found.calculation;
-  const own = method === 'Own' ? ownAngles : undefined;
+  const { imsak, offsets, asrSchool } = found.calculation;
   const facts = present(
-    own ? t.tableMatch.fajrAngle(own.fajrAngle) : t.methods[method].name,
-    own?.ishaAngle && t.tableMatch.ishaAngle(own.ishaAngle),
-    own?.ishaMinutes && t.tableMatch.ishaInterval(own.ishaMinutes),
+    ...methodFacts(found.calculation),
     ...PRAYERS.map(
       (prayer) => offsets?.[prayer] && t.offsetOf(t.names[prayer], formatSigned(offsets[prayer])),
     ),

@@ -3,6 +3,7 @@ import { DAY, MINUTE, fromDayNumber } from '../core/basics/calendarDay';
 import type { CalendarDay } from '../core/basics/calendarDay';
 import type { Fast } from '../core/fasts/ramadan';
 import { isLongOver } from '../core/mosque/mosqueTable';
+import type { MethodChoice } from '../core/times/methods';
 import { COLUMNS } from '../core/times/tableDay';
 import type { Column } from '../core/times/tableDay';
 import type { Calculation, DayTimes } from '../core/times/types';
@@ -17,6 +18,17 @@ export function columnName(column: Column): string {
 /** Minutes since midnight, on the user's clock. */
 export function clockText(minutes: number, clock24: boolean): string {
   return formatTime(minutes * MINUTE, 'UTC', clock24);
+}
+
+/** A method's name, or the angles that stand for one. */
+export function methodFacts({ method, ownAngles }: MethodChoice): string[] {
+  const t = strings();
+  const own = method === 'Own' ? ownAngles : undefined;
+  return present(
+    own ? t.tableMatch.fajrAngle(own.fajrAngle) : t.methods[method].name,
+    own?.ishaAngle && t.tableMatch.ishaAngle(own.ishaAngle),
+    own?.ishaMinutes && t.tableMatch.ishaInterval(own.ishaMinutes),
+  );
 }
 
 function tableNameIn({ table }: Calculation, fasts: Fast[]): string | undefined {

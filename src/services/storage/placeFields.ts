@@ -3,6 +3,7 @@ import { check, number, object, optional, picklist, pipe, record, string, union 
 import { COORDINATE_LIMITS } from '../core/basics/geography';
 import { isKnownZone } from '../core/basics/zones';
 import {
+  ASR_SCHOOLS,
   MAX_IMSAK_MINUTES,
   METHOD_NAMES,
   OWN_ANGLES,
@@ -44,6 +45,7 @@ export const clockAndCountry = {
 const rule = union([clockTime, wholeBetween(0, MAX_MINUTES_AFTER)]);
 
 export const typedCongregations = {
+  asrSchool: optional(picklist(ASR_SCHOOLS)),
   times: record(picklist(LASTING_SLOTS), rule),
   eids: optional(
     record(picklist(EIDS), object({ year: number(), times: record(picklist(EID_SLOTS), rule) })),

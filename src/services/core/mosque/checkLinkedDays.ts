@@ -5,6 +5,7 @@ import { COLUMNS } from '../times/tableDay';
 import type { TableDay, TableDays } from '../times/tableDay';
 import type { Site } from '../times/types';
 import { datesOf } from './mosqueTable';
+import { roughSunAt } from './sunSpans';
 import { dayOf, jumpFaults, shortFastIn, sunFaults } from './tableChecks';
 import type { Day, TimeFault } from './tableChecks';
 import type { Caution } from './typedDays';
@@ -27,10 +28,13 @@ export function checkLinkedDays(
   site: Site,
 ): { fault: TimeFault } | { cautions: Caution[] } {
   const all: Day[] = [];
+  const roughSunOn = roughSunAt(site);
   let earlyIftar: TimeFault | undefined;
   for (const date of datesOf(days)) {
-    const day = dayOf(site, date, days);
-    const faults = sunFaults(day);
+    let day = dayOf(site, date, days, roughSunOn(date));
+    let faults = sunFaults(day);
+    // Only the exact sun finds fault.
+    if (faults.length > 0) faults = sunFaults((day = dayOf(site, date, days)));
     const [fault] = faults.length > 0 ? sunFaults(leniently(day)) : [];
     if (fault) return { fault };
     earlyIftar ??= faults.find(({ kind }) => kind === 'beforeSunset');

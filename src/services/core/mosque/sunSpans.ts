@@ -1,5 +1,5 @@
 // Where the sun lets each time lie. Times are minutes since the midnight of their row's date.
-import { DAY, MINUTE, toDayNumber } from '../basics/calendarDay';
+import { DAY, MINUTE, fromDayNumber, toDayNumber } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
 import { zoneOffset } from '../basics/zones';
 import { dayTimes } from '../times/dayTimes';
@@ -7,6 +7,7 @@ import type { AsrSchool } from '../times/methods';
 import type { TimeName } from '../times/prayers';
 import { startOf } from '../times/slots';
 import type { Slot } from '../times/slots';
+import { COLUMNS } from '../times/tableDay';
 import type { Column } from '../times/tableDay';
 import type { Calculation, Site } from '../times/types';
 
@@ -14,6 +15,8 @@ export type Range = { from: number; to: number };
 /** `anchor` is the sun's event that the time moves with. */
 export type Span = Range & { anchor: number };
 export type Sun = Record<Column, Span> & { shadows: Record<AsrSchool, number> };
+
+const ROUGH_DAYS = 4;
 
 const PLAIN = { asrSchool: 'standard', highLatRule: 'middle' } as const;
 const LATEST = { method: 'Tehran', asrSchool: 'hanafi', highLatRule: 'middle' } as const;
@@ -58,6 +61,34 @@ export function sunOn(site: Site, date: CalendarDay): Sun {
     maghrib: { from: set - 1, to: late('maghrib') + 10, anchor: set },
     isha: { from: set + 35, to: Math.max(dark('isha') + 30, set + 160), anchor: set },
     shadows: { standard: dark('asr'), hanafi: late('asr') },
+  };
+}
+
+/** For a long table. Four days apart, a straight line is within half a minute of the sun. */
+export function roughSunAt(site: Site): (date: CalendarDay) => Sun {
+  const known = new Map<number, Sun>();
+  const exact = (number: number): Sun => {
+    if (!known.has(number)) known.set(number, sunOn(site, fromDayNumber(number)));
+    return known.get(number) as Sun;
+  };
+  return (date) => {
+    const number = toDayNumber(date);
+    const past = number % ROUGH_DAYS;
+    const [first, last] = [exact(number - past), exact(number - past + ROUGH_DAYS)];
+    // The clocks change, or near a pole the days race.
+    if (Math.abs(last.maghrib.anchor - first.maghrib.anchor) > 4 * ROUGH_DAYS) return exact(number);
+    const between = (a: number, b: number): number => a + ((b - a) * past) / ROUGH_DAYS;
+    const sun = { ...first };
+    for (const column of COLUMNS) {
+      const a = first[column];
+      const b = last[column];
+      sun[column] = {
+        from: between(a.from, b.from),
+        to: between(a.to, b.to),
+        anchor: between(a.anchor, b.anchor),
+      };
+    }
+    return sun;
   };
 }
 

@@ -23,7 +23,9 @@ export type ShortFast = { date: CalendarDay; minutes: number };
 const JUMP_MINUTES = 5;
 /** Sheets round, and add a minute or two of their own. */
 const DAWN_SLACK = 3;
-const MOST_DAWNS = 60;
+const SPREAD_DAYS = 31;
+/** From one day's change to the next, rounding alone can make this much. */
+const BEND_MINUTES = 2;
 
 /** The times that no method moves by much. */
 const SOLAR: Column[] = ['sunrise', 'dhuhr', 'maghrib'];
@@ -60,20 +62,21 @@ export function sunFaults(day: Day): TimeFault[] {
  */
 export function jumpFaults(days: Day[]): TimeFault[] {
   const numbers = days.map(({ date }) => toDayNumber(date));
-  const byNumber = new Map(days.map((day, at) => [numbers[at] as number, day]));
+  const drifts = days.map(({ times, sun }) =>
+    COLUMNS.map((column) => (times[column] ?? NaN) - sun[column].anchor),
+  );
+  const byNumber = new Map(numbers.map((number, at) => [number, drifts[at]]));
   return days.flatMap((day, at) => {
-    const near = [-2, -1, 1, 2].map((by) => byNumber.get((numbers[at] as number) + by));
-    return COLUMNS.flatMap((column) => {
-      if (day.times[column] === undefined) return [];
-      const drift = (each?: Day): number =>
-        each ? (each.times[column] ?? NaN) - each.sun[column].anchor : NaN;
-      const [own, earlier, before, after, later] = [day, ...near].map(drift) as number[] as [
-        number,
-        number,
-        number,
-        number,
-        number,
-      ];
+    const near = [-2, -1, 0, 1, 2].map((by) => byNumber.get((numbers[at] as number) + by));
+    const jumping = COLUMNS.filter((column, index) => {
+      const drift = (by: number): number => near[by + 2]?.[index] ?? NaN;
+      const own = drift(0);
+      const before = drift(-1);
+      const after = drift(1);
+      // Nearly every time ends here.
+      if (Number.isNaN(own) || Math.abs(own - before) + Math.abs(own - after) <= JUMP_MINUTES)
+        return false;
+      const [earlier, later] = [drift(-2), drift(2)];
       const isApart = (a: number, b: number): boolean =>
         Math.abs(a - b) <= JUMP_MINUTES &&
         Math.min(Math.abs(own - a), Math.abs(own - b)) > JUMP_MINUTES &&
@@ -82,36 +85,54 @@ export function jumpFaults(days: Day[]): TimeFault[] {
       // At either end a change of rule looks like a jump, and Isha's changes with Ramadan.
       const isFirst = column !== 'isha' && Number.isNaN(earlier) && Number.isNaN(before);
       const isLast = column !== 'isha' && Number.isNaN(after) && Number.isNaN(later);
-      const jumps =
+      return (
         isApart(before, after) ||
         isApart(before, later) ||
         isApart(earlier, after) ||
         (isFirst && isApart(after, later)) ||
-        (isLast && isApart(before, earlier));
-      return jumps ? faultOf(day, 'jump', column) : [];
+        (isLast && isApart(before, earlier))
+      );
     });
+    return jumping.map((column) => faultOf(day, 'jump', column));
   });
 }
 
 /** A saved day, as the checks take it. */
-export function dayOf(site: Site, date: CalendarDay, days: TableDays): Day {
-  const sun = sunOn(site, date);
-  const times = COLUMNS.flatMap((column) => {
+export function dayOf(
+  site: Site,
+  date: CalendarDay,
+  days: TableDays,
+  sun = sunOn(site, date),
+): Day {
+  const times: Day['times'] = {};
+  for (const column of COLUMNS) {
     const clock = days[date]?.[column];
-    return clock
-      ? [[column, nearestTo(sun[column], { minutes: minutesOf(clock), isLiteral: true })] as const]
-      : [];
-  });
-  return { date, sun, times: Object.fromEntries(times) };
+    if (clock)
+      times[column] = nearestTo(sun[column], { minutes: minutesOf(clock), isLiteral: true });
+  }
+  return { date, sun, times };
 }
 
-/** A long table is judged on days spread through it, since a lone one would be a jump. */
-export function shortFastIn(days: TableDays, site: Site): ShortFast | undefined {
+/** Days that speak for a long table's fasts: some spread through it, and each where it bends. */
+export function tellingDates(days: TableDays): CalendarDay[] {
   const dates = datesOf(days);
-  const every = Math.ceil(dates.length / MOST_DAWNS);
-  const late = dates.flatMap((date, at) => {
+  const every = Math.ceil(dates.length / SPREAD_DAYS);
+  const ends = [
+    dates.map((date) => days[date]?.sehriEnd ?? days[date]?.fajr),
+    dates.map((date) => days[date]?.maghrib),
+  ].map((clocks) => clocks.map((clock) => (clock ? minutesOf(clock) : undefined)));
+  const bendsAt = (times: (number | undefined)[], at: number): boolean => {
+    const [before, own, after] = [times[at - 1], times[at], times[at + 1]];
+    if (own === undefined) return false;
+    return !before || !after || Math.abs(before - 2 * own + after) > BEND_MINUTES;
+  };
+  return dates.filter((_, at) => at % every === 0 || ends.some((times) => bendsAt(times, at)));
+}
+
+export function shortFastIn(days: TableDays, site: Site): ShortFast | undefined {
+  const late = tellingDates(days).flatMap((date) => {
     const clock = days[date]?.sehriEnd ?? days[date]?.fajr;
-    if (!clock || at % every !== 0) return [];
+    if (!clock) return [];
     const dawn = latestListedDawn(site, date);
     const end = nearestTo({ from: dawn, to: dawn }, { minutes: minutesOf(clock), isLiteral: true });
     return { date, minutes: Math.round(end - dawn) };

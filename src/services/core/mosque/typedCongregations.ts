@@ -14,7 +14,8 @@ import { congregationSpan, nearestTo, sunOn } from './sunSpans';
 import { asTyped, isBlank, typedTime } from './typedTime';
 
 /** Three digits alone are a clock time, as they are in every other field. */
-const AFTER = /^(?:\+\s*(\d{1,3})|(\d{1,2}))\s*(?:m|min|mins|minutes?)?\.?$/i;
+const AFTER =
+  /^(?:\+\s*(\d{1,3})|(\d{1,2})\+?)\s*(?:m|mins?|minutes?|mn|mnt|menit|dk|dakika|د|دقيق[ةه]|دقائق|منٹ|মি|মিনিট)?\.?$/i;
 
 /** The sun on `date` tells the half of the day. Undefined for what is no time. */
 function parseRule(typed: string, slot: Slot, date: CalendarDay, site: Site): Rule | undefined {
@@ -39,7 +40,7 @@ export function nextDateOf(slot: Slot, from: CalendarDay, { calendar }: Almanac)
 
 /** What a rule would give on a date, were it that day's own. */
 function tryRule(rule: Rule, slot: Slot, date: CalendarDay, almanac: Almanac): Congregation {
-  const { calculation, site, calendar } = almanac;
+  const { calculation, site, calendar, congregations } = almanac;
   const days = { [date]: { ...calculation.table?.days[date], congregation: undefined } };
   // Friday has no typed Dhuhr, but its first Jumu'ah is held to the same hours.
   const standIn =
@@ -48,7 +49,7 @@ function tryRule(rule: Rule, slot: Slot, date: CalendarDay, almanac: Almanac): C
     site,
     calendar,
     calculation: { ...calculation, table: { name: '', days } },
-    congregations: { times: { [standIn]: rule } },
+    congregations: { times: { [standIn]: rule }, asrSchool: congregations?.asrSchool },
   });
   return tried as Congregation;
 }

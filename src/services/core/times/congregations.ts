@@ -87,10 +87,13 @@ export function congregationsOn(
     const follows = startOf(slot);
     const start = times[follows].at;
     const onClock = (clock: string): Instant => instantNear(site.timezone, date, clock, start);
-    const at = typeof rule === 'number' ? start + rule * MINUTE : onClock(rule);
-    // The user's own offset does not put the mosque in the wrong.
+    // The user's own offset or school neither moves the mosque nor puts it in the wrong.
     const printed = row?.[follows];
-    const isEarly = at < Math.min(start, printed ? onClock(printed) : start);
+    const asrSchool = follows === 'asr' && almanac.congregations?.asrSchool;
+    const bySchool = asrSchool ? dayTimes(site, date, { ...calculation, asrSchool }).asr.at : start;
+    const mosqueStart = printed ? onClock(printed) : bySchool;
+    const at = typeof rule === 'number' ? mosqueStart + rule * MINUTE : onClock(rule);
+    const isEarly = at < Math.min(start, mosqueStart);
     const end = ENDS[follows];
     const isJumuah = slot === 'dhuhr' && weekdayOf(date) === FRIDAY;
     return {

@@ -1,4 +1,5 @@
 // The congregations that a day can have. A mosque may hold Jumu'ah and Eid in three sittings.
+import type { AsrSchool } from './methods';
 import { PRAYERS } from './prayers';
 import type { Prayer } from './prayers';
 
@@ -35,4 +36,6 @@ export type TypedCongregations = {
   times: Rules;
   /** `year` is the Hijri one. */
   eids?: Partial<Record<Eid, { year: number; times: Rules }>>;
+  /** Whose Asr the minutes are counted from, if a link gave them. Otherwise it is the user's. */
+  asrSchool?: AsrSchool;
 };

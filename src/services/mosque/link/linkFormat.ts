@@ -25,11 +25,13 @@ export const MAX_UNPACKED_KB = 32;
 
 const VERSION = 1;
 const NEW_LINE = 10;
+/** Written z0, z1 and z2. Chats take dashes and underscores for formatting, and drop them. */
+const ESCAPED = 'z+/';
 
 // prettier-ignore
 const HEADER = [
   'name', 'town', 'lat', 'lon', 'timezone', 'country', 'elevation',
-  'method', 'imsak', 'ownAngles',
+  'method', 'imsak', 'ownAngles', 'asrSchool',
 ] as const;
 
 const name = pipe(string(), transform(oneLine), fields.name);
@@ -41,6 +43,7 @@ const text = object({
   elevation: optional(between(-500, 9000)),
   ownAngles: fields.methodChoice.ownAngles,
   imsak: fields.methodChoice.imsak,
+  asrSchool: fields.typedCongregations.asrSchool,
   timezone: string(),
   method: string(),
 });
@@ -61,28 +64,29 @@ function checksum(ascii: string): string {
 }
 
 export function writeFragment(mosque: SharedMosque): string {
-  const header = JSON.stringify(HEADER.map((field) => mosque[field])).replace(/(,null)+]$/, ']');
+  const values = { ...mosque, asrSchool: mosque.congregations?.asrSchool };
+  const header = JSON.stringify(HEADER.map((field) => values[field])).replace(/(,null)+]$/, ']');
   const bytes = Uint8Array.from([...strToU8(header), NEW_LINE, ...packTimes(mosque)]);
   const data = fromByteArray(deflateSync(bytes, { level: 9 }))
-    .replaceAll('+', '-')
-    .replaceAll('/', '_')
+    .replace(/[z+/]/g, (sign) => `z${ESCAPED.indexOf(sign)}`)
     .replaceAll('=', '');
-  // It ends in the checksum, since chat apps leave a last dash or underscore out of a link.
   return `mosque.${VERSION}.${data}.${checksum(data)}`;
 }
 
 function unpack(data: string): SharedMosque | LinkProblem {
   const limit = MAX_UNPACKED_KB * 1024;
-  const packed = toByteArray(data.padEnd(Math.ceil(data.length / 4) * 4, '='));
+  const base64 = data.replace(/z([012])/g, (_, at: string) => ESCAPED.charAt(Number(at)));
+  const packed = toByteArray(base64.padEnd(Math.ceil(base64.length / 4) * 4, '='));
   // The buffer never grows: what does not fit is dropped.
   const bytes = inflateSync(packed, { out: new Uint8Array(limit + 1) });
   if (bytes.length > limit) return 'tooLarge';
   const end = bytes.indexOf(NEW_LINE);
   const values = JSON.parse(strFromU8(bytes.subarray(0, end))) as unknown[];
   const entries = HEADER.map((field, at) => [field, values[at] ?? undefined] as const);
-  const header = parse(text, Object.fromEntries(entries));
+  const { asrSchool, ...header } = parse(text, Object.fromEntries(entries));
   const times = unpackTimes(bytes.subarray(end + 1));
   if (Object.keys(times.days).length > MAX_TABLE_DAYS) return 'tooLarge';
+  if (asrSchool && times.congregations) times.congregations.asrSchool = asrSchool;
   const choices = safeParse(known, header);
   return choices.success ? { ...header, ...choices.output, ...times } : 'newer';
 }

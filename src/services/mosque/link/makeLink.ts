@@ -44,6 +44,11 @@ export function makeLink(almanac: PlaceAlmanac, name: string, town: LinkedTown):
   const { site: place, calculation, congregations } = almanac;
   const { timezone, country } = place;
   const { method, imsak, ownAngles } = methodChoiceOf(place);
+  // Minutes after Asr would be an hour out for a receiver of the other school.
+  const asrSchool =
+    typeof congregations?.times.asr === 'number'
+      ? (congregations.asrSchool ?? calculation.asrSchool)
+      : undefined;
   const fragment = writeFragment({
     name,
     ...town,
@@ -52,7 +57,7 @@ export function makeLink(almanac: PlaceAlmanac, name: string, town: LinkedTown):
     method,
     imsak,
     ownAngles: method === 'Own' ? ownAngles : undefined,
-    congregations,
+    congregations: congregations && { ...congregations, asrSchool },
     days: calculation.table?.days ?? {},
   });
   return `${appAddress()}#${fragment}`;

@@ -1,14 +1,17 @@
 // The times that a link would give, beside those that the user has now.
 import { addDays } from '../../core/basics/calendarDay';
 import type { CalendarDay, Instant } from '../../core/basics/calendarDay';
+import { distanceKm } from '../../core/basics/geography';
 import { dateIn } from '../../core/basics/zones';
 import { changedDates } from '../../core/mosque/checkLinkedDays';
 import { comingFirst, datesOf } from '../../core/mosque/mosqueTable';
-import { defaultsFor } from '../../core/times/defaultsFor';
-import { settings } from '../../storage/records/settings';
+import { shortFastByAngles, shortenings } from '../../core/mosque/shorterFasts';
+import type { Shortening } from '../../core/mosque/shorterFasts';
+import type { Caution } from '../../core/mosque/typedDays';
 import { activeAlmanac, almanacOf } from '../../times/almanac';
 import type { PlaceAlmanac } from '../../times/almanac';
-import { placeAfter } from './receiveLink';
+import { SAME_TABLE_KM } from '../../times/tableOwner';
+import { placeAfter, schoolForNewUser } from './receiveLink';
 import type { Arrival } from './receiveLink';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
@@ -22,6 +25,9 @@ export type Outlook = {
   changed?: CalendarDay[];
   /** The days to show. */
   dates: CalendarDay[];
+  cautions: Caution[];
+  /** Against the present times, if those are of the same town. */
+  shorter: Shortening[];
 };
 
 /** `before` is of the saved place that the mosque is for. */
@@ -36,12 +42,18 @@ export function outlookOf(
   const kept = isUpdate ? before?.calculation.table?.days : undefined;
   const after = almanacOf(site);
   after.calculation.table = { name: mosque.name, days: { ...kept, ...mosque.days } };
-  if (!activeAlmanac() && !settings.get().methodChosen)
-    after.calculation.asrSchool = defaultsFor(site).asrSchool;
+  after.calculation.asrSchool = schoolForNewUser(arrival) ?? after.calculation.asrSchool;
 
   const changed = kept && changedDates(mosque.days, kept);
   const listed = changed ?? datesOf(mosque.days);
   const dates =
     listed.length > 0 ? comingFirst(listed, today) : WEEK.map((days) => addDays(today, days));
-  return { today, after, present: before ?? activeAlmanac(), changed, dates };
+  const present = before ?? activeAlmanac();
+  const isSameTown = present && distanceKm(present.site, site) < SAME_TABLE_KM;
+  const shorter = isSameTown ? shortenings(after, present, today) : [];
+  const cautions = [...arrival.cautions];
+  const short = shortFastByAngles(after, today);
+  if (short && !cautions.some(({ kind }) => kind === 'shortFast'))
+    cautions.push({ kind: 'shortFast', ...short });
+  return { today, after, present, changed, dates, cautions, shorter };
 }

@@ -3,18 +3,19 @@ import { datesOf } from '../../core/mosque/mosqueTable';
 import { imsakOf } from '../../core/times/methods';
 import type { MethodChoice } from '../../core/times/methods';
 import { PRAYERS } from '../../core/times/prayers';
+import type { Prayer } from '../../core/times/prayers';
 import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../../core/times/slots';
 import type { Rule, TypedCongregations } from '../../core/times/slots';
 import { minutesOf } from '../../core/times/tableDay';
-import { formatZoneName, isolate } from '../../i18n/format';
+import { formatDayAndYear, formatSigned, formatZoneName, isolate } from '../../i18n/format';
 import { strings } from '../../i18n/language';
 import { present } from '../../i18n/present';
 import { placeTitle } from '../../places/placeTitle';
 import { slotName } from '../congregationText';
 import { tableProblemText } from '../tableProblemText';
-import { clockText, spanOf } from '../tableText';
+import { clockText, methodFacts, spanOf } from '../tableText';
 import type { Outlook } from './outlook';
-import { movesUser } from './receiveLink';
+import { movesUser, schoolForNewUser } from './receiveLink';
 import type { Arrival } from './receiveLink';
 
 function besideBefore(now: string, before: string | undefined): string {
@@ -24,7 +25,7 @@ function besideBefore(now: string, before: string | undefined): string {
 function methodText(choice: MethodChoice): string {
   const t = strings();
   const imsak = imsakOf(choice);
-  return t.facts(present(t.methods[choice.method].name, imsak > 0 && t.tableMatch.imsak(imsak)));
+  return t.facts(present(...methodFacts(choice), imsak > 0 && t.tableMatch.imsak(imsak)));
 }
 
 /** A line for each typed time that is new, changed or gone. */
@@ -55,31 +56,41 @@ function typedChanges(
 
 export function outlookText(
   arrival: Arrival,
-  { today, after, present: now, changed }: Outlook,
+  { today, after, present: now, changed, cautions, shorter }: Outlook,
   clock24: boolean,
 ): Record<'facts' | 'warnings' | 'changes', string[]> {
   const t = strings();
   const words = t.mosqueLink;
-  const { mosque, place, isNewPlace, replaces, cautions } = arrival;
+  const { mosque, place, isNewPlace, replaces } = arrival;
   const before = isNewPlace ? undefined : now;
   const dates = datesOf(mosque.days);
+  const school = schoolForNewUser(arrival);
+  const offsets = PRAYERS.filter((prayer) => after.site.offsets[prayer] !== place.offsets[prayer]);
+  const offsetLine = (prayer: Prayer): string =>
+    t.offsetOf(
+      t.names[prayer],
+      formatSigned((dates.length > 0 ? place : after.site).offsets[prayer]),
+    );
   return {
     facts: present(
       t.facts([isolate(mosque.town), formatZoneName(mosque.timezone)]),
       t.share.method(besideBefore(methodText(after.site), before && methodText(place))),
+      school && t.tableMatch.schools[school],
       spanOf(dates),
     ),
     warnings: present(
       replaces && words.replaces(isolate(replaces)),
       dates.length > 0 && dates.every((date) => date < today) && t.tableImport.isOver,
+      ...shorter.map(({ kind, minutes, date }) => words[kind](minutes, formatDayAndYear(date))),
       ...cautions.map((caution) => tableProblemText(caution, clock24)),
     ),
     changes: present(
       (movesUser(arrival) ? words.addsPlace : words.forPlace)(placeTitle(place)),
       changed && (changed.length > 0 ? words.changes(changed.length) : words.noChanges),
       changed && words.ownStay,
-      PRAYERS.some((prayer) => after.site.offsets[prayer] !== place.offsets[prayer]) &&
+      offsets.length > 0 &&
         (dates.length > 0 ? t.tableImport.dropsOffsets : t.mosque.offsetsReturn),
+      t.list(offsets.map(offsetLine)),
       ...typedChanges(after.congregations, before?.congregations, clock24),
       now && t.tableMatch.legend,
     ),

@@ -2,16 +2,19 @@
 import { distanceKm } from '../../core/basics/geography';
 import { searchKey } from '../../core/basics/searchKey';
 import { checkLinkedDays } from '../../core/mosque/checkLinkedDays';
+import { sunOn } from '../../core/mosque/sunSpans';
 import type { TimeFault } from '../../core/mosque/tableChecks';
 import type { Caution } from '../../core/mosque/typedDays';
-import { isShiaMethod } from '../../core/times/defaultsFor';
+import { defaultsFor, isShiaMethod } from '../../core/times/defaultsFor';
 import { imsakOf } from '../../core/times/methods';
-import type { MethodChoice } from '../../core/times/methods';
+import type { AsrSchool, MethodChoice } from '../../core/times/methods';
+import { minutesOf } from '../../core/times/tableDay';
 import { finishOnboarding } from '../../places/finishOnboarding';
 import { methodChoiceOf, newPlace } from '../../places/newPlace';
 import { chooseMethod } from '../../places/placeMethod';
 import { activatePlace, findPlace, personalisePlace } from '../../places/savedPlaces';
 import { keepSameClock } from '../../places/surroundings';
+import { setFields } from '../../storage/record';
 import { tableRecord } from '../../storage/records/mosques';
 import { places } from '../../storage/records/places';
 import type { Place } from '../../storage/records/places';
@@ -98,6 +101,15 @@ function congregationsAfter({ mosque, place, replaces }: Arrival): Place['congre
   return mosque.congregations && { ...mosque.congregations, name: mosque.name, isFromLink: true };
 }
 
+/** A new user is asked for no school, so takes the mosque's: that of its table's Asr, if it has one. */
+export function schoolForNewUser({ mosque, place }: Arrival): AsrSchool | undefined {
+  if (settings.get().onboarded) return undefined;
+  const [date, day] = Object.entries(mosque.days).find(([, { asr }]) => asr) ?? [];
+  if (!date || !day?.asr) return mosque.congregations?.asrSchool ?? defaultsFor(place).asrSchool;
+  const { standard, hanafi } = sunOn(place, date).shadows;
+  return minutesOf(day.asr) > (standard + hanafi) / 2 ? 'hanafi' : 'standard';
+}
+
 /** The place as it would be, with the congregations that it would use. */
 export function placeAfter(arrival: Arrival): Place {
   const { mosque, place, isUpdate } = arrival;
@@ -119,6 +131,7 @@ export function movesUser({ place, isUpdate }: Arrival): boolean {
 export function adoptMosque(arrival: Arrival): void {
   const { mosque, place, isUpdate } = arrival;
   const [after, owner, moves] = [placeAfter(arrival), tableOwner(place), movesUser(arrival)];
+  const asrSchool = schoolForNewUser(arrival);
   const saved = (): Place | undefined => findPlace(({ id }) => id === place.id);
   if (!saved()) places.update((all) => [place, ...all]);
   const current = (): Place => saved() as Place;
@@ -135,4 +148,5 @@ export function adoptMosque(arrival: Arrival): void {
   saveCongregations(current(), after.congregations);
   if (arrival.isNewPlace) personalisePlace(place.id);
   if (!settings.get().onboarded) finishOnboarding();
+  if (asrSchool) setFields(settings, { asrSchool });
 }

@@ -63,6 +63,10 @@ export const congregation: ReturnType<typeof english> = {
     replaces: (name) => `يحل محل مواقيت ${name}، وستُحذف.`,
     changes: (days) => `الأيام التي تتغير: ${days}. وهي مذكورة أدناه.`,
     noChanges: 'لا يتغير أي يوم في جدولك.',
+    laterSehri: (minutes, day) =>
+      `سينتهي السحور بعد وقته الحالي بفارق ${ofMinutes(minutes)} في ${day}.`,
+    earlierIftar: (minutes, day) =>
+      `سيكون الإفطار قبل وقته الحالي بفارق ${ofMinutes(minutes)} في ${day}.`,
     ownStay: 'تبقى منبّهاتك وتعديلاتك كما هي.',
     wasBefore: (now, before) => `${now} (حاليًا: ${before})`,
     none: 'لا يوجد',

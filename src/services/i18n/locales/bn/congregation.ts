@@ -60,6 +60,9 @@ export const congregation: ReturnType<typeof english> = {
     replaces: (name) => `আগের সময়সূচি (${name}) মুছে তার জায়গায় এটি বসবে।`,
     changes: (days) => `বদলাবে ${days} দিন। সেগুলো নিচে আছে।`,
     noChanges: 'আপনার সময়সূচির কোনো দিন বদলাবে না।',
+    laterSehri: (minutes, day) =>
+      `সেহরি এখনকার চেয়ে দেরিতে শেষ হবে: ${day} তারিখে ${minutes} মিনিট।`,
+    earlierIftar: (minutes, day) => `ইফতার এখনকার চেয়ে আগে হবে: ${day} তারিখে ${minutes} মিনিট।`,
     ownStay: 'আপনার অ্যালার্ম ও সময় সমন্বয় থাকবে।',
     wasBefore: (now, before) => `${now} (এখন: ${before})`,
     none: 'নেই',

@@ -1,6 +1,6 @@
 import type { MealWords } from '../../mealWord';
 
-export const congregation = ({ meal }: MealWords) => ({
+export const congregation = ({ meal, Meal }: MealWords) => ({
   congregation: {
     title: 'Congregation times',
     detail: 'The five prayers, Jumu’ah, tarawih and Eid',
@@ -63,6 +63,10 @@ export const congregation = ({ meal }: MealWords) => ({
     replaces: (name: string) => `It replaces the times of ${name}, which are deleted.`,
     changes: (days: number) => `Days that change: ${days}. They are listed below.`,
     noChanges: 'No day of your table changes.',
+    laterSehri: (minutes: number, day: string) =>
+      `${Meal} would end later than it does now: by ${minutes} min on ${day}.`,
+    earlierIftar: (minutes: number, day: string) =>
+      `Iftar would be earlier than it is now: by ${minutes} min on ${day}.`,
     ownStay: 'Your alarms and offsets stay.',
     wasBefore: (now: string, before: string) => `${now} (now: ${before})`,
     none: 'none',

@@ -67,6 +67,10 @@ export const congregation: ReturnType<typeof english> = {
     replaces: (name) => `Il remplace les horaires «\u00a0${name}\u00a0», qui seront supprimés.`,
     changes: (days) => `Jours modifiés\u00a0: ${days}. La liste est ci-dessous.`,
     noChanges: 'Aucun jour de votre tableau ne change.',
+    laterSehri: (minutes, day) =>
+      `Le ${day}, le sahur finirait ${minutes}\u00a0min plus tard qu’actuellement.`,
+    earlierIftar: (minutes, day) =>
+      `Le ${day}, l’iftar aurait lieu ${minutes}\u00a0min plus tôt qu’actuellement.`,
     ownStay: 'Vos alarmes et vos ajustements sont conservés.',
     wasBefore: (now, before) => `${now} (actuellement\u00a0: ${before})`,
     none: 'aucune',

@@ -61,6 +61,10 @@ export const congregation: ReturnType<typeof english> = {
     replaces: (name) => `Ini menggantikan jadwal ${name}, yang akan dihapus.`,
     changes: (days) => `Hari yang berubah: ${days}. Daftarnya ada di bawah.`,
     noChanges: 'Tidak ada hari di tabel Anda yang berubah.',
+    laterSehri: (minutes, day) =>
+      `Imsak akan lebih lambat daripada sekarang: ${minutes} mnt pada ${day}.`,
+    earlierIftar: (minutes, day) =>
+      `Waktu berbuka akan lebih awal daripada sekarang: ${minutes} mnt pada ${day}.`,
     ownStay: 'Alarm dan koreksi waktu Anda tetap.',
     wasBefore: (now, before) => `${now} (sekarang: ${before})`,
     none: 'tidak ada',

@@ -62,6 +62,8 @@ export const congregation: ReturnType<typeof english> = {
     replaces: (name) => `${name} vakitlerinin yerini alır; onlar silinir.`,
     changes: (days) => `Değişen gün sayısı: ${days}. Aşağıda listelenmiştir.`,
     noChanges: 'Tablonuzda hiçbir gün değişmiyor.',
+    laterSehri: (minutes, day) => `İmsak şimdikinden geç olacak: ${day} günü ${minutes} dk.`,
+    earlierIftar: (minutes, day) => `İftar şimdikinden erken olacak: ${day} günü ${minutes} dk.`,
     ownStay: 'Alarmlarınız ve dakika düzeltmeleriniz kalır.',
     wasBefore: (now, before) => `${now} (şimdi: ${before})`,
     none: 'yok',

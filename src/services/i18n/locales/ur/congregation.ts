@@ -62,6 +62,8 @@ export const congregation: ReturnType<typeof english> = {
     replaces: (name) => `یہ ${name} کے اوقات کی جگہ لے گا، اور وہ حذف ہو جائیں گے۔`,
     changes: (days) => `بدلنے والے دن: ${days}۔ یہ نیچے درج ہیں۔`,
     noChanges: 'آپ کے نقشے کا کوئی دن نہیں بدلتا۔',
+    laterSehri: (minutes, day) => `سحری موجودہ وقت سے دیر میں ختم ہوگی: ${day} کو ${minutes} منٹ۔`,
+    earlierIftar: (minutes, day) => `افطار موجودہ وقت سے پہلے ہوگا: ${day} کو ${minutes} منٹ۔`,
     ownStay: 'آپ کے الارم اور اوقات کی کمی بیشی برقرار رہیں گے۔',
     wasBefore: (now, before) => `${now} (ابھی: ${before})`,
     none: 'کوئی نہیں',
