@@ -37,7 +37,7 @@ export const times: ReturnType<typeof english> = {
     fastOn: (number, day) => `Jour ${number} · ${day}`,
     timeToEat: 'Fin du sahur dans',
     sehriOver: 'Sahur terminé. Iftar dans',
-    imsakBefore: (fajr) => `Imsak · le Fajr est à ${fajr}`,
+    imsakBefore: (fajr) => `Le Fajr est à ${fajr}`,
     sehriEnded: 'Sahur terminé',
     ramadanOf: (year) => `Ramadan ${year}`,
     beginsIn: 'Le Ramadan commence dans',
