@@ -5,7 +5,7 @@ export const congregation: ReturnType<typeof english> = {
     title: 'Waktu berjemaah',
     detail: 'Lima waktu, Jumat, tarawih, dan Id',
     names: { jumuah: 'Jumat', tarawih: 'Tarawih', eid: 'Salat Id' },
-    line: (times) => `Berjemaah ${times}`,
+    line: (times) => `Iqamah ${times}`,
     inDoubt: 'belum pasti',
     intro:
       'Ketik jam, misalnya 5:45, atau menit setelah masuk waktu, misalnya 15. Ini tidak menggeser imsak, berbuka, atau azan.',
@@ -77,7 +77,7 @@ export const congregation: ReturnType<typeof english> = {
     calendar: 'Kalender',
     kinds: { gregorian: 'Masehi', hijri: 'Hijriah' },
     csv: 'File CSV',
-    jamaah: 'Jemaah',
+    jamaah: 'Iqamah',
     partlyCalculated: (method, names) =>
       `Bila tidak ada di tabel, waktu ini dihitung dengan ${method}: ${names}.`,
     scan: (app) => `Pindai untuk memakai jadwal ini di ${app}.`,
