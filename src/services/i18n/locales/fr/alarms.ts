@@ -9,7 +9,7 @@ export const alarms: ReturnType<typeof english> = {
 
   alarmLine: {
     off: 'Alarme du sahur désactivée',
-    next: (day, time) => `Alarme du sahur ${day} à ${time}`,
+    next: (day, time) => `Réveil ${day} à ${time}`,
     again: (time) => `Nouvelle sonnerie à ${time}`,
     failed: 'Des alarmes n’ont pas pu être programmées',
     blocked: {
