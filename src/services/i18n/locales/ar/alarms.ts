@@ -1,8 +1,6 @@
 import type { alarms as english } from '../en/alarms';
 import { editAlarm } from './editAlarm';
-import { counted, ofMinutes } from './plural';
-
-const ofHours = counted('ساعة واحدة', 'ساعتين', 'ساعات', 'ساعة', 'ساعة');
+import { counted, ofHours, ofMinutes } from './plural';
 
 export const alarms: ReturnType<typeof english> = {
   ...editAlarm,

@@ -1,5 +1,6 @@
+import { present } from '../../present';
 import type { fasts as english } from '../en/fasts';
-import { ofDays } from './plural';
+import { ofDays, ofHours, ofMinutes } from './plural';
 
 export const fasts: ReturnType<typeof english> = {
   fasts: {
@@ -95,7 +96,8 @@ export const fasts: ReturnType<typeof english> = {
     label: 'الآن',
     until: (prayer, next) => `${prayer}، حتى ${next}`,
     nextIn: (prayer) => `${prayer} بعد`,
-    ramadanIn: (days, hours, minutes) => `يبدأ رمضان بعد ${ofDays(days)} و${hours} س و${minutes} د`,
+    ramadanIn: (days, hours, minutes) =>
+      `يبدأ رمضان بعد ${present(days && ofDays(days), hours && ofHours(hours), minutes && ofMinutes(minutes)).join(' و') || 'لحظات'}`,
     firstFastIn: 'يبدأ أول صيام بعد',
     pressing: { place: 'تحقق من المكان', eid: 'هل هو العيد؟', firstFast: 'أول صيام؟' },
     oddNight: 'ليلة وتر من العشر الأواخر',

@@ -17,6 +17,7 @@ export function counted(one: string, two: string, few: string, many: string, oth
 
 // These follow a preposition or another noun, so their duals are genitive.
 export const ofDays = counted('يوم واحد', 'يومين', 'أيام', 'يومًا', 'يوم');
+export const ofHours = counted('ساعة واحدة', 'ساعتين', 'ساعات', 'ساعة', 'ساعة');
 export const ofMinutes = counted('دقيقة واحدة', 'دقيقتين', 'دقائق', 'دقيقة', 'دقيقة');
 export const ofLetters = counted('حرف واحد', 'حرفين', 'أحرف', 'حرفًا', 'حرف');
 export const ofAyat = counted('آية واحدة', 'آيتين', 'آيات', 'آية', 'آية');

@@ -108,7 +108,7 @@ export const fasts: ReturnType<typeof english> = {
     ramadanIn: (days, hours, minutes) => `Ramadan ${days} hari ${hours} jam ${minutes} mnt lagi`,
     firstFastIn: 'Puasa pertama dimulai dalam',
     pressing: { place: 'Periksa lokasi', eid: 'Idulfitri?', firstFast: 'Awal puasa?' },
-    oddNight: 'Malam ganjil di sepuluh malam terakhir',
+    oddNight: 'Malam ganjil Ramadan',
     adhaGreeting: 'Selamat Iduladha',
     dua: 'Doa',
     clocks: {

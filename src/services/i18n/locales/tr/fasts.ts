@@ -76,9 +76,9 @@ export const fasts: ReturnType<typeof english> = {
 
     isFast: { today: 'Bugün oruç var', tomorrow: 'Yarın oruç var' },
     isOff: { today: 'Bugün oruç yok', tomorrow: 'Yarın oruç yok' },
-    askOff: 'Tutmuyor musunuz?',
+    askOff: 'Oruç yok mu?',
     skip: 'Atla',
-    resume: 'Yarın tutacağım',
+    resume: 'Yarın tut',
     confirm: {
       title: (day) => `${day} günkü kaza orucunu tuttunuz mu?`,
       message: 'Siz onaylayınca sayılır.',
@@ -102,7 +102,7 @@ export const fasts: ReturnType<typeof english> = {
     ramadanIn: (days, hours, minutes) => `Ramazan’a ${days} gün ${hours} sa ${minutes} dk kaldı`,
     firstFastIn: 'İlk orucun başlamasına',
     pressing: { place: 'Konum doğru mu?', eid: 'Bayram mı?', firstFast: 'İlk oruç?' },
-    oddNight: 'Son on gecenin tek gecelerinden',
+    oddNight: 'Son on gecede tek gece',
     adhaGreeting: 'Hayırlı Bayramlar',
     dua: 'Dua oku',
     clocks: {

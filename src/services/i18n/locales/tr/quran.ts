@@ -150,7 +150,7 @@ export const quran: typeof english = {
       `Tilavetler ${host} üzerinden çalınır; bu sunucu IP adresinizi, okuyanı ve dinlediğiniz her ayeti görür. Bir saat yaklaşık 30 MB harcar. Kitaplık’ta başka hiçbir şey internet kullanmaz.`,
     problems: {
       offline:
-        'Bu ayet bu okuyandan indirilmediği için bağlantı gerekir. Tilavet hizmetine ulaşılamadı.',
+        'Bu ayetin bu okuyandan kaydı indirilmediği için bağlantı gerekir. Tilavet hizmetine ulaşılamadı.',
       slow: 'Tilavet çok yavaş yükleniyor. Daha iyi bir bağlantıyla yeniden deneyin.',
       missing: 'Hizmette bu ayetin bu okuyandan kaydı yok. Başka bir okuyan seçin.',
       refused: 'Tilavet hizmeti isteği reddetti. Daha sonra yeniden deneyin.',
