@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import FORMAT_1 from '../fixtures/stored-format-1.json';
 import FORMAT_2 from '../fixtures/stored-format-2.json';
 import FORMAT_3 from '../fixtures/stored-format-3.json';
+import FORMAT_4 from '../fixtures/stored-format-4.json';
 import { newPhone } from '../support/phone';
 import { LAHORE, TORONTO, inLahore } from '../support/places';
 import { storedRecords } from '../support/storedRecords';
@@ -61,6 +62,7 @@ test('allRecords.ts defines every record of the folder', () => {
 test.each([
   [2, FORMAT_2],
   [3, FORMAT_3],
+  [4, FORMAT_4],
 ])('format %d opens whole', async (_format, stored) => {
   newPhone({ stored }).startProcess();
   const records = everyRecord(Object.keys(stored));
@@ -72,9 +74,11 @@ test.each([
   expect(storageHealth.getState()).toMatchObject({ damaged: [], newer: [] });
 });
 
-test('each record of format 2 that is cut short is reported, and left as it was', async () => {
+test('each record of format 4 that is cut short is reported, and left as it was', async () => {
   const cut = Object.fromEntries(
-    Object.entries(FORMAT_2).map(([key, text]) => [key, text.slice(0, -9)]),
+    Object.entries(FORMAT_4)
+      .filter(([key]) => !key.startsWith('damaged:'))
+      .map(([key, text]) => [key, text.slice(0, -9)]),
   );
   const phone = newPhone({ stored: cut });
   phone.startProcess();
