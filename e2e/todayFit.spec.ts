@@ -3,7 +3,7 @@ import { LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { inLondon } from '../tests/support/mosqueTable';
 import { expect, test } from './support/app';
 import { changeSettings } from './support/browserStorage';
-import { TOUR } from './support/tour';
+import { TOUR, visit } from './support/tour';
 
 test.use({ viewport: { width: 360, height: 640 }, timezoneId: 'Europe/London' });
 
@@ -33,4 +33,12 @@ test('the header leads to an Eid question that is out of sight', async ({ app, p
 
   await page.setViewportSize({ width: 360, height: 1400 });
   await expect(app.get('to-question')).toHaveCount(0);
+});
+
+test('and does so at large text', async ({ app, page, context }) => {
+  const stop = { stored, now: inLondon('2027-03-08 19:00'), shows: 'to-question' };
+  await visit({ app, page, context }, stop, 2);
+  await expect(app.get('fast-countdown')).toBeInViewport({ ratio: 1 });
+  await app.tap('to-question');
+  await expect(app.get('eid-question').getByText(/^Has Eid/)).toBeInViewport({ ratio: 1 });
 });

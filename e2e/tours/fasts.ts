@@ -31,6 +31,16 @@ const PAGE = ['tab-calendar', 'calendar-fasts'];
 export const FASTS_TOUR = {
   fasts: at('2027-04-03 10:00', 'fasts-owed', keeper, PAGE),
   'fasts-empty': at('2027-04-03 10:00', 'fasts-owed', user(), PAGE),
+  'fasts-no-alarm': at('2027-04-03 10:00', 'wake-for-fasts', storedRecords(), [
+    ...PAGE,
+    'habit-arafah',
+  ]),
+  'alarm-for-plans': at('2027-02-13 10:00', 'alarm-follows-plans', user(), [
+    'open-alarms',
+    'add-alarm',
+    'anchor-isha',
+    'alarm-only-in-ramadan',
+  ]),
   'mark-days': at('2027-04-03 10:00', 'save-marks', keeper, [...PAGE, 'mark-days']),
   'mark-days-refused': at('2027-02-13 10:00', 'run-problem', user(), [
     ...PAGE,

@@ -2,7 +2,7 @@ import { datesFrom, sehriAlarms } from '../support/expectedSehri';
 import { isAndroid, newPhone } from '../support/phone';
 import { LAHORE, inLahore } from '../support/places';
 import { alertsOf } from '../support/sleeper';
-import { iftar, sehri } from '../support/storedAlarms';
+import { custom, iftar, sehri } from '../support/storedAlarms';
 import { missed, storedFasts } from '../support/storedFasts';
 import { storedRecords } from '../support/storedRecords';
 
@@ -168,6 +168,18 @@ test('a make-up counts only once it is confirmed, which is asked after its iftar
     const phone = await openAt(time, { alarms: [], places: [{ ...LAHORE, isSideNews: true }] });
     const all = [question, 'side-news', 'alarm-question-before'];
     expect(all.filter((id) => phone.has(id))).toEqual([question]);
+  });
+
+  test('an alarm after Isha keeps to Ramadan until it is saved for other fasts too', async () => {
+    const phone = await openAt('04-03 12:00', {
+      alarms: [custom({ anchor: 'isha', onlyInRamadan: true })],
+      options: { mondayThursday: '2027-04-01' },
+    });
+    expect(datesSet(phone, 'custom')[0]).toBe('2028-01-27');
+    await phone.tap('open-alarms', 'custom-alarm', 'alarm-follows-plans', 'save-alarm');
+    await phone.kill();
+    await phone.open();
+    expect(datesSet(phone, 'custom')[0]).toBe('2027-04-04');
   });
 
   test('a number that is refused is never stored', async () => {

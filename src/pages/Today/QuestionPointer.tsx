@@ -13,7 +13,7 @@ const ROOM_NEEDED = 210;
 
 type Props = { about: Pressing; questionTop: number; onPress: () => void };
 
-/** Leads to a question that lies under the screen's edge. It takes no height from the page. */
+/** Leads to a question that lies under the screen's edge. */
 export function QuestionPointer({ about, questionTop, onPress }: Props): ReactElement | null {
   const t = useStrings();
   const styles = useStyles();
@@ -23,7 +23,7 @@ export function QuestionPointer({ about, questionTop, onPress }: Props): ReactEl
   return (
     <Touchable filled onPress={onPress} style={styles.target} testID="to-question">
       <View style={styles.pill}>
-        <Text variant="label" color="onAccent">
+        <Text variant="label" color="onAccent" style={styles.label}>
           {t.now.pressing[about]}
         </Text>
         <Icon name="arrow-down" color="onAccent" size={16} />
@@ -33,7 +33,13 @@ export function QuestionPointer({ about, questionTop, onPress }: Props): ReactEl
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { justifyContent: 'center', marginStart: 'auto', paddingStart: space.sm },
+  target: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginStart: 'auto',
+    paddingStart: space.sm,
+  },
+  label: { flexShrink: 1 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

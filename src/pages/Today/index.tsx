@@ -44,7 +44,17 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
   const gap = isShort ? styles.close : styles.apart;
   // In large text they would push the countdown off the screen, so they follow it.
   const dates = <Dates almanac={almanac} now={now} />;
-  const pointer = !isLarge && question?.pressing && (
+  const times = (
+    <PrayerCard
+      isTight={isTight}
+      isCounted={card.countsTo === next.at}
+      next={next}
+      almanac={almanac}
+      now={now}
+    />
+  );
+  const asksFirst = isLarge || question?.pressing !== undefined;
+  const pointer = question?.pressing && (
     <QuestionPointer
       about={question.pressing}
       questionTop={questionTop}
@@ -55,8 +65,8 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
   return (
     <View style={gap}>
       <View style={gap} onLayout={({ nativeEvent }) => setQuestionTop(nativeEvent.layout.height)}>
-        <TodayHeader site={almanac.site} pointer={pointer}>
-          {!isLarge && dates}
+        <TodayHeader site={almanac.site} pointer={!isLarge && pointer}>
+          {isLarge ? pointer : dates}
         </TodayHeader>
         <ClockWarning zone={almanac.site.timezone} now={now} />
         <LargeCard
@@ -68,19 +78,13 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
           eidUndo={undoable && <EidUndo ramadan={undoable} on="night" />}
         />
         <Lines lines={lines.slice(0, linesAbove)} />
-        {isLarge && question?.element}
-        {isLarge && dates}
-        <PrayerCard
-          isTight={isTight}
-          isCounted={card.countsTo === next.at}
-          next={next}
-          almanac={almanac}
-          now={now}
-        />
+        {!isLarge && times}
       </View>
-      {!isLarge && question?.pressing && question.element}
+      {asksFirst && question?.element}
+      {isLarge && dates}
+      {isLarge && times}
       {card.kind === 'iftar' && <IftarDua />}
-      {!isLarge && !question?.pressing && question?.element}
+      {!asksFirst && question?.element}
       <Lines lines={lines.slice(linesAbove)} />
       {undoable && card.kind !== 'eid' && <EidUndo ramadan={undoable} on="page" />}
       <Notes moment={moment} />
