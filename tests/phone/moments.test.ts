@@ -30,7 +30,7 @@ test('a minute after Maghrib it is time for iftar, for half an hour', async () =
 
 test('the first fast is chosen by its date, and can be chosen again', async () => {
   const phone = await openAt('02-07 12:00');
-  await phone.tap('alarm-question-no', 'first-fast-2027-02-09');
+  await phone.tap('first-fast-2027-02-09', 'alarm-question-no');
   expect(phone.text('ramadan-card')).toContain('Expected Tuesday 9 February 2027');
   await phone.tap('first-fast-2027-02-06');
   expect(phone.text('fast-card')).toContain('Fast 2 ');
