@@ -4,7 +4,7 @@ import { bellAlarm } from '../../src/services/core/alarms/alarms';
 import { owedAlerts } from '../../src/services/core/alarms/owedAlerts';
 import { dayKind } from '../../src/services/core/fasts/dayKind';
 import { leadingCard } from '../../src/services/core/fasts/leadingCard';
-import { marksFor, runProblem, withMarks } from '../../src/services/core/fasts/marks';
+import { marksFor, runProblem, runsOf, withMarks } from '../../src/services/core/fasts/marks';
 import { nearDay } from '../../src/services/core/fasts/nearDay';
 import {
   movedOut,
@@ -166,6 +166,13 @@ test.each([
   ['2027-05-18', '2027-05-20', 'voluntary', undefined],
 ])('%s to %s as %s meets %j', (first, last, marking, problem) => {
   expect(runProblem({}, { first, last }, marking, TABULAR)).toEqual(problem);
+});
+
+test('a listed run is never too long to be changed', () => {
+  expect(runsOf(datesFrom('2027-01-01', 400).reverse(), () => 'alike', 5)).toEqual([
+    { first: '2027-02-04', last: '2028-02-04' },
+    { first: '2027-01-01', last: '2027-02-03' },
+  ]);
 });
 
 test('a habit keeps no day from before it was switched on', () => {

@@ -106,17 +106,25 @@ export function offRunFrom(first: CalendarDay, marks: DayMarks): Run | undefined
   return { first, last };
 }
 
-/** The first `count` runs of neighbouring dates that are alike. `dates` has the latest first. */
+/**
+ * The first `count` runs of neighbouring dates that are alike, none too long to be changed.
+ * `dates` has the latest first.
+ */
 export function runsOf(
   dates: CalendarDay[],
   likeness: (date: CalendarDay) => string,
   count: number,
 ): Run[] {
   const runs: Run[] = [];
+  let before = '';
   for (const date of dates) {
-    const run = runs.at(-1);
+    const [run, like] = [runs.at(-1), likeness(date)];
     const joins =
-      run && daysBetween(date, run.first) === 1 && likeness(date) === likeness(run.first);
+      run &&
+      like === before &&
+      daysBetween(date, run.first) === 1 &&
+      daysBetween(date, run.last) < MAX_RUN_DAYS;
+    before = like;
     if (joins) run.first = date;
     else if (runs.length === count) break;
     else runs.push({ first: date, last: date });
