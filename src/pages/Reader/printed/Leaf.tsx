@@ -140,6 +140,8 @@ const useStyles = themedStyles((colors) => ({
   paper: {
     flexGrow: 1,
     paddingBottom: FOOT,
+    // The last line's boxes reach further than its ink, and would make the page scroll.
+    overflow: 'hidden',
     backgroundColor: colors.surface,
     userSelect: 'none',
     cursor: 'auto',

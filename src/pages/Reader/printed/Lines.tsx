@@ -13,6 +13,8 @@ export type Ink = {
   type: TextStyle;
   /** Moves a pause mark down within that box, clear of the line above. */
   lowered: TextStyle;
+  /** Stands on each side of a word whose box has no gap to take in, as room for its overhang. */
+  side?: string;
   /** Told which ayah a finger has come down on. */
   onTouch: (id: number) => void;
 };
@@ -50,7 +52,7 @@ const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunPro
         return (
           <Fragment key={index}>
             <Text allowFontScaling={false} style={style}>
-              {text}
+              {ink.side ? ink.side + text + ink.side : text}
             </Text>
             {pause && (
               <Text

@@ -15,9 +15,9 @@ import { headingText } from './headingText';
 import { FlowingAyat, HeadingLine, LineOfAyat } from './Lines';
 import type { Ink, Marking } from './Lines';
 
-/** In ems: the room on each side of a flowing word, and the width that a heading needs. */
-const FLOW_PADDING = 0.15;
+/** The width that a heading needs, in ems. */
 const HEADING_WIDTH = 11;
+const NARROW_SPACE = '\u202f';
 
 type Props = Marking & {
   outline: PrintedOutline;
@@ -28,10 +28,13 @@ type Props = Marking & {
 
 function typeOf(print: Print, { fontFamily }: PageText, fontSize: number): Omit<Ink, 'onTouch'> {
   const { line, above, below } = FONTS[FACE_OF_PRINT[print]].ems;
-  const [paddingTop, paddingBottom] = [fontSize * above, fontSize * below];
+  // A phone draws nothing outside a text's box, and cuts that down to its row unless it has a height.
+  // Android also draws nothing in its padding, so the room for marks is in the line itself.
+  const height = Math.ceil(fontSize * (line + 2 * Math.max(above, below)));
+  const top = (fontSize * (above - below)) / 2;
   return {
-    type: { fontFamily, fontSize, lineHeight: fontSize * line, paddingTop, paddingBottom },
-    lowered: { paddingTop: paddingTop + paddingBottom, paddingBottom: 0, paddingHorizontal: 0 },
+    type: { fontFamily, fontSize, lineHeight: height, height, top },
+    lowered: { top: top + fontSize * below },
   };
 }
 
@@ -90,8 +93,7 @@ export const FlowingBody = memo(function FlowingBody(
   const { print } = outline;
   const lines = useMemo(() => flowingLines(print, text.ayat), [print, text]);
   const lineHeight = fontSize * FONTS[FACE_OF_PRINT[print]].ems.line;
-  const { type, lowered } = typeOf(print, text, fontSize);
-  const ink = { type: { ...type, paddingHorizontal: fontSize * FLOW_PADDING }, lowered, onTouch };
+  const ink = { ...typeOf(print, text, fontSize), side: NARROW_SPACE, onTouch };
   const headingType = typeOf(print, text, Math.min(fontSize, area.width / HEADING_WIDTH));
   return (
     <View {...laidOut('rtl', styles.flowing)}>

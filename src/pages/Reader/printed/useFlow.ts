@@ -7,7 +7,7 @@ import { sizesAt } from '../textSizes';
 
 const MAX_SCALE = 1.5;
 /** In ems. The longest last word must fit across the page with its end mark. */
-const WIDEST_WORD = 7.5;
+const WIDEST_WORD = 7.7;
 
 export type Flow = {
   fontSize: number;
