@@ -6,6 +6,7 @@ import {
   juzRead,
   lastDayOf,
   movedTo,
+  setTo,
   todaysShare,
 } from '../../src/services/core/quran/khatmPlan';
 import { PRINTS, inPrint, lastOnPage } from '../../src/services/core/quran/prints';
@@ -40,7 +41,15 @@ test('missed days are spread over the rest, and reading ahead lightens them', ()
 });
 
 test('a position that is set back takes today’s pages back with it', () => {
-  expect(share(readTo(id(2, 106), id(3, 1)))).toMatchObject({ state: 'open', firstPage: 17 });
+  const setBack = setTo({ at: id(3, 1) }, id(2, 106), FIRST);
+  // 588 pages in 30 days.
+  const pages = { firstPage: 17, lastPage: 36 };
+  expect(share(setBack)).toEqual({ state: 'open', ...pages, pagesLeft: 20 });
+  expect(share(movedTo(setBack, id(2, 142), FIRST))).toMatchObject({ ...pages, pagesLeft: 15 });
+});
+
+test('looking back a page leaves today’s pages as they were', () => {
+  expect(share(readTo(id(2, 283), id(3, 1)))).toMatchObject({ firstPage: 50, lastPage: 68 });
 });
 
 test('a page of one ayah is not read by being opened, nor the Quran by its last ayah', () => {

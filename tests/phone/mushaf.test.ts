@@ -1,4 +1,5 @@
 import { follow } from '../support/devotionsOnPhone';
+import { khatmRecords } from '../support/khatmRecords';
 import { newPhone } from '../support/phone';
 import { HAS_PRINTS, NEEDS_PRINTS, undrawn } from '../support/printSources';
 import { quranUser } from '../support/quranRecords';
@@ -72,6 +73,48 @@ async function swipe(phone, translationX) {
     expect([phone.text('mushaf-number'), position(phone)]).toEqual(['604', '114:6']);
     await phone.tap('begin-again');
     expect([phone.text('mushaf-number'), lineCount(phone)]).toEqual(['1', 8]);
+  });
+
+  // React Native measures a text no taller than its row, and a browser lets it overflow.
+  test.each([3, 6])(
+    'at size %i, each word’s box is as tall as its letters need',
+    async (textSize) => {
+      const phone = await reading({ at: '112:1', reader: { ...PAGES, textSize } });
+      const words = phone.testing
+        .within(phone.screen.getByTestId('mushaf-paper'))
+        .getAllByText(/./, { includeHiddenElements: true });
+      expect(words.length).toBeGreaterThan(60);
+      for (const { props } of words) {
+        const box = require('react-native').StyleSheet.flatten(props.style);
+        expect(box.height).toBe(box.lineHeight);
+        expect(box.height).toBeGreaterThanOrEqual(2.9 * box.fontSize);
+      }
+    },
+  );
+
+  test('a khatm takes its page from a paper copy of either print, and says when the day is read', async () => {
+    const stored = { ...quranUser({ reader: PAGES }), ...khatmRecords({ finishBy: '2030-01-01' }) };
+    const phone = await openAt(newPhone({ stored }), '?page=Khatm');
+    await phone.tap('khatm-set-position');
+    await phone.type('khatm-number', '50');
+    await phone.tap('khatm-print-indopak', 'save-khatm');
+    expect(phone.disk.record('reader').print).toBe('indopak');
+    expect(phone.text('khatm-today')).toBe('Today: page 50');
+    const { at } = phone.disk.record('khatm');
+    await phone.tap('khatm-set-position', 'khatm-print-madinah', 'save-khatm');
+    expect(phone.disk.record('khatm').at).toBe(at);
+
+    await phone.tap('continue-khatm');
+    expect(phone.has('back')).toBe(false);
+    await swipe(phone, 120);
+    expect([phone.has('back'), phone.text('reader-note')]).toEqual([
+      true,
+      'You have read today’s pages.',
+    ]);
+    await phone.tap('mushaf-go-to');
+    await phone.type('page-number', '293');
+    await phone.tap('confirm');
+    expect(phone.has('back-to-khatm')).toBe(true);
   });
 
   test('a screen reader gets whole ayat, and from one its translation, bookmark and share', async () => {

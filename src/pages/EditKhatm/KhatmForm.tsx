@@ -16,6 +16,7 @@ import { useStrings } from '../../contexts/language';
 import { usePrinted } from '../../contexts/prints';
 import { lastDayOf, pagesADay } from '../../services/core/quran/khatmPlan';
 import type { Khatm } from '../../services/core/quran/khatmPlan';
+import { inPrint } from '../../services/core/quran/prints';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import { formatDayAndYear } from '../../services/i18n/format';
 import { planKhatm } from '../../services/library/khatm/khatm';
@@ -28,21 +29,22 @@ type Props = { outline: Outline; edited: Khatm | undefined };
 export function KhatmForm({ edited, ...props }: Props): ReactElement {
   const t = useStrings();
   const words = t.khatm;
-  const outline = usePrinted(props.outline);
+  const usual = usePrinted(props.outline);
   const today = useToday();
   const calendar = useHijriOptions();
   const [isDone, setIsDone] = useState(false);
   const form = useFormik({
-    initialValues: toDraft(edited, outline, today, calendar),
+    initialValues: toDraft(edited, usual, today, calendar),
     onSubmit() {
       if (at === undefined) return;
-      planKhatm(at, goal);
+      planKhatm(outline, at, goal);
       setIsDone(true);
     },
   });
   const { values } = form;
   const set = (fields: Partial<Draft>): void => void form.setValues({ ...values, ...fields });
 
+  const outline = inPrint(usual, values.print);
   const reading = readPosition(outline, values);
   const goal = goalOf(values, today, calendar);
   const lastDay = lastDayOf(goal, today, calendar);

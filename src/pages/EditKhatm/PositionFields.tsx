@@ -6,17 +6,17 @@ import { Text } from '../../components/plain/Text';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { usePositions } from '../../contexts/quran';
-import { juzOf, pageOf } from '../../services/core/quran/prints';
+import { PRINTS, juzOf, pageOf } from '../../services/core/quran/prints';
 import type { PrintedOutline } from '../../services/core/quran/prints';
 import { idOf, refOf } from '../../services/core/quran/quranOutline';
 import { ayahName } from '../../services/library/quran/surahName';
-import { UNITS, readPosition, typedAs } from './draft';
-import type { TypedPosition } from './draft';
+import { UNITS, inOtherPrint, readPosition, typedAs } from './draft';
+import type { Draft, TypedPosition } from './draft';
 
 type Props = {
   outline: PrintedOutline;
   typed: TypedPosition;
-  onChange: (fields: Partial<TypedPosition>) => void;
+  onChange: (fields: Partial<Draft>) => void;
 };
 
 /** The beginning, and each position where the user has been reading. */
@@ -78,6 +78,16 @@ export function PositionFields({ outline, typed, onChange }: Props): ReactElemen
             t.quran.juz(juzOf(outline, id)),
           ])}
         </Text>
+      )}
+      {outline.prints && (
+        <Segments
+          label={t.mushaf.print}
+          name="khatm-print"
+          options={PRINTS}
+          describe={(print) => t.mushaf.prints[print].title}
+          value={outline.print}
+          onChange={(print) => onChange(inOtherPrint(outline, typed, print))}
+        />
       )}
       <Text variant="caption" color="muted">
         {words.prints[outline.print]}

@@ -5,6 +5,8 @@ import { plainDigits } from '../../services/core/basics/plainDigits';
 import type { HijriOptions } from '../../services/core/calendar/hijri';
 import { comingRamadan, lastDayOf } from '../../services/core/quran/khatmPlan';
 import type { Goal, Khatm } from '../../services/core/quran/khatmPlan';
+import { inPrint } from '../../services/core/quran/prints';
+import type { Print, PrintedOutline } from '../../services/core/quran/prints';
 import { SURAH_COUNT, idOf, partOf, refOf, surahOf } from '../../services/core/quran/quranOutline';
 import type { Outline } from '../../services/core/quran/quranOutline';
 
@@ -24,7 +26,11 @@ export type TypedPosition = {
   filledFrom: number;
 };
 
-export type Draft = TypedPosition & { goal: (typeof GOALS)[number]; date: CalendarDay };
+export type Draft = TypedPosition & {
+  print: Print;
+  goal: (typeof GOALS)[number];
+  date: CalendarDay;
+};
 
 /** An ayah's id, or the field at fault and the most that it takes. */
 export type Reading = { id: number } | { field: 'number' | 'ayah'; most: number };
@@ -58,13 +64,20 @@ export function readPosition(outline: Outline, typed: TypedPosition): Reading {
   return { id: partOf(starts, typed.filledFrom) === part ? typed.filledFrom : start };
 }
 
+/** A number that the user typed is from their own copy, and stays. One filled in keeps its ayah. */
+export function inOtherPrint(outline: Outline, typed: TypedPosition, print: Print): Partial<Draft> {
+  const reading = readPosition(outline, typed);
+  const isFilledIn = 'id' in reading && reading.id === typed.filledFrom;
+  return { print, ...(isFilledIn && typedAs(typed.unit, inPrint(outline, print), reading.id)) };
+}
+
 export function toDraft(
   khatm: Khatm | undefined,
-  outline: Outline,
+  outline: PrintedOutline,
   today: CalendarDay,
   calendar: HijriOptions,
 ): Draft {
-  const position = typedAs('page', outline, khatm?.at ?? 1);
+  const position = { ...typedAs('page', outline, khatm?.at ?? 1), print: outline.print };
   const date = lastDayOf(khatm ?? {}, today, calendar);
   if (khatm)
     return { ...position, date, goal: khatm.finishBy || date < today ? 'date' : 'ramadan' };

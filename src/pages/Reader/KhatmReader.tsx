@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useLargeText } from '../../components/theme';
 import { finishWithUndo, useKhatm } from '../../contexts/khatm';
 import { useStrings } from '../../contexts/language';
 import { usePrinted } from '../../contexts/prints';
+import { useField } from '../../contexts/records';
 import { isReadingOn } from '../../services/core/quran/khatmPlan';
 import type { PrintedOutline } from '../../services/core/quran/prints';
 import { AYAH_COUNT, SURAH_COUNT, idOf, refOf } from '../../services/core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../services/core/quran/quranOutline';
 import { moveKhatm } from '../../services/library/khatm/khatm';
+import { alarmOptions } from '../../services/storage/records/alarmOptions';
 import { khatm } from '../../services/storage/records/khatm';
 import { Reader } from './Reader';
 import { ReaderBar } from './ReaderBar';
@@ -39,6 +42,8 @@ function KhatmBar({
 
 function Visit({ outline, onReturn }: VisitProps): ReactElement {
   const [isAway, setIsAway] = useState(false);
+  const readOn = useField(alarmOptions, 'khatmReadOn');
+  const [readOnAtStart] = useState(readOn);
   const [start] = useState(() => refOf(outline, khatm.get().at ?? 1));
 
   const onMove = (ref: AyahRef): void => {
@@ -49,12 +54,15 @@ function Visit({ outline, onReturn }: VisitProps): ReactElement {
     if (id === 1 && refOf(outline, at).surah === SURAH_COUNT) finishWithUndo();
     else if (!isReadingOn(outline, at, id)) setIsAway(true);
     else if (id === AYAH_COUNT) finishWithUndo();
-    else moveKhatm(id);
+    else moveKhatm(outline, id);
   };
   const cursor = useReadingCursor(start, { onMove, onJump: () => setIsAway(true) });
 
   const bar = <KhatmBar outline={outline} isAway={isAway} onReturn={onReturn} />;
-  return <Reader outline={outline} cursor={cursor} bar={bar} />;
+  // At large text the bar has no note, so it cannot say that the day's pages are read.
+  const hasJustRead = !useLargeText() && readOn !== undefined && readOn !== readOnAtStart;
+  const news = isAway ? 'away' : hasJustRead ? 'read' : undefined;
+  return <Reader outline={outline} cursor={cursor} bar={bar} news={news} />;
 }
 
 /** Reads on from the khatm's position and moves it, until the user goes elsewhere. */

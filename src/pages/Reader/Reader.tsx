@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { MemoriseButton } from '../../components/connected/recitation/MemoriseButton';
 import { IconButton } from '../../components/plain/IconButton';
 import { useStrings } from '../../contexts/language';
@@ -10,16 +10,11 @@ import type { Outline } from '../../services/core/quran/quranOutline';
 import { AyahView } from './AyahView';
 import { DisplaySheet } from './DisplaySheet';
 import { PageView } from './printed/PageView';
-import type { ReadingCursor } from './useReadingCursor';
+import type { ViewProps } from './viewProps';
 
-type Props = {
-  outline: Outline;
-  cursor: ReadingCursor;
-  /** Says what reading here does to the position that is kept. */
-  bar: ReactNode;
-};
+type Props = { outline: Outline } & Pick<ViewProps, 'cursor' | 'bar' | 'news'>;
 
-export function Reader({ outline, cursor, bar }: Props): ReactElement {
+export function Reader({ outline, cursor, bar, news }: Props): ReactElement {
   const t = useStrings();
   const printed = usePrinted(outline);
   const recitation = useRecitation(outline, cursor.moveTo);
@@ -42,7 +37,7 @@ export function Reader({ outline, cursor, bar }: Props): ReactElement {
   );
   return (
     <>
-      <View outline={shown} {...{ cursor, recitation, memorising, bar, actions }} />
+      <View outline={shown} {...{ cursor, recitation, memorising, bar, news, actions }} />
       {isChoosing && <DisplaySheet outline={printed} onClose={() => setIsChoosing(false)} />}
     </>
   );

@@ -12,6 +12,8 @@ export type ViewProps = {
   memorising: Memorising;
   /** Says whose position this is. */
   bar: ReactNode;
+  /** Names what the bar has come to say, where the user must see it. */
+  news?: string;
   /** The title bar's buttons. */
   actions: ReactNode;
 };

@@ -3,7 +3,7 @@ import { bellAlarm, withoutMosque } from '../core/alarms/alarms';
 import type { Alarm } from '../core/alarms/alarms';
 import { isWholeAzan } from '../core/alarms/sounds';
 import type { Sound } from '../core/alarms/sounds';
-import type { Instant } from '../core/basics/calendarDay';
+import type { CalendarDay, Instant } from '../core/basics/calendarDay';
 import { PRAYERS } from '../core/times/prayers';
 import { isBundled, playableAzan } from '../device/audio/bundledSounds';
 import { notifications } from '../device/notifications/notifications';
@@ -25,6 +25,7 @@ export type AlarmInputs = {
   alarms: Alarm[];
   ringsOnce: boolean;
   quietUntil?: Instant;
+  khatmReadOn?: CalendarDay;
   clock24: boolean;
   /** Defaults may be standing in for what the user chose. */
   areInDoubt: boolean;
@@ -55,7 +56,7 @@ export function alarmInputs(): AlarmInputs {
     const mode = modes[prayer];
     return mode === 'off' ? [] : bellAlarm(prayer, sounds[mode]);
   });
-  const { ringsOnce, quietUntil } = alarmOptions.get();
+  const { ringsOnce, quietUntil, khatmReadOn } = alarmOptions.get();
   const chosen = [...alarms.get().filter(({ enabled }) => enabled), ...ringingBells];
   return {
     almanac: activeAlmanac(),
@@ -66,6 +67,7 @@ export function alarmInputs(): AlarmInputs {
     })),
     ringsOnce,
     quietUntil,
+    khatmReadOn,
     clock24,
     areInDoubt: !isDoubtOverruled && (RECORDS.some(isInDoubt) || isTableInDoubt()),
   };

@@ -41,12 +41,16 @@ function repeatsFor(ringsOnce: boolean): Situation['repeats'] {
 
 /** What the plan is made in, for the sync and for every line that foretells a ring. */
 export function situationOf(
-  inputs: Pick<AlarmInputs, 'ringsOnce' | 'quietUntil'>,
+  {
+    ringsOnce,
+    quietUntil,
+    khatmReadOn,
+  }: Pick<AlarmInputs, 'ringsOnce' | 'quietUntil' | 'khatmReadOn'>,
   { now, phoneZone, obstacles, pending, log }: Run,
 ): Omit<Situation, 'almanac'> {
   const lateness = LATENESS[obstacles.some(({ kind }) => kind === 'inexact') ? 'inexact' : 'exact'];
-  const [held, repeats] = [alertsIn(pending), repeatsFor(inputs.ringsOnce)];
-  return { now, phoneZone, lateness, held, log, repeats, quietUntil: inputs.quietUntil };
+  const [held, repeats] = [alertsIn(pending), repeatsFor(ringsOnce)];
+  return { now, phoneZone, lateness, held, log, repeats, quietUntil, khatmReadOn };
 }
 
 export function wantedNotices(inputs: AlarmInputs, run: Run): Wanted {

@@ -31,7 +31,7 @@ function useOwnSwipes(): void {
 }
 
 export function PageView(props: ViewProps): ReactElement {
-  const { outline, cursor, recitation, memorising, bar, actions } = props;
+  const { outline, cursor, recitation, memorising, bar, news, actions } = props;
   const t = useStrings();
   const size = usePageSize();
   const flow = useFlow(size.width);
@@ -45,10 +45,11 @@ export function PageView(props: ViewProps): ReactElement {
 
   // Each of these needs the user, so the controls come of themselves. A tap sends them away again.
   const isHalted = recited !== undefined && !recitation.isUnderWay;
-  const [wasNeeded, setWasNeeded] = useState(false);
-  if (wasNeeded !== (isHalted || isAtEnd)) {
-    setWasNeeded(!wasNeeded);
-    if (!wasNeeded) setIsTapped(true);
+  const need = isHalted ? 'halted' : isAtEnd ? 'end' : news;
+  const [knownNeed, setKnownNeed] = useState<string>();
+  if (need !== knownNeed) {
+    setKnownNeed(need);
+    if (need) setIsTapped(true);
   }
 
   const range = { first: firstOnPage(outline, page), last: lastOnPage(outline, page) };

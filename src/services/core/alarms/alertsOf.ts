@@ -29,6 +29,8 @@ export type Moment = {
   lateness: number;
   /** Bells and own alarms that fall before this are passed over. */
   quietUntil?: Instant;
+  /** The day whose pages of the khatm are read. */
+  khatmReadOn?: CalendarDay;
 };
 
 type Timing = Pick<Alert, 'date' | 'at' | 'eventAt' | 'staleAt' | 'sound' | 'isUnsure'>;
@@ -69,6 +71,7 @@ function* dailyTimings(alarm: Alarm, moment: Moment): Generator<Timing> {
     if (alarm.onlyInRamadan)
       date = addDays(possibleFastFrom(addDays(date, shift), calendar, fasts), -shift);
     if (!alarm.weekdays.includes(weekdayOf(date))) continue;
+    if (alarm.kind === 'khatm' && date === moment.khatmReadOn) continue;
     const kind = followsFasts ? dayKind(addDays(date, shift), calendar, fasts) : 'ordinary';
     if (kind === 'off' || (kind === 'eid' && isCertainEid(date, calendar))) continue;
     if (kind === 'planned' && !ringsForPlans(alarm)) continue;

@@ -42,6 +42,11 @@ export function movedTo(khatm: Khatm, at: number, today: CalendarDay): Khatm {
   return { ...khatm, at, movedOn: today, dayBeganAt: dayBeganAt(khatm, today) };
 }
 
+/** A position that is set back by hand takes today's pages back with it. */
+export function setTo(khatm: Khatm, at: number, today: CalendarDay): Khatm {
+  return { ...movedTo(khatm, at, today), dayBeganAt: Math.min(at, dayBeganAt(khatm, today)) };
+}
+
 /** The same number for each day that is left, rounded up. `lastDay` must not have passed. */
 export function pagesADay(
   print: Parts,
@@ -64,7 +69,7 @@ export function todaysShare(
   const page = pageOf(print, at);
   if (today > lastDay) return { state: 'late', pagesLeft: print.pageStarts.length - page + 1 };
 
-  const from = Math.min(at, dayBeganAt(khatm, today));
+  const from = dayBeganAt(khatm, today);
   const firstPage = pageOf(print, from);
   const lastPage = firstPage + pagesADay(print, from, today, lastDay) - 1;
   // A list of ayat stops with the last at its top. A page of one ayah has then only been opened.

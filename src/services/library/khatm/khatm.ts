@@ -2,15 +2,20 @@
 import { readingAlarm } from '../../core/alarms/alarms';
 import type { CalendarDay } from '../../core/basics/calendarDay';
 import { dateIn } from '../../core/basics/zones';
-import { movedTo } from '../../core/quran/khatmPlan';
+import { lastDayOf, movedTo, setTo, todaysShare } from '../../core/quran/khatmPlan';
 import type { Goal, Khatm } from '../../core/quran/khatmPlan';
+import type { PrintedOutline } from '../../core/quran/prints';
+import type { Parts } from '../../core/quran/quranOutline';
 import { newId } from '../../storage/newId';
+import { setFields } from '../../storage/record';
+import { alarmOptions } from '../../storage/records/alarmOptions';
 import { alarms, asStored, changeAlarm } from '../../storage/records/alarms';
 import { finishedKhatms, khatm } from '../../storage/records/khatm';
 import type { FinishedKhatm } from '../../storage/records/khatm';
-import { activePlace } from '../../times/almanac';
+import { reader } from '../../storage/records/reader';
+import { activePlace, hijriOptions } from '../../times/almanac';
 import { phoneZone, usableZone } from '../../times/phoneZone';
-import { settleManner } from '../quran/chosenPrint';
+import { chosen, settleManner } from '../quran/chosenPrint';
 
 type Undo = () => void;
 
@@ -25,20 +30,27 @@ export function isUnderWay(stored: Partial<Khatm>): stored is Khatm {
   return stored.at !== undefined;
 }
 
-/** Changes the khatm that is under way, or starts one. */
-export function planKhatm(at: number, { finishBy, ramadan }: Goal): void {
-  const today = readingDay();
-  settleManner();
-  khatm.update((stored) => ({
-    ...(isUnderWay(stored) ? movedTo(stored, at, today) : { at, startedOn: today }),
-    finishBy,
-    ramadan,
-  }));
+/** The alarms are planned without the Quran's pages, so they are told of a day that is read. */
+function store(print: Parts, moved: Khatm, today: CalendarDay): void {
+  const { state } = todaysShare(print, moved, today, lastDayOf(moved, today, hijriOptions()));
+  const khatmReadOn = state === 'read' ? today : undefined;
+  khatm.update(() => moved);
+  if (khatmReadOn !== alarmOptions.get().khatmReadOn) setFields(alarmOptions, { khatmReadOn });
 }
 
-export function moveKhatm(at: number): void {
-  const today = readingDay();
-  khatm.update((stored) => (isUnderWay(stored) ? movedTo(stored, at, today) : stored));
+/** Changes the khatm that is under way, or starts one. Its print becomes the reader's. */
+export function planKhatm(outline: PrintedOutline, at: number, { finishBy, ramadan }: Goal): void {
+  const [stored, today] = [khatm.get(), readingDay()];
+  settleManner();
+  if (outline.prints && outline.print !== chosen('print'))
+    setFields(reader, { print: outline.print });
+  const placed = isUnderWay(stored) ? setTo(stored, at, today) : { at, startedOn: today };
+  store(outline, { ...placed, finishBy, ramadan }, today);
+}
+
+export function moveKhatm(print: Parts, at: number): void {
+  const [stored, today] = [khatm.get(), readingDay()];
+  if (isUnderWay(stored)) store(print, movedTo(stored, at, today), today);
 }
 
 /** Its reminder stops with it. */

@@ -1,4 +1,4 @@
-import { boolean, integer, number, object, optional, pipe } from 'valibot';
+import { boolean, integer, number, object, optional, pipe, string } from 'valibot';
 import { defineRecord } from '../record';
 import { fieldsOf, wholeBetween } from '../shapes';
 
@@ -9,6 +9,8 @@ const schema = object({
   ringsOnce: optional(boolean(), false),
   /** Bells and own alarms before this instant are passed over. */
   quietUntil: optional(wholeBetween(0, Date.UTC(2100, 0))),
+  /** The day whose pages of the khatm are read, so that its reminder stays silent. */
+  khatmReadOn: optional(string()),
   /** The last years in which Today's two questions were answered. */
   answeredBefore: hijriYear,
   answeredAfter: hijriYear,

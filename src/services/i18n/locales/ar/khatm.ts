@@ -55,6 +55,6 @@ export const khatm: typeof english = {
     range: (most) => `أدخل عددًا صحيحًا من 1 إلى ${most}.`,
     goals: { ramadan: 'نهاية رمضان', date: 'تاريخ محدد' },
     past: 'اختر اليوم أو تاريخًا بعده.',
-    pace: (pages) => `${pageCount(pages)} في اليوم تقريبًا`,
+    pace: (pages) => `${pageCount(pages)} يوميًا تقريبًا، بدءًا من اليوم`,
   },
 };

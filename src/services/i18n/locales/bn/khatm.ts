@@ -52,6 +52,6 @@ export const khatm: typeof english = {
     range: (most) => `1 থেকে ${most} পর্যন্ত একটি পূর্ণ সংখ্যা লিখুন।`,
     goals: { ramadan: 'রমজানের শেষ', date: 'নির্দিষ্ট তারিখ' },
     past: 'আজ বা পরের কোনো তারিখ বেছে নিন।',
-    pace: (pages) => `দিনে প্রায় ${pages} পৃষ্ঠা`,
+    pace: (pages) => `আজ থেকে দিনে প্রায় ${pages} পৃষ্ঠা`,
   },
 };

@@ -55,6 +55,6 @@ export const khatm = {
     range: (most: number) => `Enter a whole number from 1 to ${most}.`,
     goals: { ramadan: 'End of Ramadan', date: 'A date' },
     past: 'Choose today or a later date.',
-    pace: (pages: number) => `About ${pageCount(pages)} a day`,
+    pace: (pages: number) => `About ${pageCount(pages)} a day, from today`,
   },
 };

@@ -57,6 +57,6 @@ export const khatm: typeof english = {
     range: (most) => `Saisissez un nombre entier de 1 à ${most}.`,
     goals: { ramadan: 'Fin du Ramadan', date: 'Une date' },
     past: 'Choisissez aujourd’hui ou une date ultérieure.',
-    pace: (pages) => `Environ ${pageCount(pages)} par jour`,
+    pace: (pages) => `Environ ${pageCount(pages)} par jour, dès aujourd’hui`,
   },
 };

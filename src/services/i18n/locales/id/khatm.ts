@@ -52,6 +52,6 @@ export const khatm: typeof english = {
     range: (most) => `Masukkan bilangan bulat dari 1 sampai ${most}.`,
     goals: { ramadan: 'Akhir Ramadan', date: 'Tanggal tertentu' },
     past: 'Pilih hari ini atau tanggal sesudahnya.',
-    pace: (pages) => `Sekitar ${pages} halaman sehari`,
+    pace: (pages) => `Sekitar ${pages} halaman sehari, mulai hari ini`,
   },
 };

@@ -53,6 +53,6 @@ export const khatm: typeof english = {
     range: (most) => `1 ile ${most} arasında bir tam sayı girin.`,
     goals: { ramadan: 'Ramazan sonu', date: 'Bir tarih' },
     past: 'Bugünü ya da daha sonraki bir tarihi seçin.',
-    pace: (pages) => `Günde yaklaşık ${pages} sayfa`,
+    pace: (pages) => `Bugünden itibaren günde yaklaşık ${pages} sayfa`,
   },
 };

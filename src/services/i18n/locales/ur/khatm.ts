@@ -56,6 +56,6 @@ export const khatm: typeof english = {
     range: (most) => `1 سے ${most} تک کوئی پورا عدد لکھیں۔`,
     goals: { ramadan: 'رمضان کا آخر', date: 'کوئی تاریخ' },
     past: 'آج یا بعد کی کوئی تاریخ چنیں۔',
-    pace: (pages) => `روزانہ تقریباً ${pageCount(pages)}`,
+    pace: (pages) => `آج سے روزانہ تقریباً ${pageCount(pages)}`,
   },
 };
