@@ -61,8 +61,8 @@ export const congregation: ReturnType<typeof english> = {
     changes: (days) => `বদলাবে ${days} দিন। সেগুলো নিচে আছে।`,
     noChanges: 'আপনার সময়সূচির কোনো দিন বদলাবে না।',
     laterSehri: (minutes, day) =>
-      `সেহরি এখনকার চেয়ে দেরিতে শেষ হবে: ${day} তারিখে ${minutes} মিনিট।`,
-    earlierIftar: (minutes, day) => `ইফতার এখনকার চেয়ে আগে হবে: ${day} তারিখে ${minutes} মিনিট।`,
+      `${day} তারিখে সেহরি এখনকার চেয়ে ${minutes} মিনিট দেরিতে শেষ হবে।`,
+    earlierIftar: (minutes, day) => `${day} তারিখে ইফতার এখনকার চেয়ে ${minutes} মিনিট আগে হবে।`,
     ownStay: 'আপনার অ্যালার্ম ও সময় সমন্বয় থাকবে।',
     wasBefore: (now, before) => `${now} (এখন: ${before})`,
     none: 'নেই',

@@ -62,9 +62,9 @@ export const congregation: ReturnType<typeof english> = {
     changes: (days) => `Hari yang berubah: ${days}. Daftarnya ada di bawah.`,
     noChanges: 'Tidak ada hari di tabel Anda yang berubah.',
     laterSehri: (minutes, day) =>
-      `Imsak akan lebih lambat daripada sekarang: ${minutes} mnt pada ${day}.`,
+      `Pada ${day}, imsak akan ${minutes} mnt lebih lambat daripada sekarang.`,
     earlierIftar: (minutes, day) =>
-      `Waktu berbuka akan lebih awal daripada sekarang: ${minutes} mnt pada ${day}.`,
+      `Pada ${day}, waktu berbuka akan ${minutes} mnt lebih awal daripada sekarang.`,
     ownStay: 'Alarm dan koreksi waktu Anda tetap.',
     wasBefore: (now, before) => `${now} (sekarang: ${before})`,
     none: 'tidak ada',
