@@ -10,6 +10,7 @@ const SECONDS_OF_ARC = /(\p{Nd} ?[′'’]) ?\p{Nd}[\p{Nd}.,٫]* ?[″"”′'�
 export function outsideName(place: Named & Pick<Place, 'lat' | 'lon'>): string {
   const { near, lat, lon } = place;
   const name = placeName(place);
+  if (!/\p{Nd}/u.test(name)) return name;
   if (isOnlyCoordinates(name) || 'lat' in parsePoint(name))
     return near || `${lat.toFixed(2)}, ${lon.toFixed(2)}`;
   return name.replace(SECONDS_OF_ARC, '$1').replace(THIRD_DECIMAL_ON, '$1');

@@ -47,11 +47,6 @@ export function ramadanTest(calendar: HijriOptions): (date: CalendarDay) => bool
   };
 }
 
-export function firstFastFrom(date: CalendarDay, calendar: HijriOptions): CalendarDay {
-  if (toHijri(date, calendar).month === RAMADAN) return date;
-  return ramadanFor(addDays(date, 1), calendar).start;
-}
-
 export function fastsOf({ start, eid }: Ramadan, { site, calculation }: Almanac): Fast[] {
   return Array.from({ length: daysBetween(start, eid) }, (_, index) => {
     const date = addDays(start, index);

@@ -38,13 +38,17 @@ const WORDS = Object.entries({
   w: 'ouest|b|bat[ıi]|bb|barat|bujur barat|(?:ال|م)?غرب[ايی]?|পশ্চিম|প',
   lat: 'enlem|lintang|خط العرض|عرض بلد|অক্ষাংশ',
   lon: 'boylam|bujur|خط الطول|طول بلد|দ্রাঘিমাংশ',
-}).map(([english, words]) => ({
-  english,
-  pattern: new RegExp(`(?<![\\p{L}\\p{M}])(?:${words})(?![\\p{L}\\p{M}])`, 'gu'),
-}));
+});
+
+/** Made on first use, since they are slow to make and the opening loads this file. */
+let patterns: [english: string, pattern: RegExp][] | undefined;
 
 function inEnglish(text: string): string {
-  return WORDS.reduce((sofar, { english, pattern }) => sofar.replace(pattern, english), text);
+  patterns ??= WORDS.map(([english, words]) => [
+    english,
+    new RegExp(`(?<![\\p{L}\\p{M}])(?:${words})(?![\\p{L}\\p{M}])`, 'gu'),
+  ]);
+  return patterns.reduce((sofar, [english, pattern]) => sofar.replace(pattern, english), text);
 }
 
 function toPlainText(text: string): string {
