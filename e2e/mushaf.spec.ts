@@ -74,6 +74,41 @@ for (const print of PRINTS) {
     expect(Math.min(...errors)).toBeGreaterThan(-1.2);
   });
 
+  test(`the highest mark of any first line and the lowest of any last show, in ${print}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await read(app, '2:6', { reader: { print } });
+    const pages = setPages(print).slice(2);
+    for (const [end, side] of [
+      [0, 'Ascent'],
+      [-1, 'Descent'],
+    ]) {
+      const words = pages
+        .flatMap((lines) => lines.at(end).runs ?? [])
+        .flatMap((run) => run.words.map(({ text }) => text));
+      // Any word of the line gives its font and its baseline.
+      const word = app.get('mushaf-line').nth(end).locator('[dir=auto]').first();
+      const ink = await word.evaluate(
+        (text, [all, name]) => {
+          const ruler = document.createElement('canvas').getContext('2d');
+          const { fontSize, fontFamily } = getComputedStyle(text);
+          Object.assign(ruler, { font: `${fontSize} ${fontFamily}`, direction: 'rtl' });
+          const sizes = all.split('\n').map((each) => ruler.measureText(each));
+          const reach = Math.max(...sizes.map((size) => size[`actualBoundingBox${name}`]));
+          const range = new Range();
+          range.selectNodeContents(text);
+          const baseline = range.getBoundingClientRect().top + sizes[0].fontBoundingBoxAscent;
+          return name === 'Ascent' ? baseline - reach : baseline + reach;
+        },
+        [words.join('\n'), side],
+      );
+      expect(ink).toBeGreaterThan((await app.get('mushaf-paper').boundingBox()).y);
+      expect(ink).toBeLessThan(1180);
+    }
+  });
+
   test(`the first, widest and last ${print} pages fill a small phone and a tablet`, async ({
     app,
     page,

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { findDownloads, sha256Of } from '../../scripts/content/downloads';
 import { linesOfArray } from '../../scripts/content/mushaf/downloads';
 import { asDrawn } from '../../src/services/core/quran/asDrawn';
-import { fitLine, fitPage } from '../../src/services/core/quran/pageFit';
+import { fitLine, fitPage, overhang } from '../../src/services/core/quran/pageFit';
 import { PRINTS, inPrint, pageOf } from '../../src/services/core/quran/prints';
 import { refOf, refText } from '../../src/services/core/quran/quranOutline';
 import { FONTS } from '../../src/services/library/fontFiles';
@@ -217,7 +217,7 @@ describe('the Madinah text, as it is drawn', () => {
             spare < leastSpare
           );
         };
-        const isTooTall = lines.length * fit.lineHeight > height + 0.01;
+        const isTooTall = lines.length * fit.lineHeight + 2 * overhang(fit) > height + 0.01;
         const isFaulty = lines.some((line) => line.kind === 'line' && isUnfit(line));
         return isFaulty || isTooTall || fit.fontSize < leastSize ? [page + 1] : [];
       });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Touchable } from '../../../components/plain/Touchable';
 import { Unloaded } from '../../../components/plain/Unloaded';
-import { space, themedStyles } from '../../../components/theme';
+import { themedStyles } from '../../../components/theme';
 import { useStrings } from '../../../contexts/language';
 import { useLoaded } from '../../../contexts/useLoaded';
 import type { Size } from '../../../services/core/quran/pageFit';
@@ -13,9 +13,6 @@ import { FlowingBody, IsInView, PrintedBody } from './PageBody';
 import { HEAD_HEIGHT, RunningHead } from './RunningHead';
 import { SpokenAyat } from './SpokenAyat';
 import type { Flow } from './useFlow';
-
-/** Room for the marks under the last line. */
-const FOOT = space.md;
 
 export type LeafProps = {
   marked: number | undefined;
@@ -38,7 +35,7 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
   const styles = useStyles();
   const loaded = useLoaded(useCallback(() => loadPageText(outline, page), [outline, page]));
   const text = loaded.value;
-  const area = useMemo(() => ({ ...size, height: size.height - HEAD_HEIGHT - FOOT }), [size]);
+  const area = useMemo(() => ({ ...size, height: size.height - HEAD_HEIGHT }), [size]);
 
   // These keep their identity unless this page's own ayat change, so a turn redraws no word.
   const marked = text?.ayat.find(({ id }) => id === props.marked)?.id;
@@ -139,7 +136,6 @@ const useStyles = themedStyles((colors) => ({
   // It hides the tint of a press, which would flash across the whole page.
   paper: {
     flexGrow: 1,
-    paddingBottom: FOOT,
     // The last line's boxes reach further than its ink, and would make the page scroll.
     overflow: 'hidden',
     backgroundColor: colors.surface,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../components/theme';
 import { laidOut } from '../../../components/theme/direction';
 import { asDrawn } from '../../../services/core/quran/asDrawn';
-import { fitPage } from '../../../services/core/quran/pageFit';
+import { fitPage, overhang } from '../../../services/core/quran/pageFit';
 import type { PageFit, Size } from '../../../services/core/quran/pageFit';
 import { flowingLines, printedLines } from '../../../services/core/quran/printedPage';
 import type { Heading, LineBreak } from '../../../services/core/quran/printedPage';
@@ -71,8 +71,9 @@ export const PrintedBody = memo(function PrintedBody(
     () => ({ ...typeOf(print, text, fit.fontSize), onTouch }),
     [print, text, fit, onTouch],
   );
+  const frame = fit.isOpening ? styles.opening : styles.printed;
   return (
-    <View {...laidOut('rtl', fit.isOpening ? styles.opening : styles.printed)}>
+    <View {...laidOut('rtl', { ...frame, paddingVertical: overhang(fit) })}>
       {lines.map((line, index) => (
         <Line key={index} fit={fit}>
           {line.kind === 'line' ? (
@@ -95,8 +96,12 @@ export const FlowingBody = memo(function FlowingBody(
   const lineHeight = fontSize * FONTS[FACE_OF_PRINT[print]].ems.line;
   const ink = { ...typeOf(print, text, fontSize), side: NARROW_SPACE, onTouch };
   const headingType = typeOf(print, text, Math.min(fontSize, area.width / HEADING_WIDTH));
+  const frame = {
+    paddingHorizontal: space.sm,
+    paddingVertical: overhang({ fontSize, lineHeight }),
+  };
   return (
-    <View {...laidOut('rtl', styles.flowing)}>
+    <View {...laidOut('rtl', frame)}>
       {lines.map((line, index) =>
         line.kind === 'paragraph' ? (
           <FlowingAyat
@@ -122,5 +127,4 @@ const styles = StyleSheet.create({
   printed: { alignItems: 'center' },
   opening: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   line: { alignItems: 'center' },
-  flowing: { padding: space.sm },
 });

@@ -16,6 +16,8 @@ const CENTRED_GAP = 0.35;
 const MARGIN = 0.45;
 const LEAST_PITCH = 1.85;
 const OPENING_PITCH = 2.3;
+/** How far the highest and lowest marks reach from a line's middle. */
+const REACH = 1.5;
 
 const LEAST_SQUEEZE = 0.9;
 /** On a wide screen, a line spreads to no more than this many times its measure. */
@@ -49,6 +51,14 @@ const wordCount = ({ runs }: PrintedLine): number =>
 
 const tightWidth = (line: PrintedLine): number => line.ems + (wordCount(line) - 1) * LEAST_GAP;
 
+/** The room that the first line's marks need above it, and the last line's below. */
+export function overhang({
+  fontSize,
+  lineHeight,
+}: Pick<PageFit, 'fontSize' | 'lineHeight'>): number {
+  return Math.max(0, REACH * fontSize - lineHeight / 2);
+}
+
 export function fitPage(print: Print, lines: (Heading | PrintedLine)[], area: Size): PageFit {
   const isOpening = lines.length === OPENING_LINES;
   const widest = Math.max(...lines.map((line) => (line.kind === 'line' ? tightWidth(line) : 0)));
@@ -58,10 +68,12 @@ export function fitPage(print: Print, lines: (Heading | PrintedLine)[], area: Si
   const [rows, pitch] = isOpening ? [OPENING_LINES, OPENING_PITCH] : [LINES_ON_A_PAGE, LEAST_PITCH];
 
   const byWidth = area.width / (measure + 2 * MARGIN);
-  const fontSize = Math.min(byWidth, Math.max(area.height / rows / pitch, LEAST_FONT_SIZE));
+  const byHeight = area.height / ((rows - 1) * pitch + 2 * REACH);
+  const fontSize = Math.min(byWidth, Math.max(byHeight, LEAST_FONT_SIZE));
+  const spread = Math.min(area.height / rows, (area.height - 2 * REACH * fontSize) / (rows - 1));
   return {
     fontSize,
-    lineHeight: Math.max(fontSize * pitch, isOpening ? 0 : area.height / rows),
+    lineHeight: Math.max(fontSize * pitch, isOpening ? 0 : spread),
     width: Math.min(area.width, fontSize * (measure * MOST_SPREAD + 2 * MARGIN)),
     isOpening,
   };
