@@ -1,5 +1,7 @@
 // Every page and state worth looking at, and the taps that lead to it.
 import { PAGES, TABS } from '../../src/routes/pages';
+import { LAHORE } from '../../tests/support/places';
+import { storedText } from '../../tests/support/storedRecords';
 import { ALARMS_TOUR } from '../tours/alarms';
 import { BACKUP_TOUR } from '../tours/backup';
 import { CALENDAR_TOUR } from '../tours/calendar';
@@ -57,7 +59,9 @@ export async function visit({ app, page, context }, stop, textScale = 1) {
       body: `${await response.text()} html { font-size: ${textScale * 100}% }`,
     });
   });
-  await app.open(stop);
+  // A place abroad was chosen from here, or Today would ask about the zone before all else.
+  const whereabouts = storedText({ phoneZone: LAHORE.timezone });
+  await app.open({ ...stop, stored: stop.stored && { whereabouts, ...stop.stored } });
   await app.tap(...(stop.taps ?? []));
   if (stop.search) await app.search(stop.search);
   await stop.prepare?.({ app, page, context });
