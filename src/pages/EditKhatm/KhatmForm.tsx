@@ -6,6 +6,7 @@ import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
+import { Choices } from '../../components/plain/Choices';
 import { DateInput } from '../../components/plain/DateInput';
 import { Section } from '../../components/plain/Section';
 import { Segments } from '../../components/plain/Segments';
@@ -16,11 +17,11 @@ import { useStrings } from '../../contexts/language';
 import { usePrinted } from '../../contexts/prints';
 import { lastDayOf, pagesADay } from '../../services/core/quran/khatmPlan';
 import type { Khatm } from '../../services/core/quran/khatmPlan';
-import { inPrint } from '../../services/core/quran/prints';
+import { PRINTS, inPrint } from '../../services/core/quran/prints';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import { formatDayAndYear } from '../../services/i18n/format';
 import { planKhatm } from '../../services/library/khatm/khatm';
-import { GOALS, goalOf, readPosition, toDraft } from './draft';
+import { GOALS, goalOf, inOtherPrint, readPosition, toDraft } from './draft';
 import type { Draft } from './draft';
 import { OfferedStarts, PositionFields } from './PositionFields';
 
@@ -73,6 +74,16 @@ export function KhatmForm({ edited, ...props }: Props): ReactElement {
         {!edited && <OfferedStarts outline={outline} typed={values} onChange={set} />}
         <PositionFields outline={outline} typed={values} onChange={set} />
       </Section>
+      {outline.prints && (
+        <Choices
+          title={t.mushaf.print}
+          name="khatm-print"
+          options={PRINTS}
+          describe={(print) => t.mushaf.prints[print]}
+          value={values.print}
+          onChange={(print) => set(inOtherPrint(outline, values, print))}
+        />
+      )}
       <Section title={words.finishBy}>
         <Card padded>
           <Segments

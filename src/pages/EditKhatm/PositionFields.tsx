@@ -6,17 +6,17 @@ import { Text } from '../../components/plain/Text';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { usePositions } from '../../contexts/quran';
-import { PRINTS, juzOf, pageOf } from '../../services/core/quran/prints';
+import { juzOf, pageOf } from '../../services/core/quran/prints';
 import type { PrintedOutline } from '../../services/core/quran/prints';
 import { idOf, refOf } from '../../services/core/quran/quranOutline';
 import { ayahName } from '../../services/library/quran/surahName';
-import { UNITS, inOtherPrint, readPosition, typedAs } from './draft';
-import type { Draft, TypedPosition } from './draft';
+import { UNITS, readPosition, typedAs } from './draft';
+import type { TypedPosition } from './draft';
 
 type Props = {
   outline: PrintedOutline;
   typed: TypedPosition;
-  onChange: (fields: Partial<Draft>) => void;
+  onChange: (fields: Partial<TypedPosition>) => void;
 };
 
 /** The beginning, and each position where the user has been reading. */
@@ -79,19 +79,6 @@ export function PositionFields({ outline, typed, onChange }: Props): ReactElemen
           ])}
         </Text>
       )}
-      {outline.prints && (
-        <Segments
-          label={t.mushaf.print}
-          name="khatm-print"
-          options={PRINTS}
-          describe={(print) => t.mushaf.prints[print].title}
-          value={outline.print}
-          onChange={(print) => onChange(inOtherPrint(outline, typed, print))}
-        />
-      )}
-      <Text variant="caption" color="muted">
-        {words.prints[outline.print]}
-      </Text>
     </Card>
   );
 }
