@@ -84,7 +84,26 @@ test('every page has a stop on the tour', () => {
   expect(Object.values(STOP_OF_PAGE).filter((name) => !(name in TOUR))).toEqual([]);
 });
 
-for (const [name, stop, locales] of Object.entries(TOUR).flatMap((entry) => stopsFor(...entry))) {
+const STOPS = Object.entries(TOUR).flatMap((entry) => stopsFor(...entry));
+const isLookedAtWhole = ([name]) => EVERY_LOOK || Object.values(STOP_OF_PAGE).includes(name);
+
+// A page's other states share most of its parts, so one visit has to do for each.
+for (const [name, stop, locales] of STOPS.filter((each) => !isLookedAtWhole(each))) {
+  test(`${name} is accessible, and fits at 200% text in two languages`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize(NARROW);
+    await page.emulateMedia({ colorScheme: name.length % 2 ? 'dark' : 'light' });
+    await visit({ app, page, context }, stop, 2);
+    await inspect(page, 'large-text-320', name);
+    const one = locales.filter((_, at) => at === (name.length >> 1) % locales.length);
+    await inspectLanguages({ app, page }, stop, 'large-text-320', name, one);
+  });
+}
+
+for (const [name, stop, locales] of STOPS.filter(isLookedAtWhole)) {
   test(`${name} is accessible and fits, in light and dark`, async ({ app, page, context }) => {
     await visit({ app, page, context }, stop);
     const [ownPage] = Object.entries(STOP_OF_PAGE).find(([, own]) => own === name) ?? [];

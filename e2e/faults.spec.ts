@@ -42,9 +42,9 @@ for (const year of [1970, 2015, 2099]) {
   test(`a clock set to ${year} is pointed out, and every page still works`, async ({ app }) => {
     await app.open({ now: Date.UTC(year, 0, 1, 3), stored: storedRecords(EVERY_ALARM) });
     await expect(app.get('clock-warning')).toContainText(`1 January ${year}`);
-    await app.tap('open-timetable');
+    await app.tap('tab-calendar', 'calendar-timetable');
     await expect(app.get(/^timetable-/)).toHaveCount(30);
-    await app.tap('back', 'open-alarms');
+    await app.tap('back', 'tab-today', 'open-alarms');
     await expect(app.get('open-pending')).toContainText('Set until');
   });
 }

@@ -27,7 +27,7 @@ test('with no place there are no times, and the first place still picks the meth
 
   await app.tap('message-action');
   await app.search('Toronto');
-  await app.tap('place-result', 'open-settings');
+  await app.tap('place-result', 'open-settings', 'open-method');
   await expect(app.get('method-ISNA')).toBeChecked();
 });
 
