@@ -14,6 +14,7 @@ import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useFastPlans } from '../../contexts/fasts';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useRecord } from '../../contexts/records';
+import { useIsDrawn } from '../../contexts/useIsDrawn';
 import { addDays } from '../../services/core/basics/calendarDay';
 import { dateBegun, dateOfNextSehri } from '../../services/core/fasts/afterMaghrib';
 import { plansFrom } from '../../services/core/fasts/dayKind';
@@ -54,6 +55,7 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
     // A reload would open it again.
     if (mark) navigation.setParams({ mark: undefined });
   };
+  const isDrawn = useIsDrawn();
   const wakeWarning = useWakeWarning();
   const hasPlans = plansFrom(today, fasts);
   const parts = OWED_PARTS.filter((part) => owed[part] > 0).map((part) =>
@@ -94,8 +96,8 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
       {question}
       <Habits today={today} nextSehri={nextSehri} />
       {hasPlans && <FastAlarms />}
-      <MarkedDays onPress={setDraft} />
-      <Carried owed={owed} />
+      {isDrawn && <MarkedDays onPress={setDraft} />}
+      {isDrawn && <Carried owed={owed} />}
       {draft && <MarkSheet initial={draft} onClose={close} />}
     </Screen>
   );
