@@ -104,10 +104,19 @@ describe('a surah', () => {
     ]);
   });
 
-  test.each(['mercy', 'war', 'ant', 'Allah', 'niche', 'room', 'fill', 'a', 'kamar', 'comme'])(
-    'is not named by “%s”',
-    (typed) => expect(named(typed)).toBe(''),
-  );
+  test.each([
+    'mercy',
+    'war',
+    'ant',
+    'Allah',
+    'niche',
+    'room',
+    'fill',
+    'a',
+    'kamar',
+    'khamar',
+    'comme',
+  ])('is not named by “%s”', (typed) => expect(named(typed)).toBe(''));
 });
 
 test.each([

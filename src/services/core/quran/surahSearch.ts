@@ -101,11 +101,13 @@ export function surahFinder(surahs: Surah[], languages: string[]): (words: strin
     const [typed, meant] = [formsOf(words), meaningKey(words)];
     if (typed.length === 0) return { sure: [], maybe: [] };
     const sounding = named(typed, (name, { sound }) => name.sound === sound);
-    // Many plain words sound like a name, as "niche" and "room" do, but a prophet's name is none.
-    const isName = sounding.length > 0 && termFor(words, () => false) !== undefined;
-    const spelt = named(typed, (name, { key }) => name.key === key);
+    const spelling = (forms: Form[]): Surah[] => named(forms, (name, { key }) => name.key === key);
+    const spelt = spelling(typed);
+    // Many plain words sound like a name, as "niche" does. "Yousef" is a known spelling of one.
+    const otherwise = termFor(words, () => false)?.flat() ?? [];
+    const known = spelling(otherwise.map(typedKey).flatMap(formsOf));
     const sure = new Set([
-      ...(spelt.length === 0 && isName ? sounding : spelt),
+      ...(spelt.length > 0 ? spelt : sounding.filter((surah) => known.includes(surah))),
       ...meaning((key) => key === meant || `l${key}` === meant),
     ]);
     const near = [

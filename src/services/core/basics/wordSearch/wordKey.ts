@@ -16,6 +16,8 @@ const UNSEEN = /[\u00ad\u00b4\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff
 /** These need what `searchWords` would fold away. */
 const BEFORE: Partial<Record<TextLanguage, Rewrite[]>> = {
   fr: [[/(^|[\s"«([-])([cdjlmnst]|\w*qu)['’]/gi, '$1$2 ']],
+  // The copy that stands in has a footnote's number joined to its word.
+  id: [[/([a-z])\d+\)/g, '$1']],
   // A last great ya is a letter of its own: it tells "fasts" from "livelihood".
   ur: [[/\u06d2(?![\u0621-\u06d3])/g, 'e']],
 };
