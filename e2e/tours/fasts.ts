@@ -60,7 +60,7 @@ export const FASTS_TOUR = {
   ),
   'owed-in-shaban': at('2027-01-20 10:00', 'owed-reminder', user({}, { earlier: 4 })),
   'prayer-now': at('2027-10-12 05:45', 'now-card'),
-  'odd-night': at('2027-03-05 22:00', 'occasion-dua'),
+  'odd-night': at('2027-03-05 22:00', 'occasion'),
   arafah: at('2027-05-16 10:00', 'occasion'),
   'eid-al-adha': at('2027-05-17 08:00', 'eid-card'),
   'clock-change': at('2027-03-28 12:00', 'clock-change', user({}, {}, { method: 'MWL' }, [LONDON])),

@@ -93,7 +93,8 @@ test('a make-up counts only once it is confirmed, which is asked after its iftar
 });
 
 // The rest is the same code on both systems.
-(isAndroid ? describe : describe.skip)('on one phone', () => {
+const onAndroid = isAndroid ? describe : () => {};
+onAndroid('on one phone', () => {
   test('a change of calendar moves no mark, and says which has left Ramadan', async () => {
     const phone = await openAt('02-13 12:00', { marks: missed('2027-02-08', 2) });
     await phone.tap('tab-calendar');
