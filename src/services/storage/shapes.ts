@@ -1,6 +1,7 @@
 // How a record is read: whatever is still sound is kept.
 // Forms have Yup, which is too slow for thousands of items at an opening.
 import {
+  check,
   getDefault,
   getDefaults,
   integer,
@@ -15,6 +16,7 @@ import {
   string,
 } from 'valibot';
 import type { GenericSchema, InferOutput, ObjectEntries, ObjectSchema } from 'valibot';
+import { isCalendarDay } from '../core/basics/calendarDay';
 
 export type Reading<T> = { value: T; damaged: boolean };
 export type Shape<T> = { initial(): T; read(data: unknown): Reading<T> };
@@ -25,6 +27,9 @@ export const text = pipe(string(), nonEmpty());
 export function textUpTo(length: number): GenericSchema<string> {
   return pipe(text, maxLength(length));
 }
+
+/** `YYYY-MM-DD` */
+export const calendarDay = pipe(string(), check(isCalendarDay));
 
 /** `HH:mm` */
 export const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/;

@@ -1,4 +1,4 @@
-import { check, integer, number, object, optional, pipe, string } from 'valibot';
+import { integer, number, object, optional, pipe } from 'valibot';
 import { isCalendarDay } from '../../core/basics/calendarDay';
 import {
   HABITS,
@@ -9,7 +9,7 @@ import {
 } from '../../core/calendar/fastPlans';
 import type { DayMark, FastPlans, Habit } from '../../core/calendar/fastPlans';
 import { defineRecord } from '../record';
-import { entriesOf, fieldsOf, isObject, wholeBetween } from '../shapes';
+import { calendarDay, entriesOf, fieldsOf, isObject, wholeBetween } from '../shapes';
 
 const isAbsentOr = (values: readonly unknown[], value: unknown): boolean =>
   value === undefined || values.includes(value);
@@ -29,7 +29,7 @@ export const fastDays = defineRecord({
   version: 1,
 });
 
-const since = optional(pipe(string(), check(isCalendarDay)));
+const since = optional(calendarDay);
 
 const schema = object({
   // A field for each habit, so that damage to one costs no other.

@@ -1,13 +1,11 @@
-import { check, object, optional, pipe, string } from 'valibot';
+import { object, optional } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { isCalendarDay } from '../../core/basics/calendarDay';
 import { AYAH_COUNT } from '../../core/quran/quranOutline';
 import { defineRecord } from '../record';
-import { fieldsOf, listOf, text, wholeBetween } from '../shapes';
+import { calendarDay, fieldsOf, listOf, text, wholeBetween } from '../shapes';
 
 export const MAX_FINISHED_KHATMS = 1000;
 
-const day = pipe(string(), check(isCalendarDay));
 const ayahId = wholeBetween(1, AYAH_COUNT);
 
 /** The khatm that is under way. There is none without `at`, and no other field can cost that. */
@@ -17,17 +15,21 @@ export const khatm = defineRecord({
   shape: fieldsOf(
     object({
       at: optional(ayahId),
-      startedOn: optional(day),
-      finishBy: optional(day),
+      startedOn: optional(calendarDay),
+      finishBy: optional(calendarDay),
       ramadan: optional(wholeBetween(1400, 1600)),
-      movedOn: optional(day),
+      movedOn: optional(calendarDay),
       dayBeganAt: optional(ayahId),
     }),
   ),
   version: 1,
 });
 
-const finishedSchema = object({ id: text, startedOn: optional(day), finishedOn: day });
+const finishedSchema = object({
+  id: text,
+  startedOn: optional(calendarDay),
+  finishedOn: calendarDay,
+});
 
 export type FinishedKhatm = InferOutput<typeof finishedSchema>;
 

@@ -1,11 +1,10 @@
-import { array, boolean, check, object, optional, picklist, pipe, record, string } from 'valibot';
+import { array, boolean, object, optional, picklist, record, string } from 'valibot';
 import type { InferOutput } from 'valibot';
-import { isCalendarDay } from '../../core/basics/calendarDay';
 import { METHOD_NAMES } from '../../core/times/methods';
 import { byPrayer } from '../../core/times/prayers';
 import { clockAndCountry, methodChoice, name, position, typedCongregations } from '../placeFields';
 import { defineRecord } from '../record';
-import { clockTime, listOf, text } from '../shapes';
+import { calendarDay, clockTime, listOf, text } from '../shapes';
 import { givePlacesTheirMethod, offset } from './placeMigrations';
 
 export { MAX_NAME_LENGTH } from '../placeFields';
@@ -60,8 +59,8 @@ const schema = object({
   matched: optional(
     object({
       method: picklist(METHOD_NAMES),
-      rows: record(pipe(string(), check(isCalendarDay)), record(string(), clockTime)),
-      partsOn: pipe(string(), check(isCalendarDay)),
+      rows: record(calendarDay, record(string(), clockTime)),
+      partsOn: calendarDay,
     }),
   ),
   congregations: optional(

@@ -1,7 +1,6 @@
 import {
   array,
   boolean,
-  check,
   integer,
   number,
   object,
@@ -14,7 +13,6 @@ import {
 } from 'valibot';
 import type { InferOutput } from 'valibot';
 import { AZAN_SOUNDS } from '../../core/alarms/sounds';
-import { isCalendarDay } from '../../core/basics/calendarDay';
 import { HIJRI_CALENDARS, MAX_HIJRI_ADJUST } from '../../core/calendar/hijri';
 import { ASR_SCHOOLS, HIGH_LAT_RULES, METHOD_NAMES } from '../../core/times/methods';
 import { phoneUses24Hours } from '../../device/locale/phoneClock';
@@ -22,7 +20,7 @@ import { phoneLanguages } from '../../device/locale/phoneLanguages';
 import { LANGUAGE_CODES, languageAmong } from '../../i18n/languages';
 import { MEAL_WORDS } from '../../i18n/mealWord';
 import { defineRecord } from '../record';
-import { fieldsOf, isObject, textUpTo, wholeBetween } from '../shapes';
+import { calendarDay, fieldsOf, isObject, textUpTo, wholeBetween } from '../shapes';
 
 export const DEFAULT_SEARCH_URL = 'https://nominatim.openstreetmap.org';
 
@@ -38,7 +36,7 @@ const years = optional(array(pipe(number(), integer())), []);
 const announcedMonth = object({
   year: pipe(number(), integer()),
   month: wholeBetween(1, 12),
-  first: pipe(string(), check(isCalendarDay)),
+  first: calendarDay,
   /** It follows from an answer about Eid, and is undone with it. */
   isInferred: optional(boolean()),
 });
