@@ -16,13 +16,18 @@ export function placeTitle(place: Named): string {
   return place.near ? strings().location.near(name, isolate(place.near)) : name;
 }
 
-/** The town alone, without its province and country. A name of the user's own stays whole. */
+/** Without the province and country that follow it. */
+export function townAlone(name: string): string {
+  return name.split(/[,،] /)[0] || name;
+}
+
+/** The town alone. A name of the user's own stays whole. */
 export function placeHeading(place: Place): string {
   const name = placeName(place);
   if (place.near) return strings().location.nearTown(isolate(place.near));
   const isWhole =
     place.isTown === false || released(place).source === 'manual' || isOnlyCoordinates(name);
-  return isolate((!isWhole && name.split(/[,،] /)[0]) || name);
+  return isolate(isWhole ? name : townAlone(name));
 }
 
 export function isOnlyCoordinates(name: string): boolean {

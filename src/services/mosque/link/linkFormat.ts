@@ -1,6 +1,6 @@
 // The fragment of a mosque's link, which is a released format: see docs/mosque.md.
 import { fromByteArray, toByteArray } from 'base64-js';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { deflateSync, gzipSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import { object, optional, parse, pipe, regex, safeParse, string, transform } from 'valibot';
 import { oneLine } from '../../core/basics/plainText';
 import { MAX_TABLE_DAYS } from '../../core/mosque/mosqueTable';
@@ -25,7 +25,7 @@ export const MAX_UNPACKED_KB = 32;
 
 const VERSION = 1;
 const NEW_LINE = 10;
-/** Written z0, z1 and z2. Chats take dashes and underscores for formatting, and drop them. */
+/** Written z0, z1 and z2, since chats take the dash and underscore of base64url for formatting. */
 const ESCAPED = 'z+/';
 
 // prettier-ignore
@@ -35,7 +35,7 @@ const HEADER = [
 ] as const;
 
 const name = pipe(string(), transform(oneLine), fields.name);
-const text = object({
+const headerFields = object({
   name,
   town: name,
   ...fields.position,
@@ -48,19 +48,16 @@ const text = object({
   method: string(),
 });
 /** A later release may know more of these, with no new version of the link. */
-const known = object({
+const knownChoices = object({
   timezone: fields.clockAndCountry.timezone,
   method: fields.methodChoice.method,
 });
 
-/** CRC-32, as zip has it. */
-function checksum(ascii: string): string {
-  let crc = -1;
-  for (let at = 0; at < ascii.length; at++) {
-    crc ^= ascii.charCodeAt(at);
-    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-  }
-  return (~crc >>> 0).toString(16).padStart(8, '0');
+/** CRC-32. A gzip file ends in that of its contents, and then four bytes of their length. */
+function checksum(data: string): string {
+  const file = gzipSync(strToU8(data), { level: 0 });
+  const crc = new DataView(file.buffer).getUint32(file.length - 8, true);
+  return crc.toString(16).padStart(8, '0');
 }
 
 export function writeFragment(mosque: SharedMosque): string {
@@ -83,11 +80,11 @@ function unpack(data: string): SharedMosque | LinkProblem {
   const end = bytes.indexOf(NEW_LINE);
   const values = JSON.parse(strFromU8(bytes.subarray(0, end))) as unknown[];
   const entries = HEADER.map((field, at) => [field, values[at] ?? undefined] as const);
-  const { asrSchool, ...header } = parse(text, Object.fromEntries(entries));
+  const { asrSchool, ...header } = parse(headerFields, Object.fromEntries(entries));
   const times = unpackTimes(bytes.subarray(end + 1));
   if (Object.keys(times.days).length > MAX_TABLE_DAYS) return 'tooLarge';
   if (asrSchool && times.congregations) times.congregations.asrSchool = asrSchool;
-  const choices = safeParse(known, header);
+  const choices = safeParse(knownChoices, header);
   return choices.success ? { ...header, ...choices.output, ...times } : 'newer';
 }
 

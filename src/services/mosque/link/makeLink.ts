@@ -3,7 +3,7 @@ import { appAddress } from '../../device/links/outsideLinks';
 import { formatPoint } from '../../i18n/format';
 import { methodChoiceOf } from '../../places/newPlace';
 import { released } from '../../places/origin';
-import { placeName } from '../../places/placeTitle';
+import { placeName, townAlone } from '../../places/placeTitle';
 import {
   IN_TOWN_KM,
   loadTowns,
@@ -29,8 +29,7 @@ export async function townOf(saved: Place): Promise<LinkedTown> {
     lon: rounded(lon, 2),
     elevation,
   });
-  if (place.names && place.source === 'search')
-    return centre(placeName(place).split(/[,،] /)[0] as string, place);
+  if (place.names && place.source === 'search') return centre(townAlone(placeName(place)), place);
 
   const towns = await loadTowns();
   const near = nearestTown(towns, place, { country: place.country, closeEnoughKm: IN_TOWN_KM });

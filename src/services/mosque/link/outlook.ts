@@ -40,9 +40,13 @@ export function outlookOf(
   const site = placeAfter(arrival);
   const today = dateIn(site.timezone, now);
   const kept = isUpdate ? before?.calculation.table?.days : undefined;
-  const after = almanacOf(site);
-  after.calculation.table = { name: mosque.name, days: { ...kept, ...mosque.days } };
-  after.calculation.asrSchool = schoolForNewUser(arrival) ?? after.calculation.asrSchool;
+  const calculated = almanacOf(site);
+  const calculation = {
+    ...calculated.calculation,
+    table: { name: mosque.name, days: { ...kept, ...mosque.days } },
+    asrSchool: schoolForNewUser(arrival) ?? calculated.calculation.asrSchool,
+  };
+  const after = { ...calculated, calculation };
 
   const changed = kept && changedDates(mosque.days, kept);
   const listed = changed ?? datesOf(mosque.days);
