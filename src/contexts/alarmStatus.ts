@@ -53,7 +53,7 @@ export function useAlarmBlocker(): string | undefined {
 }
 
 /** `waiting`: it lies beyond what the system has room for. */
-export type RingState = 'off' | 'set' | 'waiting' | 'unset' | 'forbidden' | 'muted';
+type RingState = 'off' | 'set' | 'waiting' | 'unset' | 'forbidden' | 'muted';
 
 /** The next ring that the plan would give this alarm, were it on and saved as it is. */
 export function usePlannedRing(alarm: Alarm): Alert | undefined {

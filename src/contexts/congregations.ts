@@ -9,7 +9,7 @@ import { congregationLine } from '../services/mosque/congregationText';
 import { useStrings } from './language';
 import { useSetting } from './records';
 
-export type CongregationLines = {
+type CongregationLines = {
   all: Congregation[];
   /** Friday's Dhuhr is Jumu'ah for those who pray with a mosque. */
   nameOf(name: TimeName): string;

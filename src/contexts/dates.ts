@@ -1,4 +1,3 @@
-// For pages that show dates, and so work with no place too.
 import type { CalendarDay } from '../services/core/basics/calendarDay';
 import { dateIn } from '../services/core/basics/zones';
 import type { HijriOptions } from '../services/core/calendar/hijri';
@@ -11,8 +10,12 @@ export function useHijriOptions(): HijriOptions {
   return useRecord(settings);
 }
 
+export function useTodayIn(zone: string): CalendarDay {
+  return dateIn(zone, useMinute());
+}
+
 /** On the place's clock, or without a place on the phone's. */
 export function useToday(): CalendarDay {
   const phoneZone = useUsableZone();
-  return dateIn(useActivePlace()?.timezone ?? phoneZone, useMinute());
+  return useTodayIn(useActivePlace()?.timezone ?? phoneZone);
 }

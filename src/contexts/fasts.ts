@@ -5,6 +5,7 @@ import { fastDays, fastOptions } from '../services/storage/records/fasts';
 import { useRecord } from './records';
 
 export function useFastPlans(): FastPlans {
-  const [marks, habits] = [useRecord(fastDays), useRecord(fastOptions)];
+  const marks = useRecord(fastDays);
+  const habits = useRecord(fastOptions);
   return useMemo(() => ({ marks, habits }), [marks, habits]);
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { dateIn } from '../services/core/basics/zones';
 import { isLongOver } from '../services/core/mosque/mosqueTable';
 import type { TableContext } from '../services/core/mosque/parseTimetable';
 import { mosques, tableRecord } from '../services/storage/records/mosques';
@@ -10,7 +9,7 @@ import { almanacOf, almanacWith } from '../services/times/almanac';
 import type { PlaceAlmanac } from '../services/times/almanac';
 import { tableOwner } from '../services/times/tableOwner';
 import type { TableOwner } from '../services/times/tableOwner';
-import { useMinute } from './clock';
+import { useTodayIn } from './dates';
 import { useAlmanac, useLoadedRecord, useRecord, useSelected } from './records';
 import type { Loaded } from './useLoaded';
 
@@ -20,16 +19,17 @@ export function usePlaceOrActive(id: string | undefined): Place | undefined {
 }
 
 export function useTableOwner(place: Place | undefined): TableOwner | undefined {
+  // `tableOwner` reads these records by itself, so the page must follow them.
   useRecord(mosques);
   useRecord(places);
   return place && tableOwner(place);
 }
 
-/** The same, but for a table that is long over: its place is then said to follow its method. */
+/** Like `useTableOwner`, but undefined once the table is long over and the method has taken its place. */
 export function useCurrentTable(place: Place): TableOwner | undefined {
   const owner = useTableOwner(place);
   const almanac = useAlmanac();
-  const today = dateIn(place.timezone, useMinute());
+  const today = useTodayIn(place.timezone);
   const table = almanac?.site.id === place.id ? almanac.calculation.table : undefined;
   return table && isLongOver(table.days, today) ? undefined : owner;
 }
@@ -37,7 +37,9 @@ export function useCurrentTable(place: Place): TableOwner | undefined {
 /** Any place's times, once its table has been read. */
 export function useAlmanacAt(place: Place): Loaded<PlaceAlmanac> {
   const table = useLoadedRecord(tableRecord(useTableOwner(place)?.id ?? place.id));
-  const [chosen, all, names] = [useRecord(settings), useRecord(places), useRecord(mosques)];
+  const chosen = useRecord(settings);
+  const all = useRecord(places);
+  const names = useRecord(mosques);
   const value = useMemo(
     () => almanacWith(place, table.value ?? {}),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- it reads these records by itself.
@@ -48,7 +50,7 @@ export function useAlmanacAt(place: Place): Loaded<PlaceAlmanac> {
 
 /** What a table is read against at this place. */
 export function useTableContext(place: Place): TableContext {
-  const today = dateIn(place.timezone, useMinute());
+  const today = useTodayIn(place.timezone);
   const { calculation, calendar } = almanacOf(place);
   return { site: place, calculation, calendar, today };
 }

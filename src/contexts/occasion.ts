@@ -14,7 +14,9 @@ const PAUSE = 10 * MINUTE;
  * midnight or the next prayer does not wipe a count under the finger.
  */
 export function useOccasion(category: string): [occasion: string, hold: () => void] {
-  const [now, almanac, zone] = [useMinute(), useAlmanac(), useUsableZone()];
+  const now = useMinute();
+  const almanac = useAlmanac();
+  const zone = useUsableZone();
   const [held, setHeld] = useState<{ occasion: string; at: number }>();
   const current = useMemo(
     () => (almanac ? occasionOf(category, now, almanac) : dateIn(zone, now)),

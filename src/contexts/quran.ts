@@ -20,9 +20,14 @@ export function useTranslation(): Translation | 'off' {
   return chosenTranslation(useField(reader, 'translation'), useSetting('locale'));
 }
 
-/** Loads a surah as the user has chosen to read it. */
-export function useSurahLoader(print: Print, surah: number): () => Promise<SurahText> {
-  const language = useTranslation();
+/** Loads a surah as the user has chosen to read it, or with another translation. */
+export function useSurahLoader(
+  print: Print,
+  surah: number,
+  other?: Translation,
+): () => Promise<SurahText> {
+  const chosen = useTranslation();
+  const language = other ?? chosen;
   const transliteration = useField(reader, 'transliteration');
   return useCallback(
     () => loadSurahText(print, surah, language, transliteration),

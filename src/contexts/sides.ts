@@ -10,12 +10,12 @@ import { useStrings } from './language';
 import { useSetting } from './records';
 import { useLoaded } from './useLoaded';
 
-/** Of a typed or pasted position. Undefined for the moment that it takes. */
+/** The countries and clocks that a typed position may be in. Undefined while the borders load. */
 export function useSides({ lat, lon }: Point): Sides | undefined {
   return useLoaded(useCallback(() => sidesOfPoint({ lat, lon }), [lat, lon])).value;
 }
 
-export type SideText = { country?: string; clock: string; line: string };
+type SideText = { country?: string; clock: string; line: string };
 
 /** Names a side's country and its clock, by which a user can tell that it is the wrong one. */
 export function useSideText(): (side: Surroundings) => SideText {

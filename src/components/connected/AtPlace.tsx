@@ -3,17 +3,21 @@ import { useAlmanacAt, usePlaceOrActive } from '../../contexts/mosque';
 import type { Place } from '../../services/storage/records/places';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { Gone } from './Gone';
-import { UnloadedTable } from './UnloadedTable';
+import { UnloadedScreen } from './UnloadedScreen';
 
 type Props = { title: string; children: (almanac: PlaceAlmanac) => ReactElement };
 
-function Loaded({ place, title, children }: Props & { place: Place }): ReactElement {
+function WithAlmanac({ place, title, children }: Props & { place: Place }): ReactElement {
   const almanac = useAlmanacAt(place);
-  return almanac.value ? children(almanac.value) : <UnloadedTable title={title} table={almanac} />;
+  return almanac.value ? (
+    children(almanac.value)
+  ) : (
+    <UnloadedScreen title={title} loaded={almanac} />
+  );
 }
 
 /** A page of the place that is named, or else the one in use, once its table has been read. */
 export function AtPlace({ placeId, ...props }: Props & { placeId?: string }): ReactElement {
   const place = usePlaceOrActive(placeId);
-  return place ? <Loaded key={place.id} place={place} {...props} /> : <Gone />;
+  return place ? <WithAlmanac key={place.id} place={place} {...props} /> : <Gone />;
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useAlarm, useHasObstacles, useRingLine } from '../../contexts/alarmStatus';
+import { useAlarm, useHasObstacles } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
-import { switchAlarm } from '../../services/alarms/actions';
 import { EVENT_ALARMS, MAX_DAYS_BEFORE } from '../../services/core/alarms/alarms';
 import type { EventId } from '../../services/core/calendar/events';
 import { changeAlarm } from '../../services/storage/records/alarms';
 import { Card } from '../plain/Card';
 import { StepperRow } from '../plain/StepperRow';
-import { SwitchRow } from '../plain/SwitchRow';
+import { AlarmSwitch } from './AlarmSwitch';
 import { ObstacleBanners } from './ObstacleBanners';
 
 export function EventReminderCard({
@@ -21,13 +20,7 @@ export function EventReminderCard({
   const alarm = useAlarm(EVENT_ALARMS[eventId]);
   return (
     <Card>
-      <SwitchRow
-        title={title}
-        detail={useRingLine(alarm)}
-        value={alarm.enabled}
-        onChange={(isOn) => switchAlarm(alarm, isOn)}
-        testID={`remind-${eventId}`}
-      />
+      <AlarmSwitch alarm={alarm} title={title} testID={`remind-${eventId}`} />
       {alarm.enabled && (
         <StepperRow
           label={t.eventReminders.daysBefore}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Loaded } from '../../contexts/useLoaded';
@@ -13,12 +12,11 @@ import { shareHadith } from '../../services/library/hadith/shareHadith';
 import { Absent } from '../plain/Absent';
 import { Card } from '../plain/Card';
 import { Fact } from '../plain/Fact';
-import { Icon } from '../plain/Icon';
 import { IconButton } from '../plain/IconButton';
-import { Row } from '../plain/Row';
 import { Section } from '../plain/Section';
 import { ShareBanner } from '../plain/ShareBanner';
 import { Unloaded } from '../plain/Unloaded';
+import { WebLinkRow } from '../plain/WebLinkRow';
 import { ArabicText } from './ArabicText';
 import { BookmarkButton } from './BookmarkButton';
 import { Gone } from './Gone';
@@ -45,12 +43,10 @@ function Reading({ hadith }: { hadith: Hadith }): ReactElement {
         <Fact label={t.hadith.reference} lang={language} testID="hadith-reference">
           {reference}
         </Fact>
-        <Row
-          role="link"
+        <WebLinkRow
           title={t.hadith.number(hadith.id)}
           detail={t.hadith.version(isolate(HADITH_VERSIONS[language]))}
-          onPress={() => Linking.openURL(`${AT_SOURCE}/${language}/browse/hadith/${hadith.id}`)}
-          end={<Icon name="open-outline" color="muted" size={18} />}
+          url={`${AT_SOURCE}/${language}/browse/hadith/${hadith.id}`}
           testID="hadith-credit"
         />
       </Card>

@@ -8,11 +8,11 @@ import { ConfirmSheet } from '../plain/ConfirmSheet';
 
 type Props = {
   isDirty: boolean;
-  /** Once it is, the page closes. */
+  /** The page closes once this is true. */
   isSaved: boolean;
   /** How many pages then close. */
   closes?: number;
-  /** Or the page that it goes back to. */
+  /** The page to go back to, in place of a count. */
   returnsTo?: keyof LinkablePages;
   /** Takes the place of leaving, while the page shows a later step. */
   onStepBack?: () => void;

@@ -15,7 +15,7 @@ export function ReadingReminder(props: { alarm: Alarm; title: string }): ReactEl
       <AlarmSwitch alarm={alarm} title={props.title} />
       {alarm.enabled && alarm.anchor === 'clock' && (
         <TimeOfDayRow
-          label={t.alarms.hadithTime}
+          label={t.alarms.reminderTime}
           value={alarm.clockTime}
           onChange={(clockTime) => changeAlarm(alarm, { clockTime })}
           testID={`${alarm.id}-time`}

@@ -15,7 +15,7 @@ import { Text } from '../plain/Text';
 export function RingingSheet(): ReactElement | null {
   const t = useStrings();
   const { ringing: notice } = useAlarmStatus();
-  // Snooze is lost as a minute begins. The pages' clock needs a navigator, which this has not.
+  // Snooze can run out at any minute. `useMinute` needs a navigator, and this is outside them.
   const [, drawAgain] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     const timer = notice && setTimeout(drawAgain, MINUTE - (Date.now() % MINUTE));

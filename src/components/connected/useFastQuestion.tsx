@@ -16,7 +16,8 @@ const DATES_ASKED = 3;
 /** Asks about missed days that a change of the calendar has taken out of Ramadan. */
 export function useMovedOutQuestion(): ReactElement | null {
   const t = useStrings();
-  const [marks, calendar] = [useRecord(fastDays), useHijriOptions()];
+  const marks = useRecord(fastDays);
+  const calendar = useHijriOptions();
   const moved = useMemo(() => movedOut(marks, calendar).slice(-DATES_ASKED), [marks, calendar]);
   if (moved.length === 0) return null;
   const words = t.fasts.movedOut;
@@ -36,7 +37,8 @@ export function useMovedOutQuestion(): ReactElement | null {
 /** What the count of fasts waits to be told. Every fast before `begun` has had its iftar. */
 export function useFastQuestion(begun: CalendarDay): ReactElement | null {
   const { confirm } = useStrings().fasts;
-  const [marks, calendar] = [useRecord(fastDays), useHijriOptions()];
+  const marks = useRecord(fastDays);
+  const calendar = useHijriOptions();
   const [makeUp] = useMemo(() => unconfirmed(marks, begun, calendar), [marks, begun, calendar]);
   const moved = useMovedOutQuestion();
   if (moved || !makeUp) return moved;

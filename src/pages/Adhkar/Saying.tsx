@@ -31,7 +31,9 @@ export function Saying({
   useKeepAwake();
 
   const { steps } = session;
-  const [step, counts, left] = [steps[at], countsOf(all, session), unsaid(all, session)];
+  const step = steps[at];
+  const counts = countsOf(all, session);
+  const left = unsaid(all, session);
   const tap = (): void => {
     hold();
     countTap();

@@ -39,8 +39,9 @@ const Words = memo(function Words({ step, place }: Shown): ReactElement {
 /** It stays from step to step, so that a thumb that is already down still counts. */
 export function StepText({ step, place, onTap }: Shown & { onTap: () => void }): ReactElement {
   const styles = useStyles();
-  const [scroller, fingers] = [useRef<ScrollView>(null), useRef<Fingers>(null)];
-  useLayoutEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [scroller, step.id]);
+  const scroller = useRef<ScrollView>(null);
+  const fingers = useRef<Fingers>(null);
+  useLayoutEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [step.id]);
   return (
     <ScrollView
       ref={scroller}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
-import { Screen } from '../../components/connected/Screen';
-import { Unloaded } from '../../components/plain/Unloaded';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { useTasbeehTexts } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
 import { SITTINGS } from '../../services/core/devotions/adhkar';
@@ -13,9 +12,5 @@ export function AdhkarPage(params: { sitting: string }): ReactElement {
   const sitting = SITTINGS.find((name) => name === params.sitting);
   if (!sitting) return <Gone />;
   if (texts.value) return <Saying key={sitting} sitting={sitting} texts={texts.value} />;
-  return (
-    <Screen title={t.adhkar.titles[sitting]}>
-      <Unloaded loaded={texts} />
-    </Screen>
-  );
+  return <UnloadedScreen title={t.adhkar.titles[sitting]} loaded={texts} />;
 }

@@ -1,6 +1,7 @@
 import type { IconName } from '../../components/plain/Icon';
 import { requireContent } from '../../services/content/loadContent';
-import { exists, idOf, parseRefText, partOf } from '../../services/core/quran/quranOutline';
+import { juzOf } from '../../services/core/quran/prints';
+import { exists, idOf, parseRefText } from '../../services/core/quran/quranOutline';
 import type { Strings } from '../../services/i18n/catalogue';
 import { DUA_BOOK } from '../../services/library/duas/files';
 import { loadHadithIndex } from '../../services/library/hadith/hadith';
@@ -31,7 +32,7 @@ export const KINDS: Record<BookmarkType, BookmarkKind> = {
       return (refId) => {
         const ref = parseRefText(refId);
         if (!exists(outline, ref)) return undefined;
-        const juz = partOf(outline.juzStarts, idOf(outline, ref));
+        const juz = juzOf(outline, idOf(outline, ref));
         return { title: ayahName(outline, ref), detail: t.quran.juz(juz) };
       };
     },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../components/plain/Icon';
 import type { ColorName } from '../../components/theme';
 
-export const MARK_SIZE = 10;
+const MARK_SIZE = 10;
 
 /** A star on an event's date, and a crescent on the evening that its night begins. */
 export function EventMark({ isEve, color }: { isEve: boolean; color?: ColorName }): ReactElement {

@@ -53,7 +53,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   const isCurrent = month.year === thisYear && month.month === thisMonth;
   const days = daysOfMonth(month, calendar, events);
   const first = firstOfMonth(month.year, month.month, calendar);
-  const isLast = (months: number): boolean => !isCalendarYear(addMonths(month, months).year);
+  const isOutOfRange = (months: number): boolean => !isCalendarYear(addMonths(month, months).year);
 
   // The list reaches as far for everyone, so that added nights do not push Eid off it.
   const listedFrom = (from: CalendarDay): Occurrence[] => {
@@ -79,9 +79,9 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
         previous={{
           label: t.calendar.previousMonth,
           testID: 'previous-month',
-          disabled: isLast(-1),
+          disabled: isOutOfRange(-1),
         }}
-        next={{ label: t.calendar.nextMonth, testID: 'next-month', disabled: isLast(1) }}
+        next={{ label: t.calendar.nextMonth, testID: 'next-month', disabled: isOutOfRange(1) }}
         onPage={page}
         testID="pager-month"
       />

@@ -7,6 +7,7 @@ import { TOUCH_TARGET, radius, space, themedStyles, useLargeText } from '../../c
 import { useHijriOptions } from '../../contexts/dates';
 import { useFastPlans } from '../../contexts/fasts';
 import { useStrings } from '../../contexts/language';
+import { WEEKDAYS } from '../../services/core/alarms/alarms';
 import { FRIDAY } from '../../services/core/basics/calendarDay';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { inWeeks } from '../../services/core/calendar/monthGrid';
@@ -16,8 +17,6 @@ import { standingOf } from '../../services/core/fasts/owedFasts';
 import { DayCell } from './DayCell';
 import { EventMark } from './EventMark';
 import { FastMark } from './FastMark';
-
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 type Props = {
   month: HijriMonth;
@@ -51,7 +50,8 @@ export function MonthGrid({
   const t = useStrings();
   const styles = useStyles();
   const isLarge = useLargeText();
-  const [calendar, fasts] = [useHijriOptions(), useFastPlans()];
+  const calendar = useHijriOptions();
+  const fasts = useFastPlans();
   // Someone who keeps no record is shown none.
   const hasRecord = useMemo(() => hasHabit(fasts) || Object.keys(fasts.marks).length > 0, [fasts]);
   const standings = new Map(
@@ -84,7 +84,7 @@ export function MonthGrid({
           testID="month-grid"
         >
           <View aria-hidden style={styles.week} testID="weekdays">
-            {WEEK.map((column) => (firstWeekday + column) % 7).map((weekday) => (
+            {WEEKDAYS.map((column) => (firstWeekday + column) % 7).map((weekday) => (
               <Text
                 key={weekday}
                 variant="tag"

@@ -14,6 +14,7 @@ import { useTableOwner } from '../../contexts/mosque';
 import { useSetting } from '../../contexts/records';
 import { isCalendarDay } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
+import { congregationsOf, fieldsFor } from '../../services/core/mosque/congregationFields';
 import {
   datesWith,
   judgeRule,
@@ -26,7 +27,6 @@ import { slotName } from '../../services/mosque/congregationText';
 import { dropTableCongregations, saveCongregations } from '../../services/mosque/saveCongregations';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { congregationsAt } from '../../services/times/tableOwner';
-import { congregationsOf, fieldsFor } from './fields';
 
 function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }): ReactElement {
   const t = useStrings();
@@ -110,7 +110,7 @@ function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }):
               {words.checkFields}
             </Text>
           )}
-          <Button label={t.mosque.save} onPress={save} testID="save-congregations" />
+          <Button label={t.save} onPress={save} testID="save-congregations" />
         </>
       }
     >

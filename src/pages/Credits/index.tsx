@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Screen } from '../../components/connected/Screen';
 import { Card } from '../../components/plain/Card';
-import { Icon } from '../../components/plain/Icon';
 import { Row } from '../../components/plain/Row';
 import { LoadFailedBanner } from '../../components/plain/Unloaded';
+import { WebLinkRow } from '../../components/plain/WebLinkRow';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import type { Strings } from '../../services/i18n/catalogue';
@@ -58,13 +57,7 @@ export function CreditsPage(): ReactElement {
       <LoadFailedBanner loaded={publications} />
       <Card testID="credits">
         {creditsIn(t, publications.value).map(([credit, url]) => (
-          <Row
-            key={credit.title}
-            role="link"
-            onPress={() => Linking.openURL(url)}
-            end={<Icon name="open-outline" color="muted" size={18} />}
-            {...credit}
-          />
+          <WebLinkRow key={credit.title} url={url} {...credit} />
         ))}
         <Row {...t.quran.credits.surahNames} />
         <Row {...t.devotionCredits.modelWritten} />

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { ConsentSheet } from '../../components/connected/recitation/ConsentSheet';
-import { DownloadRow } from '../../components/connected/recitation/DownloadRow';
+import { ConsentSheet } from '../../components/connected/ConsentSheet';
+import { DownloadRow } from '../../components/connected/DownloadRow';
 import { Banner } from '../../components/plain/Banner';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { IconButton } from '../../components/plain/IconButton';
@@ -67,7 +67,7 @@ export function DownloadList({ outline }: { outline: Outline }): ReactElement {
   const all = useDownloads();
   const consent = useConsent();
   const shelves = useLoaded(readEveryShelf);
-  const [doomed, setDoomed] = useState<Entry>();
+  const [toDelete, setToDelete] = useState<Entry>();
   const [hasFailed, setHasFailed] = useState(false);
   // Files outlive their list if it is damaged, or a deletion is cut off.
   const withFiles = useStore(inventory, () =>
@@ -116,7 +116,7 @@ export function DownloadList({ outline }: { outline: Outline }): ReactElement {
         getItemType={(entry) => typeof entry}
         renderItem={({ item: entry }) =>
           typeof entry === 'string' ? (
-            <ReciterRow reciter={entry} onDelete={() => setDoomed(entry)} />
+            <ReciterRow reciter={entry} onDelete={() => setToDelete(entry)} />
           ) : (
             <DownloadRow
               outline={outline}
@@ -125,7 +125,7 @@ export function DownloadList({ outline }: { outline: Outline }): ReactElement {
               action={
                 <DeleteButton
                   name={portionName(outline, entry)}
-                  onPress={() => setDoomed(entry)}
+                  onPress={() => setToDelete(entry)}
                   testID="download-delete"
                 />
               }
@@ -134,12 +134,12 @@ export function DownloadList({ outline }: { outline: Outline }): ReactElement {
         }
         testID="downloads"
       />
-      {doomed && (
+      {toDelete && (
         <ConfirmSheet
-          {...question(doomed)}
+          {...question(toDelete)}
           confirmLabel={t.downloads.delete}
-          onConfirm={() => remove(doomed)}
-          onClose={() => setDoomed(undefined)}
+          onConfirm={() => remove(toDelete)}
+          onClose={() => setToDelete(undefined)}
         />
       )}
       {consent.answer && <ConsentSheet isDownload onAnswer={consent.answer} />}

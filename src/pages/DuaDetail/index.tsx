@@ -6,12 +6,12 @@ import { BookmarkButton } from '../../components/connected/BookmarkButton';
 import { DuaText } from '../../components/connected/DuaText';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { Fact } from '../../components/plain/Fact';
 import { Pager } from '../../components/plain/Pager';
 import { Text } from '../../components/plain/Text';
-import { Unloaded } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
 import { useDuaBook } from '../../contexts/devotions';
 import { useStrings } from '../../contexts/language';
@@ -24,7 +24,8 @@ import { chooseCounter } from '../../services/library/tasbeeh/counting';
 function Reading({ dua, among }: { dua: TranslatedDua; among: TranslatedDua[] }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'DuaDetail'>>();
-  const [at, title] = [among.indexOf(dua), t.duaTitles[dua.title]];
+  const at = among.indexOf(dua);
+  const title = t.duaTitles[dua.title];
   const often = howOften(dua);
   const count = (): void => {
     chooseCounter(dua.id);
@@ -75,13 +76,7 @@ function Reading({ dua, among }: { dua: TranslatedDua; among: TranslatedDua[] })
 export function DuaDetailPage({ id }: { id: string }): ReactElement {
   const t = useStrings();
   const book = useDuaBook();
-  if (!book.value) {
-    return (
-      <Screen title={t.duas.title}>
-        <Unloaded loaded={book} />
-      </Screen>
-    );
-  }
+  if (!book.value) return <UnloadedScreen title={t.duas.title} loaded={book} />;
   const dua = book.value.duas.find((other) => other.id === id);
   return dua ? <Reading dua={dua} among={duasIn(book.value, dua.category)} /> : <Gone />;
 }

@@ -5,6 +5,7 @@ import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
+import { WEEKDAYS } from '../../services/core/alarms/alarms';
 import type { Anchor } from '../../services/core/alarms/alarms';
 import { congregationAt } from '../../services/core/alarms/anchors';
 import { addDays, weekdayOf } from '../../services/core/basics/calendarDay';
@@ -13,8 +14,6 @@ import { congregationOf, prayerOf } from '../../services/core/mosque/roles/roles
 import { hasCongregations } from '../../services/core/times/congregations';
 import { PRAYERS } from '../../services/core/times/prayers';
 import { formatDay } from '../../services/i18n/format';
-
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 type Props = { anchor: Anchor; weekdays: number[]; onChange: (anchor: Anchor) => void };
 
@@ -28,7 +27,7 @@ export function AtMosque({ anchor, weekdays, onChange }: Props): ReactElement | 
   if (!almanac || !prayer || !(followed || hasCongregations(almanac))) return null;
   const without =
     followed &&
-    WEEK.map((days) => addDays(dateIn(almanac.site.timezone, now), days))
+    WEEKDAYS.map((days) => addDays(dateIn(almanac.site.timezone, now), days))
       .filter((date) => weekdays.includes(weekdayOf(date)))
       .find((date) => congregationAt(date, anchor, almanac) === undefined);
   return (

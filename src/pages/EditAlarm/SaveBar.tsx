@@ -48,7 +48,7 @@ export function SaveBar({ form }: { form: FormikProps<Draft> }): ReactElement {
       ) : (
         isTimed(form.values) && <NextRing draft={form.values} />
       )}
-      <Button label={t.editAlarm.save} onPress={form.submitForm} testID="save-alarm" />
+      <Button label={t.save} onPress={form.submitForm} testID="save-alarm" />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { object, string } from 'yup';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
+import { formField } from '../../components/plain/formField';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { MAX_TARGET, parseTarget } from '../../services/core/devotions/tasbeeh';
@@ -50,15 +51,9 @@ export function DhikrForm({ dhikr, onSubmit }: Props): ReactElement {
       setStatus(isSaved.current);
     },
   });
-  const { values } = form;
 
   const submit = (): void => void form.submitForm();
-  const field = (key: keyof Values) => ({
-    value: values[key],
-    error: form.submitCount > 0 ? form.errors[key] : undefined,
-    onChangeText: form.handleChange(key),
-    testID: `dhikr-${key}-field`,
-  });
+  const field = (key: keyof Values) => ({ ...formField(form, key), testID: `dhikr-${key}-field` });
 
   return (
     <Card padded>
@@ -73,7 +68,7 @@ export function DhikrForm({ dhikr, onSubmit }: Props): ReactElement {
         onSubmitEditing={submit}
         {...field('target')}
       />
-      <Button label={t.tasbeeh.save} onPress={submit} testID="dhikr-save" />
+      <Button label={t.save} onPress={submit} testID="dhikr-save" />
       <LeaveGuard
         isDirty={form.dirty}
         isSaved={form.status === true}

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
+import { PrintChoices } from '../../components/connected/PrintChoices';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
-import { Choices } from '../../components/plain/Choices';
 import { DateInput } from '../../components/plain/DateInput';
 import { Section } from '../../components/plain/Section';
 import { Segments } from '../../components/plain/Segments';
@@ -17,7 +17,7 @@ import { useStrings } from '../../contexts/language';
 import { usePrinted } from '../../contexts/prints';
 import { lastDayOf, pagesADay } from '../../services/core/quran/khatmPlan';
 import type { Khatm } from '../../services/core/quran/khatmPlan';
-import { PRINTS, inPrint } from '../../services/core/quran/prints';
+import { inPrint } from '../../services/core/quran/prints';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import { formatDayAndYear } from '../../services/i18n/format';
 import { planKhatm } from '../../services/library/khatm/khatm';
@@ -64,7 +64,7 @@ export function KhatmForm({ edited, ...props }: Props): ReactElement {
       >
         {at ? words.pace(pagesADay(outline, at, today, lastDay)) : problem}
       </Text>
-      <Button label={t.editAlarm.save} onPress={form.submitForm} testID="save-khatm" />
+      <Button label={t.save} onPress={form.submitForm} testID="save-khatm" />
     </View>
   );
 
@@ -75,11 +75,8 @@ export function KhatmForm({ edited, ...props }: Props): ReactElement {
         <PositionFields outline={outline} typed={values} onChange={set} />
       </Section>
       {outline.prints && (
-        <Choices
-          title={t.mushaf.print}
+        <PrintChoices
           name="khatm-print"
-          options={PRINTS}
-          describe={(print) => t.mushaf.prints[print]}
           value={values.print}
           onChange={(print) => set(inOtherPrint(outline, values, print))}
         />

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
-import { Screen } from '../../components/connected/Screen';
-import { Unloaded } from '../../components/plain/Unloaded';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { isUnderWay } from '../../services/library/khatm/khatm';
@@ -18,9 +17,5 @@ export function EditKhatmPage(): ReactElement {
   const edited = isUnderWay(stored) ? stored : undefined;
   if (!edited && finishedKhatms.get().length >= MAX_FINISHED_KHATMS) return <Gone />;
   if (outline.value) return <KhatmForm outline={outline.value} edited={edited} />;
-  return (
-    <Screen title={t.khatm.title}>
-      <Unloaded loaded={outline} />
-    </Screen>
-  );
+  return <UnloadedScreen title={t.khatm.title} loaded={outline} />;
 }

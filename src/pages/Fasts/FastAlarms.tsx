@@ -28,7 +28,8 @@ function FastAlarm({ alarm, title }: { alarm: Alarm; title: string }): ReactElem
 /** A plan wakes nobody whose alarm is off, so the alarms stand beside the plans. */
 export function FastAlarms(): ReactElement {
   const t = useStrings().alarms;
-  const [sehri, iftar] = [useAlarm(SEHRI), useAlarm(IFTAR)];
+  const sehri = useAlarm(SEHRI);
+  const iftar = useAlarm(IFTAR);
   const on = [sehri, iftar].filter(({ enabled }) => enabled);
   const isOnlyForFasts = on.every(({ onlyInRamadan }) => onlyInRamadan);
   return (

@@ -22,7 +22,7 @@ export function Habits({ today, nextSehri }: Props): ReactElement {
             title={t.habits[habit]}
             detail={t.habitDays[habit]}
             value={habits[habit] !== undefined}
-            // The six are counted, so a day that has already begun must not be one of them.
+            // Shawwal's six days are counted, so a day that has already begun must not be one of them.
             onChange={(isOn) => switchHabit(habit, isOn, habit === 'shawwal' ? nextSehri : today)}
             testID={`habit-${habit}`}
           />

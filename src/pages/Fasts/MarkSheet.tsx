@@ -121,7 +121,7 @@ export function MarkSheet({
         </Card>
       )}
       {problem && <Banner message={problemText(problem)} testID="run-problem" />}
-      <Button label={t.fasts.save} onPress={save} testID="save-marks" />
+      <Button label={t.save} onPress={save} testID="save-marks" />
       <Button kind="plain" label={t.cancel} onPress={onClose} testID="cancel" />
     </Sheet>
   );

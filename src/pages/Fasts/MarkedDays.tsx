@@ -24,7 +24,9 @@ const RUNS_AT_A_TIME = 10;
 /** Latest first. A row opens its days to be changed. */
 export function MarkedDays({ onPress }: { onPress: (draft: Draft) => void }): ReactElement | null {
   const t = useStrings();
-  const [today, calendar, marks] = [useToday(), useHijriOptions(), useRecord(fastDays)];
+  const today = useToday();
+  const calendar = useHijriOptions();
+  const marks = useRecord(fastDays);
   const [count, setCount] = useState(RUNS_AT_A_TIME);
   const dates = useMemo(() => Object.keys(marks).sort().reverse(), [marks]);
   if (dates.length === 0) return null;

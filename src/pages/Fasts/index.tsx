@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { NavigationProp } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Screen } from '../../components/connected/Screen';
 import { useFastQuestion } from '../../components/connected/useFastQuestion';
 import { Button } from '../../components/plain/Button';
+import { ButtonRow } from '../../components/plain/ButtonRow';
 import { Card } from '../../components/plain/Card';
 import { Text } from '../../components/plain/Text';
-import { space } from '../../components/theme';
 import { useMinute } from '../../contexts/clock';
 import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useFastPlans } from '../../contexts/fasts';
@@ -35,8 +35,12 @@ const OWED_PARTS = ['missed', 'earlier', 'madeUp', 'settled', 'ahead'] as const;
 export function FastsPage({ mark }: { mark?: string }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Fasts'>>();
-  const [now, today, almanac] = [useMinute(), useToday(), useAlmanac()];
-  const [calendar, fasts, options] = [useHijriOptions(), useFastPlans(), useRecord(fastOptions)];
+  const now = useMinute();
+  const today = useToday();
+  const almanac = useAlmanac();
+  const calendar = useHijriOptions();
+  const fasts = useFastPlans();
+  const options = useRecord(fastOptions);
   const question = useFastQuestion(almanac ? dateBegun(now, almanac) : today);
   const owed = useMemo(
     () => owedFasts(fasts.marks, options, today, calendar),
@@ -79,19 +83,15 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
             {parts.length > 0 ? t.facts(parts) : t.fasts.keptNote}
           </Text>
         </View>
-        <View style={styles.buttons}>
-          <View style={styles.button}>
-            <Button
-              kind="secondary"
-              label={t.fasts.markings.off}
-              onPress={() => setDraft(notFasting)}
-              testID="mark-days"
-            />
-          </View>
-          <View style={styles.button}>
-            <Button label={t.fasts.plan} onPress={plan} testID="plan-fast" />
-          </View>
-        </View>
+        <ButtonRow>
+          <Button
+            kind="secondary"
+            label={t.fasts.markings.off}
+            onPress={() => setDraft(notFasting)}
+            testID="mark-days"
+          />
+          <Button label={t.fasts.plan} onPress={plan} testID="plan-fast" />
+        </ButtonRow>
       </Card>
       {question}
       <Habits today={today} nextSehri={nextSehri} />
@@ -102,8 +102,3 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
-});

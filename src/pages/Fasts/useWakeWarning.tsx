@@ -15,7 +15,8 @@ import { SEHRI } from '../../services/core/alarms/alarms';
 export function useWakeWarning(): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
-  const [{ enabled }, blocker] = [useAlarm(SEHRI), useAlarmBlocker()];
+  const { enabled } = useAlarm(SEHRI);
+  const blocker = useAlarmBlocker();
   if (!enabled)
     return (
       <View style={styles.offer}>

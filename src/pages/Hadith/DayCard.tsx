@@ -5,10 +5,9 @@ import { Icon } from '../../components/plain/Icon';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space, themedStyles } from '../../components/theme';
-import { useMinute } from '../../contexts/clock';
+import { useTodayIn } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { useUsableZone } from '../../contexts/timeFormat';
-import { dateIn } from '../../services/core/basics/zones';
 import { ofTheDay } from '../../services/core/devotions/ofTheDay';
 import { formatDay } from '../../services/i18n/format';
 import { languageOfTitle } from '../../services/library/hadith/hadith';
@@ -20,7 +19,7 @@ export function DayCard({ index }: { index: HadithIndex }): ReactElement | null 
   const t = useStrings();
   const styles = useStyles();
   const navigation = useNavigation();
-  const date = dateIn(useUsableZone(), useMinute());
+  const date = useTodayIn(useUsableZone());
   const id = ofTheDay(index.lists.daily, date);
   if (id === undefined) return null;
   return (

@@ -5,13 +5,14 @@ import { Platform } from 'react-native';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
+import { formField } from '../../components/plain/formField';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { oneLine } from '../../services/core/basics/plainText';
+import { AXES, coordinateSchema, pastedPoint, typedPoint } from '../../services/forms/coordinates';
 import type { Spot } from '../../services/places/newPlace';
 import { sidesOfPoint } from '../../services/places/surroundings';
 import type { Surroundings } from '../../services/places/surroundings';
-import { AXES, coordinateSchema, pastedPoint, typedPoint } from './coordinateSchema';
 import { Position } from './Position';
 
 const EMPTY = { lat: '', lon: '', name: '' };
@@ -62,8 +63,7 @@ export function CoordinateForm({ onSubmit }: { onSubmit: (spot: Spot) => boolean
     answer.current = undefined;
   };
   const field = (name: keyof typeof EMPTY) => ({
-    value: form.values[name],
-    error: form.submitCount > 0 ? form.errors[name] : undefined,
+    ...formField(form, name),
     onChangeText: (text: string) => {
       setIsUnanswered(false);
       void form.setFieldValue(name, text);

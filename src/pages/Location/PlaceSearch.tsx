@@ -60,9 +60,10 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const t = useStrings();
   const [text, setText] = useState('');
   const [result, setResult] = useState<SearchResult | 'searching'>();
-  // Nothing leaves the phone for these.
+  // The built-in towns are searched as the user types, with no request.
   const index = useLoaded(loadTownIndex);
-  const [phoneCountry, placeCountry] = [countryOfZone(usePhoneZone()), useActivePlace()?.country];
+  const phoneCountry = countryOfZone(usePhoneZone());
+  const placeCountry = useActivePlace()?.country;
   const pasted = useMemo(() => pastedIn(text), [text]);
   const towns = useMemo(
     () =>

@@ -17,7 +17,7 @@ type Props = {
   point: Point;
   /** Called with the user's answer, where the side is in doubt. */
   onChoose: (side: Surroundings) => void;
-  /** What saves the position, where it is not. */
+  /** The button that saves the position, where its side is clear. */
   children?: (side: Surroundings) => ReactNode;
 };
 

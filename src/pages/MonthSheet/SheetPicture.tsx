@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextStyle } from 'react-native';
-import { Print } from '../../components/plain/Print';
+import { PictureHead, PictureText } from '../../components/plain/Picture';
 import { QrCode, qrPattern } from '../../components/plain/QrCode';
 import { space } from '../../components/theme';
 import { lightColors } from '../../components/theme/colors';
@@ -43,11 +43,14 @@ export function SheetPicture({ sheet, link, onDrawn }: Props): ReactElement {
   };
   const cells = (first: string, texts: string[], style: TextStyle): ReactElement => (
     <>
-      <Print style={[style, styles.day]}>{first}</Print>
+      <PictureText style={[style, styles.day]}>{first}</PictureText>
       {texts.map((text, at) => (
-        <Print key={at} style={[style, styles.time, columns[at]?.isCongregation && styles.jamaah]}>
+        <PictureText
+          key={at}
+          style={[style, styles.time, columns[at]?.isCongregation && styles.jamaah]}
+        >
           {text}
-        </Print>
+        </PictureText>
       ))}
     </>
   );
@@ -62,12 +65,9 @@ export function SheetPicture({ sheet, link, onDrawn }: Props): ReactElement {
         style={styles.sheet}
         testID="sheet-picture"
       >
-        <View style={styles.sky}>
-          <Print style={styles.title}>
-            {t.facts([sheet.title, isolate(link?.town ?? outsideName(site))])}
-          </Print>
-          <Print style={styles.source}>{sheet.source}</Print>
-        </View>
+        <PictureHead title={t.facts([sheet.title, isolate(link?.town ?? outsideName(site))])}>
+          <PictureText style={styles.source}>{sheet.source}</PictureText>
+        </PictureHead>
         <View style={[styles.row, styles.headings]}>
           {cells(
             t.shareMonth.date,
@@ -94,18 +94,20 @@ export function SheetPicture({ sheet, link, onDrawn }: Props): ReactElement {
         <View style={styles.foot}>
           <View style={styles.notes}>
             {occasionLines(sheet, clock24).map((line) => (
-              <Print key={line} style={styles.occasion}>
+              <PictureText key={line} style={styles.occasion}>
                 {line}
-              </Print>
+              </PictureText>
             ))}
-            {pattern && <Print style={styles.occasion}>{t.monthSheet.scan(t.appName)}</Print>}
+            {pattern && (
+              <PictureText style={styles.occasion}>{t.monthSheet.scan(t.appName)}</PictureText>
+            )}
             {[
               ...sheet.notes,
               t.facts([t.share.zone(formatZoneName(site.timezone)), t.appName]),
             ].map((note) => (
-              <Print key={note} style={styles.note}>
+              <PictureText key={note} style={styles.note}>
                 {note}
-              </Print>
+              </PictureText>
             ))}
           </View>
           {pattern && moduleSize && (
@@ -125,13 +127,6 @@ const colors = lightColors;
 const styles = StyleSheet.create({
   outOfSight: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
   sheet: { position: 'absolute', width: WIDTH, backgroundColor: colors.surface },
-  sky: {
-    padding: space.md,
-    backgroundColor: colors.night,
-    borderBottomWidth: 3,
-    borderBottomColor: colors.sun,
-  },
-  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', color: colors.onNight },
   source: { color: colors.onNightMuted },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
   headings: { paddingVertical: space.xs, backgroundColor: colors.accentWash },

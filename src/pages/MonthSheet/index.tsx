@@ -5,6 +5,7 @@ import { AtPlace } from '../../components/connected/AtPlace';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
 import { Button } from '../../components/plain/Button';
+import { ButtonRow } from '../../components/plain/ButtonRow';
 import { Pager } from '../../components/plain/Pager';
 import { Segments } from '../../components/plain/Segments';
 import { ShareBanner } from '../../components/plain/ShareBanner';
@@ -25,7 +26,7 @@ import { noticeSheet } from '../../services/mosque/noticeSheet';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { SheetPicture } from './SheetPicture';
 
-function Sheet({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }): ReactElement {
+function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }): ReactElement {
   const t = useStrings();
   const { site, calendar } = almanac;
   const [today] = useState(() => dateIn(site.timezone, Date.now()));
@@ -49,7 +50,8 @@ function Sheet({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
     return months.kindOf(other) && other;
   };
   const changeKind = (kind: MonthKind): void => {
-    const other = months.monthOf(dates.includes(today) ? today : (dates[14] ?? ''), kind, calendar);
+    const middle = dates[Math.floor(dates.length / 2) - 1] ?? today;
+    const other = months.monthOf(dates.includes(today) ? today : middle, kind, calendar);
     if (months.kindOf(other)) turnTo(other);
   };
   const shareCsv = async (): Promise<void> => {
@@ -73,24 +75,20 @@ function Sheet({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       footer={
         <View style={styles.footer}>
           <ShareBanner outcome={outcome} words={t.timetable} />
-          <View style={styles.forms}>
-            <View style={styles.form}>
-              <Button
-                label={t.shareMonth.picture}
-                busy={isDrawing}
-                onPress={() => setIsDrawing(true)}
-                testID="share-picture"
-              />
-            </View>
-            <View style={styles.form}>
-              <Button
-                kind="secondary"
-                label={t.monthSheet.csv}
-                onPress={() => void shareCsv()}
-                testID="share-csv"
-              />
-            </View>
-          </View>
+          <ButtonRow>
+            <Button
+              label={t.shareMonth.picture}
+              busy={isDrawing}
+              onPress={() => setIsDrawing(true)}
+              testID="share-picture"
+            />
+            <Button
+              kind="secondary"
+              label={t.monthSheet.csv}
+              onPress={() => void shareCsv()}
+              testID="share-csv"
+            />
+          </ButtonRow>
           {isDrawing && link.state !== 'loading' && (
             <SheetPicture sheet={sheet} link={link.value} onDrawn={sharePicture} />
           )}
@@ -139,13 +137,9 @@ function Sheet({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
 export function MonthSheetPage(props: { placeId?: string; month?: string }): ReactElement {
   return (
     <AtPlace placeId={props.placeId} title={useStrings().monthSheet.title}>
-      {(almanac) => <Sheet almanac={almanac} linked={props.month} />}
+      {(almanac) => <Months almanac={almanac} linked={props.month} />}
     </AtPlace>
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: space.sm },
-  forms: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  form: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ footer: { gap: space.sm } });

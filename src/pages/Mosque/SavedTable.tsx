@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MosqueExtras } from '../../components/connected/MosqueExtras';
 import { Screen } from '../../components/connected/Screen';
 import { TableDays } from '../../components/connected/TableDays';
-import { UnloadedTable } from '../../components/connected/UnloadedTable';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { Button } from '../../components/plain/Button';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { IconButton } from '../../components/plain/IconButton';
@@ -34,7 +34,7 @@ export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }
   const { calculation, today } = useTableContext(place);
   const [isRemoving, setIsRemoving] = useState(false);
   const days = table.value;
-  if (!days) return <UnloadedTable title={t.mosque.title} table={table} />;
+  if (!days) return <UnloadedScreen title={t.mosque.title} loaded={table} />;
   const dates = datesOf(days);
   const offsets = offsetsWithoutTable(place);
   const placeId = place.id;

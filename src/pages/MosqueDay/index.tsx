@@ -90,7 +90,7 @@ function DayForm({ almanac, date }: { almanac: PlaceAlmanac; date: CalendarDay }
           onChange={setCorrections}
         />
       )}
-      <Button label={t.mosque.save} onPress={save} testID="save-day" />
+      <Button label={t.save} onPress={save} testID="save-day" />
       {doubted && (
         <ConfirmSheet
           title={t.tableImport.review}

@@ -21,7 +21,7 @@ import { asTyped, typedTime } from '../../services/core/mosque/typedTime';
 import { lineOf, quotedLine } from '../../services/mosque/sheetText';
 import { tableProblemText } from '../../services/mosque/tableProblemText';
 
-export type Mendable = Exclude<
+type Mendable = Exclude<
   Extract<TableProblem, { line: number }>,
   { options: unknown } | SheetProblem
 >;

@@ -3,17 +3,16 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
-import { Gone } from '../../components/connected/Gone';
+import { AtPlace } from '../../components/connected/AtPlace';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
-import { LinkPaste } from '../../components/connected/LinkPaste';
 import { Screen } from '../../components/connected/Screen';
-import { UnloadedTable } from '../../components/connected/UnloadedTable';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
+import { formField } from '../../components/plain/formField';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
-import { usePlaceOrActive, useTableContext, useTableOwner } from '../../contexts/mosque';
-import { useLoadedRecord } from '../../contexts/records';
+import { useTableContext, useTableOwner } from '../../contexts/mosque';
+import { useActivePlace } from '../../contexts/records';
 import { oneLine } from '../../services/core/basics/plainText';
 import { withRole } from '../../services/core/mosque/changeRole';
 import { MAX_TABLE_BYTES, hasRoomFor } from '../../services/core/mosque/mosqueTable';
@@ -27,8 +26,8 @@ import { pickFile } from '../../services/device/sharing/pickFile';
 import { tableNameSchema } from '../../services/forms/nameRules';
 import { addTableDays } from '../../services/mosque/saveTable';
 import { mosqueFragmentIn } from '../../services/navigation/mosqueFragment';
-import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
+import { LinkPaste } from './LinkPaste';
 import { Misprint, isMendable } from './Misprint';
 import { Problem } from './Problem';
 import { Review } from './Review';
@@ -130,19 +129,12 @@ function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElem
         />
       ) : (
         <Screen title={owner ? t.mosque.addDays : t.mosque.import} body="form">
-          <TextField
-            label={t.mosque.name}
-            value={form.values.name}
-            onChangeText={form.handleChange('name')}
-            error={form.submitCount > 0 ? form.errors.name : undefined}
-            testID="table-name"
-          />
+          <TextField label={t.mosque.name} {...formField(form, 'name')} testID="table-name" />
           <TextField
             multiline
             label={t.tableImport.paste}
             hint={`${t.tableImport.pasteHint} ${t.mosqueLink.orLink}`}
-            value={text}
-            onChangeText={form.handleChange('text')}
+            {...formField(form, 'text')}
             autoCapitalize="none"
             numberOfLines={8}
             testID="table-text"
@@ -190,18 +182,13 @@ function Import({ place, saved }: { place: Place; saved: TableDays }): ReactElem
   );
 }
 
-function LoadedImport({ place }: { place: Place }): ReactElement {
-  const t = useStrings();
-  const table = useLoadedRecord(tableRecord(useTableOwner(place)?.id ?? place.id));
-  return table.value ? (
-    <Import place={place} saved={table.value} />
-  ) : (
-    <UnloadedTable title={t.mosque.import} table={table} />
-  );
-}
-
 export function MosqueImportPage({ placeId }: { placeId?: string }): ReactElement {
-  const place = usePlaceOrActive(placeId);
-  if (place) return <LoadedImport place={place} />;
-  return placeId ? <Gone /> : <LinkPaste />;
+  const t = useStrings();
+  const hasPlace = useActivePlace() !== undefined;
+  if (!placeId && !hasPlace) return <LinkPaste />;
+  return (
+    <AtPlace placeId={placeId} title={t.mosque.import}>
+      {({ site, calculation }) => <Import place={site} saved={calculation.table?.days ?? {}} />}
+    </AtPlace>
+  );
 }

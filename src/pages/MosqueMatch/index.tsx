@@ -26,7 +26,7 @@ import type { Finding } from './Found';
 
 const MAX_ROWS = 3;
 const DAYS_APART = 14;
-const MONTH = 30;
+const DAYS_SHOWN = 30;
 
 function Match({ place }: { place: Place }): ReactElement {
   const t = useStrings();
@@ -34,7 +34,7 @@ function Match({ place }: { place: Place }): ReactElement {
   const clock24 = useSetting('clock24');
   const almanac = almanacOf(place);
   const { today } = context;
-  // Today's row is added to those of the last match, once they have stopped telling.
+  // Once the last match needs another row, the form opens with its rows and one for today.
   const [opened] = useState((): TypedDay[] => {
     const { matched } = place;
     const rows = matched && needsAnotherRow(matched.partsOn, today) ? matched.rows : {};
@@ -52,6 +52,11 @@ function Match({ place }: { place: Place }): ReactElement {
   const [found, setFound] = useState<Finding>();
   const [isSaved, setIsSaved] = useState(false);
 
+  const dates = days.map(({ date }) => date).sort();
+  const [earliest = today] = dates;
+  // A sheet for a coming month is judged from that month on.
+  const first = earliest > today ? earliest : today;
+
   const change = (changed: TypedDay[]): void => {
     setDays(changed);
     setProblem(undefined);
@@ -62,14 +67,12 @@ function Match({ place }: { place: Place }): ReactElement {
       return;
     const read = readTypedDays(days, place);
     if ('problem' in read) return setProblem(tableProblemText(read.problem, clock24));
-    // A sheet for a coming month is judged from that month on.
-    const from = [today, datesOf(read.days)[0] ?? today].sort()[1];
-    const match = matchRows(read.days, place, context.calculation, from);
+
+    const match = matchRows(read.days, place, context.calculation, first);
     if ('misfit' in match) return setProblem(t.tableMatch.noFit(t.names[match.misfit]));
     setFound({ ...match, rows: read.days });
   };
-  const dates = days.map(({ date }) => date).sort();
-  const first = [today, dates[0] ?? today].sort()[1] ?? today;
+
   const addRow = (): void => {
     const soonest = addDays(dates.at(-1) ?? today, DAYS_APART);
     const date = found?.partsOn && found.partsOn > soonest ? found.partsOn : soonest;
@@ -84,7 +87,7 @@ function Match({ place }: { place: Place }): ReactElement {
         <Found
           almanac={almanac}
           found={found}
-          month={Array.from({ length: MONTH }, (_, index) => addDays(first, index))}
+          month={Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(first, index))}
           onAddRow={days.length < MAX_ROWS ? addRow : undefined}
           onSave={() => {
             saveMatch(place, found, found.rows);

@@ -8,10 +8,10 @@ import { BookmarkButton } from '../../components/connected/BookmarkButton';
 import { Gone } from '../../components/connected/Gone';
 import { PlayButton, PlayFailure } from '../../components/connected/NamePlayer';
 import { Screen } from '../../components/connected/Screen';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { Absent } from '../../components/plain/Absent';
 import { Pager } from '../../components/plain/Pager';
 import { Text } from '../../components/plain/Text';
-import { Unloaded } from '../../components/plain/Unloaded';
 import { radius, space, themedStyles } from '../../components/theme';
 import { useNames } from '../../contexts/devotions';
 import { useArabicAlone, useStrings } from '../../contexts/language';
@@ -80,13 +80,7 @@ function Detail({ name, names, hasRecordings }: Names & { name: DivineName }): R
 export function NameDetailPage(params: { number: string }): ReactElement {
   const t = useStrings();
   const loaded = useNames();
-  if (!loaded.value) {
-    return (
-      <Screen title={t.divineNames.title}>
-        <Unloaded loaded={loaded} />
-      </Screen>
-    );
-  }
+  if (!loaded.value) return <UnloadedScreen title={t.divineNames.title} loaded={loaded} />;
   const name = loaded.value.names.find(({ number }) => `${number}` === params.number);
   return name ? <Detail name={name} {...loaded.value} /> : <Gone />;
 }

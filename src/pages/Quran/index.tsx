@@ -21,7 +21,8 @@ function Finder({ outline }: { outline: Outline }): ReactElement {
   const { muted } = useColors();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const [shown, locale] = [useTranslation(), useSetting('locale')];
+  const shown = useTranslation();
+  const locale = useSetting('locale');
   const translation = shown === 'off' ? translationFor(locale) : shown;
 
   useAhead(useCallback(() => prepareSearch(translation), [translation]));

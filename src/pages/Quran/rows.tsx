@@ -7,7 +7,8 @@ import { radius, space, themedStyles, useLargeText } from '../../components/them
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { isInArabicScript } from '../../services/core/quran/ayahText';
-import { partOf, refOf } from '../../services/core/quran/quranOutline';
+import { pageOf } from '../../services/core/quran/prints';
+import { refOf } from '../../services/core/quran/quranOutline';
 import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import { present } from '../../services/i18n/present';
 import { ayahName, surahName, surahTitle } from '../../services/library/quran/surahName';
@@ -57,7 +58,7 @@ export function JuzRow({ outline, juz, onOpen }: JuzProps): ReactElement {
     <Row
       start={<Badge number={juz} />}
       title={t.quran.juz(juz)}
-      detail={t.facts([ayahName(outline, first), t.quran.page(partOf(outline.pageStarts, id))])}
+      detail={t.facts([ayahName(outline, first), t.quran.page(pageOf(outline, id))])}
       onPress={() => onOpen(first)}
       testID={`juz-${juz}`}
     />

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { List } from '../../components/plain/List';
 import { radius, themedStyles } from '../../components/theme';
-import type { Memorising } from '../../contexts/useMemorising';
 import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { AyahRow } from './AyahRow';
 import { SurahEnd, SurahHead } from './SurahEnds';
 import { HEAD, useAyahScrolling } from './useAyahScrolling';
+import type { Memorising } from './useMemorising';
 import type { ReadingCursor } from './useReadingCursor';
 
 type Props = {

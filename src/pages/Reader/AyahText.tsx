@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ArabicText } from '../../components/connected/ArabicText';
-import { AyahTranslation } from '../../components/connected/AyahTranslation';
 import { TranslationText } from '../../components/connected/TranslationText';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
@@ -10,6 +9,7 @@ import { useStrings } from '../../contexts/language';
 import { firstWord } from '../../services/core/quran/ayahText';
 import { FACE_OF_PRINT } from '../../services/library/fontFiles';
 import type { SurahText } from '../../services/library/quran/surahText';
+import { AyahTranslation } from './AyahTranslation';
 import { sizesAt } from './textSizes';
 
 type Props = { text: SurahText; ayah: number; textSize: number };

@@ -1,6 +1,5 @@
 import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
-import { PlayerBar } from '../../components/connected/recitation/PlayerBar';
 import { Screen } from '../../components/connected/Screen';
 import { Unloaded } from '../../components/plain/Unloaded';
 import { useSurahLoader } from '../../contexts/quran';
@@ -10,6 +9,7 @@ import { surahOf } from '../../services/core/quran/quranOutline';
 import { surahName } from '../../services/library/quran/surahName';
 import { reader } from '../../services/storage/records/reader';
 import { AyahList } from './AyahList';
+import { PlayerBar } from './listening/PlayerBar';
 import type { ViewProps } from './viewProps';
 
 export function AyahView(props: ViewProps): ReactElement {

@@ -26,7 +26,8 @@ export function DisplaySheet({ outline: { print, prints }, onClose }: Props): Re
   const t = useStrings();
   const { textSize, transliteration } = useRecord(reader);
   const sample = useLoaded(useCallback(() => loadBasmala(print), [print])).value;
-  const [view, choose] = [useManner('view'), useChooseManner()];
+  const view = useManner('view');
+  const choose = useChooseManner();
   return (
     <Sheet title={t.quran.display} onClose={onClose}>
       <MannerChoices manner={{ view, print }} hasPrints={prints !== undefined} onChoose={choose} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Choices } from '../../components/plain/Choices';
+import { PrintChoices } from '../../components/connected/PrintChoices';
 import { Segments } from '../../components/plain/Segments';
 import { useStrings } from '../../contexts/language';
 import type { ChooseManner } from '../../contexts/prints';
-import { PRINTS } from '../../services/core/quran/prints';
 import type { Manner } from '../../services/library/quran/chosenPrint';
 import { VIEWS } from '../../services/storage/records/reader';
 
@@ -22,14 +21,7 @@ export function MannerChoices({ manner, hasPrints, onChoose }: Props): ReactElem
         onChange={(view) => onChoose({ view })}
       />
       {hasPrints && (
-        <Choices
-          title={t.mushaf.print}
-          name="print"
-          options={PRINTS}
-          describe={(print) => t.mushaf.prints[print]}
-          value={manner.print}
-          onChange={(print) => onChoose({ print })}
-        />
+        <PrintChoices name="print" value={manner.print} onChange={(print) => onChoose({ print })} />
       )}
     </>
   );

@@ -1,15 +1,15 @@
 import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
-import { MemoriseButton } from '../../components/connected/recitation/MemoriseButton';
 import { IconButton } from '../../components/plain/IconButton';
 import { useStrings } from '../../contexts/language';
 import { useManner, usePrinted } from '../../contexts/prints';
-import { useMemorising } from '../../contexts/useMemorising';
-import { useRecitation } from '../../contexts/useRecitation';
 import type { Outline } from '../../services/core/quran/quranOutline';
 import { AyahView } from './AyahView';
 import { DisplaySheet } from './DisplaySheet';
+import { useRecitation } from './listening/useRecitation';
+import { MemoriseButton } from './MemoriseButton';
 import { PageView } from './printed/PageView';
+import { useMemorising } from './useMemorising';
 import type { ViewProps } from './viewProps';
 
 type Props = { outline: Outline } & Pick<ViewProps, 'cursor' | 'bar' | 'news'>;
@@ -22,7 +22,7 @@ export function Reader({ outline, cursor, bar, news }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   // A choice answers its tap at once, and what is read follows.
   const shown = useDeferredValue(printed);
-  const View = useDeferredValue(useManner('view')) === 'pages' ? PageView : AyahView;
+  const ChosenView = useDeferredValue(useManner('view')) === 'pages' ? PageView : AyahView;
 
   const actions = (
     <>
@@ -37,7 +37,7 @@ export function Reader({ outline, cursor, bar, news }: Props): ReactElement {
   );
   return (
     <>
-      <View outline={shown} {...{ cursor, recitation, memorising, bar, news, actions }} />
+      <ChosenView outline={shown} {...{ cursor, recitation, memorising, bar, news, actions }} />
       {isChoosing && <DisplaySheet outline={printed} onClose={() => setIsChoosing(false)} />}
     </>
   );

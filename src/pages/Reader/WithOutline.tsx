@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/connected/Screen';
-import { Unloaded } from '../../components/plain/Unloaded';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { useStrings } from '../../contexts/language';
 import { useKeepAwake } from '../../contexts/useKeepAwake';
 import { useLoaded } from '../../contexts/useLoaded';
@@ -15,9 +14,5 @@ export function WithOutline({ children }: Props): ReactElement {
   useKeepAwake();
   const outline = useLoaded(openQuran);
   if (outline.value) return children(outline.value);
-  return (
-    <Screen title={t.quran.title} body="list">
-      <Unloaded loaded={outline} />
-    </Screen>
-  );
+  return <UnloadedScreen title={t.quran.title} loaded={outline} />;
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
-import { useVisit } from '../../contexts/useVisit';
 import { exists, parseRefText } from '../../services/core/quran/quranOutline';
 import { isUnderWay } from '../../services/library/khatm/khatm';
 import { khatm } from '../../services/storage/records/khatm';
 import { KhatmReader } from './KhatmReader';
 import { PositionReader } from './PositionReader';
+import { useVisit } from './useVisit';
 import { WithOutline } from './WithOutline';
 
 type Props = {

@@ -71,7 +71,7 @@ export function useAyahScrolling(
     ref: list,
     data: rows,
     ListFooterComponentStyle: { minHeight: room },
-    // The first frame does not wait for them.
+    // The earlier rows are added after the first frame.
     onLoad: () => void setTimeout(() => setFirstRow(HEAD)),
     onScroll({ nativeEvent: { contentOffset } }) {
       // A browser reports once more after the list has gone.

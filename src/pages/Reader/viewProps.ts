@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Memorising } from '../../contexts/useMemorising';
-import type { Recitation } from '../../contexts/useRecitation';
 import type { PrintedOutline } from '../../services/core/quran/prints';
+import type { Recitation } from './listening/useRecitation';
+import type { Memorising } from './useMemorising';
 import type { ReadingCursor } from './useReadingCursor';
 
 /** What the pages and the ayat share, so that neither the position nor the sound is lost between them. */

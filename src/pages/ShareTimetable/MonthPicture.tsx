@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextStyle } from 'react-native';
-import { Print } from '../../components/plain/Print';
+import { PictureHead, PictureText } from '../../components/plain/Picture';
 import { space } from '../../components/theme';
 import { lightColors } from '../../components/theme/colors';
 import { useStrings } from '../../contexts/language';
@@ -26,13 +26,13 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
     present(name, formatOffset(minutes)).join('\n');
   const cells = (number: string, day: string, times: string[], style: TextStyle): ReactElement => (
     <>
-      <Print style={[styles.number, style, styles.small]}>{number}</Print>
-      <Print style={[styles.day, style, styles.small]}>{day}</Print>
+      <PictureText style={[styles.number, style, styles.small]}>{number}</PictureText>
+      <PictureText style={[styles.day, style, styles.small]}>{day}</PictureText>
       {times.map((time, index) =>
         index === 1 && !showsFajr ? null : (
-          <Print key={index} style={[styles.time, size, style]}>
+          <PictureText key={index} style={[styles.time, size, style]}>
             {time}
-          </Print>
+          </PictureText>
         ),
       )}
     </>
@@ -46,11 +46,10 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
 
   return (
     <View ref={ref} collapsable={false} style={styles.sheet} testID="month-picture">
-      <View style={styles.sky}>
-        <Print style={[styles.title]}>{t.today.ramadanOf(ramadan.year)}</Print>
-        <Print style={[styles.place]}>{isolate(outsideName(site))}</Print>
-        <Print style={[styles.source]}>{sourceLine(calculation, fasts)}</Print>
-      </View>
+      <PictureHead title={t.today.ramadanOf(ramadan.year)}>
+        <PictureText style={styles.place}>{isolate(outsideName(site))}</PictureText>
+        <PictureText style={styles.source}>{sourceLine(calculation, fasts)}</PictureText>
+      </PictureHead>
       <View style={[styles.row, styles.headings]}>
         {cells('', t.shareMonth.date, headings, styles.heading)}
       </View>
@@ -69,9 +68,9 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
           ...monthNotes(calculation, fasts),
           t.facts([t.share.zone(formatZoneName(site.timezone)), t.appName]),
         ].map((note) => (
-          <Print key={note} style={[styles.note]}>
+          <PictureText key={note} style={styles.note}>
             {note}
-          </Print>
+          </PictureText>
         ))}
       </View>
     </View>
@@ -81,14 +80,7 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
 const colors = lightColors;
 const styles = StyleSheet.create({
   sheet: { width: '100%', maxWidth: 400, alignSelf: 'center', backgroundColor: colors.surface },
-  sky: {
-    padding: space.md,
-    backgroundColor: colors.night,
-    borderBottomWidth: 3,
-    borderBottomColor: colors.sun,
-  },
   small: { fontSize: 12.5 },
-  title: { fontSize: 22, lineHeight: 28, fontWeight: '700', color: colors.onNight },
   place: { fontWeight: '600', color: colors.onNight },
   source: { fontSize: 13, color: colors.onNightMuted },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },

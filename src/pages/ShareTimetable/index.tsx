@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gone } from '../../components/connected/Gone';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
+import { ButtonRow } from '../../components/plain/ButtonRow';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { Note } from '../../components/plain/Section';
@@ -12,6 +13,7 @@ import { ShareBanner } from '../../components/plain/ShareBanner';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
+import { isCalendarYear } from '../../services/core/calendar/monthGrid';
 import { fastsOf, ramadanOf } from '../../services/core/fasts/ramadan';
 import { capturePicture } from '../../services/device/sharing/capturePicture';
 import { shareFile } from '../../services/device/sharing/shareFile';
@@ -60,19 +62,18 @@ function ShareAt({ almanac, year }: { almanac: PlaceAlmanac; year: number }): Re
       footer={
         <View style={styles.footer}>
           <ShareBanner outcome={outcome} words={t.timetable} />
-          <View style={styles.forms}>
+          <ButtonRow>
             {FORMS.map((form) => (
-              <View key={form} style={styles.form}>
-                <Button
-                  kind={form === 'picture' ? 'primary' : 'secondary'}
-                  label={t.shareMonth[form]}
-                  busy={busy === form}
-                  onPress={() => void share(form)}
-                  testID={`share-${form}`}
-                />
-              </View>
+              <Button
+                key={form}
+                kind={form === 'picture' ? 'primary' : 'secondary'}
+                label={t.shareMonth[form]}
+                busy={busy === form}
+                onPress={() => void share(form)}
+                testID={`share-${form}`}
+              />
             ))}
-          </View>
+          </ButtonRow>
         </View>
       }
     >
@@ -95,15 +96,11 @@ function ShareAt({ almanac, year }: { almanac: PlaceAlmanac; year: number }): Re
 
 export function ShareTimetablePage({ year }: { year: string }): ReactElement {
   const almanac = useAlmanac();
-  return almanac && /^1[45]\d\d$/.test(year) ? (
+  return almanac && isCalendarYear(Number(year)) ? (
     <ShareAt almanac={almanac} year={Number(year)} />
   ) : (
     <Gone />
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: space.sm },
-  forms: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  form: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ footer: { gap: space.sm } });

@@ -17,7 +17,8 @@ export function isLong({ arabic = '', dua }: Step): boolean {
 }
 
 export const ShortWords = memo(function ShortWords({ step }: { step: Step }): ReactElement {
-  const [isArabic, isLarge] = [useArabicAlone(), useLargeText()];
+  const isArabic = useArabicAlone();
+  const isLarge = useLargeText();
   return (
     <View>
       {step.arabic && (

@@ -15,7 +15,8 @@ import { Counting } from './Counting';
 
 function Chosen({ texts }: { texts: TasbeehTexts }): ReactElement {
   const t = useStrings();
-  const [own, id] = [useRecord(dhikrs), useField(tasbeeh, 'chosenId')];
+  const own = useRecord(dhikrs);
+  const id = useField(tasbeeh, 'chosenId');
   const counter = useMemo(() => counterOf(t, texts, own, id), [t, texts, own, id]);
   return <Counting key={counter.id} counter={counter} />;
 }

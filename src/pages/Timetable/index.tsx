@@ -5,10 +5,9 @@ import { NoPlace } from '../../components/connected/NoPlace';
 import { Screen } from '../../components/connected/Screen';
 import { IconButton } from '../../components/plain/IconButton';
 import { ShareBanner } from '../../components/plain/ShareBanner';
-import { useMinute } from '../../contexts/clock';
+import { useTodayIn } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac, useSetting } from '../../contexts/records';
-import { dateIn } from '../../services/core/basics/zones';
 import { fastsOf, ramadanFor, ramadanOf } from '../../services/core/fasts/ramadan';
 import type { Fast } from '../../services/core/fasts/ramadan';
 import { shareText } from '../../services/device/sharing/share';
@@ -21,7 +20,7 @@ import { MoonSighting } from './MoonSighting';
 function TimetableAt({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const today = dateIn(almanac.site.timezone, useMinute());
+  const today = useTodayIn(almanac.site.timezone);
   const clock24 = useSetting('clock24');
   // A change of dates never swaps the year under the user: only a new day does.
   const yearNow = (): { on: string; year: number } => ({

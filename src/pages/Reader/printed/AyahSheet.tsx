@@ -1,18 +1,17 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/plain/Button';
 import { Card } from '../../../components/plain/Card';
 import { Sheet } from '../../../components/plain/Sheet';
 import { Unloaded } from '../../../components/plain/Unloaded';
 import { useStrings } from '../../../contexts/language';
-import { useTranslation } from '../../../contexts/quran';
+import { useSurahLoader, useTranslation } from '../../../contexts/quran';
 import { useField, useSetting } from '../../../contexts/records';
 import { useLoaded } from '../../../contexts/useLoaded';
 import type { PrintedOutline } from '../../../services/core/quran/prints';
 import type { AyahRef } from '../../../services/core/quran/quranOutline';
 import { translationFor } from '../../../services/library/quran/editions';
 import { ayahName } from '../../../services/library/quran/surahName';
-import { loadSurahText } from '../../../services/library/quran/surahText';
 import { reader } from '../../../services/storage/records/reader';
 import { AyahRow } from '../AyahRow';
 
@@ -26,18 +25,12 @@ type Props = {
 /** A held ayah, as the ayah view shows it. */
 export function AyahSheet({ outline, at, onListen, onClose }: Props): ReactElement {
   const t = useStrings();
-  const [chosen, locale] = [useTranslation(), useSetting('locale')];
+  const chosen = useTranslation();
+  const locale = useSetting('locale');
   const [isAsked, setIsAsked] = useState(false);
-  const language = isAsked ? translationFor(locale) : chosen;
-  const transliteration = useField(reader, 'transliteration');
   const textSize = useField(reader, 'textSize');
-  const { print } = outline;
-  const text = useLoaded(
-    useCallback(
-      () => loadSurahText(print, at.surah, language, transliteration),
-      [print, at.surah, language, transliteration],
-    ),
-  );
+  const asked = isAsked ? translationFor(locale) : undefined;
+  const text = useLoaded(useSurahLoader(outline.print, at.surah, asked));
   return (
     <Sheet title={ayahName(outline, at)} onClose={onClose}>
       {text.value ? (
@@ -55,7 +48,7 @@ export function AyahSheet({ outline, at, onListen, onClose }: Props): ReactEleme
       ) : (
         <Unloaded loaded={text} />
       )}
-      {language === 'off' && (
+      {(asked ?? chosen) === 'off' && (
         <Button
           kind="secondary"
           label={t.quran.translation}

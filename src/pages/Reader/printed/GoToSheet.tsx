@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/plain/Button';
+import { formField } from '../../../components/plain/formField';
 import { Sheet } from '../../../components/plain/Sheet';
 import { TextField } from '../../../components/plain/TextField';
 import { useStrings } from '../../../contexts/language';
@@ -22,9 +23,7 @@ function PageForm({ outline, onGo }: FormProps): ReactElement {
       <TextField
         autoFocus
         label={t.mushaf.pageNumber(outline.pageStarts.length)}
-        error={form.submitCount > 0 ? form.errors.page : undefined}
-        value={form.values.page}
-        onChangeText={form.handleChange('page')}
+        {...formField(form, 'page')}
         onSubmitEditing={submit}
         inputMode="numeric"
         maxLength={MAX_PAGE_TEXT}

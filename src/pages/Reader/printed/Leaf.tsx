@@ -42,24 +42,22 @@ export function Leaf(props: LeafProps & { page: number; isInView: boolean }): Re
   const coveredIds = JSON.stringify(text?.ayat.map(({ id }) => id).filter(isCovered) ?? []);
   const covered = useMemo(() => JSON.parse(coveredIds) as number[], [coveredIds]);
 
-  // What is seen is drawn first.
+  // The screen reader's layer follows the visible page by a frame.
   const isSpoken = useDeferredValue(isInView && text !== undefined);
 
   const wasHeld = useRef(false);
   const touched = useRef<number>(undefined);
   const onTouch = useCallback((id?: number) => void (touched.current = id), []);
 
-  const [scroller, paper, pointer] = [
-    useRef<ScrollView>(null),
-    useRef<View>(null),
-    useRef<View>(null),
-  ];
+  const scroller = useRef<ScrollView>(null);
+  const paper = useRef<View>(null);
+  const pointer = useRef<View>(null);
   useEffect(() => {
     if (!pointer.current || !paper.current) return;
     const y =
       pointer.current.getBoundingClientRect().top - paper.current.getBoundingClientRect().top;
     scroller.current?.scrollTo({ y: y - flow.fontSize, animated: false });
-  }, [marked, text, flow.fontSize, scroller, paper, pointer]);
+  }, [marked, text, flow.fontSize]);
 
   const onControls = (): void => props.onTap(undefined);
   const head = (

@@ -7,7 +7,7 @@ import type { Outline } from '../../../services/core/quran/quranOutline';
 import { onArrowKey } from '../../../services/device/screen/arrowKeys';
 import type { ReadingCursor } from '../useReadingCursor';
 
-export type PageTurning = {
+type PageTurning = {
   page: number;
   /** The ayah that the reader was opened at, if that is not the page's first, until the page is turned. */
   sought: number | undefined;

@@ -61,7 +61,7 @@ export const alarms: ReturnType<typeof english> = {
     switchLabel: (label) => `${label}، تفعيل أو إيقاف`,
     reminders: 'التذكيرات',
     hadith: 'حديث اليوم',
-    hadithTime: 'الوقت',
+    reminderTime: 'الوقت',
     everyAzan: 'الأذان للصلوات الخمس',
     someBells: 'بعض الأجراس مفعّل، كما اخترت في «المواقيت».',
     bellsHint: 'لتختار لكل صلاة على حدة، استخدم الأجراس في «المواقيت».',

@@ -11,6 +11,7 @@ export const common: typeof english = {
   tryAgain: 'أعد المحاولة',
   next: 'التالي',
   removed: (name) => `تمت الإزالة: ${name}`,
+  save: 'حفظ',
   undo: 'تراجع',
   deletesTable: (name) => `سيُحذف معه جدول المسجد: ${name}.`,
   leave: {

@@ -31,7 +31,6 @@ export const fasts: ReturnType<typeof english> = {
     markings: { off: 'لا أصوم', makeUp: 'صيام قضاء', voluntary: 'صيام تطوع', clear: 'بلا تحديد' },
     first: 'أول يوم',
     last: 'آخر يوم',
-    save: 'حفظ',
     offEffect: 'لا يرنّ شيء للسحور ولا للإفطار في هذه الأيام.',
     quietBells: 'أسكت أجراس الصلاة أيضًا',
     bellsQuiet: 'أجراس الصلاة صامتة',

@@ -29,7 +29,6 @@ export const mosque: ReturnType<typeof english> = {
     lent: 'هذا جدول مكان قريب، ويُستخدم هنا أيضًا.',
     correctHint: 'اضغط على يوم لتصحيح أحد مواقيته.',
     correctBlank: 'الوقت المتروك فارغًا يحسبه التطبيق.',
-    save: 'حفظ',
     remove: 'حذف الجدول',
     removeBody: (name, method) =>
       `ستُحذف مواقيت «${name}»، وتعود المواقيت والمنبّهات إلى طريقة «${method}».`,

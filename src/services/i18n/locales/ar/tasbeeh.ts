@@ -48,7 +48,6 @@ export const tasbeeh: typeof english = {
     target: 'العدد المطلوب',
     targetHint: (max) => `من 1 إلى ${max}`,
     targetInvalid: (max) => `أدخل عددًا صحيحًا من 1 إلى ${max}.`,
-    save: 'حفظ',
     delete: 'حذف',
     deleteTitle: (name) => `حذف «${name}»؟`,
     deleteMessage: 'يُحذف معه عدّاده وإجماليه.',

@@ -60,7 +60,7 @@ export const alarms: ReturnType<typeof english> = {
     switchLabel: (label) => `${label}, চালু বা বন্ধ`,
     reminders: 'রিমাইন্ডার',
     hadith: 'প্রতিদিনের হাদিস',
-    hadithTime: 'কখন',
+    reminderTime: 'কখন',
     everyAzan: 'পাঁচ ওয়াক্তের আজান',
     someBells: '“নামাজ” পাতায় আপনার বেছে নেওয়া কিছু অ্যালার্ট চালু আছে।',
     bellsHint: 'প্রতি ওয়াক্ত আলাদা করে বাছতে “নামাজ” পাতার ঘণ্টা চিহ্নে চাপুন।',

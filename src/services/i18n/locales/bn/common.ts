@@ -10,6 +10,7 @@ export const common: typeof english = {
   tryAgain: 'আবার চেষ্টা করুন',
   next: 'পরবর্তী',
   removed: (name) => `সরানো হয়েছে: ${name}`,
+  save: 'সেভ করুন',
   undo: 'ফিরিয়ে নিন',
   deletesTable: (name) => `এর সঙ্গে মসজিদের সময়সূচি, ${name}, মুছে যাবে।`,
   leave: {

@@ -40,7 +40,6 @@ export const editAlarm: ReturnType<typeof english> = {
       forbidden: 'নোটিফিকেশনের অনুমতি না দিলে এটি বাজবে না।',
       muted: 'এর শব্দ ফোনের সেটিংসে নীরব করা আছে।',
     },
-    save: 'সেভ করুন',
     full: (most) => `আপনার ${most}টি অ্যালার্ম আছে, এর বেশি রাখা যায় না। নতুন যোগ করতে একটি মুছুন।`,
     delete: 'অ্যালার্ম মুছুন',
     deleteTitle: (label) => `“${label}” মুছবেন?`,

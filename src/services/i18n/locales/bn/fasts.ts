@@ -34,7 +34,6 @@ export const fasts: ReturnType<typeof english> = {
     },
     first: 'প্রথম দিন',
     last: 'শেষ দিন',
-    save: 'সেভ করুন',
     offEffect: 'এই দিনগুলোতে সেহরি বা ইফতারের জন্য কিছু বাজবে না।',
     quietBells: 'নামাজের অ্যালার্টও নীরব রাখুন',
     bellsQuiet: 'নামাজের অ্যালার্ট নীরব',

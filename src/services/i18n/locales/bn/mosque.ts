@@ -22,7 +22,6 @@ export const mosque: ReturnType<typeof english> = {
     lent: 'সময়সূচিটি কাছের একটি স্থানের, এখানেও ব্যবহার হচ্ছে।',
     correctHint: 'সময় ঠিক করতে সেই দিনে চাপুন।',
     correctBlank: 'কোনো সময় খালি রাখলে অ্যাপ তা হিসাব করে নেবে।',
-    save: 'সেভ করুন',
     remove: 'সময়সূচি মুছুন',
     removeBody: (name, method) =>
       `“${name}” সময়সূচি মুছে যাবে। সময় ও অ্যালার্ম আবার “${method}” পদ্ধতিতে চলবে।`,

@@ -52,7 +52,6 @@ export const tasbeeh: typeof english = {
     target: 'লক্ষ্য',
     targetHint: (max) => `1 থেকে ${max}`,
     targetInvalid: (max) => `1 থেকে ${max} পর্যন্ত একটি পূর্ণ সংখ্যা লিখুন।`,
-    save: 'সেভ করুন',
     delete: 'মুছুন',
     deleteTitle: (name) => `${name} মুছবেন?`,
     deleteMessage: 'এর গণনা ও সর্বমোট সংখ্যাও মুছে যাবে।',

@@ -62,7 +62,7 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     switchLabel: (label: string) => `${label}, on or off`,
     reminders: 'Reminders',
     hadith: 'Daily hadith',
-    hadithTime: 'Time of day',
+    reminderTime: 'Time of day',
     everyAzan: 'Azan for all five prayers',
     someBells: 'Some bells are on, as you chose on Prayer Times.',
     bellsHint: 'To choose prayer by prayer, use the bells on Prayer Times.',

@@ -10,6 +10,7 @@ export const common = {
   tryAgain: 'Try again',
   next: 'Next',
   removed: (name: string) => `Removed: ${name}`,
+  save: 'Save',
   undo: 'Undo',
   deletesTable: (name: string) => `Its mosque timetable, ${name}, is deleted with it.`,
   leave: {

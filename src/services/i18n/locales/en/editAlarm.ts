@@ -40,7 +40,6 @@ export const editAlarm = ({ meal }: MealWords) => ({
       forbidden: 'It cannot ring until notifications are allowed.',
       muted: 'Its sound is muted in system settings.',
     },
-    save: 'Save',
     full: (most: number) =>
       plural(most, {
         other: `You have ${most} alarms, which is the most. Delete one to add another.`,

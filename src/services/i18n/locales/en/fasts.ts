@@ -40,7 +40,6 @@ export const fasts = ({ meal }: MealWords) => ({
     },
     first: 'First day',
     last: 'Last day',
-    save: 'Save',
     offEffect: `Nothing rings for ${meal} or iftar on these days.`,
     quietBells: 'Quiet the prayer bells too',
     bellsQuiet: 'Prayer bells are quiet',

@@ -21,7 +21,6 @@ export const mosque = ({ meal, Meal }: MealWords) => ({
     lent: 'This table belongs to a place nearby, and is used here too.',
     correctHint: 'Tap a day to correct a time.',
     correctBlank: 'A time left blank is calculated.',
-    save: 'Save',
     remove: 'Remove the table',
     removeBody: (name: string, method: string) =>
       `The times of ${name} are deleted. Times and alarms go back to ${method}.`,

@@ -55,7 +55,6 @@ export const tasbeeh = {
     target: 'Target',
     targetHint: (max: number) => `From 1 to ${max}`,
     targetInvalid: (max: number) => `Enter a whole number from 1 to ${max}.`,
-    save: 'Save',
     delete: 'Delete',
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteMessage: 'Its count and its all-time total go with it.',

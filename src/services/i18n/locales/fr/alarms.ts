@@ -67,7 +67,7 @@ export const alarms: ReturnType<typeof english> = {
     switchLabel: (label) => `${label}, activer ou désactiver`,
     reminders: 'Rappels',
     hadith: 'Hadith du jour',
-    hadithTime: 'Heure',
+    reminderTime: 'Heure',
     everyAzan: 'Adhan aux cinq prières',
     someBells: 'Certaines cloches sont activées, selon vos choix dans Horaires.',
     bellsHint: 'Pour choisir prière par prière, utilisez les cloches dans Horaires.',

@@ -12,6 +12,7 @@ export const common: typeof english = {
   next: 'Suivant',
   removed: (name) => `Supprimé\u00a0: ${name}`,
   // Not "Annuler", which is also Cancel, and can stand beside it.
+  save: 'Enregistrer',
   undo: 'Revenir en arrière',
   deletesTable: (name) => `Ses horaires de mosquée, ${name}, seront supprimés aussi.`,
   leave: {

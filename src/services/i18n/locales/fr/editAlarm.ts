@@ -40,7 +40,6 @@ export const editAlarm: ReturnType<typeof english> = {
       forbidden: 'Elle ne sonnera pas tant que les notifications ne sont pas autorisées.',
       muted: 'Sa sonnerie est coupée dans les réglages système.',
     },
-    save: 'Enregistrer',
     full: (most) =>
       `Vous avez ${most} alarmes, le maximum. Supprimez-en une pour en ajouter une autre.`,
     delete: 'Supprimer l’alarme',

@@ -39,7 +39,6 @@ export const fasts: ReturnType<typeof english> = {
     },
     first: 'Premier jour',
     last: 'Dernier jour',
-    save: 'Enregistrer',
     offEffect: 'Rien ne sonne pour le sahur ni l’iftar ces jours-là.',
     quietBells: 'Suspendre aussi les cloches des prières',
     bellsQuiet: 'Cloches des prières suspendues',

@@ -29,7 +29,6 @@ export const mosque: ReturnType<typeof english> = {
     lent: 'Ce tableau appartient à un lieu proche, et sert aussi ici.',
     correctHint: 'Touchez un jour pour corriger une heure.',
     correctBlank: 'Une heure laissée vide est calculée.',
-    save: 'Enregistrer',
     remove: 'Supprimer le tableau',
     removeBody: (name, method) =>
       `Le tableau «\u00a0${name}\u00a0» sera supprimé. Les horaires et les alarmes reviendront à la méthode ${method}.`,

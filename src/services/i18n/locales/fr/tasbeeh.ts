@@ -57,7 +57,6 @@ export const tasbeeh: typeof english = {
     target: 'Objectif',
     targetHint: (max) => `De 1 à ${max}`,
     targetInvalid: (max) => `Saisissez un nombre entier de 1 à ${max}.`,
-    save: 'Enregistrer',
     delete: 'Supprimer',
     deleteTitle: (name) => `Supprimer ${name}\u00a0?`,
     deleteMessage: 'Son compteur et son total seront supprimés aussi.',

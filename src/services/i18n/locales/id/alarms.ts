@@ -64,7 +64,7 @@ export const alarms: ReturnType<typeof english> = {
     switchLabel: (label) => `${label}, aktif atau mati`,
     reminders: 'Pengingat',
     hadith: 'Hadis harian',
-    hadithTime: 'Pukul',
+    reminderTime: 'Pukul',
     everyAzan: 'Azan untuk lima waktu',
     someBells: 'Sebagian lonceng aktif, sesuai pilihan Anda di Jadwal Salat.',
     bellsHint: 'Untuk memilih per salat, gunakan lonceng di Jadwal Salat.',

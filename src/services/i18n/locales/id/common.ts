@@ -10,6 +10,7 @@ export const common: typeof english = {
   tryAgain: 'Coba lagi',
   next: 'Lanjut',
   removed: (name) => `Dihapus: ${name}`,
+  save: 'Simpan',
   undo: 'Urungkan',
   deletesTable: (name) => `Jadwal masjidnya, ${name}, ikut dihapus.`,
   leave: {

@@ -40,7 +40,6 @@ export const editAlarm: ReturnType<typeof english> = {
       forbidden: 'Tidak bisa berbunyi sebelum notifikasi diizinkan.',
       muted: 'Suaranya dibisukan di setelan sistem.',
     },
-    save: 'Simpan',
     full: (most) =>
       `Anda sudah punya ${most} alarm, jumlah maksimal. Hapus satu untuk menambah lagi.`,
     delete: 'Hapus alarm',

@@ -34,7 +34,6 @@ export const fasts: ReturnType<typeof english> = {
     },
     first: 'Hari pertama',
     last: 'Hari terakhir',
-    save: 'Simpan',
     offEffect: 'Tidak ada yang berbunyi untuk sahur atau berbuka pada hari-hari ini.',
     quietBells: 'Senyapkan juga lonceng salat',
     bellsQuiet: 'Lonceng salat disenyapkan',

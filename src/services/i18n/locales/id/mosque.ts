@@ -24,7 +24,6 @@ export const mosque: ReturnType<typeof english> = {
     lent: 'Tabel ini milik lokasi di dekat sini, dan dipakai di sini juga.',
     correctHint: 'Ketuk hari untuk membetulkan waktunya.',
     correctBlank: 'Waktu yang dikosongkan memakai hasil hisab.',
-    save: 'Simpan',
     remove: 'Hapus tabel',
     removeBody: (name, method) =>
       `Jadwal ${name} akan dihapus. Waktu dan alarm kembali mengikuti ${method}.`,

@@ -53,7 +53,6 @@ export const tasbeeh: typeof english = {
     target: 'Target',
     targetHint: (max) => `Dari 1 sampai ${max}`,
     targetInvalid: (max) => `Masukkan bilangan bulat dari 1 sampai ${max}.`,
-    save: 'Simpan',
     delete: 'Hapus',
     deleteTitle: (name) => `Hapus ${name}?`,
     deleteMessage: 'Hitungan dan total keseluruhannya ikut terhapus.',

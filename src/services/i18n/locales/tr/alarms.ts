@@ -62,7 +62,7 @@ export const alarms: ReturnType<typeof english> = {
     switchLabel: (label) => `${label}, açık veya kapalı`,
     reminders: 'Hatırlatıcılar',
     hadith: 'Günlük hadis',
-    hadithTime: 'Saat',
+    reminderTime: 'Saat',
     everyAzan: 'Beş vakitte ezan',
     someBells: 'Vakitler sayfasında seçtiğiniz bazı ziller açık.',
     bellsHint: 'Vakit vakit seçmek için Vakitler sayfasındaki zilleri kullanın.',

@@ -10,6 +10,7 @@ export const common: typeof english = {
   tryAgain: 'Tekrar dene',
   next: 'İleri',
   removed: (name) => `Kaldırıldı: ${name}`,
+  save: 'Kaydet',
   undo: 'Geri al',
   deletesTable: (name) => `Cami takvimi (${name}) de onunla birlikte silinir.`,
   leave: {

@@ -40,7 +40,6 @@ export const editAlarm: ReturnType<typeof english> = {
       forbidden: 'Bildirimlere izin verilmeden çalamaz.',
       muted: 'Sesi sistem ayarlarında kapalı.',
     },
-    save: 'Kaydet',
     full: (most) => `${most} alarmla sınıra ulaştınız. Yenisini eklemek için birini silin.`,
     delete: 'Alarmı sil',
     deleteTitle: (label) => `“${label}” silinsin mi?`,

@@ -34,7 +34,6 @@ export const fasts: ReturnType<typeof english> = {
     },
     first: 'İlk gün',
     last: 'Son gün',
-    save: 'Kaydet',
     offEffect: 'Bu günlerde sahur veya iftar için hiçbir şey çalmaz.',
     quietBells: 'Vakit zillerini de sustur',
     bellsQuiet: 'Vakit zilleri sessiz',

@@ -24,7 +24,6 @@ export const mosque: ReturnType<typeof english> = {
     lent: 'Bu tablo yakındaki bir konuma ait ve burada da kullanılıyor.',
     correctHint: 'Bir vakti düzeltmek için güne dokunun.',
     correctBlank: 'Boş bırakılan vakit hesaplanır.',
-    save: 'Kaydet',
     remove: 'Tabloyu sil',
     removeBody: (name, method) =>
       `${name} vakitleri silinir. Vakitler ve alarmlar ${method} yöntemine döner.`,

@@ -50,7 +50,6 @@ export const tasbeeh: typeof english = {
     target: 'Hedef',
     targetHint: (max) => `1 ile ${max} arası`,
     targetInvalid: (max) => `1 ile ${max} arasında bir tam sayı girin.`,
-    save: 'Kaydet',
     delete: 'Sil',
     deleteTitle: (name) => `${name} silinsin mi?`,
     deleteMessage: 'Sayacı ve genel toplamı da silinir.',

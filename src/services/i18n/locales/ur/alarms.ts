@@ -63,7 +63,7 @@ export const alarms: ReturnType<typeof english> = {
     switchLabel: (label) => `${label}، آن یا بند`,
     reminders: 'یاد دہانیاں',
     hadith: 'روزانہ حدیث',
-    hadithTime: 'وقت',
+    reminderTime: 'وقت',
     everyAzan: 'پانچوں نمازوں کی اذان',
     someBells: 'کچھ گھنٹیاں آن ہیں، جیسا آپ نے ”اوقاتِ نماز“ میں چنا۔',
     bellsHint: 'ہر نماز کے لیے الگ چننا ہو تو ”اوقاتِ نماز“ میں گھنٹیاں دبائیں۔',

@@ -10,6 +10,7 @@ export const common: typeof english = {
   tryAgain: 'پھر کوشش کریں',
   next: 'آگے',
   removed: (name) => `ہٹا دیا: ${name}`,
+  save: 'محفوظ کریں',
   undo: 'واپس لیں',
   deletesTable: (name) => `اس کے ساتھ مسجد کا نقشۂ اوقات، ${name}، بھی حذف ہو جائے گا۔`,
   leave: {

@@ -40,7 +40,6 @@ export const editAlarm: ReturnType<typeof english> = {
       forbidden: 'اطلاعات کی اجازت کے بغیر یہ نہیں بجے گا۔',
       muted: 'اس کی آواز فون کی ترتیبات میں بند ہے۔',
     },
-    save: 'محفوظ کریں',
     full: (most) => `آپ کے ${most} الارم ہو چکے، یہی حد ہے۔ نیا لگانے کے لیے ایک حذف کریں۔`,
     delete: 'الارم حذف کریں',
     deleteTitle: (label) => `کیا ”${label}“ حذف کر دیں؟`,

@@ -38,7 +38,6 @@ export const fasts: ReturnType<typeof english> = {
     },
     first: 'پہلا دن',
     last: 'آخری دن',
-    save: 'محفوظ کریں',
     offEffect: 'ان دنوں میں سحری یا افطار کے لیے کچھ نہیں بجے گا۔',
     quietBells: 'نماز کی گھنٹیاں بھی خاموش کریں',
     bellsQuiet: 'نماز کی گھنٹیاں خاموش ہیں',

@@ -48,7 +48,6 @@ export const tasbeeh: typeof english = {
     target: 'ہدف',
     targetHint: (max) => `1 سے ${max} تک`,
     targetInvalid: (max) => `1 سے ${max} تک کوئی پورا عدد لکھیں۔`,
-    save: 'محفوظ کریں',
     delete: 'حذف کریں',
     deleteTitle: (name) => `کیا ”${name}“ حذف کر دیں؟`,
     deleteMessage: 'اس کی گنتی اور اب تک کا مجموعہ بھی حذف ہو جائے گا۔',

@@ -1,6 +1,12 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Text as Span, View } from 'react-native';
+import { TranslationText } from '../../components/connected/TranslationText';
+import { Icon } from '../../components/plain/Icon';
+import { Text } from '../../components/plain/Text';
+import { Touchable } from '../../components/plain/Touchable';
+import { LoadFailedBanner } from '../../components/plain/Unloaded';
+import { radius, space, themedStyles, typeScale } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
 import { runOf } from '../../services/core/quran/ayahText';
@@ -9,12 +15,6 @@ import { refText } from '../../services/core/quran/quranOutline';
 import type { AyahRef, Translation } from '../../services/core/quran/quranOutline';
 import { joinsAyat } from '../../services/library/quran/editions';
 import { loadFootnotes } from '../../services/library/quran/text';
-import { Icon } from '../plain/Icon';
-import { Text } from '../plain/Text';
-import { Touchable } from '../plain/Touchable';
-import { LoadFailedBanner } from '../plain/Unloaded';
-import { radius, space, themedStyles, typeScale } from '../theme';
-import { TranslationText } from './TranslationText';
 
 const FOOTNOTE_SCALE = 0.9;
 

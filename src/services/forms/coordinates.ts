@@ -1,20 +1,20 @@
 import { object, string } from 'yup';
 import type { StringSchema } from 'yup';
-import type { Point } from '../../services/core/basics/geography';
-import { isLink } from '../../services/core/places/mapLinks';
+import type { Point } from '../core/basics/geography';
+import { isLink } from '../core/places/mapLinks';
 import {
   MAX_COORDINATE_LENGTH,
   MAX_LINK_LENGTH,
   parseCoordinate,
   parsePoint,
-} from '../../services/core/places/parseCoordinate';
-import type { Axis } from '../../services/core/places/parseCoordinate';
-import { placeNameSchema } from '../../services/forms/nameRules';
-import { strings } from '../../services/i18n/language';
+} from '../core/places/parseCoordinate';
+import type { Axis } from '../core/places/parseCoordinate';
+import { strings } from '../i18n/language';
+import { placeNameSchema } from './nameRules';
 
 export const AXES = ['lat', 'lon'] as const;
 
-export type CoordinateTexts = Record<Axis, string>;
+type CoordinateTexts = Record<Axis, string>;
 
 /** A whole position in either field. What reads as one coordinate is never cut in two. */
 export function pastedPoint(texts: CoordinateTexts): Point | undefined {

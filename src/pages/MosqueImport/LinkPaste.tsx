@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { Screen } from '../../components/connected/Screen';
+import { Button } from '../../components/plain/Button';
+import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { mosqueFragmentIn } from '../../services/navigation/mosqueFragment';
-import { Button } from '../plain/Button';
-import { TextField } from '../plain/TextField';
-import { Screen } from './Screen';
 
 /** The import, for someone who has no place yet: only a link can be taken. */
 export function LinkPaste(): ReactElement {

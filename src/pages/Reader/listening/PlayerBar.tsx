@@ -1,12 +1,13 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Banner } from '../../plain/Banner';
-import { Icon } from '../../plain/Icon';
-import { IconButton } from '../../plain/IconButton';
-import { Text } from '../../plain/Text';
-import { Touchable } from '../../plain/Touchable';
-import { radius, space, themedStyles, useColors, useLargeText } from '../../theme';
+import { ConsentSheet } from '../../../components/connected/ConsentSheet';
+import { Banner } from '../../../components/plain/Banner';
+import { Icon } from '../../../components/plain/Icon';
+import { IconButton } from '../../../components/plain/IconButton';
+import { Text } from '../../../components/plain/Text';
+import { Touchable } from '../../../components/plain/Touchable';
+import { radius, space, themedStyles, useColors, useLargeText } from '../../../components/theme';
 import { useStrings } from '../../../contexts/language';
 import { useField } from '../../../contexts/records';
 import { useLoaded } from '../../../contexts/useLoaded';
@@ -19,10 +20,9 @@ import { present } from '../../../services/i18n/present';
 import { urlOf } from '../../../services/library/quran/reciting';
 import { findStreamProblem } from '../../../services/library/quran/streamProblem';
 import { reader } from '../../../services/storage/records/reader';
-import { ConsentSheet } from './ConsentSheet';
 import { DownloadSheet } from './DownloadSheet';
 import { ListeningSheet } from './ListeningSheet';
-import type { Recitation } from '../../../contexts/useRecitation';
+import type { Recitation } from './useRecitation';
 
 function Failure({ item }: { item: Recited }): ReactElement | null {
   const t = useStrings();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useStrings } from '../../../contexts/language';
-import type { Memorising } from '../../../contexts/useMemorising';
-import { IconButton } from '../../plain/IconButton';
+import { IconButton } from '../../components/plain/IconButton';
+import { useStrings } from '../../contexts/language';
+import type { Memorising } from './useMemorising';
 
 export function MemoriseButton({ memorising }: { memorising: Memorising }): ReactElement {
   const t = useStrings();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../plain/Button';
-import { Sheet } from '../../plain/Sheet';
-import { Text } from '../../plain/Text';
-import { useStrings } from '../../../contexts/language';
-import { useField } from '../../../contexts/records';
-import { isolate } from '../../../services/i18n/format';
-import { reader } from '../../../services/storage/records/reader';
+import { useStrings } from '../../contexts/language';
+import { useField } from '../../contexts/records';
+import { isolate } from '../../services/i18n/format';
+import { reader } from '../../services/storage/records/reader';
+import { Button } from '../plain/Button';
+import { Sheet } from '../plain/Sheet';
+import { Text } from '../plain/Text';
 
 type Props = { isDownload?: boolean; onAnswer: (agrees: boolean) => void };
 

@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
+import { ConsentSheet } from '../../../components/connected/ConsentSheet';
+import { DownloadRow } from '../../../components/connected/DownloadRow';
+import { Banner } from '../../../components/plain/Banner';
+import { Button } from '../../../components/plain/Button';
+import { Card } from '../../../components/plain/Card';
+import { Choices } from '../../../components/plain/Choices';
+import { Sheet } from '../../../components/plain/Sheet';
+import { Text } from '../../../components/plain/Text';
+import { Unloaded } from '../../../components/plain/Unloaded';
 import { useDownloads, useStored } from '../../../contexts/downloads';
 import { useStrings } from '../../../contexts/language';
 import { usePrinted } from '../../../contexts/prints';
@@ -21,15 +30,6 @@ import { roomLeft } from '../../../services/library/downloads/stored';
 import { estimateText, portionName, sizeText } from '../../../services/library/downloads/wording';
 import { keyOf } from '../../../services/storage/records/downloads';
 import { reader } from '../../../services/storage/records/reader';
-import { Banner } from '../../plain/Banner';
-import { Button } from '../../plain/Button';
-import { Card } from '../../plain/Card';
-import { Choices } from '../../plain/Choices';
-import { Sheet } from '../../plain/Sheet';
-import { Text } from '../../plain/Text';
-import { Unloaded } from '../../plain/Unloaded';
-import { ConsentSheet } from './ConsentSheet';
-import { DownloadRow } from './DownloadRow';
 
 type OfferProps = { outline: Outline; reciter: Reciter; portion: Portion; onStart: () => void };
 

@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { idOf, refOf } from '../services/core/quran/quranOutline';
-import type { AyahRef, Outline } from '../services/core/quran/quranOutline';
-import { firstRecited, isOutside } from '../services/core/quran/recitation';
-import type { Recited, Repeat } from '../services/core/quran/recitation';
-import type { PlaybackState } from '../services/library/playback';
-import { recitationProgramme } from '../services/library/quran/reciting';
-import { reader } from '../services/storage/records/reader';
-import { useField } from './records';
-import { useConsent } from './useConsent';
-import type { Consent } from './useConsent';
-import { usePlayback } from './usePlayback';
+import { useField } from '../../../contexts/records';
+import { useConsent } from '../../../contexts/useConsent';
+import type { Consent } from '../../../contexts/useConsent';
+import { usePlayback } from '../../../contexts/usePlayback';
+import { idOf, refOf } from '../../../services/core/quran/quranOutline';
+import type { AyahRef, Outline } from '../../../services/core/quran/quranOutline';
+import { firstRecited, isOutside } from '../../../services/core/quran/recitation';
+import type { Recited, Repeat } from '../../../services/core/quran/recitation';
+import type { PlaybackState } from '../../../services/library/playback';
+import { recitationProgramme } from '../../../services/library/quran/reciting';
+import { reader } from '../../../services/storage/records/reader';
 
 export type Recitation = Pick<Consent, 'answer'> & {
   state: PlaybackState<Recited>;

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/plain/Button';
+import { Choices } from '../../../components/plain/Choices';
+import { Sheet } from '../../../components/plain/Sheet';
 import { useStrings } from '../../../contexts/language';
 import { useField } from '../../../contexts/records';
-import type { Recitation } from '../../../contexts/useRecitation';
 import { idOf, refOf } from '../../../services/core/quran/quranOutline';
 import type { AyahRef, Outline } from '../../../services/core/quran/quranOutline';
 import { RECITERS, holds, isNear, usualRange } from '../../../services/core/quran/recitation';
@@ -11,10 +13,8 @@ import { shelves } from '../../../services/device/audio/shelves';
 import { ayahName } from '../../../services/library/quran/surahName';
 import { setFields } from '../../../services/storage/record';
 import { reader } from '../../../services/storage/records/reader';
-import { Button } from '../../plain/Button';
-import { Choices } from '../../plain/Choices';
-import { Sheet } from '../../plain/Sheet';
 import { RepeatChoices } from './RepeatChoices';
+import type { Recitation } from './useRecitation';
 
 type Props = {
   outline: Outline;

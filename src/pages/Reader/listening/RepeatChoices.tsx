@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/plain/Button';
+import { Card } from '../../../components/plain/Card';
+import { Section } from '../../../components/plain/Section';
+import { Segments } from '../../../components/plain/Segments';
+import { StepperRow } from '../../../components/plain/StepperRow';
 import { useStrings } from '../../../contexts/language';
 import { AYAH_COUNT, refOf, refText } from '../../../services/core/quran/quranOutline';
 import type { Outline } from '../../../services/core/quran/quranOutline';
 import { REPEAT_MODES, surahSpan } from '../../../services/core/quran/recitation';
 import type { Repeat, Span } from '../../../services/core/quran/recitation';
 import { ayahName } from '../../../services/library/quran/surahName';
-import { Button } from '../../plain/Button';
-import { Card } from '../../plain/Card';
-import { Section } from '../../plain/Section';
-import { Segments } from '../../plain/Segments';
-import { StepperRow } from '../../plain/StepperRow';
 
 const TIMES = [2, 3, 4, 5, 7, 10, 20, Infinity];
 

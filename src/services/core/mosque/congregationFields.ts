@@ -1,12 +1,12 @@
 // The form's fields, and what they add up to.
-import { addDays } from '../../services/core/basics/calendarDay';
-import type { CalendarDay } from '../../services/core/basics/calendarDay';
-import { findEvent, nextOccurrence } from '../../services/core/calendar/events';
-import type { IslamicEvent } from '../../services/core/calendar/events';
-import { nextDateOf } from '../../services/core/mosque/typedCongregations';
-import type { Almanac } from '../../services/core/times/almanac';
-import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../../services/core/times/slots';
-import type { Eid, Rule, Slot, TypedCongregations } from '../../services/core/times/slots';
+import { addDays } from '../basics/calendarDay';
+import type { CalendarDay } from '../basics/calendarDay';
+import { findEvent, nextOccurrence } from '../calendar/events';
+import type { IslamicEvent } from '../calendar/events';
+import type { Almanac } from '../times/almanac';
+import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../times/slots';
+import type { Eid, Rule, Slot, TypedCongregations } from '../times/slots';
+import { nextDateOf } from './typedCongregations';
 
 export type Field = {
   id: string;
