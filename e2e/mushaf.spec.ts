@@ -264,3 +264,17 @@ test('in large text a page keeps its ayat, and opens at the one that was sought'
   const held = [5, 6, 16, 17].map((ayah) => text.includes(undrawn(verseAt(2, ayah).text)));
   expect(held).toEqual([false, true, true, false]);
 });
+
+for (const print of PRINTS) {
+  test(`in large text each ${print} ayah’s number stands inside its rosette`, async ({ app }) => {
+    await read(app, '2:255', { reader: { print, textSize: 6 } });
+    const marks = app.get('mushaf-page').getByText(/^\s*\u06dd[\u0660-\u0669]{3}\s*$/);
+    const ems = await marks.first().evaluate((mark) => {
+      const range = new Range();
+      range.selectNodeContents(mark);
+      return range.getBoundingClientRect().width / parseFloat(getComputedStyle(mark).fontSize);
+    });
+    // Three digits beside it would more than double it.
+    expect(ems).toBeLessThan(1.7);
+  });
+}

@@ -49,10 +49,12 @@ const Words = memo(function Words({ run, ink, gap, isMarked, isCovered }: RunPro
           kind === 'mark' && styles.accent,
           kind === 'word' && isCovered && styles.hidden,
         ];
+        // Chromium shapes a rosette with the narrow space before it, and leaves its number outside.
+        const side = (kind !== 'mark' && ink.side) || '';
         return (
           <Fragment key={index}>
             <Text allowFontScaling={false} style={style}>
-              {ink.side ? ink.side + text + ink.side : text}
+              {side + text + side}
             </Text>
             {pause && (
               <Text
