@@ -1,3 +1,4 @@
+import { congregationOf } from '../../src/services/core/mosque/roles/roles';
 import { follow } from '../support/devotionsOnPhone';
 import { TYPED, congregationRows, following } from '../support/mosqueLink';
 import { asDays, inLondon, mosqueRows } from '../support/mosqueTable';
@@ -94,6 +95,17 @@ test('an own alarm follows the congregation, and passes over a day with none', a
     ),
   );
   expect(phone.pending('custom')[0].body).toContain('Isha congregation');
+});
+
+test.each([
+  ['isha', '“Isha congregation” at 18:00 is before its prayer begins on Fri 12 Feb.'],
+  ['fajr', undefined],
+])('with Isha’s time overtaken, an own alarm for %s says %j', async (prayer, doubt) => {
+  const place = { congregations: { times: { fajr: 20, isha: '18:00' } } };
+  const alarms = [custom({ anchor: congregationOf(prayer) })];
+  const phone = await open(following(STARTS, { place, alarms }));
+  await follow(phone, '?page=Alarms');
+  expect(phone.text('custom-alarm').match(/“.*/)?.[0]).toBe(doubt);
 });
 
 test('damaged congregations cost only themselves', async () => {

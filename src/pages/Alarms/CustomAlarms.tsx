@@ -9,14 +9,30 @@ import { SwitchMark } from '../../components/plain/SwitchMark';
 import { Touchable } from '../../components/plain/Touchable';
 import { radius, space } from '../../components/theme';
 import { useRingLine } from '../../contexts/alarmStatus';
+import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
-import { useRecord } from '../../contexts/records';
+import { useAlmanac, useRecord, useSetting } from '../../contexts/records';
 import { switchAlarm } from '../../services/alarms/actions';
 import { labelOf } from '../../services/alarms/labelOf';
 import { MAX_CUSTOM_ALARMS, customOnly } from '../../services/core/alarms/alarms';
 import type { Alarm } from '../../services/core/alarms/alarms';
+import { doubtedCongregation } from '../../services/core/alarms/anchors';
+import { dateIn } from '../../services/core/basics/zones';
 import { isolate } from '../../services/i18n/format';
+import { present } from '../../services/i18n/present';
+import { misfitText } from '../../services/mosque/congregationText';
 import { alarms } from '../../services/storage/records/alarms';
+
+/** Without it, an alarm that the season has silenced would only name a day that is months away. */
+function useDoubt(alarm: Alarm): string | undefined {
+  const almanac = useAlmanac();
+  const now = useMinute();
+  const clock24 = useSetting('clock24');
+  if (!almanac) return undefined;
+  const zone = almanac.site.timezone;
+  const doubted = doubtedCongregation(alarm, dateIn(zone, now), almanac);
+  return doubted && misfitText(doubted, zone, clock24);
+}
 
 const CustomRow = memo(function CustomRow({ alarm }: { alarm: Alarm }): ReactElement {
   const t = useStrings();
@@ -24,7 +40,7 @@ const CustomRow = memo(function CustomRow({ alarm }: { alarm: Alarm }): ReactEle
   return (
     <Row
       title={isolate(labelOf(alarm))}
-      detail={useRingLine(alarm)}
+      detail={present(useRingLine(alarm), useDoubt(alarm)).join('\n')}
       onPress={() => navigation.navigate('EditAlarm', { alarmId: alarm.id })}
       end={null}
       action={

@@ -1,9 +1,10 @@
 // The moment of a date that an alarm counts its minutes from.
-import { HOUR, MINUTE, addDays } from '../basics/calendarDay';
+import { HOUR, MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { instantIn } from '../basics/zones';
 import type { Almanac } from '../times/almanac';
 import { congregationsOn } from '../times/congregations';
+import type { Congregation } from '../times/congregations';
 import { dayTimes } from '../times/dayTimes';
 import { duhaOn, nightAfter } from '../times/extraTimes';
 import type { DayTimes } from '../times/types';
@@ -20,16 +21,34 @@ export function timesOn(date: CalendarDay, almanac: Almanac): DayTimes {
   return times;
 }
 
+function followedOn(date: CalendarDay, anchor: Anchor, almanac: Almanac): Congregation[] {
+  const prayer = withoutMosque(anchor);
+  return congregationsOn(date, almanac).filter(
+    ({ follows, gathering }) => follows === prayer && gathering !== 'tarawih',
+  );
+}
+
 /** Friday's Dhuhr is the first Jumu'ah. */
 export function congregationAt(
   date: CalendarDay,
   anchor: Anchor,
   almanac: Almanac,
 ): Instant | undefined {
-  const prayer = withoutMosque(anchor);
-  return congregationsOn(date, almanac).find(
-    ({ follows, gathering, misfit }) => follows === prayer && gathering !== 'tarawih' && !misfit,
-  )?.at;
+  return followedOn(date, anchor, almanac).find(({ misfit }) => !misfit)?.at;
+}
+
+/** The first congregation of the coming week whose time is in doubt, and costs the alarm a ring. */
+export function doubtedCongregation(
+  { anchor, weekdays }: Alarm,
+  today: CalendarDay,
+  almanac: Almanac,
+): Congregation | undefined {
+  if (!isAtMosque(anchor)) return undefined;
+  return Array.from({ length: 7 }, (_, days) => addDays(today, days))
+    .filter((date) => weekdays.includes(weekdayOf(date)))
+    .map((date) => followedOn(date, anchor, almanac))
+    .filter((sittings) => sittings.every(({ misfit }) => misfit))
+    .flat()[0];
 }
 
 /** Undefined on a date that has no such moment. */
