@@ -54,6 +54,11 @@ test('on the forecast Eid, Today and every alarm for the fast say "if"', async (
   expect(phone.has('alarm-question-after')).toBe(false);
 });
 
+test('once its sehri has ended, a forecast Eid speaks only of iftar', async () => {
+  const phone = await openAt('03-09 05:00', [], UMM_AL_QURA);
+  expect(phone.text('if-fasting')).toMatch(/^If you are still fasting, iftar is at 18:0\d\.$/);
+});
+
 test.each([
   [UMM_AL_QURA, 'action', 'Sehri ends at 05:00'],
   [UMM_AL_QURA, 'dismiss', undefined],

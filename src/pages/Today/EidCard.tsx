@@ -8,18 +8,21 @@ import { dayKind, isCertainEid } from '../../services/core/fasts/dayKind';
 import type { Ramadan } from '../../services/core/fasts/ramadan';
 import { dayTimes } from '../../services/core/times/dayTimes';
 import { formatDay } from '../../services/i18n/format';
-import type { PlaceAlmanac } from '../../services/times/almanac';
 import type { LargeCardProps } from './largeCardProps';
 import { OccasionLine } from './OccasionLine';
 
+type IfFastingProps = Pick<LargeCardProps, 'almanac' | 'now'> & { date: CalendarDay };
+
 /** For a forecast Eid that may prove a fast. */
-function IfFasting({ date, almanac }: { date: CalendarDay; almanac: PlaceAlmanac }): ReactElement {
+function IfFasting({ date, almanac, now }: IfFastingProps): ReactElement {
   const t = useStrings();
   const { marked } = useTimeFormat(almanac.site.timezone);
   const { sehriEnd, maghrib } = dayTimes(almanac.site, date, almanac.calculation);
   return (
     <Text variant="caption" color="onNight" testID="if-fasting">
-      {t.moments.ifFasting(marked(sehriEnd), marked(maghrib))}
+      {now < sehriEnd.at
+        ? t.moments.ifFasting(marked(sehriEnd), marked(maghrib))
+        : t.moments.ifFastingByDay(marked(maghrib))}
     </Text>
   );
 }
@@ -27,7 +30,8 @@ function IfFasting({ date, almanac }: { date: CalendarDay; almanac: PlaceAlmanac
 /** Eid al-Fitr is given the Ramadan that it ends. */
 type Props = LargeCardProps & { date: CalendarDay; ramadan?: Ramadan; undo?: ReactNode };
 
-export function EidCard({ date, ramadan, undo, almanac, occasion, isTight }: Props): ReactElement {
+export function EidCard(props: Props): ReactElement {
+  const { date, ramadan, undo, almanac, now, occasion, isTight } = props;
   const t = useStrings();
   const { calendar, fasts } = almanac;
   const isCertain = isCertainEid(date, calendar);
@@ -42,7 +46,7 @@ export function EidCard({ date, ramadan, undo, almanac, occasion, isTight }: Pro
             {when}
           </Text>
           {dayKind(date, calendar, fasts) === 'perhaps' && (
-            <IfFasting date={date} almanac={almanac} />
+            <IfFasting date={date} almanac={almanac} now={now} />
           )}
           {undo}
           <OccasionLine occasion={occasion} onNight />

@@ -19,6 +19,7 @@ export const moments: ReturnType<typeof english> = {
     eidNo: 'لا، سنصوم اليوم الثلاثين',
     ifFasting: (end, iftar) =>
       `إن كنت لا تزال صائمًا، فالسحور ينتهي الساعة ${end} والإفطار الساعة ${iftar}.`,
+    ifFastingByDay: (iftar) => `إن كنت لا تزال صائمًا، فالإفطار الساعة ${iftar}.`,
     saidDate: (year) => `ضبطت هذا التاريخ لعام ${year} فقط.`,
     saidShort: (year) => `ضبطت رمضان ${year} على 29 يومًا.`,
     saidLong: (year) => `ضبطت رمضان ${year} على 30 يومًا.`,

@@ -19,6 +19,7 @@ export const moments: ReturnType<typeof english> = {
     eidExpected: 'ক্যালেন্ডার অনুযায়ী ঈদ হওয়ার কথা। চাঁদ দেখা না গেলে আরও একটি রোজা আছে।',
     eidNo: 'না, রোজা 30টি হবে',
     ifFasting: (end, iftar) => `এখনও রোজা রাখলে সেহরির শেষ সময় ${end}, ইফতার ${iftar}।`,
+    ifFastingByDay: (iftar) => `এখনও রোজা রাখলে ইফতার ${iftar}।`,
     saidDate: (year) => `এই তারিখ আপনি শুধু ${year} সালের জন্য ধরেছেন।`,
     saidShort: (year) => `আপনি রমজান ${year} ধরেছেন 29 দিনের।`,
     saidLong: (year) => `আপনি রমজান ${year} ধরেছেন 30 দিনের।`,

@@ -19,6 +19,7 @@ export const moments = ({ meal }: MealWords) => ({
     eidNo: 'No, there is a 30th fast',
     ifFasting: (end: string, iftar: string) =>
       `If you are still fasting, ${meal} ends at ${end} and iftar is at ${iftar}.`,
+    ifFastingByDay: (iftar: string) => `If you are still fasting, iftar is at ${iftar}.`,
     saidDate: (year: number) => `You set this date, for ${year} only.`,
     saidShort: (year: number) => `You set Ramadan ${year} to 29 days.`,
     saidLong: (year: number) => `You set Ramadan ${year} to 30 days.`,

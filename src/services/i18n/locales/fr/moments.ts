@@ -21,6 +21,7 @@ export const moments: ReturnType<typeof english> = {
     eidNo: 'Non, on jeûne un 30e jour',
     ifFasting: (end, iftar) =>
       `Si vous jeûnez encore, le sahur se termine à ${end} et l’iftar est à ${iftar}.`,
+    ifFastingByDay: (iftar) => `Si vous jeûnez encore, l’iftar est à ${iftar}.`,
     saidDate: (year) => `Vous avez fixé cette date, pour ${year} seulement.`,
     saidShort: (year) => `Vous avez fixé le Ramadan ${year} à 29\u00a0jours.`,
     saidLong: (year) => `Vous avez fixé le Ramadan ${year} à 30\u00a0jours.`,

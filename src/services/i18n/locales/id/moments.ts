@@ -20,6 +20,7 @@ export const moments: ReturnType<typeof english> = {
     eidNo: 'Tidak, masih puasa ke-30',
     ifFasting: (end, iftar) =>
       `Jika Anda masih berpuasa, imsak pukul ${end} dan berbuka pukul ${iftar}.`,
+    ifFastingByDay: (iftar) => `Jika Anda masih berpuasa, berbuka pukul ${iftar}.`,
     saidDate: (year) => `Anda menetapkan tanggal ini hanya untuk ${year}.`,
     saidShort: (year) => `Anda menetapkan Ramadan ${year} selama 29 hari.`,
     saidLong: (year) => `Anda menetapkan Ramadan ${year} selama 30 hari.`,

@@ -44,7 +44,7 @@ export const times: ReturnType<typeof english> = {
     ramadanOver: (year) => `Ramadan ${year} telah usai`,
     eid: 'Selamat Idulfitri',
     eidOn: (date) => `Idulfitri jatuh pada ${date}. Tidak ada puasa pada hari raya.`,
-    eidQuestion: (day) => `Apakah Idulfitri sudah ditetapkan pada ${day}?`,
+    eidQuestion: (day) => `Sudah diumumkan bahwa ${day} Idulfitri?`,
     eidExplanation: 'Jika tidak, biarkan saja: puasa ke-30 tetap berlaku.',
     eidYes: 'Ya, Ramadan telah usai',
     nextPrayer: 'Salat berikutnya',

@@ -18,6 +18,7 @@ export const moments: ReturnType<typeof english> = {
     eidExpected: 'Takvime göre bekleniyor. Hilal görülmediyse bir gün daha oruç tutulur.',
     eidNo: 'Hayır, 30. oruç var',
     ifFasting: (end, iftar) => `Hâlâ oruç tutuyorsanız imsak ${end}, iftar ${iftar}.`,
+    ifFastingByDay: (iftar) => `Hâlâ oruç tutuyorsanız iftar ${iftar}.`,
     saidDate: (year) => `Bu tarihi yalnızca ${year} için seçtiniz.`,
     saidShort: (year) => `Ramazan ${year} için 29 gün seçtiniz.`,
     saidLong: (year) => `Ramazan ${year} için 30 gün seçtiniz.`,

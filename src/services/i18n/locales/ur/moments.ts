@@ -19,6 +19,7 @@ export const moments: ReturnType<typeof english> = {
     eidNo: 'نہیں، 30واں روزہ ہے',
     ifFasting: (end, iftar) =>
       `اگر آپ کے روزے ابھی جاری ہیں تو سحری ${end} پر ختم اور افطار ${iftar} پر ہے۔`,
+    ifFastingByDay: (iftar) => `اگر آپ کے روزے ابھی جاری ہیں تو افطار ${iftar} پر ہے۔`,
     saidDate: (year) => `آپ نے یہ تاریخ صرف ${year} کے لیے رکھی ہے۔`,
     saidShort: (year) => `آپ نے رمضان ${year} کو 29 دن کا رکھا ہے۔`,
     saidLong: (year) => `آپ نے رمضان ${year} کو 30 دن کا رکھا ہے۔`,
