@@ -79,5 +79,6 @@ const useStyles = themedStyles((colors) => ({
   info: { backgroundColor: colors.accentWash },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.md },
-  action: { justifyContent: 'center', flexShrink: 1 },
+  // The padding keeps two answers apart once they wrap, or they would read as one sentence.
+  action: { justifyContent: 'center', flexShrink: 1, paddingVertical: space.md },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/plain/Icon';
 import { Text } from '../../components/plain/Text';
 import { Touchable } from '../../components/plain/Touchable';
-import { radius } from '../../components/theme';
+import { radius, space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useField } from '../../contexts/records';
 import { askPermissionAndSync } from '../../services/alarms/actions';
@@ -42,5 +42,10 @@ export const Bell = memo(function Bell({ prayer }: { prayer: Prayer }): ReactEle
 });
 
 const styles = StyleSheet.create({
-  bell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  bell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
 });
