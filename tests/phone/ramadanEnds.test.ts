@@ -57,6 +57,9 @@ test('on the forecast Eid, Today and every alarm for the fast say "if"', async (
 test('once its sehri has ended, a forecast Eid speaks only of iftar', async () => {
   const phone = await openAt('03-09 05:00', [], UMM_AL_QURA);
   expect(phone.text('if-fasting')).toMatch(/^If you are still fasting, iftar is at 18:0\d\.$/);
+  await phone.runUntil(inLahore('2027-03-09 21:00'));
+  await phone.wait();
+  expect([phone.has('eid-card'), phone.has('if-fasting')]).toEqual([true, false]);
 });
 
 test.each([

@@ -14,10 +14,11 @@ import { OccasionLine } from './OccasionLine';
 type IfFastingProps = Pick<LargeCardProps, 'almanac' | 'now'> & { date: CalendarDay };
 
 /** For a forecast Eid that may prove a fast. */
-function IfFasting({ date, almanac, now }: IfFastingProps): ReactElement {
+function IfFasting({ date, almanac, now }: IfFastingProps): ReactElement | null {
   const t = useStrings();
   const { marked } = useTimeFormat(almanac.site.timezone);
-  const { sehriEnd, maghrib } = dayTimes(almanac.site, date, almanac.calculation);
+  const { sehriEnd, maghrib, isha } = dayTimes(almanac.site, date, almanac.calculation);
+  if (now >= isha.at) return null;
   return (
     <Text variant="caption" color="onNight" testID="if-fasting">
       {now < sehriEnd.at

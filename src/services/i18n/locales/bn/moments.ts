@@ -17,7 +17,7 @@ export const moments: ReturnType<typeof english> = {
     firstFastWhy: 'আপনার এলাকার ঘোষণা মেনে চলুন। তারিখ ও অ্যালার্ম সে অনুযায়ী বদলে যাবে।',
 
     eidExpected: 'ক্যালেন্ডার অনুযায়ী ঈদ হওয়ার কথা। চাঁদ দেখা না গেলে আরও একটি রোজা আছে।',
-    eidNo: 'না, রোজা 30টি হবে',
+    eidNo: 'না, রমজান শেষ হয়নি',
     ifFasting: (end, iftar) => `এখনও রোজা রাখলে সেহরির শেষ সময় ${end}, ইফতার ${iftar}।`,
     ifFastingByDay: (iftar) => `এখনও রোজা রাখলে ইফতার ${iftar}।`,
     saidDate: (year) => `এই তারিখ আপনি শুধু ${year} সালের জন্য ধরেছেন।`,

@@ -16,7 +16,7 @@ export const moments = ({ meal }: MealWords) => ({
     firstFastWhy: 'Follow the announcement where you live. Dates and alarms move with it.',
 
     eidExpected: 'The calendar expects it. If the moon was not sighted, there is one more fast.',
-    eidNo: 'No, there is a 30th fast',
+    eidNo: 'No, Ramadan goes on',
     ifFasting: (end: string, iftar: string) =>
       `If you are still fasting, ${meal} ends at ${end} and iftar is at ${iftar}.`,
     ifFastingByDay: (iftar: string) => `If you are still fasting, iftar is at ${iftar}.`,

@@ -18,7 +18,7 @@ export const moments: ReturnType<typeof english> = {
 
     eidExpected:
       'Le calendrier le prévoit. Si le croissant n’a pas été vu, il reste un jour de jeûne.',
-    eidNo: 'Non, on jeûne un 30e jour',
+    eidNo: 'Non, le Ramadan continue',
     ifFasting: (end, iftar) =>
       `Si vous jeûnez encore, le sahur se termine à ${end} et l’iftar est à ${iftar}.`,
     ifFastingByDay: (iftar) => `Si vous jeûnez encore, l’iftar est à ${iftar}.`,

@@ -17,7 +17,7 @@ export const moments: ReturnType<typeof english> = {
 
     eidExpected:
       'Kalender memperkirakan begitu. Jika hilal tidak terlihat, puasa bertambah sehari.',
-    eidNo: 'Tidak, masih puasa ke-30',
+    eidNo: 'Tidak, Ramadan belum usai',
     ifFasting: (end, iftar) =>
       `Jika Anda masih berpuasa, imsak pukul ${end} dan berbuka pukul ${iftar}.`,
     ifFastingByDay: (iftar) => `Jika Anda masih berpuasa, berbuka pukul ${iftar}.`,

@@ -16,7 +16,7 @@ export const moments: ReturnType<typeof english> = {
     firstFastWhy: 'Yaşadığınız yerdeki ilana uyun. Tarihler ve alarmlar buna göre değişir.',
 
     eidExpected: 'Takvime göre bekleniyor. Hilal görülmediyse bir gün daha oruç tutulur.',
-    eidNo: 'Hayır, 30. oruç var',
+    eidNo: 'Hayır, Ramazan sürüyor',
     ifFasting: (end, iftar) => `Hâlâ oruç tutuyorsanız imsak ${end}, iftar ${iftar}.`,
     ifFastingByDay: (iftar) => `Hâlâ oruç tutuyorsanız iftar ${iftar}.`,
     saidDate: (year) => `Bu tarihi yalnızca ${year} için seçtiniz.`,
