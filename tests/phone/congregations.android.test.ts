@@ -30,7 +30,8 @@ test('someone with none sees nothing of them, and typing some moves no alarm', a
   await phone.type('typed-jumuah1', '115');
   await phone.type('typed-jumuah2', '2:00');
   await phone.tap('save-congregations');
-  expect([phone.has('congregations-refused'), typed(phone)]).toEqual([true, undefined]);
+  expect(phone.text('congregations-refused')).toBe('Correct these times: Isha congregation.');
+  expect(typed(phone)).toBeUndefined();
   await phone.type('typed-isha', '8:00');
   await phone.tap('save-congregations');
   expect(phone.text('row-dhuhr')).toMatch(/^Jumu’ah.* Jama’ah 13:15, 14:00/);
@@ -75,6 +76,10 @@ test('a time that the season has overtaken is not shown, and Today asks for the 
   const phone = await open(following(STARTS, { place: { congregations } }));
   expect(phone.text('today-isha')).not.toContain('18:00');
   await phone.tap('stale-congregation-action');
+  const isFocused = (id) => phone.screen.getByTestId(id).props.autoFocus;
+  expect(['typed-fajr', 'typed-isha'].map(isFocused)).toEqual([false, true]);
+  await phone.type('typed-eidAlFitr-eid1', '20');
+  expect(phone.screen.getByText(/^20 min after sunrise/)).toBeTruthy();
   await phone.type('typed-isha', '730');
   await phone.tap('save-congregations');
   expect(phone.has('stale-congregation')).toBe(false);

@@ -6,7 +6,7 @@ import { MAX_MINUTES_AFTER } from '../../services/core/times/slots';
 import type { Slot } from '../../services/core/times/slots';
 import { formatDay, formatTime } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
-import { misfitText, slotName } from '../../services/mosque/congregationText';
+import { minutesAfterText, misfitText, slotName } from '../../services/mosque/congregationText';
 import { TextField } from '../plain/TextField';
 
 const MAX_LENGTH = 12;
@@ -19,13 +19,14 @@ type Props = {
   /** Half of a time is not yet a mistake. */
   showsError: boolean;
   blankHint?: string;
+  autoFocus?: boolean;
   onChange: (typed: string) => void;
   testID: string;
 };
 
 /** It says how the text is taken, since "8" could mean minutes or the hour. */
 export function CongregationField(props: Props): ReactElement {
-  const { slot, zone, typed, reading, showsError, blankHint, onChange, testID } = props;
+  const { slot, zone, typed, reading, showsError, blankHint, autoFocus, onChange, testID } = props;
   const t = useStrings();
   const clock24 = useSetting('clock24');
   const { rule, tried, isWrong } = reading;
@@ -33,7 +34,7 @@ export function CongregationField(props: Props): ReactElement {
     tried &&
     t.facts(
       present(
-        typeof rule === 'number' && t.congregation.after(rule),
+        typeof rule === 'number' && minutesAfterText(rule, slot),
         t.timeOnDay(formatDay(tried.date), formatTime(tried.at, zone, clock24)),
       ),
     );
@@ -46,6 +47,7 @@ export function CongregationField(props: Props): ReactElement {
       onChangeText={onChange}
       hint={typed ? hint : blankHint}
       error={showsError && isWrong ? fault() : undefined}
+      autoFocus={autoFocus}
       inputMode="decimal"
       maxLength={MAX_LENGTH}
       testID={testID}

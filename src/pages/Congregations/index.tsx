@@ -54,7 +54,10 @@ function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }):
       : judgeRule(saved, slot, [dates[0]], almanac);
     return { ...field, typed, isEdited, reading, rule: reading.rule };
   });
-  const isRefused = all.some(({ isEdited, reading }) => isEdited && reading.isWrong);
+  const refused = all.filter(({ isEdited, reading }) => isEdited && reading.isWrong);
+  const isRefused = refused.length > 0;
+  // The time that was asked for may be screens down, so the form opens at it.
+  const [askedFor] = useState(() => date && all.find(({ reading }) => reading.isWrong)?.id);
   const days = calculation.table?.days ?? {};
   const hidden = all
     .filter(({ isEdited, rule }) => isEdited && rule !== undefined)
@@ -91,6 +94,7 @@ function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }):
               reading={reading}
               showsError={!isEdited || tried?.[id] === typed}
               blankHint={days[dates[0]]?.congregation?.[slot] && words.inTable}
+              autoFocus={id === askedFor}
               onChange={(text) => setEdits({ ...edits, [id]: text })}
               testID={`typed-${id}`}
             />
@@ -107,7 +111,7 @@ function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }):
         <>
           {isRefused && tried === edits && (
             <Text variant="caption" color="danger" centered testID="congregations-refused">
-              {words.checkFields}
+              {words.checkFields(t.list(refused.map(({ slot }) => slotName(slot))))}
             </Text>
           )}
           <Button label={t.save} onPress={save} testID="save-congregations" />

@@ -1,6 +1,6 @@
 import type { Congregation } from '../core/times/congregations';
 import type { TimeName } from '../core/times/prayers';
-import { gatheringOf } from '../core/times/slots';
+import { gatheringOf, startOf } from '../core/times/slots';
 import type { Gathering, Slot } from '../core/times/slots';
 import { formatDay, formatTime } from '../i18n/format';
 import { strings } from '../i18n/language';
@@ -16,6 +16,12 @@ export function gatheringName(gathering: Gathering): string {
 /** A later sitting has its number. */
 export function slotName(slot: Slot): string {
   return gatheringName(gatheringOf(slot)) + slot.replace(/\D+1?/, '').replace(/\d/, ' $&');
+}
+
+/** The Eid prayer has no azan, so "the start" would not say what its minutes count from. */
+export function minutesAfterText(minutes: number, slot: Slot): string {
+  const { after, afterSunrise } = strings().congregation;
+  return (startOf(slot) === 'sunrise' ? afterSunrise : after)(minutes);
 }
 
 export function misfitText(

@@ -5,13 +5,13 @@ import type { MethodChoice } from '../../core/times/methods';
 import { PRAYERS } from '../../core/times/prayers';
 import type { Prayer } from '../../core/times/prayers';
 import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../../core/times/slots';
-import type { Rule, TypedCongregations } from '../../core/times/slots';
+import type { Rule, Slot, TypedCongregations } from '../../core/times/slots';
 import { minutesOf } from '../../core/times/tableDay';
 import { formatDayAndYear, formatSigned, formatZoneName, isolate } from '../../i18n/format';
 import { strings } from '../../i18n/language';
 import { present } from '../../i18n/present';
 import { placeTitle } from '../../places/placeTitle';
-import { slotName } from '../congregationText';
+import { minutesAfterText, slotName } from '../congregationText';
 import { tableProblemText } from '../tableProblemText';
 import { clockText, methodFacts, spanOf } from '../tableText';
 import type { Outlook } from './outlook';
@@ -35,21 +35,27 @@ function typedChanges(
   clock24: boolean,
 ): string[] {
   const t = strings();
-  const text = (rule: Rule): string =>
-    typeof rule === 'number' ? t.congregation.after(rule) : clockText(minutesOf(rule), clock24);
-  const line = (name: string, ruleIn: (typed?: TypedCongregations) => Rule | undefined): string => {
+  const text = (rule: Rule, slot: Slot): string =>
+    typeof rule === 'number' ? minutesAfterText(rule, slot) : clockText(minutesOf(rule), clock24);
+  const line = (
+    name: string,
+    slot: Slot,
+    ruleIn: (typed?: TypedCongregations) => Rule | undefined,
+  ): string => {
     const [now, was] = [ruleIn(after), ruleIn(before)];
     if (now === was) return '';
     const times = besideBefore(
-      now === undefined ? t.mosqueLink.none : text(now),
-      was === undefined ? undefined : text(was),
+      now === undefined ? t.mosqueLink.none : text(now, slot),
+      was === undefined ? undefined : text(was, slot),
     );
     return t.facts([name, times]);
   };
   return [
-    ...LASTING_SLOTS.map((slot) => line(slotName(slot), (typed) => typed?.times[slot])),
+    ...LASTING_SLOTS.map((slot) => line(slotName(slot), slot, (typed) => typed?.times[slot])),
     ...EIDS.flatMap((eid) =>
-      EID_SLOTS.map((slot) => line(t.eventTitles[eid], (typed) => typed?.eids?.[eid]?.times[slot])),
+      EID_SLOTS.map((slot) =>
+        line(t.eventTitles[eid], slot, (typed) => typed?.eids?.[eid]?.times[slot]),
+      ),
     ),
   ].filter(Boolean);
 }

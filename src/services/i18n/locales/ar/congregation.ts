@@ -14,12 +14,14 @@ export const congregation: ReturnType<typeof english> = {
     weekly: 'الجمعة ورمضان',
     after: (minutes) =>
       minutes === 0 ? 'عند دخول الوقت' : `بعد ${ofMinutes(minutes)} من دخول الوقت`,
+    afterSunrise: (minutes) =>
+      minutes === 0 ? 'عند الشروق' : `بعد ${ofMinutes(minutes)} من الشروق`,
     inTable: 'هذا الوقت موجود في الجدول.',
     invalid: (most) => `اكتب وقتًا مثل 5:45، أو دقائق مثل 15، بحد أقصى ${most}.`,
     early: (name, time, day) => `موعد «${name}» ${time} يسبق دخول وقت الصلاة يوم ${day}.`,
     late: (name, time, day) => `موعد «${name}» ${time} يأتي بعد خروج وقت الصلاة يوم ${day}.`,
     ask: 'أدخل الوقت الجديد',
-    checkFields: 'صحّح الأوقات المشار إليها.',
+    checkFields: (names) => `صحّح ما يلي: ${names}.`,
     tableAsks: (names) => `في الجدول أوقات لما يلي: ${names}. أيها تعتمد؟`,
     useTyped: 'أوقاتي، من اليوم فصاعدًا',
     useTable: 'أوقات الجدول، وأوقاتي لبقية الأيام',

@@ -11,6 +11,7 @@ export const congregation = ({ meal, Meal }: MealWords) => ({
     daily: 'Every day',
     weekly: 'Fridays and Ramadan',
     after: (minutes: number) => `${minutes} min after the start`,
+    afterSunrise: (minutes: number) => `${minutes} min after sunrise`,
     inTable: 'The table gives this one.',
     invalid: (most: number) => `Write a time like 5:45, or minutes like 15, up to +${most}.`,
     early: (name: string, time: string, day: string) =>
@@ -18,7 +19,7 @@ export const congregation = ({ meal, Meal }: MealWords) => ({
     late: (name: string, time: string, day: string) =>
       `“${name}” at ${time} is after its prayer’s time on ${day}.`,
     ask: 'Give the new time',
-    checkFields: 'Correct the times that are marked.',
+    checkFields: (names: string) => `Correct these times: ${names}.`,
     tableAsks: (names: string) =>
       `The table has its own times for: ${names}. Which should be used?`,
     useTyped: 'Mine, from today on',

@@ -13,6 +13,7 @@ export const congregation: ReturnType<typeof english> = {
     daily: 'Chaque jour',
     weekly: 'Vendredis et Ramadan',
     after: (minutes) => `${minutes}\u00a0min après le début`,
+    afterSunrise: (minutes) => `${minutes}\u00a0min après le lever du soleil`,
     inTable: 'Le tableau donne cette heure.',
     invalid: (most) => `Écrivez une heure, comme 5:45, ou des minutes, comme 15, jusqu’à +${most}.`,
     early: (name, time, day) =>
@@ -20,7 +21,7 @@ export const congregation: ReturnType<typeof english> = {
     late: (name, time, day) =>
       `«\u00a0${name}\u00a0» à ${time} dépasse le temps de sa prière le ${withStop(day)}`,
     ask: 'Donner la nouvelle heure',
-    checkFields: 'Corrigez les heures signalées.',
+    checkFields: (names) => `Corrigez ces heures\u00a0: ${names}.`,
     tableAsks: (names) =>
       `Le tableau a ses propres heures pour\u00a0: ${names}. Lesquelles utiliser\u00a0?`,
     useTyped: 'Les miennes, dès aujourd’hui',
