@@ -3,6 +3,7 @@ import { datesIn, parseMonth, sheetDays } from '../../src/services/core/mosque/m
 import { parseTimetable } from '../../src/services/core/mosque/parseTimetable';
 import { readRule } from '../../src/services/core/mosque/typedCongregations';
 import { awaitedCongregation, congregationsOn } from '../../src/services/core/times/congregations';
+import { dayTimes } from '../../src/services/core/times/dayTimes';
 import { defaultsFor } from '../../src/services/core/times/defaultsFor';
 import { TABULAR, almanacFor, clock } from '../support/almanac';
 import { TYPED, clockOf, congregationRows, minutes } from '../support/mosqueLink';
@@ -134,4 +135,13 @@ describe('the month’s CSV', () => {
     const days = monthOf(month, almanac);
     expect(imported(days, almanac)).toEqual({ days });
   });
+});
+
+test.each([
+  ['a congregation', { congregation: { isha: '19:30' } }],
+  ['iftar', { maghrib: mosqueRow(2).maghrib }],
+])('a row with only %s leaves sehri ending at Fajr', (_, row) => {
+  const { calculation } = mosque(undefined, [{ date: '2027-02-02', ...row }]);
+  const { fajr } = dayTimes(LONDON, '2027-02-02', { ...calculation, table: undefined });
+  expect(dayTimes(LONDON, '2027-02-02', calculation)).toMatchObject({ sehriEnd: fajr, fajr });
 });

@@ -33,7 +33,8 @@ export function withTableDay(
   for (const name of [...COLUMNS].reverse()) {
     const { at, fromTable } = times[name];
     if (!fromTable && at > latest) times[name] = { ...times[name], at: latest };
-    latest = times[name].at - MINUTE;
+    // Sehri may end on Fajr's own minute.
+    latest = times[name].at - (name === 'fajr' ? 0 : MINUTE);
   }
   let earliest = -Infinity;
   for (const name of COLUMNS) {
