@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { active, goTo, north } from '../support/journeys';
 import {
   asCsv,
   inLondon,
@@ -209,4 +210,38 @@ test('Today asks for another row before a match stops telling, and the first row
     false,
     undefined,
   ]);
+});
+
+describe('at work, 9 km from home', () => {
+  async function atWork(offsets) {
+    const stored = inLondonBy({ ...SEHRI_ON, offsets, places: [{ ...LONDON, source: 'gps' }] });
+    const phone = await open(stored, north(LONDON, 9));
+    expect(active(phone).id).not.toBe('place-0');
+    return phone;
+  }
+
+  test('a table that is imported is followed as printed at home too, until it is removed', async () => {
+    const phone = await atWork({ fajr: 5 });
+    await importing(phone, asCsv(MONTH));
+    await phone.tap('use-table', 'back', 'back');
+    await goTo(phone, LONDON);
+    expect([active(phone).id, isSetFor(phone, wakeUp(13))]).toEqual(['place-0', true]);
+
+    await goTo(phone, north(LONDON, -9));
+    expect(isSetFor(phone, wakeUp(13))).toBe(true);
+    await phone.tap('open-method', 'open-mosque', 'remove-table', 'confirm');
+    expect(phone.disk.record('places').map(({ offsets }) => offsets.fajr)).toEqual([5, 5]);
+  });
+
+  test('a match gives home its offsets as well as its method', async () => {
+    const phone = await atWork({ fajr: 5 });
+    await phone.tap('open-settings', 'open-method', 'open-mosque', 'open-match');
+    await phone.type('match-0-sehriEnd', '546');
+    await phone.type('match-0-maghrib', '514');
+    await phone.tap('find-match', 'use-match');
+    const { method, offsets } = active(phone);
+    expect(offsets.maghrib).toBeGreaterThan(0);
+    await goTo(phone, LONDON);
+    expect(active(phone)).toMatchObject({ id: 'place-0', method, offsets });
+  });
 });

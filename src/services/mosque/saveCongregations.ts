@@ -3,15 +3,14 @@ import { withCongregation } from '../core/mosque/mosqueTable';
 import { datesWith } from '../core/mosque/typedCongregations';
 import { hasTyped } from '../core/times/congregations';
 import type { Slot } from '../core/times/slots';
-import { findPlace, personalisePlace } from '../places/savedPlaces';
+import { homeOf, personalisePlace } from '../places/savedPlaces';
 import { tableRecord } from '../storage/records/mosques';
 import type { Place } from '../storage/records/places';
 import { congregationsAt, congregationsOwner, tableOwner } from '../times/tableOwner';
 
 /** They go to the place that this one borrows from, so that home and a commute agree. */
 export function saveCongregations(place: Place, congregations: Place['congregations']): void {
-  const home = findPlace(({ id }) => id === place.homeId);
-  const { id } = congregationsOwner(place) ?? tableOwner(place) ?? home ?? place;
+  const { id } = congregationsOwner(place) ?? tableOwner(place) ?? homeOf(place) ?? place;
   personalisePlace(id, { congregations: hasTyped(congregations) ? congregations : undefined });
 }
 

@@ -5,7 +5,7 @@ import { byPrayer } from '../core/times/prayers';
 import type { Prayer } from '../core/times/prayers';
 import type { TableDay, TableDays } from '../core/times/tableDay';
 import { chooseMethod } from '../places/placeMethod';
-import { personalisePlace, updatePlace } from '../places/savedPlaces';
+import { changeTimes, homeOf, personalisePlace, updatePlace } from '../places/savedPlaces';
 import { setFields } from '../storage/record';
 import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
@@ -44,15 +44,23 @@ export function replaceTableDays(ownerId: string, name: string, days: TableDays)
   putDays(ownerId, name, days, (_saved, day) => day);
 }
 
-/** Adds days to the table that the place uses, or starts one. */
+function placesUsing(ownerId: string): Place[] {
+  return places.get().filter((place) => tableOwner(place)?.id === ownerId);
+}
+
+/** Adds days to the table that the place uses, or starts one. All who use it get them as printed. */
 export function addTableDays(place: Place, name: string, days: TableDays): void {
-  putDays(tableOwner(place)?.id ?? place.id, name, days, mergedDay);
-  const offsets = offsetsBeside(days, place);
-  // Of what has been set to 0, the first value is kept: later ones were made for the table.
-  const offsetsBeforeTable = byPrayer(
-    (prayer) => place.offsetsBeforeTable?.[prayer] || place.offsets[prayer] - offsets[prayer],
-  );
-  personalisePlace(place.id, { offsets, offsetsBeforeTable, hasOffer: false });
+  const { id } = tableOwner(place) ?? homeOf(place) ?? place;
+  putDays(id, name, days, mergedDay);
+  personalisePlace(id);
+  for (const user of placesUsing(id)) {
+    const offsets = offsetsBeside(days, user);
+    // Of what has been set to 0, the first value is kept: later ones were made for the table.
+    const offsetsBeforeTable = byPrayer(
+      (prayer) => user.offsetsBeforeTable?.[prayer] || user.offsets[prayer] - offsets[prayer],
+    );
+    updatePlace(user.id, { offsets, offsetsBeforeTable, hasOffer: false });
+  }
 }
 
 /** The offsets that the place has again once its table is gone. */
@@ -61,7 +69,7 @@ export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Pla
 }
 
 export function giveUpTable(ownerId: string): void {
-  const users = places.get().filter((place) => tableOwner(place)?.id === ownerId);
+  const users = placesUsing(ownerId);
   removeTable(ownerId);
   for (const place of users.filter(({ offsetsBeforeTable }) => offsetsBeforeTable))
     updatePlace(place.id, { offsets: offsetsWithoutTable(place), offsetsBeforeTable: undefined });
@@ -81,9 +89,9 @@ export function saveMatch(place: Place, { calculation, partsOn }: Match, days: T
   const { method, ownAngles, imsak, offsets, asrSchool } = calculation;
   const rows = days as NonNullable<Place['matched']>['rows'];
   chooseMethod(place, { method, ownAngles, imsak });
-  personalisePlace(place.id, {
+  changeTimes(place.id, () => ({
     offsets: byPrayer((prayer) => offsets?.[prayer] ?? 0),
     matched: partsOn ? { method, rows, partsOn } : undefined,
-  });
+  }));
   setFields(settings, { asrSchool });
 }

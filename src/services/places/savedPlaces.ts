@@ -26,6 +26,11 @@ export function personalisePlace(id: string, changes: Partial<Place> = {}): void
   updatePlace(id, { ...changes, isPersonal: true, homeId: undefined });
 }
 
+/** The saved place nearby, whose mosque a GPS place shares. */
+export function homeOf({ homeId, timezone }: Place): Place | undefined {
+  return findPlace((home) => home.id === homeId && home.timezone === timezone);
+}
+
 /** For a method, imsak or offsets. A GPS place and the home beside it have the same. */
 export function changeTimes(id: string, changesTo: (place: Place) => Partial<Place>): void {
   places.update((all) => {

@@ -85,9 +85,10 @@ function arriveAt(spot: Spot, from: Place | undefined): Place {
     Object.assign(place, methodChoiceOf(model), { hasOffer, offered, hasCarriedMethod });
   }
   if (neighbour) {
-    const { id, offsets, zoneChosen, timezone, country } = neighbour;
+    const { id, offsets, offsetsBeforeTable, zoneChosen, timezone, country } = neighbour;
     Object.assign(place, { offsets }, zoneChosen && { zoneChosen, timezone, country });
-    if (nearest([neighbour], spot, HOME_KM)) place.homeId = id;
+    if (nearest([neighbour], spot, HOME_KM))
+      Object.assign(place, { homeId: id, offsetsBeforeTable });
   }
   // An unanswered line stays through further moves, and goes if its method is back in use.
   const left = (settings.get().onboarded && activePlace()) || from;
