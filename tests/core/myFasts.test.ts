@@ -175,6 +175,14 @@ test('a listed run is never too long to be changed', () => {
   ]);
 });
 
+test('a day that is marked ahead is not missed until it comes', () => {
+  const fasts = { marks: missed('2027-02-18'), habits: {} };
+  const standings = ['17', '18'].map((day) =>
+    standingOf('2027-02-18', `2027-02-${day}`, TABULAR, fasts),
+  );
+  expect(standings).toEqual(['off', 'missed']);
+});
+
 test('a habit keeps no day from before it was switched on', () => {
   const standings = ['02-10', '03-29', '04-05', '04-06', '04-12'].map((day) =>
     standingOf(`2027-${day}`, '2027-04-10', TABULAR, MONDAYS),
@@ -228,7 +236,8 @@ const CAIRO = { lat: 30.04, lon: 31.24, timezone: 'Africa/Cairo' };
 test.each([
   ['2027-03-27 12:00', undefined, LONDON],
   ['2027-03-27 21:00', { direction: 'forward', when: 'tonight' }, LONDON],
-  ['2027-03-28 00:30', { direction: 'forward', when: 'today' }, LONDON],
+  ['2027-03-28 00:30', { direction: 'forward', when: 'tonight' }, LONDON],
+  ['2027-03-28 04:30', { direction: 'forward', when: 'today' }, LONDON],
   ['2027-10-31 21:00', { direction: 'back', when: 'today' }, LONDON],
   ['2027-11-01 09:00', undefined, LONDON],
   ['2027-04-29 21:00', { direction: 'forward', when: 'tonight' }, CAIRO],

@@ -59,7 +59,7 @@ export function owedFasts(
   return { left, earlier, missed, madeUp, settled, ahead };
 }
 
-/** `off` is no fast, on a day that need not be made up. */
+/** `off` is no fast, on a day that is still to come or need not be made up. */
 export type Standing = 'kept' | 'missed' | 'planned' | 'off';
 
 /** How a day stands in the user's record. Only a make-up needs confirming to be kept. */
@@ -70,7 +70,10 @@ export function standingOf(
   fasts: FastPlans,
 ): Standing | undefined {
   const mark = fasts.marks[date] ?? {};
-  if (mark.off) return isMissed(mark, dayKind(date, calendar) === 'ramadan') ? 'missed' : 'off';
+  if (mark.off)
+    return date <= today && isMissed(mark, dayKind(date, calendar) === 'ramadan')
+      ? 'missed'
+      : 'off';
   const kind = dayKind(date, calendar, fasts);
   if (kind === 'ramadan') return date < today ? 'kept' : undefined;
   if (mark.plan === 'madeUp') return 'kept';

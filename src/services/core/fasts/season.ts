@@ -41,6 +41,7 @@ export function occasionAt(now: Instant, almanac: Almanac): Occasion | undefined
   return among(EIDS, date) ?? among(DAYS, dateIn(site.timezone, now));
 }
 
+/** `tonight` until they have changed. */
 export type ClockChange = { direction: 'forward' | 'back'; when: 'today' | 'tonight' };
 
 /** Clocks change at night, so it is told from the Maghrib before, and through the day after. */
@@ -54,6 +55,6 @@ export function clockChangeAt(now: Instant, almanac: Almanac): ClockChange | und
   if (!date) return undefined;
   return {
     direction: shiftBefore(date) > 0 ? 'forward' : 'back',
-    when: date === today ? 'today' : 'tonight',
+    when: zoneOffset(zone, now) === offsetOn(date) ? 'today' : 'tonight',
   };
 }

@@ -103,8 +103,8 @@ export const fasts: ReturnType<typeof english> = {
     adhaGreeting: 'عيد مبارك',
     dua: 'دعاء',
     clocks: {
-      forward: { today: 'تُقدَّم الساعة اليوم', tonight: 'تُقدَّم الساعة الليلة' },
-      back: { today: 'تُؤخَّر الساعة اليوم', tonight: 'تُؤخَّر الساعة الليلة' },
+      forward: { today: 'قُدِّمت الساعة اليوم', tonight: 'تُقدَّم الساعة الليلة' },
+      back: { today: 'أُخِّرت الساعة اليوم', tonight: 'تُؤخَّر الساعة الليلة' },
     },
   },
 };

@@ -104,8 +104,8 @@ export const fasts: ReturnType<typeof english> = {
     adhaGreeting: 'ঈদ মোবারক',
     dua: 'দোয়া',
     clocks: {
-      forward: { today: 'আজ ঘড়ি এগোচ্ছে', tonight: 'আজ রাতে ঘড়ি এগোবে' },
-      back: { today: 'আজ ঘড়ি পিছোচ্ছে', tonight: 'আজ রাতে ঘড়ি পিছোবে' },
+      forward: { today: 'আজ ঘড়ি এগিয়েছে', tonight: 'আজ রাতে ঘড়ি এগোবে' },
+      back: { today: 'আজ ঘড়ি পিছিয়েছে', tonight: 'আজ রাতে ঘড়ি পিছোবে' },
     },
   },
 };

@@ -112,8 +112,8 @@ export const fasts = ({ meal }: MealWords) => ({
     adhaGreeting: 'Eid Mubarak',
     dua: 'Dua',
     clocks: {
-      forward: { today: 'Clocks go forward today', tonight: 'Clocks go forward tonight' },
-      back: { today: 'Clocks go back today', tonight: 'Clocks go back tonight' },
+      forward: { today: 'Clocks went forward today', tonight: 'Clocks go forward tonight' },
+      back: { today: 'Clocks went back today', tonight: 'Clocks go back tonight' },
     },
   },
 });

@@ -114,8 +114,8 @@ export const fasts: ReturnType<typeof english> = {
     adhaGreeting: 'Aïd Moubarak',
     dua: 'Invocation',
     clocks: {
-      forward: { today: 'On avance l’heure aujourd’hui', tonight: 'On avance l’heure cette nuit' },
-      back: { today: 'On recule l’heure aujourd’hui', tonight: 'On recule l’heure cette nuit' },
+      forward: { today: 'L’heure a avancé aujourd’hui', tonight: 'On avance l’heure cette nuit' },
+      back: { today: 'L’heure a reculé aujourd’hui', tonight: 'On recule l’heure cette nuit' },
     },
   },
 };

@@ -111,8 +111,8 @@ export const fasts: ReturnType<typeof english> = {
     adhaGreeting: 'Selamat Iduladha',
     dua: 'Doa',
     clocks: {
-      forward: { today: 'Jam dimajukan hari ini', tonight: 'Jam dimajukan malam ini' },
-      back: { today: 'Jam dimundurkan hari ini', tonight: 'Jam dimundurkan malam ini' },
+      forward: { today: 'Jam telah dimajukan hari ini', tonight: 'Jam dimajukan malam ini' },
+      back: { today: 'Jam telah dimundurkan hari ini', tonight: 'Jam dimundurkan malam ini' },
     },
   },
 };

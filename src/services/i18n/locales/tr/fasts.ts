@@ -105,8 +105,8 @@ export const fasts: ReturnType<typeof english> = {
     adhaGreeting: 'Hayırlı Bayramlar',
     dua: 'Dua oku',
     clocks: {
-      forward: { today: 'Saatler bugün ileri alınıyor', tonight: 'Saatler bu gece ileri alınıyor' },
-      back: { today: 'Saatler bugün geri alınıyor', tonight: 'Saatler bu gece geri alınıyor' },
+      forward: { today: 'Saatler bugün ileri alındı', tonight: 'Saatler bu gece ileri alınıyor' },
+      back: { today: 'Saatler bugün geri alındı', tonight: 'Saatler bu gece geri alınıyor' },
     },
   },
 };

@@ -111,8 +111,8 @@ export const fasts: ReturnType<typeof english> = {
     adhaGreeting: 'عید مبارک',
     dua: 'دعا',
     clocks: {
-      forward: { today: 'آج گھڑیاں آگے ہو رہی ہیں', tonight: 'آج رات گھڑیاں آگے ہوں گی' },
-      back: { today: 'آج گھڑیاں پیچھے ہو رہی ہیں', tonight: 'آج رات گھڑیاں پیچھے ہوں گی' },
+      forward: { today: 'آج گھڑیاں آگے ہو گئی ہیں', tonight: 'آج رات گھڑیاں آگے ہوں گی' },
+      back: { today: 'آج گھڑیاں پیچھے ہو گئی ہیں', tonight: 'آج رات گھڑیاں پیچھے ہوں گی' },
     },
   },
 };
