@@ -122,6 +122,19 @@ onAndroid('on one phone', () => {
     expect(datesSet(phone, 'sehri')[0]).toBe('2027-02-19');
   });
 
+  test('an offer to undo outlasts a glance at another app, but not a night', async () => {
+    const phone = await openAt('03-20 12:00', { marks: missed('2027-02-14') });
+    await phone.tap('tab-calendar', 'calendar-fasts', 'plan-fast', 'save-marks', 'back');
+    const isOfferedAt = async (time) => {
+      await phone.setAppState('background');
+      await phone.runUntil(inLahore(time));
+      await phone.comeForward();
+      return phone.has('undo');
+    };
+    expect(await isOfferedAt('2027-03-20 12:05')).toBe(true);
+    expect(await isOfferedAt('2027-03-21 12:00')).toBe(false);
+  });
+
   test('Today asks one thing at a time, and mentions what is owed once', async () => {
     const phone = await openAt('02-05 12:00', { alarms: [], options: { earlier: 4 } });
     const asked = () =>
