@@ -20,6 +20,7 @@ import { dateBegun, dateOfNextSehri } from '../../services/core/fasts/afterMaghr
 import { plansFrom } from '../../services/core/fasts/dayKind';
 import { canBePlanned } from '../../services/core/fasts/marks';
 import { owedFasts } from '../../services/core/fasts/owedFasts';
+import { numbersKept } from '../../services/i18n/format';
 import { fastOptions } from '../../services/storage/records/fasts';
 import { Carried } from './Carried';
 import { FastAlarms } from './FastAlarms';
@@ -80,7 +81,7 @@ export function FastsPage({ mark }: { mark?: string }): ReactElement {
             {t.fasts.owed(owed.left)}
           </Text>
           <Text variant="caption" color="muted" testID="fasts-owed-parts">
-            {parts.length > 0 ? t.facts(parts) : t.fasts.keptNote}
+            {parts.length > 0 ? numbersKept(t.facts(parts)) : t.fasts.keptNote}
           </Text>
         </View>
         <ButtonRow>

@@ -34,11 +34,8 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   const { site, calculation } = almanac;
   const format = useTimeFormat(site.timezone);
   const todayIndex = fasts.findIndex(({ date }) => date === today);
-  const source = t.facts([
-    isolate(placeName(site)),
-    formatZoneName(site.timezone),
-    sourceLine(calculation, fasts),
-  ]);
+  const where = t.facts([isolate(placeName(site)), formatZoneName(site.timezone)]);
+  const source = `${where}\n${sourceLine(calculation, fasts)}`;
   const phoneZone = usePhoneZone();
   // The clocks may part on only some of these days.
   const apart = fasts.find(({ times }) => clocksDiffer(site.timezone, phoneZone, times.dhuhr.at));
@@ -53,7 +50,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
   return (
     <>
       {!isLarge && (
-        <Text variant="caption" color="muted" numberOfLines={2}>
+        <Text variant="caption" color="muted" numberOfLines={3}>
           {source}
         </Text>
       )}

@@ -136,6 +136,11 @@ export function splitDuration(milliseconds: number): Duration {
 /** A browser takes a line's direction from its first letter, even one that is isolated. */
 const RIGHT_TO_LEFT = '\u200f';
 
+/** No line then ends between a number and the word that follows it. */
+export function numbersKept(text: string): string {
+  return text.replace(/(\d) (?!·)/g, '$1\u00a0');
+}
+
 /** For text that is not the app's own: it keeps its digits, and cannot reorder what is around it. */
 export function isolate(text: string): string {
   const line = oneLine(text);
