@@ -19,13 +19,28 @@ for (const [name, time] of [
     for (const locale of LANGUAGE_CODES) {
       await changeSettings(page, { locale });
       await expect(page.locator('html')).toHaveAttribute('lang', locale);
-      const time = app.get('today-isha').locator('> *').nth(1);
-      await expect(time, locale).toBeInViewport({ ratio: 1 });
+      await expect(app.get('today-isha').locator('> *').nth(1), locale).toBeInViewport({
+        ratio: 1,
+      });
     }
   });
 }
 
-test('the header leads to an Eid question whose answers are out of sight', async ({ app, page }) => {
+test('left scrolled, it is back at the countdown when the app is next opened', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored, now: inLondon('2027-02-12 21:00') });
+  await app.get('open-qibla').scrollIntoViewIfNeeded();
+  await expect(app.get('today-place')).not.toBeInViewport();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(app.get('today-place')).toBeInViewport({ ratio: 1 });
+});
+
+test('the header leads to an Eid question whose answers are out of sight', async ({
+  app,
+  page,
+}) => {
   await app.open({ stored, now: inLondon('2027-03-08 18:05') });
   await expect(app.get('to-question')).toBeVisible();
   await expect(app.get('eid-question')).not.toBeInViewport({ ratio: 1 });

@@ -5,21 +5,21 @@ import { congregationsOn, hasTyped } from '../services/core/times/congregations'
 import type { Congregation } from '../services/core/times/congregations';
 import type { TimeName } from '../services/core/times/prayers';
 import type { DayTimes } from '../services/core/times/types';
-import { congregationLine } from '../services/mosque/congregationText';
+import { congregationLines } from '../services/mosque/congregationText';
 import { useStrings } from './language';
 import { useSetting } from './records';
 
 type CongregationLines = {
-  all: Congregation[];
   /** Friday's Dhuhr is Jumu'ah for those who pray with a mosque. */
   nameOf(name: TimeName): string;
-  lineUnder(name: TimeName): string;
+  /** The congregation that is awaited says so. */
+  linesUnder(name: TimeName, awaited?: Congregation): string[];
 };
 
 export function useCongregationLines(
   date: CalendarDay,
-  times: DayTimes,
   almanac: Almanac,
+  times?: DayTimes,
 ): CongregationLines {
   const t = useStrings();
   const clock24 = useSetting('clock24');
@@ -27,8 +27,13 @@ export function useCongregationLines(
   const isJumuah =
     weekdayOf(date) === FRIDAY && (all.length > 0 || hasTyped(almanac.congregations));
   return {
-    all,
     nameOf: (name) => (isJumuah && name === 'dhuhr' ? t.congregation.names.jumuah : t.names[name]),
-    lineUnder: (name) => congregationLine(all, name, almanac.site.timezone, clock24),
+    linesUnder: (name, awaited) =>
+      congregationLines(
+        all.filter(({ follows }) => follows === name),
+        awaited,
+        almanac.site.timezone,
+        clock24,
+      ),
   };
 }

@@ -71,6 +71,28 @@ test('Today counts down from the azan to the congregation', async () => {
   expect(phone.text('congregation-countdown')).toBe('0:09:59');
 });
 
+test('what is next is the congregation that is awaited, under its own day’s times', async () => {
+  const stored = following(MONTH, { place: { congregations: TYPED } });
+  const phone = await open(stored, '2027-02-12 12:40');
+  expect(phone.text('today-times')).not.toContain('Next');
+  await phone.tap('tab-prayer-times');
+  expect(phone.text('congregation-dhuhr')).toBe('Jama’ah 13:15, 14:00 · Next');
+  expect(phone.text('row-asr')).not.toContain('Next');
+  expect(phone.screen.queryByText(/match your mosque/)).toBeNull();
+
+  const { date, isha, fajr } = MONTH[4];
+  await phone.runUntil(inLondon(`${date} ${isha}`) + 40 * 60_000);
+  await phone.wait();
+  expect(phone.text('congregation-isha')).toMatch(/^Jama’ah \S+\nTarawih \S+ · Next$/);
+  await phone.tap('tab-today');
+  expect(phone.text('today-fajr')).toContain(fajr);
+});
+
+test('out of Ramadan, the large card calls Friday’s Dhuhr Jumu’ah too', async () => {
+  const phone = await open(following([], { place: { congregations: TYPED } }), '2027-04-09 10:00');
+  expect(phone.text('now-card')).toContain('Jumu’ah in');
+});
+
 test('a time that the season has overtaken is not shown, and Today asks for the new one', async () => {
   const congregations = { times: { isha: '18:00' } };
   const phone = await open(following(STARTS, { place: { congregations } }));

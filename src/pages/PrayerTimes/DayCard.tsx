@@ -4,10 +4,11 @@ import { Card } from '../../components/plain/Card';
 import { useCongregationLines } from '../../contexts/congregations';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
-import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import type { CalendarDay, Instant } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
+import { awaitedCongregation } from '../../services/core/times/congregations';
 import { hasImsak } from '../../services/core/times/dayTimes';
-import type { NextPrayer } from '../../services/core/times/nextPrayer';
+import { nextPrayer } from '../../services/core/times/nextPrayer';
 import { TIME_NAMES } from '../../services/core/times/prayers';
 import type { Prayer, TimeName } from '../../services/core/times/prayers';
 import type { DayTimes } from '../../services/core/times/types';
@@ -18,13 +19,16 @@ import type { PlaceAlmanac } from '../../services/times/almanac';
 import { PlainTimeRow, PrayerRow } from './TimeRow';
 import type { TimeTextProps } from './TimeText';
 
-type Props = { date: CalendarDay; times: DayTimes; next: NextPrayer; almanac: PlaceAlmanac };
+type Props = { date: CalendarDay; times: DayTimes; now: Instant; almanac: PlaceAlmanac };
 
-export function DayCard({ date, times, next, almanac }: Props): ReactElement {
+export function DayCard({ date, times, now, almanac }: Props): ReactElement {
   const t = useStrings();
   const zone = almanac.site.timezone;
   const format = useTimeFormat(zone);
-  const mosque = useCongregationLines(date, times, almanac);
+  const mosque = useCongregationLines(date, almanac, times);
+  const next = nextPrayer(now, almanac);
+  const called = awaitedCongregation(now, almanac);
+  const awaited = called?.date === date ? called : undefined;
   const [open, setOpen] = useState<Prayer>();
   const toggle = useCallback((prayer: Prayer) => {
     setOpen((last) => (last === prayer ? undefined : prayer));
@@ -38,13 +42,14 @@ export function DayCard({ date, times, next, almanac }: Props): ReactElement {
         t.today.prayerAt(t.names.imsak, format.marked(times.sehriEnd)),
       name !== 'sunrise' && formatOffset(almanac.calculation.offsets?.[name]),
     );
+    const isNext = !awaited && next.date === date && next.prayer === name;
     return {
       shown: format.marked(times[name]),
       spoken: format.spoken(times[name]),
       note: t.facts(notes),
-      title: mosque.nameOf(name),
-      congregation: mosque.lineUnder(name),
-      isNext: next.date === date && next.prayer === name,
+      title: isNext ? t.prayerTimes.nextOf(mosque.nameOf(name)) : mosque.nameOf(name),
+      congregation: mosque.linesUnder(name, awaited).join('\n'),
+      isNext: isNext || awaited?.follows === name,
       testID: `time-${name}`,
     };
   };
@@ -53,6 +58,7 @@ export function DayCard({ date, times, next, almanac }: Props): ReactElement {
   const carried = next.date !== date && dateIn(zone, next.at) === date && (
     <PlainTimeRow
       name={next.prayer}
+      title={t.prayerTimes.nextOf(t.names[next.prayer])}
       shown={format.marked(next.times[next.prayer])}
       spoken={format.spoken(next.times[next.prayer])}
       note={t.moments.belongsTo(formatDay(next.date))}

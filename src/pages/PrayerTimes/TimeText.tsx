@@ -11,10 +11,10 @@ export type TimeTextProps = {
   spoken: string;
   /** Small print, which may be empty. */
   note: string;
-  /** In place of its own name. */
-  title?: string;
-  /** The congregation's line, which may be empty. */
+  title: string;
+  /** The congregations' lines, which may be empty. */
   congregation?: string;
+  /** Its title or a congregation's line must say so too. */
   isNext: boolean;
   testID?: string;
 };
@@ -24,14 +24,12 @@ export function TimeText({
   shown,
   spoken,
   note,
-  title: given,
+  title,
   congregation,
   isNext,
   testID,
 }: TimeTextProps): ReactElement {
   const t = useStrings();
-  const own = given ?? t.names[name];
-  const title = isNext ? t.prayerTimes.nextOf(own) : own;
   const label = t.prayerTimes.rowLabel(title, spoken);
   return (
     <View

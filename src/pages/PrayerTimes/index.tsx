@@ -21,7 +21,7 @@ import { useAlmanac } from '../../contexts/records';
 import { dateIn } from '../../services/core/basics/zones';
 import { congregationsOn, hasCongregations } from '../../services/core/times/congregations';
 import { dayTimes } from '../../services/core/times/dayTimes';
-import { nextPrayer } from '../../services/core/times/nextPrayer';
+import { TIME_NAMES } from '../../services/core/times/prayers';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { DatePager } from './DatePager';
 import { DayCard } from './DayCard';
@@ -36,7 +36,6 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
   const today = dateIn(site.timezone, now);
   const { date, page, backToToday } = useShownDate(today, linked);
   const times = dayTimes(site, date, calculation);
-  const next = nextPrayer(now, almanac);
   const hasAnyBell = useHasAnyBell();
   const quietUntil = useQuietUntil();
   return (
@@ -48,7 +47,7 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
         onBackToToday={date === today ? undefined : backToToday}
       />
       <Swipeable onSwipe={page}>
-        <DayCard date={date} times={times} next={next} almanac={almanac} />
+        <DayCard date={date} times={times} now={now} almanac={almanac} />
       </Swipeable>
       {date >= today && (
         <CongregationAsk place={site} congregations={congregationsOn(date, almanac, times)} />
@@ -74,7 +73,11 @@ function DayAt({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }):
       <JumpNote almanac={almanac} first={date} />
       <EstimateNote days={[times]} />
       <OtherClockNote zone={site.timezone} at={times.dhuhr.at} />
-      <Note>{t.prayerTimes.hint}</Note>
+      <Note>
+        {TIME_NAMES.some((name) => times[name].fromTable)
+          ? t.prayerTimes.hintWithTable
+          : t.prayerTimes.hint}
+      </Note>
       {hasCongregations(almanac) && <MosqueExtras placeId={site.id} canShare isBrief />}
     </>
   );

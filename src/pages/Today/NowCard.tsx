@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles } from '../../components/theme';
+import { useCongregationLines } from '../../contexts/congregations';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { Instant } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
 import type { PrayerNow } from '../../services/core/times/prayerNow';
-import { splitDuration } from '../../services/i18n/format';
+import { numbersKept, splitDuration } from '../../services/i18n/format';
 import { HeadedCountdown } from './HeadedCountdown';
 import type { LargeCardProps } from './largeCardProps';
 import { OccasionLine } from './OccasionLine';
@@ -20,8 +22,10 @@ export function NowCard(props: Props): ReactElement {
   const styles = useStyles();
   const { marked } = useTimeFormat(almanac.site.timezone);
   const isBetween = began.name === 'sunrise';
-  const [name, next] = [t.names[began.name], t.names[ends.name]];
+  const { nameOf } = useCongregationLines(dateIn(almanac.site.timezone, now), almanac);
+  const [name, next] = [nameOf(began.name), nameOf(ends.name)];
   const left = ramadanAt === undefined ? undefined : splitDuration(ramadanAt - now);
+  const hasFoot = left !== undefined || occasion !== undefined;
   return (
     <View style={styles.card} testID="now-card">
       <View style={[styles.part, !isTight && styles.roomy]}>
@@ -36,16 +40,16 @@ export function NowCard(props: Props): ReactElement {
           testID="now-countdown"
         />
       </View>
-      <View style={styles.track}>
+      <View style={[styles.track, !hasFoot && styles.clearOfCorners]}>
         <View
           style={[styles.gone, { width: `${(100 * (now - began.at)) / (ends.at - began.at)}%` }]}
         />
       </View>
-      {(left ?? occasion) && (
+      {hasFoot && (
         <View style={styles.part}>
           {left && (
             <Text variant="caption" color="muted" testID="ramadan-countdown">
-              {t.now.ramadanIn(left.days, left.hours, left.minutes)}
+              {numbersKept(t.now.ramadanIn(left.days, left.hours, left.minutes))}
             </Text>
           )}
           <OccasionLine occasion={occasion} onNight={false} />
@@ -60,5 +64,6 @@ const useStyles = themedStyles((colors) => ({
   part: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   roomy: { paddingVertical: space.lg },
   track: { flexDirection: 'row', height: 4, backgroundColor: colors.line },
+  clearOfCorners: { marginHorizontal: space.lg, marginBottom: space.sm },
   gone: { backgroundColor: colors.sun },
 }));

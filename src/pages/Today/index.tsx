@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScrollView } from 'react-native';
@@ -8,6 +8,7 @@ import { Card } from '../../components/plain/Card';
 import { space, useLargeText } from '../../components/theme';
 import { useMinute } from '../../contexts/clock';
 import { useAlmanac } from '../../contexts/records';
+import { onVisibilityChange } from '../../services/device/screen/appVisibility';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { ClockWarning } from './ClockWarning';
 import { Dates } from './Dates';
@@ -33,7 +34,7 @@ type Props = { almanac: PlaceAlmanac; scrollTo: (y: number) => void };
 
 function TodayAt({ almanac, scrollTo }: Props): ReactElement {
   const moment = momentAt(useMinute(), almanac);
-  const { now, card, next, eid } = moment;
+  const { now, card, eid } = moment;
   const { lines, hasAlarmLine } = useLines(moment);
   const question = useQuestion(almanac, now, eid);
   const { isShort, isTight, linesAbove } = useFit(moment, question !== undefined);
@@ -44,15 +45,7 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
   const gap = isShort ? styles.close : styles.apart;
   // In large text they would push the countdown off the screen, so they follow it.
   const dates = <Dates almanac={almanac} now={now} />;
-  const times = (
-    <PrayerCard
-      isTight={isTight}
-      isCounted={card.countsTo === next.at}
-      next={next}
-      almanac={almanac}
-      now={now}
-    />
-  );
+  const times = <PrayerCard moment={moment} isTight={isTight} />;
   const asksFirst = isLarge || question?.pressing !== undefined;
   const pointer = question?.pressing && (
     <QuestionPointer
@@ -96,13 +89,16 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
 export function TodayPage(): ReactElement {
   const almanac = useAlmanac();
   const scroller = useRef<ScrollView>(null);
+  const scrollTo = useCallback(
+    (y: number) => scroller.current?.scrollTo({ y, animated: false }),
+    [],
+  );
+  // Left scrolled in the evening, it would open at sehri with the countdown out of sight.
+  useEffect(() => onVisibilityChange((isVisible) => isVisible && scrollTo(0)), [scrollTo]);
   return (
     <Screen inTab scrollRef={scroller}>
       {almanac ? (
-        <TodayAt
-          almanac={almanac}
-          scrollTo={(y) => scroller.current?.scrollTo({ y, animated: false })}
-        />
+        <TodayAt almanac={almanac} scrollTo={scrollTo} />
       ) : (
         <>
           <SettingsButton />

@@ -10,10 +10,12 @@ import { nearDay } from '../../services/core/fasts/nearDay';
 import type { NearDay } from '../../services/core/fasts/nearDay';
 import { isInSeason, occasionAt } from '../../services/core/fasts/season';
 import type { Occasion } from '../../services/core/fasts/season';
-import { congregationsOn } from '../../services/core/times/congregations';
+import { awaitedCongregation, congregationsOn } from '../../services/core/times/congregations';
 import type { Congregation } from '../../services/core/times/congregations';
+import { dayTimes } from '../../services/core/times/dayTimes';
 import { nextPrayer } from '../../services/core/times/nextPrayer';
 import type { NextPrayer } from '../../services/core/times/nextPrayer';
+import type { DayTimes } from '../../services/core/times/types';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 /** What the rules make of this minute. */
@@ -26,8 +28,10 @@ export type Moment = {
   card: LeadingCard;
   occasion: Occasion | undefined;
   next: NextPrayer;
-  /** Those of the next prayer's day. */
-  congregations: Congregation[];
+  /** From its azan on, it comes before the next prayer. */
+  awaited: Congregation | undefined;
+  /** The day of whichever comes first. Its six times are listed. */
+  listed: { date: CalendarDay; times: DayTimes; congregations: Congregation[] };
   near: NearDay | undefined;
   eid: EidPrompt | undefined;
   inSeason: boolean;
@@ -35,11 +39,14 @@ export type Moment = {
 };
 
 export function momentAt(now: Instant, almanac: PlaceAlmanac): Moment {
-  const { site, calendar, fasts } = almanac;
+  const { site, calculation, calendar, fasts } = almanac;
   const [today, begun] = [dateIn(site.timezone, now), dateBegun(now, almanac)];
   const occasion = occasionAt(now, almanac);
   const card = leadingCard(now, almanac, occasion);
   const next = nextPrayer(now, almanac);
+  const awaited = awaitedCongregation(now, almanac);
+  const { date } = awaited ?? next;
+  const times = awaited ? dayTimes(site, date, calculation) : next.times;
   return {
     almanac,
     now,
@@ -48,7 +55,8 @@ export function momentAt(now: Instant, almanac: PlaceAlmanac): Moment {
     card,
     occasion,
     next,
-    congregations: congregationsOn(next.date, almanac, next.times),
+    awaited,
+    listed: { date, times, congregations: congregationsOn(date, almanac, times) },
     near: nearDay(now, almanac),
     eid: eidPrompt(now, almanac),
     inSeason: isInSeason(today, calendar),

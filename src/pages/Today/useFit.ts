@@ -20,7 +20,7 @@ export type Fit = {
 
 /** What gives way, so that a short screen holds all six prayer times. */
 export function useFit(moment: Moment, hasQuestion: boolean): Fit {
-  const { almanac, now, card, occasion, near, next, congregations } = moment;
+  const { almanac, now, card, occasion, near, listed } = moment;
   const extras = [
     LANGUAGES[useLanguage().code].lineScale,
     clocksDiffer(almanac.site.timezone, usePhoneZone(), now),
@@ -28,8 +28,8 @@ export function useFit(moment: Moment, hasQuestion: boolean): Fit {
     card.kind === 'iftar',
     card.fast && occasion,
     near,
-    hasImsak(next.times),
-    congregations.length > 0,
+    hasImsak(listed.times),
+    listed.congregations.length > 0,
   ];
   // Large text cannot fit the prayer times on a screen, so there nothing gives way to them.
   const isLarge = useLargeText();

@@ -1,5 +1,4 @@
 import type { Congregation } from '../core/times/congregations';
-import type { TimeName } from '../core/times/prayers';
 import { gatheringOf, startOf } from '../core/times/slots';
 import type { Gathering, Slot } from '../core/times/slots';
 import { formatDay, formatTime } from '../i18n/format';
@@ -33,22 +32,22 @@ export function misfitText(
   return strings().congregation[misfit](gatheringName(gathering), time, formatDay(date));
 }
 
-/** The small line under a start. It is empty if no congregation follows that. */
-export function congregationLine(
-  all: Congregation[],
-  start: TimeName,
+/** The small lines under a start, given the congregations that follow it. */
+export function congregationLines(
+  own: Congregation[],
+  awaited: Congregation | undefined,
   zone: string,
   clock24: boolean,
-): string {
+): string[] {
   const t = strings();
-  const own = all.filter(({ follows }) => follows === start);
-  const lines = [...new Set(own.map(({ gathering }) => gathering))].map((name) => {
+  return [...new Set(own.map(({ gathering }) => gathering))].map((name) => {
     const times = own
       .filter(({ gathering }) => gathering === name)
       .map(({ at, misfit }) => (misfit ? t.congregation.inDoubt : formatTime(at, zone, clock24)));
-    return name === 'tarawih' || name === 'eid'
-      ? t.today.prayerAt(gatheringName(name), t.list(times))
-      : t.congregation.line(t.list(times));
+    const line =
+      name === 'tarawih' || name === 'eid'
+        ? t.today.prayerAt(gatheringName(name), t.list(times))
+        : t.congregation.line(t.list(times));
+    return name === awaited?.gathering ? t.prayerTimes.nextOf(line) : line;
   });
-  return t.facts(lines);
 }

@@ -58,6 +58,8 @@ export const times = ({ meal, Meal }: MealWords) => ({
     nextDay: 'Next day',
     backToToday: 'Back to today',
     hint: 'Tap a prayer to match your mosque, in minutes, or for vibration only. Tap a bell to choose off, silent or azan. Both apply to every day.',
+    hintWithTable:
+      'Tap a bell to choose off, silent or azan. Tap a prayer for an offset or for vibration only. Both apply to every day.',
     offsetLabel: (name: string) => `${name} offset in minutes`,
     earlier: (name: string) => `${name} one minute earlier`,
     later: (name: string) => `${name} one minute later`,

@@ -60,6 +60,8 @@ export const times: ReturnType<typeof english> = {
     nextDay: 'Jour suivant',
     backToToday: 'Revenir à aujourd’hui',
     hint: 'Touchez une prière pour l’ajuster à votre mosquée, en minutes, ou pour le vibreur seul. Touchez une cloche pour choisir l’alerte\u00a0: aucune, muette ou adhan. Ces choix valent pour tous les jours.',
+    hintWithTable:
+      'Touchez une cloche pour choisir l’alerte\u00a0: aucune, muette ou adhan. Touchez une prière pour un ajustement ou pour le vibreur seul. Ces choix valent pour tous les jours.',
     offsetLabel: (name) => `${name}\u00a0: ajustement en minutes`,
     earlier: (name) => `${name} une minute plus tôt`,
     later: (name) => `${name} une minute plus tard`,

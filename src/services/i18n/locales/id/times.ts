@@ -59,6 +59,8 @@ export const times: ReturnType<typeof english> = {
     nextDay: 'Hari berikutnya',
     backToToday: 'Ke hari ini',
     hint: 'Ketuk salat untuk menyamakan menitnya dengan masjid Anda, atau untuk getar saja. Ketuk lonceng untuk memilih mati, senyap, atau azan. Keduanya berlaku setiap hari.',
+    hintWithTable:
+      'Ketuk lonceng untuk memilih mati, senyap, atau azan. Ketuk salat untuk koreksi menit atau getar saja. Keduanya berlaku setiap hari.',
     offsetLabel: (name) => `Koreksi ${name} dalam menit`,
     earlier: (name) => `${name} semenit lebih awal`,
     later: (name) => `${name} semenit lebih lambat`,

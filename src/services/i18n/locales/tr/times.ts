@@ -59,6 +59,8 @@ export const times: ReturnType<typeof english> = {
     nextDay: 'Sonraki gün',
     backToToday: 'Bugüne dön',
     hint: 'Dakikasını caminize uydurmak ya da yalnızca titreşimi seçmek için bir vakte dokunun. Kapalı, sessiz ya da ezan seçmek için zile dokunun. İkisi de her gün için geçerlidir.',
+    hintWithTable:
+      'Kapalı, sessiz ya da ezan seçmek için zile dokunun. Dakika düzeltmesi ya da yalnızca titreşim için bir vakte dokunun. İkisi de her gün için geçerlidir.',
     offsetLabel: (name) => `${name} için dakika düzeltmesi`,
     earlier: (name) => `${name} bir dakika daha erken`,
     later: (name) => `${name} bir dakika daha geç`,
