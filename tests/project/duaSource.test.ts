@@ -32,8 +32,8 @@ const unspaced = (text) => text.replace(/\s/g, '');
 const entryAt = ([file, index], code = 'en') =>
   JSON.parse(original(`duas/${file}.${code}.json`))[index];
 function duasIn(code) {
-  const meanings = { ...shipped(passagesFile(code)), ...shipped(meaningsFile(code)) };
-  return shipped(DUA_BOOK).duas.map((dua) => ({ ...dua, ...meanings[dua.id] }));
+  const [passages, others] = [shipped(passagesFile(code)), shipped(meaningsFile(code))];
+  return shipped(DUA_BOOK).duas.map((dua) => ({ ...dua, ...passages[dua.id], ...others[dua.id] }));
 }
 const hadith = () => JSON.parse(gunzipSync(original('hadeethenc-en-1.24.0.json.gz'))).records;
 const originOf = ({ category, title }) => DUA_PLAN[category][title];
@@ -102,7 +102,8 @@ withDownloads.each(['en', 'id'])(
   'in %s the Latin says no word more or fewer than the Arabic',
   (code) => {
     const once = (letters) => letters.replace(/[^bjfqkmr]/g, '').replace(/(.)\1+/g, '$1');
-    for (const { id, arabic, transliteration } of duasIn(code).filter(({ ayat }) => !ayat)) {
+    const isFromSource = (dua) => !dua.ayat || (code === 'id' && originOf(dua).entry);
+    for (const { id, arabic, transliteration } of duasIn(code).filter(isFromSource)) {
       expect([id, once(transliteration.toLowerCase().replace(/k?kh/g, ''))]).toEqual([
         id,
         once([...arabic].map((letter) => PLAIN[letter]).join('')),
@@ -110,6 +111,15 @@ withDownloads.each(['en', 'id'])(
     }
   },
 );
+
+withDownloads('in Indonesian the adhkar’s passages are spelt as their source does', () => {
+  const { transliteration } = duasIn('id').find(({ id }) => id === 'morning-nas');
+  expect(transliteration.split('\n')).toEqual(
+    entryAt(['morning-dhikr', 3], 'id')
+      .latin.split(/ \(\d\) ?/)
+      .slice(0, 6),
+  );
+});
 
 withDownloads('every other dua is its source’s but for its misprints, with nothing empty', () => {
   const [duas, { incomplete }] = [duasIn('en'), shipped(DUA_BOOK)];

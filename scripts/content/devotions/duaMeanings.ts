@@ -18,11 +18,13 @@ type Written = Record<string, Pick<DuaMeaning, 'meaning' | 'transliteration'>>;
 
 export const WRITTEN: Partial<Record<Translation, Written>> = { en: {}, bn, fr, id, tr, ur };
 
+const AYAH_NUMBER = / *\(\d+\) */g;
+
 export function meaningsIn(
   language: Translation,
   planned: PlannedDua[],
   downloaded: Downloaded,
-): Record<string, DuaMeaning> {
+): Record<string, Partial<DuaMeaning>> {
   const written = new Map(
     planned.flatMap(({ dua }) => {
       const own = WRITTEN[language]?.[dua.id];
@@ -52,6 +54,16 @@ export function meaningsIn(
     );
   }
 
-  const others = planned.filter(({ dua }) => !dua.ayat);
-  return Object.fromEntries(others.map((each) => [each.dua.id, meaningOf(each)]));
+  /** The Quran's own transliteration is spelt for readers of English. */
+  function spellingOf({ origin }: PlannedDua): Pick<DuaMeaning, 'transliteration'> | undefined {
+    const own = language === 'en' ? undefined : fromSource(origin, language);
+    return own && { transliteration: own.transliteration?.replace(AYAH_NUMBER, '\n').trim() };
+  }
+
+  return Object.fromEntries(
+    planned.flatMap((each) => {
+      const own = each.dua.ayat ? spellingOf(each) : meaningOf(each);
+      return own ? [[each.dua.id, own]] : [];
+    }),
+  );
 }

@@ -13,8 +13,11 @@ export const loadDuaBook = cached(async (locale: string): Promise<DuaBook<Transl
     requireContent(passagesFile(language)),
     requireContent(meaningsFile(language)),
   ]);
-  const meanings = { ...passages, ...others };
-  const duas = book.duas.map((dua) => ({ ...dua, ...(meanings[dua.id] as DuaMeaning) }));
+  const duas = book.duas.map((dua) => ({
+    ...dua,
+    ...(passages[dua.id] as DuaMeaning),
+    ...others[dua.id],
+  }));
   return { ...book, duas };
 });
 

@@ -60,8 +60,10 @@ export function passagesFile(language: Translation): ContentFile<Record<string, 
   return jsonFile(`quran/dua-passages-${language}`);
 }
 
-/** One for each of the book's other duas. */
-export function meaningsFile(language: Translation): ContentFile<Record<string, DuaMeaning>> {
+/** One for each of the book's other duas, and the language's own spelling of some passages. */
+export function meaningsFile(
+  language: Translation,
+): ContentFile<Record<string, Partial<DuaMeaning>>> {
   return jsonFile(`devotions/dua-meanings-${language}`);
 }
 
