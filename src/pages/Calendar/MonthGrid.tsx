@@ -139,6 +139,7 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -148,7 +148,7 @@ export const alarms: ReturnType<typeof english> = {
   },
 
   fajrAzan: {
-    detail: 'Subuh punya azan sendiri, sekitar empat menit',
+    detail: 'Azan khusus, sekitar empat menit',
     credit: {
       title: 'Azan Subuh, Islamic Center Malmö',
       detail: 'Dari Wikimedia Commons, disunting: bagian akhirnya dipotong. CC BY 3.0.',

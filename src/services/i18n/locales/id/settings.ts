@@ -16,8 +16,8 @@ export const settings: typeof english = {
     advanced: 'Lanjutan',
     asrSchool: 'Mazhab Asar',
     asrSchools: {
-      standard: { title: 'Standar', detail: 'Syafii, Maliki, dan Hambali: Asar lebih awal' },
-      hanafi: { title: 'Hanafi', detail: 'Asar lebih lambat, lazim di Asia Selatan' },
+      standard: { title: 'Standar', detail: 'Lebih awal: Syafii, Maliki, Hambali' },
+      hanafi: { title: 'Hanafi', detail: 'Lebih lambat, lazim di Asia Selatan' },
     },
     highLatRule: 'Aturan lintang tinggi',
     highLatNote: 'Hanya dipakai pada hari ketika langit tidak cukup gelap untuk Subuh atau Isya.',
@@ -32,7 +32,7 @@ export const settings: typeof english = {
       tabular: { title: 'Hisab urfi', detail: 'Kalender aritmetika' },
       ummAlQura: {
         title: 'Ummul Qura',
-        detail: 'Kalender Arab Saudi dan sebagian besar negara Teluk',
+        detail: 'Arab Saudi dan banyak negara Teluk',
       },
     },
     clock24: 'Format 24 jam',

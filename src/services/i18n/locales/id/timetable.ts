@@ -43,7 +43,7 @@ export const timetable: ReturnType<typeof english> = {
   },
 
   hijriAdjust: {
-    label: 'Koreksi Hijriah dalam hari',
+    label: 'Koreksi hari Hijriah',
     begins: (day) => `Ramadan mulai ${day}`,
     everyYear: 'Ini menggeser semua tanggal, setiap tahun.',
     beginsAsSet: (day) =>
