@@ -1,7 +1,8 @@
 import { instantAt } from '../support/almanac';
 import { newPhone } from '../support/phone';
-import { inLahore } from '../support/places';
+import { LONDON, inLahore } from '../support/places';
 import { sehri } from '../support/storedAlarms';
+import { marked, storedFasts } from '../support/storedFasts';
 import { storedRecords } from '../support/storedRecords';
 
 const TROMSO = { name: 'Tromsø', lat: 69.65, lon: 18.96, timezone: 'Europe/Oslo' };
@@ -126,4 +127,25 @@ test('only the prayer that was tapped shows its stepper', async () => {
   expect(steppers()).toEqual(['asr']);
   await phone.tap('row-isha');
   expect(steppers()).toEqual(['isha']);
+});
+
+test.each([
+  ['03-10 21:00', '2027-03-11', false],
+  ['06-15 21:00', '2027-06-16', false],
+  ['06-15 03:00', '2027-06-15', true],
+])('at %s, is the fast of %s named after the day’s occasion: %s', async (time, date, isNamed) => {
+  const stored = { ...storedRecords(), ...storedFasts(marked(date, 1, { plan: 'voluntary' })) };
+  const phone = newPhone({ stored, now: inLahore(`2027-${time}`) });
+  await phone.open();
+  expect([phone.has('fast-card'), phone.has('occasion')]).toEqual([true, isNamed]);
+});
+
+test.each([
+  ['10-31', '13:30', true],
+  ['10-31', 20, false],
+  ['11-01', '13:30', false],
+])('on %s in London, is a Jumu’ah of %s to be checked: %s', async (day, jumuah1, isAsked) => {
+  const places = [{ ...LONDON, congregations: { times: { jumuah1 } } }];
+  const phone = await openAt(`${day} 15:00`, { places });
+  expect(phone.has('check-congregations')).toBe(isAsked);
 });

@@ -8,6 +8,7 @@ import { dateIn } from '../../services/core/basics/zones';
 import { toHijri } from '../../services/core/calendar/hijri';
 import { nightAt } from '../../services/core/fasts/afterMaghrib';
 import { clockChangeAt } from '../../services/core/fasts/season';
+import { hasClockTimes } from '../../services/core/times/congregations';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
@@ -33,6 +34,11 @@ export function Dates({ almanac, now }: { almanac: PlaceAlmanac; now: Instant })
       {clocks && (
         <Text variant="label" testID="clock-change">
           {t.now.clocks[clocks.direction][clocks.when]}
+        </Text>
+      )}
+      {clocks && hasClockTimes(almanac.congregations) && (
+        <Text variant="label" color="accent" testID="check-congregations">
+          {t.congregation.checkClocks}
         </Text>
       )}
     </View>

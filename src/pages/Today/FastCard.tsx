@@ -18,6 +18,8 @@ export function FastCard({ fast, isDay, almanac, now, occasion, isTight }: Props
   const isRamadansEve = fast.number === 1 && dateIn(almanac.site.timezone, now) < fast.date;
   const atNight = isRamadansEve ? t.now.firstFastIn : t.today.timeToEat;
   const sehri = isDay ? t.today.sehriEnded : t.names.sehri;
+  // On the evening of Eid or Ashura the card is already tomorrow's, and must not bear that name.
+  const ofFast = occasion?.date === fast.date ? occasion : undefined;
   return (
     <Horizon
       sunAt={isDay ? (now - sehriEnd.at) / (maghrib.at - sehriEnd.at) : undefined}
@@ -32,7 +34,7 @@ export function FastCard({ fast, isDay, almanac, now, occasion, isTight }: Props
             almanac={almanac}
             isDay={isDay}
           />
-          <OccasionLine occasion={occasion} onNight={!isDay} />
+          <OccasionLine occasion={ofFast} onNight={!isDay} />
         </>
       }
       testID="fast-card"

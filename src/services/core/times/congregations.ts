@@ -38,6 +38,11 @@ export function hasTyped(typed: TypedCongregations | undefined): boolean {
   return Object.keys({ ...typed?.times, ...typed?.eids }).length > 0;
 }
 
+/** Unlike minutes after a start, these do not follow a change of the clocks. */
+export function hasClockTimes(typed: TypedCongregations | undefined): boolean {
+  return Object.values(typed?.times ?? {}).some((rule) => typeof rule === 'string');
+}
+
 export function hasCongregations({ congregations, calculation }: Almanac): boolean {
   const days = calculation.table?.days ?? {};
   return hasTyped(congregations) || Object.values(days).some((day) => day.congregation);

@@ -21,6 +21,7 @@ export const congregation: ReturnType<typeof english> = {
     early: (name, time, day) => `موعد «${name}» ${time} يسبق دخول وقت الصلاة يوم ${day}.`,
     late: (name, time, day) => `موعد «${name}» ${time} يأتي بعد خروج وقت الصلاة يوم ${day}.`,
     ask: 'أدخل الوقت الجديد',
+    checkClocks: 'راجع أوقات الإقامة في مسجدك',
     checkFields: (names) => `صحّح ما يلي: ${names}.`,
     tableAsks: (names) => `في الجدول أوقات لما يلي: ${names}. أيها تعتمد؟`,
     useTyped: 'أوقاتي، من اليوم فصاعدًا',

@@ -18,6 +18,7 @@ export const congregation: ReturnType<typeof english> = {
     early: (name, time, day) => `${day} তারিখে “${name}” (${time}) ওয়াক্ত শুরুর আগে পড়ছে।`,
     late: (name, time, day) => `${day} তারিখে “${name}” (${time}) ওয়াক্ত শেষের পরে পড়ছে।`,
     ask: 'নতুন সময় দিন',
+    checkClocks: 'জামাতের সময়গুলো মিলিয়ে নিন',
     checkFields: (names) => `এই সময়গুলো ঠিক করুন: ${names}।`,
     tableAsks: (names) => `সময়সূচিতে এগুলোর নিজস্ব সময় আছে: ${names}। কোনটি ব্যবহার হবে?`,
     useTyped: 'আজ থেকে আমারটি',

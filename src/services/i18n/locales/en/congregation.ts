@@ -19,6 +19,7 @@ export const congregation = ({ meal, Meal }: MealWords) => ({
     late: (name: string, time: string, day: string) =>
       `“${name}” at ${time} is after its prayer’s time on ${day}.`,
     ask: 'Give the new time',
+    checkClocks: 'Check your congregation times',
     checkFields: (names: string) => `Correct these times: ${names}.`,
     tableAsks: (names: string) =>
       `The table has its own times for: ${names}. Which should be used?`,

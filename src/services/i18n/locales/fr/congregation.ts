@@ -21,6 +21,7 @@ export const congregation: ReturnType<typeof english> = {
     late: (name, time, day) =>
       `«\u00a0${name}\u00a0» à ${time} dépasse le temps de sa prière le ${withStop(day)}`,
     ask: 'Donner la nouvelle heure',
+    checkClocks: 'Vérifiez vos heures d’iqama',
     checkFields: (names) => `Corrigez ces heures\u00a0: ${names}.`,
     tableAsks: (names) =>
       `Le tableau a ses propres heures pour\u00a0: ${names}. Lesquelles utiliser\u00a0?`,

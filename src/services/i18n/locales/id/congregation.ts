@@ -18,6 +18,7 @@ export const congregation: ReturnType<typeof english> = {
     early: (name, time, day) => `“${name}” pukul ${time} jatuh sebelum waktunya masuk pada ${day}.`,
     late: (name, time, day) => `“${name}” pukul ${time} jatuh setelah waktunya habis pada ${day}.`,
     ask: 'Isi waktu yang baru',
+    checkClocks: 'Periksa waktu berjemaah Anda',
     checkFields: (names) => `Perbaiki waktu ini: ${names}.`,
     tableAsks: (names) => `Tabel punya waktunya sendiri untuk: ${names}. Mana yang dipakai?`,
     useTyped: 'Waktu saya, mulai hari ini',

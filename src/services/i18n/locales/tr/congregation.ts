@@ -18,6 +18,7 @@ export const congregation: ReturnType<typeof english> = {
     early: (name, time, day) => `“${name}” (${time}), ${day} günü vakit girmeden önceye düşüyor.`,
     late: (name, time, day) => `“${name}” (${time}), ${day} günü vakit çıktıktan sonraya düşüyor.`,
     ask: 'Yeni saati gir',
+    checkClocks: 'Cemaat saatlerinizi kontrol edin',
     checkFields: (names) => `Şu saatleri düzeltin: ${names}.`,
     tableAsks: (names) => `Tabloda şunların kendi saatleri var: ${names}. Hangisi kullanılsın?`,
     useTyped: 'Bugünden itibaren benimkiler',

@@ -19,6 +19,7 @@ export const congregation: ReturnType<typeof english> = {
       `${day} کو ”${name}“ کا وقت ${time} نماز کا وقت شروع ہونے سے پہلے ہے۔`,
     late: (name, time, day) => `${day} کو ”${name}“ کا وقت ${time} نماز کا وقت ختم ہونے کے بعد ہے۔`,
     ask: 'نیا وقت لکھیں',
+    checkClocks: 'جماعت کے اوقات جانچ لیں',
     checkFields: (names) => `یہ اوقات درست کریں: ${names}۔`,
     tableAsks: (names) => `نقشے میں ان کے اپنے اوقات ہیں: ${names}۔ کون سے استعمال ہوں؟`,
     useTyped: 'آج سے میرے لکھے ہوئے اوقات',
