@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/language';
 import type { TypedDay } from '../../services/core/mosque/typedDays';
 import { isBlank, typedTime } from '../../services/core/mosque/typedTime';
+import { COLUMNS } from '../../services/core/times/tableDay';
 import type { Column } from '../../services/core/times/tableDay';
+import { strings } from '../../services/i18n/language';
 import { columnName } from '../../services/mosque/tableText';
 import { TextField } from '../plain/TextField';
 import { space, useLargeText } from '../theme';
@@ -22,13 +24,21 @@ type Props = {
 
 const MAX_LENGTH = 12;
 
-export function faultOf(
+const labelOf = (column: Column): string =>
+  column === 'maghrib' ? strings().names.iftar : columnName(column);
+
+function faultOf(
   typed: Typed,
   column: Column,
   required: readonly Column[] = [],
 ): 'timeMissing' | 'timeInvalid' | undefined {
   if (isBlank(typed[column])) return required.includes(column) ? 'timeMissing' : undefined;
   return typedTime(typed[column]) ? undefined : 'timeInvalid';
+}
+
+/** The labels of the fields that are missing or cannot be read. */
+export function refusedFields(typed: Typed, required?: readonly Column[]): string[] {
+  return COLUMNS.filter((column) => faultOf(typed, column, required)).map(labelOf);
 }
 
 export function TimeFields({
@@ -48,7 +58,7 @@ export function TimeFields({
         return (
           <View key={column} style={isLarge ? styles.whole : styles.half}>
             <TextField
-              label={column === 'maghrib' ? t.names.iftar : columnName(column)}
+              label={labelOf(column)}
               value={typed[column] ?? ''}
               onChangeText={(text) => onChange({ ...typed, [column]: text })}
               error={fault && t.tableMatch[fault]}

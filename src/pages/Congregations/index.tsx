@@ -6,13 +6,13 @@ import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
+import { Refusal } from '../../components/plain/Refusal';
 import { Note, Section } from '../../components/plain/Section';
 import { Sheet } from '../../components/plain/Sheet';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useTableOwner } from '../../contexts/mosque';
 import { useSetting } from '../../contexts/records';
-import { isCalendarDay } from '../../services/core/basics/calendarDay';
 import { dateIn } from '../../services/core/basics/zones';
 import { congregationsOf, fieldsFor } from '../../services/core/mosque/congregationFields';
 import {
@@ -28,16 +28,14 @@ import { dropTableCongregations, saveCongregations } from '../../services/mosque
 import type { PlaceAlmanac } from '../../services/times/almanac';
 import { congregationsAt } from '../../services/times/tableOwner';
 
-function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }): ReactElement {
+function Form({ almanac, date }: { almanac: PlaceAlmanac; date?: string }): ReactElement {
   const t = useStrings();
   const words = t.congregation;
   const clock24 = useSetting('clock24');
   const { site: place, calculation } = almanac;
   const owner = useTableOwner(place);
   const [today] = useState(() => dateIn(place.timezone, Date.now()));
-  const [fields] = useState(() =>
-    fieldsFor(almanac, isCalendarDay(date) && date > today && date < '2099' ? date : today),
-  );
+  const [fields] = useState(() => fieldsFor(almanac, today, date));
   const [edits, setEdits] = useState<Record<string, string>>({});
   const [tried, setTried] = useState<typeof edits>();
   const [isAsking, setIsAsking] = useState(false);
@@ -110,9 +108,9 @@ function Form({ almanac, date = '' }: { almanac: PlaceAlmanac; date?: string }):
       footer={
         <>
           {isRefused && tried === edits && (
-            <Text variant="caption" color="danger" centered testID="congregations-refused">
+            <Refusal testID="congregations-refused">
               {words.checkFields(t.list(refused.map(({ slot }) => slotName(slot))))}
-            </Text>
+            </Refusal>
           )}
           <Button label={t.save} onPress={save} testID="save-congregations" />
         </>

@@ -2,6 +2,7 @@ import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/plain/Button';
+import { Refusal } from '../../components/plain/Refusal';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useAlarmStatus, usePlannedRing, useWhen } from '../../contexts/alarmStatus';
@@ -35,16 +36,13 @@ function NextRing({ draft }: { draft: Draft }): ReactElement | null {
   );
 }
 
-/** The field at fault may be out of view, so a refusal is repeated beside the button. */
 export function SaveBar({ form }: { form: FormikProps<Draft> }): ReactElement {
   const t = useStrings();
   const [problem] = form.submitCount > 0 ? Object.values(form.errors) : [];
   return (
     <View style={styles.bar}>
       {problem ? (
-        <Text variant="caption" color="danger" centered testID="alarm-problem">
-          {problem.toString()}
-        </Text>
+        <Refusal testID="alarm-problem">{problem.toString()}</Refusal>
       ) : (
         isTimed(form.values) && <NextRing draft={form.values} />
       )}

@@ -7,7 +7,7 @@ import {
   PLAIN_ALARM,
 } from '../../services/core/alarms/alarms';
 import type { Alarm, StarterName } from '../../services/core/alarms/alarms';
-import { plainDigits } from '../../services/core/basics/plainDigits';
+import { wholeNumberIn } from '../../services/core/basics/wholeNumber';
 import { isExtraTime } from '../../services/core/times/extraTimes';
 import { upTo } from '../../services/forms/nameRules';
 import { strings } from '../../services/i18n/language';
@@ -41,8 +41,7 @@ export function toDraft({ offsetMin, ...alarm }: Alarm): Draft {
 }
 
 function minutesIn(typed = ''): number | undefined {
-  const digits = plainDigits(typed.trim());
-  return /^\d+$/.test(digits) && +digits <= MAX_ALARM_OFFSET_MINUTES ? +digits : undefined;
+  return wholeNumberIn(typed, 0, MAX_ALARM_OFFSET_MINUTES);
 }
 
 export function fromDraft({ side, minutes, ...alarm }: Draft): Alarm {

@@ -1,7 +1,7 @@
 // A khatm as the form holds it: its position is typed, as a page, a juz, or a surah and its ayah.
 import { addDays, daysBetween } from '../../services/core/basics/calendarDay';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
-import { plainDigits } from '../../services/core/basics/plainDigits';
+import { wholeNumberIn } from '../../services/core/basics/wholeNumber';
 import type { HijriOptions } from '../../services/core/calendar/hijri';
 import { comingRamadan, lastDayOf } from '../../services/core/quran/khatmPlan';
 import type { Goal, Khatm } from '../../services/core/quran/khatmPlan';
@@ -44,21 +44,16 @@ export function typedAs(unit: Draft['unit'], outline: Outline, id: number): Type
   return { unit, number: `${number}`, ayah: `${ayah}`, filledFrom: id };
 }
 
-function wholeUpTo(most: number, typed: string): number | undefined {
-  const digits = plainDigits(typed).trim();
-  return /^\d+$/.test(digits) && +digits >= 1 && +digits <= most ? +digits : undefined;
-}
-
 export function readPosition(outline: Outline, typed: TypedPosition): Reading {
   if (typed.unit === 'ayah') {
-    const surah = wholeUpTo(SURAH_COUNT, typed.number);
+    const surah = wholeNumberIn(typed.number, 1, SURAH_COUNT);
     if (!surah) return { field: 'number', most: SURAH_COUNT };
     const { ayahCount } = surahOf(outline, surah);
-    const ayah = wholeUpTo(ayahCount, typed.ayah);
+    const ayah = wholeNumberIn(typed.ayah, 1, ayahCount);
     return ayah ? { id: idOf(outline, { surah, ayah }) } : { field: 'ayah', most: ayahCount };
   }
   const starts = startsOf(outline, typed.unit);
-  const part = wholeUpTo(starts.length, typed.number);
+  const part = wholeNumberIn(typed.number, 1, starts.length);
   const start = part && starts[part - 1];
   if (!start) return { field: 'number', most: starts.length };
   return { id: partOf(starts, typed.filledFrom) === part ? typed.filledFrom : start };

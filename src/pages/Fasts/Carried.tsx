@@ -4,7 +4,7 @@ import { Card } from '../../components/plain/Card';
 import { SavedField } from '../../components/plain/SavedField';
 import { StepperRow } from '../../components/plain/StepperRow';
 import { useStrings } from '../../contexts/language';
-import { plainDigits } from '../../services/core/basics/plainDigits';
+import { wholeNumberIn } from '../../services/core/basics/wholeNumber';
 import { MAX_EARLIER_FASTS } from '../../services/core/calendar/fastPlans';
 import type { Owed } from '../../services/core/fasts/owedFasts';
 import { strings } from '../../services/i18n/language';
@@ -18,12 +18,7 @@ const countSchema = string()
     test: (text) => /^\d*$/.test(text) && Number(text) <= MAX_EARLIER_FASTS,
   });
 
-/** Any script's digits, less the spaces and marks of direction that keyboards add, and a thousands' mark. */
-function tidy(typed: string): string {
-  return plainDigits(typed)
-    .replace(/[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g, '')
-    .replace(/^([1-9])[,.\u066c](\d{3})$/, '$1$2');
-}
+const tidy = (typed: string): string => `${wholeNumberIn(typed, 0, Infinity) ?? typed.trim()}`;
 
 /** What the count holds beyond the marked days. */
 export function Carried({ owed: { earlier, settled, left } }: { owed: Owed }): ReactElement {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
@@ -13,20 +13,19 @@ import { useActivePlace } from '../../contexts/records';
 import { usePhoneZone } from '../../contexts/timeFormat';
 import { useLoaded } from '../../contexts/useLoaded';
 import { countryOfZone } from '../../services/core/basics/zones';
-import { isLink } from '../../services/core/places/mapLinks';
-import { MAX_LINK_LENGTH, parsePoint } from '../../services/core/places/parseCoordinate';
-import type { ParsedPoint } from '../../services/core/places/parseCoordinate';
+import { pastedIn, pastedMessage } from '../../services/forms/coordinates';
 import { strings } from '../../services/i18n/language';
 import { present } from '../../services/i18n/present';
 import { isolate } from '../../services/i18n/format';
 import type { Spot } from '../../services/places/newPlace';
-import { MAX_QUERY_LENGTH, searchPlaces } from '../../services/places/search';
-import type { FoundPlace, SearchProblem, SearchResult } from '../../services/places/search';
+import { MAX_QUERY_LENGTH } from '../../services/places/search';
+import type { FoundPlace, SearchProblem } from '../../services/places/search';
 import { surroundingsOfNamed } from '../../services/places/surroundings';
 import type { Surroundings } from '../../services/places/surroundings';
 import { loadTownIndex, searchTowns } from '../../services/places/towns/townSearch';
 import { Position } from './Position';
 import { townOptions } from './townOptions';
+import { useServiceSearch } from './useServiceSearch';
 
 type Props = { onPick: (spot: Spot) => void; onFailure: () => void };
 
@@ -39,27 +38,11 @@ function isTypingMistake(problem: SearchProblem): boolean {
   return problem === 'empty' || problem === 'tooLong' || problem === 'noMatch';
 }
 
-/** A position or a link, sound or not. Undefined for what may be a name. */
-function pastedIn(text: string): ParsedPoint | undefined {
-  const parsed = parsePoint(text);
-  // Bare numbers that are no position may be a postcode.
-  const isFaulty =
-    'problem' in parsed && parsed.problem in strings().location.pointProblems && /[.٫°]/.test(text);
-  const isMeant = 'lat' in parsed || isFaulty || isLink(text.slice(0, MAX_LINK_LENGTH));
-  return isMeant ? parsed : undefined;
-}
-
-function pastedMessage({ problem }: Extract<ParsedPoint, { problem: string }>): string {
-  const t = strings();
-  const messages: Partial<Record<string, string>> = t.location.pointProblems;
-  return messages[problem] ?? t.tooLong(MAX_LINK_LENGTH);
-}
-
 /** Asks the service only on submit, because its policy forbids search-as-you-type. */
 export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
   const t = useStrings();
   const [text, setText] = useState('');
-  const [result, setResult] = useState<SearchResult | 'searching'>();
+  const { result, ask, clear } = useServiceSearch();
   // The built-in towns are searched as the user types, with no request.
   const index = useLoaded(loadTownIndex);
   const phoneCountry = countryOfZone(usePhoneZone());
@@ -72,24 +55,16 @@ export function PlaceSearch({ onPick, onFailure }: Props): ReactElement {
         : [],
     [index, text, pasted, phoneCountry, placeCountry],
   );
-  const request = useRef<AbortController>(undefined);
-  useEffect(() => () => request.current?.abort(), []);
 
   const type = (typed: string): void => {
-    request.current?.abort();
+    clear();
     setText(typed);
-    setResult(undefined);
   };
   const search = async (): Promise<void> => {
     // A position is never sent.
     if (pasted) return;
-    request.current?.abort();
-    const { signal } = (request.current = new AbortController());
-    setResult('searching');
-    const found = await searchPlaces(text, signal);
-    if (signal.aborted) return;
-    setResult(found);
-    if ('problem' in found && !isTypingMistake(found.problem)) onFailure();
+    const found = await ask(text);
+    if (found && 'problem' in found && !isTypingMistake(found.problem)) onFailure();
   };
   const pickFound = async ({ countryName, ...found }: FoundPlace): Promise<void> =>
     onPick({ ...found, ...(await surroundingsOfNamed(found, countryName)), source: 'search' });

@@ -5,36 +5,10 @@ import { Note, Section } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
-import { clockAt } from '../../services/core/mosque/monthSheet';
-import { judgeRule, readRule, ruleAsTyped } from '../../services/core/mosque/typedCongregations';
-import type { RuleReading } from '../../services/core/mosque/typedCongregations';
+import type { Corrections, Readings } from '../../services/core/mosque/dayCorrections';
+import { judgeRule, ruleAsTyped } from '../../services/core/mosque/typedCongregations';
 import type { Almanac } from '../../services/core/times/almanac';
 import { slotsOn } from '../../services/core/times/congregations';
-import { SLOTS } from '../../services/core/times/slots';
-import type { Slot } from '../../services/core/times/slots';
-import type { TableDay } from '../../services/core/times/tableDay';
-
-/** The fields that were typed in. */
-export type Corrections = Partial<Record<Slot, string>>;
-type Readings = Partial<Record<Slot, RuleReading>>;
-
-/** They are held to the day's starts as the form has them. */
-export function readCorrections(
-  corrections: Corrections,
-  date: CalendarDay,
-  starts: TableDay | undefined,
-  almanac: Almanac,
-): { readings: Readings; clocks: TableDay['congregation']; isWrong: boolean } {
-  const table = { name: '', days: { [date]: starts ?? {} } };
-  const calculation = { ...almanac.calculation, offsets: undefined, table };
-  const [readings, clocks]: [Readings, TableDay['congregation']] = [{}, {}];
-  for (const slot of SLOTS.filter((each) => each in corrections)) {
-    const reading = readRule(corrections[slot] ?? '', slot, [date], { ...almanac, calculation });
-    readings[slot] = reading;
-    clocks[slot] = reading.tried && clockAt(reading.tried.at, almanac.site.timezone);
-  }
-  return { readings, clocks, isWrong: Object.values(readings).some(({ isWrong }) => isWrong) };
-}
 
 type Props = {
   date: CalendarDay;

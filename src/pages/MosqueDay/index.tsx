@@ -4,27 +4,30 @@ import { AtPlace } from '../../components/connected/AtPlace';
 import { Gone } from '../../components/connected/Gone';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
-import { TimeFields, faultOf } from '../../components/connected/TimeFields';
+import { TimeFields, refusedFields } from '../../components/connected/TimeFields';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
 import { Card } from '../../components/plain/Card';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
+import { Refusal } from '../../components/plain/Refusal';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useTableOwner } from '../../contexts/mosque';
 import { useSetting } from '../../contexts/records';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { readCorrections } from '../../services/core/mosque/dayCorrections';
+import type { Corrections } from '../../services/core/mosque/dayCorrections';
 import { cautionFor, readTypedDays, typedOf } from '../../services/core/mosque/typedDays';
 import type { Caution, TypedProblem } from '../../services/core/mosque/typedDays';
 import { hasCongregations } from '../../services/core/times/congregations';
 import { COLUMNS } from '../../services/core/times/tableDay';
 import type { TableDay } from '../../services/core/times/tableDay';
 import { formatDayAndYear } from '../../services/i18n/format';
+import { slotName } from '../../services/mosque/congregationText';
 import { correctDay } from '../../services/mosque/saveTable';
 import { tableProblemText } from '../../services/mosque/tableProblemText';
 import type { PlaceAlmanac } from '../../services/times/almanac';
-import { DayCongregations, readCorrections } from './DayCongregations';
-import type { Corrections } from './DayCongregations';
+import { DayCongregations } from './DayCongregations';
 
 function DayForm({ almanac, date }: { almanac: PlaceAlmanac; date: CalendarDay }): ReactElement {
   const place = almanac.site;
@@ -46,15 +49,18 @@ function DayForm({ almanac, date }: { almanac: PlaceAlmanac; date: CalendarDay }
   const starts = 'days' in result ? result.days[date] : saved;
   const corrected = readCorrections(corrections, date, starts, almanac);
 
+  const badStarts = refusedFields(typed);
+  const refused = [...badStarts, ...corrected.refused.map(slotName)];
+
   const store = (day: TableDay): void => {
     correctDay(owner.id, date, { ...day, congregation: corrected.clocks });
     setIsSaved(true);
   };
   const save = (): void => {
     setHasTried(true);
-    if (COLUMNS.some((column) => faultOf(typed, column))) return;
+    if (badStarts.length > 0) return;
     if ('problem' in result) return setProblem(result.problem);
-    if (corrected.isWrong) return;
+    if (refused.length > 0) return;
     const day = result.days[date] ?? {};
     const caution = cautionFor(date, day, days, place);
     if (caution) setDoubted({ caution, day });
@@ -75,11 +81,7 @@ function DayForm({ almanac, date }: { almanac: PlaceAlmanac; date: CalendarDay }
           }}
         />
       </Card>
-      {problem ? (
-        <Banner message={tableProblemText(problem, clock24)} testID="table-problem" />
-      ) : (
-        <Note>{t.mosque.correctBlank}</Note>
-      )}
+      <Note>{t.mosque.correctBlank}</Note>
       {hasCongregations(almanac) && (
         <DayCongregations
           date={date}
@@ -89,6 +91,10 @@ function DayForm({ almanac, date }: { almanac: PlaceAlmanac; date: CalendarDay }
           showsErrors={hasTried}
           onChange={setCorrections}
         />
+      )}
+      {problem && <Banner message={tableProblemText(problem, clock24)} testID="table-problem" />}
+      {hasTried && refused.length > 0 && (
+        <Refusal testID="times-refused">{t.congregation.checkFields(t.list(refused))}</Refusal>
       )}
       <Button label={t.save} onPress={save} testID="save-day" />
       {doubted && (

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { Gone } from '../../components/connected/Gone';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
-import { faultOf } from '../../components/connected/TimeFields';
+import { refusedFields } from '../../components/connected/TimeFields';
 import { Banner } from '../../components/plain/Banner';
 import { Button } from '../../components/plain/Button';
+import { Refusal } from '../../components/plain/Refusal';
 import { Note } from '../../components/plain/Section';
 import { useStrings } from '../../contexts/language';
 import { useTableContext } from '../../contexts/mosque';
@@ -15,7 +16,6 @@ import { matchRows } from '../../services/core/mosque/matchRows';
 import { datesOf, needsAnotherRow } from '../../services/core/mosque/mosqueTable';
 import { readTypedDays, typedOf } from '../../services/core/mosque/typedDays';
 import type { TypedDay } from '../../services/core/mosque/typedDays';
-import { COLUMNS } from '../../services/core/times/tableDay';
 import { saveMatch } from '../../services/mosque/saveTable';
 import { tableProblemText } from '../../services/mosque/tableProblemText';
 import type { Place } from '../../services/storage/records/places';
@@ -57,14 +57,15 @@ function Match({ place }: { place: Place }): ReactElement {
   // A sheet for a coming month is judged from that month on.
   const first = earliest > today ? earliest : today;
 
+  const refused = [...new Set(days.flatMap(({ typed }) => refusedFields(typed, REQUIRED)))];
+
   const change = (changed: TypedDay[]): void => {
     setDays(changed);
     setProblem(undefined);
   };
   const find = (): void => {
     setHasTried(true);
-    if (days.some(({ typed }) => COLUMNS.some((column) => faultOf(typed, column, REQUIRED))))
-      return;
+    if (refused.length > 0) return;
     const read = readTypedDays(days, place);
     if ('problem' in read) return setProblem(tableProblemText(read.problem, clock24));
 
@@ -119,6 +120,9 @@ function Match({ place }: { place: Place }): ReactElement {
             />
           )}
           {problem && <Banner message={problem} testID="table-problem" />}
+          {hasTried && refused.length > 0 && (
+            <Refusal testID="times-refused">{t.congregation.checkFields(t.list(refused))}</Refusal>
+          )}
           <Button label={t.tableMatch.find} onPress={find} testID="find-match" />
         </Screen>
       )}

@@ -1,3 +1,4 @@
+// What the Location page's fields accept as a position.
 import { object, string } from 'yup';
 import type { StringSchema } from 'yup';
 import type { Point } from '../core/basics/geography';
@@ -8,7 +9,7 @@ import {
   parseCoordinate,
   parsePoint,
 } from '../core/places/parseCoordinate';
-import type { Axis } from '../core/places/parseCoordinate';
+import type { Axis, ParsedPoint } from '../core/places/parseCoordinate';
 import { strings } from '../i18n/language';
 import { placeNameSchema } from './nameRules';
 
@@ -63,3 +64,19 @@ export const coordinateSchema = object({
   lon: coordinateField('lon'),
   name: placeNameSchema.optional(),
 });
+
+/** For the town field: a position or a map's link, even a faulty one. Undefined for a name. */
+export function pastedIn(text: string): ParsedPoint | undefined {
+  const parsed = parsePoint(text);
+  // Bare numbers that are no position may be a postcode.
+  const isFaulty =
+    'problem' in parsed && parsed.problem in strings().location.pointProblems && /[.٫°]/.test(text);
+  const isMeant = 'lat' in parsed || isFaulty || isLink(text.slice(0, MAX_LINK_LENGTH));
+  return isMeant ? parsed : undefined;
+}
+
+export function pastedMessage({ problem }: Extract<ParsedPoint, { problem: string }>): string {
+  const t = strings();
+  const messages: Partial<Record<string, string>> = t.location.pointProblems;
+  return messages[problem] ?? t.tooLong(MAX_LINK_LENGTH);
+}

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import type { ObjectSchema } from 'yup';
-import { plainDigits } from '../core/basics/plainDigits';
+import { wholeNumberIn } from '../core/basics/wholeNumber';
 import { hasPage } from '../core/quran/prints';
 import type { Parts } from '../core/quran/quranOutline';
 import { strings } from '../i18n/language';
@@ -8,8 +8,7 @@ import { strings } from '../i18n/language';
 export const MAX_PAGE_TEXT = 8;
 
 export function typedPage(text: string): number {
-  const digits = plainDigits(text).trim();
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+  return wholeNumberIn(text, 1, Infinity) ?? NaN;
 }
 
 export function pageSchema(parts: Parts): ObjectSchema<{ page?: string }> {

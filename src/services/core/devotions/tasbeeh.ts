@@ -1,4 +1,4 @@
-import { plainDigits } from '../basics/plainDigits';
+import { wholeNumberIn } from '../basics/wholeNumber';
 
 export const MAX_TARGET = 9999;
 
@@ -35,13 +35,6 @@ export function progressOf(count: number, targets: readonly number[]): Progress 
   return { step, shown: shown(filled), filled, rounds, completed };
 }
 
-/** Spaces and direction marks, which keyboards add unseen. */
-const UNSEEN = /^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu;
-const WHOLE_NUMBER = /^(\d+|\d[\s,.'\u066c]\d{3})$/;
-
-/** In any script's digits, with or without a mark after the thousands. */
 export function parseTarget(text: string): number | undefined {
-  const typed = plainDigits(text).replace(UNSEEN, '');
-  const target = WHOLE_NUMBER.test(typed) ? Number(typed.replace(/\D/g, '')) : 0;
-  return target >= 1 && target <= MAX_TARGET ? target : undefined;
+  return wholeNumberIn(text, 1, MAX_TARGET);
 }

@@ -1,5 +1,5 @@
-// The form's fields, and what they add up to.
-import { addDays } from '../basics/calendarDay';
+// The fields in which a place's congregations are typed, and what they add up to.
+import { addDays, isCalendarDay } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
 import { findEvent, nextOccurrence } from '../calendar/events';
 import type { IslamicEvent } from '../calendar/events';
@@ -8,7 +8,10 @@ import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../times/slots';
 import type { Eid, Rule, Slot, TypedCongregations } from '../times/slots';
 import { nextDateOf } from './typedCongregations';
 
-export type Field = {
+/** The next tarawih must still lie within the years that have zone rules. */
+const LAST_YEAR = '2099';
+
+type Field = {
   id: string;
   slot: Slot;
   eid?: { id: Eid; year: number };
@@ -17,15 +20,17 @@ export type Field = {
   saved?: Rule;
 };
 
-export function fieldsFor(almanac: Almanac, from: CalendarDay): Field[] {
+/** `asked` is a day on which a time was found not to fit. The Eids are the coming ones regardless. */
+export function fieldsFor(almanac: Almanac, today: CalendarDay, asked = ''): Field[] {
   const { congregations, calendar } = almanac;
+  const from = isCalendarDay(asked) && asked > today && asked < LAST_YEAR ? asked : today;
   const lasting = LASTING_SLOTS.map((slot): Field => {
     const first = nextDateOf(slot, from, almanac);
     const second = nextDateOf(slot, addDays(first, 1), almanac);
     return { id: slot, slot, dates: [first, second], saved: congregations?.times[slot] };
   });
   const ofEids = EIDS.flatMap((id) => {
-    const { year, date } = nextOccurrence(findEvent(id) as IslamicEvent, from, calendar);
+    const { year, date } = nextOccurrence(findEvent(id) as IslamicEvent, today, calendar);
     const typed = congregations?.eids?.[id];
     return EID_SLOTS.map((slot): Field => {
       const saved = typed?.year === year ? typed.times[slot] : undefined;
