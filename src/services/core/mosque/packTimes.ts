@@ -32,7 +32,7 @@ const FIELDS: Field[] = [
   })),
 ];
 
-/** The years that the app has clock rules for. */
+/** As the format was released, whatever years the app has clock rules for. */
 const [FIRST_DAY, LAST_DAY] = [toDayNumber('2000-01-01'), toDayNumber('2099-12-31')];
 const ABSENT = 0;
 /** A typed time is 1 + its minutes after the start, or this + its minutes since midnight. */

@@ -15,12 +15,13 @@ import { OCCASIONAL, roleKey } from './roles/roles';
 import type { Role } from './roles/roles';
 import { doubtInDates, samplesOf } from './roles/samples';
 import type { Cell } from './sheet/cells';
-import { datingsOf, fitsWeekday, weekdaysOf } from './sheet/dates';
+import { datingsOf } from './sheet/dates';
 import type { Dating } from './sheet/dates';
 import { MAX_COLUMNS, readSheet } from './sheet/readSheet';
 import type { SheetProblem } from './sheet/readSheet';
 import { timedColumns } from './sheet/sheet';
 import type { Row, Sheet } from './sheet/sheet';
+import { fitsWeekday, weekdaysOf } from './sheet/weekdays';
 
 /** A column of times, as the sheet has it and as it is used. */
 export type SheetColumn = {

@@ -1,4 +1,5 @@
 // Finds a sheet's layout, and cuts it into headings and rows of printed times.
+import { hasArabicLetter } from '../../basics/arabicScript';
 import { LONGEST_LINE, cutAtTimes, isPrinted, linesOf } from './cells';
 import type { Line } from './cells';
 import { delimitedLayout, delimiterOf } from './delimited';
@@ -127,6 +128,6 @@ export function readSheet(source: string): Sheet | SheetProblem {
     titles,
     asides: others.filter(hasTimes).map(({ number }) => number),
     titleKind: titleKindOf(others),
-    isRightToLeft: /[\u0600-\u06ff]/.test(source),
+    isRightToLeft: hasArabicLetter(source),
   };
 }
