@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Reciter } from '../services/core/quran/recitation';
-import { goOn } from '../services/library/downloads/downloader';
+import { continueDownloads } from '../services/library/downloads/downloader';
 import { absent, bytesOf, inventory, readShelves } from '../services/library/downloads/stored';
 import { downloads } from '../services/storage/records/downloads';
 import type { Download } from '../services/storage/records/downloads';
@@ -10,7 +10,7 @@ import { useLoaded } from './useLoaded';
 import type { Loaded } from './useLoaded';
 
 export function useDownloads(): Download[] {
-  useEffect(goOn, []);
+  useEffect(continueDownloads, []);
   return useRecord(downloads);
 }
 

@@ -1,5 +1,5 @@
 import { writtenNames } from '../../scripts/content/towns/writtenNames';
-import { soundOf } from '../../src/services/core/places/townKey';
+import { townSound } from '../../src/services/core/places/townKey';
 import { fullName, fullNames, nearestTown } from '../../src/services/places/towns/gazetteer';
 import { loadTownIndex, searchTowns } from '../../src/services/places/towns/townSearch';
 import { searchZones } from '../../src/services/places/zoneSearch';
@@ -108,7 +108,7 @@ test.each([
 });
 
 test('a name sounds the same in three scripts', () => {
-  expect(['Rawalpindi', 'راولپنڈی', 'রাওয়ালপিন্ডি'].map(soundOf)).toEqual([
+  expect(['Rawalpindi', 'راولپنڈی', 'রাওয়ালপিন্ডি'].map(townSound)).toEqual([
     'rlbnd',
     'rlbnd',
     'rlbnd',

@@ -1,5 +1,4 @@
 import { SURAH_COUNT } from '../../../src/services/core/quran/quranOutline';
-import { MANZIL_STARTS } from '../../../src/services/library/quran/files';
 import {
   PRINT_PARTS,
   breaksFile,
@@ -11,6 +10,7 @@ import { LINE_FILES } from '../mushaf/downloads';
 import { lineBreaks } from '../mushaf/lineBreaks';
 import { partsOf } from '../mushaf/parts';
 import { readLines, wordsIn } from '../mushaf/readLines';
+import { inManzils } from '../quran/verses';
 import { GITHUB_ADVICE, json } from '../source';
 import type { Output, Source } from '../source';
 
@@ -21,10 +21,10 @@ function indopakFiles(ayat: Ayah[]): Output[] {
       .map(({ text }) => text)
       .join('\n'),
   );
-  return MANZIL_STARTS.map((first, index) => ({
+  return inManzils(surahs).map((part, index) => ({
     kind: 'text',
     name: indopakFile(index + 1).name,
-    data: surahs.slice(first - 1, (MANZIL_STARTS[index + 1] ?? Infinity) - 1).join('\n\n'),
+    data: part.join('\n\n'),
   }));
 }
 

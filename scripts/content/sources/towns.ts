@@ -1,6 +1,6 @@
 // GeoNames' towns and provinces (CC BY 4.0), their search keys, and the borders between them.
 import { countryOfZone, zonesOf } from '../../../src/services/core/basics/zones';
-import { soundOf, townKey, withoutArticle } from '../../../src/services/core/places/townKey';
+import { townSound, townKey, withoutArticle } from '../../../src/services/core/places/townKey';
 import { LANGUAGE_CODES } from '../../../src/services/i18n/languages';
 import {
   ALIAS,
@@ -81,7 +81,7 @@ function keysByTown(all: RawTown[], { localNames }: TownTable): Keys[] {
     const others = keysOf([...aliases, ...aliases.map(withoutArticle)]).filter(
       (key) => !own.includes(key) && !taken.has(country + key),
     );
-    return { [OWN]: own, [ALIAS]: others, [SOUND]: [soundOf(name)] };
+    return { [OWN]: own, [ALIAS]: others, [SOUND]: [townSound(name)] };
   });
 }
 

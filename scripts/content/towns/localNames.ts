@@ -1,5 +1,5 @@
 // GeoNames' list does not say which language a name is in, so its letters and its sound must tell.
-import { soundOf } from '../../../src/services/core/places/townKey';
+import { townSound } from '../../../src/services/core/places/townKey';
 import { usesArabicScript } from '../../../src/services/i18n/languages';
 import type { LanguageCode } from '../../../src/services/i18n/languages';
 import type { RawTown } from './readTowns';
@@ -36,7 +36,7 @@ function ownName(town: RawTown, language: LanguageCode): string | undefined {
       (name) =>
         isSpelt(name) &&
         !script.foreign?.test(name) &&
-        [town.name, ...town.own].map(soundOf).includes(soundOf(name)),
+        [town.name, ...town.own].map(townSound).includes(townSound(name)),
     )
     .sort((a, b) => rank(a) - rank(b))[0];
 }

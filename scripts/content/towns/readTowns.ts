@@ -2,7 +2,7 @@
 // names, so a current copy renames and adds to it, and SimpleMaps says which newcomers are large.
 import { distanceKm } from '../../../src/services/core/basics/geography';
 import type { Point } from '../../../src/services/core/basics/geography';
-import { soundOf, townKey } from '../../../src/services/core/places/townKey';
+import { townSound, townKey } from '../../../src/services/core/places/townKey';
 import { packageFile, packageJson } from '../source';
 import { writtenNames } from './writtenNames';
 
@@ -132,7 +132,8 @@ function nearestFirst<Item extends Point>(items: Item[], point: Point, km = Infi
 
 function isCalled({ name, own, aliases }: RawTown, other: string): boolean {
   return (
-    soundOf(name) === soundOf(other) || [...own, ...aliases].map(townKey).includes(townKey(other))
+    townSound(name) === townSound(other) ||
+    [...own, ...aliases].map(townKey).includes(townKey(other))
   );
 }
 
@@ -224,10 +225,10 @@ export function readTowns(): RawTown[] {
 
   const add = adderTo(towns, old);
   for (const large of counted.filter(({ population }) => population >= SMALLEST_NEWCOMER)) {
-    const sound = soundOf(large.name);
+    const sound = townSound(large.name);
     const listed = currentGrid
       .near(large, SAME_TOWN_KM)
-      .find(({ name }) => soundOf(name) === sound);
+      .find(({ name }) => townSound(name) === sound);
     // Its populations are often a whole district's, so a newcomer does not outrank a known city.
     if (listed) add(listed, SMALLEST_NEWCOMER);
   }

@@ -7,7 +7,7 @@ import { useSession } from '../../contexts/sitting';
 import { useKeepAwake } from '../../contexts/useKeepAwake';
 import type { Sitting } from '../../services/core/devotions/adhkar';
 import type { TasbeehTexts } from '../../services/library/tasbeeh/counters';
-import { countsOf, placeIn, turnTo, unsaid } from '../../services/library/tasbeeh/sitting';
+import { countsOf, stepIn, turnTo, unsaid } from '../../services/library/tasbeeh/sitting';
 import { sittings, tallies } from '../../services/storage/records/tasbeeh';
 import { Corrections } from './Corrections';
 import { Count } from './Count';
@@ -25,7 +25,7 @@ export function Saying({
 }): ReactElement {
   const t = useStrings();
   const [session, hold] = useSession(sitting, texts);
-  const at = useSelected(sittings, () => placeIn(session));
+  const at = useSelected(sittings, () => stepIn(session));
   const all = useRecord(tallies);
   const countTap = useSittingTap(session);
   useKeepAwake();

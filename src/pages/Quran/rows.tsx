@@ -6,12 +6,12 @@ import { Text } from '../../components/plain/Text';
 import { radius, space, themedStyles, useLargeText } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
-import { isInArabicScript } from '../../services/core/quran/ayahText';
+import { hasArabicLetter } from '../../services/core/basics/arabicScript';
 import { pageOf } from '../../services/core/quran/prints';
 import { refOf } from '../../services/core/quran/quranOutline';
 import type { AyahRef, Outline, Surah } from '../../services/core/quran/quranOutline';
 import { present } from '../../services/i18n/present';
-import { ayahName, surahName, surahTitle } from '../../services/library/quran/surahName';
+import { ayahName, surahName, surahMeaning } from '../../services/library/quran/surahName';
 
 export type Open = (ref: AyahRef) => void;
 
@@ -29,14 +29,14 @@ export function SurahRow({ surah, onOpen }: { surah: Surah; onOpen: Open }): Rea
   const t = useStrings();
   const isLarge = useLargeText();
   const name = surahName(surah);
-  const title = surahTitle(surah, useSetting('locale'));
+  const title = surahMeaning(surah, useSetting('locale'));
   return (
     <Row
       start={<Badge number={surah.number} />}
       title={name}
       detail={t.facts(present(title, t.quran.ayat(surah.ayahCount)))}
       end={
-        isLarge || isInArabicScript(name) ? null : (
+        isLarge || hasArabicLetter(name) ? null : (
           <ArabicText size={20} color="accent" testID="surah-name">
             {surah.arabic}
           </ArabicText>

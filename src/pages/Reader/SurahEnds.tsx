@@ -10,7 +10,7 @@ import { opensWithBasmala } from '../../services/core/quran/quranOutline';
 import type { Outline, Surah } from '../../services/core/quran/quranOutline';
 import { present } from '../../services/i18n/present';
 import { FACE_OF_PRINT } from '../../services/library/fontFiles';
-import { surahName, surahTitle } from '../../services/library/quran/surahName';
+import { surahName, surahMeaning } from '../../services/library/quran/surahName';
 import type { SurahText } from '../../services/library/quran/surahText';
 import { sizesAt } from './textSizes';
 
@@ -19,7 +19,7 @@ type HeadProps = { surah: Surah; text: SurahText; textSize: number };
 export function SurahHead({ surah, text, textSize }: HeadProps): ReactElement {
   const t = useStrings();
   const styles = useStyles();
-  const title = surahTitle(surah, useSetting('locale'));
+  const title = surahMeaning(surah, useSetting('locale'));
   const revealed = surah.isMeccan ? t.quran.meccan : t.quran.medinan;
   return (
     <View>

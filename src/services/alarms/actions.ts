@@ -35,9 +35,9 @@ export function switchAlarm(alarm: Alarm, enabled: boolean): void {
 
 /** For the page of plans, where nobody means an alarm for every day of the year. */
 export function switchForFastDays(alarm: Alarm, enabled: boolean): void {
+  if (enabled && alarm.id === SEHRI.id) return wakeForRamadan();
   if (enabled) changeAlarm(alarm, { onlyInRamadan: true });
-  if (enabled && alarm.id === SEHRI.id) wakeForRamadan();
-  else switchAlarm(alarm, enabled);
+  switchAlarm(alarm, enabled);
 }
 
 /** An iftar alert that is on is left as it is. One that is off follows the switch that they share. */

@@ -1,7 +1,7 @@
 // What follows a delivery, a tap, Stop or Snooze, whether or not a screen is open.
 import { wakes } from '../core/alarms/notices';
 import type { Alert } from '../core/alarms/notices';
-import { snoozeEnd } from '../core/alarms/repeats';
+import { canSnoozeAt } from '../core/alarms/repeats';
 import { answered, repeatsUnderWay } from '../core/alarms/ringLog';
 import type { Answer } from '../core/alarms/ringLog';
 import type { NoticeEvent, SystemNotice } from '../device/notifications/noticeTypes';
@@ -38,7 +38,7 @@ export function stopRepeats(): Promise<void> {
 }
 
 export function canSnooze(notice: SystemNotice): boolean {
-  return wakes(notice) && notice.kind !== 'test' && snoozeEnd(Date.now(), notice) !== undefined;
+  return canSnoozeAt(Date.now(), notice);
 }
 
 export async function snoozeRing(notice: SystemNotice): Promise<void> {

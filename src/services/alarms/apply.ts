@@ -19,7 +19,7 @@ const attempt = (step: Promise<void>): Promise<void> => step.catch(() => undefin
 
 /**
  * The process can die at any step, so this sets before it cancels, most important first, and
- * makes room one place at a time.
+ * makes room for one notice at a time.
  */
 export async function applyPlan(pending: SystemNotice[], wanted: Wanted): Promise<void> {
   const wantedIds = new Set([...wanted.toSet, ...wanted.untouched].map(({ id }) => id));

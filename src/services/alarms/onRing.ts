@@ -9,7 +9,8 @@ import { alarmStatus, silencerOf } from './status';
 const IOS_SOUND_TIME = 30 * SECOND;
 
 /** A reminder's chime only dips what is playing. */
-const rings = (notice: SystemNotice): boolean => isAudible(notice.sound) && !isReminder(notice);
+const silencesPlayback = (notice: SystemNotice): boolean =>
+  isAudible(notice.sound) && !isReminder(notice);
 
 /** An iPhone tells a hidden app of no delivery, but runs its timers for as long as it plays. */
 function onDue(listener: () => void): () => void {
@@ -21,7 +22,8 @@ function onDue(listener: () => void): () => void {
     if (dueAt <= now && now < dueAt + IOS_SOUND_TIME) listener();
     const { pending, obstacles } = alarmStatus.getState();
     const next = pending.find(
-      (notice) => notice.at > now && rings(notice) && !silencerOf(notice.sound, obstacles),
+      (notice) =>
+        notice.at > now && silencesPlayback(notice) && !silencerOf(notice.sound, obstacles),
     );
     dueAt = next?.at ?? Infinity;
     // One long timer would not keep to the clock through a suspension.
@@ -37,7 +39,7 @@ function onDue(listener: () => void): () => void {
 
 /** For what must fall silent for an alarm or the azan, in view or not. Returns how to stop. */
 export function onRing(listener: () => void): () => void {
-  const stops = [notifications.onDelivery((notice) => rings(notice) && listener())];
+  const stops = [notifications.onDelivery((notice) => silencesPlayback(notice) && listener())];
   if (notifications.system === 'ios') stops.push(onDue(listener));
   return () => stops.forEach((stop) => stop());
 }

@@ -18,7 +18,7 @@ import { worded } from './wording';
 const LATENESS = { exact: SECOND, inexact: HOUR };
 
 /** What one sync knows of the moment that it runs in. */
-export type Run = {
+export type SyncState = {
   now: Instant;
   phoneZone: string;
   obstacles: Obstacle[];
@@ -46,17 +46,17 @@ export function situationOf(
     quietUntil,
     khatmReadOn,
   }: Pick<AlarmInputs, 'ringsOnce' | 'quietUntil' | 'khatmReadOn'>,
-  { now, phoneZone, obstacles, pending, log }: Run,
+  { now, phoneZone, obstacles, pending, log }: SyncState,
 ): Omit<Situation, 'almanac'> {
   const lateness = LATENESS[obstacles.some(({ kind }) => kind === 'inexact') ? 'inexact' : 'exact'];
   const [held, repeats] = [alertsIn(pending), repeatsFor(ringsOnce)];
   return { now, phoneZone, lateness, held, log, repeats, quietUntil, khatmReadOn };
 }
 
-export function wantedNotices(inputs: AlarmInputs, run: Run): Wanted {
+export function wantedNotices(inputs: AlarmInputs, state: SyncState): Wanted {
   const { almanac, alarms, areInDoubt } = inputs;
-  const { now, phoneZone, obstacles, pending, log } = run;
-  const situation = situationOf(inputs, run);
+  const { now, phoneZone, obstacles, pending, log } = state;
+  const situation = situationOf(inputs, state);
   const isHeld = ({ id }: Alert): boolean => situation.held.some((alert) => alert.id === id);
   let owed = almanac ? owedAlerts(alarms, { ...situation, almanac }) : { alerts: [], beyond: [] };
 

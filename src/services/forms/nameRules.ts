@@ -2,7 +2,7 @@
 import { string } from 'yup';
 import type { StringSchema } from 'yup';
 import { strings } from '../i18n/language';
-import { MAX_NAME_LENGTH } from '../storage/records/places';
+import { MAX_NAME_LENGTH } from '../storage/placeFields';
 
 /** Messages are worded when they are needed, so that they follow the language. */
 export function upTo(length: number): StringSchema {

@@ -7,7 +7,7 @@ async function resume(): Promise<void> {
   const { downloads } = await import('../storage/records/downloads');
   await downloads.load();
   if (!downloads.get().some(({ state }) => state === 'wanted')) return;
-  (await import('../library/downloads/downloader')).goOn();
+  (await import('../library/downloads/downloader')).continueDownloads();
 }
 
 /** Goes on with what was under way when the app last closed. Returns how to call that off. */

@@ -80,7 +80,9 @@ function isFollowing(): boolean {
 
 /** Moves the GPS place, if it is in use, without ever prompting. */
 export const followPhone = oneAtATime(async () => {
-  if (!isFollowing() || !(await moveToPhone(false, isFollowing))) return;
+  if (!isFollowing()) return;
+  const problem = await moveToPhone(false, isFollowing);
+  if (!problem) return;
   const now = Date.now();
   whereabouts.update((known) => ({ ...known, checkedAt: known.checkedAt ?? now }));
   isPositionUnchecked.setState(true, true);

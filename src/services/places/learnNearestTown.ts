@@ -3,7 +3,7 @@ import { isOnlyCoordinates } from './placeTitle';
 import { updatePlace } from './savedPlaces';
 import { loadTowns, townNear } from './towns/gazetteer';
 
-/** Release 0.1 kept no town beside coordinates, and nor does a save while the towns cannot load. */
+/** For coordinates that were saved with no town beside them, as when the towns could not load. */
 export async function learnNearestTown(): Promise<void> {
   const place = activePlace();
   if (!place || place.near !== undefined || !isOnlyCoordinates(place.name)) return;

@@ -2,6 +2,7 @@
 import { SECOND } from '../core/basics/calendarDay';
 import type { Point } from '../core/basics/geography';
 import { IDENTIFYING_HEADERS } from '../device/network/userAgent';
+import { wait } from '../device/screen/wait';
 import { language } from '../i18n/language';
 
 export type ServiceProblem = 'offline' | 'unavailable' | 'badAnswer';
@@ -71,7 +72,7 @@ async function ask<T>(
   const key = url.toLowerCase();
   // Waiting requests wake together: one goes, and the others look again.
   while (!cache.has(key) && timeUntilTurn() > 0) {
-    await new Promise<void>((resolve) => setTimeout(resolve, timeUntilTurn()));
+    await wait(timeUntilTurn());
   }
   if (cache.has(key)) return { value: cache.get(key) as T };
   if (signal?.aborted) return { problem: 'offline' };

@@ -13,7 +13,7 @@ import { changeTimes, updatePlace } from './savedPlaces';
 import { surroundingsOfNamed } from './surroundings';
 import { awaitsOffer, offerSettled } from './timetableOffer';
 
-/** A place that was saved by release 0.1 has no height until a method needs it. */
+/** For a place that was saved without its height, once a method needs that. */
 export async function learnHeightFor(method: MethodName, place: Place): Promise<void> {
   if (place.elevation !== undefined || !METHODS[method].highland) return;
   const { elevation = 0 } = await surroundingsOfNamed(place);

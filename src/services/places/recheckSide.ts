@@ -2,12 +2,13 @@
 import { countryOfZone } from '../core/basics/zones';
 import { zonesNear } from '../core/places/zoneFor';
 import type { Place } from '../storage/records/places';
+import { isFix } from '../storage/records/places';
 import { activePlace } from '../times/almanac';
 import { updatePlace } from './savedPlaces';
 import { ZONE_DOUBT_KM, giveSameTimes, mapsIfAny, sidesOfPoint } from './surroundings';
 
-function isUnchecked({ source, names, zoneChosen, isSideChecked }: Place): boolean {
-  return !names && !zoneChosen && !isSideChecked && source !== 'gps' && source !== 'visited';
+function isUnchecked(place: Place): boolean {
+  return !place.names && !place.zoneChosen && !place.isSideChecked && !isFix(place);
 }
 
 /** Quick, so that the maps are loaded only for a place near a border. */

@@ -1,7 +1,7 @@
 import type { TableDays } from '../core/times/tableDay';
 import { setFields } from '../storage/record';
 import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
-import { MAX_PLACES, places } from '../storage/records/places';
+import { MAX_PLACES, isFix, places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { whereabouts } from '../storage/records/whereabouts';
@@ -108,26 +108,18 @@ export function isListFull(): boolean {
 
 /** Saves a place and makes it active. Returns false when the list is full. */
 export function addPlace(spot: Spot): boolean {
-  const { lat, lon, source, name } = spot;
-  // The same coordinates under a name of the user's own are another place.
-  const mayBeTwin = (place: Place): boolean => source === 'search' || !name || name === place.name;
-  let place = places
-    .get()
-    .map(released)
-    .find(
-      (other) =>
-        other.source === source &&
-        other.lat === lat &&
-        other.lon === lon &&
-        (source === 'search' || other.country === spot.country) &&
-        mayBeTwin(other),
-    );
-  if (place) updatePlace(place.id, place);
-  if (!place) {
-    if (isListFull()) return false;
-    const added = (place = newPlace(spot));
-    places.update((all) => [added, ...all]);
-  }
+  const { lat, lon, country, source, name } = spot;
+  const isTwin = (other: Place): boolean =>
+    other.source === source &&
+    other.lat === lat &&
+    other.lon === lon &&
+    // The same coordinates under a name of the user's own are another place.
+    (source === 'search' || (other.country === country && (!name || name === other.name)));
+  const twin = places.get().map(released).find(isTwin);
+  if (!twin && isListFull()) return false;
+  const place = twin ?? newPlace(spot);
+  if (twin) updatePlace(twin.id, twin);
+  else places.update((all) => [place, ...all]);
   activatePlace(place);
   return true;
 }
@@ -137,8 +129,7 @@ export function chooseZone(id: string, timezone: string): void {
 }
 
 export async function resetZone(place: Place): Promise<void> {
-  const isFix = place.source === 'gps' || place.source === 'visited';
-  const sides = await (isFix ? sidesOfFix(place, refreshPhoneZone()) : sidesOfPoint(place));
+  const sides = await (isFix(place) ? sidesOfFix(place, refreshPhoneZone()) : sidesOfPoint(place));
   const { timezone } = sides.find(({ country }) => country === place.country) ?? sides[0];
   updatePlace(place.id, { timezone, zoneChosen: false });
 }

@@ -1,8 +1,9 @@
+import { hasArabicLetter } from '../core/basics/arabicScript';
 import type { Point } from '../core/basics/geography';
 import { plainDigits } from '../core/basics/plainDigits';
 import { oneLine } from '../core/basics/plainText';
 import { parseCoordinate } from '../core/places/parseCoordinate';
-import { MAX_NAME_LENGTH } from '../storage/records/places';
+import { MAX_NAME_LENGTH } from '../storage/placeFields';
 import { settings } from '../storage/records/settings';
 import { MAX_RESULTS, askReverse, askSearch } from './nominatim';
 import type { ServiceProblem } from './nominatim';
@@ -29,11 +30,8 @@ function addressParts(record: unknown): string[] {
 
 /** With the comma of the script that the names are in, which need not be the reader's. */
 function joined(parts: string[]): string {
-  return parts.join(
-    parts.every((part) => !/[a-z]/i.test(part)) && /[\u0600-\u06ff]/.test(parts.join(''))
-      ? '، '
-      : ', ',
-  );
+  const all = parts.join('');
+  return parts.join(hasArabicLetter(all) && !/[a-z]/i.test(all) ? '، ' : ', ');
 }
 
 /** The town, its region and its country, without the postcode and, unless asked, the district. */

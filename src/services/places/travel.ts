@@ -3,7 +3,7 @@ import { distanceKm } from '../core/basics/geography';
 import type { Point } from '../core/basics/geography';
 import { mappedZone } from '../core/places/zoneFor';
 import { defaultsFor, sharesTimetable } from '../core/times/defaultsFor';
-import { places } from '../storage/records/places';
+import { isFix, places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { activePlace } from '../times/almanac';
@@ -58,7 +58,7 @@ function following(saved: Place, point: Point, height: number | undefined): Plac
   const place = released(saved);
   const { lat, lon, elevation, source } = place;
   const isThere = distanceKm(place, point) < MOVE_KM;
-  const isLeftAsItWas = isThere && (source === 'gps' || source === 'visited');
+  const isLeftAsItWas = isThere && isFix(place);
   const origin = isLeftAsItWas
     ? undefined
     : { lat, lon, elevation, source: source === 'gps' ? 'visited' : source };

@@ -30,7 +30,7 @@ language.subscribe(({ code, strings }) =>
 /** Returns whether the records are ready. Calling it again retries any that could not be read. */
 export async function openStorage(): Promise<boolean> {
   AT_START_UP.forEach((record) => void record.load());
-  const isReady = (await loadSlots([])) && (await loadActiveTable());
+  const isReady = (await loadSlots()) && (await loadActiveTable());
   await followLanguage();
   if (isReady) storageHealth.setState({ phase: 'ready' });
   return isReady;

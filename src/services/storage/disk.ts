@@ -1,6 +1,7 @@
 // Keeps the records in memory and those on the device in step.
 import type { StoreApi } from 'zustand/vanilla';
 import { oneAtATime } from '../core/basics/oneAtATime';
+import { taskQueue } from '../core/basics/taskQueue';
 import { keyValueStore } from '../device/storage/keyValueStore';
 import { askForLastingStorage } from '../device/storage/lastingStorage';
 import { otherTabs } from '../device/storage/otherTabs';
@@ -26,12 +27,10 @@ export type Slot<T> = {
 };
 
 const inUse = new Set<Slot<unknown>>();
-let lastTask: Promise<unknown> = saveWhatWasLeft();
 
 /** A read that overlapped a write could bring back what the write replaced. */
-function inTurn<T>(task: () => Promise<T>): Promise<T> {
-  return (lastTask = lastTask.then(task, task)) as Promise<T>;
-}
+const inTurn = taskQueue();
+void inTurn(saveWhatWasLeft);
 
 async function take(slot: Slot<unknown>, text: string | null): Promise<void> {
   const { value, condition } = await decode(slot.declaration, text, (key) =>
@@ -52,8 +51,8 @@ async function read(slots: Slot<unknown>[]): Promise<void> {
   }
 }
 
-/** Loads these, and any that failed before. Returns whether the device could be read. */
-export async function loadSlots<T>(slots: Slot<T>[]): Promise<boolean> {
+/** Loads these, and all that were asked for before. Returns whether the device could be read. */
+export async function loadSlots<T>(slots: Slot<T>[] = []): Promise<boolean> {
   slots.forEach((slot) => inUse.add(slot as Slot<unknown>));
   try {
     await inTurn(() => read([...inUse].filter(({ seen }) => !seen)));

@@ -3,7 +3,6 @@ import type { FastPlans } from '../core/calendar/fastPlans';
 import type { HijriOptions } from '../core/calendar/hijri';
 import type { Almanac } from '../core/times/almanac';
 import type { TableDays } from '../core/times/tableDay';
-import { loadSlots } from '../storage/disk';
 import { isInDoubt } from '../storage/health';
 import { fastDays, fastOptions, fastPlans } from '../storage/records/fasts';
 import { mosques, onTableChange, tableRecord } from '../storage/records/mosques';
@@ -43,8 +42,8 @@ export function almanacOf(site: Place): PlaceAlmanac {
 /** With these as the days of the place's table, if it has one. */
 export function almanacWith(site: Place, days: TableDays): PlaceAlmanac {
   const [almanac, owner] = [almanacOf(site), tableOwner(site)];
-  if (owner) almanac.calculation.table = { name: owner.name, days };
-  return almanac;
+  const table = owner && { name: owner.name, days };
+  return table ? { ...almanac, calculation: { ...almanac.calculation, table } } : almanac;
 }
 
 function activeTable(): StoredRecord<TableDays> | undefined {
@@ -56,9 +55,8 @@ function activeTable(): StoredRecord<TableDays> | undefined {
 /** Returns whether the device could be read. No other place's table is read. */
 export async function loadActiveTable(): Promise<boolean> {
   // The place can change while its table is being read.
-  for (let table; (table = activeTable()) && !table.isLoaded();) {
-    void table.load();
-    if (!(await loadSlots([]))) return false;
+  for (let table = activeTable(); table && !table.isLoaded(); table = activeTable()) {
+    if (!(await table.load())) return false;
   }
   return true;
 }

@@ -1,6 +1,6 @@
 import { distanceKm } from '../core/basics/geography';
 import { mosques } from '../storage/records/mosques';
-import { places } from '../storage/records/places';
+import { isFix, places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 
 /** Over this distance, sunset moves by about a minute. */
@@ -9,12 +9,10 @@ export const SAME_TABLE_KM = 20;
 /** The id of the place that holds a table, and the table's name. */
 export type TableOwner = { id: string; name: string };
 
-const followsPhone = ({ source }: Place): boolean => source === 'gps' || source === 'visited';
-
 /** The place itself, if it has the thing. Without, a commuter keeps that of the nearest saved place. */
 function holderFor(place: Place, has: (place: Place) => unknown): Place | undefined {
   if (has(place)) return place;
-  if (!followsPhone(place)) return undefined;
+  if (!isFix(place)) return undefined;
   return places
     .get()
     .filter(has)

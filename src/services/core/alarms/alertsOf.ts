@@ -13,7 +13,7 @@ import type { Alert } from './notices';
 import { isReading } from './readings';
 
 /** How late an alert may still ring, where the system is exact. */
-export const GRACE = 5 * MINUTE;
+const GRACE = 5 * MINUTE;
 /** The hour is a waking one even for those who sleep after Fajr. */
 const EVENT_TIME_OF_DAY = 10 * HOUR;
 const READING_GRACE = 12 * HOUR;

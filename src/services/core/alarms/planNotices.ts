@@ -1,4 +1,4 @@
-// Fits the owed alerts into the places that a system has for pending notices.
+// Fits the owed alerts into the room that a system has for pending notices.
 import { DAY } from '../basics/calendarDay';
 import type { Instant } from '../basics/calendarDay';
 import { MAX_REMINDERS, firstUnset, reminders } from './endOfPlan';
@@ -13,7 +13,7 @@ const KEPT_FOR_TEST = 1;
 export type Plan = {
   /** Most important first. */
   notices: Notice[];
-  /** The alerts that found no place, or lie beyond the plan. */
+  /** The alerts that found no room, or lie beyond the plan. */
   unset: Alert[];
 };
 
@@ -50,18 +50,18 @@ export function planNotices(
   system: SystemLimits['system'],
 ): Plan {
   const room = MAX_NOTICES - MAX_REMINDERS[system] - KEPT_FOR_TEST;
-  const places = new Map<Instant | string, Alert[]>();
+  const sharers = new Map<Instant | string, Alert[]>();
   const unset = [...beyond];
   for (const alert of byImportance(alerts, now)) {
     // Two sounds at once would drown each other, but a notice can open only one page.
     const key = isReminder(alert) ? alert.id : alert.at;
-    const sharing = places.get(key);
+    const sharing = sharers.get(key);
     if (sharing) sharing.push(alert);
-    else if (places.size < room) places.set(key, [alert]);
+    else if (sharers.size < room) sharers.set(key, [alert]);
     else unset.push(alert);
   }
 
-  const notices = [...places.values()].map(noticeOf);
+  const notices = [...sharers.values()].map(noticeOf);
   const toOpenApp = reminders(firstUnset(unset), now, phoneZone, system);
   notices.splice(RINGS_AHEAD, 0, ...toOpenApp.map((alert) => noticeOf([alert])));
   return { notices, unset };

@@ -1,10 +1,11 @@
 // Ringing again for a sleeper who has not answered, or who has snoozed.
 import { MINUTE } from '../basics/calendarDay';
 import type { Instant } from '../basics/calendarDay';
-import type { Alert } from './notices';
+import type { Alert, Notice } from './notices';
+import { wakes } from './notices';
 import type { Entry } from './ringLog';
 
-export const SNOOZE_MINUTES = 5;
+const SNOOZE_MINUTES = 5;
 const REPEAT_GAP = 6 * MINUTE;
 const MAX_REPEATS = 4;
 
@@ -22,6 +23,10 @@ export function snoozeEnd(from: Instant, { staleAt }: { staleAt: Instant }): Ins
   if (nextMinute >= staleAt - LAST_CHANCE) return undefined;
   const minute = Math.round(from / MINUTE) * MINUTE;
   return againAt(minute, SNOOZE_MINUTES * MINUTE, staleAt);
+}
+
+export function canSnoozeAt(at: Instant, notice: Notice): boolean {
+  return wakes(notice) && notice.kind !== 'test' && snoozeEnd(at, notice) !== undefined;
 }
 
 /** `rung` is the alert's entry in the log, if it has rung. A snooze rings even without `insists`. */

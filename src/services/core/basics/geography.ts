@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from './angles';
+import { RADIANS_PER_DEGREE, turnBetween } from './angles';
 
 export type Point = { lat: number; lon: number };
 
@@ -20,6 +20,6 @@ export function shifted({ lat, lon }: Point, northKm: number, eastKm: number): P
   const east = lon + eastKm / (KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));
   return {
     lat: Math.max(-90, Math.min(90, lat + northKm / KM_PER_DEGREE)),
-    lon: (((east % 360) + 540) % 360) - 180,
+    lon: turnBetween(0, east),
   };
 }

@@ -1,5 +1,7 @@
+import { letterFolder } from './letterFolder';
+
 /** Letters that people type for one another, and those that lose no accent by decomposing. */
-const SAME_LETTERS: Record<string, string> = {
+const foldLetters = letterFolder({
   ا: 'ٱٲٳ',
   ي: 'ىیےېۍ',
   ك: 'کڪ',
@@ -16,14 +18,7 @@ const SAME_LETTERS: Record<string, string> = {
   ss: 'ß',
   th: 'þ',
   σ: 'ς',
-};
-
-const PLAIN_LETTER = new Map(
-  Object.entries(SAME_LETTERS).flatMap(([plain, others]) =>
-    [...others].map((other) => [other, plain] as const),
-  ),
-);
-const VARIANT = new RegExp(`[${[...PLAIN_LETTER.keys()].join('')}]`, 'g');
+});
 
 /** Accents, Hebrew and Arabic vowels, Quranic marks, tatweel, and the marks for ayn and hamza. */
 const MARK =
@@ -32,13 +27,8 @@ const NOT_A_WORD = /[^\p{L}\p{M}\p{N}]+/gu;
 
 /** Text as a search compares it: words without case, accents or letter variants, a space apart. */
 export function searchWords(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(MARK, '')
-    .replace(VARIANT, (letter) => PLAIN_LETTER.get(letter) ?? letter)
-    .replace(NOT_A_WORD, ' ')
-    .trim();
+  const unmarked = text.normalize('NFKD').toLowerCase().replace(MARK, '');
+  return foldLetters(unmarked).replace(NOT_A_WORD, ' ').trim();
 }
 
 /** The same without spaces, for names. */

@@ -2,6 +2,7 @@ import { IslamicUmalquraCalendar } from '@internationalized/date';
 import type { AnyCalendarDate } from '@internationalized/date';
 import { fromDayNumber, toDayNumber } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
+import { onceForEach } from '../basics/onceForEach';
 
 export const RAMADAN = 9;
 export const SHAWWAL = 10;
@@ -67,12 +68,8 @@ function forecastStart(months: number, { calendar, hijriAdjust }: HijriOptions):
 /** A month whose first day the user has settled. */
 type Settled = { months: number; start: number };
 
-const settledBy = new WeakMap<HijriOptions, Settled[]>();
-
 /** Earliest first. */
-function settledMonths(options: HijriOptions): Settled[] {
-  const known = settledBy.get(options);
-  if (known) return known;
+const settledMonths = onceForEach((options: HijriOptions): Settled[] => {
   const { announced = [], shortRamadans = [], longRamadans = [] } = options;
   const firsts = announced
     .map(({ year, month, first }) => ({
@@ -88,10 +85,8 @@ function settledMonths(options: HijriOptions): Settled[] {
       firsts.find((one) => one.months === months)?.start ?? forecastStart(months, options);
     return { months: months + 1, start: start + (shortRamadans.includes(year) ? 29 : 30) };
   });
-  const settled = [...firsts, ...eids].sort((a, b) => a.months - b.months);
-  settledBy.set(options, settled);
-  return settled;
-}
+  return [...firsts, ...eids].sort((a, b) => a.months - b.months);
+});
 
 /** The nearest day to `start` that leaves 29 or 30 days for each month up to the settled one. */
 function fitting(start: number, months: number, settled: Settled): number {

@@ -1,4 +1,5 @@
 // Each hadith is searched as one line: its id, its title's words in order, and its other words.
+import { hasArabicLetter } from '../basics/arabicScript';
 import { withoutHonorifics } from '../basics/wordSearch/honorifics';
 import { holdsAll, similarMatcher, termFinder, wordMatcher } from '../basics/wordSearch/matcher';
 import type { Matcher } from '../basics/wordSearch/matcher';
@@ -9,16 +10,15 @@ export const MAX_HADITH_QUERY = 100;
 export type SearchedIn = 'en' | 'ar' | 'ur';
 export type FoundHadith = { ids: number[]; isSimilar: boolean };
 
-const LATIN_WORD = /^[a-z]+$/;
-const ARABIC_WORD = /^[\u0621-\u06d3]/;
-const WORD: Record<SearchedIn, RegExp> = { en: LATIN_WORD, ar: ARABIC_WORD, ur: ARABIC_WORD };
+const isLatin = (word: string): boolean => /^[a-z]+$/.test(word);
+const isArabic = (word: string): boolean => hasArabicLetter(word.charAt(0));
+const IS_WORD_OF = { en: isLatin, ar: isArabic, ur: isArabic };
 
 type Written = { id: number; title: string; text: string };
 
 export function searchLines(language: SearchedIn, hadith: Written[]): string[] {
   const termsIn = termFinder(language);
-  const wordsOf = (key: string): string[] =>
-    key.split(' ').filter((word) => WORD[language].test(word));
+  const wordsOf = (key: string): string[] => key.split(' ').filter(IS_WORD_OF[language]);
   return hadith.map(({ id, title, text }) => {
     const [inTitle, key] = [wordsOf(wordKey(title, language)), wordKey(text, language)];
     const others = new Set([...wordsOf(key), ...termsIn(key)]);
@@ -45,9 +45,10 @@ export function numberIn(typed: string): number | undefined {
 /** The script with more words wins. Another edition in it is searched only for its readers. */
 export function languagesToSearch(typed: string, reading: SearchedIn): SearchedIn[] {
   const words = typedKey(typed).split(' ');
-  const count = (word: RegExp): number => words.filter((each) => word.test(each)).length;
-  const usual = count(ARABIC_WORD) > count(LATIN_WORD) ? 'ar' : 'en';
-  return reading !== usual && WORD[reading] === WORD[usual] ? [reading, usual] : [usual];
+  const usual = words.filter(isArabic).length > words.filter(isLatin).length ? 'ar' : 'en';
+  return reading !== usual && IS_WORD_OF[reading] === IS_WORD_OF[usual]
+    ? [reading, usual]
+    : [usual];
 }
 
 /**

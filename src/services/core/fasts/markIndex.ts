@@ -1,5 +1,6 @@
 // What an opening needs of the marks, found in one pass, since they can be thousands.
 import type { CalendarDay } from '../basics/calendarDay';
+import { onceForEach } from '../basics/onceForEach';
 import type { DayMarks } from '../calendar/fastPlans';
 
 type MarkIndex = {
@@ -10,9 +11,7 @@ type MarkIndex = {
   lastPlan: CalendarDay;
 };
 
-const known = new WeakMap<DayMarks, MarkIndex>();
-
-function makeIndex(marks: DayMarks): MarkIndex {
+export const indexOf = onceForEach((marks: DayMarks): MarkIndex => {
   const index: MarkIndex = { missed: [], makeUps: [], lastPlan: '' };
   for (const date in marks) {
     const { off, plan } = marks[date] ?? {};
@@ -23,10 +22,4 @@ function makeIndex(marks: DayMarks): MarkIndex {
   index.missed.sort();
   index.makeUps.sort();
   return index;
-}
-
-export function indexOf(marks: DayMarks): MarkIndex {
-  const index = known.get(marks) ?? makeIndex(marks);
-  known.set(marks, index);
-  return index;
-}
+});

@@ -14,7 +14,7 @@ export type Marking = (typeof MARKINGS)[number];
 /** `resume` takes back `off` alone. */
 export type Change = { marking: Marking | 'resume'; quietsBells?: boolean };
 
-export function daysOf({ first, last }: Run): CalendarDay[] {
+function daysOf({ first, last }: Run): CalendarDay[] {
   return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => addDays(first, index));
 }
 

@@ -1,19 +1,10 @@
 // How the names of towns are compared: by spelling, and across scripts by sound.
+import { letterFolder } from '../basics/letterFolder';
 import { plainDigits } from '../basics/plainDigits';
 import { searchWords } from '../basics/searchKey';
 
-function replacer(groups: Record<string, string>): (text: string) => string {
-  const plainOf = new Map(
-    Object.entries(groups).flatMap(([plain, others]) =>
-      [...others].map((other) => [other, plain] as const),
-    ),
-  );
-  const pattern = new RegExp(`[${[...plainOf.keys()].join('')}]`, 'g');
-  return (text) => text.replace(pattern, (letter) => plainOf.get(letter) ?? letter);
-}
-
 /** Letters that an Arabic keyboard lacks, and those over which Bengali spellings differ. */
-const foldSpelling = replacer({
+const foldSpelling = letterFolder({
   '': 'ء\u0981\u09bc',
   ب: 'پ',
   ت: 'ٹ',
@@ -45,7 +36,7 @@ export function withoutArticle(name: string): string {
 }
 
 /** Consonants that one script tells apart and another does not are one sound. */
-const foldSounds = replacer({
+const foldSounds = letterFolder({
   b: 'pبپপবভ',
   f: 'فڤফ',
   t: 'تٹطটঠতথৎ',
@@ -60,7 +51,7 @@ const foldSounds = replacer({
 });
 
 /** The consonants of a name in Latin, Arabic or Bengali letters: لاڑکانہ and Larkana are `lrkn`. */
-export function soundOf(name: string): string {
+export function townSound(name: string): string {
   const spelled = searchWords(withoutArticle(name))
     .replace(/\b[ae]l | ال/g, ' ')
     .replace(/ph/g, 'f')

@@ -1,14 +1,11 @@
-const ARABIC_LETTER = /[\u0621-\u064a]/;
+import { hasArabicLetter } from '../basics/arabicScript';
+
 export const END_OF_AYAH = '\u06dd';
 const ARABIC_ZERO = 0x660;
 
-export function isInArabicScript(text: string): boolean {
-  return ARABIC_LETTER.test(text);
-}
-
 /** The hint for reciting from memory. An ayah of one word has none, as that would be all of it. */
 export function firstWord(ayah: string): string | undefined {
-  const words = ayah.split(' ').filter((word) => ARABIC_LETTER.test(word));
+  const words = ayah.split(' ').filter(hasArabicLetter);
   return words.length > 1 ? words[0] : undefined;
 }
 

@@ -3,7 +3,7 @@
 import type { Heading, PrintedLine } from './printedPage';
 import type { Print } from './prints';
 
-export const LINES_ON_A_PAGE = 15;
+const LINES_ON_A_PAGE = 15;
 /** The first two pages have eight short lines, all centred. */
 const OPENING_LINES = 8;
 

@@ -1,3 +1,4 @@
+import { hasArabicLetter } from '../basics/arabicScript';
 import { holdsAll } from '../basics/wordSearch/matcher';
 import type { Matcher } from '../basics/wordSearch/matcher';
 import { ARABIC_PREFIXES } from '../basics/wordSearch/wordForms';
@@ -5,7 +6,6 @@ import { typedKey } from '../basics/wordSearch/wordKey';
 import { arabicKey, arabicPattern } from './arabicKey';
 
 const MIN_LETTERS = 2;
-const ARABIC_LETTER = /[\u0621-\u06d3]/;
 const [TA, TA_MARBUTA] = ['\u062a', '\u0629'];
 
 export function isSearchable(query: string): boolean {
@@ -27,7 +27,7 @@ function asArabicWrites(word: string, keys: string[]): string {
 /** Finds typed Arabic in `keys`, which are `arabicKey`'s. */
 export function arabicMatcher(query: string, keys: string[]): Matcher | undefined {
   const key = typedKey(query);
-  if (!ARABIC_LETTER.test(key) || /[a-z]/.test(key)) return undefined;
+  if (!hasArabicLetter(key) || /[a-z]/.test(key)) return undefined;
   const patterns = query
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')

@@ -1,3 +1,4 @@
+import { onceForEach } from '../basics/onceForEach';
 import { termFor } from '../basics/wordSearch/matcher';
 import { differsInVowels, soundOf } from '../basics/wordSearch/soundOf';
 import { typedKey } from '../basics/wordSearch/wordKey';
@@ -61,21 +62,16 @@ const meaningKey = (meaning: string): string =>
 export type NamedSurahs = { sure: Surah[]; maybe: Surah[] };
 
 type Entry = { surah: Surah; forms: Form[]; allMeanings: string[] };
-const indexes = new WeakMap<Surah[], Entry[]>();
 
 /** Folds every name once. It can be called ahead, to spare the first search. */
-export function indexNames(surahs: Surah[]): Entry[] {
-  const entries =
-    indexes.get(surahs) ??
-    surahs.map((surah) => {
-      const others = OTHER_NAMES[surah.number]?.split(', ') ?? [];
-      const names = new Set([...Object.values(surah.names), ...others].map(typedKey));
-      const allMeanings = Object.values(surah.meanings).map(meaningKey);
-      return { surah, forms: [...names].flatMap(formsOf), allMeanings };
-    });
-  indexes.set(surahs, entries);
-  return entries;
-}
+export const indexNames = onceForEach((surahs: Surah[]): Entry[] =>
+  surahs.map((surah) => {
+    const others = OTHER_NAMES[surah.number]?.split(', ') ?? [];
+    const names = new Set([...Object.values(surah.names), ...others].map(typedKey));
+    const allMeanings = Object.values(surah.meanings).map(meaningKey);
+    return { surah, forms: [...names].flatMap(formsOf), allMeanings };
+  }),
+);
 
 /** Finds a surah by its name or meaning. A meaning outside `languages` may be a chance word. */
 export function surahFinder(surahs: Surah[], languages: string[]): (words: string) => NamedSurahs {

@@ -17,6 +17,8 @@ const HORIZON = -0.833;
 /** A time nearer noon than this is too far from midnight to meet the next day's or the last. */
 const NEAR_MIDNIGHT = 11 * HOUR;
 
+/** Where each stands in a method's `minutes`. */
+const [FAJR, SUNRISE, DHUHR, ASR, MAGHRIB, ISHA] = [0, 1, 2, 3, 4, 5] as const;
 const { ceil, floor, max, min } = Math;
 
 /** Near the date line, the noon of a place's date belongs to another UTC date. */
@@ -49,8 +51,11 @@ function morningOf(
 
   const plainSunrise = floor(light.sunrise / MINUTE);
   const plainFajr = min(floor(exact / MINUTE), plainSunrise - 1);
-  const sunrise = max(plainFajr + 1, min(plainSunrise + minutes[1], floor(sun.noon / MINUTE) - 1));
-  let fajr = min(plainFajr + minutes[0] + (calculation.offsets?.fajr ?? 0), sunrise - 1);
+  const sunrise = max(
+    plainFajr + 1,
+    min(plainSunrise + minutes[SUNRISE], floor(sun.noon / MINUTE) - 1),
+  );
+  let fajr = min(plainFajr + minutes[FAJR] + (calculation.offsets?.fajr ?? 0), sunrise - 1);
   let sehriEnd = fajr - imsakOf(calculation);
 
   if (sehriEnd < plainFajr && sehriEnd * MINUTE < sun.noon - NEAR_MIDNIGHT) {
@@ -102,8 +107,8 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
   const plainDhuhr = ceil(sun.noon / MINUTE);
   const plainAsr = max(ceil(light.asr / MINUTE), plainDhuhr + 1);
   const plainMaghrib = max(ceil(dusk.exact / MINUTE), plainAsr + 1);
-  let maghrib = max(plainMaghrib + minutes[4] + (offsets?.maghrib ?? 0), plainAsr + 1);
-  let isha = max(ceil(night.exact / MINUTE) + minutes[5] + (offsets?.isha ?? 0), maghrib + 1);
+  let maghrib = max(plainMaghrib + minutes[MAGHRIB] + (offsets?.maghrib ?? 0), plainAsr + 1);
+  let isha = max(ceil(night.exact / MINUTE) + minutes[ISHA] + (offsets?.isha ?? 0), maghrib + 1);
 
   // The next morning can itself be an hour and a half early, by an offset and imsak.
   if ((isha + 90) * MINUTE > sun.noon + NEAR_MIDNIGHT) {
@@ -113,10 +118,10 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
     night.estimated ||= night.exact > next.fajr.exact;
     night.exact = min(night.exact, next.fajr.exact);
   }
-  const asr = max(plainDhuhr + 1, min(plainAsr + minutes[3] + (offsets?.asr ?? 0), maghrib - 1));
+  const asr = max(plainDhuhr + 1, min(plainAsr + minutes[ASR] + (offsets?.asr ?? 0), maghrib - 1));
   const dhuhr = max(
     sunrise.at / MINUTE + 1,
-    min(plainDhuhr + minutes[2] + (offsets?.dhuhr ?? 0), asr - 1),
+    min(plainDhuhr + minutes[DHUHR] + (offsets?.dhuhr ?? 0), asr - 1),
   );
 
   const times = {

@@ -1,6 +1,6 @@
 let holder: (() => void) | undefined;
 
-export function silenceSpeaker(): void {
+function silenceSpeaker(): void {
   const silence = holder;
   holder = undefined;
   silence?.();

@@ -15,7 +15,7 @@ import type {
 import { isReminder, wakes } from '../../core/alarms/notices';
 import type { Alert, Notice } from '../../core/alarms/notices';
 import { noticeOf } from '../../core/alarms/planNotices';
-import { snoozeEnd } from '../../core/alarms/repeats';
+import { canSnoozeAt } from '../../core/alarms/repeats';
 import { strings } from '../../i18n/language';
 import { SILENCE_FILE, SOUND_FILES } from '../audio/soundFiles';
 import { CHANNEL_IDS } from './androidChannels';
@@ -28,8 +28,7 @@ function escapeHtml(text: string): string {
 }
 
 function answersTo(notice: Notice): ('stop' | 'snooze')[] {
-  const canSnooze = wakes(notice) && notice.kind !== 'test' && snoozeEnd(notice.at, notice);
-  return canSnooze ? ['stop', 'snooze'] : ['stop'];
+  return canSnoozeAt(notice.at, notice) ? ['stop', 'snooze'] : ['stop'];
 }
 
 /** iOS takes a notice's buttons from its category, which is named here for those buttons. */

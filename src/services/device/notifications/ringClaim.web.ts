@@ -1,6 +1,7 @@
 // Every open tab has the same plan, and only one of them may ring.
 import type { Notice } from '../../core/alarms/notices';
 import { SECOND } from '../../core/basics/calendarDay';
+import { wait } from '../screen/wait';
 
 /** A tab that was never tapped may not play, and one in view is easiest to stop. */
 function handicap(): number {
@@ -12,7 +13,6 @@ function handicap(): number {
 export async function claimRing({ id, at, staleAt }: Notice): Promise<boolean> {
   // A page served over plain HTTP has no locks, and must still ring.
   if (!isSecureContext) return true;
-  const wait = (time: number): Promise<void> => new Promise((done) => setTimeout(done, time));
   if (handicap() > 0) await wait(handicap());
   return new Promise((settle) => {
     void navigator.locks.request(`ring:${id}:${at}`, { ifAvailable: true }, async (lock) => {

@@ -5,7 +5,7 @@ import type { Reciter } from '../../core/quran/recitation';
 import { askForLastingStorage } from '../../device/storage/lastingStorage';
 import { changeDownload, downloads, keyOf } from '../../storage/records/downloads';
 import type { Download } from '../../storage/records/downloads';
-import { hurry } from './downloader';
+import { retryAtOnce } from './downloader';
 import { ALL_RECORDINGS, removeStored } from './stored';
 
 const without = (all: Download[], gone: Download): Download[] =>
@@ -14,7 +14,7 @@ const without = (all: Download[], gone: Download): Download[] =>
 /** It goes first, so that a surah never waits for the whole Quran. */
 export function resumeDownload(download: Download): void {
   const wanted: Download = { ...download, state: 'wanted', problem: undefined };
-  hurry(keyOf(wanted));
+  retryAtOnce(keyOf(wanted));
   downloads.update((all) => [wanted, ...without(all, wanted)]);
 }
 

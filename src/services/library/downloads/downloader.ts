@@ -84,21 +84,21 @@ const work = oneAtATime(async () => {
     if (shelves.isShared) forgetShelves();
     for (let next; (next = nextUp());) await attempt(next);
   });
-  timer = setTimeout(goOn, wait);
+  timer = setTimeout(continueDownloads, wait);
   wait = Math.min(2 * wait, LONGEST_WAIT);
 });
 
-export function goOn(): void {
+export function continueDownloads(): void {
   void work();
 }
 
 /** Begins afresh, without the waits and counts of its last failures. */
-export function hurry(key: string): void {
+export function retryAtOnce(key: string): void {
   clearTrouble(key);
   resting.delete(key);
   wait = FIRST_WAIT;
-  goOn();
+  continueDownloads();
 }
 
-onReconnect(goOn);
-onVisibilityChange((visible) => visible && goOn());
+onReconnect(continueDownloads);
+onVisibilityChange((visible) => visible && continueDownloads());

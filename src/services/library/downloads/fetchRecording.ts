@@ -22,7 +22,11 @@ async function readRecording(response: Response, onData: () => void): Promise<Fe
   if (length < Number(response.headers.get('Content-Length'))) return 'offline';
 
   const bytes = new Uint8Array(length);
-  chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
+  let at = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, at);
+    at += chunk.length;
+  }
   return isWholeMp3(bytes) ? bytes : 'damaged';
 }
 

@@ -1,10 +1,12 @@
 // Which recordings are on the device. The files are the only record of that: each is named for its
 // ayah and its size, on a shelf small enough to be listed in a moment.
 import { createStore } from 'zustand/vanilla';
+import { taskQueue } from '../../core/basics/taskQueue';
 import { AYAH_COUNT } from '../../core/quran/quranOutline';
 import { RECITERS } from '../../core/quran/recitation';
 import type { Reciter } from '../../core/quran/recitation';
 import { shelves } from '../../device/audio/shelves';
+import { wait } from '../../device/screen/wait';
 import { otherTabs } from '../../device/storage/otherTabs';
 
 const SHELF_SIZE = 250;
@@ -23,21 +25,14 @@ const sizes = Object.fromEntries(
 ) as Record<Reciter, Uint32Array>;
 const shelvesRead = new Set<string>();
 
-const placeOf = (id: number): number => Math.floor(id / SHELF_SIZE);
-const shelfAt = (reciter: Reciter, place: number): string => `${reciter}-${place}`;
+const shelfNumberOf = (id: number): number => Math.floor(id / SHELF_SIZE);
+const shelfAt = (reciter: Reciter, shelfNumber: number): string => `${reciter}-${shelfNumber}`;
 const fileOf = (id: number, size: number): string => `${id}-${size}.mp3`;
-const placesOf = (ids: number[]): number[] => [...new Set(ids.map(placeOf))];
+const shelfNumbersOf = (ids: number[]): number[] => [...new Set(ids.map(shelfNumberOf))];
 const changed = (): void => inventory.setState((count) => count + 1);
-/** A phone's file calls block, and a tap must get in between them. */
-const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-let last: Promise<unknown> = Promise.resolve();
 /** A listing that overlapped a write would undo it. */
-function inTurn<T>(task: () => Promise<T>): Promise<T> {
-  const result = last.then(task);
-  last = result.catch(() => undefined);
-  return result;
-}
+const inTurn = taskQueue();
 
 export function forgetShelves(): void {
   shelvesRead.clear();
@@ -45,12 +40,12 @@ export function forgetShelves(): void {
 otherTabs.onWrite(forgetShelves);
 
 /** Returns whether that changed what is known. */
-const readShelf = (reciter: Reciter, place: number): Promise<boolean> =>
+const readShelf = (reciter: Reciter, shelfNumber: number): Promise<boolean> =>
   inTurn(async () => {
-    const shelf = shelfAt(reciter, place);
+    const shelf = shelfAt(reciter, shelfNumber);
     if (shelvesRead.has(shelf)) return false;
     const files = await shelves.files(shelf);
-    const known = sizes[reciter].subarray(place * SHELF_SIZE, (place + 1) * SHELF_SIZE);
+    const known = sizes[reciter].subarray(shelfNumber * SHELF_SIZE, (shelfNumber + 1) * SHELF_SIZE);
     const hadAny = known.some(Boolean);
     known.fill(0);
     for (const file of files) {
@@ -64,10 +59,11 @@ const readShelf = (reciter: Reciter, place: number): Promise<boolean> =>
 /** `absent` and `bytesOf` know of these from then on. */
 export async function readShelves(reciter: Reciter, ids: number[]): Promise<void> {
   let hasNews = false;
-  for (const place of placesOf(ids)) {
-    if (!(await readShelf(reciter, place))) continue;
+  for (const shelfNumber of shelfNumbersOf(ids)) {
+    if (!(await readShelf(reciter, shelfNumber))) continue;
     hasNews = true;
-    await breathe();
+    // A phone's file calls block, and a tap must get in between them.
+    await wait();
   }
   if (hasNews) changed();
 }
@@ -96,15 +92,20 @@ export async function roomLeft(): Promise<number> {
 export const keep = (reciter: Reciter, id: number, bytes: Uint8Array<ArrayBuffer>): Promise<void> =>
   inTurn(async () => {
     if (bytes.length > (await roomLeft())) throw new Error('There is no room');
-    await shelves.write(shelfAt(reciter, placeOf(id)), fileOf(id, bytes.length), bytes);
+    await shelves.write(shelfAt(reciter, shelfNumberOf(id)), fileOf(id, bytes.length), bytes);
     sizes[reciter][id] = bytes.length;
     changed();
   });
 
-const removeFrom = (reciter: Reciter, place: number, unwanted: () => number[]): Promise<void> =>
+const removeFrom = (
+  reciter: Reciter,
+  shelfNumber: number,
+  unwanted: () => number[],
+): Promise<void> =>
   inTurn(async () => {
-    const isHere = (id: number): boolean => placeOf(id) === place && sizeOf(reciter, id) > 0;
-    const [shelf, ids] = [shelfAt(reciter, place), unwanted().filter(isHere)];
+    const isHere = (id: number): boolean =>
+      shelfNumberOf(id) === shelfNumber && sizeOf(reciter, id) > 0;
+    const [shelf, ids] = [shelfAt(reciter, shelfNumber), unwanted().filter(isHere)];
     const files = ids.map((id) => fileOf(id, sizeOf(reciter, id)));
     const isAll = ids.length === ALL_RECORDINGS.filter(isHere).length;
     try {
@@ -119,20 +120,20 @@ const removeFrom = (reciter: Reciter, place: number, unwanted: () => number[]): 
 
 /** `unwanted` is asked again for each shelf, since a download can be added meanwhile. */
 export async function removeStored(reciter: Reciter, unwanted: () => number[]): Promise<void> {
-  for (const place of placesOf(unwanted())) {
-    await readShelf(reciter, place);
-    await removeFrom(reciter, place, unwanted);
-    await breathe();
+  for (const shelfNumber of shelfNumbersOf(unwanted())) {
+    await readShelf(reciter, shelfNumber);
+    await removeFrom(reciter, shelfNumber, unwanted);
+    await wait();
   }
 }
 
 /** A file that a loss of power has cut short is dropped. */
 export async function storedSource(reciter: Reciter, id: number): Promise<string | undefined> {
-  const place = placeOf(id);
-  await readShelf(reciter, place);
+  const shelfNumber = shelfNumberOf(id);
+  await readShelf(reciter, shelfNumber);
   const size = sizeOf(reciter, id);
   if (size === 0) return undefined;
-  const source = await shelves.sourceOf(shelfAt(reciter, place), fileOf(id, size), size);
-  if (source === undefined) await removeFrom(reciter, place, () => [id]);
+  const source = await shelves.sourceOf(shelfAt(reciter, shelfNumber), fileOf(id, size), size);
+  if (source === undefined) await removeFrom(reciter, shelfNumber, () => [id]);
   return source;
 }

@@ -1,5 +1,6 @@
 // Each load gives undefined in a build without the hadith.
 import { loadContent } from '../../content/loadContent';
+import { hasArabicLetter } from '../../core/basics/arabicScript';
 import type { CalendarDay } from '../../core/basics/calendarDay';
 import { ofTheDay } from '../../core/devotions/ofTheDay';
 import { usesArabicScript } from '../../i18n/languages';
@@ -24,7 +25,7 @@ export async function loadHadithIndex(language: HadithLanguage): Promise<HadithI
 
 /** The language of a title in the index of `language`. */
 export function languageOfTitle(title: string, language: HadithLanguage): HadithLanguage {
-  return usesArabicScript(language) && !/[\u0621-\u06d3]/.test(title) ? 'en' : language;
+  return usesArabicScript(language) && !hasArabicLetter(title) ? 'en' : language;
 }
 
 /** In English, if the language lacks it. */

@@ -4,7 +4,7 @@ import type { Programme } from '../playback';
 import { recordingFile } from './files';
 import { NAME_LIST } from './list';
 
-export const NAME_COUNT = NAME_LIST.length;
+const NAME_COUNT = NAME_LIST.length;
 
 export type DivineName = Record<'arabic' | 'transliteration' | 'meaning', string> & {
   number: number;

@@ -2,11 +2,16 @@ import { jsonFile, textFile } from '../../content/files';
 import type { ContentFile } from '../../content/files';
 import { wordsFile } from '../../content/wordsFile';
 import type { Outline, Translation } from '../../core/quran/quranOutline';
+import { partOf } from '../../core/quran/quranOutline';
 
 export type Edition = 'arabic' | 'transliteration' | Translation;
 
 /** Each edition is cut into the seven manzils, which begin with these surahs. */
 export const MANZIL_STARTS = [1, 5, 10, 17, 26, 37, 50];
+
+export function manzilOf(surah: number): number {
+  return partOf(MANZIL_STARTS, surah);
+}
 
 export const OUTLINE = jsonFile<Outline>('quran/outline');
 
@@ -17,6 +22,13 @@ export const TRANSLITERATION_KEYS = textFile('quran/transliteration-keys');
 /** The ayat of each surah in a manzil, which is numbered from 1. */
 export function manzilFile(edition: Edition, manzil: number): ContentFile<string[][]> {
   return jsonFile(`quran/${edition}-${manzil}`);
+}
+
+/** Takes a surah's ayat out of the manzil that holds it. */
+export function surahIn(manzil: string[][], surah: number): string[] {
+  const ayat = manzil[surah - (MANZIL_STARTS[manzilOf(surah) - 1] ?? NaN)];
+  if (!ayat) throw new RangeError(`There is no surah ${surah}`);
+  return ayat;
 }
 
 /** A manzil's footnotes, a line apiece, by `refText`. Absent if the translation has none. */

@@ -2,8 +2,7 @@
 import { requireContent } from '../../content/loadContent';
 import { endMark } from '../../core/quran/ayahText';
 import type { Print } from '../../core/quran/prints';
-import { partOf } from '../../core/quran/quranOutline';
-import { MANZIL_STARTS } from './files';
+import { manzilOf, surahIn } from './files';
 import { indopakFile } from './printFiles';
 import { loadSurah } from './text';
 
@@ -16,10 +15,9 @@ export async function loadScript(print: Print, surah: number): Promise<Script> {
     const ayat = await loadSurah('arabic', surah);
     return (ayah) => ({ text: ayat[ayah - 1] ?? '', mark: endMark(ayah) });
   }
-  const manzil = partOf(MANZIL_STARTS, surah);
-  const surahs = await requireContent(indopakFile(manzil));
+  const ayat = surahIn(await requireContent(indopakFile(manzilOf(surah))), surah);
   return (ayah) => {
-    const whole = surahs[surah - (MANZIL_STARTS[manzil - 1] ?? NaN)]?.[ayah - 1] ?? '';
+    const whole = ayat[ayah - 1] ?? '';
     const end = whole.lastIndexOf(' ');
     return { text: whole.slice(0, end), mark: whole.slice(end + 1) };
   };

@@ -1,15 +1,16 @@
 import { cached } from '../../content/cached';
 import { requireContent } from '../../content/loadContent';
+import { hasArabicLetter } from '../../core/basics/arabicScript';
 import { withoutHonorifics } from '../../core/basics/wordSearch/honorifics';
 import { similarMatcher, vocabularyOf, wordMatcher } from '../../core/basics/wordSearch/matcher';
 import type { Matcher } from '../../core/basics/wordSearch/matcher';
 import { wordKey } from '../../core/basics/wordSearch/wordKey';
-import { isInArabicScript } from '../../core/quran/ayahText';
 import { withoutMarks } from '../../core/quran/footnotes';
 import type { Translation } from '../../core/quran/quranOutline';
 import { arabicMatcher, findAyat, isSearchable } from '../../core/quran/quranSearch';
 import { indexNames } from '../../core/quran/surahSearch';
 import { transliterationMatcher } from '../../core/quran/transliterationKey';
+import { wait } from '../../device/screen/wait';
 import { usesArabicScript } from '../../i18n/languages';
 import { ARABIC_KEYS, TRANSLITERATION_KEYS } from './files';
 import type { Edition } from './files';
@@ -26,8 +27,6 @@ export type Hits = { hits: Hit[]; isSimilar: boolean };
 
 export const NO_HITS: Hits = { hits: [], isSimilar: false };
 
-const letTypingThrough = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
 const keyIn = (translation: Translation) => (text: string) =>
   wordKey(withoutMarks(text), translation);
 
@@ -39,7 +38,7 @@ async function makeKeys(edition: Edition): Promise<string[]> {
   const keys: string[] = [];
   while (keys.length < texts.length) {
     keys.push(...texts.slice(keys.length, keys.length + AYAT_AT_ONCE).map(keyIn(edition)));
-    await letTypingThrough();
+    await wait();
   }
   return keys;
 }
@@ -51,7 +50,7 @@ export async function prepareSearch(translation: Translation): Promise<void> {
   indexNames((await loadOutline()).surahs);
   const keys = await keysOf(translation);
   await Promise.all([keysOf('arabic'), loadEdition('arabic')]);
-  await letTypingThrough();
+  await wait();
   vocabularyOf(keys);
 }
 
@@ -87,7 +86,7 @@ export async function searchQuran(
 ): Promise<Hits> {
   const query = withoutHonorifics(typed);
   if (!isSearchable(query)) return NO_HITS;
-  const isArabic = isInArabicScript(query.normalize('NFKC'));
+  const isArabic = hasArabicLetter(query.normalize('NFKC'));
   const sounded = transliterationMatcher(query);
   const translated = async (code: Translation, isSimilar = false): Promise<Hit[][]> => {
     if (isArabic && !usesArabicScript(code)) return [];

@@ -16,6 +16,6 @@ export function ayahName(outline: Outline, { surah, ayah }: AyahRef): string {
 }
 
 /** What its name means, where that is not plain from the name. */
-export function surahTitle(surah: Surah, locale: LanguageCode): string | undefined {
+export function surahMeaning(surah: Surah, locale: LanguageCode): string | undefined {
   return surah.meanings[locale];
 }

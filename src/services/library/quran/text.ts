@@ -1,8 +1,8 @@
 import { loadContent, requireContent } from '../../content/loadContent';
 import { inPrint } from '../../core/quran/prints';
-import { partOf, refText } from '../../core/quran/quranOutline';
+import { refText } from '../../core/quran/quranOutline';
 import type { AyahRef, Outline, Translation } from '../../core/quran/quranOutline';
-import { MANZIL_STARTS, OUTLINE, footnotesFile, manzilFile } from './files';
+import { MANZIL_STARTS, OUTLINE, footnotesFile, manzilFile, manzilOf, surahIn } from './files';
 import type { Edition } from './files';
 import { PRINT_PARTS } from './printFiles';
 
@@ -13,11 +13,7 @@ export async function loadOutline(): Promise<Outline> {
 
 /** A surah's ayat in order, exactly as the edition has them. */
 export async function loadSurah(edition: Edition, surah: number): Promise<string[]> {
-  const manzil = partOf(MANZIL_STARTS, surah);
-  const surahs = await requireContent(manzilFile(edition, manzil));
-  const ayat = surahs[surah - (MANZIL_STARTS[manzil - 1] ?? NaN)];
-  if (!ayat) throw new RangeError(`There is no surah ${surah}`);
-  return ayat;
+  return surahIn(await requireContent(manzilFile(edition, manzilOf(surah))), surah);
 }
 
 export async function loadAyah(edition: Edition, { surah, ayah }: AyahRef): Promise<string> {
@@ -27,7 +23,7 @@ export async function loadAyah(edition: Edition, { surah, ayah }: AyahRef): Prom
 }
 
 export async function loadFootnotes(translation: Translation, ref: AyahRef): Promise<string[]> {
-  const file = footnotesFile(translation, partOf(MANZIL_STARTS, ref.surah));
+  const file = footnotesFile(translation, manzilOf(ref.surah));
   return (await loadContent(file))?.[refText(ref)]?.split('\n') ?? [];
 }
 

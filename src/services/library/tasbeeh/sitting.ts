@@ -5,6 +5,7 @@ import { ROUND } from '../../core/devotions/tasbeehPresets';
 import type { Strings } from '../../i18n/catalogue';
 import { sittings, tallies } from '../../storage/records/tasbeeh';
 import type { Tally } from '../../storage/records/tasbeeh';
+import { duasIn } from '../duas/duas';
 import type { Dua } from '../duas/files';
 import { duaStep, presetStep } from './counters';
 import type { Step, TasbeehTexts } from './counters';
@@ -31,8 +32,7 @@ export function stepsOf(
     id: `afterPrayer-${preset}`,
     target: 33,
   }));
-  return texts.duas
-    .filter(({ category }) => category === sitting)
+  return duasIn(texts, sitting)
     .filter(({ practice }) => practice !== 'afterFajr' || followsFajr(occasion))
     .flatMap((dua) => [
       ...(dua.id === HUNDREDTH ? phrases : []),
@@ -51,7 +51,7 @@ export function unsaid(all: Tally[], session: Session): number[] {
 }
 
 /** One past the last step is the end. */
-export function placeIn({ id, occasion, steps }: Session): number {
+export function stepIn({ id, occasion, steps }: Session): number {
   const stored = sittings.get().find((each) => each.id === id && each.occasion === occasion);
   return Math.min(stored?.step ?? 0, steps.length);
 }
@@ -62,7 +62,7 @@ export function turnTo({ id, occasion }: Session, step: number): void {
 
 /** At the target it moves on, past any that are said. Returns the step that it has moved to. */
 export function tapIn(session: Session): number | undefined {
-  const [at, left] = [placeIn(session), unsaid(tallies.get(), session)];
+  const [at, left] = [stepIn(session), unsaid(tallies.get(), session)];
   const step = session.steps[at];
   if (!step) return undefined;
   const counter = { id: step.id, occasion: session.occasion, steps: [step] as [Step] };
@@ -74,7 +74,7 @@ export function tapIn(session: Session): number | undefined {
 
 /** From a step with no count, it goes back to the last one that has any. */
 export function undoIn(session: Session): void {
-  const counts = countsOf(tallies.get(), session).slice(0, placeIn(session) + 1);
+  const counts = countsOf(tallies.get(), session).slice(0, stepIn(session) + 1);
   const at = counts.map(Boolean).lastIndexOf(true);
   const step = session.steps[at];
   if (!step) return;

@@ -2,7 +2,7 @@ import { jsonFile, textFile } from '../../content/files';
 import type { Outline } from '../../core/places/borders';
 import type { LanguageCode } from '../../i18n/languages';
 
-/** In columns, biggest town first. A town's number is its place in each. */
+/** In columns, biggest town first. A town's number is its index in each. */
 export type TownTable = {
   names: string[];
   lats: number[];

@@ -2,6 +2,7 @@
 import { requireContent } from '../../content/loadContent';
 import { KM_PER_DEGREE, distanceKm } from '../../core/basics/geography';
 import type { Point } from '../../core/basics/geography';
+import { onceForEach } from '../../core/basics/onceForEach';
 import { townKey } from '../../core/places/townKey';
 import type { Site } from '../../core/times/types';
 import { language } from '../../i18n/language';
@@ -78,21 +79,16 @@ type Choice = {
   closeEnoughKm?: number;
 };
 
-const knownBands = new WeakMap<TownTable, Map<number, number[]>>();
-
 /** The towns' numbers, by their whole degree of latitude. */
-function bandsOf(table: TownTable): Map<number, number[]> {
-  const known = knownBands.get(table);
-  if (known) return known;
+const bandsOf = onceForEach((table: TownTable): Map<number, number[]> => {
   const bands = new Map<number, number[]>();
   table.lats.forEach((lat, number) => {
     const band = bands.get(Math.floor(lat));
     if (band) band.push(number);
     else bands.set(Math.floor(lat), [number]);
   });
-  knownBands.set(table, bands);
   return bands;
-}
+});
 
 export function nearestTown(
   table: TownTable,
@@ -115,7 +111,7 @@ export function nearestTown(
     )) {
       if (within >= 0 && table.country[number] !== within) continue;
       const lat = table.lats[number] as number;
-      const north = (lat > point.lat ? lat - point.lat : point.lat - lat) * KM_PER_DEGREE;
+      const north = Math.abs(lat - point.lat) * KM_PER_DEGREE;
       if (north >= km && north > closeEnoughKm) continue;
       const distance = distanceKm(point, { lat, lon: table.lons[number] as number });
       const areBothClose = distance <= closeEnoughKm && km <= closeEnoughKm;

@@ -1,11 +1,11 @@
 import { requireContent } from '../../content/loadContent';
-import { soundOf, townWords } from '../../core/places/townKey';
+import { townSound, townWords } from '../../core/places/townKey';
 import { ALIAS, ASCII_NAMES, OTHER_NAMES, OWN, SOUND, SOUNDS, isAscii } from './files';
 import type { Country, Province, TownTable } from './files';
 import { loadTowns, townAt } from './gazetteer';
 import type { Town } from './gazetteer';
 
-export const MAX_TOWNS = 5;
+const MAX_TOWNS = 5;
 
 /** Some town is known by almost any three letters, which must not bury the big ones. */
 const SHORTEST_ALIAS = 4;
@@ -83,7 +83,7 @@ function namedWithRegion(index: TownIndex, words: string[]): number[] {
   return [];
 }
 
-const spoken = (name: string): string => soundOf(name.replace(/^\s*saint\b/i, 'st'));
+const spoken = (name: string): string => townSound(name.replace(/^\s*saint\b/i, 'st'));
 
 /** "Kota Bandung" is Bandung, and "مدينة الرياض" Riyadh. */
 const KIND_OF_PLACE =
@@ -109,7 +109,7 @@ export function searchTowns(index: TownIndex, typed: string, homes: string[] = [
   ];
   const bare = words.join(' ').replace(KIND_OF_PLACE, '').replaceAll(' ', '');
   const sounding = (): number[] => {
-    const sound = isAscii(key) ? '' : soundOf(typed);
+    const sound = isAscii(key) ? '' : townSound(typed);
     if (sound.length < SHORTEST_SOUND.atHome) return [];
     const numbers = holding(index.sounds, SOUND + sound + SOUND);
     return sound.length < SHORTEST_SOUND.abroad ? atHome(numbers) : byHome(numbers);

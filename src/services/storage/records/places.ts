@@ -7,7 +7,6 @@ import { defineRecord } from '../record';
 import { calendarDay, clockTime, listOf, text } from '../shapes';
 import { givePlacesTheirMethod, offset } from './placeMigrations';
 
-export { MAX_NAME_LENGTH } from '../placeFields';
 export const MAX_PLACES = 200;
 
 const side = {
@@ -27,7 +26,7 @@ const schema = object({
   ...side,
   /** The other sides of a border that a fix may be on, until the user has said which. */
   otherSides: optional(array(object(side))),
-  /** A picked place near a border has been held against the borders, which earlier releases lacked. */
+  /** A picked place near a border has been held against the borders. */
   isSideChecked: optional(boolean()),
   /** A fix has another country or clock than the phone's zone, and the user has yet to be told. */
   isSideNews: optional(boolean()),
@@ -83,6 +82,11 @@ const schema = object({
 });
 
 export type Place = InferOutput<typeof schema>;
+
+/** Whether its position is one that the phone gave. */
+export function isFix({ source }: Pick<Place, 'source'>): boolean {
+  return source === 'gps' || source === 'visited';
+}
 
 export const places = defineRecord({
   key: 'places',

@@ -3,9 +3,9 @@ import type { InferOutput } from 'valibot';
 import { SITTINGS } from '../../core/devotions/adhkar';
 import { MAX_TARGET } from '../../core/devotions/tasbeeh';
 import { ROUND } from '../../core/devotions/tasbeehPresets';
+import { MAX_NAME_LENGTH } from '../placeFields';
 import { defineRecord } from '../record';
 import { fieldsOf, listOf, text, textUpTo, wholeBetween } from '../shapes';
-import { MAX_NAME_LENGTH } from './places';
 
 export const MAX_DHIKRS = 200;
 export const MAX_ARABIC_LENGTH = 1000;

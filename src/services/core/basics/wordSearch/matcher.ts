@@ -1,4 +1,5 @@
 // Finds typed words in texts that `wordKey` has folded. The Quran's search and the hadith's share it.
+import { onceForEach } from '../onceForEach';
 import { plainDigits } from '../plainDigits';
 import { soundOf } from './soundOf';
 import { TERMS, WORDED_IN } from './terms';
@@ -96,19 +97,14 @@ export function wordMatcher(query: string, language: TextLanguage, keys: string[
 }
 
 type Vocabulary = { words: string[]; sounds: string[] };
-const vocabularies = new WeakMap<string[], Vocabulary>();
 
 /** Made once. It can be called ahead, to spare the first search for similar words. */
-export function vocabularyOf(keys: string[]): Vocabulary {
-  const known = vocabularies.get(keys);
-  if (known) return known;
+export const vocabularyOf = onceForEach((keys: string[]): Vocabulary => {
   const words = [...new Set(keys.join(' ').split(' '))];
-  const vocabulary = { words, sounds: soundOf(words.join('\n')).split('\n') };
-  vocabularies.set(keys, vocabulary);
-  return vocabulary;
-}
+  return { words, sounds: soundOf(words.join('\n')).split('\n') };
+});
 
-/** Without them, too many words sound alike. */
+/** Where vowels are not written, too many words sound alike. */
 // prettier-ignore
 const WRITES_VOWELS: Record<TextLanguage, boolean> = {
   ar: false, ur: false, bn: true, en: true, fr: true, id: true, tr: true,
