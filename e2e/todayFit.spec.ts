@@ -1,25 +1,30 @@
 // Today on a small screen, for someone who prays with a mosque: its most crowded state.
 import { LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { inLondon } from '../tests/support/mosqueTable';
+import { sehri } from '../tests/support/storedAlarms';
+import { storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
 import { changeSettings } from './support/browserStorage';
 import { TOUR, visit } from './support/tour';
 
 test.use({ viewport: { width: 360, height: 640 }, timezoneId: 'Europe/London' });
 
-const { stored } = TOUR['congregation-awaited'];
+const stored = {
+  ...TOUR['congregation-awaited'].stored,
+  alarms: storedRecords({ alarms: [sehri()] }).alarms,
+};
 
 for (const [name, time] of [
   ['before Jumu’ah', '2027-02-12 12:40'],
   ['before tarawih on an odd night', '2027-03-05 19:35'],
 ]) {
-  test(`${name}, the last of the six times is on the screen`, async ({ app, page }) => {
+  test(`${name}, the last congregation is on the screen`, async ({ app, page }) => {
     await app.open({ stored, now: inLondon(time) });
     await expect(app.get('awaited-congregation')).toBeVisible();
     for (const locale of LANGUAGE_CODES) {
       await changeSettings(page, { locale });
       await expect(page.locator('html')).toHaveAttribute('lang', locale);
-      await expect(app.get('today-isha').locator('> *').nth(1), locale).toBeInViewport({
+      await expect(app.get('today-isha').locator('> *').last(), locale).toBeInViewport({
         ratio: 1,
       });
     }

@@ -135,6 +135,17 @@ onAndroid('on one phone', () => {
     expect(await isOfferedAt('2027-03-21 12:00')).toBe(false);
   });
 
+  test('no line can end inside a count, and the timetable’s method starts a line', async () => {
+    const phone = await openAt('02-15 12:00', {
+      marks: missed('2027-02-10', 3),
+      options: { settled: 2 },
+    });
+    await phone.tap('open-fasts');
+    expect(phone.text('fasts-owed-parts')).toBe('3\u00a0missed · 2\u00a0settled');
+    await phone.tap('back', 'open-timetable');
+    expect(phone.screen.queryByText(/\nMethod: /, { normalizer: String })).not.toBeNull();
+  });
+
   test('Today asks one thing at a time, and mentions what is owed once', async () => {
     const phone = await openAt('02-05 12:00', { alarms: [], options: { earlier: 4 } });
     const asked = () =>

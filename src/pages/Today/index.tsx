@@ -18,6 +18,7 @@ import { LargeCard } from './LargeCard';
 import { Links } from './Links';
 import { momentAt } from './moment';
 import { Notes } from './Notes';
+import { OccasionLine } from './OccasionLine';
 import { PrayerCard } from './PrayerCard';
 import { QuestionPointer } from './QuestionPointer';
 import { SettingsButton } from './SettingsButton';
@@ -37,7 +38,7 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
   const { now, card, eid } = moment;
   const { lines, hasAlarmLine } = useLines(moment);
   const question = useQuestion(almanac, now, eid);
-  const { isShort, isTight, linesAbove } = useFit(moment, question !== undefined);
+  const { isShort, isTight, linesAbove, isOccasionBelow } = useFit(moment, question !== undefined);
   const isLarge = useLargeText();
   const [questionTop, setQuestionTop] = useState(0);
 
@@ -66,7 +67,7 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
           card={card}
           almanac={almanac}
           now={now}
-          occasion={moment.occasion}
+          occasion={isOccasionBelow ? undefined : moment.occasion}
           isTight={isTight}
           eidUndo={undoable && <EidUndo ramadan={undoable} on="night" />}
         />
@@ -77,6 +78,11 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
       {isLarge && dates}
       {isLarge && times}
       {card.kind === 'iftar' && <IftarDua />}
+      {isOccasionBelow && (
+        <Card padded>
+          <OccasionLine occasion={moment.occasion} onNight={false} />
+        </Card>
+      )}
       {!asksFirst && question?.element}
       <Lines lines={lines.slice(linesAbove)} />
       {undoable && card.kind !== 'eid' && <EidUndo ramadan={undoable} on="page" />}

@@ -16,20 +16,25 @@ export type Fit = {
   isTight: boolean;
   /** How many lines can stand between the large card and the prayer times. */
   linesAbove: number;
+  /** The occasion leaves the large card, and follows the prayer times. */
+  isOccasionBelow: boolean;
 };
 
 /** What gives way, so that a short screen holds all six prayer times. */
 export function useFit(moment: Moment, hasQuestion: boolean): Fit {
   const { almanac, now, card, occasion, near, listed } = moment;
+  const hasTallLines = LANGUAGES[useLanguage().code].lineScale !== undefined;
+  const isSpecialFast = card.fast !== undefined && occasion !== undefined;
+  const hasCongregations = listed.congregations.length > 0;
   const extras = [
-    LANGUAGES[useLanguage().code].lineScale,
+    hasTallLines,
     clocksDiffer(almanac.site.timezone, usePhoneZone(), now),
     hasQuestion,
     card.kind === 'iftar',
-    card.fast && occasion,
+    isSpecialFast,
     near,
     hasImsak(listed.times),
-    listed.congregations.length > 0,
+    hasCongregations,
   ];
   // Large text cannot fit the prayer times on a screen, so there nothing gives way to them.
   const isLarge = useLargeText();
@@ -40,5 +45,6 @@ export function useFit(moment: Moment, hasQuestion: boolean): Fit {
     isShort,
     isTight: isShort && extras.some(Boolean),
     linesAbove: isShort ? room : Infinity,
+    isOccasionBelow: isShort && hasTallLines && isSpecialFast && hasCongregations,
   };
 }

@@ -8,7 +8,7 @@ export const alarms: ReturnType<typeof english> = {
 
   alarmLine: {
     off: 'سحری کا الارم بند ہے',
-    next: (day, time) => `سحری کا الارم ${day}، ${time} پر بجے گا`,
+    next: (day, time) => `سحری کا الارم ${day}، ${time} پر`,
     again: (time) => `الارم ${time} پر پھر بجے گا`,
     failed: 'کچھ الارم نہیں لگ سکے',
     blocked: {
