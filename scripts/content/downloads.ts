@@ -43,28 +43,28 @@ async function fetchBytes({ url, bytes, extract }: Download): Promise<Buffer> {
   return extract ? extract(sent) : sent;
 }
 
-/** Each file from the first place that holds the right bytes, or what was wrong with each place. */
+/** Each file from the first path or address that has the right bytes, or what was wrong with each. */
 export async function findDownloads(downloads: Download[], options: Options): Promise<Found> {
   const files = new Map<string, Buffer>();
   const problems = new Map(downloads.map(({ file }): [string, string[]] => [file, []]));
-  const refuse = ({ file }: Download, place: string, why: string): void =>
-    void problems.get(file)?.push(`${place}: ${why}`);
+  const refuse = ({ file }: Download, origin: string, why: string): void =>
+    void problems.get(file)?.push(`${origin}: ${why}`);
 
-  function accept(download: Download, place: string, data: Buffer): boolean {
+  function accept(download: Download, origin: string, data: Buffer): boolean {
     if (sha256Of(data) !== download.sha256) {
-      refuse(download, place, 'its SHA-256 is not the expected one');
+      refuse(download, origin, 'its SHA-256 is not the expected one');
       return false;
     }
     const kept = join(options.cache, download.sha256);
-    if (place !== kept) writeFileSync(kept, data);
+    if (origin !== kept) writeFileSync(kept, data);
     files.set(download.file, data);
     problems.delete(download.file);
     return true;
   }
 
   function isOnDisk(download: Download): boolean {
-    const places = [join(options.cache, download.sha256), ...download.paths];
-    return places.some((path) => existsSync(path) && accept(download, path, readFileSync(path)));
+    const paths = [join(options.cache, download.sha256), ...download.paths];
+    return paths.some((path) => existsSync(path) && accept(download, path, readFileSync(path)));
   }
 
   mkdirSync(options.cache, { recursive: true });

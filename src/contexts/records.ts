@@ -24,7 +24,7 @@ export function useRecord<T>(record: StoredRecord<T>): T {
 
 /** For a record that is one of many, as a place's table is, and so is read only when shown. */
 export function useLoadedRecord<T>(record: StoredRecord<T>): Loaded<T> {
-  // A failure shows in the storage's health, and not here.
+  // This never fails: if the device cannot be read, the whole app gives way to a retry.
   useLoaded(useCallback(() => record.load(), [record]));
   const value = useSyncExternalStore(record.subscribe, record.get);
   return record.isLoaded() ? { state: 'ready', value } : { state: 'loading' };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/connected/Screen';
-import { UnloadedTable } from '../../components/connected/UnloadedTable';
+import { UnloadedScreen } from '../../components/connected/UnloadedScreen';
 import { Message } from '../../components/plain/Message';
 import { useStrings } from '../../contexts/language';
 import { useAlmanacAt } from '../../contexts/mosque';
@@ -37,7 +37,7 @@ function AtSavedPlace({ arrival }: { arrival: Arrival }): ReactElement {
   const t = useStrings();
   const { place, mosque, isUpdate } = arrival;
   const before = useAlmanacAt(place);
-  if (!before.value) return <UnloadedTable title={t.mosqueLink.title} table={before} />;
+  if (!before.value) return <UnloadedScreen title={t.mosqueLink.title} loaded={before} />;
   const kept = (isUpdate && before.value.calculation.table?.days) || {};
   return hasRoomFor(mosque.days, kept, dateIn(place.timezone, Date.now())) ? (
     <Preview arrival={arrival} before={before.value} />

@@ -14,7 +14,8 @@ export function gatheringName(gathering: Gathering): string {
 
 /** A later sitting has its number. */
 export function slotName(slot: Slot): string {
-  return gatheringName(gatheringOf(slot)) + slot.replace(/\D+1?/, '').replace(/\d/, ' $&');
+  const [name, sitting] = [gatheringName(gatheringOf(slot)), Number(slot.at(-1))];
+  return sitting > 1 ? `${name} ${sitting}` : name;
 }
 
 /** The Eid prayer has no azan, so "the start" would not say what its minutes count from. */

@@ -1,23 +1,25 @@
 // The moment of a date that an alarm counts its minutes from.
-import { HOUR, MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
+import { MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
+import { onceForEach } from '../basics/onceForEach';
 import { instantIn } from '../basics/zones';
 import type { Almanac } from '../times/almanac';
 import { congregationsOn } from '../times/congregations';
 import type { Congregation } from '../times/congregations';
 import { dayTimes } from '../times/dayTimes';
 import { duhaOn, nightAfter } from '../times/extraTimes';
+import { minutesOf } from '../times/tableDay';
 import type { DayTimes } from '../times/types';
 import { isAtMosque, withoutMosque } from './alarms';
 import type { Alarm, Anchor } from './alarms';
 
-const knownDays = new WeakMap<Almanac, Map<CalendarDay, DayTimes>>();
+const knownDays = onceForEach<Almanac, Map<CalendarDay, DayTimes>>(() => new Map());
 
 /** Every alarm asks for the same few days. */
 export function timesOn(date: CalendarDay, almanac: Almanac): DayTimes {
-  const days = knownDays.get(almanac) ?? new Map<CalendarDay, DayTimes>();
+  const days = knownDays(almanac);
   const times = days.get(date) ?? dayTimes(almanac.site, date, almanac.calculation);
-  knownDays.set(almanac, days.set(date, times));
+  days.set(date, times);
   return times;
 }
 
@@ -60,10 +62,8 @@ export function anchorOn(
   if (isAtMosque(anchor)) return congregationAt(date, anchor, almanac);
   switch (anchor) {
     case 'clock':
-    case 'hijri': {
-      const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
-      return instantIn(phoneZone, date, hours * HOUR + minutes * MINUTE);
-    }
+    case 'hijri':
+      return instantIn(phoneZone, date, minutesOf(clockTime) * MINUTE);
     case 'iftar':
       return timesOn(date, almanac).maghrib.at;
     case 'duha':

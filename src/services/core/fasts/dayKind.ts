@@ -6,7 +6,7 @@ import type { FastPlans } from '../calendar/fastPlans';
 import { DHUL_HIJJAH, RAMADAN, SHAWWAL, isAnnounced, toHijri } from '../calendar/hijri';
 import type { HijriOptions } from '../calendar/hijri';
 import { habitsOn, hasHabit } from './habits';
-import { indexOf } from './markIndex';
+import { markIndexOf } from './markIndex';
 import { isLengthStated, isShort, ramadanFor, ramadanOf } from './ramadan';
 
 export const DAY_OF_ADHA = 10;
@@ -52,7 +52,7 @@ export function isCertainEid(date: CalendarDay, calendar: HijriOptions): boolean
 
 /** Whether anything is planned for this date or a later one. */
 export function plansFrom(date: CalendarDay, fasts: FastPlans): boolean {
-  return hasHabit(fasts) || date <= indexOf(fasts.marks).lastPlan;
+  return hasHabit(fasts) || date <= markIndexOf(fasts.marks).lastPlan;
 }
 
 /** The first date from this one that is, or may be, a fast. */

@@ -11,7 +11,7 @@ type MarkIndex = {
   lastPlan: CalendarDay;
 };
 
-export const indexOf = onceForEach((marks: DayMarks): MarkIndex => {
+export const markIndexOf = onceForEach((marks: DayMarks): MarkIndex => {
   const index: MarkIndex = { missed: [], makeUps: [], lastPlan: '' };
   for (const date in marks) {
     const { off, plan } = marks[date] ?? {};

@@ -5,7 +5,7 @@ import { toHijri } from '../calendar/hijri';
 import type { HijriOptions } from '../calendar/hijri';
 import { dayKind } from './dayKind';
 import { habitsOn } from './habits';
-import { indexOf } from './markIndex';
+import { markIndexOf } from './markIndex';
 import { canBePlanned } from './marks';
 import { ramadanTest } from './ramadan';
 
@@ -17,7 +17,7 @@ function isMissed({ off }: DayMark, isRamadan: boolean): boolean {
 /** Marked as missed, and since taken out of Ramadan by a change of its dates. */
 export function movedOut(marks: DayMarks, calendar: HijriOptions): CalendarDay[] {
   const isRamadan = ramadanTest(calendar);
-  return indexOf(marks).missed.filter((date) => !isRamadan(date));
+  return markIndexOf(marks).missed.filter((date) => !isRamadan(date));
 }
 
 /** The make-up fasts before this date that the user has not yet confirmed. */
@@ -26,7 +26,7 @@ export function unconfirmed(
   before: CalendarDay,
   calendar: HijriOptions,
 ): CalendarDay[] {
-  return indexOf(marks).makeUps.filter((date) => date < before && canBePlanned(date, calendar));
+  return markIndexOf(marks).makeUps.filter((date) => date < before && canBePlanned(date, calendar));
 }
 
 export type Carried = { earlier: number; settled: number };

@@ -6,6 +6,7 @@ import { EVENTS } from '../calendar/events';
 import { RAMADAN, SHAWWAL, toHijri } from '../calendar/hijri';
 import type { HijriOptions } from '../calendar/hijri';
 import type { Almanac } from '../times/almanac';
+import { EIDS } from '../times/slots';
 import { dateBegun, nightAt } from './afterMaghrib';
 import { FIRST_OF_LAST_TEN } from './ramadan';
 
@@ -19,7 +20,6 @@ export function isInSeason(date: CalendarDay, calendar: HijriOptions): boolean {
   return month === SHAWWAL ? day <= DAYS_OF_SHAWWAL : month >= RAJAB && month <= RAMADAN;
 }
 
-const EIDS = ['eidAlFitr', 'eidAlAdha'] as const;
 const DAYS = [...EIDS, 'arafah', 'ashura'] as const;
 
 export type Occasion = { id: (typeof DAYS)[number] | 'oddNight'; date: CalendarDay };

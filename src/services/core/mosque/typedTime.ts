@@ -1,5 +1,6 @@
 // A time as it is typed into a field.
 import { plainDigits } from '../basics/plainDigits';
+import { clockOf } from '../times/tableDay';
 
 /** A keypad may have no colon, so `510` and `5,10` are times too. */
 const TYPED = /^([01]?\d|2[0-3])\s*[:.,h٫]?\s*([0-5]\d)\s*(?:([ap])\.?m\.?|([صم]))?$/i;
@@ -18,8 +19,6 @@ export function typedTime(typed = ''): { minutes: number; isLiteral: boolean } |
 
 /** Minutes since midnight as the user would type them. The sun tells the half of the day. */
 export function asTyped(minutes: number, clock24: boolean): string {
-  const inDay = ((Math.floor(minutes) % 1440) + 1440) % 1440;
-  const hour = Math.floor(inDay / 60);
-  const minute = `${inDay % 60}`.padStart(2, '0');
-  return `${clock24 ? `${hour}`.padStart(2, '0') : hour % 12 || 12}:${minute}`;
+  const clock = clockOf(Math.floor(minutes));
+  return clock24 ? clock : `${Number(clock.slice(0, 2)) % 12 || 12}${clock.slice(2)}`;
 }

@@ -1,4 +1,4 @@
-// Where things are in the Quran. An ayah's `id` is its place in the whole, from 1 to 6,236.
+// Where things are in the Quran. An ayah's `id` is its number in the whole, from 1 to 6,236.
 
 export const SURAH_COUNT = 114;
 export const JUZ_COUNT = 30;

@@ -1,4 +1,4 @@
-// Finds the place in the Quran that a search names.
+// Finds the part of the Quran that a search names.
 import { soundOf } from '../basics/wordSearch/soundOf';
 import { typedKey } from '../basics/wordSearch/wordKey';
 import { hasPage } from './prints';
@@ -90,7 +90,7 @@ function byNameAlone({ name, labels }: Typed, { sure, maybe }: NamedSurahs): Ref
   return { ...NONE, sure: sure.map(asSurah), maybe };
 }
 
-/** Of the places that a search names, the narrowest. */
+/** Of the parts that a search names, the narrowest. */
 function byNumbers(outline: Outline, typed: Typed, named: Surah | undefined): References {
   const { name, labelled, others, pair, isRange } = typed;
   // Any words may stand around a true `2:255`.
