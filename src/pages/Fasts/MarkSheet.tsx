@@ -18,15 +18,15 @@ import { offerUndo } from '../../contexts/undoOffer';
 import { daysBetween } from '../../services/core/basics/calendarDay';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { MAX_MARKED_DAYS, MAX_RUN_DAYS } from '../../services/core/calendar/fastPlans';
-import { MARKINGS, partsOutside, runProblem } from '../../services/core/fasts/marks';
+import { MARKINGS, runProblem } from '../../services/core/fasts/marks';
 import type { Marking, Run, RunProblem } from '../../services/core/fasts/marks';
 import { formatRun } from '../../services/fasts/fastText';
-import { markDays } from '../../services/fasts/myFasts';
+import { changeRun, markDays } from '../../services/fasts/myFasts';
 import { formatDay, formatDayAndYear } from '../../services/i18n/format';
 import { strings } from '../../services/i18n/language';
 import { fastDays } from '../../services/storage/records/fasts';
 
-/** One that `isSaved` is a run being changed, which gives up the days that it no longer covers. */
+/** With `isSaved`, it is a marked run that is being changed. */
 export type Draft = Run & { marking: Marking; quietsBells?: boolean; isSaved?: true };
 
 function problemText(problem: RunProblem): string {
@@ -69,14 +69,10 @@ export function MarkSheet({
   const save = (): void => {
     if (problem) return;
     const message = t.facts([t.fasts.markings[marking], formatRun(draft)]);
-    const dropped = initial.isSaved && marking !== 'clear' ? partsOutside(initial, draft) : [];
-    const undos = [
-      ...dropped.map((run) =>
-        markDays(run, { marking: initial.marking === 'off' ? 'resume' : 'clear' }),
-      ),
-      markDays(draft, draft),
-    ];
-    offerUndo({ message, undo: () => undos.forEach((undo) => undo()) });
+    offerUndo({
+      message,
+      undo: initial.isSaved ? changeRun(initial, draft) : markDays(draft, draft),
+    });
     onClose();
   };
 

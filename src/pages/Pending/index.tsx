@@ -42,6 +42,26 @@ function NoticeRow({ notice, held, zone, reader }: RowProps): ReactElement {
   );
 }
 
+/** The notices that get a row, by their date. */
+function listedByDay(
+  pending: SystemNotice[],
+  held: Alert[],
+  zone: string,
+): Map<string, SystemNotice[]> {
+  // The later reminders to open the app only stand behind the first.
+  const reminder = pending.find(({ kind }) => kind === 'reminder');
+
+  // A repeat that is set ahead is listed under its ring.
+  const hasOwnRow = (alert: Alert): boolean => !held.some((ring) => isRepeatOf(ring, alert));
+  const days = new Map<string, SystemNotice[]>();
+  for (const notice of pending) {
+    if (notice.kind === 'reminder' ? notice !== reminder : !notice.alerts.some(hasOwnRow)) continue;
+    const date = dateIn(zone, notice.at);
+    days.set(date, [...(days.get(date) ?? []), notice]);
+  }
+  return days;
+}
+
 export function PendingPage(): ReactElement {
   const t = useStrings();
   const reader = useReader();
@@ -51,17 +71,7 @@ export function PendingPage(): ReactElement {
   const { pending } = useAlarmStatus();
   useEffect(flushSync, []);
 
-  // The later reminders to open the app only stand behind the first.
-  const reminder = pending.find(({ kind }) => kind === 'reminder');
   const held = alertsIn(pending);
-  // A repeat that is set ahead is listed under its ring.
-  const hasOwnRow = (alert: Alert): boolean => !held.some((ring) => isRepeatOf(ring, alert));
-  const days = new Map<string, SystemNotice[]>();
-  for (const notice of pending) {
-    if (notice.kind === 'reminder' ? notice !== reminder : !notice.alerts.some(hasOwnRow)) continue;
-    const date = dateIn(zone, notice.at);
-    days.set(date, [...(days.get(date) ?? []), notice]);
-  }
   const whenEmpty = hasAnyAlarm ? t.alarms.nothingSet : t.alarms.pendingEmpty;
 
   return (
@@ -69,7 +79,7 @@ export function PendingPage(): ReactElement {
       {hasAnyAlarm && <ObstacleBanners />}
       <Note testID="upcoming-note">{pending.length > 0 ? t.alarms.pendingIntro : whenEmpty}</Note>
       <OtherClockNote zone={zone} at={now} />
-      {[...days].map(([date, notices]) => (
+      {[...listedByDay(pending, held, zone)].map(([date, notices]) => (
         <Section key={date} title={formatDayAndYear(date)}>
           <Card tabIndex={0}>
             {notices.map((notice) => (

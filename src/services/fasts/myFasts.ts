@@ -1,7 +1,7 @@
 // What the user says of their own fasts.
 import type { CalendarDay } from '../core/basics/calendarDay';
 import type { DayMark, DayMarks, Habit } from '../core/calendar/fastPlans';
-import { marksFor, withMarks } from '../core/fasts/marks';
+import { marksFor, partsOutside, withMarks } from '../core/fasts/marks';
 import type { Change, Run } from '../core/fasts/marks';
 import { setFields } from '../storage/record';
 import { fastDays, fastOptions } from '../storage/records/fasts';
@@ -25,6 +25,14 @@ export function markDays(run: Run, change: Change): () => void {
   );
   fastDays.update((marks) => withMarks(marks, marksFor(marks, run, change, calendar)));
   return () => fastDays.update((marks) => withMarks(marks, before));
+}
+
+/** Changes a marked run into another. The days that it no longer covers lose their mark. */
+export function changeRun(old: Run & Change, changed: Run & Change): () => void {
+  const dropped = changed.marking === 'clear' ? [] : partsOutside(old, changed);
+  const marking = old.marking === 'off' ? 'resume' : 'clear';
+  const undos = [...dropped.map((run) => markDays(run, { marking })), markDays(changed, changed)];
+  return () => undos.forEach((undo) => undo());
 }
 
 export function answerMakeUp(date: CalendarDay, wasKept: boolean): void {
