@@ -5,12 +5,15 @@ test('GPS names the place by a reverse lookup of two decimals', async ({
   app,
   context,
   nominatim,
+  page,
 }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: LAHORE.lat, longitude: LAHORE.lon });
   await app.open();
   await app.tap('use-my-location', 'onboarding-done');
   await expect(app.get('today-place')).toHaveAccessibleName(/Lahore, Punjab, Pakistan/);
+  await app.tap('tab-prayer-times');
+  await expect(page.getByRole('heading', { name: 'Lahore', exact: true })).toBeVisible();
   expect(nominatim.requests).toMatchObject([
     { path: '/reverse', query: { lat: '31.57', lon: '74.31' } },
   ]);

@@ -4,7 +4,7 @@ import { useStrings } from '../../contexts/language';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { toHijri } from '../../services/core/calendar/hijri';
 import { formatDayAndYear, formatHijri } from '../../services/i18n/format';
-import { placeTitle } from '../../services/places/placeTitle';
+import { placeHeading } from '../../services/places/placeTitle';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 type Props = {
@@ -18,7 +18,7 @@ export function DatePager({ date, almanac, ...paging }: Props): ReactElement {
   const t = useStrings();
   return (
     <TabPager
-      heading={placeTitle(almanac.site)}
+      heading={placeHeading(almanac.site)}
       todayLabel={t.today.title}
       title={formatDayAndYear(date)}
       subtitle={formatHijri(toHijri(date, almanac.calendar))}
