@@ -1,8 +1,9 @@
 import Share from 'react-native-share';
+import { oneSheet } from './oneSheet';
 import type { ShareOutcome } from './shareTypes';
 
 export function shareText(message: string): Promise<ShareOutcome> {
-  return Share.open({ message, failOnCancel: false }).then(
+  return oneSheet(() => Share.open({ message, failOnCancel: false })).then(
     () => 'shared',
     () => 'failed',
   );

@@ -1,9 +1,10 @@
+import { oneSheet } from './oneSheet';
 import type { ShareOutcome } from './shareTypes';
 
 export async function shareText(text: string): Promise<ShareOutcome> {
   try {
     if (navigator.canShare?.({ text })) {
-      await navigator.share({ text });
+      await oneSheet(() => navigator.share({ text }));
       return 'shared';
     }
     await navigator.clipboard.writeText(text);

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
+import { oneSheet } from './oneSheet';
 import type { FileOutcome, SharedFile } from './shareTypes';
 
 export async function shareFile({
@@ -9,10 +10,12 @@ export async function shareFile({
   encoding,
 }: SharedFile): Promise<FileOutcome> {
   try {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(content, { encoding });
-    await Share.open({ url: file.uri, type, failOnCancel: false });
+    await oneSheet(() => {
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      file.write(content, { encoding });
+      return Share.open({ url: file.uri, type, failOnCancel: false });
+    });
     return 'shared';
   } catch {
     return 'failed';

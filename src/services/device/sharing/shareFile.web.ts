@@ -1,3 +1,4 @@
+import { oneSheet } from './oneSheet';
 import type { FileOutcome, SharedFile } from './shareTypes';
 
 /** A download reads its address some time after the click. */
@@ -14,7 +15,7 @@ export async function shareFile({
   const file = new File([bytes], name, { type });
   try {
     if (navigator.canShare?.({ files: [file] })) {
-      await navigator.share({ files: [file] });
+      await oneSheet(() => navigator.share({ files: [file] }));
       return 'shared';
     }
   } catch (error) {
