@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { active, goTo, north } from '../support/journeys';
+import { congregationRows, following } from '../support/mosqueLink';
 import {
   asCsv,
   inLondon,
@@ -244,4 +245,81 @@ describe('at work, 9 km from home', () => {
     await goTo(phone, LONDON);
     expect(active(phone)).toMatchObject({ id: 'place-0', method, offsets });
   });
+});
+
+describe('a town with offsets of its own, 12 km from a mosque’s table', () => {
+  const TOWN = { ...north(LONDON, 12), name: 'Barnet', source: 'search' };
+  const offsetsAt = (phone) => [active(phone).offsets.fajr, active(phone).offsets.asr];
+
+  async function arriving(point, rows = MONTH, town = {}) {
+    const places = [
+      { ...LONDON, isActive: false },
+      { ...TOWN, ...town, isActive: false },
+      { ...north(LONDON, 300), source: 'gps', isActive: true },
+    ];
+    const stored = withTable(rows, { ...SEHRI_ON, places });
+    const phone = await open(stored, north(LONDON, 300));
+    await phone.testing.act(async () => {
+      const { personalisePlace } = require('../../src/services/places/savedPlaces');
+      const { offsets } = active(phone);
+      personalisePlace('place-0');
+      personalisePlace('place-1', { offsets: { ...offsets, fajr: 5, asr: 3 } });
+    });
+    await goTo(phone, point);
+    return phone;
+  }
+  const FASTS_ONLY = MONTH.map(({ date, fajr, maghrib }) => ({ date, fajr, maghrib }));
+
+  test('follows it as printed while the phone is there, and has them back when picked', async () => {
+    const phone = await arriving(TOWN, FASTS_ONLY);
+    expect([active(phone).id, isSetFor(phone, wakeUp(13))]).toEqual(['place-1', true]);
+    expect(offsetsAt(phone)).toEqual([0, 3]);
+
+    await phone.testing.act(async () =>
+      require('../../src/services/places/savedPlaces').addPlace(TOWN),
+    );
+    await phone.wait();
+    expect([active(phone).id, ...offsetsAt(phone)]).toEqual(['place-1', 5, 3]);
+  });
+
+  test('has them back on its far side, which the table does not reach', async () => {
+    const phone = await arriving(TOWN);
+    await goTo(phone, north(LONDON, 24));
+    expect([active(phone).id, ...offsetsAt(phone)]).toEqual(['place-1', 5, 3]);
+  });
+
+  test('passes them to no GPS place that uses the table', async () => {
+    const phone = await arriving(north(LONDON, 18), MONTH, { isTown: false });
+    expect([active(phone).homeId, isSetFor(phone, wakeUp(13))]).toEqual(['place-1', true]);
+  });
+
+  test('has them back when the table’s place is deleted, until that is undone', async () => {
+    const phone = await arriving(TOWN);
+    const { deletePlace } = require('../../src/services/places/savedPlaces');
+    let undo;
+    await phone.testing.act(async () => void (undo = deletePlace('place-0')));
+    await phone.wait();
+    expect(offsetsAt(phone)).toEqual([5, 3]);
+    await phone.testing.act(async () => undo());
+    await phone.wait();
+    expect(isSetFor(phone, wakeUp(13))).toBe(true);
+  });
+
+  test('keeps them beside a table that is over', async () => {
+    expect(offsetsAt(await arriving(TOWN, mosqueRows(8, 2)))).toEqual([5, 3]);
+  });
+});
+
+test.each([
+  ['a text', 'open-timetable', 'share-timetable'],
+  ['a file', 'open-month', 'share-csv'],
+])('a second tap opens no second sheet for %s, and a later one does', async (_, page, button) => {
+  const phone = await open(following(congregationRows(8, 30)));
+  // A sheet is reported only as it closes, and on Android perhaps never.
+  require('react-native-share').open = (options) => new Promise(() => phone.shared.push(options));
+  await phone.tap(...(page === 'open-month' ? ['tab-prayer-times'] : []), page, button, button);
+  expect(phone.shared).toHaveLength(1);
+  await phone.wait(5000);
+  await phone.tap(button);
+  expect(phone.shared).toHaveLength(2);
 });

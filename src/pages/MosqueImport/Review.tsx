@@ -12,7 +12,7 @@ import type { ReadTable, SheetColumn } from '../../services/core/mosque/parseTim
 import { shortFastIn } from '../../services/core/mosque/tableChecks';
 import { PRAYERS } from '../../services/core/times/prayers';
 import { present } from '../../services/i18n/present';
-import { offsetsBeside } from '../../services/mosque/saveTable';
+import { offsetsBeside } from '../../services/places/tableOffsets';
 import { omissionsOf, warningsOf } from '../../services/mosque/sheetText';
 import { spanOf } from '../../services/mosque/tableText';
 import type { Place } from '../../services/storage/records/places';

@@ -15,10 +15,10 @@ import { formatHijriMonth } from '../i18n/calendarText';
 import { formatDay, formatOffset, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
+import { offsetsBeside } from '../places/tableOffsets';
 import type { PlaceAlmanac } from '../times/almanac';
 import { mosqueNameAt } from '../times/tableOwner';
 import { gatheringName, misfitText } from './congregationText';
-import { offsetsBeside } from './saveTable';
 import { clockText, columnName, spanOf } from './tableText';
 
 export type NoticeSheet = {

@@ -2,23 +2,16 @@ import type { CalendarDay } from '../core/basics/calendarDay';
 import type { Match } from '../core/mosque/matchRows';
 import { MAX_TABLE_DAYS, datesOf, mergedDay, withCongregation } from '../core/mosque/mosqueTable';
 import { byPrayer } from '../core/times/prayers';
-import type { Prayer } from '../core/times/prayers';
 import type { TableDay, TableDays } from '../core/times/tableDay';
 import { chooseMethod } from '../places/placeMethod';
 import { changeTimes, homeOf, personalisePlace, updatePlace } from '../places/savedPlaces';
+import { offsetsBeside, restoreOffsets, setAside } from '../places/tableOffsets';
 import { setFields } from '../storage/record';
 import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
 import { tableOwner } from '../times/tableOwner';
-
-/** The place's offsets, without those that would move these days from what is printed. */
-export function offsetsBeside(days: TableDays, { offsets }: Place): Place['offsets'] {
-  const isPrinted = (prayer: Prayer): boolean =>
-    Object.values(days).some((day) => day[prayer] ?? (prayer === 'fajr' && day.sehriEnd));
-  return byPrayer((prayer) => (isPrinted(prayer) ? 0 : offsets[prayer]));
-}
 
 export function renameTable(ownerId: string, name: string): void {
   // A table that was removed meanwhile stays removed.
@@ -44,35 +37,18 @@ export function replaceTableDays(ownerId: string, name: string, days: TableDays)
   putDays(ownerId, name, days, (_saved, day) => day);
 }
 
-function placesUsing(ownerId: string): Place[] {
-  return places.get().filter((place) => tableOwner(place)?.id === ownerId);
-}
-
 /** Adds days to the table that the place uses, or starts one. All who use it get them as printed. */
 export function addTableDays(place: Place, name: string, days: TableDays): void {
   const { id } = tableOwner(place) ?? homeOf(place) ?? place;
   putDays(id, name, days, mergedDay);
   personalisePlace(id);
-  for (const user of placesUsing(id)) {
-    const offsets = offsetsBeside(days, user);
-    // Of what has been set to 0, the first value is kept: later ones were made for the table.
-    const offsetsBeforeTable = byPrayer(
-      (prayer) => user.offsetsBeforeTable?.[prayer] || user.offsets[prayer] - offsets[prayer],
-    );
-    updatePlace(user.id, { offsets, offsetsBeforeTable, hasOffer: false });
-  }
-}
-
-/** The offsets that the place has again once its table is gone. */
-export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Place['offsets'] {
-  return byPrayer((prayer) => offsetsBeforeTable?.[prayer] || offsets[prayer]);
+  for (const user of places.get().filter((each) => tableOwner(each)?.id === id))
+    updatePlace(user.id, { ...setAside(user, offsetsBeside(days, user)), hasOffer: false });
 }
 
 export function giveUpTable(ownerId: string): void {
-  const users = placesUsing(ownerId);
   removeTable(ownerId);
-  for (const place of users.filter(({ offsetsBeforeTable }) => offsetsBeforeTable))
-    updatePlace(place.id, { offsets: offsetsWithoutTable(place), offsetsBeforeTable: undefined });
+  restoreOffsets();
 }
 
 /** Replaces a day's starts, and the congregations that it names. An empty day leaves the table. */

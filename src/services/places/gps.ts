@@ -12,12 +12,14 @@ import type { Place } from '../storage/records/places';
 import { whereabouts } from '../storage/records/whereabouts';
 import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
+import { SAME_TABLE_KM } from '../times/tableOwner';
 import { longestFastFirst, staysOnSide, tellOfSide } from './borderSides';
 import { learnNearestTown } from './learnNearestTown';
 import { readPosition } from './readPosition';
 import { recheckSide } from './recheckSide';
 import { activatePlace, findPlace, updatePlace } from './savedPlaces';
 import { sidesOfFix } from './surroundings';
+import { loadTablesNear } from './tableOffsets';
 import { MOVE_KM, travelTo } from './travel';
 
 export type GpsProblem = PositionProblem | 'full';
@@ -55,6 +57,8 @@ async function moveToPhone(
     if (!isWanted()) return undefined;
   } else {
     const sides = longestFastFirst(point, await sidesOfFix(point, phoneZone));
+    // A saved place that the phone is close to keeps its own position.
+    await loadTablesNear(point, SAME_TABLE_KM + MOVE_KM);
     if (!isWanted()) return undefined;
     place = travelTo(point, sides);
     if (!place) return 'full';

@@ -7,11 +7,13 @@ import { settings } from '../storage/records/settings';
 import { whereabouts } from '../storage/records/whereabouts';
 import { activePlace } from '../times/almanac';
 import { refreshPhoneZone } from '../times/phoneZone';
+import { tableOwner } from '../times/tableOwner';
 import { newPlace } from './newPlace';
 import type { Spot } from './newPlace';
 import { leftBehind, released } from './origin';
 import { preselectFor } from './preselections';
 import { sidesOfFix, sidesOfPoint } from './surroundings';
+import { restoreOffsets } from './tableOffsets';
 
 export function findPlace(matches: (place: Place) => boolean): Place | undefined {
   return places.get().find(matches);
@@ -71,8 +73,10 @@ export function deletePlace(id: string): () => void {
   if (!deleted) return () => undefined;
   const { method, methodChosen, asrSchool, calendar, mealWord } = settings.get();
   if (deleted.isActive) preselectFor(undefined, deleted);
+  const tableUsers = places.get().filter((place) => tableOwner(place)?.id === id);
   places.update((all) => all.filter((place) => place.id !== id));
   const restoreTable = takeTable(id);
+  restoreOffsets();
 
   return () => {
     if (findPlace((place) => place.id === id)) return;
@@ -81,6 +85,8 @@ export function deletePlace(id: string): () => void {
     const place: Place = { ...(isSucceeded ? leftBehind(deleted) : deleted), isActive };
     restoreTable();
     places.update((all) => [...all.slice(0, position), place, ...all.slice(position)]);
+    for (const { id: userId, offsets, offsetsBeforeTable } of tableUsers)
+      updatePlace(userId, { offsets, offsetsBeforeTable });
     if (isActive && !methodChosen) setFields(settings, { method, asrSchool, calendar, mealWord });
   };
 }
@@ -94,6 +100,7 @@ export function activatePlace(chosen: Place): void {
     return { ...(isPicked ? released(place) : place), isActive: !place.isActive };
   };
   places.update((all) => all.map(withActivity));
+  restoreOffsets();
   keepPlaceDespiteZone();
 }
 

@@ -10,9 +10,10 @@ import { activePlace } from '../times/almanac';
 import { methodChoiceOf, newPlace } from './newPlace';
 import type { Spot } from './newPlace';
 import { isTown, leftBehind, released } from './origin';
-import { findPlace, isListFull } from './savedPlaces';
+import { findPlace, isListFull, updatePlace } from './savedPlaces';
 import { keepSameClock } from './surroundings';
 import type { Sides } from './surroundings';
+import { restoreOffsets, withBorrowedTable } from './tableOffsets';
 
 export const MOVE_KM = 5;
 
@@ -86,9 +87,12 @@ function arriveAt(spot: Spot, from: Place | undefined): Place {
   }
   if (neighbour) {
     const { id, offsets, offsetsBeforeTable, zoneChosen, timezone, country } = neighbour;
-    Object.assign(place, { offsets }, zoneChosen && { zoneChosen, timezone, country });
-    if (nearest([neighbour], spot, HOME_KM))
-      Object.assign(place, { homeId: id, offsetsBeforeTable });
+    Object.assign(
+      place,
+      { offsets, offsetsBeforeTable },
+      zoneChosen && { zoneChosen, timezone, country },
+    );
+    if (nearest([neighbour], spot, HOME_KM)) place.homeId = id;
   }
   // An unanswered line stays through further moves, and goes if its method is back in use.
   const left = (settings.get().onboarded && activePlace()) || from;
@@ -114,5 +118,7 @@ export function travelTo({ lat, lon }: Point, sides: Sides): Place | undefined {
     return isSaved(place) ? [leftBehind(place)] : [];
   };
   places.update((all) => [to, ...all.filter(({ id }) => id !== to.id).flatMap(leave)]);
-  return to;
+  updatePlace(to.id, withBorrowedTable(to));
+  restoreOffsets();
+  return findPlace(({ id }) => id === to.id);
 }

@@ -14,6 +14,7 @@ import { methodChoiceOf, newPlace } from '../../places/newPlace';
 import { chooseMethod } from '../../places/placeMethod';
 import { activatePlace, findPlace, personalisePlace } from '../../places/savedPlaces';
 import { keepSameClock } from '../../places/surroundings';
+import { offsetsBeside, offsetsWithoutTable } from '../../places/tableOffsets';
 import { setFields } from '../../storage/record';
 import { tableRecord } from '../../storage/records/mosques';
 import { places } from '../../storage/records/places';
@@ -22,13 +23,7 @@ import { settings } from '../../storage/records/settings';
 import { activePlace } from '../../times/almanac';
 import { SAME_TABLE_KM, congregationsAt, mosqueNameAt, tableOwner } from '../../times/tableOwner';
 import { saveCongregations } from '../saveCongregations';
-import {
-  addTableDays,
-  giveUpTable,
-  offsetsBeside,
-  offsetsWithoutTable,
-  replaceTableDays,
-} from '../saveTable';
+import { addTableDays, giveUpTable, replaceTableDays } from '../saveTable';
 import type { SharedMosque } from './linkFormat';
 
 export type Arrival = {
