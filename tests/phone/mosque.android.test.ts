@@ -3,6 +3,7 @@ import { active, goTo, north } from '../support/journeys';
 import { congregationRows, following } from '../support/mosqueLink';
 import {
   asCsv,
+  asDays,
   inLondon,
   inLondonBy,
   mosqueRow,
@@ -305,8 +306,21 @@ describe('a town with offsets of its own, 12 km from a mosque’s table', () => 
     expect(isSetFor(phone, wakeUp(13))).toBe(true);
   });
 
-  test('keeps them beside a table that is over', async () => {
-    expect(offsetsAt(await arriving(TOWN, mosqueRows(8, 2)))).toEqual([5, 3]);
+  test('keeps them beside a table that is over, until its mosque sends new days', async () => {
+    const phone = await arriving(TOWN, mosqueRows(8, 2));
+    expect(offsetsAt(phone)).toEqual([5, 3]);
+
+    const {
+      adoptMosque,
+      arrivalOf,
+      placeAfter,
+    } = require('../../src/services/mosque/link/receiveLink');
+    const mosque = { ...LONDON, name: 'Mill Lane Mosque', method: 'MWL', days: asDays(FASTS_ONLY) };
+    const arrival = arrivalOf(mosque, phone.disk.record('places'));
+    expect(placeAfter(arrival).offsets).toMatchObject({ fajr: 0, asr: 3 });
+    await phone.testing.act(async () => adoptMosque(arrival));
+    await phone.wait();
+    expect([isSetFor(phone, wakeUp(13)), ...offsetsAt(phone)]).toEqual([true, 0, 3]);
   });
 });
 

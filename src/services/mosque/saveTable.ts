@@ -5,7 +5,7 @@ import { byPrayer } from '../core/times/prayers';
 import type { TableDay, TableDays } from '../core/times/tableDay';
 import { chooseMethod } from '../places/placeMethod';
 import { changeTimes, homeOf, personalisePlace, updatePlace } from '../places/savedPlaces';
-import { offsetsBeside, restoreOffsets, setAside } from '../places/tableOffsets';
+import { offsetsBeside, restoreOffsets, setAside, withBorrowedTable } from '../places/tableOffsets';
 import { setFields } from '../storage/record';
 import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
@@ -32,9 +32,14 @@ function putDays(id: string, name: string, days: TableDays, merge: typeof merged
   mosques.update((all) => ({ ...all, [id]: name }));
 }
 
-/** Each of these days is replaced whole, and no offset changes. */
+function placesUsing(ownerId: string): Place[] {
+  return places.get().filter((place) => tableOwner(place)?.id === ownerId);
+}
+
+/** Each of these days is replaced whole. Offsets that were made for the table stay. */
 export function replaceTableDays(ownerId: string, name: string, days: TableDays): void {
   putDays(ownerId, name, days, (_saved, day) => day);
+  for (const user of placesUsing(ownerId)) updatePlace(user.id, withBorrowedTable(user, days));
 }
 
 /** Adds days to the table that the place uses, or starts one. All who use it get them as printed. */
@@ -42,7 +47,7 @@ export function addTableDays(place: Place, name: string, days: TableDays): void 
   const { id } = tableOwner(place) ?? homeOf(place) ?? place;
   putDays(id, name, days, mergedDay);
   personalisePlace(id);
-  for (const user of places.get().filter((each) => tableOwner(each)?.id === id))
+  for (const user of placesUsing(id))
     updatePlace(user.id, { ...setAside(user, offsetsBeside(days, user)), hasOffer: false });
 }
 

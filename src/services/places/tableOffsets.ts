@@ -52,13 +52,15 @@ export async function loadTablesNear(point: Point, withinKm: number): Promise<vo
   await Promise.all(owners.map(({ id }) => tableRecord(id).load()));
 }
 
-/** For a place that the phone has brought within reach of another's table, which must be loaded. */
-export function withBorrowedTable(place: Place): Place {
+/** For a place that begins to use another's days: `days`, or else those of its loaded table. */
+export function withBorrowedTable(place: Place, days?: TableDays): Place {
   const ownerId = tableOwner(place)?.id;
   const owner = places.get().find(({ id }) => id === ownerId);
   if (!owner || owner.id === place.id || place.offsetsBeforeTable) return place;
   const today = dateIn(place.timezone, Date.now());
-  const coming = Object.entries(tableRecord(owner.id).get()).filter(([date]) => date >= today);
+  const coming = Object.entries(days ?? tableRecord(owner.id).get()).filter(
+    ([date]) => date >= today,
+  );
   if (coming.length === 0) return place;
   const asPrinted = offsetsBeside(Object.fromEntries(coming), place);
   // One that the table's own place has too was made for the table.

@@ -93,7 +93,7 @@ export function outlookText(
     changes: present(
       (movesUser(arrival) ? words.addsPlace : words.forPlace)(placeTitle(place)),
       changed && (changed.length > 0 ? words.changes(changed.length) : words.noChanges),
-      changed && words.ownStay,
+      changed && offsets.length === 0 && words.ownStay,
       offsets.length > 0 &&
         (dates.length > 0 ? t.tableImport.dropsOffsets : t.mosque.offsetsReturn),
       t.list(offsets.map(offsetLine)),

@@ -14,7 +14,7 @@ import { methodChoiceOf, newPlace } from '../../places/newPlace';
 import { chooseMethod } from '../../places/placeMethod';
 import { activatePlace, findPlace, personalisePlace } from '../../places/savedPlaces';
 import { keepSameClock } from '../../places/surroundings';
-import { offsetsBeside, offsetsWithoutTable } from '../../places/tableOffsets';
+import { offsetsBeside, offsetsWithoutTable, withBorrowedTable } from '../../places/tableOffsets';
 import { setFields } from '../../storage/record';
 import { tableRecord } from '../../storage/records/mosques';
 import { places } from '../../storage/records/places';
@@ -114,7 +114,7 @@ export function placeAfter(arrival: Arrival): Place {
     ...place,
     ...methodAfter(arrival),
     congregations: congregationsAfter(arrival),
-    offsets: keepsOffsets ? place.offsets : offsets,
+    offsets: keepsOffsets ? withBorrowedTable(place, mosque.days).offsets : offsets,
   };
 }
 
