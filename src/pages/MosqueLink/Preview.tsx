@@ -31,7 +31,7 @@ export function Preview({ arrival, before }: Props): ReactElement {
   const outlook = useMemo(() => outlookOf(arrival, before, Date.now()), [arrival, before]);
   const { facts, warnings, changes } = outlookText(arrival, outlook, clock24);
   const { after, present, dates } = outlook;
-  const use = (): void => {
+  const adopt = (): void => {
     adoptMosque(arrival);
     openLink(linkTo('Today'));
   };
@@ -41,7 +41,7 @@ export function Preview({ arrival, before }: Props): ReactElement {
     <Screen
       title={t.mosqueLink.title}
       body="list"
-      footer={<Button label={t.mosqueLink.use} onPress={use} testID="use-mosque" />}
+      footer={<Button label={t.mosqueLink.use} onPress={adopt} testID="use-mosque" />}
     >
       <TableDays
         site={after.site}

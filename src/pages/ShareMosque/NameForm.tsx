@@ -4,6 +4,7 @@ import { object } from 'yup';
 import { LeaveGuard } from '../../components/connected/LeaveGuard';
 import { Screen } from '../../components/connected/Screen';
 import { Button } from '../../components/plain/Button';
+import { formField } from '../../components/plain/formField';
 import { TextField } from '../../components/plain/TextField';
 import { useStrings } from '../../contexts/language';
 import { oneLine } from '../../services/core/basics/plainText';
@@ -23,13 +24,7 @@ export function NameForm({ place }: { place: Place }): ReactElement {
   });
   return (
     <Screen title={t.mosqueLink.share} body="form">
-      <TextField
-        label={t.mosque.name}
-        value={form.values.name}
-        onChangeText={form.handleChange('name')}
-        error={form.submitCount > 0 ? form.errors.name : undefined}
-        testID="mosque-name"
-      />
+      <TextField label={t.mosque.name} {...formField(form, 'name')} testID="mosque-name" />
       <Button label={t.next} onPress={() => void form.submitForm()} testID="save-mosque-name" />
       <LeaveGuard isDirty={form.dirty} isSaved={false} />
     </Screen>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Countdown } from '../../components/connected/Countdown';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { Congregation } from '../../services/core/times/congregations';
 import { gatheringName } from '../../services/mosque/congregationText';
+import { Countdown } from './Countdown';
 
 type Props = { congregation: Congregation; zone: string };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Countdown } from '../../components/connected/Countdown';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import type { ColorName } from '../../components/theme';
 import type { Instant } from '../../services/core/basics/calendarDay';
+import { Countdown } from './Countdown';
 
 type Props = { heading: string; to: Instant; color: ColorName; isTight: boolean; testID: string };
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Countdown } from '../../components/connected/Countdown';
 import { Text } from '../../components/plain/Text';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { formatDay } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
+import { Countdown } from './Countdown';
 import type { Moment } from './moment';
 
 type Props = { moment: Moment; name: string; isTight: boolean };

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Countdown } from '../../components/connected/Countdown';
 import { Horizon } from '../../components/plain/Horizon';
 import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import type { Ramadan } from '../../services/core/fasts/ramadan';
 import { formatFullDate } from '../../services/i18n/format';
+import { Countdown } from './Countdown';
 
 type Props = { ramadan: Ramadan; startsAt: Instant; isTight: boolean };
 

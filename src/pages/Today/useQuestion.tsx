@@ -20,7 +20,7 @@ import { useTableEnding } from './useTableEnding';
 /** What can make today's times or its fast wrong, and so must not be missed. */
 export type Pressing = 'place' | 'eid' | 'firstFast';
 
-export type Question = { element: ReactElement; pressing?: Pressing };
+type Question = { element: ReactElement; pressing?: Pressing };
 
 /** The one thing that Today asks: first what presses, then what will not wait, then the rest. */
 export function useQuestion(

@@ -4,9 +4,9 @@ import { useSecond } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import type { Instant } from '../../services/core/basics/calendarDay';
 import { formatCountdown, splitDuration } from '../../services/i18n/format';
-import { Text } from '../plain/Text';
-import type { ColorName, TypeVariant } from '../theme';
-import { laidOut } from '../theme/direction';
+import { Text } from '../../components/plain/Text';
+import type { ColorName, TypeVariant } from '../../components/theme';
+import { laidOut } from '../../components/theme/direction';
 
 const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
 
