@@ -12,6 +12,7 @@ import { laidOut } from './src/components/theme/direction';
 import { useDirection, useLanguage, useStrings } from './src/contexts/language';
 import { useStorageHealth } from './src/contexts/records';
 import { IsDarkContext } from './src/contexts/theme';
+import { useIsDrawn } from './src/contexts/useIsDrawn';
 import { Routes } from './src/routes/Routes';
 import { handleNoticeEvent } from './src/services/alarms/answers';
 import { notifications } from './src/services/device/notifications/notifications';
@@ -36,16 +37,23 @@ function Unreadable(): ReactElement {
   );
 }
 
+/** Starts once Today has been drawn, which need not wait for it. */
+function KeepCurrent(): null {
+  const isDrawn = useIsDrawn();
+  useEffect(() => (isDrawn ? keepCurrent() : undefined), [isDrawn]);
+  return null;
+}
+
 function Content(): ReactElement {
   const styles = useStyles();
   const phase = useStorageHealth('phase');
   const hasWords = useLanguage().strings !== undefined;
-  useEffect(() => (phase === 'ready' ? keepCurrent() : undefined), [phase]);
 
   return (
     <View {...laidOut(useDirection(), styles.app)}>
       <SheetHost>
         <ErrorBoundary>{phase === 'ready' && <Routes />}</ErrorBoundary>
+        {phase === 'ready' && <KeepCurrent />}
         {phase === 'unreadable' && hasWords && <Unreadable />}
         {hasWords && <RingingSheet />}
       </SheetHost>

@@ -10,8 +10,7 @@ import { ADDRESS_BAR } from './addressBar';
 import { lazyPage } from './lazyPage';
 import { navigator, openRequestedLink, useRequestedLinks } from './linkedState';
 import { PAGES } from './pages';
-import { usePreloadedPages } from './preload';
-import { SCREEN_LISTENERS } from './screenListeners';
+import { screenListeners } from './screenListeners';
 import { Tabs } from './Tabs';
 import type {} from './types';
 
@@ -30,7 +29,6 @@ function Home(): ReactElement {
 }
 
 export function Routes(): ReactElement {
-  usePreloadedPages();
   useRequestedLinks();
   const { ground } = useColors();
   const theme = useMemo(
@@ -46,7 +44,7 @@ export function Routes(): ReactElement {
       documentTitle={KEEP_TITLE}
       onReady={openRequestedLink}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={screenListeners}>
         <Stack.Screen name="Home" component={Home} />
         {SCREENS}
       </Stack.Navigator>

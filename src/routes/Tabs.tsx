@@ -4,7 +4,7 @@ import { TodayPage } from '../pages/Today';
 import type { TabLook } from './definePages';
 import { lazyPage } from './lazyPage';
 import { TABS } from './pages';
-import { SCREEN_LISTENERS } from './screenListeners';
+import { screenListeners } from './screenListeners';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -23,7 +23,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar looks={LOOKS} {...props} />}
       screenOptions={{ headerShown: false }}
-      screenListeners={SCREEN_LISTENERS}
+      screenListeners={screenListeners}
     >
       <Tab.Screen name="Today" component={TodayPage} />
       {SCREENS}

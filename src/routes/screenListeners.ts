@@ -1,3 +1,11 @@
 import { coverLastTap } from '../contexts/lastTap';
+import { preloadAfter } from './preload';
 
-export const SCREEN_LISTENERS = { focus: coverLastTap };
+export function screenListeners({ route }: { route: { name: string } }): { focus(): void } {
+  return {
+    focus() {
+      coverLastTap();
+      preloadAfter(route.name);
+    },
+  };
+}
