@@ -24,6 +24,8 @@ const phone = (platform) => ({
     '@shopify/flash-list/jestSetup',
   ],
   globals: { PLATFORM: platform },
+  // A sandbox is slow to look its globals up.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
 });
 
 export default {

@@ -13,6 +13,9 @@ const setClock = (now) => jest.useFakeTimers({ now, doNotFake: REAL });
 const idle = () =>
   new Promise((resolve) => jest.requireActual('node:timers').setImmediate(resolve));
 
+// React records a stack for each element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 10;
+
 export const isAndroid = globalThis.PLATFORM === 'android';
 
 let current;
