@@ -16,6 +16,8 @@ const FEATURES_OFF = [
   // Each test's window would draw an address bar, for longer than most tests take.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // And it would start a second process that it never uses.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, which needs these off.
   'AvoidCorsURLLoaderRestartOnRedirect',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
