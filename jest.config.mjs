@@ -2,6 +2,7 @@ import reactNative from '@react-native/jest-preset';
 import { availableParallelism } from 'node:os';
 
 const babel = ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }];
+const CONTENT_TEXT = { '\\.text\\.js$': '<rootDir>/tests/support/contentText.cjs' };
 const UNTRANSPILED =
   'react-native|@react-native|@react-navigation|@shopify/flash-list|expo|make-plural|standard-navigation';
 
@@ -13,6 +14,7 @@ const phone = (platform) => ({
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   transform: {
+    ...CONTENT_TEXT,
     ...reactNative.transform,
     '^.+\\.(js|ts|tsx)$': babel,
     '^.+\\.(mp3|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -34,7 +36,7 @@ export default {
   projects: [
     {
       displayName: 'node',
-      transform: { '^.+\\.(js|ts)$': babel },
+      transform: { ...CONTENT_TEXT, '^.+\\.(js|ts)$': babel },
       roots: ['<rootDir>/tests/core', '<rootDir>/tests/project', '<rootDir>/src'],
     },
     phone('android'),

@@ -90,23 +90,25 @@ export function bundle(platform: Platform, entry = 'index.js', name: string = pl
   return script;
 }
 
-/** A script that holds the content's strings and nothing else. */
-function contentAlone(): string {
-  return filesUnder(CONTENT)
+/** The bytecode of a script that holds the content's strings and nothing else. */
+function measureTexts(): number {
+  const script = join('build', 'texts.js');
+  const texts = filesUnder(CONTENT)
     .filter((path) => path.endsWith(TEXT_SUFFIX))
-    .map((path) => readFileSync(path, 'utf8').replace(TEXT_PREFIX, 'globalThis.text = '))
-    .join('');
+    .map((path) => readFileSync(path, 'utf8').replace(TEXT_PREFIX, 'globalThis.text = '));
+  writeFileSync(script, texts.join(''));
+  return megabytes([compile(script)]);
 }
+
+let textMegabytes: number | undefined;
 
 /** Bundles and compiles as a native release build does. The code is the bytecode less its texts. */
 export function measureBuild(platform: Platform): Size[] {
   const script = bundle(platform);
-  const texts = join(dirname(script), 'texts.js');
-  writeFileSync(texts, contentAlone());
   const bytecode = compile(script);
   const shipped = [bytecode, ...shippedWith(platform, script)];
   return [
-    { ...SIZES.code, megabytes: megabytes([bytecode]) - megabytes([compile(texts)]) },
+    { ...SIZES.code, megabytes: megabytes([bytecode]) - (textMegabytes ??= measureTexts()) },
     { ...SIZES.total, megabytes: megabytes(shipped) },
     { ...SIZES.compressed, megabytes: deflatedMegabytes(shipped) },
   ];

@@ -18,23 +18,31 @@ const FEATURES_OFF = [
   'WebUIOmniboxAimPopup',
   // And it would start a second process that it never uses.
   'SpareRendererForSitePerProcess',
-  // This list replaces Playwright's own, which needs these off.
+  // And a new frame for each address.
+  'RenderDocument',
+  // This list replaces Playwright's own, which has these off.
+  'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
   'HttpsUpgrades',
+  'LensOverlay',
   'MediaRouter',
+  'OptimizationHints',
   'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
 ];
 
 /** The browser can resolve no outside host, so nothing that drives it can reach one. */
-export function launchOptions(): LaunchOptions {
+export function launchOptions(...otherFlags: string[]): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--disable-quic',
       `--disable-features=${FEATURES_OFF.join()}`,
+      ...otherFlags,
     ],
   };
 }

@@ -68,6 +68,6 @@ export async function visit({ app, page, context }, stop, textScale = 1) {
   await app.get(stop.shows).first().waitFor();
   await page.evaluate(() => document.fonts.ready);
   await page.evaluate(() =>
-    Promise.all(document.getAnimations().map((animation) => animation.finished)),
+    Promise.allSettled(document.getAnimations().map((animation) => animation.finished)),
   );
 }
