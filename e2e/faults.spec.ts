@@ -62,6 +62,22 @@ test('a page whose code cannot be loaded offers a way back', async ({ app, page 
   await expect(app.get('timetable-today')).toBeVisible();
 });
 
+test('pages far from Today open with the network gone, before the app is stored', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open({ stored: storedRecords() });
+  const lastPage = page.waitForEvent('requestfinished', (request) =>
+    /EditDhikr-/.test(request.url()),
+  );
+  await page.clock.fastForward(10_000);
+  await lastPage;
+  await context.setOffline(true);
+  await app.tap('open-settings', 'open-method', 'open-mosque', 'open-import');
+  await expect(app.get('table-text')).toBeVisible();
+});
+
 test('a tab whose code failed to load opens once it can', async ({ app, page }) => {
   await page.route('**/Calendar-*', (route) => route.abort());
   await app.open({ stored: storedRecords() });
