@@ -3,6 +3,7 @@
 const { buildSync } = require('esbuild');
 const { getDefaultConfig } = require('expo/metro-config');
 const { readFileSync, readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const { join } = require('node:path');
 
 const PURE = [
@@ -38,6 +39,8 @@ function cut(library) {
 const cuts = new Map(PURE.map((library) => [library, cut(library)]));
 
 const config = getDefaultConfig(__dirname);
+// Left to itself, Metro uses only one of two cores.
+config.maxWorkers = Math.min(4, availableParallelism());
 config.resolver.resolveRequest = (context, name, platform) =>
   !context.dev && cuts.has(name) && context.originModulePath.startsWith(src)
     ? { type: 'sourceFile', filePath: cuts.get(name) }
