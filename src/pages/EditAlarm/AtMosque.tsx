@@ -5,10 +5,8 @@ import { SwitchRow } from '../../components/plain/SwitchRow';
 import { useMinute } from '../../contexts/clock';
 import { useStrings } from '../../contexts/language';
 import { useAlmanac } from '../../contexts/records';
-import { WEEKDAYS } from '../../services/core/alarms/alarms';
 import type { Anchor } from '../../services/core/alarms/alarms';
-import { congregationAt } from '../../services/core/alarms/anchors';
-import { addDays, weekdayOf } from '../../services/core/basics/calendarDay';
+import { comingDays, congregationAt } from '../../services/core/alarms/anchors';
 import { dateIn } from '../../services/core/basics/zones';
 import { congregationOf, prayerOf } from '../../services/core/mosque/roles/roles';
 import { hasCongregations } from '../../services/core/times/congregations';
@@ -27,9 +25,9 @@ export function AtMosque({ anchor, weekdays, onChange }: Props): ReactElement | 
   if (!almanac || !prayer || !(followed || hasCongregations(almanac))) return null;
   const without =
     followed &&
-    WEEKDAYS.map((days) => addDays(dateIn(almanac.site.timezone, now), days))
-      .filter((date) => weekdays.includes(weekdayOf(date)))
-      .find((date) => congregationAt(date, anchor, almanac) === undefined);
+    comingDays(weekdays, dateIn(almanac.site.timezone, now)).find(
+      (date) => congregationAt(date, anchor, almanac) === undefined,
+    );
   return (
     <>
       <Card>

@@ -1,5 +1,5 @@
 // The moment of a date that an alarm counts its minutes from.
-import { MINUTE, addDays, weekdayOf } from '../basics/calendarDay';
+import { MINUTE, addDays, weekFrom, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { onceForEach } from '../basics/onceForEach';
 import { instantIn } from '../basics/zones';
@@ -39,6 +39,11 @@ export function congregationAt(
   return followedOn(date, anchor, almanac).find(({ misfit }) => !misfit)?.at;
 }
 
+/** The dates of the coming week that are among an alarm's weekdays. */
+export function comingDays(weekdays: number[], today: CalendarDay): CalendarDay[] {
+  return weekFrom(today).filter((date) => weekdays.includes(weekdayOf(date)));
+}
+
 /** The first congregation of the coming week whose time is in doubt, and costs the alarm a ring. */
 export function doubtedCongregation(
   { anchor, weekdays }: Alarm,
@@ -46,8 +51,7 @@ export function doubtedCongregation(
   almanac: Almanac,
 ): Congregation | undefined {
   if (!isAtMosque(anchor)) return undefined;
-  return Array.from({ length: 7 }, (_, days) => addDays(today, days))
-    .filter((date) => weekdays.includes(weekdayOf(date)))
+  return comingDays(weekdays, today)
     .map((date) => followedOn(date, anchor, almanac))
     .filter((sittings) => sittings.every(({ misfit }) => misfit))
     .flat()[0];

@@ -22,6 +22,10 @@ export function addDays(date: CalendarDay, days: number): CalendarDay {
   return fromDayNumber(toDayNumber(date) + days);
 }
 
+export function weekFrom(first: CalendarDay): CalendarDay[] {
+  return Array.from({ length: 7 }, (_, days) => addDays(first, days));
+}
+
 export function daysBetween(from: CalendarDay, to: CalendarDay): number {
   return toDayNumber(to) - toDayNumber(from);
 }

@@ -1,5 +1,5 @@
 // The times that a link would give, beside those that the user has now.
-import { addDays } from '../../core/basics/calendarDay';
+import { weekFrom } from '../../core/basics/calendarDay';
 import type { CalendarDay, Instant } from '../../core/basics/calendarDay';
 import { distanceKm } from '../../core/basics/geography';
 import { dateIn } from '../../core/basics/zones';
@@ -13,8 +13,6 @@ import type { PlaceAlmanac } from '../../times/almanac';
 import { SAME_TABLE_KM } from '../../times/tableOwner';
 import { placeAfter, schoolForNewUser } from './receiveLink';
 import type { Arrival } from './receiveLink';
-
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 export type Outlook = {
   today: CalendarDay;
@@ -50,8 +48,7 @@ export function outlookOf(
 
   const changed = kept && changedDates(mosque.days, kept);
   const listed = changed ?? datesOf(mosque.days);
-  const dates =
-    listed.length > 0 ? comingFirst(listed, today) : WEEK.map((days) => addDays(today, days));
+  const dates = listed.length > 0 ? comingFirst(listed, today) : weekFrom(today);
   const present = before ?? activeAlmanac();
   const isSameTown = present && distanceKm(present.site, site) < SAME_TABLE_KM;
   const shorter = isSameTown ? shortenings(after, present, today) : [];
