@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { playableSound } from '../services/alarms/inputs';
 import { situationOf } from '../services/alarms/plan';
-import { alarmStatus, obstacleTo, silencerOf } from '../services/alarms/status';
+import { alarmStatus, forbidsNotices, obstacleTo, silencerOf } from '../services/alarms/status';
 import type { AlarmStatus } from '../services/alarms/status';
 import type { Reader } from '../services/alarms/wording';
 import { isAtMosque } from '../services/core/alarms/alarms';
@@ -41,6 +41,14 @@ export function useHasAnyAlarm(): boolean {
 /** Whether `ObstacleBanners` has anything to say. */
 export function useHasObstacles(): boolean {
   return useStore(alarmStatus, ({ obstacles, failed }) => failed || obstacles.length > 0);
+}
+
+export function useAreNoticesForbidden(): boolean {
+  return useStore(alarmStatus, ({ obstacles }) => obstacles.some(forbidsNotices));
+}
+
+export function useIsTestPending(): boolean {
+  return useStore(alarmStatus, ({ pending }) => pending.some(({ kind }) => kind === 'test'));
 }
 
 /** What keeps the sehri alarm from ringing, in a line. Battery saving is only a risk. */

@@ -3,7 +3,7 @@ import { dateIn } from '../services/core/basics/zones';
 import type { HijriOptions } from '../services/core/calendar/hijri';
 import { settings } from '../services/storage/records/settings';
 import { useMinute } from './clock';
-import { useActivePlace, useRecord } from './records';
+import { useActiveZone, useRecord } from './records';
 import { useUsableZone } from './timeFormat';
 
 export function useHijriOptions(): HijriOptions {
@@ -17,5 +17,5 @@ export function useTodayIn(zone: string): CalendarDay {
 /** On the place's clock, or without a place on the phone's. */
 export function useToday(): CalendarDay {
   const phoneZone = useUsableZone();
-  return useTodayIn(useActivePlace()?.timezone ?? phoneZone);
+  return useTodayIn(useActiveZone() ?? phoneZone);
 }

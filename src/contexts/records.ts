@@ -42,6 +42,10 @@ export function useActivePlace(): Place | undefined {
   return useSelected(places, activePlace);
 }
 
+export function useActiveZone(): string | undefined {
+  return useSelected(places, () => activePlace()?.timezone);
+}
+
 export function usePlace(id: string): Place | undefined {
   return useSelected(places, (all) => all.find((place) => place.id === id));
 }

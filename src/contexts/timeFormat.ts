@@ -6,7 +6,7 @@ import type { DayTime } from '../services/core/times/types';
 import { formatMarkedTime, formatPhoneTime, formatTime } from '../services/i18n/format';
 import { phoneZone, usableZone } from '../services/times/phoneZone';
 import { useStrings } from './language';
-import { useActivePlace, useSetting } from './records';
+import { useActiveZone, useSetting } from './records';
 
 export type TimeFormat = {
   /** On the place's clock. */
@@ -24,7 +24,7 @@ export function usePhoneZone(): string {
 
 /** The phone's zone, or the place's if the app does not know that one. */
 export function useUsableZone(): string {
-  return usableZone(usePhoneZone(), useActivePlace()?.timezone);
+  return usableZone(usePhoneZone(), useActiveZone());
 }
 
 export function useTimeFormat(zone: string): TimeFormat {

@@ -4,11 +4,10 @@ import { QuietRow } from '../../components/connected/QuietRow';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { SwitchRow } from '../../components/plain/SwitchRow';
-import { useAlarmStatus, useHasAnyBell, useQuietUntil } from '../../contexts/alarmStatus';
+import { useAreNoticesForbidden, useHasAnyBell, useQuietUntil } from '../../contexts/alarmStatus';
 import { useStrings } from '../../contexts/language';
 import { useSelected } from '../../contexts/records';
 import { askPermissionAndSync } from '../../services/alarms/actions';
-import { forbidsNotices } from '../../services/alarms/status';
 import { canBeQuieted } from '../../services/core/alarms/alarms';
 import type { AlertMode } from '../../services/core/alarms/sounds';
 import { PRAYERS } from '../../services/core/times/prayers';
@@ -26,7 +25,7 @@ export function BellsCard(): ReactElement {
   const hasOwnAlarm = useSelected(alarms, (list) =>
     list.some((alarm) => alarm.enabled && canBeQuieted(alarm)),
   );
-  const isForbidden = useAlarmStatus().obstacles.some(forbidsNotices);
+  const isForbidden = useAreNoticesForbidden();
   const quietUntil = useQuietUntil();
   const [isChoosing, setIsChoosing] = useState(false);
   const choose = (): void => setIsChoosing(true);

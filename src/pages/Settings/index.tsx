@@ -14,16 +14,22 @@ import { AzanSoundChoices } from './AzanSoundChoices';
 import { ClockAndCalendar } from './ClockAndCalendar';
 import { LanguageRow } from './LanguageRow';
 
+function LanguageAndMethod(): ReactElement {
+  const place = useActivePlace();
+  return (
+    <Card>
+      <LanguageRow />
+      {place && <MethodRow place={place} />}
+    </Card>
+  );
+}
+
 export function SettingsPage(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const place = useActivePlace();
   return (
     <Screen title={t.settings.title}>
-      <Card>
-        <LanguageRow />
-        {place && <MethodRow place={place} />}
-      </Card>
+      <LanguageAndMethod />
       <AsrChoices />
       <AzanSoundChoices />
       <ClockAndCalendar />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import type { LeadingCard } from '../../services/core/fasts/leadingCard';
 import { EidCard } from './EidCard';
@@ -9,7 +10,11 @@ import { RamadanCard } from './RamadanCard';
 
 type Props = LargeCardProps & { card: LeadingCard; eidUndo: ReactNode };
 
-export function LargeCard({ card, eidUndo, ...shared }: Props): ReactElement {
+export const LargeCard = memo(function LargeCard({
+  card,
+  eidUndo,
+  ...shared
+}: Props): ReactElement {
   switch (card.kind) {
     case 'iftar':
       return <IftarCard ended={card.ended} next={card.fast} {...shared} />;
@@ -25,4 +30,4 @@ export function LargeCard({ card, eidUndo, ...shared }: Props): ReactElement {
     case 'prayer':
       return <NowCard began={card.began} ends={card.ends} ramadanAt={card.ramadanAt} {...shared} />;
   }
-}
+});

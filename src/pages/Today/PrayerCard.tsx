@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/plain/Card';
@@ -18,7 +19,7 @@ import { NextPrayerLine } from './NextPrayerLine';
 type Props = { moment: Moment; isTight: boolean };
 
 /** What comes next, and the six times of its day. */
-export function PrayerCard({ moment, isTight }: Props): ReactElement {
+export const PrayerCard = memo(function PrayerCard({ moment, isTight }: Props): ReactElement {
   const { almanac, next, awaited } = moment;
   const { date, times } = moment.listed;
   const { site, calculation } = almanac;
@@ -81,7 +82,7 @@ export function PrayerCard({ moment, isTight }: Props): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   grid: {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScrollView } from 'react-native';
@@ -20,7 +20,7 @@ import { momentAt } from './moment';
 import { Notes } from './Notes';
 import { OccasionLine } from './OccasionLine';
 import { PrayerCard } from './PrayerCard';
-import { QuestionPointer } from './QuestionPointer';
+import { QuestionPointer, measureAboveQuestion } from './QuestionPointer';
 import { SettingsButton } from './SettingsButton';
 import { TodayHeader } from './TodayHeader';
 import { useFit } from './useFit';
@@ -34,13 +34,14 @@ function Lines({ lines }: { lines: ReactNode[] }): ReactElement | null {
 type Props = { almanac: PlaceAlmanac; scrollTo: (y: number) => void };
 
 function TodayAt({ almanac, scrollTo }: Props): ReactElement {
-  const moment = momentAt(useMinute(), almanac);
-  const { now, card, eid } = moment;
+  const now = useMinute();
+  // Each sync of the alarms draws this again, and leaves the cards as they are.
+  const moment = useMemo(() => momentAt(now, almanac), [now, almanac]);
+  const { card, eid } = moment;
   const { lines, hasAlarmLine } = useLines(moment);
   const question = useQuestion(almanac, now, eid);
   const { isShort, isTight, linesAbove, isOccasionBelow } = useFit(moment, question !== undefined);
   const isLarge = useLargeText();
-  const [questionTop, setQuestionTop] = useState(0);
 
   const undoable = eid?.kind === 'undo' ? eid.ramadan : undefined;
   const gap = isShort ? styles.close : styles.apart;
@@ -49,16 +50,12 @@ function TodayAt({ almanac, scrollTo }: Props): ReactElement {
   const times = <PrayerCard moment={moment} isTight={isTight} />;
   const asksFirst = isLarge || question?.pressing !== undefined;
   const pointer = question?.pressing && (
-    <QuestionPointer
-      about={question.pressing}
-      questionTop={questionTop}
-      onPress={() => scrollTo(questionTop)}
-    />
+    <QuestionPointer about={question.pressing} scrollTo={scrollTo} />
   );
 
   return (
     <View style={gap}>
-      <View style={gap} onLayout={({ nativeEvent }) => setQuestionTop(nativeEvent.layout.height)}>
+      <View style={gap} onLayout={measureAboveQuestion}>
         <TodayHeader site={almanac.site} pointer={!isLarge && pointer}>
           {isLarge ? pointer : dates}
         </TodayHeader>
