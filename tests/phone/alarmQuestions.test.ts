@@ -2,6 +2,7 @@ import { sehriAlarms } from '../support/expectedSehri';
 import { newPhone } from '../support/phone';
 import { LAHORE, inLahore } from '../support/places';
 import { custom, iftar, sehri } from '../support/storedAlarms';
+import { storedFasts } from '../support/storedFasts';
 import { storedAlarms } from '../support/storedRecords';
 
 async function opened(list, time) {
@@ -48,6 +49,15 @@ test('once Eid is answered, one tap stops sehri and iftar until next Ramadan', a
   await phone.tap('eid-question-dismiss', 'alarm-question-yes');
   const firstIds = ['sehri', 'iftar'].map((kind) => phone.pending(kind)[0].id);
   expect(firstIds).toEqual(['sehri-2028-01-28', 'iftar-2028-01-28']);
+});
+
+test('someone who plans fasts is not told that the alarm stops until next Ramadan', async () => {
+  const stored = { ...storedAlarms([sehri()]), ...storedFasts({}, { whiteDays: '2027-01-01' }) };
+  const phone = newPhone({ stored, now: inLahore('2027-03-11 12:00') });
+  await phone.open();
+  expect(phone.text('alarm-question-after')).toContain('Ring only on your fast days?');
+  await phone.tap('alarm-question-yes');
+  expect(phone.pending('sehri')[0].id).toBe('sehri-2027-03-22');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 // Lahore, 13 February 2027: the alarm is at 04:54, and sehri ends at 05:24.
 import { isAndroid, newPhone } from '../support/phone';
-import { inLahore } from '../support/places';
+import { REYKJAVIK, inLahore } from '../support/places';
 import { custom, sehri } from '../support/storedAlarms';
 import { storedAlarms, storedText } from '../support/storedRecords';
 
@@ -160,4 +160,25 @@ test('a lead lowered to nothing after the ring brings no repeat into the last fi
   require('../../src/services/storage/records/alarms').changeAlarm(sehri(), { offsetMin: 0 });
   await phone.wait();
   expect((await repeatsBy(phone)).at(-1)).toBe(at('05:19'));
+});
+
+test('on a night shorter than its lead, the alarm says first that iftar is still to come', async () => {
+  // The sun sets in Reykjavik just after 00:04 on 22 June. The middle of that night is at 01:29.
+  const phone = newPhone({
+    stored: storedAlarms([sehri({ offsetMin: -100 })], {
+      places: [REYKJAVIK],
+      settings: { highLatRule: 'middle' },
+    }),
+    zone: REYKJAVIK.timezone,
+    now: Date.parse('2027-06-21T12:00Z'),
+  });
+  phone.hasScreens = false;
+  await phone.open();
+  await phone.kill();
+  await phone.runUntil(Date.parse('2027-06-22T00:10Z'));
+  expect(phone.notifee.delivered.map(({ title }) => title)).toEqual([
+    ...Array(3).fill('Iftar is not until 00:05'),
+    'Sehri ends at 01:29',
+  ]);
+  expect(phone.notifee.delivered[0].body).toContain('Sehri ends at 01:29');
 });

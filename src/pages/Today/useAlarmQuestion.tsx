@@ -7,6 +7,8 @@ import { stopUntilRamadan, wakeForRamadan } from '../../services/alarms/actions'
 import { alarmQuestion } from '../../services/core/alarms/alarmQuestion';
 import { SEHRI } from '../../services/core/alarms/alarms';
 import type { Instant } from '../../services/core/basics/calendarDay';
+import { dateIn } from '../../services/core/basics/zones';
+import { plansFrom } from '../../services/core/fasts/dayKind';
 import { setFields } from '../../services/storage/record';
 import { alarmOptions } from '../../services/storage/records/alarmOptions';
 import { alarms } from '../../services/storage/records/alarms';
@@ -28,8 +30,11 @@ export function useAlarmQuestion(almanac: PlaceAlmanac, now: Instant): ReactElem
     close();
     (when === 'before' ? wakeForRamadan : stopUntilRamadan)();
   };
-  const { before, after } = t.alarmQuestions;
-  const { title, yes, no } = t.alarmQuestions[when];
+  const { before, after, afterWithPlans } = t.alarmQuestions;
+  // Planned fasts keep their alarms, so for them nothing stops until next Ramadan.
+  const hasPlans = plansFrom(dateIn(almanac.site.timezone, now), almanac.fasts);
+  const { title, yes, no } =
+    when === 'before' ? before : { ...after, ...(hasPlans && afterWithPlans) };
   return (
     <Banner
       key={when}

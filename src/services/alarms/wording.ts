@@ -1,15 +1,17 @@
 // What a notice says and opens. Each text carries its time or date, so it stays true.
 import { isForFasting } from '../core/alarms/alarms';
+import { timesOn } from '../core/alarms/anchors';
 import { isReminder } from '../core/alarms/notices';
 import type { Alert, Notice } from '../core/alarms/notices';
 import { isReading } from '../core/alarms/readings';
-import { DAY } from '../core/basics/calendarDay';
+import { DAY, addDays } from '../core/basics/calendarDay';
 import { clocksDiffer, dateIn } from '../core/basics/zones';
 import { findEvent } from '../core/calendar/events';
 import type { SystemNotice } from '../device/notifications/noticeTypes';
 import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
+import { present } from '../i18n/present';
 import { linkTo } from '../navigation/links';
 import { outsideName } from '../places/outsideName';
 import type { PlaceAlmanac } from '../times/almanac';
@@ -29,6 +31,17 @@ function momentOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string
     : t.notice.event(anchorName(anchor, t), time);
 }
 
+/** On a night shorter than its lead, an alarm for sehri rings while the last fast still goes on. */
+function notYetIftar(
+  { anchor, date, at }: Alert,
+  { almanac, clock24 }: Reader,
+): string | undefined {
+  if (!almanac || anchor !== 'sehriEnd') return undefined;
+  const iftar = timesOn(addDays(date, -1), almanac).maghrib.at;
+  if (at >= iftar) return undefined;
+  return strings().notice.notYetIftar(formatTime(iftar, almanac.site.timezone, clock24));
+}
+
 /** The first is the heading. */
 export function linesOf(alert: Alert, reader: Reader): [string, ...string[]] {
   const t = strings();
@@ -46,8 +59,9 @@ export function linesOf(alert: Alert, reader: Reader): [string, ...string[]] {
     return [at > eventAt + DAY ? t.notice.lapsed : t.notice.reminder(lastDay)];
   }
   const doubt = alert.isUnsure && !isForFasting(alert) ? [t.notice.ifRamadan] : [];
-  const moment = momentOf(alert, reader);
-  return label ? [isolate(label), moment, ...doubt] : [moment];
+  const [moment, wait] = [momentOf(alert, reader), notYetIftar(alert, reader)];
+  if (label) return [isolate(label), ...present(wait), moment, ...doubt];
+  return wait ? [wait, moment] : [moment];
 }
 
 function whereOf(alert: Alert, { almanac, phoneZone, clock24 }: Reader): string[] {

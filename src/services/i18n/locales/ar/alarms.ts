@@ -126,6 +126,7 @@ export const alarms: ReturnType<typeof english> = {
       yes: 'أوقفها',
       no: 'أبقِها تعمل',
     },
+    afterWithPlans: { title: 'هل ترنّ في أيام صيامك فقط؟', yes: 'في أيام صيامي' },
   },
 
   quiet: {
@@ -187,6 +188,7 @@ export const alarms: ReturnType<typeof english> = {
     sehri: (time) => `ينتهي السحور الساعة ${time}`,
     sehriIf: (time) => `إن كنت صائمًا اليوم، فالسحور ينتهي الساعة ${time}`,
     iftarIf: (time) => `إن كنت صائمًا اليوم، فالإفطار الساعة ${time}`,
+    notYetIftar: (time) => `لا إفطار قبل الساعة ${time}`,
     ifRamadan: 'إن لم يكن رمضان قد انتهى',
     event: (name, time) => `${name} الساعة ${time}`,
     reminder: (day) => `افتح التطبيق لتستمر المنبّهات في الرنين بعد ${day}`,

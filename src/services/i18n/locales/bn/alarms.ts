@@ -123,6 +123,7 @@ export const alarms: ReturnType<typeof english> = {
       yes: 'বন্ধ করুন',
       no: 'চালু থাকুক',
     },
+    afterWithPlans: { title: 'শুধু আপনার রোজার দিনে বাজবে?', yes: 'শুধু সেই দিনগুলোতে' },
   },
 
   quiet: {
@@ -175,6 +176,7 @@ export const alarms: ReturnType<typeof english> = {
     sehri: (time) => `সেহরির শেষ সময় ${time}`,
     sehriIf: (time) => `আজ রোজা রাখলে সেহরির শেষ সময় ${time}`,
     iftarIf: (time) => `আজ রোজা রাখলে ইফতার ${time}`,
+    notYetIftar: (time) => `ইফতারের সময় এখনও হয়নি, ইফতার ${time}`,
     ifRamadan: 'যদি এখনও রমজান থাকে',
     event: (name, time) => `${name} ${time}`,
     reminder: (day) => `${day} তারিখের পরেও অ্যালার্ম চালু রাখতে অ্যাপটি খুলুন`,

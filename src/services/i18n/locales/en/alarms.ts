@@ -128,6 +128,7 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
       yes: 'Stop them',
       no: 'Keep ringing',
     },
+    afterWithPlans: { title: 'Ring only on your fast days?', yes: 'Only on those' },
   },
 
   quiet: {
@@ -183,6 +184,7 @@ export const alarms = ({ meal, Meal }: MealWords) => ({
     sehri: (time: string) => `${Meal} ends at ${time}`,
     sehriIf: (time: string) => `If you are fasting today, ${meal} ends at ${time}`,
     iftarIf: (time: string) => `If you are fasting today, iftar is at ${time}`,
+    notYetIftar: (time: string) => `Iftar is not until ${time}`,
     ifRamadan: 'If it is still Ramadan',
     event: (name: string, time: string) => `${name} at ${time}`,
     reminder: (day: string) => `Open the app to keep alarms ringing after ${day}`,

@@ -139,6 +139,7 @@ export const alarms: ReturnType<typeof english> = {
       yes: 'Les arrêter',
       no: 'Les garder',
     },
+    afterWithPlans: { title: 'Sonner seulement vos jours de jeûne\u00a0?', yes: 'Ces jours-là' },
   },
 
   quiet: {
@@ -196,6 +197,7 @@ export const alarms: ReturnType<typeof english> = {
     sehri: (time) => `Le sahur se termine à ${time}`,
     sehriIf: (time) => `Si vous jeûnez aujourd’hui, le sahur se termine à ${time}`,
     iftarIf: (time) => `Si vous jeûnez aujourd’hui, l’iftar est à ${time}`,
+    notYetIftar: (time) => `L’iftar n’est qu’à ${time}`,
     ifRamadan: 'Si c’est encore le Ramadan',
     event: (name, time) => `${name} à ${time}`,
     reminder: (day) => `Ouvrez l’appli pour que les alarmes sonnent encore après le ${day}`,

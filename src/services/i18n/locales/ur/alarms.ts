@@ -126,6 +126,7 @@ export const alarms: ReturnType<typeof english> = {
       yes: 'بند کر دیں',
       no: 'بجتے رہیں',
     },
+    afterWithPlans: { title: 'صرف آپ کے روزوں کے دن بجیں؟', yes: 'صرف انہی دنوں' },
   },
 
   quiet: {
@@ -183,6 +184,7 @@ export const alarms: ReturnType<typeof english> = {
     sehri: (time) => `سحری کا وقت ${time} پر ختم`,
     sehriIf: (time) => `اگر آج آپ کا روزہ ہے تو سحری کا وقت ${time} پر ختم`,
     iftarIf: (time) => `اگر آج آپ کا روزہ ہے تو افطار ${time} پر ہے`,
+    notYetIftar: (time) => `افطار ${time} سے پہلے نہیں`,
     ifRamadan: 'اگر ابھی رمضان ہے',
     event: (name, time) => `${name} کا وقت ${time}`,
     reminder: (day) => `ایپ کھولیں تاکہ الارم ${day} کے بعد بھی بجتے رہیں`,
