@@ -109,6 +109,40 @@ onAndroid('on one phone', () => {
     expect(Object.keys(phone.disk.record('fastDays'))).toEqual(datesFrom('2027-02-08', 2));
   });
 
+  test.each([
+    ['action', '2027-02-08', 'No fasts to make up'],
+    ['dismiss', '2027-02-09', '1 fast to make up'],
+  ])(
+    'a skipped Monday that proves the first of Ramadan is asked about',
+    async (tap, first, owed) => {
+      const phone = await openAt('02-07 17:00', {
+        settings: { hijriAdjust: -1 },
+        options: { mondayThursday: '2027-01-01' },
+      });
+      await phone.tap('skip-fast', 'first-fast-2027-02-08');
+      expect(phone.text('moved-in')).toContain('you marked Mon 8 Feb as not fasting');
+      await phone.tap(`moved-in-${tap}`);
+      expect([phone.has('moved-in'), datesSet(phone, 'sehri')[0]]).toEqual([false, first]);
+      await phone.runUntil(inLahore('2027-02-08 12:00'));
+      await phone.wait();
+      await phone.tap('open-fasts');
+      expect(phone.text('fasts-owed')).toBe(owed);
+    },
+  );
+
+  test.each([
+    ['03-08 12:00', 'Fast tomorrow'],
+    ['03-09 12:00', 'End after today'],
+    ['03-10 12:00', 'Fast tomorrow'],
+    ['03-11 12:00', 'End after today'],
+  ])('at %s, a run over Eid and a Thursday offers "%s"', async (time, label) => {
+    const phone = await openAt(time, {
+      marks: missed('2027-03-07', 7),
+      options: { mondayThursday: '2027-01-01' },
+    });
+    expect(phone.text('fast-tomorrow')).toBe(label);
+  });
+
   test('a run that is shortened gives its last days their alarms back', async () => {
     const phone = await openAt('02-13 12:00', { marks: missed('2027-02-14', 5) });
     await phone.tap('open-fasts', 'marked-run', 'run-last');

@@ -4,8 +4,8 @@ import { useHijriOptions } from '../../contexts/dates';
 import { useStrings } from '../../contexts/language';
 import { useRecord } from '../../contexts/records';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
-import { movedOut, unconfirmed } from '../../services/core/fasts/owedFasts';
-import { answerMakeUp, answerMovedOut } from '../../services/fasts/myFasts';
+import { movedIn, movedOut, unconfirmed } from '../../services/core/fasts/owedFasts';
+import { answerMakeUp, answerMovedIn, answerMovedOut } from '../../services/fasts/myFasts';
 import { formatDay, formatDayAndYear } from '../../services/i18n/format';
 import { fastDays } from '../../services/storage/records/fasts';
 import { Banner } from '../plain/Banner';
@@ -34,13 +34,32 @@ export function useMovedOutQuestion(): ReactElement | null {
   );
 }
 
+/** Skipping a Monday must not silence what then proves the first of Ramadan, unasked. */
+function useMovedInQuestion(begun: CalendarDay): ReactElement | null {
+  const t = useStrings();
+  const moved = movedIn(useRecord(fastDays), begun, useHijriOptions());
+  if (moved.length === 0) return null;
+  const words = t.fasts.movedIn;
+  return (
+    <Banner
+      key={moved.join()}
+      title={words.title}
+      message={words.message(t.list(moved.map((date) => formatDay(date))))}
+      action={{ label: words.yes, onPress: () => answerMovedIn(moved, true) }}
+      dismiss={{ label: t.fasts.markings.off, onPress: () => answerMovedIn(moved, false) }}
+      testID="moved-in"
+    />
+  );
+}
+
 /** What the count of fasts waits to be told. Every fast before `begun` has had its iftar. */
 export function useFastQuestion(begun: CalendarDay): ReactElement | null {
   const { confirm } = useStrings().fasts;
   const marks = useRecord(fastDays);
   const calendar = useHijriOptions();
   const [makeUp] = useMemo(() => unconfirmed(marks, begun, calendar), [marks, begun, calendar]);
-  const moved = useMovedOutQuestion();
+  const [into, outOf] = [useMovedInQuestion(begun), useMovedOutQuestion()];
+  const moved = into ?? outOf;
   if (moved || !makeUp) return moved;
   return (
     <Banner

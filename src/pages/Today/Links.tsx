@@ -11,11 +11,11 @@ type Props = { moment: Moment; hasAlarms: boolean };
 export function Links({ moment, hasAlarms }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
-  const { today, begun, card, near, mayFast, inSeason } = moment;
+  const { almanac, today, begun, card, near, mayFast, inSeason } = moment;
   return (
     <Card>
       {(mayFast || near || card.kind === 'iftar') && (
-        <MyFastsRow date={card.fast?.date ?? begun} today={today} near={near} />
+        <MyFastsRow date={card.fast?.date ?? begun} today={today} near={near} almanac={almanac} />
       )}
       {inSeason && (
         <Row

@@ -6,14 +6,16 @@ import { useStrings } from '../../contexts/language';
 import { offerUndo } from '../../contexts/undoOffer';
 import { addDays } from '../../services/core/basics/calendarDay';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
+import { isFastIfResumed } from '../../services/core/fasts/nearDay';
 import type { NearDay } from '../../services/core/fasts/nearDay';
+import type { Almanac } from '../../services/core/times/almanac';
 import { formatRun } from '../../services/fasts/fastText';
 import { markDays } from '../../services/fasts/myFasts';
 import { NotFastingSheet } from './NotFastingSheet';
 
-type Props = { date: CalendarDay; today: CalendarDay; near: NearDay | undefined };
+type Props = { date: CalendarDay; today: CalendarDay; near: NearDay | undefined; almanac: Almanac };
 
-export function MyFastsRow({ date, today, near }: Props): ReactElement {
+export function MyFastsRow({ date, today, near, almanac }: Props): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
@@ -25,7 +27,7 @@ export function MyFastsRow({ date, today, near }: Props): ReactElement {
       last: near.last,
     };
   const resume = rest && {
-    label: t.fasts.resume,
+    label: isFastIfResumed(rest.first, almanac) ? t.fasts.resume : t.fasts.endToday,
     onPress: () =>
       offerUndo({
         message: t.removed(formatRun(rest)),

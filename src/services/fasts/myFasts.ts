@@ -44,6 +44,12 @@ export function answerMovedOut(dates: CalendarDay[], stillCount: boolean): void 
   amend(dates, { off: stillCount ? 'counted' : 'other' });
 }
 
+/** For days of no fasting that a change of the calendar has brought into Ramadan. */
+export function answerMovedIn(dates: CalendarDay[], isFasting: boolean): void {
+  if (!isFasting) return amend(dates, { off: 'ramadan' });
+  for (const date of dates) markDays({ first: date, last: date }, { marking: 'resume' });
+}
+
 export function switchHabit(habit: Habit, isOn: boolean, today: CalendarDay): void {
   setFields(fastOptions, { [habit]: isOn ? today : undefined });
 }

@@ -1,12 +1,12 @@
 import { addDays } from '../basics/calendarDay';
-import type { Instant } from '../basics/calendarDay';
+import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { dateIn } from '../basics/zones';
 import { NO_PLANS } from '../calendar/fastPlans';
 import type { Almanac } from '../times/almanac';
 import { dayTimes } from '../times/dayTimes';
 import { dateBegun } from './afterMaghrib';
-import { dayKind } from './dayKind';
-import { offRunFrom } from './marks';
+import { dayKind, isFast } from './dayKind';
+import { marksFor, offRunFrom, withMarks } from './marks';
 import type { Run } from './marks';
 
 /** A planned fast that can still be skipped, or days of no fasting that begin by tomorrow. */
@@ -25,4 +25,18 @@ export function nearDay(now: Instant, almanac: Almanac): NearDay | undefined {
   if (coming && dayKind(coming, calendar, fasts) === 'planned')
     return near('planned', { first: coming, last: coming });
   return near('off', offRunFrom(date, fasts.marks) ?? offRunFrom(addDays(today, 1), fasts.marks));
+}
+
+/** Whether a day that is marked as no fast would be one without that mark. */
+export function isFastIfResumed(
+  date: CalendarDay,
+  { calendar, fasts = NO_PLANS }: Almanac,
+): boolean {
+  const resumed = marksFor(
+    fasts.marks,
+    { first: date, last: date },
+    { marking: 'resume' },
+    calendar,
+  );
+  return isFast(dayKind(date, calendar, { ...fasts, marks: withMarks(fasts.marks, resumed) }));
 }

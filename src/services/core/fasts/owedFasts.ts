@@ -1,4 +1,5 @@
 // What is missed, and what is left to make up.
+import { weekFrom } from '../basics/calendarDay';
 import type { CalendarDay } from '../basics/calendarDay';
 import type { DayMark, DayMarks, FastPlans, Habit } from '../calendar/fastPlans';
 import { toHijri } from '../calendar/hijri';
@@ -18,6 +19,13 @@ function isMissed({ off }: DayMark, isRamadan: boolean): boolean {
 export function movedOut(marks: DayMarks, calendar: HijriOptions): CalendarDay[] {
   const isRamadan = ramadanTest(calendar);
   return markIndexOf(marks).missed.filter((date) => !isRamadan(date));
+}
+
+/** Marked as no fast while outside Ramadan, and now among its fasts of the coming week. */
+export function movedIn(marks: DayMarks, from: CalendarDay, calendar: HijriOptions): CalendarDay[] {
+  return weekFrom(from).filter(
+    (date) => marks[date]?.off === 'other' && dayKind(date, calendar) === 'ramadan',
+  );
 }
 
 /** The make-up fasts before this date that the user has not yet confirmed. */

@@ -75,6 +75,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'بلا صيام؟',
     skip: 'تخطٍّ',
     resume: 'أصوم غدًا',
+    endToday: 'اليوم آخر يوم',
     confirm: {
       title: (day) => `هل تم صيام القضاء يوم ${day}؟`,
       message: 'يُحسب بعد تأكيدك.',
@@ -87,6 +88,12 @@ export const fasts: ReturnType<typeof english> = {
         `تغيّرت تواريخ رمضان بعد تحديد ${days} بلا صيام. هل يبقى ذلك في عدد الفائت؟`,
       yes: 'يبقى',
       no: 'لا يُحسب',
+    },
+    movedIn: {
+      title: 'صار من رمضان',
+      message: (days) =>
+        `تغيّرت تواريخ رمضان بعد تحديد ${days} بلا صيام. لن يرنّ شيء للسحور حتى تتراجع عن ذلك.`,
+      yes: 'سأصوم',
     },
     owedInShaban: (day) => `يُتوقع أن يبدأ رمضان يوم ${day}.`,
   },

@@ -84,6 +84,7 @@ export const fasts = ({ meal }: MealWords) => ({
     askOff: 'Not fasting?',
     skip: 'Skip',
     resume: 'Fast tomorrow',
+    endToday: 'End after today',
     confirm: {
       title: (day: string) => `Did you keep the make-up fast of ${day}?`,
       message: 'It counts once you confirm it.',
@@ -96,6 +97,12 @@ export const fasts = ({ meal }: MealWords) => ({
         `Ramadan’s dates changed after you marked ${days} as not fasting. Still count as missed?`,
       yes: 'Count',
       no: 'Don’t count',
+    },
+    movedIn: {
+      title: 'Now in Ramadan',
+      message: (days: string) =>
+        `Ramadan’s dates changed after you marked ${days} as not fasting. Until you take that back, nothing rings for ${meal}.`,
+      yes: 'I’m fasting',
     },
     owedInShaban: (day: string) => `Ramadan is expected on ${day}.`,
   },

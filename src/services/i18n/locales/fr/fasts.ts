@@ -86,6 +86,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'Vous ne jeûnez pas\u00a0?',
     skip: 'Passer',
     resume: 'Jeûner demain',
+    endToday: 'Finir ce soir',
     confirm: {
       title: (day) => `Avez-vous fait le jeûne de rattrapage du ${day}\u00a0?`,
       message: 'Il comptera une fois confirmé.',
@@ -98,6 +99,12 @@ export const fasts: ReturnType<typeof english> = {
         `Jours marqués sans jeûne\u00a0: ${withStop(days)} Les dates du Ramadan ont changé depuis. Faut-il toujours les compter parmi les jours manqués\u00a0?`,
       yes: 'Compter',
       no: 'Ne pas compter',
+    },
+    movedIn: {
+      title: 'Désormais dans le Ramadan',
+      message: (days) =>
+        `Jours marqués sans jeûne\u00a0: ${withStop(days)} Les dates du Ramadan ont changé depuis. Tant que la marque reste, rien ne sonne pour le sahur.`,
+      yes: 'Je jeûne',
     },
     owedInShaban: (day) => `Le Ramadan est prévu le ${withStop(day)}`,
   },

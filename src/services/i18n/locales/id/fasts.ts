@@ -84,6 +84,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'Tidak puasa?',
     skip: 'Lewati',
     resume: 'Puasa besok',
+    endToday: 'Akhiri hari ini',
     confirm: {
       title: (day) => `Apakah Anda berpuasa qada pada ${day}?`,
       message: 'Puasa ini dihitung setelah Anda memastikannya.',
@@ -96,6 +97,12 @@ export const fasts: ReturnType<typeof english> = {
         `Tanggal Ramadan berubah setelah Anda menandai ${days} sebagai tidak puasa. Tetap dihitung terlewat?`,
       yes: 'Hitung',
       no: 'Jangan hitung',
+    },
+    movedIn: {
+      title: 'Kini termasuk Ramadan',
+      message: (days) =>
+        `Tanggal Ramadan berubah setelah Anda menandai ${days} sebagai tidak puasa. Selama tanda itu ada, tidak ada yang berbunyi untuk sahur.`,
+      yes: 'Saya puasa',
     },
     owedInShaban: (day) => `Ramadan diperkirakan mulai ${day}.`,
   },

@@ -78,6 +78,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'Oruç yok mu?',
     skip: 'Atla',
     resume: 'Yarın tut',
+    endToday: 'Bugün son gün',
     confirm: {
       title: (day) => `${day} günkü kaza orucunu tuttunuz mu?`,
       message: 'Siz onaylayınca sayılır.',
@@ -90,6 +91,12 @@ export const fasts: ReturnType<typeof english> = {
         `${days} için “oruç yok” dedikten sonra Ramazan’ın tarihleri değişti. Yine de tutulamamış sayılsın mı?`,
       yes: 'Sayılsın',
       no: 'Sayılmasın',
+    },
+    movedIn: {
+      title: 'Artık Ramazan içinde',
+      message: (days) =>
+        `${days} için “oruç yok” dedikten sonra Ramazan’ın tarihleri değişti. Bunu geri almadıkça sahur için hiçbir şey çalmaz.`,
+      yes: 'Oruç tutuyorum',
     },
     owedInShaban: (day) => `Ramazan’ın ${day} günü başlaması bekleniyor.`,
   },
