@@ -306,6 +306,14 @@ describe('a town with offsets of its own, 12 km from a mosque’s table', () => 
     expect(isSetFor(phone, wakeUp(13))).toBe(true);
   });
 
+  test('has none back once it has taken its country’s timetable, with that one’s margins', async () => {
+    const phone = await arriving(TOWN, MONTH, { country: 'TR', zoneChosen: true, hasOffer: true });
+    const { answerOffer } = require('../../src/services/places/placeMethod');
+    await phone.testing.act(async () => answerOffer(active(phone), true));
+    await goTo(phone, north(LONDON, 24));
+    expect([active(phone).id, ...offsetsAt(phone)]).toEqual(['place-1', 0, 0]);
+  });
+
   test('keeps them beside a table that is over, until its mosque sends new days', async () => {
     const phone = await arriving(TOWN, mosqueRows(8, 2));
     expect(offsetsAt(phone)).toEqual([5, 3]);

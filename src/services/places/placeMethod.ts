@@ -38,17 +38,18 @@ export function setOffset(prayer: Prayer, minutes: number): void {
   if (id) changeTimes(id, ({ offsets }) => ({ offsets: { ...offsets, [prayer]: minutes } }));
 }
 
-/** Offsets go, since they stood in for the margins that the timetable has. */
+/** Offsets go, since they stood in for the margins that the timetable has. So do any set aside. */
 export function withNationalMethod(place: Place): Place {
-  return { ...place, method: defaultsFor(place).method, offsets: NO_OFFSETS };
+  const offsetsBeforeTable = place.offsetsBeforeTable && NO_OFFSETS;
+  return { ...place, method: defaultsFor(place).method, offsets: NO_OFFSETS, offsetsBeforeTable };
 }
 
 /** One answer serves every place in the country. */
 export function answerOffer(asked: Place, accepts: boolean): void {
   const alike = places.get().filter((each) => each.id === asked.id || sharesTimetable(each, asked));
   for (const place of alike.filter(awaitsOffer)) {
-    const { method, offsets } = accepts ? withNationalMethod(place) : place;
-    updatePlace(place.id, { method, offsets, ...offerSettled(place) });
+    const { method, offsets, offsetsBeforeTable } = accepts ? withNationalMethod(place) : place;
+    updatePlace(place.id, { method, offsets, offsetsBeforeTable, ...offerSettled(place) });
     void learnHeightFor(method, place);
   }
 }
