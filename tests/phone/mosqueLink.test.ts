@@ -110,6 +110,33 @@ test('a link says which offsets go, and that the fast would be shorter', async (
   expect(phone.text('link-changes')).toMatch(/go back to 0.*\nFajr .*10.*Maghrib .*5/);
 });
 
+test('another mosque’s link gives back the offsets of the times that it does not print', async () => {
+  const fastsOnly = MONTH.map(({ date, fajr, maghrib }) => ({ date, fajr, maghrib }));
+  const link = await linkOf(await open(following(fastsOnly, { name: 'High Street' })));
+  const phone = await open(inLondonBy({ offsets: { fajr: -4, isha: 10 } }), SAMPLE_LINK);
+  await phone.tap('use-mosque');
+  await handOver(phone, link);
+  expect(phone.text('link-changes')).toMatch(/come back\.\nIsha [^,]*10[^,]*\n/);
+  await phone.tap('use-mosque');
+  expect(active(phone).offsets).toMatchObject({ fajr: 0, isha: 10 });
+  await follow(phone, '?page=Mosque&placeId=place-0');
+  await phone.tap('remove-table', 'confirm');
+  expect(active(phone).offsets).toMatchObject({ fajr: -4, isha: 10 });
+});
+
+test('the preview numbers an Eid’s sittings, and lists no Eid that is past', async () => {
+  const eids = { ...TYPED.eids, eidAlAdha: { year: 1447, times: { eid1: '07:00' } } };
+  const place = { congregations: { name: 'Mill Lane', times: {}, eids } };
+  const link = await linkOf(await open(following([], { place })));
+  const lastYears = { eidAlFitr: { ...eids.eidAlFitr, year: 1447 } };
+  const congregations = { ...place.congregations, eids: lastYears };
+  const phone = await open(following([], { place: { congregations } }), link);
+  expect(phone.text('link-changes').match(/Eid.*/g)).toEqual([
+    'Eid al-Fitr · 08:00',
+    'Eid al-Fitr 2 · 09:30',
+  ]);
+});
+
 test('a new user is told of angles that end sehri later than any method', async () => {
   const header = Object.values({ ...MILL_LANE, method: 'Own', imsak: 0 });
   const fragment = fragmentOf([...header, { fajrAngle: 9, ishaAngle: 15 }]);

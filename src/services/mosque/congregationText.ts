@@ -13,9 +13,13 @@ export function gatheringName(gathering: Gathering): string {
 }
 
 /** A later sitting has its number. */
-export function slotName(slot: Slot): string {
-  const [name, sitting] = [gatheringName(gatheringOf(slot)), Number(slot.at(-1))];
+export function sittingName(name: string, slot: Slot): string {
+  const sitting = Number(slot.at(-1));
   return sitting > 1 ? `${name} ${sitting}` : name;
+}
+
+export function slotName(slot: Slot): string {
+  return sittingName(gatheringName(gatheringOf(slot)), slot);
 }
 
 /** The Eid prayer has no azan, so "the start" would not say what its minutes count from. */

@@ -5,7 +5,13 @@ import { byPrayer } from '../core/times/prayers';
 import type { TableDay, TableDays } from '../core/times/tableDay';
 import { chooseMethod } from '../places/placeMethod';
 import { changeTimes, homeOf, personalisePlace, updatePlace } from '../places/savedPlaces';
-import { offsetsBeside, restoreOffsets, setAside, withBorrowedTable } from '../places/tableOffsets';
+import {
+  offsetsBeside,
+  restoreOffsets,
+  setAside,
+  withBorrowedTable,
+  withOffsetsBack,
+} from '../places/tableOffsets';
 import { setFields } from '../storage/record';
 import { mosques, removeTable, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
@@ -49,6 +55,12 @@ export function addTableDays(place: Place, name: string, days: TableDays): void 
   personalisePlace(id);
   for (const user of placesUsing(id))
     updatePlace(user.id, { ...setAside(user, offsetsBeside(days, user)), hasOffer: false });
+}
+
+/** For another mosque's days, which may print other times than these did. */
+export function emptyTable(ownerId: string): void {
+  tableRecord(ownerId).update(() => ({}));
+  for (const user of placesUsing(ownerId)) updatePlace(user.id, withOffsetsBack(user));
 }
 
 export function giveUpTable(ownerId: string): void {

@@ -22,6 +22,10 @@ export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Pla
   return byPrayer((prayer) => offsetsBeforeTable?.[prayer] || offsets[prayer]);
 }
 
+export function withOffsetsBack(place: Place): Place {
+  return { ...place, offsets: offsetsWithoutTable(place), offsetsBeforeTable: undefined };
+}
+
 /** Gives a place these offsets, and keeps those that they replace. */
 export function setAside(
   place: Place,
@@ -39,9 +43,7 @@ export function restoreOffsets(): void {
   const freed = places.get().filter((place) => place.offsetsBeforeTable && !tableOwner(place));
   if (freed.length === 0) return;
   const restored = (place: Place): Place =>
-    freed.some(({ id }) => id === place.id)
-      ? { ...place, offsets: offsetsWithoutTable(place), offsetsBeforeTable: undefined }
-      : place;
+    freed.some(({ id }) => id === place.id) ? withOffsetsBack(place) : place;
   places.update((all) => all.map(restored));
 }
 

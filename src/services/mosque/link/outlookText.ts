@@ -1,17 +1,20 @@
 // All that a link's preview says, so that nothing changes unseen.
+import type { CalendarDay } from '../../core/basics/calendarDay';
+import { ruleFor, typedSlots } from '../../core/mosque/congregationFields';
 import { datesOf } from '../../core/mosque/mosqueTable';
+import type { Almanac } from '../../core/times/almanac';
 import { imsakOf } from '../../core/times/methods';
 import type { MethodChoice } from '../../core/times/methods';
 import { PRAYERS } from '../../core/times/prayers';
 import type { Prayer } from '../../core/times/prayers';
-import { EIDS, EID_SLOTS, LASTING_SLOTS } from '../../core/times/slots';
-import type { Rule, Slot, TypedCongregations } from '../../core/times/slots';
+import type { Rule, Slot } from '../../core/times/slots';
 import { minutesOf } from '../../core/times/tableDay';
 import { formatDayAndYear, formatSigned, formatZoneName, isolate } from '../../i18n/format';
 import { strings } from '../../i18n/language';
 import { present } from '../../i18n/present';
 import { placeTitle } from '../../places/placeTitle';
-import { minutesAfterText, slotName } from '../congregationText';
+import type { Place } from '../../storage/records/places';
+import { minutesAfterText, sittingName, slotName } from '../congregationText';
 import { tableProblemText } from '../tableProblemText';
 import { clockText, methodFacts, spanOf } from '../tableText';
 import type { Outlook } from './outlook';
@@ -30,34 +33,24 @@ function methodText(choice: MethodChoice): string {
 
 /** A line for each typed time that is new, changed or gone. */
 function typedChanges(
-  after: TypedCongregations | undefined,
-  before: TypedCongregations | undefined,
+  after: Almanac,
+  before: Almanac | undefined,
+  today: CalendarDay,
   clock24: boolean,
 ): string[] {
   const t = strings();
   const text = (rule: Rule, slot: Slot): string =>
     typeof rule === 'number' ? minutesAfterText(rule, slot) : clockText(minutesOf(rule), clock24);
-  const line = (
-    name: string,
-    slot: Slot,
-    ruleIn: (typed?: TypedCongregations) => Rule | undefined,
-  ): string => {
-    const [now, was] = [ruleIn(after), ruleIn(before)];
-    if (now === was) return '';
+  return typedSlots(today, after.calendar).flatMap((typed) => {
+    const { slot, eid } = typed;
+    const [now, was] = [ruleFor(typed, after.congregations), ruleFor(typed, before?.congregations)];
+    if (now === was) return [];
     const times = besideBefore(
       now === undefined ? t.mosqueLink.none : text(now, slot),
       was === undefined ? undefined : text(was, slot),
     );
-    return t.facts([name, times]);
-  };
-  return [
-    ...LASTING_SLOTS.map((slot) => line(slotName(slot), slot, (typed) => typed?.times[slot])),
-    ...EIDS.flatMap((eid) =>
-      EID_SLOTS.map((slot) =>
-        line(t.eventTitles[eid], slot, (typed) => typed?.eids?.[eid]?.times[slot]),
-      ),
-    ),
-  ].filter(Boolean);
+    return t.facts([eid ? sittingName(t.eventTitles[eid.id], slot) : slotName(slot), times]);
+  });
 }
 
 export function outlookText(
@@ -72,11 +65,12 @@ export function outlookText(
   const dates = datesOf(mosque.days);
   const school = schoolForNewUser(arrival);
   const offsets = PRAYERS.filter((prayer) => after.site.offsets[prayer] !== place.offsets[prayer]);
-  const offsetLine = (prayer: Prayer): string =>
-    t.offsetOf(
-      t.names[prayer],
-      formatSigned((dates.length > 0 ? place : after.site).offsets[prayer]),
-    );
+  const dropped = offsets.filter((prayer) => after.site.offsets[prayer] === 0);
+  const restored = offsets.filter((prayer) => !dropped.includes(prayer));
+  const offsetLines = (sentence: string, prayers: Prayer[], { offsets: of }: Place): string[] => {
+    const each = prayers.map((prayer) => t.offsetOf(t.names[prayer], formatSigned(of[prayer])));
+    return each.length > 0 ? [sentence, t.list(each)] : [];
+  };
   return {
     facts: present(
       t.facts([isolate(mosque.town), formatZoneName(mosque.timezone)]),
@@ -94,10 +88,9 @@ export function outlookText(
       (movesUser(arrival) ? words.addsPlace : words.forPlace)(placeTitle(place)),
       changed && (changed.length > 0 ? words.changes(changed.length) : words.noChanges),
       changed && offsets.length === 0 && words.ownStay,
-      offsets.length > 0 &&
-        (dates.length > 0 ? t.tableImport.dropsOffsets : t.mosque.offsetsReturn),
-      t.list(offsets.map(offsetLine)),
-      ...typedChanges(after.congregations, before?.congregations, clock24),
+      ...offsetLines(t.tableImport.dropsOffsets, dropped, place),
+      ...offsetLines(t.mosque.offsetsReturn, restored, after.site),
+      ...typedChanges(after, before, today, clock24),
       now && t.tableMatch.legend,
     ),
   };

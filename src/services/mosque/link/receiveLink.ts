@@ -14,16 +14,15 @@ import { methodChoiceOf, newPlace } from '../../places/newPlace';
 import { chooseMethod } from '../../places/placeMethod';
 import { activatePlace, findPlace, personalisePlace } from '../../places/savedPlaces';
 import { keepSameClock } from '../../places/surroundings';
-import { offsetsBeside, offsetsWithoutTable, withBorrowedTable } from '../../places/tableOffsets';
+import { offsetsBeside, withBorrowedTable, withOffsetsBack } from '../../places/tableOffsets';
 import { setFields } from '../../storage/record';
-import { tableRecord } from '../../storage/records/mosques';
 import { places } from '../../storage/records/places';
 import type { Place } from '../../storage/records/places';
 import { settings } from '../../storage/records/settings';
 import { activePlace } from '../../times/almanac';
 import { SAME_TABLE_KM, congregationsAt, mosqueNameAt, tableOwner } from '../../times/tableOwner';
 import { saveCongregations } from '../saveCongregations';
-import { addTableDays, giveUpTable, replaceTableDays } from '../saveTable';
+import { addTableDays, emptyTable, giveUpTable, replaceTableDays } from '../saveTable';
 import type { SharedMosque } from './linkFormat';
 
 export type Arrival = {
@@ -109,7 +108,7 @@ export function schoolForNewUser({ mosque, place }: Arrival): AsrSchool | undefi
 export function placeAfter(arrival: Arrival): Place {
   const { mosque, place, isUpdate } = arrival;
   const keepsOffsets = isUpdate && tableOwner(place);
-  const offsets = hasDays(mosque) ? offsetsBeside(mosque.days, place) : offsetsWithoutTable(place);
+  const offsets = offsetsBeside(mosque.days, withOffsetsBack(place));
   return {
     ...place,
     ...methodAfter(arrival),
@@ -137,7 +136,7 @@ export function adoptMosque(arrival: Arrival): void {
     chooseMethod(current(), choice);
   if (owner && isUpdate) replaceTableDays(owner.id, mosque.name, mosque.days);
   else if (hasDays(mosque)) {
-    if (owner) tableRecord(owner.id).update(() => ({}));
+    if (owner) emptyTable(owner.id);
     addTableDays(current(), mosque.name, mosque.days);
   } else if (owner) giveUpTable(owner.id);
   saveCongregations(current(), after.congregations);
