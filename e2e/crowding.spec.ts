@@ -1,7 +1,9 @@
 // What matters stays in view on a small phone, in the states that crowd it most.
+import { LANGUAGE_CODES } from '../src/services/i18n/languages';
 import { LAHORE, inLahore } from '../tests/support/places';
 import { EVERY_ALARM, storedRecords } from '../tests/support/storedRecords';
 import { expect, test } from './support/app';
+import { changeSettings } from './support/browserStorage';
 import { visit } from './support/tour';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -48,11 +50,15 @@ test('in Arabic, the first of the 99 Names is on the right', async ({ app, page 
   await expect.poll(async () => (await left(1)) - (await left(2))).toBeGreaterThan(100);
 });
 
-test('Settings fits in two screens', async ({ app, page }) => {
+test('Settings fits in two screens, in every language', async ({ app, page }) => {
   await app.open({ stored: storedRecords() });
   await app.tap('open-settings');
-  const { y, height } = await app.get('open-credits').boundingBox();
-  expect(y + height).toBeLessThan(2 * page.viewportSize().height);
+  for (const locale of LANGUAGE_CODES) {
+    await changeSettings(page, { locale });
+    await expect(page.locator('html')).toHaveAttribute('lang', locale);
+    const { y, height } = await app.get('open-credits').boundingBox();
+    expect(y + height, locale).toBeLessThan(2 * page.viewportSize().height);
+  }
 });
 
 for (const locale of ['ur', 'bn']) {

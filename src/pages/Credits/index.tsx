@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { version } from '../../../package.json';
 import { Screen } from '../../components/connected/Screen';
 import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
+import { Note } from '../../components/plain/Section';
 import { LoadFailedBanner } from '../../components/plain/Unloaded';
 import { WebLinkRow } from '../../components/plain/WebLinkRow';
 import { useStrings } from '../../contexts/language';
 import { useLoaded } from '../../contexts/useLoaded';
+import { ZONE_DATA_VERSION } from '../../services/core/basics/zones';
 import type { Strings } from '../../services/i18n/catalogue';
 import { isolate } from '../../services/i18n/format';
 import { HADITH_VERSIONS } from '../../services/library/hadith/files';
@@ -54,6 +57,7 @@ export function CreditsPage(): ReactElement {
   const publications = useLoaded(loadPublications);
   return (
     <Screen title={t.settings.credits}>
+      <Note>{t.settings.version(isolate(version), isolate(ZONE_DATA_VERSION))}</Note>
       <LoadFailedBanner loaded={publications} />
       <Card testID="credits">
         {creditsIn(t, publications.value).map(([credit, url]) => (

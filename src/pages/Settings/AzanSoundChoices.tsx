@@ -31,11 +31,11 @@ export function AzanSoundChoices(): ReactElement {
     />
   );
   const describe = (sound: AzanSound): RowProps => {
-    const { title, detail } = t.settings.azanSounds[sound];
+    const title = t.settings.azanSounds[sound];
     return {
       title,
       detail:
-        sound === 'full' && !notifications.playsLongSounds ? t.settings.fullAzanOnIos : detail,
+        sound === 'full' && !notifications.playsLongSounds ? t.settings.fullAzanOnIos : undefined,
       action: previewButton(sound, title),
     };
   };

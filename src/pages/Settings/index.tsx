@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { version } from '../../../package.json';
 import { AsrChoices } from '../../components/connected/AsrChoices';
 import { MethodRow } from '../../components/connected/MethodRow';
 import { Screen } from '../../components/connected/Screen';
@@ -8,18 +7,18 @@ import { Card } from '../../components/plain/Card';
 import { Row } from '../../components/plain/Row';
 import { useStrings } from '../../contexts/language';
 import { useActivePlace } from '../../contexts/records';
-import { ZONE_DATA_VERSION } from '../../services/core/basics/zones';
-import { isolate } from '../../services/i18n/format';
 import { AzanSoundChoices } from './AzanSoundChoices';
-import { ClockAndCalendar } from './ClockAndCalendar';
+import { CalendarChoices } from './CalendarChoices';
+import { ClockRow } from './ClockRow';
 import { LanguageRow } from './LanguageRow';
 
-function LanguageAndMethod(): ReactElement {
+function LanguageMethodAndClock(): ReactElement {
   const place = useActivePlace();
   return (
     <Card>
       <LanguageRow />
       {place && <MethodRow place={place} />}
+      <ClockRow />
     </Card>
   );
 }
@@ -29,10 +28,10 @@ export function SettingsPage(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen title={t.settings.title}>
-      <LanguageAndMethod />
+      <LanguageMethodAndClock />
       <AsrChoices />
       <AzanSoundChoices />
-      <ClockAndCalendar />
+      <CalendarChoices />
       <Card>
         <Row
           icon="archive-outline"
@@ -49,7 +48,6 @@ export function SettingsPage(): ReactElement {
         <Row
           icon="information-circle-outline"
           title={t.settings.credits}
-          detail={t.settings.version(isolate(version), isolate(ZONE_DATA_VERSION))}
           onPress={() => navigation.navigate('Credits')}
           testID="open-credits"
         />

@@ -26,7 +26,6 @@ export const settings: typeof english = {
       middle: { title: 'نصف الليل', detail: 'أقصى تبكير للفجر وتأخير للعشاء' },
       seventh: { title: 'سُبع الليل', detail: 'أقصى تأخير للفجر وتبكير للعشاء' },
     },
-    display: 'الساعة والتقويم',
     calendar: 'التقويم الهجري',
     calendars: {
       tabular: { title: 'الاصطلاحي', detail: 'التقويم الحسابي المجدول' },
@@ -34,11 +33,7 @@ export const settings: typeof english = {
     },
     clock24: 'نظام 24 ساعة',
     azanSound: 'صوت الأذان',
-    azanSounds: {
-      full: { title: 'الأذان الكامل', detail: 'نحو دقيقة ونصف' },
-      short: { title: 'الأذان القصير', detail: 'أول نصف دقيقة' },
-      chime: { title: 'نغمة هادئة', detail: 'ثلاث رنّات خفيفة' },
-    },
+    azanSounds: { full: 'الأذان الكامل', short: 'الأذان القصير', chime: 'نغمة هادئة' },
     fullAzanOnIos: 'لا يشغّل الآيفون أكثر من 30 ثانية، فتستخدم التنبيهات الأذان القصير.',
     noRecording: 'لا تسجيل للأذان في هذه النسخة، فتُشغَّل النغمة الهادئة بدلًا منه.',
     preview: (name) => `تشغيل ${name}`,

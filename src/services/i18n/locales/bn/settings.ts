@@ -26,7 +26,6 @@ export const settings: typeof english = {
       middle: { title: 'রাতের মাঝামাঝি', detail: 'ফজর সবচেয়ে আগে, এশা সবচেয়ে পরে' },
       seventh: { title: 'রাতের সাত ভাগের এক ভাগ', detail: 'ফজর সবচেয়ে পরে, এশা সবচেয়ে আগে' },
     },
-    display: 'ঘড়ি ও ক্যালেন্ডার',
     calendar: 'হিজরি ক্যালেন্ডার',
     calendars: {
       tabular: { title: 'গাণিতিক', detail: 'বাঁধা নিয়মে হিসাব করা ক্যালেন্ডার' },
@@ -34,11 +33,7 @@ export const settings: typeof english = {
     },
     clock24: '24 ঘণ্টার ঘড়ি',
     azanSound: 'আজানের শব্দ',
-    azanSounds: {
-      full: { title: 'পূর্ণ আজান', detail: 'প্রায় দেড় মিনিট' },
-      short: { title: 'ছোট আজান', detail: 'প্রথম আধা মিনিট' },
-      chime: { title: 'মৃদু টোন', detail: 'তিনটি হালকা ধ্বনি' },
-    },
+    azanSounds: { full: 'পূর্ণ আজান', short: 'ছোট আজান', chime: 'মৃদু টোন' },
     fullAzanOnIos: 'আইফোনে সর্বোচ্চ 30 সেকেন্ড বাজে, তাই অ্যালার্টে ছোট আজান বাজবে।',
     noRecording: 'এই বিল্ডে আজানের রেকর্ডিং নেই, তাই তার বদলে মৃদু টোন বাজবে।',
     preview: (name) => `${name} শুনুন`,

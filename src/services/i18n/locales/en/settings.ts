@@ -25,7 +25,6 @@ export const settings = {
       middle: { title: 'Middle of the night', detail: 'The earliest Fajr and the latest Isha' },
       seventh: { title: 'A seventh of the night', detail: 'The latest Fajr and the earliest Isha' },
     },
-    display: 'Clock and calendar',
     calendar: 'Hijri calendar',
     calendars: {
       tabular: { title: 'Tabular', detail: 'The arithmetic calendar' },
@@ -33,11 +32,7 @@ export const settings = {
     },
     clock24: '24-hour clock',
     azanSound: 'Azan sound',
-    azanSounds: {
-      full: { title: 'Full azan', detail: 'About a minute and a half' },
-      short: { title: 'Short azan', detail: 'The first half minute' },
-      chime: { title: 'Chime', detail: 'Three soft notes' },
-    },
+    azanSounds: { full: 'Full azan', short: 'Short azan', chime: 'Chime' },
     fullAzanOnIos: 'An iPhone plays at most 30 seconds, so alerts use the short one.',
     noRecording: 'This build has no azan recording, so the chime plays in its place.',
     preview: (name: string) => `Play ${name}`,

@@ -162,7 +162,7 @@ export const alarms: ReturnType<typeof english> = {
   },
 
   fajrAzan: {
-    detail: 'Le Fajr a le sien, d’environ quatre minutes',
+    detail: 'À part, environ quatre minutes',
     credit: {
       title: 'Adhan du Fajr, Islamic Center Malmö',
       detail: 'Issu de Wikimedia Commons, et modifié\u00a0: la fin est coupée. CC BY 3.0.',

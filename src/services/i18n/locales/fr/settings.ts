@@ -18,7 +18,7 @@ export const settings: typeof english = {
     asrSchools: {
       standard: {
         title: 'Standard',
-        detail: 'Malikite, chaféite et hanbalite\u00a0: Asr plus tôt',
+        detail: 'Malikite, chaféite, hanbalite\u00a0: Asr plus tôt',
       },
       hanafi: { title: 'Hanafite', detail: 'Asr plus tard, courant en Asie du Sud' },
     },
@@ -33,22 +33,17 @@ export const settings: typeof english = {
         detail: 'Le Fajr le plus tard et l’Icha le plus tôt',
       },
     },
-    display: 'Heure et calendrier',
     calendar: 'Calendrier hégirien',
     calendars: {
       tabular: { title: 'Tabulaire', detail: 'Le calendrier arithmétique' },
       ummAlQura: {
         title: 'Oumm al-Qoura',
-        detail: 'Celui de l’Arabie saoudite et de presque tout le Golfe',
+        detail: 'Arabie saoudite, presque tout le Golfe',
       },
     },
     clock24: 'Format 24\u00a0heures',
     azanSound: 'Son de l’adhan',
-    azanSounds: {
-      full: { title: 'Adhan complet', detail: 'Environ une minute et demie' },
-      short: { title: 'Adhan court', detail: 'Les trente premières secondes' },
-      chime: { title: 'Carillon', detail: 'Trois notes douces' },
-    },
+    azanSounds: { full: 'Adhan complet', short: 'Adhan court', chime: 'Carillon' },
     fullAzanOnIos:
       'Un iPhone joue 30\u00a0secondes au plus\u00a0: les alertes utilisent donc l’adhan court.',
     noRecording:

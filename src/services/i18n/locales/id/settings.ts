@@ -26,7 +26,6 @@ export const settings: typeof english = {
       middle: { title: 'Pertengahan malam', detail: 'Subuh paling awal dan Isya paling lambat' },
       seventh: { title: 'Sepertujuh malam', detail: 'Subuh paling lambat dan Isya paling awal' },
     },
-    display: 'Jam dan kalender',
     calendar: 'Kalender Hijriah',
     calendars: {
       tabular: { title: 'Hisab urfi', detail: 'Kalender aritmetika' },
@@ -37,14 +36,7 @@ export const settings: typeof english = {
     },
     clock24: 'Format 24 jam',
     azanSound: 'Suara azan',
-    azanSounds: {
-      full: {
-        title: 'Azan lengkap',
-        detail: 'Sekitar satu setengah menit',
-      },
-      short: { title: 'Azan singkat', detail: 'Setengah menit pertama' },
-      chime: { title: 'Denting', detail: 'Tiga nada lembut' },
-    },
+    azanSounds: { full: 'Azan lengkap', short: 'Azan singkat', chime: 'Denting' },
     fullAzanOnIos: 'iPhone memutar paling lama 30 detik, jadi pengingat memakai azan singkat.',
     noRecording: 'Versi ini tidak memuat rekaman azan, jadi diganti denting.',
     preview: (name) => `Putar ${name}`,

@@ -30,7 +30,6 @@ export const settings: typeof english = {
       middle: { title: 'Gecenin ortası', detail: 'En erken sabah ve en geç yatsı' },
       seventh: { title: 'Gecenin yedide biri', detail: 'En geç sabah ve en erken yatsı' },
     },
-    display: 'Saat ve takvim',
     calendar: 'Hicri takvim',
     calendars: {
       tabular: { title: 'Hesabi', detail: 'Aritmetik takvim' },
@@ -41,11 +40,7 @@ export const settings: typeof english = {
     },
     clock24: '24 saat biçimi',
     azanSound: 'Ezan sesi',
-    azanSounds: {
-      full: { title: 'Tam ezan', detail: 'Yaklaşık bir buçuk dakika' },
-      short: { title: 'Kısa ezan', detail: 'İlk yarım dakika' },
-      chime: { title: 'Kısa melodi', detail: 'Üç yumuşak nota' },
-    },
+    azanSounds: { full: 'Tam ezan', short: 'Kısa ezan', chime: 'Kısa melodi' },
     fullAzanOnIos: 'iPhone en çok 30 saniye çaldığı için uyarılarda kısa ezan kullanılır.',
     noRecording: 'Bu sürümde ezan kaydı olmadığı için yerine kısa melodi çalar.',
     preview: (name) => `Dinle: ${name}`,
