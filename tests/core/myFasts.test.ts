@@ -12,6 +12,7 @@ import {
   standingOf,
   unconfirmed,
 } from '../../src/services/core/fasts/owedFasts';
+import { fastOn } from '../../src/services/core/fasts/ownFast';
 import { clockChangeAt, isInSeason, occasionAt } from '../../src/services/core/fasts/season';
 import { TABULAR, almanacFor, instantAt } from '../support/almanac';
 import { datesFrom } from '../support/expectedSehri';
@@ -248,4 +249,10 @@ test.each([
 test('the season runs from Rajab to 7 Shawwal', () => {
   const dates = ['2026-12-09', '2026-12-11', '2027-03-16', '2027-03-17'];
   expect(dates.map((date) => isInSeason(date, TABULAR))).toEqual([false, true, true, false]);
+});
+
+test('the fast of the day before Ashura does not go by its name', () => {
+  const almanac = { ...almanacFor(LAHORE), fasts: { marks: {}, habits: { ashura: '2027-01-01' } } };
+  const reasons = datesFrom('2027-06-14', 2).map((date) => fastOn(date, almanac).reason);
+  expect(reasons).toEqual(['voluntary', 'ashura']);
 });

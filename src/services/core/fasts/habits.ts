@@ -7,6 +7,7 @@ import type { HijriDate } from '../calendar/hijri';
 
 const [MONDAY, THURSDAY] = [1, 4];
 const MUHARRAM = 1;
+export const DAY_OF_ASHURA = 10;
 
 const FASTS_OF_SHAWWAL = 6;
 
@@ -25,7 +26,8 @@ const COVERS: Record<Habit, (hijri: HijriDate, date: CalendarDay, fasts: FastPla
   whiteDays: ({ day }) => day >= 13 && day <= 15,
   shawwal: ({ month, day }, date, fasts) => month === SHAWWAL && isAmongTheSix(day, date, fasts),
   arafah: ({ month, day }) => month === DHUL_HIJJAH && day === 9,
-  ashura: ({ month, day }) => month === MUHARRAM && (day === 9 || day === 10),
+  ashura: ({ month, day }) =>
+    month === MUHARRAM && [DAY_OF_ASHURA - 1, DAY_OF_ASHURA].includes(day),
 };
 
 /** Of those that are on, with the rarest last. Whether the day can be a fast is not asked. */

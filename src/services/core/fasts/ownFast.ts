@@ -6,7 +6,7 @@ import type { Almanac } from '../times/almanac';
 import { dayTimes } from '../times/dayTimes';
 import type { DayTimes } from '../times/types';
 import { dayKind, isFast } from './dayKind';
-import { habitsOn } from './habits';
+import { DAY_OF_ASHURA, habitsOn } from './habits';
 
 /** A fast of Ramadan has its `number`, and any other its `reason`. */
 export type OwnFast = { date: CalendarDay; times: DayTimes } & (
@@ -21,6 +21,9 @@ export function fastOn(date: CalendarDay, almanac: Almanac): OwnFast | undefined
   const hijri = toHijri(date, calendar);
   const times = dayTimes(site, date, calculation);
   if (kind === 'ramadan') return { date, times, number: hijri.day };
-  const reason = fasts.marks[date]?.plan ?? habitsOn(date, hijri, fasts).at(-1) ?? 'voluntary';
+  const habit = habitsOn(date, hijri, fasts).at(-1);
+  // The habit covers the day before too, which nobody must take for Ashura itself.
+  const name = habit === 'ashura' && hijri.day !== DAY_OF_ASHURA ? undefined : habit;
+  const reason = fasts.marks[date]?.plan ?? name ?? 'voluntary';
   return { date, times, reason };
 }
