@@ -85,12 +85,23 @@ test('one row sets the method, after the month has been shown', async ({ app, pa
   await expect(app.get('open-method')).toContainText('Own angles');
 });
 
-test('the picture holds the whole month', async ({ app, page }) => {
+test('the picture holds the whole month, and a double tap saves one file', async ({
+  app,
+  page,
+}) => {
   await app.open({ now, stored: withTable(MONTH) });
   await app.tap('open-timetable', 'share-files');
-  const download = page.waitForEvent('download');
+  const saved = [];
+  page.on('download', (file) => saved.push(file.suggestedFilename().slice(-3)));
+  // However slow the machine, the second tap is a quick one.
+  await page.clock.setFixedTime(now);
+  await app.doubleTap('share-calendar');
+  const download = page.waitForEvent('download', (file) =>
+    file.suggestedFilename().endsWith('png'),
+  );
   await app.tap('share-picture');
   const png = readFileSync(await (await download).path());
+  expect(saved).toEqual(['ics', 'png']);
   if (process.env.SCREENSHOTS)
     await (await download).saveAs(`${process.env.SCREENSHOTS}/month.png`);
   const { height } = await app.get('month-picture').boundingBox();

@@ -3,6 +3,20 @@ import type { FileOutcome, SharedFile } from './shareTypes';
 
 /** A download reads its address some time after the click. */
 const KEEP_ADDRESS = 60_000;
+/** Long enough for a double tap, and for its file to be made again. */
+const SECOND_TAP_TIME = 1500;
+
+let last: { name: string; at: number } | undefined;
+
+/** No sheet covers the button, so a second tap would save a second copy. */
+function downloadOnce(file: File): void {
+  const { name } = file;
+  if (last?.name === name && Math.abs(Date.now() - last.at) < SECOND_TAP_TIME) return;
+  last = { name, at: Date.now() };
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS);
+}
 
 export async function shareFile({
   name,
@@ -21,8 +35,6 @@ export async function shareFile({
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return 'shared';
   }
-  const href = URL.createObjectURL(file);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), KEEP_ADDRESS);
+  downloadOnce(file);
   return 'saved';
 }
