@@ -16,6 +16,10 @@ const MADINAH: Mend[] = [
   // A small meem over a shadda and a tanwin: 3:153, 2:18.
   [/(\u0651\u064b)(\u06e2)/g, '$1\u0640$2'],
   [/(\u0651\u064c)(\u06e2)/g, '$1\u00a0$2'],
+  // A small meem on the alif after a hamza: 6:54.
+  [/(\u0621\u064b\u06e2)(\u0627)/g, '$1\u202f$2'],
+  // A fatha on the madda after a joined ta and meem: 58:3.
+  [/(\u062a\u064e\u0645\u064e)(\u0627\u0653)/g, '$1\u0640$2'],
   // A small alif under the stroke of a kaf: 14:34.
   [/(\u0649\u0670)(\u0643)/g, '$1\u0640$2'],
   // A kasra on the tail of a last jeem, ha or ghain: 3:27, 15:22, 35:12.
