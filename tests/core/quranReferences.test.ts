@@ -116,6 +116,10 @@ describe('a surah', () => {
     'kamar',
     'khamar',
     'comme',
+    'الحزب 5',
+    'জুয়া',
+    'last day verses',
+    'dua hari terakhir',
   ])('is not named by “%s”', (typed) => expect(named(typed)).toBe(''));
 });
 
@@ -178,6 +182,31 @@ test.each([
   ['para 23', ['para 23', '23rd Para']],
   ['page 50', ['page 50', 'p.50', '50. sayfa', 'halaman 50', 'صفحہ ۵۰', 'Al-Baqarah · Juz 3 · 50']],
   ['38:50, page 50', ['ص 50']],
+  ['juz 1', ['১ম পারা', 'juz one']],
+  ['juz 2', ['second juz', 'دوسرا پارہ', '২য় পারা', 'ikinci cüz', 'juz kedua', 'deuxième juz']],
+  ['18:10', ['ch 18 v 10']],
+  ['4:34', ['সূরা নিসার ৩৪ নং আয়াত']],
+  ['surah 6', ["En'âm suresi", 'En am suresi']],
+  ['surah 67', ['surah mulk with translation', 'سورة الملك مكتوبة', 'mülk suresi meali']],
+  ['surah 68', ['سورة ن']],
+  ['surah 113, surah 114', ['المعوذتين']],
+  ['5:6', ['wudu', 'verses about wudu', 'abdest', 'الوضوء']],
+  [
+    '2:285',
+    [
+      'last two verses of baqarah',
+      'al baqarah last 2 ayat',
+      'آخر آيتين من سورة البقرة',
+      'خواتيم سورة البقرة',
+      'سورہ بقرہ کی آخری دو آیات',
+      '2 ayat terakhir al baqarah',
+      'bakara suresi son iki ayet',
+      '2 derniers versets sourate baqara',
+    ],
+  ],
+  ['59:22', ['haşr son 3 ayet', 'সূরা হাশরের শেষ তিন আয়াত']],
+  ['18:1', ['first 10 ayat of surah kahf', 'اول عشر ايات من سورة الكهف']],
+  ['1:1', ['last 300 ayat of fatiha']],
 ])('%s is found however it is typed', (expected, spellings) => {
   expect(spellings.filter((typed) => named(typed) !== expected)).toEqual([]);
 });

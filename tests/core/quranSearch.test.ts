@@ -121,6 +121,27 @@ describe('a translation', () => {
     expect([found.includes(ref), found.includes(other)]).toEqual([true, false]);
   });
 
+  test.each([
+    ['en', 'what does the Quran say about patience?', 'patience'],
+    ['en', 'prophet yusuf', 'yusuf'],
+    ['en', 'آيات عن الصبر', 'الصبر'],
+    ['ur', 'صبر کے بارے میں آیات', 'صبر'],
+    ['id', 'ayat tentang puasa', 'puasa'],
+    ['id', 'Allah SWT', 'Allah'],
+    ['tr', 'sabırla ilgili ayetler', 'sabır'],
+    ['bn', 'রোজার আয়াত', 'রোজা'],
+    ['fr', 'versets sur la patience', 'patience'],
+  ])('in %s, “%s” finds the ayat of “%s”', async (code, typed, topic) => {
+    const ids = sorted(await idsOf(topic, code));
+    expect([ids.length > 0, sorted(await idsOf(typed, code))]).toEqual([true, ids]);
+  });
+
+  test('words that could frame a topic are sought where they are the text’s own', async () => {
+    const texts = async (typed) => (await idsOf(typed)).map((id) => english[id - 1]);
+    expect((await texts('Our verses')).filter((text) => !/verse/i.test(text))).toEqual([]);
+    expect((await texts('recite quran')).filter((text) => !/Qur.?[aā]n/.test(text))).toEqual([]);
+  });
+
   test('the interface’s own is tried when the one that is shown has nothing', async () => {
     const { hits } = await searchQuran('পিপীলিকা', 'en', 'bn');
     expect(refs(hits.map(({ id }) => id))).toContain('27:18');
@@ -131,6 +152,10 @@ describe('a translation', () => {
     ['qul huwallahu ahad', '112:1'],
     ["inna lillahi wa inna ilaihi raji'un", '2:156'],
     ['rabbana atina fid dunya hasanah', '2:201'],
+    ['ربي زدني علما', '20:114'],
+    ['ومن يتقي الله', '65:2'],
+    ['انشاء الله', '2:70'],
+    ['ذو القرنين', '18:83'],
     ["qul a'udzu birabbil falaq", '113:1'],
   ])('“%s” is in no ayah, so %s is offered as similar', async (typed, ref) => {
     const { hits, isSimilar } = await searchQuran(typed, 'en', 'en');

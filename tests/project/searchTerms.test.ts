@@ -32,6 +32,7 @@ withDownloads.each([
   ['sehri', 'en', 4498],
   ['suhoor', 'en', 4498],
   ['iftar', 'en', 4438],
+  ['buka puasa', 'en', 4438],
   ['neighbour', 'en', 4965],
   ['komşu', 'en', 4965],
   ['actions by intentions', 'en', 4560],
@@ -54,6 +55,9 @@ withDownloads.each([
   ['ابو هريرة', 'أبي هريرة'],
   ['عبدالله بن عمر', 'عبد الله بن عمر'],
   ['ayesha', '‘Ā’ishah'],
+  ['hadits tentang puasa', 'fast'],
+  ['রোজার হাদিস', 'fast'],
+  ['hadith about fasting', 'fasting'],
 ])('%s finds the same hadith as %s', async (typed, written) => {
   const found = async (query) => new Set((await searchHadith(query, 'en')).ids);
   const ids = await found(written);

@@ -3,6 +3,7 @@ import { hasArabicLetter } from '../basics/arabicScript';
 import { withoutHonorifics } from '../basics/wordSearch/honorifics';
 import { holdsAll, similarMatcher, termFinder, wordMatcher } from '../basics/wordSearch/matcher';
 import type { Matcher } from '../basics/wordSearch/matcher';
+import { topicOf } from '../basics/wordSearch/topic';
 import { typedKey, wordKey } from '../basics/wordSearch/wordKey';
 
 export const MAX_HADITH_QUERY = 100;
@@ -76,9 +77,11 @@ export function findHadith(texts: [SearchedIn, string[]][], typed: string): Foun
   if (COLLECTORS_NUMBER.test(typedKey(typed))) return { ids: [], isSimilar: false };
   // The lines hold no digits.
   const words = withoutHonorifics(typed).replace(/\p{Nd}/gu, ' ');
+  const sought = [words, topicOf(words) ?? []].flat();
   for (const isSimilar of [false, true]) {
-    const ids = texts.flatMap(([language, lines]) =>
-      ranked(lines, (isSimilar ? similarMatcher : wordMatcher)(words, language, lines)),
+    const matcherOf = isSimilar ? similarMatcher : wordMatcher;
+    const ids = sought.flatMap((query) =>
+      texts.flatMap(([language, lines]) => ranked(lines, matcherOf(query, language, lines))),
     );
     if (ids.length > 0) return { ids: [...new Set(ids)], isSimilar };
   }

@@ -24,16 +24,21 @@ function asArabicWrites(word: string, keys: string[]): string {
   return keys.some((key) => key.includes(TA_MARBUTA) && pattern.test(key)) ? tied : word;
 }
 
-/** Finds typed Arabic in `keys`, which are `arabicKey`'s. */
-export function arabicMatcher(query: string, keys: string[]): Matcher | undefined {
+function arabicWords(query: string): string[] | undefined {
   const key = typedKey(query);
   if (!hasArabicLetter(key) || /[a-z]/.test(key)) return undefined;
-  const patterns = query
+  return query
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .split(/[^\p{L}\p{M}]+/u)
-    .map((word) => arabicPattern(asArabicWrites(word, keys)))
+    .split(/[^\p{L}\p{M}]+/u);
+}
+
+/** Finds typed Arabic in `keys`, which are `arabicKey`'s. */
+export function arabicMatcher(query: string, keys: string[]): Matcher | undefined {
+  const patterns = arabicWords(query)
+    ?.map((word) => arabicPattern(asArabicWrites(word, keys)))
     .filter(Boolean);
+  if (!patterns) return undefined;
   return {
     // Arabic builds its words on both sides of a stem, so any part of a word will do.
     words: [...new Set(patterns)].map((pattern) => new RegExp(pattern)),
@@ -41,6 +46,21 @@ export function arabicMatcher(query: string, keys: string[]): Matcher | undefine
     phrase: wholeWords(patterns.join('\\** ?\\**')),
     keyOf: arabicKey,
   };
+}
+
+const LAST_LONG_VOWEL = /(?<=.)[\u0648\u064a\u06cc]$/;
+const ANY_LONG_VOWEL = '[*\u0627\u0648\u064a]?';
+
+/** A phrase as it is heard: its words may run together, and a last short vowel be written long. */
+export function heardArabicMatcher(query: string): Matcher | undefined {
+  const patterns = arabicWords(query)?.flatMap((word) => {
+    const stem = word.replace(LAST_LONG_VOWEL, '');
+    const pattern = arabicPattern(stem);
+    return pattern ? pattern + (stem === word ? '' : ANY_LONG_VOWEL) : [];
+  });
+  if (!patterns?.length) return undefined;
+  const phrase = wholeWords(patterns.join('\\**').replaceAll('\\**', '[* ]*'));
+  return { words: [phrase], phrase, keyOf: arabicKey };
 }
 
 /** An ayah's key, with the everyday spelling of any word that the Quran writes with other letters. */

@@ -6,15 +6,16 @@ import { typedKey } from '../basics/wordSearch/wordKey';
 export type Label = 'surah' | 'ayah' | 'juz' | 'para' | 'page';
 
 const WORDS: Record<Label | 'filler', string> = {
-  surah: 'sure suresi suresinin chapter chapitre سورة السورة سورت সূরা ছুরা সূরার',
+  surah: 'sure suresi suresinin chapter chap ch chapitre سورة السورة سورت সূরা ছুরা সূরার',
   ayah: `ayah aya ayat ayats ayahs aayat ayet ayeti ayetler ayetleri verse verses verset versets v vs
-    آية الآية آيات الآيات آیت আয়াত`,
+    آية الآية آيات الآيات آیت آیتیں আয়াত`,
   // The app's Urdu and Bengali call any print's juz a para.
   juz: 'juz juzz juzu juzuk jus jouz djouz joz cüz cüzü جزء الجزء جز پارہ پارا سپارہ سیپارہ পারা জুয',
   para: 'para parah paara sipara siparah separa',
   page: 'page pg p halaman hal hlm sayfa sayfası sf safha صفحة الصفحة পৃষ্ঠা পাতা পেজ',
   filler: `quran koran coran kuran qs q s holy no nr n number nomor ke of from in the de du la le
-    st nd rd th e er eme inci nci uncu القرآن قرآن رقم من نمبر کی کا واں কুরআন কোরআন নং নম্বর তম`,
+    st nd rd th e er eme inci nci uncu القرآن قرآن رقم من نمبر کی کا واں কুরআন কোরআন নং নম্বর
+    তম ম য় র্থ ষ্ঠ শে`,
 };
 
 const KINDS = new Map(
@@ -31,6 +32,13 @@ const SHURA = /ş[uû]r[aâ]|sura(?= suresi)|(আশ[ -]?)?(শূ|শু)রা
 /** A word of respect after a name, or a second name in brackets. */
 const AFTER_A_NAME =
   /(?:[ -]i)? (?:sh[ae]r(?:i|ee)f|[şs]erif|شر[يی]ف|(?:শরী|শরি)ফ)|(?<=\S) ?\([^\d)]+\)/gi;
+/** What people want of a surah, which they add to its name as they would on the web. */
+const WANTED = new Set(
+  typedKey(`read listen full complete with translation in english arabic audio مكتوبة كاملة ترجمہ
+    اردو مکمل baca arti artinya latin lengkap oku dinle meali anlamı বাংলা অর্থসহ lire français`).split(
+    ' ',
+  ),
+);
 const RANGE = /\d\s*(?:[-–—]|to|à|ile|sampai|إلى|تا|থেকে)\s*\d/i;
 const COLON = /(\d+)\P{L}*?(?::|\u0983)\P{L}*?(\d+)/u;
 
@@ -39,17 +47,35 @@ const counted = (words: string, value: number): [string, number][] =>
     .split(' ')
     .map((word) => [word, value]);
 
+const ONE_TO_TEN = [
+  'one two three four five six seven eight nine ten',
+  'first second third fourth fifth sixth seventh eighth ninth tenth',
+  'الأول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر',
+  'پہلا دوسرا تیسرا چوتھا پانچواں چھٹا ساتواں آٹھواں نواں دسواں',
+  'satu dua tiga empat lima enam tujuh delapan sembilan sepuluh',
+  'pertama kedua ketiga keempat kelima keenam ketujuh kedelapan kesembilan kesepuluh',
+  'birinci ikinci üçüncü dördüncü beşinci altıncı yedinci sekizinci dokuzuncu onuncu',
+  'প্রথম দ্বিতীয় তৃতীয় চতুর্থ পঞ্চম ষষ্ঠ সপ্তম অষ্টম নবম দশম',
+  'premier deuxième troisième quatrième cinquième sixième septième huitième neuvième dixième',
+];
+
 const ORDINALS = new Map([
-  ...counted('first premier ilk birinci pertama پہلا প্রথম', 1),
-  ...counted('last dernier son otuzuncu terakhir الأخير آخری تیسواں শেষ', 30),
-  ...typedKey('الأول الثاني الثالث الرابع الخامس السادس السابع الثامن التاسع العاشر')
-    .split(' ')
-    .map((word, index) => [word, index + 1] as const),
+  ...ONE_TO_TEN.flatMap((words) =>
+    typedKey(words)
+      .split(' ')
+      .map((word, at) => [word, at + 1] as const),
+  ),
+  ...counted('ilk', 1),
+  ...counted('last thirty thirtieth dernier son otuzuncu terakhir الأخير آخری تیسواں শেষ', 30),
   ...Object.entries({ الحادي: 1, عشر: 10, العشرون: 20, والعشرون: 20, الثلاثون: 30 }),
 ]);
 
 const kindOf = (word = ''): keyof typeof WORDS | undefined =>
   WORD_FOR_SURAH.test(word) ? 'surah' : KINDS.get(word);
+
+export function isWordFor(word: string, ...kinds: (keyof typeof WORDS)[]): boolean {
+  return kinds.some((kind) => kind === kindOf(word));
+}
 
 export type Typed = {
   /** The folded words that are neither a number nor a word for a part. */
@@ -65,7 +91,7 @@ export type Typed = {
   beginsWithNumber: boolean;
 };
 
-/** Arabic counts the juz in words, and every language names the first and the last. */
+/** A juz may be counted in words: up to the tenth and the last, and in Arabic all. */
 function withOrdinal(words: string[]): string[] {
   const juz = words.find((word) => ['juz', 'para'].includes(kindOf(word) ?? ''));
   const values = words
@@ -75,13 +101,18 @@ function withOrdinal(words: string[]): string[] {
   return juz && sum > 0 ? [juz, String(sum)] : words;
 }
 
+function withoutWanted(words: string[]): string[] {
+  const isOfSurah = words.some((word) => isWordFor(word, 'surah'));
+  return isOfSurah ? words.filter((word) => !WANTED.has(word)) : words;
+}
+
 export function readReference(query: string): Typed {
   const text = plainDigits(query.replaceAll('´', '').normalize('NFKC'))
     .replace(SHURA, 'shura')
     .replace(AFTER_A_NAME, '');
   const range = RANGE.exec(text);
   const key = typedKey(range ? text.replace(range[0], range[0].replace(/\D+/, ' ')) : text);
-  const all = withOrdinal(key.match(/\d+|[^\d ]+/g) ?? []);
+  const all = withOrdinal(withoutWanted(key.match(/\d+|[^\d ]+/g) ?? []));
   const hasNumber = all.some((word) => /\d/.test(word));
   // Without a number, a short word is more likely part of a name.
   const words = hasNumber ? all.filter((word) => kindOf(word) !== 'filler') : all;

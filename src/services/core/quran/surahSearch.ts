@@ -8,7 +8,7 @@ import type { Surah } from './quranOutline';
 const OTHER_NAMES: Record<number, string> = {
   1: 'Al-Hamd, Umm al-Kitab, الحمد, أم الكتاب',
   3: 'Imran, Aal-e-Imran, عمران, ইমরান',
-  9: 'Bara’ah, براءة',
+  9: 'Bara’ah, Toba, براءة',
   12: 'Youssef',
   17: 'Bani Isra’il, আল-ইসরা',
   20: 'طاها, ত্বোয়া-হা',
@@ -20,17 +20,22 @@ const OTHER_NAMES: Record<number, string> = {
   48: 'Al-Fatah',
   62: 'Jumma, জুমা',
   67: 'Tabarak, تبارك',
+  68: 'Nun, ن, نون',
   71: 'Nooh',
   74: 'Al-Mouddattir',
   76: 'Ad-Dahr, আল-ইনসান',
   78: 'Amma, عم',
+  93: 'Wad-Duha',
   94: 'Al-Inshirah, Alam Nashrah, الانشراح, আলাম নাশরাহ, আশ-শারহ',
   96: 'Iqra, اقرأ',
   99: 'যালযালা',
   102: 'At-Takatour',
+  105: 'Alam Tara, Elemtere',
   108: 'Al-Kawtar',
   111: 'Tabbat, تبت, আল-মাসাদ',
-  112: 'At-Tawhid, التوحيد',
+  112: 'At-Tawhid, التوحيد, المعوذات',
+  113: 'المعوذتين, المعوذات',
+  114: 'المعوذتين, المعوذات',
 };
 
 // These are tested against folded text.
@@ -47,12 +52,13 @@ function formsOf(words: string): Form[] {
     .map((form) => ({ key: form.replaceAll(' ', ''), sound: soundOf(form) }));
 }
 
-/** Indonesian writes "th" and "o" for a heavy "t" and "a", and like French may end on a vowel. */
+/** A last vowel, as in Indonesian and French, or Bengali's "of". */
+const ENDING = /(..)(?:[eiu]|\u09c7র|(?<=\u09be)র)$/;
+
+/** Indonesian writes "th" and "o" for a heavy "t" and "a". */
 function readingsOf(words: string): Form[] {
   const heavy = words.replaceAll('th', 't').replaceAll('o', 'a');
-  return [heavy, words.replace(/(..)[eiu]$/, '$1'), heavy.replace(/(..)[eiu]$/, '$1')].flatMap(
-    formsOf,
-  );
+  return [heavy, words.replace(ENDING, '$1'), heavy.replace(ENDING, '$1')].flatMap(formsOf);
 }
 
 const meaningKey = (meaning: string): string =>

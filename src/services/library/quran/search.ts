@@ -4,10 +4,16 @@ import { hasArabicLetter } from '../../core/basics/arabicScript';
 import { withoutHonorifics } from '../../core/basics/wordSearch/honorifics';
 import { similarMatcher, vocabularyOf, wordMatcher } from '../../core/basics/wordSearch/matcher';
 import type { Matcher } from '../../core/basics/wordSearch/matcher';
+import { topicOf } from '../../core/basics/wordSearch/topic';
 import { wordKey } from '../../core/basics/wordSearch/wordKey';
 import { withoutMarks } from '../../core/quran/footnotes';
 import type { Translation } from '../../core/quran/quranOutline';
-import { arabicMatcher, findAyat, isSearchable } from '../../core/quran/quranSearch';
+import {
+  arabicMatcher,
+  findAyat,
+  heardArabicMatcher,
+  isSearchable,
+} from '../../core/quran/quranSearch';
 import { indexNames } from '../../core/quran/surahSearch';
 import { transliterationMatcher } from '../../core/quran/transliterationKey';
 import { wait } from '../../device/screen/wait';
@@ -75,17 +81,16 @@ function merged(found: Hit[][][]): Hit[] {
     .filter(({ id }) => !seen.has(id) && seen.add(id));
 }
 
+/** `hasPhrase`: an ayah has the words as they were typed, and in their order. */
+type Found = Hits & { hasPhrase: boolean };
+
 /**
  * Tries the Arabic with the translation that is shown, then the interface's own translation,
- * similar words, and last the transliteration. The first that finds anything is the answer.
+ * similar words, and last the Arabic by its sound. The first that finds anything is the answer.
  */
-export async function searchQuran(
-  typed: string,
-  shown: Translation,
-  own: Translation,
-): Promise<Hits> {
-  const query = withoutHonorifics(typed);
-  if (!isSearchable(query)) return NO_HITS;
+async function findWords(query: string, shown: Translation, own: Translation): Promise<Found> {
+  const nothing = { ...NO_HITS, hasPhrase: false };
+  if (!isSearchable(query)) return nothing;
   const isArabic = hasArabicLetter(query.normalize('NFKC'));
   const sounded = transliterationMatcher(query);
   const translated = async (code: Translation, isSimilar = false): Promise<Hit[][]> => {
@@ -104,10 +109,28 @@ export async function searchQuran(
     [false, () => (own === shown ? [] : [translated(own)])],
     [true, () => [translated(shown, true)]],
     [true, () => (sounded ? [hitsIn('transliteration', () => sounded)] : [])],
+    [true, () => (isArabic ? [hitsIn('arabic', () => heardArabicMatcher(query))] : [])],
   ];
   for (const [isSimilar, attempt] of tries) {
-    const hits = merged(await Promise.all(attempt()));
-    if (hits.length > 0) return { hits, isSimilar };
+    const found = await Promise.all(attempt());
+    const hasPhrase = !isSimilar && found.some(([phrases = []]) => phrases.length > 0);
+    const hits = merged(found);
+    if (hits.length > 0) return { hits, isSimilar, hasPhrase };
   }
-  return NO_HITS;
+  return nothing;
+}
+
+/** "Verses about fasting" also finds "fasting" alone, unless an ayah has that very phrase. */
+export async function searchQuran(
+  typed: string,
+  shown: Translation,
+  own: Translation,
+): Promise<Hits> {
+  const query = withoutHonorifics(typed);
+  const [found, topic] = [await findWords(query, shown, own), topicOf(query)];
+  if (found.hasPhrase || topic === undefined) return found;
+  const about = await findWords(topic, shown, own);
+  if (found.hits.length === 0) return about;
+  if (about.isSimilar || about.hits.length === 0) return found;
+  return found.isSimilar ? about : { hits: merged([[found.hits, about.hits]]), isSimilar: false };
 }
