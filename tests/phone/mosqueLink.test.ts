@@ -189,6 +189,15 @@ test('a link goes to where the phone is now, if the GPS place moves under its pr
   expect([phone.disk.record('places').length, activeTable(phone)]).toEqual([1, asDays(MONTH)]);
 });
 
+test('a month is read without the towns, and its picture says if it lacks them', async () => {
+  const phone = await open(following(MONTH, { place: { source: 'manual' } }));
+  phone.unreadableContent = /^towns/;
+  await follow(phone, '?page=MonthSheet');
+  expect([phone.has('sheet-month'), phone.has('load-failed')]).toEqual([true, false]);
+  await phone.tap('share-picture');
+  expect(phone.has('load-failed')).toBe(true);
+});
+
 test('a link that is refused says why, and any other link does nothing', async () => {
   const phone = await open(inLondonBy());
   const before = { ...phone.disk.entries };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AtPlace } from '../../components/connected/AtPlace';
@@ -10,10 +10,8 @@ import { Pager } from '../../components/plain/Pager';
 import { Segments } from '../../components/plain/Segments';
 import { ShareBanner } from '../../components/plain/ShareBanner';
 import { Text } from '../../components/plain/Text';
-import { LoadFailedBanner } from '../../components/plain/Unloaded';
 import { space } from '../../components/theme';
 import { useStrings } from '../../contexts/language';
-import { useMosqueLink } from '../../contexts/mosqueLink';
 import { dateIn } from '../../services/core/basics/zones';
 import { addMonths } from '../../services/core/calendar/monthGrid';
 import { writeCsv } from '../../services/core/mosque/monthCsv';
@@ -24,7 +22,7 @@ import { shareFile } from '../../services/device/sharing/shareFile';
 import type { FileOutcome } from '../../services/device/sharing/shareTypes';
 import { noticeSheet } from '../../services/mosque/noticeSheet';
 import type { PlaceAlmanac } from '../../services/times/almanac';
-import { SheetPicture } from './SheetPicture';
+import { LinkedPicture } from './LinkedPicture';
 
 function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string }): ReactElement {
   const t = useStrings();
@@ -33,8 +31,8 @@ function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string })
   const [month, setMonth] = useState(
     () => months.parseMonth(linked) ?? months.monthOf(today, 'gregorian', calendar),
   );
-  const sheet = noticeSheet(month, almanac);
-  const link = useMosqueLink(almanac);
+  const sheet = useMemo(() => noticeSheet(month, almanac), [month, almanac]);
+  const [wantsPicture, setWantsPicture] = useState(false);
   const [isDrawing, setIsDrawing] = useState(false);
   const [outcome, setOutcome] = useState<FileOutcome>();
   const { dates, days } = sheet;
@@ -60,6 +58,10 @@ function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string })
       await shareFile({ name: `${fileName}.csv`, type: 'text/csv', content, encoding: 'utf8' }),
     );
   };
+  const draw = (): void => {
+    setWantsPicture(true);
+    setIsDrawing(true);
+  };
   const sharePicture = async (picture: Promise<string>): Promise<void> => {
     const shared = picture.then((content) =>
       shareFile({ name: `${fileName}.png`, type: 'image/png', content, encoding: 'base64' }),
@@ -79,7 +81,7 @@ function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string })
             <Button
               label={t.shareMonth.picture}
               busy={isDrawing}
-              onPress={() => setIsDrawing(true)}
+              onPress={draw}
               testID="share-picture"
             />
             <Button
@@ -89,8 +91,13 @@ function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string })
               testID="share-csv"
             />
           </ButtonRow>
-          {isDrawing && link.state !== 'loading' && (
-            <SheetPicture sheet={sheet} link={link.value} onDrawn={sharePicture} />
+          {wantsPicture && (
+            <LinkedPicture
+              almanac={almanac}
+              sheet={sheet}
+              isDrawing={isDrawing}
+              onDrawn={sharePicture}
+            />
           )}
         </View>
       }
@@ -122,7 +129,6 @@ function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string })
               value={months.kindOf(month) ?? 'gregorian'}
               onChange={changeKind}
             />
-            <LoadFailedBanner loaded={link} />
             <Text variant="caption" color="muted" testID="sheet-notes">
               {[sheet.source, ...sheet.notes].join('\n')}
             </Text>
