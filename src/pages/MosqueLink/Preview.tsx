@@ -8,9 +8,10 @@ import { Text } from '../../components/plain/Text';
 import { useStrings } from '../../contexts/language';
 import { useSetting } from '../../contexts/records';
 import { congregationClocks } from '../../services/core/mosque/monthSheet';
-import { dayTimes, hasImsak } from '../../services/core/times/dayTimes';
+import { hasImsak } from '../../services/core/times/dayTimes';
 import { TIME_NAMES } from '../../services/core/times/prayers';
 import { COLUMNS } from '../../services/core/times/tableDay';
+import { timesOn } from '../../services/core/times/timesOn';
 import { isolate } from '../../services/i18n/format';
 import { outlookOf } from '../../services/mosque/link/outlook';
 import { outlookText } from '../../services/mosque/link/outlookText';
@@ -36,7 +37,7 @@ export function Preview({ arrival, before }: Props): ReactElement {
     openLink(linkTo('Today'));
   };
   const showsSehri = (date: string): boolean =>
-    [after, present].some((each) => each && hasImsak(dayTimes(each.site, date, each.calculation)));
+    [after, present].some((each) => each && hasImsak(timesOn(date, each)));
   return (
     <Screen
       title={t.mosqueLink.title}

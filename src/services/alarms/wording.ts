@@ -1,12 +1,12 @@
 // What a notice says and opens. Each text carries its time or date, so it stays true.
 import { isForFasting } from '../core/alarms/alarms';
-import { timesOn } from '../core/alarms/anchors';
 import { isReminder } from '../core/alarms/notices';
 import type { Alert, Notice } from '../core/alarms/notices';
 import { isReading } from '../core/alarms/readings';
 import { DAY, addDays } from '../core/basics/calendarDay';
 import { clocksDiffer, dateIn } from '../core/basics/zones';
 import { findEvent } from '../core/calendar/events';
+import { timesOn } from '../core/times/timesOn';
 import type { SystemNotice } from '../device/notifications/noticeTypes';
 import { withDigits } from '../i18n/digits';
 import { formatDay, formatPhoneTime, formatTime, isolate } from '../i18n/format';

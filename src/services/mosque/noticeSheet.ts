@@ -5,12 +5,12 @@ import { datesIn, kindOf, sheetDays } from '../core/mosque/monthSheet';
 import type { Month } from '../core/mosque/monthSheet';
 import { asTyped } from '../core/mosque/typedTime';
 import { congregationsOn } from '../core/times/congregations';
-import { dayTimes } from '../core/times/dayTimes';
 import { PRAYERS, TIME_NAMES } from '../core/times/prayers';
 import { JUMUAH_SLOTS, gatheringOf } from '../core/times/slots';
 import type { Slot } from '../core/times/slots';
 import { minutesOf } from '../core/times/tableDay';
 import type { TableDays } from '../core/times/tableDay';
+import { timesOn } from '../core/times/timesOn';
 import { formatHijriMonth } from '../i18n/calendarText';
 import { formatDay, formatOffset, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
@@ -33,12 +33,12 @@ export type NoticeSheet = {
 function notesOn(dates: CalendarDay[], almanac: PlaceAlmanac): string[] {
   const t = strings();
   const { site, calculation } = almanac;
-  const all = dates.map((date) => dayTimes(site, date, calculation));
+  const all = dates.map((date) => timesOn(date, almanac));
   const lacking = TIME_NAMES.filter((name) => all.some((times) => !times[name].fromTable));
   const { table, method, offsets } = calculation;
   const hasTable = all.some((times) => TIME_NAMES.some((name) => times[name].fromTable));
   const misfit = dates
-    .flatMap((date, at) => congregationsOn(date, almanac, all[at]))
+    .flatMap((date) => congregationsOn(date, almanac))
     .find((each) => each.misfit);
   const moved = PRAYERS.filter((prayer) => offsets?.[prayer]).map((prayer) =>
     t.today.prayerAt(t.names[prayer], formatOffset(offsets?.[prayer]) ?? ''),
@@ -109,7 +109,7 @@ export function printedColumns({ days, almanac }: NoticeSheet, clock24: boolean)
   return starts.flatMap((column) => {
     const textOn = (date: CalendarDay): string => {
       const time = text(days[date]?.[column]);
-      const { estimated } = dayTimes(almanac.site, date, almanac.calculation)[column];
+      const { estimated } = timesOn(date, almanac)[column];
       return estimated ? t.markedEstimate(time) : time;
     };
     const prayer = PRAYERS.filter((each) => each === column);

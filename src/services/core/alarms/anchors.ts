@@ -1,27 +1,15 @@
 // The moment of a date that an alarm counts its minutes from.
 import { MINUTE, addDays, weekFrom, weekdayOf } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
-import { onceForEach } from '../basics/onceForEach';
 import { instantIn } from '../basics/zones';
 import type { Almanac } from '../times/almanac';
 import { congregationsOn } from '../times/congregations';
 import type { Congregation } from '../times/congregations';
-import { dayTimes } from '../times/dayTimes';
 import { duhaOn, nightAfter } from '../times/extraTimes';
 import { minutesOf } from '../times/tableDay';
-import type { DayTimes } from '../times/types';
+import { timesOn } from '../times/timesOn';
 import { isAtMosque, withoutMosque } from './alarms';
 import type { Alarm, Anchor } from './alarms';
-
-const knownDays = onceForEach<Almanac, Map<CalendarDay, DayTimes>>(() => new Map());
-
-/** Every alarm asks for the same few days. */
-export function timesOn(date: CalendarDay, almanac: Almanac): DayTimes {
-  const days = knownDays(almanac);
-  const times = days.get(date) ?? dayTimes(almanac.site, date, almanac.calculation);
-  days.set(date, times);
-  return times;
-}
 
 function followedOn(date: CalendarDay, anchor: Anchor, almanac: Almanac): Congregation[] {
   const prayer = withoutMosque(anchor);

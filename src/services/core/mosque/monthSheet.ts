@@ -7,10 +7,11 @@ import type { HijriOptions } from '../calendar/hijri';
 import { daysOfMonth, isCalendarYear } from '../calendar/monthGrid';
 import type { Almanac } from '../times/almanac';
 import { congregationsOn } from '../times/congregations';
-import { dayTimes, hasImsak } from '../times/dayTimes';
+import { hasImsak } from '../times/dayTimes';
 import { TIME_NAMES } from '../times/prayers';
 import { COLUMNS, clockOf } from '../times/tableDay';
 import type { TableDay, TableDays } from '../times/tableDay';
+import { timesOn } from '../times/timesOn';
 
 export const MONTH_KINDS = ['gregorian', 'hijri'] as const;
 export type MonthKind = (typeof MONTH_KINDS)[number];
@@ -60,7 +61,7 @@ export function congregationClocks(date: CalendarDay, almanac: Almanac): TableDa
 export function sheetDays(dates: CalendarDay[], almanac: Almanac): TableDays {
   const { site, calculation } = almanac;
   const rowOn = (date: CalendarDay): TableDay | undefined => calculation.table?.days[date];
-  const all = dates.map((date) => ({ date, times: dayTimes(site, date, calculation) }));
+  const all = dates.map((date) => ({ date, times: timesOn(date, almanac) }));
   const hasSehri = all.some(({ date, times }) => hasImsak(times) || rowOn(date)?.sehriEnd);
   const days = all.map(({ date, times }) => {
     const starts = (hasSehri ? COLUMNS : TIME_NAMES).map((column) => [

@@ -12,6 +12,7 @@ import type { TimeName } from './prayers';
 import { EIDS, EID_SLOTS, JUMUAH_SLOTS, gatheringOf, startOf } from './slots';
 import type { Eid, Gathering, Rules, Slot, TypedCongregations } from './slots';
 import { instantNear } from './tableDay';
+import { timesOn } from './timesOn';
 import type { DayTimes } from './types';
 
 export type Congregation = {
@@ -83,7 +84,7 @@ export function congregationsOn(
   const { site, calculation, calendar } = almanac;
   const row = calculation.table?.days[date];
   if (!row?.congregation && !almanac.congregations) return [];
-  const times = knownTimes ?? dayTimes(site, date, calculation);
+  const times = knownTimes ?? timesOn(date, almanac);
   const rules: Rules = { ...typedOn(date, almanac), ...row?.congregation };
 
   const all = slotsOn(date, calendar).flatMap((slot): Congregation | [] => {
@@ -117,9 +118,9 @@ export function congregationsOn(
 
 /** The next one whose azan has been called. Last night's Isha can be after midnight. */
 export function awaitedCongregation(now: Instant, almanac: Almanac): Congregation | undefined {
-  const { site, calculation } = almanac;
+  const { site } = almanac;
   return [now - DAY, now]
     .flatMap((instant) => congregationsOn(dateIn(site.timezone, instant), almanac))
     .filter(({ at, misfit }) => !misfit && at > now)
-    .find(({ date, follows }) => dayTimes(site, date, calculation)[follows].at <= now);
+    .find(({ date, follows }) => timesOn(date, almanac)[follows].at <= now);
 }
