@@ -160,6 +160,40 @@ test('removing a table brings back the offsets that it replaced', async () => {
   expect(offsets()).toMatchObject({ fajr: -4, isha: 5 });
 });
 
+describe('past the end of a table that set an offset aside', () => {
+  const stored = inLondonBy({ ...SEHRI_ON, offsets: { fajr: -4 } });
+  const firstRingOn = (phone, date) =>
+    phone.pending().find(({ at }) => at > inLondon(`${date} 00:00`)).at;
+  async function withDaysTo13th() {
+    const phone = await open(stored);
+    await importing(phone, asCsv(mosqueRows(8, 6)));
+    await phone.tap('use-table');
+    await phone.wait();
+    return phone;
+  }
+
+  test('the alarm is where it was before the table', async () => {
+    const before = firstRingOn(await open(stored), '2027-02-14');
+    const phone = await withDaysTo13th();
+    expect(firstRingOn(phone, '2027-02-13')).toBe(wakeUp(13));
+    expect(firstRingOn(phone, '2027-02-14')).toBe(before);
+  });
+
+  test('the stepper shows and moves that offset, and leaves the table as printed', async () => {
+    const phone = await withDaysTo13th();
+    const before = firstRingOn(phone, '2027-02-14');
+    await phone.open();
+    await phone.tap('tab-prayer-times', 'next-day', 'row-fajr');
+    expect(phone.text('row-fajr')).not.toContain('min');
+    await phone.tap('next-day');
+    expect(phone.text('row-fajr')).toContain('−4 min');
+    await phone.tap('offset-fajr-less');
+    await phone.wait();
+    expect(firstRingOn(phone, '2027-02-13')).toBe(wakeUp(13));
+    expect(firstRingOn(phone, '2027-02-14')).toBe(before - 60_000);
+  });
+});
+
 test('a correction that moves sehri an hour is put to the user first', async () => {
   const phone = await open(withTable(MONTH, SEHRI_ON));
   await phone.tap('open-settings', 'open-method', 'open-mosque', 'day-2027-02-13');

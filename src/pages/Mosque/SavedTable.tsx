@@ -22,10 +22,10 @@ import { tableNameSchema } from '../../services/forms/nameRules';
 import { isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { giveUpTable, renameTable } from '../../services/mosque/saveTable';
-import { offsetsWithoutTable } from '../../services/places/tableOffsets';
 import { spanOf } from '../../services/mosque/tableText';
 import { tableRecord } from '../../services/storage/records/mosques';
 import type { Place } from '../../services/storage/records/places';
+import { offsetsWithoutTable } from '../../services/times/almanac';
 import type { TableOwner } from '../../services/times/tableOwner';
 
 export function SavedTable({ place, owner }: { place: Place; owner: TableOwner }): ReactElement {

@@ -57,7 +57,7 @@ export function Review({ place, name, text, table, onColumn, onSave }: Props): R
         site={place}
         dates={dates}
         columnsOn={(date) => columnsIn(days[date])}
-        calculation={{ ...calculation, offsets, table: { name, days } }}
+        calculation={{ ...calculation, table: { name, days, offsets } }}
         beside={{ calculation, spoken: t.tableImport.compared }}
         header={
           <>

@@ -9,6 +9,7 @@ import { dateIn } from '../../services/core/basics/zones';
 import { awaitedCongregation } from '../../services/core/times/congregations';
 import { hasImsak } from '../../services/core/times/dayTimes';
 import { nextPrayer } from '../../services/core/times/nextPrayer';
+import { offsetsOn } from '../../services/core/times/offsetsOn';
 import { TIME_NAMES } from '../../services/core/times/prayers';
 import type { Prayer, TimeName } from '../../services/core/times/prayers';
 import type { DayTimes } from '../../services/core/times/types';
@@ -26,6 +27,7 @@ export function DayCard({ date, times, now, almanac }: Props): ReactElement {
   const zone = almanac.site.timezone;
   const format = useTimeFormat(zone);
   const mosque = useCongregationLines(date, almanac, times);
+  const offsets = offsetsOn(date, almanac.calculation);
   const next = nextPrayer(now, almanac);
   const called = awaitedCongregation(now, almanac);
   const awaited = called?.date === date ? called : undefined;
@@ -40,7 +42,7 @@ export function DayCard({ date, times, now, almanac }: Props): ReactElement {
       name === 'fajr' &&
         hasImsak(times) &&
         t.today.prayerAt(t.names.imsak, format.marked(times.sehriEnd)),
-      name !== 'sunrise' && formatOffset(almanac.calculation.offsets?.[name]),
+      name !== 'sunrise' && formatOffset(offsets?.[name]),
     );
     const isNext = !awaited && next.date === date && next.prayer === name;
     return {
@@ -77,6 +79,8 @@ export function DayCard({ date, times, now, almanac }: Props): ReactElement {
           <PrayerRow
             key={name}
             name={name}
+            date={date}
+            offset={offsets?.[name] ?? 0}
             isOpen={open === name}
             onToggle={toggle}
             {...textOf(name)}

@@ -3,25 +3,24 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/plain/ConfirmSheet';
 import { Stepper } from '../../components/plain/Stepper';
 import { useStrings } from '../../contexts/language';
-import { useSelected } from '../../contexts/records';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { MAX_OFFSET_MINUTES, shortensFast } from '../../services/core/times/prayers';
 import type { Prayer } from '../../services/core/times/prayers';
 import { formatSigned } from '../../services/i18n/format';
 import { setOffset } from '../../services/places/placeMethod';
-import { places } from '../../services/storage/records/places';
-import { activePlace } from '../../services/times/almanac';
+
+type Props = { prayer: Prayer; date: CalendarDay; offset: number };
 
 export const OffsetStepper = memo(function OffsetStepper({
   prayer,
-}: {
-  prayer: Prayer;
-}): ReactElement {
+  date,
+  offset,
+}: Props): ReactElement {
   const t = useStrings();
-  const offset = useSelected(places, () => activePlace()?.offsets[prayer] ?? 0);
   const [unconfirmed, setUnconfirmed] = useState<number>();
   const name = t.names[prayer];
 
-  const save = (minutes: number): void => setOffset(prayer, minutes);
+  const save = (minutes: number): void => setOffset(prayer, minutes, date);
   const change = (minutes: number): void => {
     if (shortensFast(prayer, minutes) && !shortensFast(prayer, offset)) setUnconfirmed(minutes);
     else save(minutes);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/plain/Icon';
 import { Touchable } from '../../components/plain/Touchable';
 import { space, themedStyles, useLargeText } from '../../components/theme';
+import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import type { Prayer } from '../../services/core/times/prayers';
 import { Bell } from './Bell';
 import { OffsetStepper } from './OffsetStepper';
@@ -21,10 +22,18 @@ export function PlainTimeRow({ rowID, ...text }: TimeTextProps & { rowID: string
   );
 }
 
-type Props = TimeTextProps & { name: Prayer; isOpen: boolean; onToggle: (prayer: Prayer) => void };
+type Props = TimeTextProps & {
+  name: Prayer;
+  date: CalendarDay;
+  offset: number;
+  isOpen: boolean;
+  onToggle: (prayer: Prayer) => void;
+};
 
 /** A tap shows the prayer's stepper, and its switch for vibration. */
 export const PrayerRow = memo(function PrayerRow({
+  date,
+  offset,
   isOpen,
   onToggle,
   ...text
@@ -32,7 +41,7 @@ export const PrayerRow = memo(function PrayerRow({
   const styles = useStyles();
   const isLarge = useLargeText();
   const { name, isNext } = text;
-  const stepper = isOpen && <OffsetStepper prayer={name} />;
+  const stepper = isOpen && <OffsetStepper prayer={name} date={date} offset={offset} />;
   return (
     <View style={isNext && styles.next}>
       <View style={styles.line}>

@@ -8,6 +8,7 @@ import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { Fast, Ramadan } from '../../services/core/fasts/ramadan';
 import { hasImsak } from '../../services/core/times/dayTimes';
+import { offsetsThroughout } from '../../services/core/times/offsetsOn';
 import { formatDay, formatOffset, formatZoneName, isolate } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
 import { monthNotes, sourceLine } from '../../services/mosque/tableText';
@@ -37,7 +38,7 @@ export function MonthPicture({ ramadan, fasts, almanac, ref }: Props): ReactElem
       )}
     </>
   );
-  const { fajr, maghrib } = calculation.offsets ?? {};
+  const { fajr, maghrib } = offsetsThroughout(fasts, calculation);
   const headings = [
     heading(t.names.sehri, fajr),
     heading(t.names.fajr, fajr),

@@ -15,6 +15,7 @@ import { clocksDiffer } from '../../services/core/basics/zones';
 import { dayKind } from '../../services/core/fasts/dayKind';
 import { FIRST_OF_LAST_TEN } from '../../services/core/fasts/ramadan';
 import type { Fast } from '../../services/core/fasts/ramadan';
+import { offsetsThroughout } from '../../services/core/times/offsetsOn';
 import { formatZoneName, isolate } from '../../services/i18n/format';
 import { hasEstimate, sourceLine } from '../../services/mosque/tableText';
 import { placeName } from '../../services/places/placeTitle';
@@ -62,7 +63,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
         </Text>
       )}
       <View style={styles.table}>
-        {!isLarge && <ColumnHeadings offsets={calculation.offsets} />}
+        {!isLarge && <ColumnHeadings offsets={offsetsThroughout(fasts, calculation)} />}
         <List
           holdsStill
           drawDistance={drawDistance}
@@ -80,7 +81,7 @@ export function FastList({ fasts, almanac, today }: Props): ReactElement {
                 isOff={dayKind(fast.date, almanac.calendar, almanac.fasts) === 'off'}
                 zone={site.timezone}
                 format={format}
-                offsets={calculation.offsets}
+                calculation={calculation}
               />
               {fast.number === FIRST_OF_LAST_TEN - 1 && <LastTenHeading eve={fast} />}
             </>

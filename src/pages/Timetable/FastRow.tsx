@@ -10,8 +10,9 @@ import { FRIDAY, weekdayOf } from '../../services/core/basics/calendarDay';
 import { FIRST_OF_LAST_TEN } from '../../services/core/fasts/ramadan';
 import type { Fast } from '../../services/core/fasts/ramadan';
 import { hasImsak } from '../../services/core/times/dayTimes';
+import { offsetsOn } from '../../services/core/times/offsetsOn';
 import type { Offsets } from '../../services/core/times/prayers';
-import type { DayTime } from '../../services/core/times/types';
+import type { Calculation, DayTime } from '../../services/core/times/types';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatDay, formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
@@ -21,7 +22,7 @@ const COLUMNS = [
   { prayer: 'maghrib', time: 'maghrib', name: 'iftar' },
 ] as const;
 
-export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement {
+export function ColumnHeadings({ offsets }: { offsets: Offsets }): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   return (
@@ -31,7 +32,7 @@ export function ColumnHeadings({ offsets }: { offsets?: Offsets }): ReactElement
       </Text>
       {COLUMNS.map(({ prayer, name }) => (
         <Text key={prayer} variant="tag" color="onNight" style={styles.time}>
-          {present(t.names[name], formatOffset(offsets?.[prayer])).join('\n')}
+          {present(t.names[name], formatOffset(offsets[prayer])).join('\n')}
         </Text>
       ))}
     </View>
@@ -45,7 +46,7 @@ type Props = {
   isOff: boolean;
   zone: string;
   format: TimeFormat;
-  offsets?: Offsets;
+  calculation: Calculation;
 };
 
 export const FastRow = memo(function FastRow({
@@ -54,7 +55,7 @@ export const FastRow = memo(function FastRow({
   isOff,
   zone,
   format,
-  offsets,
+  calculation,
 }: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
@@ -97,7 +98,7 @@ export const FastRow = memo(function FastRow({
               {present(
                 t.timetable.timeOf(t.names[name], format.marked(times[time])),
                 ...notesOn(time),
-                formatOffset(offsets?.[prayer]),
+                formatOffset(offsetsOn(date, calculation)?.[prayer]),
               ).join('\n')}
             </Text>
           ))}

@@ -6,6 +6,7 @@ import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import type { OwnFast } from '../../services/core/fasts/ownFast';
 import { hasImsak } from '../../services/core/times/dayTimes';
+import { offsetsOn } from '../../services/core/times/offsetsOn';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatOffset } from '../../services/i18n/format';
 import { present } from '../../services/i18n/present';
@@ -32,7 +33,7 @@ export function FastTimes({ ends, almanac, isDay }: Props): ReactElement {
             hasImsak(fast.times) &&
             t.today.imsakBefore(format.marked(fast.times.fajr)),
           formatMidnightNote(time.at, fast.date, almanac.site.timezone),
-          formatOffset(almanac.calculation.offsets?.[prayer]),
+          formatOffset(offsetsOn(fast.date, almanac.calculation)?.[prayer]),
           format.onPhone(time.at),
         );
         return (

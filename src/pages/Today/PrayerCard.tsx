@@ -8,6 +8,7 @@ import { useCongregationLines } from '../../contexts/congregations';
 import { useStrings } from '../../contexts/language';
 import { useTimeFormat } from '../../contexts/timeFormat';
 import { hasImsak } from '../../services/core/times/dayTimes';
+import { offsetsOn } from '../../services/core/times/offsetsOn';
 import { TIME_NAMES } from '../../services/core/times/prayers';
 import { formatMidnightNote } from '../../services/i18n/calendarText';
 import { formatOffset } from '../../services/i18n/format';
@@ -41,7 +42,7 @@ export const PrayerCard = memo(function PrayerCard({ moment, isTight }: Props): 
           const isNext = !awaited && name === next.prayer;
           const notes = present(
             formatMidnightNote(times[name].at, date, site.timezone),
-            name !== 'sunrise' && formatOffset(calculation.offsets?.[name]),
+            name !== 'sunrise' && formatOffset(offsetsOn(date, calculation)?.[name]),
           );
           return (
             <View

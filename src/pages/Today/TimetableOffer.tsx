@@ -6,6 +6,7 @@ import { useTimeFormat } from '../../contexts/timeFormat';
 import { useTodaysTimes } from '../../contexts/todaysTimes';
 import { defaultsFor } from '../../services/core/times/defaultsFor';
 import { answerOffer, learnHeightFor, withNationalMethod } from '../../services/places/placeMethod';
+import { offsetsWithoutTable } from '../../services/times/almanac';
 import type { PlaceAlmanac } from '../../services/times/almanac';
 
 /** Those who were here before their country's timetable keep their times until they say otherwise. */
@@ -14,14 +15,15 @@ export function TimetableOffer({ almanac }: { almanac: PlaceAlmanac }): ReactEle
   const { site } = almanac;
   const { marked } = useTimeFormat(site.timezone);
   const timesWith = useTodaysTimes(almanac);
+  const own = offsetsWithoutTable(site);
   const offered = withNationalMethod(site);
   useEffect(() => void learnHeightFor(offered.method, site), [offered.method, site]);
 
-  const lines = [offered, site].map(({ method, offsets }) => {
+  const lines = [offered, { ...site, offsets: own }].map(({ method, offsets }) => {
     const { sehriEnd, maghrib } = timesWith({ method, offsets });
     return t.method.offerTimes(t.methods[method].name, marked(sehriEnd), marked(maghrib));
   });
-  if (Object.values(site.offsets).some(Boolean)) lines.push(t.method.offerDropsOffsets);
+  if (Object.values(own).some(Boolean)) lines.push(t.method.offerDropsOffsets);
   if (defaultsFor(site).asrSchool === 'hanafi' && almanac.calculation.asrSchool !== 'hanafi')
     lines.push(t.method.offerHanafi);
   return (

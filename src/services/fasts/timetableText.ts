@@ -1,5 +1,6 @@
 import type { Fast, Ramadan } from '../core/fasts/ramadan';
 import { hasImsak } from '../core/times/dayTimes';
+import { offsetsThroughout } from '../core/times/offsetsOn';
 import { PRAYERS } from '../core/times/prayers';
 import type { DayTime } from '../core/times/types';
 import { formatMidnightNote } from '../i18n/calendarText';
@@ -31,8 +32,9 @@ export function timetableText(
       ? t.share.rowWithImsak(number, day, sehri, shown(times.fajr), iftar)
       : t.share.row(number, day, sehri, iftar);
   };
+  const throughout = offsetsThroughout(fasts, calculation);
   const offsets = PRAYERS.flatMap((prayer) => {
-    const minutes = calculation.offsets?.[prayer];
+    const minutes = throughout[prayer];
     return minutes ? [t.offsetOf(t.share.offsetNames[prayer], formatSigned(minutes))] : [];
   });
 

@@ -15,7 +15,7 @@ import { formatHijriMonth } from '../i18n/calendarText';
 import { formatDay, formatOffset, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
-import { offsetsBeside } from '../places/tableOffsets';
+import { offsetsBeside, withOffsetsBack } from '../places/tableOffsets';
 import type { PlaceAlmanac } from '../times/almanac';
 import { mosqueNameAt } from '../times/tableOwner';
 import { gatheringName, misfitText } from './congregationText';
@@ -59,12 +59,13 @@ export function noticeSheet(month: Month, own: PlaceAlmanac): NoticeSheet {
   const t = strings();
   const { site, calculation, calendar } = own;
   const dates = datesIn(month, calendar);
+  const table = calculation.table && { ...calculation.table, offsets: undefined };
   const printed = Object.fromEntries(
-    Object.entries(calculation.table?.days ?? {}).filter(([date]) => dates.includes(date)),
+    Object.entries(table?.days ?? {}).filter(([date]) => dates.includes(date)),
   );
   const almanac = {
     ...own,
-    calculation: { ...calculation, offsets: offsetsBeside(printed, site) },
+    calculation: { ...calculation, table, offsets: offsetsBeside(printed, withOffsetsBack(site)) },
   };
   const [name, inTable] = [mosqueNameAt(site), dates.filter((date) => printed[date])];
   return {

@@ -84,6 +84,7 @@ export function saveMatch(place: Place, { calculation, partsOn }: Match, days: T
   chooseMethod(place, { method, ownAngles, imsak });
   changeTimes(place.id, () => ({
     offsets: byPrayer((prayer) => offsets?.[prayer] ?? 0),
+    offsetsBeforeTable: undefined,
     matched: partsOn ? { method, rows, partsOn } : undefined,
   }));
   setFields(settings, { asrSchool });

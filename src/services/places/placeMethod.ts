@@ -1,13 +1,15 @@
 // What a place owns of its times: the method, imsak and offsets.
+import type { CalendarDay } from '../core/basics/calendarDay';
 import { defaultsFor, sharesTimetable } from '../core/times/defaultsFor';
 import { METHODS } from '../core/times/methods';
 import type { MethodChoice, MethodName } from '../core/times/methods';
 import type { Prayer } from '../core/times/prayers';
+import { prints } from '../core/times/tableDay';
 import { setFields } from '../storage/record';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
-import { activePlace } from '../times/almanac';
+import { activeAlmanac } from '../times/almanac';
 import { NO_OFFSETS } from './newPlace';
 import { changeTimes, updatePlace } from './savedPlaces';
 import { surroundingsOfNamed } from './surroundings';
@@ -32,10 +34,16 @@ export function chooseMethod(place: Place, choice: MethodChoice): void {
   void learnHeightFor(choice.method, place);
 }
 
-/** At the active place. */
-export function setOffset(prayer: Prayer, minutes: number): void {
-  const id = activePlace()?.id;
-  if (id) changeTimes(id, ({ offsets }) => ({ offsets: { ...offsets, [prayer]: minutes } }));
+/** Changes the offset that moves this date's time, at the active place. */
+export function setOffset(prayer: Prayer, minutes: number, date: CalendarDay): void {
+  const almanac = activeAlmanac();
+  if (!almanac) return;
+  const isPrinted = prints(almanac.calculation.table?.days[date], prayer);
+  changeTimes(almanac.site.id, ({ offsets, offsetsBeforeTable }) =>
+    !isPrinted && offsetsBeforeTable?.[prayer]
+      ? { offsetsBeforeTable: { ...offsetsBeforeTable, [prayer]: minutes } }
+      : { offsets: { ...offsets, [prayer]: minutes } },
+  );
 }
 
 /** Offsets go, since they stood in for the margins that the timetable has. So do any set aside. */

@@ -1,25 +1,22 @@
-// Offsets that were made for calculated times are set aside while a place uses a mosque's table.
+// Offsets that were made for calculated times are kept off the times that a mosque's table prints.
 import { distanceKm } from '../core/basics/geography';
 import type { Point } from '../core/basics/geography';
 import { dateIn } from '../core/basics/zones';
 import { byPrayer } from '../core/times/prayers';
 import type { Prayer } from '../core/times/prayers';
+import { prints } from '../core/times/tableDay';
 import type { TableDays } from '../core/times/tableDay';
 import { mosques, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
+import { offsetsWithoutTable } from '../times/almanac';
 import { tableOwner } from '../times/tableOwner';
 
 /** The place's offsets, without those that would move these days from what is printed. */
 export function offsetsBeside(days: TableDays, { offsets }: Place): Place['offsets'] {
   const isPrinted = (prayer: Prayer): boolean =>
-    Object.values(days).some((day) => day[prayer] ?? (prayer === 'fajr' && day.sehriEnd));
+    Object.values(days).some((day) => prints(day, prayer));
   return byPrayer((prayer) => (isPrinted(prayer) ? 0 : offsets[prayer]));
-}
-
-/** The offsets that the place has again once its table is gone. */
-export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Place['offsets'] {
-  return byPrayer((prayer) => offsetsBeforeTable?.[prayer] || offsets[prayer]);
 }
 
 export function withOffsetsBack(place: Place): Place {

@@ -2,6 +2,7 @@
 import type { FastPlans } from '../core/calendar/fastPlans';
 import type { HijriOptions } from '../core/calendar/hijri';
 import type { Almanac } from '../core/times/almanac';
+import { byPrayer } from '../core/times/prayers';
 import type { TableDays } from '../core/times/tableDay';
 import { isInDoubt } from '../storage/health';
 import { fastDays, fastOptions, fastPlans } from '../storage/records/fasts';
@@ -26,10 +27,16 @@ export function hijriOptions(): HijriOptions {
   return { hijriAdjust, announced, shortRamadans, longRamadans, calendar };
 }
 
+/** Those of the place's calculated times: on days that its table lacks, and once that is gone. */
+export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Place['offsets'] {
+  return byPrayer((prayer) => offsetsBeforeTable?.[prayer] || offsets[prayer]);
+}
+
 /** By calculation alone, whatever table the place has. */
 export function almanacOf(site: Place): PlaceAlmanac {
   const { asrSchool, highLatRule } = settings.get();
-  const { method, ownAngles, imsak, offsets } = site;
+  const { method, ownAngles, imsak } = site;
+  const offsets = offsetsWithoutTable(site);
   return {
     site,
     calculation: { method, ownAngles, imsak, offsets, asrSchool, highLatRule },
@@ -42,7 +49,7 @@ export function almanacOf(site: Place): PlaceAlmanac {
 /** With these as the days of the place's table, if it has one. */
 export function almanacWith(site: Place, days: TableDays): PlaceAlmanac {
   const [almanac, owner] = [almanacOf(site), tableOwner(site)];
-  const table = owner && { name: owner.name, days };
+  const table = owner && { name: owner.name, days, offsets: site.offsets };
   return table ? { ...almanac, calculation: { ...almanac.calculation, table } } : almanac;
 }
 

@@ -48,7 +48,7 @@ function tryRule(rule: Rule, slot: Slot, date: CalendarDay, almanac: Almanac): C
   const [tried] = congregationsOn(date, {
     site,
     calendar,
-    calculation: { ...calculation, table: { name: '', days } },
+    calculation: { ...calculation, table: { ...calculation.table, name: '', days } },
     congregations: { times: { [standIn]: rule }, asrSchool: congregations?.asrSchool },
   });
   return tried as Congregation;

@@ -4,6 +4,7 @@ import { zoneOffset } from '../basics/zones';
 import { isUmmAlQuraRamadan } from '../calendar/hijri';
 import { ASR_SHADOW_LENGTHS, imsakOf, methodOf, minutesAt } from './methods';
 import type { HighLatRule, Method, Minutes } from './methods';
+import { offsetsOn } from './offsetsOn';
 import { EVENING, MORNING } from './sunCrossing';
 import { methodTwilight, neighbourOf, sunDay, twilight } from './twilight';
 import type { SunDay, Twilight } from './twilight';
@@ -85,7 +86,9 @@ function ishaAfter(
 }
 
 /** The times of a place's calendar day, always in order. Rounding never shortens the fast. */
-export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation): DayTimes {
+export function dayTimes(site: Site, date: CalendarDay, chosen: Calculation): DayTimes {
+  const row = chosen.table?.days[date];
+  const calculation = row ? { ...chosen, offsets: offsetsOn(date, chosen) } : chosen;
   const { asrSchool, highLatRule, offsets } = calculation;
   const method = methodOf(calculation);
   const minutes = minutesAt(site, method);
@@ -133,7 +136,6 @@ export function dayTimes(site: Site, date: CalendarDay, calculation: Calculation
     maghrib: { exact: dusk.exact, at: maghrib * MINUTE, estimated: dusk.estimated },
     isha: { exact: night.exact, at: isha * MINUTE, estimated: night.estimated },
   };
-  const row = calculation.table?.days[date];
   return row ? withTableDay(times, row, site.timezone, date, calculation) : times;
 }
 

@@ -3,6 +3,7 @@ import { DAY, MINUTE } from '../basics/calendarDay';
 import type { CalendarDay, Instant } from '../basics/calendarDay';
 import { instantIn } from '../basics/zones';
 import { TIME_NAMES } from './prayers';
+import type { Offsets, Prayer } from './prayers';
 import type { Slot } from './slots';
 
 /** In the order of the day. */
@@ -14,7 +15,17 @@ export type TableDay = Partial<Record<Column, string>> & {
   congregation?: Partial<Record<Slot, string>>;
 };
 export type TableDays = Record<CalendarDay, TableDay>;
-export type MosqueTable = { name: string; days: TableDays };
+export type MosqueTable = {
+  name: string;
+  days: TableDays;
+  /** For the times that it prints, in place of the calculation's. */
+  offsets?: Offsets;
+};
+
+/** Fajr's offset also moves the end of sehri, so either counts as Fajr. */
+export function prints(day: TableDay | undefined, prayer: Prayer): boolean {
+  return Boolean(day?.[prayer] ?? (prayer === 'fajr' && day?.sehriEnd));
+}
 
 export function minutesOf(clock: string): number {
   return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));

@@ -41,7 +41,7 @@ export function outlookOf(
   const calculated = almanacOf(site);
   const calculation = {
     ...calculated.calculation,
-    table: { name: mosque.name, days: { ...kept, ...mosque.days } },
+    table: { name: mosque.name, days: { ...kept, ...mosque.days }, offsets: site.offsets },
     asrSchool: schoolForNewUser(arrival) ?? calculated.calculation.asrSchool,
   };
   const after = { ...calculated, calculation };

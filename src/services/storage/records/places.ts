@@ -52,7 +52,7 @@ const schema = object({
     object(byPrayer(() => offset)),
     byPrayer(() => 0),
   ),
-  /** The offsets that a mosque's table set to 0, which come back when it is removed. */
+  /** The offsets that a mosque's table set to 0, which still move the times that it lacks. */
   offsetsBeforeTable: optional(object(byPrayer(() => offset))),
   /** The rows of a mosque's sheet that gave `method`, and the day from which they no longer tell. */
   matched: optional(
