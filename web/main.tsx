@@ -18,6 +18,7 @@ async function storeTranslations(): Promise<void> {
 
 /** For a network that goes before the service worker has stored the app. */
 async function loadEveryPage(): Promise<void> {
+  if (navigator.serviceWorker?.controller) return;
   for (const load of Object.values(PAGES)) await load();
 }
 

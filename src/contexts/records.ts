@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { storageHealth } from '../services/storage/health';
 import type { StorageHealth } from '../services/storage/health';
@@ -9,7 +9,6 @@ import type { Settings } from '../services/storage/records/settings';
 import type { StoredRecord } from '../services/storage/storedRecord';
 import { activeAlmanac, activePlace, onAlmanacChange } from '../services/times/almanac';
 import type { PlaceAlmanac } from '../services/times/almanac';
-import { useLoaded } from './useLoaded';
 import type { Loaded } from './useLoaded';
 
 /** For a record that is loaded before its page is shown. `select` must not build a new object. */
@@ -24,10 +23,14 @@ export function useRecord<T>(record: StoredRecord<T>): T {
 
 /** For a record that is one of many, as a place's table is, and so is read only when shown. */
 export function useLoadedRecord<T>(record: StoredRecord<T>): Loaded<T> {
-  // This never fails: if the device cannot be read, the whole app gives way to a retry.
-  useLoaded(useCallback(() => record.load(), [record]));
+  const isLoaded = record.isLoaded();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    // This never fails: if the device cannot be read, the whole app gives way to a retry.
+    if (!isLoaded) void record.load().then(redraw);
+  }, [record, isLoaded]);
   const value = useSyncExternalStore(record.subscribe, record.get);
-  return record.isLoaded() ? { state: 'ready', value } : { state: 'loading' };
+  return isLoaded ? { state: 'ready', value } : { state: 'loading' };
 }
 
 export function useField<T, F extends keyof T>(record: StoredRecord<T>, field: F): T[F] {

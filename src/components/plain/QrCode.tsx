@@ -8,18 +8,15 @@ const MOST_BYTES = 2953;
 /** Compressed data has no pattern for a mask to hide, so trying all eight would only cost time. */
 const OPTIONS = { border: 4, boostEcc: true, maskPattern: 2 };
 /** jsQR, which many web scanners use, has this version's alignment marks wrong. */
-const UNREAD_VERSION = 23;
+const UNREAD = { version: 23, fromBytes: 1004 };
 
 export type QrPattern = { modules: number; path: string };
 
 /** Undefined for a text that no code holds. */
 export function qrPattern(text: string): QrPattern | undefined {
   if (text.length > MOST_BYTES) return undefined;
-  const smallest = encode(text, OPTIONS);
-  const { size, data } =
-    smallest.version === UNREAD_VERSION
-      ? encode(text, { ...OPTIONS, minVersion: UNREAD_VERSION + 1 })
-      : smallest;
+  const minVersion = text.length < UNREAD.fromBytes ? 1 : UNREAD.version + 1;
+  const { size, data } = encode(text, { ...OPTIONS, minVersion });
   const rows = data.map((row, y) =>
     [...row.map(Number).join('').matchAll(/1+/g)]
       .map(({ 0: { length }, index }) => `M${index} ${y}h${length}v1h-${length}z`)
