@@ -10,6 +10,7 @@ import { TabPager } from '../../components/plain/TabPager';
 import { useHijriOptions, useToday } from '../../contexts/dates';
 import { useEvents } from '../../contexts/events';
 import { useStrings } from '../../contexts/language';
+import { useIsDrawn } from '../../contexts/useIsDrawn';
 import { addDays } from '../../services/core/basics/calendarDay';
 import type { CalendarDay } from '../../services/core/basics/calendarDay';
 import { upcomingEvents } from '../../services/core/calendar/events';
@@ -35,6 +36,7 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
   const calendar = useHijriOptions();
   const events = useEvents();
   const movedOut = useMovedOutQuestion();
+  const isDrawn = useIsDrawn();
   const hijriToday = toHijri(today, calendar);
   const { year: thisYear, month: thisMonth } = hijriToday;
 
@@ -110,18 +112,24 @@ export function Month({ firstWeekday }: { firstWeekday: number }): ReactElement 
           />
         )}
       </Card>
-      <EventList
-        title={isCurrent ? t.calendar.comingNext : t.calendar.comingFrom(formatHijriMonth(month))}
-        occurrences={listedFrom(isCurrent ? today : first)}
-        today={today}
-        onPress={openEvent}
-      />
-      <Card>
-        <HijriAdjustRow ramadanStart={ramadanFor(today, calendar).start} />
-        <ShiaDatesRow />
-      </Card>
-      {movedOut}
-      <Note>{t.calendar.forecast}</Note>
+      {isDrawn && (
+        <>
+          <EventList
+            title={
+              isCurrent ? t.calendar.comingNext : t.calendar.comingFrom(formatHijriMonth(month))
+            }
+            occurrences={listedFrom(isCurrent ? today : first)}
+            today={today}
+            onPress={openEvent}
+          />
+          <Card>
+            <HijriAdjustRow ramadanStart={ramadanFor(today, calendar).start} />
+            <ShiaDatesRow />
+          </Card>
+          {movedOut}
+          <Note>{t.calendar.forecast}</Note>
+        </>
+      )}
     </>
   );
 }
