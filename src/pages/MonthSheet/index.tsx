@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AtPlace } from '../../components/connected/AtPlace';
@@ -31,7 +31,7 @@ function Months({ almanac, linked }: { almanac: PlaceAlmanac; linked?: string })
   const [month, setMonth] = useState(
     () => months.parseMonth(linked) ?? months.monthOf(today, 'gregorian', calendar),
   );
-  const sheet = useMemo(() => noticeSheet(month, almanac), [month, almanac]);
+  const sheet = noticeSheet(month, almanac);
   const [wantsPicture, setWantsPicture] = useState(false);
   const [isDrawing, setIsDrawing] = useState(false);
   const [outcome, setOutcome] = useState<FileOutcome>();
