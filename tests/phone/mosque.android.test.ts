@@ -192,6 +192,34 @@ describe('past the end of a table that set an offset aside', () => {
     expect(firstRingOn(phone, '2027-02-13')).toBe(wakeUp(13));
     expect(firstRingOn(phone, '2027-02-14')).toBe(before - 60_000);
   });
+
+  test('stepped through 0, it neither becomes the table’s offset nor moves that', async () => {
+    const phone = await withDaysTo13th();
+    const before = firstRingOn(phone, '2027-02-14');
+    await phone.open();
+    await phone.tap('tab-prayer-times', 'next-day', 'row-fajr', 'offset-fajr-less', 'next-day');
+    await phone.tap(...Array(4).fill('offset-fajr-more'));
+    expect(phone.text('offset-fajr')).toBe('0');
+    await phone.wait();
+    await phone.kill();
+    await phone.open();
+    await phone.tap('tab-prayer-times', 'next-day', 'next-day', 'row-fajr');
+    await phone.tap('offset-fajr-less', 'offset-fajr-less');
+    await phone.wait();
+    expect(firstRingOn(phone, '2027-02-13')).toBe(wakeUp(13) - 60_000);
+    expect(firstRingOn(phone, '2027-02-14')).toBe(before + 2 * 60_000);
+  });
+
+  test('the month’s sheet has the calculated times that are in use, and says so', async () => {
+    const phone = await withDaysTo13th();
+    const before = firstRingOn(phone, '2027-02-14');
+    const { noticeSheet } = require('../../src/services/mosque/noticeSheet');
+    const { activeAlmanac } = require('../../src/services/times/almanac');
+    const { days, notes } = noticeSheet({ year: 2027, month: 2 }, activeAlmanac());
+    expect(days['2027-02-13'].fajr).toBe(mosqueRow(13).fajr);
+    expect(inLondon(`2027-02-14 ${days['2027-02-14'].fajr}`) - 30 * 60_000).toBe(before);
+    expect(notes).toEqual([expect.stringMatching(/^Where the table lacks them.*Fajr .*−4 min/)]);
+  });
 });
 
 test('a correction that moves sehri an hour is put to the user first', async () => {

@@ -124,6 +124,12 @@ test('another mosque’s link gives back the offsets of the times that it does n
   expect(active(phone).offsets).toMatchObject({ fajr: -4, isha: 10 });
 });
 
+test('the preview counts on an offset that the calculated days will keep', async () => {
+  const link = await linkOf(await open(following(MONTH.slice(0, 2))));
+  const phone = await open(inLondonBy({ offsets: { fajr: -4, maghrib: 3 } }), link);
+  expect(phone.text('link-warnings')).not.toMatch(/later|earlier/);
+});
+
 test('the preview numbers an Eid’s sittings, and lists no Eid that is past', async () => {
   const eids = { ...TYPED.eids, eidAlAdha: { year: 1447, times: { eid1: '07:00' } } };
   const place = { congregations: { name: 'Mill Lane', times: {}, eids } };

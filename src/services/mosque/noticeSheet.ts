@@ -6,6 +6,7 @@ import type { Month } from '../core/mosque/monthSheet';
 import { asTyped } from '../core/mosque/typedTime';
 import { congregationsOn } from '../core/times/congregations';
 import { PRAYERS, TIME_NAMES } from '../core/times/prayers';
+import type { TimeName } from '../core/times/prayers';
 import { JUMUAH_SLOTS, gatheringOf } from '../core/times/slots';
 import type { Slot } from '../core/times/slots';
 import { minutesOf } from '../core/times/tableDay';
@@ -15,7 +16,7 @@ import { formatHijriMonth } from '../i18n/calendarText';
 import { formatDay, formatOffset, isolate } from '../i18n/format';
 import { strings } from '../i18n/language';
 import { present } from '../i18n/present';
-import { offsetsBeside, withOffsetsBack } from '../places/tableOffsets';
+import { NO_OFFSETS } from '../places/newPlace';
 import type { PlaceAlmanac } from '../times/almanac';
 import { mosqueNameAt } from '../times/tableOwner';
 import { gatheringName, misfitText } from './congregationText';
@@ -35,20 +36,21 @@ function notesOn(dates: CalendarDay[], almanac: PlaceAlmanac): string[] {
   const { site, calculation } = almanac;
   const all = dates.map((date) => timesOn(date, almanac));
   const lacking = TIME_NAMES.filter((name) => all.some((times) => !times[name].fromTable));
-  const { table, method, offsets } = calculation;
+  const { method, offsets } = calculation;
   const hasTable = all.some((times) => TIME_NAMES.some((name) => times[name].fromTable));
   const misfit = dates
     .flatMap((date) => congregationsOn(date, almanac))
     .find((each) => each.misfit);
-  const moved = PRAYERS.filter((prayer) => offsets?.[prayer]).map((prayer) =>
-    t.today.prayerAt(t.names[prayer], formatOffset(offsets?.[prayer]) ?? ''),
-  );
+  const moved = (name: TimeName): string | undefined => {
+    const offset = name !== 'sunrise' && formatOffset(offsets?.[name]);
+    return offset ? t.today.prayerAt(t.names[name], offset) : undefined;
+  };
+  // Beside a table, an offset is named with the calculated times, as it moves only those.
+  const calculated = t.list(lacking.map((name) => moved(name) ?? columnName(name)));
   return present(
-    table &&
-      hasTable &&
-      lacking.length > 0 &&
-      t.monthSheet.partlyCalculated(t.methods[method].name, t.list(lacking.map(columnName))),
-    t.list(moved),
+    hasTable
+      ? lacking.length > 0 && t.monthSheet.partlyCalculated(t.methods[method].name, calculated)
+      : t.list(present(...PRAYERS.map(moved))),
     all.some((times) => TIME_NAMES.some((name) => times[name].estimated)) && t.timetable.estimated,
     misfit && misfitText(misfit, site.timezone, true),
   );
@@ -59,15 +61,9 @@ export function noticeSheet(month: Month, own: PlaceAlmanac): NoticeSheet {
   const t = strings();
   const { site, calculation, calendar } = own;
   const dates = datesIn(month, calendar);
-  const table = calculation.table && { ...calculation.table, offsets: undefined };
-  const printed = Object.fromEntries(
-    Object.entries(table?.days ?? {}).filter(([date]) => dates.includes(date)),
-  );
-  const almanac = {
-    ...own,
-    calculation: { ...calculation, table, offsets: offsetsBeside(printed, withOffsetsBack(site)) },
-  };
-  const [name, inTable] = [mosqueNameAt(site), dates.filter((date) => printed[date])];
+  const table = calculation.table && { ...calculation.table, offsets: NO_OFFSETS };
+  const almanac = { ...own, calculation: { ...calculation, table } };
+  const [name, inTable] = [mosqueNameAt(site), dates.filter((date) => table?.days[date])];
   return {
     title:
       kindOf(month) === 'hijri'

@@ -9,7 +9,7 @@ import { setFields } from '../storage/record';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
 import { settings } from '../storage/records/settings';
-import { activeAlmanac } from '../times/almanac';
+import { activeAlmanac, keptOffset } from '../times/almanac';
 import { NO_OFFSETS } from './newPlace';
 import { changeTimes, updatePlace } from './savedPlaces';
 import { surroundingsOfNamed } from './surroundings';
@@ -39,11 +39,14 @@ export function setOffset(prayer: Prayer, minutes: number, date: CalendarDay): v
   const almanac = activeAlmanac();
   if (!almanac) return;
   const isPrinted = prints(almanac.calculation.table?.days[date], prayer);
-  changeTimes(almanac.site.id, ({ offsets, offsetsBeforeTable }) =>
-    !isPrinted && offsetsBeforeTable?.[prayer]
-      ? { offsetsBeforeTable: { ...offsetsBeforeTable, [prayer]: minutes } }
-      : { offsets: { ...offsets, [prayer]: minutes } },
-  );
+  changeTimes(almanac.site.id, (place) => {
+    const { offsets, offsetsBeforeTable: kept } = place;
+    if (isPrinted || !kept || keptOffset(place, prayer) === undefined)
+      return { offsets: { ...offsets, [prayer]: minutes } };
+    const others = kept.zeroed?.filter((other) => other !== prayer) ?? [];
+    const zeroed = minutes === 0 ? [...others, prayer] : others;
+    return { offsetsBeforeTable: { ...kept, [prayer]: minutes, zeroed } };
+  });
 }
 
 /** Offsets go, since they stood in for the margins that the timetable has. So do any set aside. */

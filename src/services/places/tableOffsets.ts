@@ -9,7 +9,7 @@ import type { TableDays } from '../core/times/tableDay';
 import { mosques, tableRecord } from '../storage/records/mosques';
 import { places } from '../storage/records/places';
 import type { Place } from '../storage/records/places';
-import { offsetsWithoutTable } from '../times/almanac';
+import { keptOffset, offsetsWithoutTable } from '../times/almanac';
 import { tableOwner } from '../times/tableOwner';
 
 /** The place's offsets, without those that would move these days from what is printed. */
@@ -29,10 +29,10 @@ export function setAside(
   offsets: Place['offsets'],
 ): Pick<Place, 'offsets' | 'offsetsBeforeTable'> {
   // Of what has been set to 0, the first value is kept: later ones were made for the table.
-  const offsetsBeforeTable = byPrayer(
-    (prayer) => place.offsetsBeforeTable?.[prayer] || place.offsets[prayer] - offsets[prayer],
+  const kept = byPrayer(
+    (prayer) => keptOffset(place, prayer) ?? place.offsets[prayer] - offsets[prayer],
   );
-  return { offsets, offsetsBeforeTable };
+  return { offsets, offsetsBeforeTable: { ...place.offsetsBeforeTable, ...kept } };
 }
 
 /** Gives their offsets back to the places that no longer use a table. */

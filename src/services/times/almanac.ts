@@ -3,6 +3,7 @@ import type { FastPlans } from '../core/calendar/fastPlans';
 import type { HijriOptions } from '../core/calendar/hijri';
 import type { Almanac } from '../core/times/almanac';
 import { byPrayer } from '../core/times/prayers';
+import type { Prayer } from '../core/times/prayers';
 import type { TableDays } from '../core/times/tableDay';
 import { isInDoubt } from '../storage/health';
 import { fastDays, fastOptions, fastPlans } from '../storage/records/fasts';
@@ -27,9 +28,17 @@ export function hijriOptions(): HijriOptions {
   return { hijriAdjust, announced, shortRamadans, longRamadans, calendar };
 }
 
+/** The offset that a table set aside, if it did. */
+export function keptOffset(
+  { offsetsBeforeTable: kept }: Place,
+  prayer: Prayer,
+): number | undefined {
+  return kept?.[prayer] || (kept?.zeroed?.includes(prayer) ? 0 : undefined);
+}
+
 /** Those of the place's calculated times: on days that its table lacks, and once that is gone. */
-export function offsetsWithoutTable({ offsets, offsetsBeforeTable }: Place): Place['offsets'] {
-  return byPrayer((prayer) => offsetsBeforeTable?.[prayer] || offsets[prayer]);
+export function offsetsWithoutTable(place: Place): Place['offsets'] {
+  return byPrayer((prayer) => keptOffset(place, prayer) ?? place.offsets[prayer]);
 }
 
 /** By calculation alone, whatever table the place has. */

@@ -14,7 +14,12 @@ import { methodChoiceOf, newPlace } from '../../places/newPlace';
 import { chooseMethod } from '../../places/placeMethod';
 import { activatePlace, findPlace, personalisePlace } from '../../places/savedPlaces';
 import { keepSameClock } from '../../places/surroundings';
-import { offsetsBeside, withBorrowedTable, withOffsetsBack } from '../../places/tableOffsets';
+import {
+  offsetsBeside,
+  setAside,
+  withBorrowedTable,
+  withOffsetsBack,
+} from '../../places/tableOffsets';
 import { setFields } from '../../storage/record';
 import { places } from '../../storage/records/places';
 import type { Place } from '../../storage/records/places';
@@ -108,12 +113,13 @@ export function schoolForNewUser({ mosque, place }: Arrival): AsrSchool | undefi
 export function placeAfter(arrival: Arrival): Place {
   const { mosque, place, isUpdate } = arrival;
   const keepsOffsets = isUpdate && tableOwner(place);
-  const offsets = offsetsBeside(mosque.days, withOffsetsBack(place));
+  const freed = withOffsetsBack(place);
   return {
-    ...place,
+    ...(keepsOffsets
+      ? withBorrowedTable(place, mosque.days)
+      : { ...freed, ...setAside(freed, offsetsBeside(mosque.days, freed)) }),
     ...methodAfter(arrival),
     congregations: congregationsAfter(arrival),
-    offsets: keepsOffsets ? withBorrowedTable(place, mosque.days).offsets : offsets,
   };
 }
 

@@ -1,7 +1,7 @@
 import { array, boolean, object, optional, picklist, record, string } from 'valibot';
 import type { InferOutput } from 'valibot';
 import { METHOD_NAMES } from '../../core/times/methods';
-import { byPrayer } from '../../core/times/prayers';
+import { PRAYERS, byPrayer } from '../../core/times/prayers';
 import { clockAndCountry, methodChoice, name, position, typedCongregations } from '../placeFields';
 import { defineRecord } from '../record';
 import { calendarDay, clockTime, listOf, text } from '../shapes';
@@ -53,7 +53,13 @@ const schema = object({
     byPrayer(() => 0),
   ),
   /** The offsets that a mosque's table set to 0, which still move the times that it lacks. */
-  offsetsBeforeTable: optional(object(byPrayer(() => offset))),
+  offsetsBeforeTable: optional(
+    object({
+      ...byPrayer(() => offset),
+      /** Those that the user has since brought to 0. Any other 0 means that none was set aside. */
+      zeroed: optional(array(picklist(PRAYERS))),
+    }),
+  ),
   /** The rows of a mosque's sheet that gave `method`, and the day from which they no longer tell. */
   matched: optional(
     object({
