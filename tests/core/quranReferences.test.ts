@@ -21,6 +21,11 @@ const named = (typed) =>
     .sure.map((each) => DESCRIBED[each.kind](each))
     .join(', ');
 
+test.each(['first five juz', 'last two juz', 'juz pertama kedua'])(
+  'the counts in "%s" are not added up',
+  (typed) => expect([named(typed), find(typed).beyond]).toEqual(['', undefined]),
+);
+
 describe('a surah', () => {
   test.each([
     [1, ['1', 'fatiha', 'Al Faatihah', 'Fatiha suresi', 'الفاتحه', 'the opening', 'সূরা ফাতিহা']],

@@ -1,4 +1,5 @@
 // Reads a typed reference into a name and its numbers, in any of the app's languages.
+import { hasArabicLetter } from '../basics/arabicScript';
 import { plainDigits } from '../basics/plainDigits';
 import { typedKey } from '../basics/wordSearch/wordKey';
 
@@ -98,7 +99,9 @@ function withOrdinal(words: string[]): string[] {
     .filter((word) => word !== juz && kindOf(word) !== 'filler')
     .map((word) => ORDINALS.get(word.replace(/ين$/, 'ون')) ?? NaN);
   const sum = values.reduce((total, value) => total + value, 0);
-  return juz && sum > 0 ? [juz, String(sum)] : words;
+  // Only Arabic builds a number from several of these words: "the first five" is not the sixth.
+  const isOneNumber = values.length === 1 || hasArabicLetter(words.join(''));
+  return juz && isOneNumber && sum > 0 ? [juz, String(sum)] : words;
 }
 
 function withoutWanted(words: string[]): string[] {
