@@ -132,9 +132,9 @@ onAndroid('on one phone', () => {
 
   test.each([
     ['03-08 12:00', 'Fast tomorrow'],
-    ['03-09 12:00', 'End after today'],
+    ['03-09 12:00', 'End the pause'],
     ['03-10 12:00', 'Fast tomorrow'],
-    ['03-11 12:00', 'End after today'],
+    ['03-11 12:00', 'End the pause'],
   ])('at %s, a run over Eid and a Thursday offers "%s"', async (time, label) => {
     const phone = await openAt(time, {
       marks: missed('2027-03-07', 7),

@@ -27,7 +27,7 @@ export function MyFastsRow({ date, today, near, almanac }: Props): ReactElement 
       last: near.last,
     };
   const resume = rest && {
-    label: isFastIfResumed(rest.first, almanac) ? t.fasts.resume : t.fasts.endToday,
+    label: isFastIfResumed(rest.first, almanac) ? t.fasts.resume : t.fasts.endPause,
     onPress: () =>
       offerUndo({
         message: t.removed(formatRun(rest)),

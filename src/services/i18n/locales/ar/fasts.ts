@@ -75,7 +75,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'بلا صيام؟',
     skip: 'تخطٍّ',
     resume: 'أصوم غدًا',
-    endToday: 'اليوم آخر يوم',
+    endPause: 'إنهاء التوقّف',
     confirm: {
       title: (day) => `هل تم صيام القضاء يوم ${day}؟`,
       message: 'يُحسب بعد تأكيدك.',

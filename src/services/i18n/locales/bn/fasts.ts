@@ -77,7 +77,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'রোজা নেই?',
     skip: 'বাদ দিন',
     resume: 'কাল রোজা রাখব',
-    endToday: 'আজই শেষ দিন',
+    endPause: 'বিরতি শেষ করুন',
     confirm: {
       title: (day) => `${day} তারিখের কাজা রোজা কি রেখেছেন?`,
       message: 'আপনি নিশ্চিত করলে তবেই গণনা হবে।',

@@ -84,7 +84,7 @@ export const fasts = ({ meal }: MealWords) => ({
     askOff: 'Not fasting?',
     skip: 'Skip',
     resume: 'Fast tomorrow',
-    endToday: 'End after today',
+    endPause: 'End the pause',
     confirm: {
       title: (day: string) => `Did you keep the make-up fast of ${day}?`,
       message: 'It counts once you confirm it.',

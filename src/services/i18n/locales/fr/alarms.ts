@@ -139,7 +139,10 @@ export const alarms: ReturnType<typeof english> = {
       yes: 'Les arrêter',
       no: 'Les garder',
     },
-    afterWithPlans: { title: 'Sonner seulement vos jours de jeûne\u00a0?', yes: 'Ces jours-là' },
+    afterWithPlans: {
+      title: 'Sonner seulement les jours où vous jeûnez\u00a0?',
+      yes: 'Ces jours-là',
+    },
   },
 
   quiet: {

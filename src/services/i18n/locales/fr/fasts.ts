@@ -86,7 +86,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'Vous ne jeûnez pas\u00a0?',
     skip: 'Passer',
     resume: 'Jeûner demain',
-    endToday: 'Finir ce soir',
+    endPause: 'Finir la pause',
     confirm: {
       title: (day) => `Avez-vous fait le jeûne de rattrapage du ${day}\u00a0?`,
       message: 'Il comptera une fois confirmé.',
@@ -103,7 +103,7 @@ export const fasts: ReturnType<typeof english> = {
     movedIn: {
       title: 'Désormais dans le Ramadan',
       message: (days) =>
-        `Jours marqués sans jeûne\u00a0: ${withStop(days)} Les dates du Ramadan ont changé depuis. Tant que la marque reste, rien ne sonne pour le sahur.`,
+        `Vous aviez indiqué «\u00a0Sans jeûne\u00a0» pour ${withStop(days)} Les dates du Ramadan ont changé depuis. Tant que vous ne revenez pas sur ce choix, rien ne sonne pour le sahur.`,
       yes: 'Je jeûne',
     },
     owedInShaban: (day) => `Le Ramadan est prévu le ${withStop(day)}`,

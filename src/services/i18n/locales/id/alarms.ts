@@ -128,7 +128,7 @@ export const alarms: ReturnType<typeof english> = {
       yes: 'Hentikan',
       no: 'Tetap bunyikan',
     },
-    afterWithPlans: { title: 'Bunyikan hanya pada hari puasa Anda?', yes: 'Hanya hari itu' },
+    afterWithPlans: { title: 'Bunyikan hanya pada hari puasa Anda?', yes: 'Hari puasa saja' },
   },
 
   quiet: {
@@ -181,7 +181,7 @@ export const alarms: ReturnType<typeof english> = {
     sehri: (time) => `Imsak pukul ${time}`,
     sehriIf: (time) => `Jika Anda berpuasa hari ini, imsak pukul ${time}`,
     iftarIf: (time) => `Jika Anda berpuasa hari ini, berbuka pukul ${time}`,
-    notYetIftar: (time) => `Berbuka baru pukul ${time}`,
+    notYetIftar: (time) => `Waktu berbuka baru tiba pukul ${time}`,
     ifRamadan: 'Jika masih Ramadan',
     event: (name, time) => `${name} pukul ${time}`,
     reminder: (day) => `Buka aplikasi agar alarm tetap berbunyi setelah ${day}`,

@@ -84,7 +84,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'Tidak puasa?',
     skip: 'Lewati',
     resume: 'Puasa besok',
-    endToday: 'Akhiri hari ini',
+    endPause: 'Akhiri jeda',
     confirm: {
       title: (day) => `Apakah Anda berpuasa qada pada ${day}?`,
       message: 'Puasa ini dihitung setelah Anda memastikannya.',

@@ -179,7 +179,7 @@ export const alarms: ReturnType<typeof english> = {
     sehri: (time) => `İmsak vakti: ${time}`,
     sehriIf: (time) => `Bugün oruç tutuyorsanız imsak vakti: ${time}`,
     iftarIf: (time) => `Bugün oruç tutuyorsanız iftar vakti: ${time}`,
-    notYetIftar: (time) => `İftara daha var: ${time}`,
+    notYetIftar: (time) => `Henüz iftar olmadı. İftar vakti: ${time}`,
     ifRamadan: 'Ramazan sürüyorsa',
     event: (name, time) => `${name} vakti: ${time}`,
     reminder: (day) => `Alarmların ${day} gününden sonra da çalması için uygulamayı açın`,

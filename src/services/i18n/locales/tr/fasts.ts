@@ -78,7 +78,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'Oruç yok mu?',
     skip: 'Atla',
     resume: 'Yarın tut',
-    endToday: 'Bugün son gün',
+    endPause: 'Arayı bitir',
     confirm: {
       title: (day) => `${day} günkü kaza orucunu tuttunuz mu?`,
       message: 'Siz onaylayınca sayılır.',
@@ -88,14 +88,14 @@ export const fasts: ReturnType<typeof english> = {
     movedOut: {
       title: 'Artık Ramazan içinde değil',
       message: (days) =>
-        `${days} için “oruç yok” dedikten sonra Ramazan’ın tarihleri değişti. Yine de tutulamamış sayılsın mı?`,
+        `Siz ${days} için “oruç yok” dedikten sonra Ramazan’ın tarihleri değişti. Yine de tutulamamış sayılsın mı?`,
       yes: 'Sayılsın',
       no: 'Sayılmasın',
     },
     movedIn: {
       title: 'Artık Ramazan içinde',
       message: (days) =>
-        `${days} için “oruç yok” dedikten sonra Ramazan’ın tarihleri değişti. Bunu geri almadıkça sahur için hiçbir şey çalmaz.`,
+        `Siz ${days} için “oruç yok” dedikten sonra Ramazan’ın tarihleri değişti. Bunu geri almadıkça sahur için hiçbir şey çalmaz.`,
       yes: 'Oruç tutuyorum',
     },
     owedInShaban: (day) => `Ramazan’ın ${day} günü başlaması bekleniyor.`,

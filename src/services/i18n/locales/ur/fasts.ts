@@ -83,7 +83,7 @@ export const fasts: ReturnType<typeof english> = {
     askOff: 'روزہ نہیں؟',
     skip: 'چھوڑ دیں',
     resume: 'کل روزہ رکھیں',
-    endToday: 'آج آخری دن',
+    endPause: 'وقفہ ختم کریں',
     confirm: {
       title: (day) => `کیا آپ نے ${day} کا قضا روزہ رکھا؟`,
       message: 'آپ کی تصدیق کے بعد شمار ہوگا۔',
