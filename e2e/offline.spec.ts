@@ -21,6 +21,30 @@ for (const folder of ['/', '/apps/ramadan/']) {
   });
 }
 
+// The blank page itself comes too rarely to test for. docs/content.md says how to provoke it.
+test('no script is handed over straight from the store, which Chromium can drop', async ({
+  app,
+  page,
+}) => {
+  const site = await startSite();
+  await page.goto(site.url);
+  await stored(page);
+  await site.stop();
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  const sources = new Set();
+  devTools.on('Network.responseReceived', ({ type, response }) => {
+    const folder = new URL(response.url).pathname.split('/')[1];
+    if (type === 'Script') sources.add(`${folder} from ${response.serviceWorkerResponseSource}`);
+  });
+  await page.goto(`${site.url}?page=Reader&at=112:2`);
+  await expect(app.get('ayah-112-2')).toBeVisible();
+  await expect
+    .poll(() => [...sources].sort())
+    .toEqual(['assets from fallback-code', 'translations from fallback-code']);
+});
+
 test('it can be installed, and requests to other hosts pass by its worker', async ({ page }) => {
   const site = await startSite('/apps/ramadan/');
   await page.goto(site.url);

@@ -42,6 +42,8 @@ export async function startSite(folder = '/') {
       'Content-Type': TYPES[extname(path)] ?? 'application/octet-stream',
       // Only the service worker can then answer a second visit.
       'Cache-Control': 'no-store',
+      // As many hosts send. A stored file is then found only by a request with the same headers.
+      Vary: 'Origin, Accept-Encoding',
     });
     response.end(site.isNext ? asNextRelease(path, body) : body);
   });

@@ -3,6 +3,7 @@
 import { PrecacheController, PrecacheRoute } from 'workbox-precaching';
 import type { PrecacheEntry } from 'workbox-precaching';
 import { registerRoute } from 'workbox-routing';
+import { copyOf } from './copyOf';
 import {
   answer,
   dropOtherReleases,
@@ -19,7 +20,9 @@ const BUILD = (self.__WB_MANIFEST as PrecacheEntry[]).map((file) => ({
 }));
 const RELEASE = BUILD.map(({ url }) => url);
 
-const app = new PrecacheController();
+const app = new PrecacheController({
+  plugins: [{ cachedResponseWillBeUsed: async ({ cachedResponse }) => copyOf(cachedResponse) }],
+});
 app.addToCacheList(BUILD.filter(({ url }) => !translationOf(url)));
 
 // Pages are linked by query, and no other address of the site is the app's.

@@ -1,5 +1,6 @@
 // The Quran's translations, each stored only once a page has wanted it.
 import { TRANSLATION_CACHE } from '../../src/services/device/storage/translationCache.web';
+import { copyOf } from './copyOf';
 
 const FOLDER = new URL('translations/', location.href).href;
 
@@ -39,5 +40,5 @@ export async function dropOtherReleases(release: string[]): Promise<void> {
 
 export async function answer(url: string): Promise<Response> {
   const cacheName = `${TRANSLATION_CACHE}${translationOf(url)}`;
-  return (await caches.match(url, { cacheName })) ?? fetch(url);
+  return copyOf(await caches.match(url, { cacheName })) ?? fetch(url);
 }
