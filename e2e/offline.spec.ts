@@ -1,15 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { serve } from '../tests/support/loopback';
 import { expect, test } from './support/app';
-import { reopenAsNext, startSite, stored, update } from './support/site';
+import { reopenAsNext, startStoredSite, update } from './support/site';
 
 test.use({ serviceWorkers: 'allow' });
 
 for (const folder of ['/', '/apps/ramadan/']) {
   test(`a second visit to ${folder} works with the server stopped`, async ({ app, page }) => {
-    const site = await startSite(folder);
-    await page.goto(site.url);
-    await stored(page);
+    const site = await startStoredSite(page, { folder });
     await site.stop();
 
     await page.goto(site.url);
@@ -26,9 +24,7 @@ test('no script is handed over straight from the store, which Chromium can drop'
   app,
   page,
 }) => {
-  const site = await startSite();
-  await page.goto(site.url);
-  await stored(page);
+  const site = await startStoredSite(page);
   await site.stop();
 
   const devTools = await page.context().newCDPSession(page);
@@ -46,9 +42,7 @@ test('no script is handed over straight from the store, which Chromium can drop'
 });
 
 test('it can be installed, and requests to other hosts pass by its worker', async ({ page }) => {
-  const site = await startSite('/apps/ramadan/');
-  await page.goto(site.url);
-  await stored(page);
+  const site = await startStoredSite(page, { folder: '/apps/ramadan/' });
 
   const devTools = await page.context().newCDPSession(page);
   const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
@@ -68,9 +62,7 @@ test('an update leaves a page in use alone, and opens once that is closed', asyn
   app,
   page,
 }) => {
-  const site = await startSite();
-  await page.goto(site.url);
-  await stored(page);
+  const site = await startStoredSite(page);
   await app.tap('choose-city');
   await app.get('place-search').fill('half a wo');
 
@@ -88,9 +80,7 @@ test('the short azan is stored as a small file that sounds as the phones’ does
   page,
 }) => {
   test.skip(!existsSync('sounds/azan_full.mp3'), 'This build has no azan.');
-  const site = await startSite('/apps/ramadan/');
-  await page.goto(`${site.url}?page=Settings`);
-  await stored(page);
+  const site = await startStoredSite(page, { folder: '/apps/ramadan/', query: '?page=Settings' });
   await site.stop();
   const played = page.waitForRequest(/azan_short/);
   await app.tap('preview-short');

@@ -7,6 +7,7 @@ import { seedStorage } from './support/browserStorage';
 import {
   reopenAsNext,
   startSite,
+  startStoredSite,
   stored,
   storedFiles,
   translationsAmong,
@@ -52,9 +53,7 @@ test.describe('in a browser that speaks Urdu', () => {
   test.use({ locale: 'ur-PK' });
 
   test('a first visit takes Urdu alone, which then works offline', async ({ page }) => {
-    const site = await startSite();
-    await page.goto(site.url);
-    await stored(page);
+    const site = await startStoredSite(page);
     await site.stop();
     expect(translationsAmong(site.requested)).toEqual(['ur']);
     await expectToRead(page, site, 'ur');

@@ -61,6 +61,14 @@ export async function stored(page) {
   );
 }
 
+/** Starts a site and visits it, until the browser has stored the app. */
+export async function startStoredSite(page, { folder = '/', query = '' } = {}) {
+  const site = await startSite(folder);
+  await page.goto(site.url + query);
+  await stored(page);
+  return site;
+}
+
 /** Has the worker look for a new release, and resolves with how its installation ends. */
 export function update(page) {
   return page.evaluate(async () => {
